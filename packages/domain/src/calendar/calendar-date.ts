@@ -1,0 +1,111 @@
+/** `YYYY-MM-DD` with no time zone. String order is chronological order. */
+export type CalendarDate = string;
+/** `HH:mm` on the 24-hour clock. */
+export type ClockTime = string;
+/** `YYYY-MM-DDTHH:mm` with no time zone. String order is chronological order. */
+export type LocalDateTime = string;
+/** ISO 8601 UTC timestamp with milliseconds. String order is chronological order. */
+export type Instant = string;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export const MIN_DATE: CalendarDate = '1800-01-01';
+export const MAX_DATE: CalendarDate = '2199-12-31';
+/** Contains every date that the schemas accept. */
+export const UNBOUNDED_RANGE: DateRange = { startDate: MIN_DATE, endDate: MAX_DATE };
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+export const MINUTES_PER_DAY = 24 * 60;
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns the month in [1, 12]. */
+export function getMonth(date: CalendarDate): number {
+  return Number(date.slice(5, 7));
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8, 10));
+}
+
+/** Returns the weekday in [0, 6], where 0 is Sunday. */
+export function getWeekday(date: CalendarDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/** Days since 1970-01-01. `Date` serves as a zone-free day counter: no offset is ever applied. */
+export function toDayNumber(date: CalendarDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): CalendarDate {
+  return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** The day of the month is clamped to the last day of the resulting month. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  const year = getYear(date);
+  const monthIndex = getMonth(date) - 1 + monthCount;
+  const sameDayMs = Date.UTC(year, monthIndex, getDayOfMonth(date));
+  const lastDayMs = Date.UTC(year, monthIndex + 1, 0);
+  return fromDayNumber(Math.min(sameDayMs, lastDayMs) / MS_PER_DAY);
+}
+
+/** Negative if `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+/** The greatest n for which `addMonths(startDate, n) <= endDate`. */
+export function countMonthsBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  const monthCount =
+    (getYear(endDate) - getYear(startDate)) * 12 + getMonth(endDate) - getMonth(startDate);
+  return addMonths(startDate, monthCount) <= endDate ? monthCount : monthCount - 1;
+}
+
+export function isInRange(date: CalendarDate, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}
+
+/** Whether `text` is an existing date in [MIN_DATE, MAX_DATE]. */
+export function isCalendarDate(text: string): boolean {
+  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const year = getYear(text);
+  const month = getMonth(text);
+  const isWithinMonth = Date.UTC(year, month - 1, getDayOfMonth(text)) < Date.UTC(year, month, 1);
+  return isWithinMonth && isInRange(text, UNBOUNDED_RANGE);
+}
+
+export function isClockTime(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function getDatePart(dateTime: LocalDateTime): CalendarDate {
+  return dateTime.slice(0, 10);
+}
+
+export function getTimePart(dateTime: LocalDateTime): ClockTime {
+  return dateTime.slice(11);
+}
+
+export function joinDateTime(date: CalendarDate, time: ClockTime): LocalDateTime {
+  return `${date}T${time}`;
+}
+
+/** Ascending comparator for two dates, local date-times or instants. */
+export function compareChronologically(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,0 +1,132 @@
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  type ClockTime,
+  countDaysBetween,
+  countMonthsBetween,
+  type DateRange,
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  type LocalDateTime,
+  MAX_DATE,
+} from './calendar-date';
+
+export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const;
+export type Repeat = (typeof REPEATS)[number];
+export const MAX_REPEAT_INTERVAL = 999;
+
+export interface Schedule {
+  start: LocalDateTime;
+  /** Inclusive. */
+  end?: CalendarDate | null;
+  repeat: Repeat;
+  repeatInterval?: number | null;
+  additionalTimes?: readonly ClockTime[] | null;
+  /** If its date is later than that of `start`, the first occurrence is one interval after it. */
+  recurrenceStart?: LocalDateTime | null;
+}
+
+const DAY_UNIT = { addUnits: addDays, countUnits: countDaysBetween };
+const MONTH_UNIT = { addUnits: addMonths, countUnits: countMonthsBetween };
+const PERIODS = {
+  none: { ...DAY_UNIT, unitCount: 1 },
+  daily: { ...DAY_UNIT, unitCount: 1 },
+  weekly: { ...DAY_UNIT, unitCount: 7 },
+  monthly: { ...MONTH_UNIT, unitCount: 1 },
+  yearly: { ...MONTH_UNIT, unitCount: 12 },
+};
+
+/** Random access to the occurrence dates of a schedule, so that no query iterates from `start`. */
+interface DateSequence {
+  getDate: (index: number) => CalendarDate;
+  firstIndex: number;
+  /** The index of the last date that is not after `date`; below `firstIndex` if there is none. */
+  findLastIndex: (date: CalendarDate) => number;
+}
+
+function createDateSequence(schedule: Schedule): DateSequence {
+  const interval = schedule.repeatInterval ?? 1;
+  if (!Number.isInteger(interval) || interval < 1 || interval > MAX_REPEAT_INTERVAL) {
+    throw new RangeError(
+      `repeatInterval must be an integer in [1, ${MAX_REPEAT_INTERVAL}], received ${interval}`,
+    );
+  }
+  const { addUnits, countUnits, unitCount } = PERIODS[schedule.repeat];
+  const stride = unitCount * interval;
+  const startDate = getDatePart(schedule.start);
+  const originDate = getOriginDate(schedule);
+  const endDate = schedule.repeat === 'none' ? startDate : (schedule.end ?? MAX_DATE);
+  return {
+    getDate: (index) => addUnits(originDate, index * stride),
+    firstIndex: originDate === startDate ? 0 : 1,
+    findLastIndex: (date) =>
+      Math.floor(countUnits(originDate, date < endDate ? date : endDate) / stride),
+  };
+}
+
+/** The date from which intervals are counted. */
+export function getOriginDate({ start, recurrenceStart, repeat }: Schedule): CalendarDate {
+  const isRestarted = repeat !== 'none' && recurrenceStart && recurrenceStart > start;
+  return getDatePart(isRestarted ? recurrenceStart : start);
+}
+
+/** The distinct times of each occurrence day, in ascending order. */
+export function listDailyTimes(schedule: Schedule): ClockTime[] {
+  return [...new Set([getTimePart(schedule.start), ...(schedule.additionalTimes ?? [])])].sort();
+}
+
+function collectOccurrences(
+  schedule: Schedule,
+  earliest: LocalDateTime,
+  endDate: CalendarDate,
+  maxCount: number,
+): LocalDateTime[] {
+  const { getDate, firstIndex, findLastIndex } = createDateSequence(schedule);
+  const times = listDailyTimes(schedule);
+  const lowerBound = earliest > schedule.start ? earliest : schedule.start;
+  const startIndex = Math.max(firstIndex, findLastIndex(getDatePart(lowerBound)));
+  const lastIndex = findLastIndex(endDate);
+  const occurrences: LocalDateTime[] = [];
+  for (let index = startIndex; index <= lastIndex && occurrences.length < maxCount; index += 1) {
+    const date = getDate(index);
+    for (const time of times) {
+      const occurrence = joinDateTime(date, time);
+      if (occurrence >= lowerBound && occurrences.length < maxCount) occurrences.push(occurrence);
+    }
+  }
+  return occurrences;
+}
+
+/** All occurrences within `range`, in ascending order. */
+export function listOccurrences(schedule: Schedule, range: DateRange): LocalDateTime[] {
+  const earliest = joinDateTime(range.startDate, '00:00');
+  return collectOccurrences(schedule, earliest, range.endDate, Infinity);
+}
+
+/** The first `maxCount` occurrences at or after `earliest`, in ascending order. */
+export function listNextOccurrences(
+  schedule: Schedule,
+  earliest: LocalDateTime,
+  maxCount: number,
+): LocalDateTime[] {
+  return collectOccurrences(schedule, earliest, MAX_DATE, maxCount);
+}
+
+/** The latest occurrence strictly before `dateTime`. */
+export function findPreviousOccurrence(
+  schedule: Schedule,
+  dateTime: LocalDateTime,
+): LocalDateTime | null {
+  const { getDate, firstIndex, findLastIndex } = createDateSequence(schedule);
+  const descendingTimes = listDailyTimes(schedule).reverse();
+  for (let index = findLastIndex(getDatePart(dateTime)); index >= firstIndex; index -= 1) {
+    const date = getDate(index);
+    for (const time of descendingTimes) {
+      const occurrence = joinDateTime(date, time);
+      if (occurrence < dateTime && occurrence >= schedule.start) return occurrence;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { fromKilograms, MASS_UNITS, toKilograms } from '../weights/units';
+import { createFormatter } from './formatter';
+
+function createTestFormatter(options) {
+  return createFormatter({
+    locale: 'en-US',
+    clock: '12h',
+    weightUnit: 'kg',
+    currency: '$',
+    ...options,
+  });
+}
+
+it.each([
+  ['00:05', '12h', '12:05 AM'],
+  ['12:05', '12h', '12:05 PM'],
+  ['15:00', '12h', '3:00 PM'],
+  ['15:00', '24h', '15:00'],
+])('formats %s on the %s clock as %s', (time, clock, expected) => {
+  expect(createTestFormatter({ clock }).formatTime(time)).toBe(expected);
+});
+
+it.each([
+  [4.25, 'kg', '4.25 kg'],
+  [9.999, 'kg', '10.0 kg'],
+  [0.035, 'kg', '35 g'],
+  [0.0315, 'kg', '31.5 g'],
+  [10, 'lb', '22.0 lb'],
+  [12, 'lb', '26.5 lb'],
+  [toKilograms(1, 'lb'), 'lb', '1.00 lb'],
+  [0.035, 'lb', '1.23 oz'],
+])('formats %d kg with the unit %s as %s', (valueKg, weightUnit, expected) => {
+  expect(createTestFormatter({ weightUnit }).formatWeight(valueKg)).toBe(expected);
+});
+
+it('reads back a weight as typed in every unit', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 999_999 }), fc.constantFrom(...MASS_UNITS), (n, unit) => {
+      expect(fromKilograms(toKilograms(n / 1000, unit), unit)).toBe(n / 1000);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+it("follows the locale's separators and field order", () => {
+  const formatter = createTestFormatter({ locale: 'de-DE', currency: '€' });
+  expect(formatter.formatCost(1284.5)).toBe('1.284,50 €');
+  expect(formatter.formatDate('2027-01-07')).toBe('7 Jan 2027');
+  expect(createTestFormatter().formatCost(1284.5)).toBe('$1,284.50');
+  expect(createTestFormatter({ currency: 'CHF' }).formatCost(5)).toBe('CHF 5.00');
+});

@@ -1,0 +1,20 @@
+/** Formats "1 week" or "2 weeks". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty parts, as in "Cat · 11 years". */
+export function joinParts(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Formats "a", "a and b" or "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
+}
+
+/** The first non-blank line of `text`, or `null` if there is none. */
+export function getFirstLine(text: string | null): string | null {
+  return text?.match(/\S.*/)?.[0].trimEnd() ?? null;
+}

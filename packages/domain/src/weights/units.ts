@@ -1,0 +1,36 @@
+import { roundToDecimals } from '../formatting/decimal';
+import type { WeightUnit } from '../schemas/settings';
+
+export const MASS_UNITS = ['kg', 'g', 'lb', 'oz'] as const;
+export type MassUnit = (typeof MASS_UNITS)[number];
+
+export const MAX_WEIGHT_KG = 1000;
+export const WEIGHT_DECIMAL_COUNT = 6;
+
+const POUNDS_PER_KILOGRAM = 2.20462;
+
+/** `decimalCount` is the precision that survives a round trip through `valueKg`. */
+const CONVERSIONS: Record<MassUnit, { unitsPerKilogram: number; decimalCount: number }> = {
+  kg: { unitsPerKilogram: 1, decimalCount: WEIGHT_DECIMAL_COUNT },
+  g: { unitsPerKilogram: 1000, decimalCount: 3 },
+  lb: { unitsPerKilogram: POUNDS_PER_KILOGRAM, decimalCount: 4 },
+  oz: { unitsPerKilogram: POUNDS_PER_KILOGRAM * 16, decimalCount: 3 },
+};
+
+export function toKilograms(value: number, unit: MassUnit): number {
+  return roundToDecimals(value / CONVERSIONS[unit].unitsPerKilogram, WEIGHT_DECIMAL_COUNT);
+}
+
+export function fromKilograms(
+  valueKg: number,
+  unit: MassUnit,
+  decimalCount = CONVERSIONS[unit].decimalCount,
+): number {
+  return roundToDecimals(valueKg * CONVERSIONS[unit].unitsPerKilogram, decimalCount);
+}
+
+/** Grams under 1 kg and ounces under 1 lb; otherwise `weightUnit`. */
+export function chooseDisplayUnit(valueKg: number, weightUnit: WeightUnit): MassUnit {
+  if (fromKilograms(valueKg, weightUnit) >= 1) return weightUnit;
+  return weightUnit === 'kg' ? 'g' : 'oz';
+}

@@ -1,0 +1,43 @@
+import {
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  type LocalDateTime,
+} from '../calendar/calendar-date';
+import { getOriginDate, listNextOccurrences, type Schedule } from '../calendar/recurrence';
+import type { HealthEntry, HealthLog } from '../schemas/tables';
+
+const DAYS_PER_WEEK = 7;
+
+function isWeeklyOrRarer({ repeat, repeatInterval }: Schedule): boolean {
+  return repeat === 'daily' ? (repeatInterval ?? 1) >= DAYS_PER_WEEK : repeat !== 'none';
+}
+
+/**
+ * The `recurrenceStart` that counts the next dose from the date on which a late one was given.
+ * Returns `null` if there is nothing to offer, as when the next dose would fall after `end`.
+ */
+export function getRecurrenceStartForLateDose(
+  schedule: Schedule,
+  log: Pick<HealthLog, 'status' | 'occurrenceStart' | 'completedLocalDateTime'>,
+): LocalDateTime | null {
+  if (log.status !== 'done' || log.completedLocalDateTime === null) return null;
+  const completedDate = getDatePart(log.completedLocalDateTime);
+  const isLate =
+    completedDate > getDatePart(log.occurrenceStart) && completedDate > getOriginDate(schedule);
+  if (!isLate || !isWeeklyOrRarer(schedule)) return null;
+
+  const recurrenceStart = joinDateTime(completedDate, getTimePart(schedule.start));
+  const nextOccurrences = listNextOccurrences({ ...schedule, recurrenceStart }, recurrenceStart, 1);
+  return nextOccurrences.length > 0 ? recurrenceStart : null;
+}
+
+/** A new entry or a changed date resets `recurrenceStart`; a changed time keeps its date. */
+export function getRecurrenceStartAfterEdit(
+  previousEntry: Pick<HealthEntry, 'start' | 'recurrenceStart'> | null | undefined,
+  start: LocalDateTime,
+): LocalDateTime {
+  if (!previousEntry || getDatePart(previousEntry.start) !== getDatePart(start)) return start;
+  if (previousEntry.start === start) return previousEntry.recurrenceStart;
+  return joinDateTime(getDatePart(previousEntry.recurrenceStart), getTimePart(start));
+}

@@ -1,0 +1,107 @@
+import {
+  type CalendarDate,
+  type ClockTime,
+  type DateRange,
+  getDatePart,
+  getTimePart,
+  type LocalDateTime,
+} from '../calendar/calendar-date';
+import type { HealthLog, PetRecords } from '../schemas/tables';
+import { type ActiveRecord, listActiveRecords } from './active-records';
+import { listDoses } from './doses';
+import { compareDueItems, type DueItem, getUpcomingRange } from './due-items';
+import { findOverdueOccurrence } from './entry-status';
+import { groupByKey } from '../group-by-key';
+import type { LocalTime } from './local-time';
+
+export type UpcomingItem = DueItem & {
+  /** Unique across all sections, and unchanged when the item is marked. */
+  key: string;
+  /** The time of `occurrenceStart`; after today, all unmarked times of the entry on that date. */
+  times: ClockTime[];
+  log: HealthLog | null;
+};
+
+export interface UpcomingSection {
+  kind: 'overdue' | 'today' | 'later';
+  /** Today in the overdue section. */
+  date: CalendarDate;
+  items: UpcomingItem[];
+}
+
+function createItem(
+  source: ActiveRecord,
+  occurrenceStart: LocalDateTime,
+  log: HealthLog | null,
+): UpcomingItem {
+  // An object spread would keep `table` and `row` correlated, but is slow without a JIT.
+  return {
+    table: source.table,
+    row: source.row,
+    pet: source.records.pet,
+    occurrenceStart,
+    isOverdue: false,
+    key: `${source.row.id}/${occurrenceStart}`,
+    times: [getTimePart(occurrenceStart)],
+    log,
+  } as UpcomingItem;
+}
+
+function listSourceItems(source: ActiveRecord, time: LocalTime, range: DateRange): UpcomingItem[] {
+  if (source.table === 'appointments') {
+    const { start } = source.row;
+    return getDatePart(start) <= range.endDate ? [createItem(source, start, null)] : [];
+  }
+  const items: UpcomingItem[] = [];
+  const overdueOccurrence = findOverdueOccurrence(source.records, source.row, time);
+  if (overdueOccurrence !== null) {
+    items.push({ ...createItem(source, overdueOccurrence, null), isOverdue: true });
+  }
+  let mergedDate = '';
+  let mergedTimes: ClockTime[] = [];
+  listDoses(source.records, source.row, range).forEach(({ occurrenceStart, log }) => {
+    if (occurrenceStart === overdueOccurrence) return;
+    const date = getDatePart(occurrenceStart);
+    if (!log && date === mergedDate) {
+      mergedTimes.push(getTimePart(occurrenceStart));
+      return;
+    }
+    const item = createItem(source, occurrenceStart, log);
+    items.push(item);
+    if (!log && date !== time.today) {
+      mergedDate = date;
+      mergedTimes = item.times;
+    }
+  });
+  return items;
+}
+
+/** The non-empty sections of Upcoming: overdue, then each date, all in ascending order of time. */
+export function listUpcomingSections(
+  pets: readonly PetRecords[],
+  time: LocalTime,
+): UpcomingSection[] {
+  const range = getUpcomingRange(time.today);
+  const items = listActiveRecords(pets, time).flatMap((source) =>
+    listSourceItems(source, time, range),
+  );
+  const overdueItems = items.filter((item) => item.isOverdue).sort(compareDueItems);
+  const sections: UpcomingSection[] = [];
+
+  // Sorting the distinct times needs no comparator, and many items share a time.
+  const itemsByStart = groupByKey(
+    items.filter((item) => !item.isOverdue),
+    (item) => item.occurrenceStart,
+  );
+  let section: UpcomingSection | undefined;
+  for (const start of [...itemsByStart.keys()].sort()) {
+    const date = getDatePart(start);
+    if (section?.date !== date) {
+      section = { kind: date === time.today ? 'today' : 'later', date, items: [] };
+      sections.push(section);
+    }
+    section.items.push(...(itemsByStart.get(start) ?? []));
+  }
+  if (overdueItems.length === 0) return sections;
+  return [{ kind: 'overdue', date: time.today, items: overdueItems }, ...sections];
+}

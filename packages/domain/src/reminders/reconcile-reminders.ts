@@ -1,0 +1,64 @@
+import { getDatePart, MS_PER_HOUR } from '../calendar/calendar-date';
+import { listDoses } from '../care/doses';
+import type { PetRecords } from '../schemas/tables';
+import type { PlannedNotification, ReminderData } from './notifications';
+
+/** Android can deliver an inexact alarm this long after its trigger time. */
+const MAX_DELIVERY_DELAY_MS = MS_PER_HOUR;
+
+export interface ReconcileOptions {
+  pets: readonly PetRecords[];
+  nowMs: number;
+  /** Schedules unchanged notifications too: Android can list one whose alarm no longer exists. */
+  reschedulesAll: boolean;
+}
+
+/** Cancel first, so that the pending count stays within the platform's limit. */
+export interface ReminderChanges {
+  identifiersToCancel: string[];
+  notificationsToSchedule: PlannedNotification[];
+}
+
+function isOccurrencePending(pets: readonly PetRecords[], data: ReminderData): boolean {
+  const { table, petId, recordId, occurrenceStart } = data;
+  const records = pets.find(({ pet }) => pet.id === petId && pet.archivedOn === null);
+  if (!records) return false;
+  if (table === 'appointments') {
+    return records.appointments.some(
+      ({ id, start }) => id === recordId && start === occurrenceStart,
+    );
+  }
+  const entry = records.healthEntries.find(({ id }) => id === recordId);
+  if (!entry) return false;
+  const date = getDatePart(occurrenceStart);
+  return listDoses(records, entry, { startDate: date, endDate: date }).some(
+    (dose) => dose.occurrenceStart === occurrenceStart && !dose.log,
+  );
+}
+
+/** The changes that turn the platform's `scheduled` list into `plan`. */
+export function reconcileReminders(
+  plan: readonly PlannedNotification[],
+  scheduled: readonly PlannedNotification[],
+  { pets, nowMs, reschedulesAll }: ReconcileOptions,
+): ReminderChanges {
+  const plannedIdentifiers = new Set(plan.map(({ identifier }) => identifier));
+  const scheduledByIdentifier = new Map(scheduled.map((item) => [item.identifier, item]));
+
+  function isAwaitingDelivery({ triggerMs, data }: PlannedNotification): boolean {
+    const isRecentlyDue = triggerMs <= nowMs && nowMs - triggerMs <= MAX_DELIVERY_DELAY_MS;
+    return isRecentlyDue && data !== null && isOccurrencePending(pets, data);
+  }
+
+  function isScheduled({ identifier, triggerMs, title, body }: PlannedNotification): boolean {
+    const current = scheduledByIdentifier.get(identifier);
+    return current?.triggerMs === triggerMs && current.title === title && current.body === body;
+  }
+
+  return {
+    identifiersToCancel: scheduled
+      .filter((item) => !plannedIdentifiers.has(item.identifier) && !isAwaitingDelivery(item))
+      .map(({ identifier }) => identifier),
+    notificationsToSchedule: plan.filter((item) => reschedulesAll || !isScheduled(item)),
+  };
+}

@@ -1,0 +1,47 @@
+import { type LocalDateTime, MINUTES_PER_DAY, MS_PER_MINUTE } from '../calendar/calendar-date';
+import { toEpochMs } from '../calendar/time-zone';
+import { fromWallClockMs, toWallClockMs } from '../care/local-time';
+import { formatCount } from '../formatting/text';
+
+const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const OFFSET_UNITS = [
+  ['week', MINUTES_PER_WEEK],
+  ['day', MINUTES_PER_DAY],
+  ['hour', 60],
+] as const;
+
+/** Accepts any offset, since an imported or synced row need not use one of the options. */
+export function formatReminderOffset(offsetMin: number | null): string {
+  if (offsetMin === null) return 'None';
+  if (offsetMin === 0) return 'At time';
+  const [unit, minuteCount] = OFFSET_UNITS.find(([, size]) => offsetMin % size === 0) ?? [
+    'minute',
+    1,
+  ];
+  return `${formatCount(offsetMin / minuteCount, unit)} before`;
+}
+
+export const REMINDER_OFFSET_OPTIONS: readonly { value: number | null; label: string }[] = [
+  null,
+  0,
+  15,
+  60,
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+].map((value) => ({ value, label: formatReminderOffset(value) }));
+
+/** Subtracts on the wall clock, disregarding daylight saving. */
+export function subtractOffset(occurrenceStart: LocalDateTime, offsetMin: number): LocalDateTime {
+  return fromWallClockMs(toWallClockMs(occurrenceStart) - offsetMin * MS_PER_MINUTE);
+}
+
+/** An offset of whole days is in calendar days; any other is elapsed time. */
+export function getTriggerMs(
+  occurrenceStart: LocalDateTime,
+  offsetMin: number,
+  timeZone: string,
+): number {
+  return offsetMin % MINUTES_PER_DAY === 0
+    ? toEpochMs(subtractOffset(occurrenceStart, offsetMin), timeZone)
+    : toEpochMs(occurrenceStart, timeZone) - offsetMin * MS_PER_MINUTE;
+}

@@ -1,0 +1,64 @@
+import {
+  fromKilograms,
+  MASS_UNITS,
+  type MassUnit,
+  MAX_WEIGHT_KG,
+  toKilograms,
+} from '../../weights/units';
+import { CsvInputError, quoteText } from '../errors';
+import { type DecimalSeparator, parseNumber } from './numbers';
+
+const OUNCES_PER_POUND = 16;
+const UNIT_PATTERNS: Record<MassUnit, RegExp> = {
+  kg: /^(kg|kilo|kilogram(me)?)s?\.?$/i,
+  g: /^(g|gr|gm|gram(me)?)s?\.?$/i,
+  lb: /^(lb|pound)s?\.?$/i,
+  oz: /^(oz|ounce)s?\.?$/i,
+};
+/** Groups: amount, unit. */
+const WEIGHT_PATTERN = /^([^a-z]+)([a-z]+\.?)?$/i;
+const POUNDS_AND_OUNCES_PATTERN = /^(\d+) ?(?:lb|pound)s?[., ]*(\d[\d.,]*) ?(?:oz|ounces?)\.?$/i;
+
+export function findMassUnit(word: string): MassUnit | null {
+  return MASS_UNITS.find((unit) => UNIT_PATTERNS[unit].test(word)) ?? null;
+}
+
+export function parseMassUnit(text: string): MassUnit {
+  const unit = findMassUnit(text);
+  if (!unit) throw new CsvInputError(`${quoteText(text)} isn’t a unit. Use kg, g, lb or oz.`);
+  return unit;
+}
+
+export interface WeightCell {
+  amount: number;
+  unit: MassUnit | null;
+}
+
+export function parseWeight(text: string, separator: DecimalSeparator | null): WeightCell {
+  const [, pounds, ounces] = POUNDS_AND_OUNCES_PATTERN.exec(text) ?? [];
+  if (ounces) {
+    return {
+      amount: Number(pounds) + parseNumber(ounces, separator) / OUNCES_PER_POUND,
+      unit: 'lb',
+    };
+  }
+  const [, amount = text, unit] = WEIGHT_PATTERN.exec(text) ?? [];
+  return { amount: parseNumber(amount.trim(), separator), unit: unit ? parseMassUnit(unit) : null };
+}
+
+/** Converts to `valueKg`. A `unit` of `null` raises a question. */
+export function convertWeight(amount: number, unit: MassUnit | null): number {
+  if (!unit) {
+    throw new CsvInputError(
+      `The weight ${amount} has no unit. Choose the unit that this file uses.`,
+      'unit',
+    );
+  }
+  const valueKg = toKilograms(amount, unit);
+  if (valueKg <= 0 || valueKg > MAX_WEIGHT_KG) {
+    throw new CsvInputError(
+      `Use a weight above 0 and up to ${fromKilograms(MAX_WEIGHT_KG, unit)} ${unit}, not ${amount} ${unit}.`,
+    );
+  }
+  return valueKg;
+}

@@ -1,0 +1,112 @@
+import * as v from 'valibot';
+
+import type { DateContext } from './cells/dates';
+import type { DecimalSeparator } from './cells/numbers';
+import { parseText } from './cells/text';
+import { CSV_HEADERS, type CsvField } from './columns';
+import { resolveDateOrder, resolveDecimalSeparator, type SheetContext } from './conventions';
+import { CsvInputError } from './errors';
+
+/** Reads a value from the cells of one row, or throws `CsvInputError`. */
+export type Reader<Value> = (cells: readonly string[]) => Value;
+type Schema<Value> = v.GenericSchema<unknown, Value>;
+
+/** What people and programs write for "no value" in a column that does not hold free text. */
+const PLACEHOLDER_PATTERN = /^([-–—?]*|#?n\/?a|null|nan|none|unknown)$/i;
+/** Dates, names and amounts repeat, so each column parses a distinct cell only once. */
+const MAX_CACHE_SIZE = 20_000;
+
+export function validateValue<Value>(schema: Schema<Value>, value: unknown): Value {
+  const result = v.safeParse(schema, value);
+  if (result.success) return result.output;
+  throw new CsvInputError(value === null ? 'This can’t be empty.' : result.issues[0].message);
+}
+
+/** An unmapped field and a missing cell read as an empty cell. Errors name the column. */
+function createCellReader<Value>(
+  { sheet, mapping }: SheetContext,
+  field: CsvField,
+  parse: (cell: string) => Value,
+): Reader<Value> {
+  const columnIndex = mapping[field];
+  const header = sheet.headers[columnIndex ?? -1] ?? CSV_HEADERS[field];
+  const cache = new Map<string, Value>();
+  return (cells) => {
+    const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+    let value = cache.get(cell);
+    if (value !== undefined) return value;
+    try {
+      value = parse(cell);
+    } catch (error) {
+      if (error instanceof CsvInputError) error.message = `${header}: ${error.message}`;
+      throw error;
+    }
+    if (cache.size < MAX_CACHE_SIZE) cache.set(cell, value);
+    return value;
+  };
+}
+
+export function createTextReader<Value>(
+  context: SheetContext,
+  field: CsvField,
+  schema: Schema<Value>,
+  parse: (cell: string) => string | null = parseText,
+): Reader<Value> {
+  return createCellReader(context, field, (cell) => validateValue(schema, parse(cell)));
+}
+
+/** Passes trimmed text to `parse`. An empty cell or a placeholder reads as `null`. */
+export function createValueReader<Value>(
+  context: SheetContext,
+  field: CsvField,
+  parse: (text: string) => Value,
+): Reader<Value | null> {
+  return createCellReader(context, field, (cell) => {
+    const text = cell.replace(/^'/, '').trim();
+    return PLACEHOLDER_PATTERN.test(text) ? null : parse(text);
+  });
+}
+
+export function createNumberReader<Value>(
+  context: SheetContext,
+  field: CsvField,
+  parse: (text: string, separator: DecimalSeparator | null) => Value,
+  schema?: Schema<Value | null>,
+): Reader<Value | null> {
+  const separator =
+    context.mapping[field] === undefined ? null : resolveDecimalSeparator(context, field);
+  return createValueReader(context, field, (text) => {
+    const value = parse(text, separator);
+    return schema ? validateValue(schema, value) : value;
+  });
+}
+
+export function createDateReader<Value>(
+  context: SheetContext,
+  field: CsvField,
+  parse: (text: string, dateContext: DateContext) => Value,
+): Reader<Value | null> {
+  const { locale, timeZone, mapping } = context;
+  const dateOrder = mapping[field] === undefined ? null : resolveDateOrder(context, field);
+  return createValueReader(context, field, (text) => parse(text, { dateOrder, locale, timeZone }));
+}
+
+export function requireValue<Value>(field: CsvField, read: Reader<Value | null>): Reader<Value> {
+  return (cells) => {
+    const value = read(cells);
+    if (value === null) throw new CsvInputError(`${CSV_HEADERS[field]}: This can’t be empty.`);
+    return value;
+  };
+}
+
+/** A reader of the object whose properties `readers` read. */
+export function combineReaders<Fields extends object>(readers: {
+  [Key in keyof Fields]: Reader<Fields[Key]>;
+}): Reader<Fields> {
+  const keys = Object.keys(readers) as (keyof Fields)[];
+  return (cells) => {
+    const fields = {} as Fields;
+    for (const key of keys) fields[key] = readers[key](cells);
+    return fields;
+  };
+}

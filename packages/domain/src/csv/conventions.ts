@@ -1,0 +1,82 @@
+import { getLocaleConventions } from '../formatting/locale-conventions';
+import type { MassUnit } from '../weights/units';
+import { type DateOrder, detectDateOrder } from './cells/dates';
+import { type DecimalSeparator, detectDecimalSeparator } from './cells/numbers';
+import { findMassUnit } from './cells/weights';
+import { type ColumnMapping, normalizeHeader } from './column-mapping';
+import type { CsvField } from './columns';
+import type { CsvParseOptions } from './import-types';
+import type { CsvSheet } from './read-sheet';
+
+// Each convention is the user's choice, or else what the file proves. `null` means undetermined.
+
+export interface SheetContext extends CsvParseOptions {
+  sheet: CsvSheet;
+  mapping: ColumnMapping;
+}
+
+const DATE_FIELDS: CsvField[] = ['date', 'end', 'recurrenceStart', 'birthDate', 'archivedOn'];
+const DECIMAL_FIELDS: CsvField[] = ['cost', 'weight', 'score'];
+/** Spreadsheets delimit with semicolons exactly where the comma is the decimal separator. */
+const SEPARATOR_BY_DELIMITER: Partial<Record<string, DecimalSeparator>> = { ',': '.', ';': ',' };
+
+/** The distinct results of `detect` in the column of `field`; if none, in those of `otherFields`. */
+function collectEvidence<Value>(
+  { sheet, mapping }: SheetContext,
+  field: CsvField,
+  otherFields: readonly CsvField[],
+  detect: (cell: string) => Value | null,
+): Value[] {
+  function scanColumn(columnField: CsvField): Value[] {
+    const columnIndex = mapping[columnField];
+    if (columnIndex === undefined) return [];
+    const distinctCells = new Set(sheet.rows.map((row) => row.cells[columnIndex] ?? ''));
+    return [...distinctCells].map(detect).filter((value) => value !== null);
+  }
+  const values = scanColumn(field);
+  return [
+    ...new Set(
+      values.length > 0
+        ? values
+        : otherFields.filter((other) => other !== field).flatMap(scanColumn),
+    ),
+  ];
+}
+
+function getOnlyValue<Value>(values: readonly Value[]): Value | null {
+  return values.length === 1 ? (values[0] ?? null) : null;
+}
+
+/** The only word of the header of `field` that `findUnit` recognizes, as in "Weight (lb)". */
+export function findHeaderUnit<Unit>(
+  { sheet, mapping }: SheetContext,
+  field: CsvField,
+  findUnit: (word: string) => Unit | null,
+): Unit | null {
+  const words = normalizeHeader(sheet.headers[mapping[field] ?? -1] ?? '').split(' ');
+  return getOnlyValue(words.map(findUnit).filter((unit) => unit !== null));
+}
+
+export function resolveDateOrder(context: SheetContext, field: CsvField): DateOrder | null {
+  return (
+    context.dateOrder ?? getOnlyValue(collectEvidence(context, field, DATE_FIELDS, detectDateOrder))
+  );
+}
+
+/** Without evidence in the numbers, the locale decides unless the delimiter contradicts it. */
+export function resolveDecimalSeparator(
+  context: SheetContext,
+  field: CsvField,
+): DecimalSeparator | null {
+  if (context.decimalSeparator) return context.decimalSeparator;
+  const evidence = collectEvidence(context, field, DECIMAL_FIELDS, detectDecimalSeparator);
+  if (evidence.length > 0) return getOnlyValue(evidence);
+  const separator = getLocaleConventions(context.locale).decimalSeparator === ',' ? ',' : '.';
+  const impliedSeparator = SEPARATOR_BY_DELIMITER[context.sheet.delimiter.charAt(0)] ?? separator;
+  return impliedSeparator === separator ? separator : null;
+}
+
+/** The unit of weights whose row states none. */
+export function resolveMassUnit(context: SheetContext): MassUnit | null {
+  return context.unit ?? findHeaderUnit(context, 'weight', findMassUnit);
+}

@@ -1,0 +1,70 @@
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-browser.js';
+import { detect } from 'chardet';
+
+import { CsvInputError } from './errors';
+
+const MAX_BYTE_COUNT = 20 * 1024 * 1024;
+const SAMPLE_BYTE_COUNT = 8192;
+
+/** The encodings that the preview offers, by WHATWG name. Detection can return others too. */
+export const CSV_ENCODINGS = [
+  { encoding: 'utf-8', label: 'Unicode (UTF-8)' },
+  { encoding: 'utf-16le', label: 'Unicode (UTF-16)' },
+  { encoding: 'windows-1252', label: 'Western (Windows)' },
+  { encoding: 'macintosh', label: 'Western (Mac)' },
+  { encoding: 'windows-1250', label: 'Central European' },
+  { encoding: 'windows-1251', label: 'Cyrillic' },
+  { encoding: 'windows-1253', label: 'Greek' },
+  { encoding: 'windows-1254', label: 'Turkish' },
+  { encoding: 'shift_jis', label: 'Japanese' },
+  { encoding: 'gb18030', label: 'Simplified Chinese' },
+  { encoding: 'big5', label: 'Traditional Chinese' },
+  { encoding: 'euc-kr', label: 'Korean' },
+] as const;
+
+/** ZIP (.xlsx, .ods, .numbers) and OLE (.xls). */
+const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xD0\xCF\x11\xE0'];
+const DOCUMENT_SIGNATURES = ['%PDF', '{\\rt', '\x89PNG', '\xFF\xD8\xFF'];
+const NOT_TEXT_MESSAGE =
+  'This isn’t a CSV file. Save your spreadsheet as CSV UTF-8 and choose that file.';
+
+export interface DecodedCsv {
+  text: string;
+  /** The WHATWG name of the detected or chosen encoding. */
+  encoding: string;
+}
+
+/** Throws `CsvInputError` above the size limit. Callable before the file is read into memory. */
+export function assertCsvSize(byteCount: number): void {
+  if (byteCount > MAX_BYTE_COUNT) {
+    throw new CsvInputError('This file is larger than 20 MB. Split it into smaller files.');
+  }
+}
+
+/**
+ * chardet makes dozens of passes over its input, so it gets the block around the first non-ASCII
+ * byte. The offset is even, which keeps UTF-16 code units aligned.
+ */
+function selectSample(bytes: Uint8Array): Uint8Array {
+  const index = bytes.findIndex((byte) => byte > 0x7f);
+  const offset = Math.max(0, index - (index % 2) - SAMPLE_BYTE_COUNT / 8);
+  return bytes.subarray(offset, offset + SAMPLE_BYTE_COUNT);
+}
+
+/** Throws `CsvInputError` for an oversized or binary file. A BOM overrides `chosenEncoding`. */
+export function decodeCsv(bytes: Uint8Array, chosenEncoding?: string): DecodedCsv {
+  assertCsvSize(bytes.length);
+  const prefix = String.fromCharCode(...bytes.subarray(0, 4));
+  if (WORKBOOK_SIGNATURES.includes(prefix)) {
+    throw new CsvInputError(
+      'This is an Excel, Numbers or ZIP file. Open it, save the sheet as CSV and choose that file.',
+    );
+  }
+  const encoding = normalizeEncoding(chosenEncoding ?? detect(selectSample(bytes)) ?? '');
+  if (!encoding || DOCUMENT_SIGNATURES.some((signature) => prefix.startsWith(signature))) {
+    throw new CsvInputError(NOT_TEXT_MESSAGE);
+  }
+  const text = legacyHookDecode(bytes, encoding);
+  if (text.includes('\0')) throw new CsvInputError(NOT_TEXT_MESSAGE);
+  return { text, encoding };
+}

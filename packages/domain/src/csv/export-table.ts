@@ -1,0 +1,168 @@
+import {
+  compareChronologically,
+  getDatePart,
+  getTimePart,
+  type LocalDateTime,
+} from '../calendar/calendar-date';
+import { toLocalDateTime } from '../calendar/time-zone';
+import { listLookupOptions } from '../lookups/labels';
+import type { WeightUnit } from '../schemas/settings';
+import { LOOKUP_KINDS, type LookupKind } from '../schemas/table-fields';
+import type {
+  Appointment,
+  HealthEntry,
+  PetRecords,
+  RecordTableName,
+  TableName,
+} from '../schemas/tables';
+import { fromKilograms, toKilograms, WEIGHT_DECIMAL_COUNT } from '../weights/units';
+import { CSV_FIELDS, CSV_HEADERS } from './columns';
+import { getPlainLabel, type Household } from './household';
+import { type CellValue, writeCsv } from './write-csv';
+
+export interface CsvExportOptions {
+  locale: string;
+  weightUnit: WeightUnit;
+  /** The IANA zone in which the times of photos are written. */
+  timeZone: string;
+}
+
+const EXPORT_FIELDS = {
+  ...CSV_FIELDS,
+  healthLogs: ['pet', 'date', 'time', 'type', 'details', 'status', 'completed', 'notes', 'cost'],
+  photos: ['pet', 'date', 'time', 'caption'],
+  lookupItems: ['list', 'name'],
+} as const;
+const EXPORT_HEADERS = {
+  ...CSV_HEADERS,
+  status: 'Status',
+  completed: 'Completed',
+  caption: 'Caption',
+  list: 'List',
+};
+const LIST_NAMES: Record<LookupKind, string> = {
+  species: 'Species',
+  eventType: 'Event types',
+  apptType: 'Appointment types',
+  healthType: 'Health types',
+  group: 'Groups',
+};
+
+type ExportContext = Household & CsvExportOptions;
+/** A record's `pet` is added by `listRows`. */
+type ExportRow<Table extends TableName> = Record<
+  Exclude<(typeof EXPORT_FIELDS)[Table][number], 'pet'>,
+  CellValue
+>;
+interface DateColumns {
+  date: string;
+  time?: string;
+}
+
+function splitDateTime(dateTime: LocalDateTime): Required<DateColumns> {
+  return { date: getDatePart(dateTime), time: getTimePart(dateTime) };
+}
+
+/** Spreadsheets recognize a date-time with a space, and not with a "T". */
+function formatDateTime(dateTime: LocalDateTime | null): string | null {
+  return dateTime?.replace('T', ' ') ?? null;
+}
+
+/** The amount as it was typed in `unit`, or with as many decimals as restore `valueKg` exactly. */
+function convertLosslessly(valueKg: number, unit: WeightUnit): number {
+  const amount = fromKilograms(valueKg, unit);
+  return toKilograms(amount, unit) === valueKg
+    ? amount
+    : fromKilograms(valueKg, unit, WEIGHT_DECIMAL_COUNT);
+}
+
+function getScheduleColumns(
+  row: Appointment | HealthEntry,
+  { lookupIndex }: Household,
+): Required<DateColumns> & { type: string } {
+  return { ...splitDateTime(row.start), type: getPlainLabel(lookupIndex, row.typeId) };
+}
+
+const RECORD_MAPPERS: {
+  [Table in RecordTableName]: (
+    records: PetRecords,
+    context: ExportContext,
+  ) => readonly (ExportRow<Table> & DateColumns)[];
+} = {
+  events: ({ events }, { lookupIndex }) =>
+    events.map((row) => ({ ...row, type: getPlainLabel(lookupIndex, row.typeId) })),
+  appointments: ({ appointments }, context) =>
+    appointments.map((row) => ({ ...row, ...getScheduleColumns(row, context) })),
+  healthEntries: ({ healthEntries }, context) =>
+    healthEntries.map((row) => ({
+      ...row,
+      ...getScheduleColumns(row, context),
+      additionalTimes: row.additionalTimes.join(' '),
+      recurrenceStart:
+        row.recurrenceStart === row.start ? null : formatDateTime(row.recurrenceStart),
+    })),
+  healthLogs({ healthEntries, healthLogs }, { lookupIndex }) {
+    const entriesById = new Map(healthEntries.map((entry) => [entry.id, entry]));
+    return healthLogs.map((row) => {
+      const entry = entriesById.get(row.healthEntryId);
+      return {
+        ...row,
+        ...splitDateTime(row.occurrenceStart),
+        type: entry ? getPlainLabel(lookupIndex, entry.typeId) : null,
+        details: entry?.details ?? null,
+        completed: formatDateTime(row.completedLocalDateTime),
+      };
+    });
+  },
+  trainingEntries: ({ trainingEntries }) => trainingEntries,
+  weights: ({ weights }, { weightUnit: unit }) =>
+    weights.map(({ date, valueKg }) => ({ date, unit, weight: convertLosslessly(valueKg, unit) })),
+  photos: ({ photos }, { timeZone }) =>
+    photos.map(({ caption, takenAt }) => ({
+      caption,
+      ...splitDateTime(toLocalDateTime(Date.parse(takenAt), timeZone)),
+    })),
+};
+
+function listRows(table: TableName, context: ExportContext): CellValue[][] {
+  const { pets, lookupIndex } = context;
+  if (table === 'lookupItems') {
+    return LOOKUP_KINDS.flatMap((kind) =>
+      listLookupOptions(lookupIndex, kind).map(({ label }) => [LIST_NAMES[kind], label]),
+    );
+  }
+  if (table === 'pets') {
+    return pets.map(({ pet }) => {
+      const species = getPlainLabel(lookupIndex, pet.speciesId);
+      const row = {
+        ...pet,
+        species,
+        group: pet.groupId && getPlainLabel(lookupIndex, pet.groupId),
+      };
+      return EXPORT_FIELDS.pets.map((field) => row[field]);
+    });
+  }
+  return pets.flatMap((records) =>
+    [...RECORD_MAPPERS[table](records, context)]
+      .sort(
+        (first, second) =>
+          compareChronologically(first.date, second.date) ||
+          compareChronologically(first.time ?? '', second.time ?? ''),
+      )
+      .map((row) =>
+        EXPORT_FIELDS[table].map((field) =>
+          field === 'pet' ? records.pet.name : (row as ExportRow<RecordTableName>)[field],
+        ),
+      ),
+  );
+}
+
+/** The text of a CSV file, to be saved as UTF-8. Records are grouped by pet, the oldest first. */
+export function exportCsvTable(
+  table: TableName,
+  household: Household,
+  options: CsvExportOptions,
+): string {
+  const headers = EXPORT_FIELDS[table].map((field) => EXPORT_HEADERS[field]);
+  return writeCsv([headers, ...listRows(table, { ...household, ...options })], options.locale);
+}

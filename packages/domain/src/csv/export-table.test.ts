@@ -1,0 +1,185 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+
+import { buildHousehold } from '../../../../test/fixtures/household-rows';
+import { addDays } from '../calendar/calendar-date';
+import { REPEATS } from '../calendar/recurrence';
+import { SEXES } from '../schemas/table-fields';
+import { IMPORT_TABLE_NAMES } from './columns';
+import { decodeCsv } from './decode';
+import { exportCsvTable } from './export-table';
+import { parseCsvRows } from './parse-rows';
+import { planCsvImport } from './plan-import';
+import { readCsvSheet } from './read-sheet';
+
+const OPTIONS = { locale: 'en-US', weightUnit: 'kg', timeZone: 'Europe/Berlin' };
+const TEXT_FRAGMENTS = [
+  ...'=+-@\'",;|\t\r\n \\é🐕0\uFEFF',
+  '\r\n',
+  ', "',
+  '=1+1',
+  'Total',
+  'N/A',
+  'Pet',
+  'Date',
+  'sep=;',
+  '985112003456789',
+  '<img src=x onerror=alert(1)>',
+];
+
+const text = fc.string({ unit: fc.constantFrom(...TEXT_FRAGMENTS), minLength: 1, maxLength: 5 });
+const label = text.filter((value) => value.trim() !== '');
+const notes = fc.option(text);
+const date = fc.nat(40_000).map((dayCount) => addDays('1900-01-01', dayCount));
+const time = fc.constantFrom('00:00', '08:05', '12:00', '23:59');
+const dateTime = fc.tuple(date, time).map((parts) => parts.join('T'));
+const cost = fc.option(fc.integer({ min: 0, max: 99_999_999_999 }).map((cents) => cents / 100));
+const decimal = fc
+  .tuple(fc.integer({ min: 1, max: 999_999 }), fc.constantFrom(1e3, 1e6))
+  .map(([value, scale]) => value / scale);
+const scheduledFields = {
+  start: dateTime,
+  details: notes,
+  cost,
+  reminderOffsetMin: fc.option(fc.nat(20_000)),
+};
+const FIELD_ARBITRARIES = {
+  pets: {
+    name: label,
+    breed: notes,
+    sex: fc.constantFrom(...SEXES),
+    neutered: fc.boolean(),
+    birthDate: fc.option(date),
+    birthDateEstimated: fc.boolean(),
+    microchip: notes,
+    notes,
+    medicalAlerts: notes,
+    vetContact: notes,
+    careInstructions: notes,
+    archivedOn: fc.option(date),
+  },
+  weights: { date, valueKg: decimal },
+  events: { date, details: notes, cost },
+  appointments: { ...scheduledFields, durationMin: fc.nat(20_000), location: notes },
+  healthEntries: {
+    ...scheduledFields,
+    end: fc.constantFrom(null, '2030-01-31'),
+    repeat: fc.constantFrom(...REPEATS),
+    repeatInterval: fc.integer({ min: 1, max: 999 }),
+    additionalTimes: fc.uniqueArray(time),
+    recurrenceStart: dateTime,
+  },
+  trainingEntries: {
+    date,
+    type: label,
+    rating: fc.constantFrom(null, 1, 5),
+    score: fc.option(
+      fc.oneof(
+        decimal,
+        decimal.map((value) => -value),
+      ),
+    ),
+    comments: notes,
+    cost,
+  },
+};
+const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ar-EG');
+
+/** One lookup item and, unless `rowsByTable` has pets, one pet; both are called `name`. */
+function createHousehold(name, rowsByTable) {
+  const references = {
+    petId: 'pets0',
+    typeId: 'lookupItems0',
+    speciesId: 'lookupItems0',
+    groupId: 'lookupItems0',
+  };
+  const tables = {
+    lookupItems: [{ kind: 'healthType', label: name }],
+    pets: [{ name }],
+    ...rowsByTable,
+  };
+  return buildHousehold(
+    Object.entries(tables).flatMap(([table, rows]) =>
+      rows.map((row, index) => ({ table, row: { id: `${table}${index}`, ...references, ...row } })),
+    ),
+  );
+}
+
+describe('exportCsvTable', () => {
+  it.each(IMPORT_TABLE_NAMES)(
+    'round-trips %s between locales without formulas or duplicates',
+    (table) => {
+      const rowLists = fc.array(fc.record(FIELD_ARBITRARIES[table]), { maxLength: 4 });
+      const property = fc.property(
+        rowLists,
+        label,
+        locale,
+        locale,
+        fc.constantFrom('kg', 'lb'),
+        (rows, name, exportLocale, importLocale, weightUnit) => {
+          const household = createHousehold(name, { [table]: rows });
+          const file = exportCsvTable(table, household, {
+            ...OPTIONS,
+            locale: exportLocale,
+            weightUnit,
+          });
+          const sheet = readCsvSheet(decodeCsv(new TextEncoder().encode(file)).text);
+          const parsed = parseCsvRows(sheet, { table, locale: importLocale });
+
+          const labels = table === 'pets' ? { species: name, group: name } : { pet: name };
+          expect(parsed.errors).toEqual([]);
+          for (const row of rows)
+            expect(parsed.rows).toContainEqual(expect.objectContaining({ ...row, ...labels }));
+          expect(planCsvImport(parsed, household, {})).toMatchObject({
+            rows: [],
+            errors: [],
+            duplicateCount: rows.length,
+          });
+          const cells = Papa.parse(file, {
+            delimiter: sheet.delimiter,
+            newline: '\r\n',
+          }).data.flat();
+          expect(
+            cells.filter((cell) => /^\s*[=+@-]/.test(cell) && !/^-[\d.,]+$/.test(cell)),
+          ).toEqual([]);
+        },
+      );
+      fc.assert(property, { seed: 6, numRuns: 150 });
+    },
+  );
+
+  it.each([
+    ['en-US', 'Pet,Date,Weight,Unit\r\nRex,2020-05-07,26.5,lb'],
+    ['de-DE', 'Pet;Date;Weight;Unit\r\nRex;2020-05-07;26,5;lb'],
+  ])('writes a BOM and the separators of %s', (exportLocale, expectedText) => {
+    const household = createHousehold('Rex', {
+      weights: [{ date: '2020-05-07', valueKg: 12.020212 }],
+    });
+    expect(
+      exportCsvTable('weights', household, { ...OPTIONS, locale: exportLocale, weightUnit: 'lb' }),
+    ).toBe(`\uFEFF${expectedText}\r\n`);
+  });
+
+  it.each([
+    ['healthLogs', "Rex,2020-05-07,08:00,Rex,Insulin,done,2020-05-07 08:10,'=1+1,2.5"],
+    ['photos', 'Rex,2020-05-08,00:30,Asleep'],
+    ['lookupItems', 'Health types,Rex'],
+  ])('writes %s with labels in place of ids', (table, expectedLine) => {
+    const household = createHousehold('Rex', {
+      healthEntries: [{ details: 'Insulin' }],
+      healthLogs: [
+        {
+          healthEntryId: 'healthEntries0',
+          occurrenceStart: '2020-05-07T08:00',
+          status: 'done',
+          completedLocalDateTime: '2020-05-07T08:10',
+          notes: '=1+1',
+          cost: 2.5,
+        },
+      ],
+      photos: [{ caption: 'Asleep', takenAt: '2020-05-07T22:30:00.000Z' }],
+    });
+    expect(exportCsvTable(table, household, OPTIONS).split('\r\n')[1]).toBe(expectedLine);
+  });
+});

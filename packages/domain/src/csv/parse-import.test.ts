@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseCsvImport } from './parse-import';
+
+const parseFile = (content, options = {}) =>
+  parseCsvImport(new Uint8Array(Buffer.from(content)), {
+    table: 'events',
+    locale: 'en-US',
+    ...options,
+  });
+
+const CLEAN_FILE =
+  'Pet,Date,Type,Details,Cost\nZoé,2020-05-07,Food,"Pâté, 2 tins",12.5\nRex,2020-05-27,Grooming,,30\n';
+const EUROPEAN_FILE =
+  'Pet;Date;Type;Details;Cost\r\nZoé;07.05.2020;Food;Pâté, 2 tins;12,50 €\r\nRex;27.05.20;Grooming;;30,-\r\n';
+const EXPECTED_ROWS = [
+  { pet: 'Zoé', date: '2020-05-07', type: 'Food', details: 'Pâté, 2 tins', cost: 12.5 },
+  { pet: 'Rex', date: '2020-05-27', type: 'Grooming', details: null, cost: 30 },
+];
+
+describe('file forms', () => {
+  it.each([
+    ['UTF-8', CLEAN_FILE],
+    ['UTF-8 with a BOM', `\uFEFF${CLEAN_FILE}`],
+    ['UTF-16LE', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le')],
+    ['UTF-16LE without a BOM', Buffer.from(CLEAN_FILE, 'utf16le')],
+    ['UTF-16BE', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le').swap16()],
+    ['Windows-1252', Buffer.from(CLEAN_FILE, 'latin1')],
+    ['semicolons and decimal commas', EUROPEAN_FILE],
+    ['tabs', EUROPEAN_FILE.replaceAll(';', '\t')],
+    ['a sep= line', `sep=;\r\n${EUROPEAN_FILE}`],
+    ['CR line endings', CLEAN_FILE.replaceAll('\n', '\r')],
+    ['mixed line endings', CLEAN_FILE.replace('\n', '\r\n')],
+    ['empty rows', `\n${CLEAN_FILE.replaceAll('\n', '\n,,,,\n\n')}`],
+    ['title rows', `Pet costs, by date;;;;\r\nExported;2020-06-01\r\n\r\n${EUROPEAN_FILE}`],
+    ['a total row', `${CLEAN_FILE}Total,,,,$42.50\n`],
+    ['a repeated header', CLEAN_FILE.replace('Rex', 'Pet,Date,Type,Details,Cost\nRex')],
+    ['spaces after delimiters', CLEAN_FILE.replace(/,(?! )/g, ', ')],
+    [
+      'other header names',
+      CLEAN_FILE.replace(/.*/, ' PET NAME ,event_date,Category,notes,Price ($)'),
+    ],
+  ])('reads %s like the clean file', (_, content) => {
+    expect(parseFile(content)).toEqual({ rows: EXPECTED_ROWS, errors: [] });
+  });
+
+  it('detects the encoding from a character far into the file', () => {
+    const content = `Pet,Date\n${'Rex,2020-05-07\n'.repeat(2000)}Zoé,2020-05-07\n`;
+    expect(parseFile(content).rows.at(-1).pet).toBe('Zoé');
+  });
+
+  it('applies the chosen encoding, mapping and pet to a file without a header', () => {
+    const options = { encoding: 'macintosh', mapping: { date: 0, details: 1 }, pet: 'Rex' };
+    expect(parseFile(Buffer.from('2020-05-07,Caf\x8E\n', 'latin1'), options).rows).toEqual([
+      { pet: 'Rex', date: '2020-05-07', type: 'Other', details: 'Café', cost: null },
+    ]);
+  });
+});
+
+describe('refused files', () => {
+  it.each(
+    [
+      ['Excel', 'PK\x03\x04\x14\x00'],
+      ['Excel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+      ['isn’t a CSV file', '%PDF-1.7'],
+      ['isn’t a CSV file', Buffer.from('00000018667479706865696300000000', 'hex')],
+      ['empty', ''],
+      ['No column was found for Date', 'Pet,Cost\nRex,1\n'],
+      ['20 MB', Buffer.alloc(20 * 1024 * 1024 + 1)],
+      ['100,000 rows', `Pet,Date\n${'Rex,2020-05-07\n'.repeat(100_001)}`],
+    ].map(([cause, content]) => ({ cause, getContent: () => content })),
+  )('names the cause: $cause', ({ cause, getContent }) => {
+    expect(parseFile(getContent())).toMatchObject({
+      rows: [],
+      errors: [{ lineNumber: null, message: expect.stringContaining(cause) }],
+    });
+  });
+});
+
+describe('invalid rows', () => {
+  it('reports the line in the file and the cause, and keeps the valid rows', () => {
+    const { rows, errors } = parseFile(
+      [
+        'sep=,',
+        'Pet,Date,Details,Cost',
+        'Rex,2020-05-07,"two\r\nlines",1',
+        '',
+        'Rex,2020-02-30,,1',
+        'Rex,2020-05-07,,12,50',
+        ',2020-05-07,,1',
+        'Rex,2020-05-07,"open,1',
+        'Rex,2020-05-08,,1',
+        '',
+      ].join('\r\n'),
+    );
+    expect(rows).toHaveLength(1);
+    expect(errors).toEqual([
+      { lineNumber: 6, message: expect.stringContaining('Date: “2020-02-30” isn’t a date') },
+      { lineNumber: 7, message: expect.stringContaining('more values than there are columns') },
+      { lineNumber: 8, message: 'Pet: This can’t be empty.' },
+      { lineNumber: 9, message: expect.stringContaining('lines 9 to 10') },
+    ]);
+  });
+});

@@ -1,0 +1,179 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseCsvRows } from './parse-rows';
+import { readCsvSheet } from './read-sheet';
+
+const REQUIRED_CELLS = {
+  pets: { Name: 'Rex', Species: 'Dog' },
+  trainingEntries: { Date: '2020-05-07', Type: 'Sit' },
+};
+
+/** Parses one row for each object of header and cell in `records`. */
+function parseRecords(table, records, { delimiter = '\t', ...options } = {}) {
+  const rows = records.map((record) => ({
+    ...(REQUIRED_CELLS[table] ?? { Pet: 'Rex', Date: '2020-05-07' }),
+    ...record,
+  }));
+  const lines = [Object.keys(rows[0]), ...rows.map(Object.values)].map((cells) =>
+    cells.join(delimiter),
+  );
+  return parseCsvRows(readCsvSheet(lines.join('\n')), { table, locale: 'en-US', ...options });
+}
+
+const parseColumn = (table, header, cells, options) =>
+  parseRecords(
+    table,
+    cells.map((cell) => ({ [header]: cell })),
+    options,
+  );
+
+describe('dates', () => {
+  it.each([
+    '2020-05-07',
+    '7 May 2020',
+    'May 7, 2020',
+    '07.05.2020',
+    '7. 5. 20',
+    '2020/5/7',
+    '20200507',
+    '07-May-20',
+    'Thursday, May 7th, 2020',
+    '7. Mai 2020',
+    '2020-05-07 00:00:00',
+    '2020-05-07T00:00:00.000Z',
+  ])('reads %s', (text) => {
+    const options = { locale: 'de-DE', timeZone: 'America/New_York' };
+    expect(parseColumn('events', 'Date', [text], options).rows).toMatchObject([
+      { date: '2020-05-07' },
+    ]);
+  });
+
+  it.each([
+    [['03/04/2020', '25/04/2020'], undefined, '2020-04-03'],
+    [['3/4/20', '4/25/20 3:00 PM'], undefined, '2020-03-04'],
+    [['03/04/2020'], 'monthFirst', '2020-03-04'],
+    [['03/04/98'], 'dayFirst', '1998-04-03'],
+    [['20/04/03'], 'yearFirst', '2020-04-03'],
+  ])('reads %j with dateOrder %s from %s', (cells, dateOrder, date) => {
+    const { rows, errors } = parseColumn('events', 'Date', cells, { dateOrder });
+    expect([rows[0].date, errors]).toEqual([date, []]);
+  });
+
+  it.each([
+    [['03/04/2020', '05/04/2020']],
+    [['03/04/2020', '25/04/2020', '04/25/2020']],
+    [['03/04/2020', '45/04/2020']],
+  ])('asks once for the order of %j', (cells) => {
+    expect(parseColumn('events', 'Date', cells)).toMatchObject({
+      rows: [],
+      errors: [{ lineNumber: 2, question: 'dateOrder' }],
+    });
+  });
+});
+
+describe('decimal separator', () => {
+  it.each([
+    [['1,234'], { locale: 'en-US' }, 1234],
+    [['1,234'], { locale: 'de-DE' }, 1.234],
+    [['1,234', '4,2'], { locale: 'en-US' }, 1.234],
+    [['1.234', '4.2'], { locale: 'de-DE' }, 1.234],
+    [['1.234', '1.234,50'], { locale: 'en-US' }, 1234],
+    [['1,234'], { delimiter: ';', decimalSeparator: ',' }, 1.234],
+  ])('reads %j with %j from %d', (cells, options, score) => {
+    expect(parseColumn('trainingEntries', 'Score', cells, options).rows[0].score).toBe(score);
+  });
+
+  it('takes evidence from another column', () => {
+    expect(parseRecords('trainingEntries', [{ Score: '1,234', Cost: '9,50' }]).rows[0].score).toBe(
+      1.234,
+    );
+  });
+
+  it.each([
+    [['1,234', '4,2', '4.2'], {}],
+    [['1,234'], { delimiter: ';' }],
+    [['1.234'], { delimiter: ',', locale: 'de-DE' }],
+  ])('asks about %j with %j', (cells, options) => {
+    expect(parseColumn('trainingEntries', 'Score', cells, options).errors).toMatchObject([
+      { question: 'decimalSeparator' },
+    ]);
+  });
+});
+
+describe('values', () => {
+  it.each([
+    ['pets', { Sex: 'M' }, { sex: 'male', neutered: false }],
+    ['pets', { Sex: 'female' }, { sex: 'female', neutered: false }],
+    ['pets', { Sex: 'Spayed' }, { sex: 'female', neutered: true }],
+    ['pets', { Sex: '' }, { sex: 'unknown', neutered: false }],
+    ['pets', { Gender: 'Male (not neutered)' }, { sex: 'male', neutered: false }],
+    ['pets', { Sex: 'M/N', DOB: 'n/a' }, { sex: 'male', neutered: true, birthDate: null }],
+    ['pets', { Name: 'Total' }, { name: 'Total' }],
+    ['weights', { 'Weight (lb)': '4,2 kg' }, { valueKg: 4.2 }],
+    ['weights', { 'Weight (lb)': '35 g' }, { valueKg: 0.035 }],
+    ['weights', { 'Weight (lb)': '9.5' }, { valueKg: 4.309133 }],
+    ['weights', { Weight: '9 lbs 8 oz' }, { valueKg: 4.309133 }],
+    ['weights', { Weight: '35', Unit: 'grams' }, { valueKg: 0.035 }],
+    ['weights', { valueKg: '4.2' }, { valueKg: 4.2 }],
+    ['events', { Cost: '$1,234.50' }, { cost: 1234.5 }],
+    ['events', { Cost: '1 234,50 EUR' }, { cost: 1234.5 }],
+    ['events', { Cost: ' $ -   ' }, { cost: 0 }],
+    ['events', { Cost: '0.30000000000000004' }, { cost: 0.3 }],
+    ['appointments', { Time: '12:05 AM' }, { start: '2020-05-07T00:05', durationMin: 30 }],
+    ['appointments', { Time: '3:15:59\u202Fp.m.' }, { start: '2020-05-07T15:15' }],
+    ['appointments', { Date: 'May 7, 2020 at 3pm' }, { start: '2020-05-07T15:00' }],
+    ['appointments', { Date: '2020-05-07T22:30:00Z' }, { start: '2020-05-08T00:30' }],
+    [
+      'appointments',
+      { 'Duration (hours)': '1.5', Reminder: '1 day before' },
+      { durationMin: 90, reminderOffsetMin: 1440 },
+    ],
+    ['appointments', { Duration: '1 h 30 min' }, { durationMin: 90 }],
+    [
+      'healthEntries',
+      { Frequency: 'Every 12 weeks' },
+      { repeat: 'weekly', repeatInterval: 12, recurrenceStart: '2020-05-07T09:00' },
+    ],
+    [
+      'healthEntries',
+      { 'Additional times': '2 PM, 8:00 PM' },
+      { additionalTimes: ['14:00', '20:00'] },
+    ],
+    ['trainingEntries', { Rating: '4/5', Score: '-2.5' }, { rating: 4, score: -2.5 }],
+  ])('reads %s with %j', (table, record, expectedFields) => {
+    expect(parseRecords(table, [record], { timeZone: 'Europe/Berlin' })).toMatchObject({
+      rows: [expectedFields],
+      errors: [],
+    });
+  });
+
+  it.each([
+    ['pets', { Microchip: '9.85112E+14' }, 'shortened'],
+    ['pets', { Sex: 'blue' }, 'Male, Female or Unknown'],
+    ['weights', { Weight: '0 kg' }, 'up to 1000 kg'],
+    ['weights', { Weight: '2205 lb' }, 'up to 2204.62 lb'],
+    ['weights', { Weight: '2 st' }, 'isn’t a unit'],
+    ['events', { Cost: '12abc' }, 'isn’t a number'],
+    ['events', { Cost: '-$5' }, 'from 0'],
+    ['events', { Date: '43958' }, 'Format the column as dates'],
+    ['events', { Type: 'x'.repeat(201) }, '200 characters'],
+    ['appointments', { Time: '0.25' }, 'isn’t a time'],
+    ['appointments', { Time: '13:00 AM' }, 'isn’t a time'],
+    ['healthEntries', { Until: '2020-05-06' }, 'before the start date'],
+    ['healthEntries', { Repeat: 'every 0 days' }, 'from 1 to 999'],
+    ['trainingEntries', { Rating: '6' }, 'from 1 to 5'],
+  ])('rejects %s with %j', (table, record, cause) => {
+    expect(parseRecords(table, [record])).toMatchObject({
+      rows: [],
+      errors: [{ lineNumber: 2, message: expect.stringContaining(cause) }],
+    });
+  });
+
+  it('asks once for a unit that the file does not state', () => {
+    expect(parseColumn('weights', 'Weight', ['35', '36'])).toMatchObject({
+      rows: [],
+      errors: [{ question: 'unit' }],
+    });
+    expect(parseColumn('weights', 'Weight', ['35'], { unit: 'g' }).rows[0].valueKg).toBe(0.035);
+  });
+});

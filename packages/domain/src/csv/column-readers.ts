@@ -4,7 +4,12 @@ import type { DateContext } from './cells/dates';
 import type { DecimalSeparator } from './cells/numbers';
 import { parseText } from './cells/text';
 import { CSV_HEADERS, type CsvField } from './columns';
-import { resolveDateOrder, resolveDecimalSeparator, type SheetContext } from './conventions';
+import {
+  resolveDateOrder,
+  resolveDecimalSeparator,
+  resolveDottedDateOrder,
+  type SheetContext,
+} from './conventions';
 import { CsvInputError } from './errors';
 
 /** Reads a value from the cells of one row, or throws `CsvInputError`. */
@@ -13,6 +18,8 @@ type Schema<Value> = v.GenericSchema<unknown, Value>;
 
 /** What people and programs write for "no value" in a column that does not hold free text. */
 const PLACEHOLDER_PATTERN = /^([-–—?]*|#?n\/?a|null|nan|none|unknown)$/i;
+/** The forms of ASCII characters that East Asian keyboards type. */
+const FULLWIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 /** Dates, names and amounts repeat, so each column parses a distinct cell only once. */
 const MAX_CACHE_SIZE = 20_000;
 
@@ -30,19 +37,27 @@ function createCellReader<Value>(
 ): Reader<Value> {
   const columnIndex = mapping[field];
   const header = sheet.headers[columnIndex ?? -1] ?? CSV_HEADERS[field];
-  const cache = new Map<string, Value>();
+  const cache = new Map<string, Value | CsvInputError>();
+
+  function tryParse(cell: string): Value | CsvInputError {
+    try {
+      return parse(cell);
+    } catch (error) {
+      if (!(error instanceof CsvInputError)) throw error;
+      error.message = `${header}: ${error.message}`;
+      return error;
+    }
+  }
+
   return (cells) => {
     const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
-    let value = cache.get(cell);
-    if (value !== undefined) return value;
-    try {
-      value = parse(cell);
-    } catch (error) {
-      if (error instanceof CsvInputError) error.message = `${header}: ${error.message}`;
-      throw error;
+    let result = cache.get(cell);
+    if (result === undefined) {
+      result = tryParse(cell);
+      if (cache.size < MAX_CACHE_SIZE) cache.set(cell, result);
     }
-    if (cache.size < MAX_CACHE_SIZE) cache.set(cell, value);
-    return value;
+    if (result instanceof CsvInputError) throw result;
+    return result;
   };
 }
 
@@ -62,7 +77,10 @@ export function createValueReader<Value>(
   parse: (text: string) => Value,
 ): Reader<Value | null> {
   return createCellReader(context, field, (cell) => {
-    const text = cell.replace(/^'/, '').trim();
+    const text = cell
+      .replace(/^'/, '')
+      .replace(FULLWIDTH_PATTERN, (match) => match.normalize('NFKC'))
+      .trim();
     return PLACEHOLDER_PATTERN.test(text) ? null : parse(text);
   });
 }
@@ -88,7 +106,9 @@ export function createDateReader<Value>(
 ): Reader<Value | null> {
   const { locale, timeZone, mapping } = context;
   const dateOrder = mapping[field] === undefined ? null : resolveDateOrder(context, field);
-  return createValueReader(context, field, (text) => parse(text, { dateOrder, locale, timeZone }));
+  const dottedDateOrder = resolveDottedDateOrder(context, field);
+  const dateContext = { dateOrder, dottedDateOrder, locale, timeZone };
+  return createValueReader(context, field, (text) => parse(text, dateContext));
 }
 
 export function requireValue<Value>(field: CsvField, read: Reader<Value | null>): Reader<Value> {

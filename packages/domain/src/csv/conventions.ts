@@ -63,6 +63,15 @@ export function resolveDateOrder(context: SheetContext, field: CsvField): DateOr
   );
 }
 
+/** Dotted dates are day first, unless one of them is a date only with the month first. */
+export function resolveDottedDateOrder(context: SheetContext, field: CsvField): DateOrder | null {
+  const evidence = collectEvidence(context, field, [], (cell) =>
+    /^\s*\d\d?\./.test(cell) ? detectDateOrder(cell.replaceAll('.', '/')) : null,
+  );
+  const isContradicted = evidence.includes('monthFirst') || context.dateOrder === 'yearFirst';
+  return isContradicted ? (context.dateOrder ?? null) : 'dayFirst';
+}
+
 /** Without evidence in the numbers, the locale decides unless the delimiter contradicts it. */
 export function resolveDecimalSeparator(
   context: SheetContext,

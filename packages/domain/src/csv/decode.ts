@@ -4,7 +4,9 @@ import { detect } from 'chardet';
 import { CsvInputError } from './errors';
 
 const MAX_BYTE_COUNT = 20 * 1024 * 1024;
-const SAMPLE_BYTE_COUNT = 8192;
+const BLOCK_BYTE_COUNT = 2048;
+/** chardet ranks UTF-8 below Windows-1252 in English text with fewer than 4 non-ASCII characters. */
+const BLOCK_REPEAT_COUNT = 4;
 
 /** The encodings that the preview offers, by WHATWG name. Detection can return others too. */
 export const CSV_ENCODINGS = [
@@ -41,14 +43,24 @@ export function assertCsvSize(byteCount: number): void {
   }
 }
 
+function isContinuationByte(byte = 0): boolean {
+  return (byte & 0xc0) === 0x80;
+}
+
 /**
  * chardet makes dozens of passes over its input, so it gets the block around the first non-ASCII
- * byte. The offset is even, which keeps UTF-16 code units aligned.
+ * byte. Its bounds split neither a UTF-16 code unit at the start nor a UTF-8 sequence at the end.
  */
 function selectSample(bytes: Uint8Array): Uint8Array {
   const index = bytes.findIndex((byte) => byte > 0x7f);
-  const offset = Math.max(0, index - (index % 2) - SAMPLE_BYTE_COUNT / 8);
-  return bytes.subarray(offset, offset + SAMPLE_BYTE_COUNT);
+  const offset = Math.max(0, index - (index % 2) - BLOCK_BYTE_COUNT / 8);
+  let endOffset = offset + BLOCK_BYTE_COUNT;
+  for (let count = 0; count < 3 && isContinuationByte(bytes[endOffset]); count += 1) endOffset += 1;
+  const block = bytes.subarray(offset, endOffset);
+  const sample = new Uint8Array(block.length * BLOCK_REPEAT_COUNT);
+  for (let count = 0; count < BLOCK_REPEAT_COUNT; count += 1)
+    sample.set(block, count * block.length);
+  return sample;
 }
 
 /** Throws `CsvInputError` for an oversized or binary file. A BOM overrides `chosenEncoding`. */

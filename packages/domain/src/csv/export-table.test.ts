@@ -89,11 +89,10 @@ const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ar-
 /** One lookup item and, unless `rowsByTable` has pets, one pet; both are called `name`. */
 function createHousehold(name, rowsByTable) {
   const references = {
-    petId: 'pets0',
-    typeId: 'lookupItems0',
-    speciesId: 'lookupItems0',
-    groupId: 'lookupItems0',
+    pets: { speciesId: 'lookupItems0', groupId: 'lookupItems0' },
+    weights: { petId: 'pets0' },
   };
+  const recordReferences = { petId: 'pets0', typeId: 'lookupItems0' };
   const tables = {
     lookupItems: [{ kind: 'healthType', label: name }],
     pets: [{ name }],
@@ -101,7 +100,10 @@ function createHousehold(name, rowsByTable) {
   };
   return buildHousehold(
     Object.entries(tables).flatMap(([table, rows]) =>
-      rows.map((row, index) => ({ table, row: { id: `${table}${index}`, ...references, ...row } })),
+      rows.map((row, index) => ({
+        table,
+        row: { id: `${table}${index}`, ...(references[table] ?? recordReferences), ...row },
+      })),
     ),
   );
 }

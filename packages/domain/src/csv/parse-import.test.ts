@@ -44,9 +44,37 @@ describe('file forms', () => {
     expect(parseFile(content)).toEqual({ rows: EXPECTED_ROWS, errors: [] });
   });
 
+  it.each(['utf8', 'latin1'])(
+    'reads English prose in %s whose only accent ends the file',
+    (encoding) => {
+      const details = 'And then he went to the vet for the annual vaccination and to the café';
+      expect(
+        parseFile(Buffer.from(`Pet,Date,Details\nRex,2020-05-07,${details}`, encoding)).rows,
+      ).toMatchObject([{ details }]);
+    },
+  );
+
+  it.each(['', 'a', 'ab'])(
+    'detects UTF-8 wherever the sample ends, after the prefix "%s"',
+    (prefix) => {
+      const details = prefix + '猫'.repeat(3000);
+      expect(parseFile(`Pet,Date,Details\nRex,2020-05-07,${details}`).rows).toMatchObject([
+        { details },
+      ]);
+    },
+  );
+
   it('detects the encoding from a character far into the file', () => {
     const content = `Pet,Date\n${'Rex,2020-05-07\n'.repeat(2000)}Zoé,2020-05-07\n`;
     expect(parseFile(content).rows.at(-1).pet).toBe('Zoé');
+  });
+
+  it('takes no data row for the header when the headers are unknown', () => {
+    const content = 'Datum,Wer,Was,\n2020-05-07,Rex,Food,\n2020-05-08,Cat,Medication,x\n';
+    expect(parseFile(content, { mapping: { date: 0, pet: 1 } })).toMatchObject({
+      rows: [{ pet: 'Rex' }, { pet: 'Cat' }],
+      errors: [],
+    });
   });
 
   it('applies the chosen encoding, mapping and pet to a file without a header', () => {

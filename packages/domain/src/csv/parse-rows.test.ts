@@ -52,6 +52,8 @@ describe('dates', () => {
     [['03/04/2020', '25/04/2020'], undefined, '2020-04-03'],
     [['3/4/20', '4/25/20 3:00 PM'], undefined, '2020-03-04'],
     [['03/04/2020'], 'monthFirst', '2020-03-04'],
+    [['03.04.2020'], 'monthFirst', '2020-04-03'],
+    [['03.04.2020', '04.25.2020'], 'monthFirst', '2020-03-04'],
     [['03/04/98'], 'dayFirst', '1998-04-03'],
     [['20/04/03'], 'yearFirst', '2020-04-03'],
   ])('reads %j with dateOrder %s from %s', (cells, dateOrder, date) => {
@@ -62,7 +64,7 @@ describe('dates', () => {
   it.each([
     [['03/04/2020', '05/04/2020']],
     [['03/04/2020', '25/04/2020', '04/25/2020']],
-    [['03/04/2020', '45/04/2020']],
+    [['03.04.2020', '04.25.2020']],
   ])('asks once for the order of %j', (cells) => {
     expect(parseColumn('events', 'Date', cells)).toMatchObject({
       rows: [],
@@ -115,6 +117,8 @@ describe('values', () => {
     ['weights', { Weight: '9 lbs 8 oz' }, { valueKg: 4.309133 }],
     ['weights', { Weight: '35', Unit: 'grams' }, { valueKg: 0.035 }],
     ['weights', { valueKg: '4.2' }, { valueKg: 4.2 }],
+    ['weights', { kg: '3.5E-02' }, { valueKg: 0.035 }],
+    ['events', { Cost: '１２．５' }, { cost: 12.5 }],
     ['events', { Cost: '$1,234.50' }, { cost: 1234.5 }],
     ['events', { Cost: '1 234,50 EUR' }, { cost: 1234.5 }],
     ['events', { Cost: ' $ -   ' }, { cost: 0 }],

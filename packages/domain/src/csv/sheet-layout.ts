@@ -7,7 +7,7 @@ const SAMPLE_LENGTH = 32_768;
 const SAMPLE_ROW_COUNT = 30;
 /** Excel's delimiter declaration on the first line. */
 export const SEPARATOR_LINE_PATTERN = /^"?sep=([^"\r\n\uFEFF])"?[,;\t]*(?=[\r\n])/i;
-const NUMERIC_DATE_PATTERN = /\d[-/.]\w{1,3}[-/.]\d/;
+const DATE_PATTERN = /^\s*(\d+[-/. ]+\w+[-/. ]+\d|[a-z]+\.? \d+,? \d{4})/i;
 
 export interface SheetLayout {
   delimiter: string;
@@ -27,19 +27,27 @@ export function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }
 
-function findMaxIndex(values: readonly number[]): number {
-  return values.indexOf(Math.max(...values));
+function containsDate(cells: readonly string[]): boolean {
+  return cells.some((cell) => DATE_PATTERN.test(cell));
+}
+
+/** The first row that fills more than half of the table's width, which a title does not. */
+function findFirstWideRowIndex(rows: readonly string[][]): number {
+  const widths = rows.map((cells) => cells.filter(isFilled).length);
+  const maxWidth = Math.max(...widths);
+  return widths.findIndex((width) => width > maxWidth / 2);
 }
 
 function evaluateDelimiter(sample: string, delimiter: string): LayoutCandidate {
   const { data, meta } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' });
   const rows = data.slice(0, SAMPLE_ROW_COUNT);
-  const knownCounts = rows.map(countKnownHeaders);
-  // A single known name can be a title ("Weight") or a value ("Dog"), so the widest row decides.
-  const hasKnownHeader = knownCounts.some((count) => count > 1);
-  const firstRowIndex = findMaxIndex(
-    hasKnownHeader ? knownCounts : rows.map((cells) => cells.filter(isFilled).length),
-  );
+  const knownCounts = rows.map((cells) => (containsDate(cells) ? 0 : countKnownHeaders(cells)));
+  const knownHeaderCount = Math.max(...knownCounts);
+  // A single known name can be a title ("Weight") or a value ("Dog").
+  const hasKnownHeader = knownHeaderCount > 1;
+  const firstRowIndex = hasKnownHeader
+    ? knownCounts.indexOf(knownHeaderCount)
+    : findFirstWideRowIndex(rows);
   const firstRow = rows[firstRowIndex] ?? [];
   // In `a, "b, c"` the quote opens a cell only if the space counts as part of the delimiter.
   const isPadded =
@@ -49,8 +57,8 @@ function evaluateDelimiter(sample: string, delimiter: string): LayoutCandidate {
     // Splitting CRLF at LF also reads files that mix the two.
     newline: meta.linebreak === '\r' ? '\r' : '\n',
     firstRowIndex,
-    hasHeader: hasKnownHeader || !firstRow.some((cell) => NUMERIC_DATE_PATTERN.test(cell)),
-    knownHeaderCount: hasKnownHeader ? Math.max(...knownCounts) : 0,
+    hasHeader: !containsDate(firstRow),
+    knownHeaderCount: hasKnownHeader ? knownHeaderCount : 0,
     alignedRowCount: rows.filter(({ length }) => length > 1 && length === firstRow.length).length,
   };
 }

@@ -98,7 +98,7 @@ describe('exportCalendar', () => {
 
   it('expands random schedules to the occurrences of the app', () => {
     fc.assert(fc.property(schedules, expectSameOccurrences), { seed: 6, numRuns: 150 });
-  }, 30_000);
+  });
 
   it('writes an appointment in floating time, with its alarm and escaped text', () => {
     const details = `Fasting; no food,\r\nEND:VEVENT ${'🐕'.repeat(40)} C:\\new`;

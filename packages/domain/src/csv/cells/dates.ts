@@ -16,6 +16,8 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 export interface DateContext {
   /** With `null`, a date that depends on the order raises a question. */
   dateOrder: DateOrder | null;
+  /** The order of dates such as 07.05.2020. */
+  dottedDateOrder: DateOrder | null;
   locale: string;
   timeZone: string | undefined;
 }
@@ -49,7 +51,9 @@ export function detectDateOrder(cell: string): DateOrder | null {
   return Number(second) > 12 && buildDate(year, first, second) ? 'monthFirst' : null;
 }
 
-function findDate(text: string, { dateOrder, locale }: DateContext): CalendarDate | null {
+function findDate(text: string, context: DateContext): CalendarDate | null {
+  const { locale } = context;
+  const dateOrder = /\d\./.test(text) ? context.dottedDateOrder : context.dateOrder;
   const parts = text
     .replace(WEEKDAY_PATTERN, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
@@ -65,7 +69,7 @@ function findDate(text: string, { dateOrder, locale }: DateContext): CalendarDat
     return buildDate(first, toMonth(second), third);
   }
   const dayFirstDate = buildDate(third, toMonth(second), first);
-  if (dateOrder === 'dayFirst' || !/\d/.test(second) || /\d\./.test(text)) return dayFirstDate;
+  if (dateOrder === 'dayFirst' || !/\d/.test(second)) return dayFirstDate;
   const monthFirstDate = buildDate(third, first, second);
   if (dateOrder === 'monthFirst' || dayFirstDate === monthFirstDate) return monthFirstDate;
   throw new CsvInputError(

@@ -6,6 +6,8 @@ export type DecimalSeparator = '.' | ',';
 /** For each decimal separator, a locale that groups digits with the other one. */
 const LOCALE_BY_SEPARATOR = { '.': 'en-US', ',': 'de-DE' };
 const AMBIGUOUS_NUMBER_PATTERN = /^[-−+]?[1-9]\d{0,2}[.,]\d{3}$/;
+/** A spreadsheet's scientific format, as in 3.5E-02. */
+export const SCIENTIFIC_PATTERN = /^-?\d([.,]\d+)?E[+-]\d\d$/i;
 /** Enough to keep every typed digit, and to drop a formula's error, as in 0.30000000000000004. */
 const SIGNIFICANT_DECIMAL_COUNT = 6;
 
@@ -31,7 +33,9 @@ export function parseNumber(text: string, separator: DecimalSeparator | null): n
       'decimalSeparator',
     );
   }
-  const value = parseDecimal(text, LOCALE_BY_SEPARATOR[separator ?? '.']);
+  const value = SCIENTIFIC_PATTERN.test(text)
+    ? Number(text.replace(',', '.'))
+    : parseDecimal(text, LOCALE_BY_SEPARATOR[separator ?? '.']);
   if (value === null) throw new CsvInputError(`${quoteText(text)} isn’t a number.`);
   return roundToDecimals(value, SIGNIFICANT_DECIMAL_COUNT);
 }

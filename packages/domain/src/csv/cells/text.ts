@@ -1,4 +1,5 @@
 import { CsvInputError, quoteText } from '../errors';
+import { SCIENTIFIC_PATTERN } from './numbers';
 
 /**
  * Text that a spreadsheet would evaluate (a formula, or digits that it would round or strip of
@@ -23,7 +24,7 @@ export function parseText(cell: string): string | null {
 }
 
 export function parseMicrochip(cell: string): string | null {
-  if (/^\d([.,]\d+)?E\+\d+$/i.test(cell.trim())) {
+  if (SCIENTIFIC_PATTERN.test(cell.trim())) {
     throw new CsvInputError(
       `The spreadsheet shortened this number to ${quoteText(cell)}. Format the column as text and enter it again.`,
     );

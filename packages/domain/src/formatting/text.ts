@@ -18,3 +18,10 @@ export function formatList(items: readonly string[]): string {
 export function getFirstLine(text: string | null): string | null {
   return text?.match(/\S.*/)?.[0].trimEnd() ?? null;
 }
+
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+/** Alphabetical comparator that ignores case and orders "Kitten 2" before "Kitten 10". */
+export function compareText(first: string, second: string): number {
+  return collator.compare(first, second);
+}

@@ -129,3 +129,9 @@ export const rowSchemas: { [Table in TableName]: v.GenericSchema<unknown, Row<Ta
   weights: createRowSchema(weightFields),
   photos: createRowSchema(photoFields),
 };
+
+/** Throws a `ValiError` if `input` is not a valid row of `table`. */
+export function parseRow<Table extends TableName>(table: Table, input: unknown): Row<Table> {
+  const schema: v.GenericSchema<unknown, Row<Table>> = rowSchemas[table];
+  return v.parse(schema, input);
+}

@@ -1,0 +1,11 @@
+/** Durable string storage. A write is atomic for its one key; nothing spans keys. */
+export interface KeyValueStorage {
+  /**
+   * Resolves once this process is the only writer. Calls `onBlocked` if another process, such as a
+   * second browser tab, holds the storage.
+   */
+  open: (onBlocked: () => void) => Promise<void>;
+  /** Every entry. The value is `null` for a key that exists but cannot be read. */
+  readAll: () => Promise<Map<string, string | null>>;
+  write: (key: string, value: string) => Promise<void>;
+}

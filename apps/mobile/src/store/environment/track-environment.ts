@@ -1,0 +1,36 @@
+import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
+import { createAction } from '@reduxjs/toolkit';
+
+import type { AppThunk } from '../create-store';
+import { environmentRefreshed, readEnvironment } from './environment-slice';
+
+/** Dispatched after the environment has been refreshed. */
+export const appForegrounded = createAction('environment/appForegrounded');
+
+export function refreshEnvironment(): AppThunk {
+  return (dispatch, _getState, { services }) => {
+    dispatch(environmentRefreshed(readEnvironment(services)));
+  };
+}
+
+export function startForegroundTracking(): AppThunk {
+  return (dispatch, _getState, { services }) => {
+    services.device.addForegroundListener(() => {
+      dispatch(refreshEnvironment());
+      dispatch(appForegrounded());
+    });
+  };
+}
+
+/** Refreshes the environment at the start of each minute. Returns a function that stops it. */
+export function startMinuteTimer(): AppThunk<() => void> {
+  return (dispatch, _getState, { services }) => {
+    let timer: ReturnType<typeof setTimeout>;
+    function handleTick(): void {
+      dispatch(refreshEnvironment());
+      timer = setTimeout(handleTick, MS_PER_MINUTE - (services.clock.getEpochMs() % MS_PER_MINUTE));
+    }
+    handleTick();
+    return () => clearTimeout(timer);
+  };
+}

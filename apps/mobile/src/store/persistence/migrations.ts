@@ -1,0 +1,36 @@
+import type { KeyValueStorage } from '../../services/key-value-storage';
+
+const FORMAT_VERSION_KEY = 'formatVersion';
+
+/** Must be idempotent: the process can end before the new version is recorded. */
+export type Migration = (storage: KeyValueStorage) => Promise<void>;
+
+/** The migration at index i upgrades format version i + 1 to i + 2. */
+const MIGRATIONS: readonly Migration[] = [];
+
+export class NewerFormatError extends Error {}
+
+/** Upgrades `storage` to the current format and returns its entries. */
+export async function readMigratedEntries(
+  storage: KeyValueStorage,
+  migrations = MIGRATIONS,
+): Promise<Map<string, string | null>> {
+  const currentVersion = migrations.length + 1;
+  const entries = await storage.readAll();
+  const versionText = entries.get(FORMAT_VERSION_KEY);
+  if (versionText === undefined) {
+    await storage.write(FORMAT_VERSION_KEY, String(currentVersion));
+    return entries;
+  }
+
+  const storedVersion = Number(versionText);
+  if (storedVersion === currentVersion) return entries;
+  if (storedVersion > currentVersion) {
+    throw new NewerFormatError(`formatVersion ${storedVersion} is newer than ${currentVersion}`);
+  }
+  const migrate = migrations[storedVersion - 1];
+  if (!migrate) throw new Error(`formatVersion must be a positive integer, found ${versionText}`);
+  await migrate(storage);
+  await storage.write(FORMAT_VERSION_KEY, String(storedVersion + 1));
+  return readMigratedEntries(storage, migrations);
+}

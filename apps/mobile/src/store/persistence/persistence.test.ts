@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import { beforeEach, expect, it, vi } from 'vitest';
+
+import { createMemoryStorage } from '../../../../../dev/fakes/memory-storage';
+import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
+import { launchStore } from '../../../../../test/support/store';
+import { deletePet } from '../pets/delete-pet';
+import { selectPet, selectRecordsNewestFirst } from '../pets/pet-selectors';
+import { listStoredRows } from '../tables/row-selectors';
+import { createRecords, updateRow } from '../tables/row-thunks';
+import { readMigratedEntries } from './migrations';
+import { MAX_SHARD_BYTES } from './plan-shard-writes';
+
+beforeEach(() => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+function buildEvents(eventCount, details = 'Bath') {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const pet = addPet('Miso', 'Cat');
+  const fields = {
+    petId: pet.id,
+    date: '2027-01-07',
+    typeId: getLookupId('eventType', 'Grooming'),
+    details,
+    cost: null,
+  };
+  const events = Array.from({ length: eventCount }, () => addRow('events', fields));
+  return { rows, pet, events, fields };
+}
+
+function listEvents(store, pet) {
+  return selectRecordsNewestFirst(store.getState(), 'events', pet.id);
+}
+
+it('keeps 20,000 rows in bounded shards, and rewrites one of them for an edit', async () => {
+  const { rows, pet, events } = buildEvents(20_000, '洗澡和修剪');
+  const { services } = await launchStore({ rows });
+  const { store } = await launchStore(services);
+  expect(listEvents(store, pet)).toHaveLength(20_000);
+
+  const write = vi.spyOn(services.storage, 'write');
+  await store.dispatch(updateRow('events', events[7000], { cost: 5 }));
+  expect(write).toHaveBeenCalledTimes(1);
+  const byteCounts = [...services.storage.entries.values()].map((value) =>
+    Buffer.byteLength(value),
+  );
+  expect(Math.max(...byteCounts)).toBeLessThanOrEqual(MAX_SHARD_BYTES);
+});
+
+it.each([0, 2])('loads around truncated shard %d and never overwrites it', async (shardIndex) => {
+  const { rows, pet, fields } = buildEvents(9, 'x'.repeat(9000));
+  const { services } = await launchStore({ rows });
+  const key = `rows/events/${pet.id}/${shardIndex}`;
+  const truncatedValue = services.storage.entries.get(key).slice(0, 100);
+  services.storage.entries.set(key, truncatedValue);
+
+  const { store } = await launchStore(services);
+  expect(store.getState().storage).toEqual({ status: 'ready', unreadableKeys: [key] });
+  expect(listEvents(store, pet)).toHaveLength(6);
+  for (let count = 0; count < 10; count += 1) {
+    await store.dispatch(createRecords('events', [{ id: services.generateId(), fields }]));
+  }
+  expect(services.storage.entries.get(key)).toBe(truncatedValue);
+  expect(listEvents((await launchStore(services)).store, pet)).toHaveLength(16);
+});
+
+it('refuses a newer format without writing', async () => {
+  const storage = createMemoryStorage([['formatVersion', '2']]);
+  const { store } = await launchStore({ storage });
+  expect(store.getState().storage.status).toBe('newerFormat');
+  expect([...storage.entries]).toEqual([['formatVersion', '2']]);
+});
+
+it('runs migrations in order from the stored version', async () => {
+  const storage = createMemoryStorage([
+    ['formatVersion', '2'],
+    ['log', ''],
+  ]);
+  const migrations = ['a', 'b', 'c'].map(
+    (name) => () => storage.write('log', storage.entries.get('log') + name),
+  );
+  expect(Object.fromEntries(await readMigratedEntries(storage, migrations))).toEqual({
+    formatVersion: '4',
+    log: 'bc',
+  });
+});
+
+/** Saves `edits`, then optionally deletes the pet, while `shouldFail` rejects writes by index. */
+async function runWithFailures({ edits, deletesPet }, shouldFail) {
+  const { rows, pet, events, fields } = buildEvents(5, 'x'.repeat(9000));
+  const { store, services } = await launchStore({ rows });
+  const ids = [...events.map(({ id }) => id), ...events.map(() => services.generateId())];
+  const { write } = services.storage;
+  let writeCount = 0;
+  services.storage.write = (key, value) =>
+    shouldFail(writeCount++) ? Promise.reject(new Error('Interrupted')) : write(key, value);
+
+  // The acknowledged text of each row, followed by the texts of later saves that were rejected.
+  const allowedTexts = ids.map((_id, index) => [events[index]?.details]);
+  for (const [step, { index, length }] of edits.entries()) {
+    const details = `${step}`.padEnd(length, '猫');
+    await store
+      .dispatch(createRecords('events', [{ id: ids[index], fields: { ...fields, details } }]))
+      .then(
+        () => (allowedTexts[index] = [details]),
+        () => allowedTexts[index].push(details),
+      );
+  }
+  const isDeleted =
+    deletesPet &&
+    (await store.dispatch(deletePet(pet.id)).then(
+      () => true,
+      () => false,
+    ));
+
+  services.storage.write = write;
+  const state = (await launchStore(services)).store.getState();
+  const storedEvents = listStoredRows(state, 'events').map(({ row }) => row);
+  expect(new Set(storedEvents.map(({ id }) => id)).size).toBe(storedEvents.length);
+  expect(selectPet(state, pet.id) === undefined).toBe(isDeleted);
+  expect(storedEvents.every(({ deleted }) => deleted === isDeleted)).toBe(true);
+  ids.forEach((id, index) => {
+    expect(allowedTexts[index].includes(storedEvents.find((row) => row.id === id)?.details)).toBe(
+      true,
+    );
+  });
+  return writeCount;
+}
+
+it('loses no acknowledged save when any one write fails or ends the process', async () => {
+  const editArbitrary = fc.record({ index: fc.nat(9), length: fc.constantFrom(10, 4000, 10_000) });
+  const scenarioArbitrary = fc.record({
+    edits: fc.array(editArbitrary, { minLength: 4, maxLength: 10 }),
+    deletesPet: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const writeCount = await runWithFailures(scenario, () => false);
+      for (let failingIndex = 0; failingIndex < writeCount; failingIndex += 1) {
+        await runWithFailures(scenario, (index) => index === failingIndex);
+        await runWithFailures(scenario, (index) => index >= failingIndex);
+      }
+    }),
+    { seed: 1, numRuns: 12 },
+  );
+});

@@ -1,0 +1,49 @@
+import { TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+
+import { removeDuplicateRows, type Shard, type StoredRow } from '../tables/partition';
+import { createEmptyTables, type TablesState } from '../tables/tables-reducer';
+
+const SHARD_KEY_PATTERN = new RegExp(`^rows/(${TABLE_NAMES.join('|')})/([^/]+)/(\\d+)$`);
+
+export function formatShardKey(table: TableName, partitionKey: string, index: number): string {
+  return `rows/${table}/${partitionKey}/${index}`;
+}
+
+export function serializeShard(rows: readonly StoredRow[]): string {
+  return JSON.stringify({ rows });
+}
+
+/** Checks the envelope only: rows were validated on entering the store. */
+function parseShard(value: string | null): StoredRow[] | null {
+  try {
+    const { rows } = JSON.parse(value ?? '') as { rows: unknown };
+    return Array.isArray(rows) ? (rows as StoredRow[]) : null;
+  } catch {
+    return null;
+  }
+}
+
+export function parseTables(entries: ReadonlyMap<string, string | null>): {
+  tables: TablesState;
+  unreadableKeys: string[];
+} {
+  const tables = createEmptyTables();
+  const unreadableKeys: string[] = [];
+  entries.forEach((value, key) => {
+    const match = SHARD_KEY_PATTERN.exec(key) as [string, TableName, string, string] | null;
+    if (!match) return;
+    const [, table, partitionKey, index] = match;
+    const rows = parseShard(value);
+    if (rows)
+      ((tables[table][partitionKey] ??= []) as Shard[]).push({ index: Number(index), rows });
+    else unreadableKeys.push(key);
+  });
+
+  for (const partitions of Object.values(tables)) {
+    for (const [partitionKey, shards] of Object.entries(partitions)) {
+      const sortedShards = [...shards].sort((first, second) => first.index - second.index);
+      partitions[partitionKey] = removeDuplicateRows(sortedShards);
+    }
+  }
+  return { tables, unreadableKeys };
+}

@@ -1,0 +1,88 @@
+import type { TableName } from '@pet-records/domain/schemas/tables';
+
+import type { AppThunk } from '../create-store';
+import {
+  getPartitionKey,
+  type Partition,
+  removeDuplicateRows,
+  type Shard,
+  type StoredRow,
+} from '../tables/partition';
+import { selectPartition } from '../tables/row-selectors';
+import { partitionsWritten } from '../tables/tables-reducer';
+import { planShardWrites } from './plan-shard-writes';
+import { formatShardKey } from './shard-format';
+
+export interface StoredRowWrite {
+  table: TableName;
+  storedRow: StoredRow;
+}
+
+interface PartitionBatch {
+  table: TableName;
+  partitionKey: string;
+  storedRows: StoredRow[];
+  writtenShards: Shard[];
+}
+
+function groupByPartition(rowWrites: readonly StoredRowWrite[]): PartitionBatch[] {
+  const batches = new Map<string, PartitionBatch>();
+  for (const { table, storedRow } of rowWrites) {
+    const partitionKey = getPartitionKey(table, storedRow.row);
+    const batchKey = table + partitionKey;
+    const batch = batches.get(batchKey);
+    if (batch) batch.storedRows.push(storedRow);
+    else batches.set(batchKey, { table, partitionKey, storedRows: [storedRow], writtenShards: [] });
+  }
+  return [...batches.values()];
+}
+
+function replaceShards(partition: Partition, shards: readonly Shard[]): Partition {
+  const shardsByIndex = new Map([...partition, ...shards].map((shard) => [shard.index, shard]));
+  return [...shardsByIndex.values()].sort((first, second) => first.index - second.index);
+}
+
+/**
+ * Writes the affected shards, then updates the state. After a failure the state holds exactly what
+ * a restart would load. Only the write queue may call this.
+ */
+export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const state = getState();
+    const batches = groupByPartition(rowWrites);
+    const shardWrites = batches.flatMap(({ table, partitionKey, storedRows, writtenShards }) =>
+      planShardWrites(selectPartition(state, table, partitionKey), storedRows, (index) =>
+        state.storage.unreadableKeys.includes(formatShardKey(table, partitionKey, index)),
+      ).map(({ shard, value, isNew }) => ({
+        isNew,
+        async execute() {
+          await services.storage.write(formatShardKey(table, partitionKey, shard.index), value);
+          writtenShards.push(shard);
+        },
+      })),
+    );
+
+    async function executeWrites(isNew: boolean): Promise<PromiseRejectedResult | undefined> {
+      const results = await Promise.allSettled(
+        shardWrites.filter((write) => write.isNew === isNew).map((write) => write.execute()),
+      );
+      return results.find((result) => result.status === 'rejected');
+    }
+
+    // A split drops rows from the old shard, so their new shards must be stored first.
+    const failure = (await executeWrites(true)) ?? (await executeWrites(false));
+
+    const updates = batches
+      .filter(({ writtenShards }) => writtenShards.length > 0)
+      .map(({ table, partitionKey, writtenShards }) => {
+        const partition = replaceShards(selectPartition(state, table, partitionKey), writtenShards);
+        return {
+          table,
+          partitionKey,
+          partition: failure ? removeDuplicateRows(partition) : partition,
+        };
+      });
+    if (updates.length > 0) dispatch(partitionsWritten(updates));
+    if (failure) throw failure.reason;
+  };
+}

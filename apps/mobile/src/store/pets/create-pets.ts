@@ -1,0 +1,37 @@
+import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
+import type { RowFields } from '@pet-records/domain/schemas/tables';
+import { getNextSortIndex, SORT_INDEX_STEP } from '@pet-records/domain/sort-index';
+
+import type { AppThunk } from '../create-store';
+import { enqueueWrite, type Writer } from '../persistence/write-queue';
+import { buildUpsert } from '../tables/row-thunks';
+import { selectAvailablePetSlots, selectPet, selectPets } from './pet-selectors';
+
+export class PetLimitError extends Error {}
+
+export interface NewPet {
+  id: string;
+  fields: Omit<RowFields<'pets'>, 'sortIndex'>;
+}
+
+/** The only place that creates pets, so neither a deep link nor an import bypasses the limit. */
+export async function writeNewPets(writer: Writer, newPets: readonly NewPet[]): Promise<void> {
+  const state = writer.getState();
+  const addedCount = newPets.filter(({ id }) => !selectPet(state, id)).length;
+  if (addedCount > selectAvailablePetSlots(state, writer.nowMs)) {
+    throw new PetLimitError(`Adding ${addedCount} pets exceeds FREE_PET_LIMIT (${FREE_PET_LIMIT})`);
+  }
+  const firstSortIndex = getNextSortIndex(selectPets(state));
+  await writer.writeRows(
+    newPets.map(({ id, fields }, index) =>
+      buildUpsert(writer, 'pets', id, {
+        ...fields,
+        sortIndex: firstSortIndex + index * SORT_INDEX_STEP,
+      }),
+    ),
+  );
+}
+
+export function createPet(newPet: NewPet): AppThunk<Promise<void>> {
+  return enqueueWrite((writer) => writeNewPets(writer, [newPet]));
+}

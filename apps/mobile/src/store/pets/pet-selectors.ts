@@ -1,0 +1,87 @@
+import { compareChronologically } from '@pet-records/domain/calendar/calendar-date';
+import { countAvailablePetSlots, isEntitled } from '@pet-records/domain/entitlement';
+import {
+  type Pet,
+  type PetRecords,
+  RECORD_TABLE_NAMES,
+  type RecordTableName,
+  type Row,
+} from '@pet-records/domain/schemas/tables';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { RootState } from '../root-reducer';
+import type { Partition } from '../tables/partition';
+import { listLiveRows, selectPartition, selectRow } from '../tables/row-selectors';
+
+/** All pets that are not deleted, archived ones included, in no particular order. */
+export function selectPets(state: Pick<RootState, 'tables'>): readonly Pet[] {
+  return listLiveRows(selectPartition(state, 'pets'));
+}
+
+export function selectPet(state: RootState, petId: string): Pet | undefined {
+  return selectRow(state, 'pets', { id: petId });
+}
+
+export function selectIsSubscriber(state: RootState, nowMs = state.environment.nowMs): boolean {
+  return isEntitled(state.documents.entitlement, nowMs);
+}
+
+export function selectAvailablePetSlots(state: RootState, nowMs?: number): number {
+  return countAvailablePetSlots(selectPets(state).length, selectIsSubscriber(state, nowMs));
+}
+
+/** Each table is a getter, so a caller pays only for the tables that it reads. */
+const createPetRecords = weakMapMemoize((pet: Pet, ...partitions: Partition[]) => {
+  const records = { pet };
+  partitions.forEach((partition, index) => {
+    Object.defineProperty(records, RECORD_TABLE_NAMES[index] as string, {
+      enumerable: true,
+      get: () => listLiveRows(partition),
+    });
+  });
+  return records as PetRecords;
+});
+
+/** Keeps its identity until the pet or one of its records changes. */
+export function selectPetRecords(state: Pick<RootState, 'tables'>, pet: Pet): PetRecords {
+  return createPetRecords(
+    pet,
+    ...RECORD_TABLE_NAMES.map((table) => selectPartition(state, table, pet.id)),
+  );
+}
+
+const listAllPetRecords = weakMapMemoize((tables: RootState['tables']) =>
+  selectPets({ tables }).map((pet) => selectPetRecords({ tables }, pet)),
+);
+
+/** Records are reachable only through their pet, which hides those of a deleted or absent pet. */
+export function selectAllPetRecords(state: RootState): readonly PetRecords[] {
+  return listAllPetRecords(state.tables);
+}
+
+const SORT_KEYS: { [Table in RecordTableName]: (row: Row<Table>) => string } = {
+  events: (row) => row.date,
+  appointments: (row) => row.start,
+  healthEntries: (row) => row.start,
+  healthLogs: (row) => row.occurrenceStart,
+  trainingEntries: (row) => row.date,
+  weights: (row) => row.date,
+  photos: (row) => row.takenAt,
+};
+
+const sortNewestFirst = weakMapMemoize(
+  <Table extends RecordTableName>(rows: readonly Row<Table>[], table: Table) =>
+    [...rows].sort(
+      (first, second) =>
+        compareChronologically(SORT_KEYS[table](second), SORT_KEYS[table](first)) ||
+        compareChronologically(second.createdAt, first.createdAt),
+    ),
+);
+
+export function selectRecordsNewestFirst<Table extends RecordTableName>(
+  state: RootState,
+  table: Table,
+  petId: string,
+): readonly Row<Table>[] {
+  return sortNewestFirst(listLiveRows(selectPartition(state, table, petId)), table);
+}

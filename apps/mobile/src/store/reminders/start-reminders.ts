@@ -1,0 +1,5 @@
+import type { AppThunk } from '../create-store';
+
+export function startReminders(): AppThunk {
+  return () => undefined;
+}

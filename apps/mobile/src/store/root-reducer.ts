@@ -1,0 +1,19 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { documentsSlice } from './documents-slice';
+import { environmentSlice } from './environment/environment-slice';
+import { storageSlice } from './persistence/storage-slice';
+import { remindersSlice } from './reminders/reminders-slice';
+import { syncSlice } from './sync/sync-slice';
+import { tablesReducer } from './tables/tables-reducer';
+
+export const rootReducer = combineReducers({
+  documents: documentsSlice.reducer,
+  environment: environmentSlice.reducer,
+  reminders: remindersSlice.reducer,
+  storage: storageSlice.reducer,
+  sync: syncSlice.reducer,
+  tables: tablesReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,17 @@
+import type { Services } from '../services/services';
+import { type AppStore, createStore } from './create-store';
+import { startForegroundTracking } from './environment/track-environment';
+import { loadStore } from './persistence/load-store';
+import { startPhotoCleanup } from './photos/start-photo-cleanup';
+import { startReminders } from './reminders/start-reminders';
+import { startSync } from './sync/start-sync';
+
+/** Creates the store, attaches its listeners and begins loading. It needs no mounted UI. */
+export function startStore(services: Services): { store: AppStore; loading: Promise<void> } {
+  const store = createStore(services);
+  store.dispatch(startForegroundTracking());
+  store.dispatch(startReminders());
+  store.dispatch(startSync());
+  store.dispatch(startPhotoCleanup());
+  return { store, loading: store.dispatch(loadStore()) };
+}

@@ -1,0 +1,69 @@
+import type { Instant } from '@pet-records/domain/calendar/calendar-date';
+import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import type { Row, TableName } from '@pet-records/domain/schemas/tables';
+
+/** A row with its device-only metadata. They share one stored value, so they change atomically. */
+export interface StoredRow<Table extends TableName = TableName> {
+  row: Row<Table>;
+  /** `updatedAt` of the last server version seen. The row is pending while its own differs. */
+  serverUpdatedAt?: Instant;
+  /** Set on a locally deleted pet until the tombstones of its records are written. */
+  cascadePending?: true;
+}
+
+/** The rows under one storage key. */
+export interface Shard<Table extends TableName = TableName> {
+  index: number;
+  rows: readonly StoredRow<Table>[];
+}
+
+/** The shards of one table for one pet, by ascending index. An id occurs once in a partition. */
+export type Partition<Table extends TableName = TableName> = readonly Shard<Table>[];
+
+/** Locates a row: `petId` is required in the record tables. Every row is its own reference. */
+export interface RowReference {
+  id: string;
+  petId?: string;
+}
+
+/** The key of the only partition of a table whose rows belong to no pet. */
+export const SHARED_PARTITION_KEY = 'all';
+
+export function getPartitionKey(table: TableName, { id, petId }: RowReference): string {
+  if (table === 'pets' || table === 'lookupItems') return SHARED_PARTITION_KEY;
+  if (petId === undefined) throw new TypeError(`petId is required for row ${id} of ${table}`);
+  return petId;
+}
+
+/** Built on first use, so that loading indexes nothing. */
+export const getRowsById = memoizeWeakly(
+  (shard: Shard): ReadonlyMap<string, StoredRow> =>
+    new Map(shard.rows.map((storedRow) => [storedRow.row.id, storedRow])),
+);
+
+export function findShard(partition: Partition, id: string): Shard | undefined {
+  return partition.findLast((shard) => getRowsById(shard).has(id));
+}
+
+/**
+ * An interrupted split leaves a row in two shards. Keeps its later version, and of equal versions
+ * the one in the newer shard.
+ */
+export function removeDuplicateRows(partition: Partition): Partition {
+  if (partition.length < 2) return partition;
+  const ids = partition.flatMap((shard) => shard.rows.map(({ row }) => row.id));
+  if (new Set(ids).size === ids.length) return partition;
+
+  const latestVersions = new Map<string, { shardIndex: number; updatedAt: Instant }>();
+  for (const { index: shardIndex, rows } of partition) {
+    for (const { id, updatedAt } of rows.map(({ row }) => row)) {
+      const latest = latestVersions.get(id);
+      if (!latest || latest.updatedAt <= updatedAt)
+        latestVersions.set(id, { shardIndex, updatedAt });
+    }
+  }
+  return partition.map(({ index, rows }) => ({
+    index,
+    rows: rows.filter(({ row }) => latestVersions.get(row.id)?.shardIndex === index),
+  }));
+}

@@ -1,0 +1,60 @@
+import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import type { Row, TableName } from '@pet-records/domain/schemas/tables';
+
+import type { RootState } from '../root-reducer';
+import {
+  findShard,
+  getPartitionKey,
+  getRowsById,
+  type Partition,
+  type RowReference,
+  SHARED_PARTITION_KEY,
+  type StoredRow,
+} from './partition';
+
+const EMPTY_PARTITION: Partition = [];
+
+/** `partitionKey` is the pet's id for a record table. */
+export function selectPartition<Table extends TableName>(
+  state: Pick<RootState, 'tables'>,
+  table: Table,
+  partitionKey = SHARED_PARTITION_KEY,
+): Partition<Table> {
+  return (state.tables[table][partitionKey] ?? EMPTY_PARTITION) as Partition<Table>;
+}
+
+/** Includes tombstones. */
+export function selectStoredRow<Table extends TableName>(
+  state: RootState,
+  table: Table,
+  reference: RowReference,
+): StoredRow<Table> | undefined {
+  const partition = selectPartition(state, table, getPartitionKey(table, reference));
+  const shard = findShard(partition, reference.id);
+  return shard && (getRowsById(shard).get(reference.id) as StoredRow<Table>);
+}
+
+/** `undefined` if the row is absent or deleted. */
+export function selectRow<Table extends TableName>(
+  state: RootState,
+  table: Table,
+  reference: RowReference,
+): Row<Table> | undefined {
+  const row = selectStoredRow(state, table, reference)?.row;
+  return row?.deleted ? undefined : row;
+}
+
+/** Every row of `table`, including tombstones and the records of absent pets. Not memoized. */
+export function listStoredRows<Table extends TableName>(
+  state: RootState,
+  table: Table,
+): StoredRow<Table>[] {
+  return Object.keys(state.tables[table])
+    .flatMap((partitionKey) => selectPartition(state, table, partitionKey))
+    .flatMap((shard) => shard.rows);
+}
+
+/** The rows that are not tombstones. The array keeps its identity until the partition changes. */
+export const listLiveRows = memoizeWeakly((partition: Partition) =>
+  partition.flatMap((shard) => shard.rows.map(({ row }) => row).filter((row) => !row.deleted)),
+) as <Table extends TableName>(partition: Partition<Table>) => readonly Row<Table>[];

@@ -1,0 +1,7 @@
+import type { NotificationScheduler } from '../../apps/mobile/src/services/notification-scheduler';
+
+export type FakeNotificationScheduler = NotificationScheduler;
+
+export function createFakeNotificationScheduler(): FakeNotificationScheduler {
+  return {};
+}

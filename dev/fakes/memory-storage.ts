@@ -1,0 +1,20 @@
+import type { KeyValueStorage } from '../../apps/mobile/src/services/key-value-storage';
+
+export interface MemoryStorage extends KeyValueStorage {
+  entries: Map<string, string>;
+}
+
+export function createMemoryStorage(
+  initialEntries: Iterable<[string, string]> = [],
+): MemoryStorage {
+  const entries = new Map(initialEntries);
+  return {
+    entries,
+    open: () => Promise.resolve(),
+    readAll: () => Promise.resolve(new Map(entries)),
+    write(key, value) {
+      entries.set(key, value);
+      return Promise.resolve();
+    },
+  };
+}

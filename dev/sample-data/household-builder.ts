@@ -1,0 +1,81 @@
+import { toInstant } from '@pet-records/domain/calendar/time-zone';
+import { deriveDoseLogId } from '@pet-records/domain/care/dose-logs';
+import { deriveId } from '@pet-records/domain/derive-id';
+import { createDefaultLookupItems } from '@pet-records/domain/lookups/default-items';
+import type { LookupKind } from '@pet-records/domain/schemas/table-fields';
+import {
+  type HealthEntry,
+  type HealthLog,
+  parseRow,
+  type Pet,
+  type Row,
+  type TableName,
+  type TableRow,
+} from '@pet-records/domain/schemas/tables';
+import { SORT_INDEX_STEP } from '@pet-records/domain/sort-index';
+
+/** Builds valid rows from the fields that matter, for the demo, tests and benchmarks. */
+export interface HouseholdBuilder {
+  /** Starts with the default lookup items. */
+  rows: TableRow[];
+  addRow: <Table extends TableName>(table: Table, fields: Partial<Row<Table>>) => Row<Table>;
+  /** Adds the item if its list lacks it. */
+  getLookupId: (kind: LookupKind, label: string) => string;
+  addPet: (name: string, species: string, fields?: Partial<Pet>) => Pet;
+  addDoseLog: (
+    entry: HealthEntry,
+    occurrenceStart: string,
+    fields?: Partial<HealthLog>,
+  ) => HealthLog;
+}
+
+/** Rows are dated `createdAtMs`. Builders with equal arguments produce equal ids. */
+export function createHouseholdBuilder(createdAtMs = Date.UTC(2020, 0, 1)): HouseholdBuilder {
+  const lookupItems = createDefaultLookupItems();
+  const rows: TableRow[] = lookupItems.map((row) => ({ table: 'lookupItems', row }));
+
+  const addRow: HouseholdBuilder['addRow'] = (table, fields) => {
+    const row = parseRow(table, {
+      id: fields.id ?? deriveId('sample', String(createdAtMs), String(rows.length)),
+      updatedAt: toInstant(createdAtMs + rows.length),
+      fieldUpdatedAt: {},
+      ...fields,
+    });
+    rows.push({ table, row } as TableRow);
+    return row;
+  };
+
+  function getLookupId(kind: LookupKind, label: string): string {
+    let item = lookupItems.find(
+      (candidate) => candidate.kind === kind && candidate.label === label,
+    );
+    if (!item) {
+      item = addRow('lookupItems', { kind, label, sortIndex: rows.length * SORT_INDEX_STEP });
+      lookupItems.push(item);
+    }
+    return item.id;
+  }
+
+  return {
+    rows,
+    addRow,
+    getLookupId,
+    addPet: (name, species, fields) =>
+      addRow('pets', {
+        name,
+        speciesId: getLookupId('species', species),
+        sortIndex: rows.length * SORT_INDEX_STEP,
+        ...fields,
+      }),
+    addDoseLog: (entry, occurrenceStart, fields) =>
+      addRow('healthLogs', {
+        id: deriveDoseLogId(entry.id, occurrenceStart),
+        petId: entry.petId,
+        healthEntryId: entry.id,
+        occurrenceStart,
+        status: 'done',
+        completedLocalDateTime: occurrenceStart,
+        ...fields,
+      }),
+  };
+}

@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconSource } from './icon';
+import { HStack, layoutStyles } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { RADIUS, SPACING, type Tone, TONES } from './tokens';
+import { Touchable } from './touchable';
+
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface NoticeProps {
+  tone: Tone;
+  message: string;
+  icon?: IconSource;
+}
+
+const DEFAULT_ICONS = { neutral: Info, info: Info, warning: TriangleAlert, error: CircleAlert };
+
+export function Banner({
+  tone,
+  message,
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: NoticeProps & { action?: LabeledAction }): ReactNode {
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
+      <Icon source={icon} color={foreground} />
+      <View style={layoutStyles.fill}>
+        <Text variant="label" color={foreground} role={tone === 'error' ? 'alert' : undefined}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="strong" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A compact status, as wide as its text. */
+export function Badge({ tone, message, icon = DEFAULT_ICONS[tone] }: NoticeProps): ReactNode {
+  const { foreground, background } = TONES[tone];
+  return (
+    <HStack gap="xs" style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+      <Icon source={icon} size={14} color={foreground} />
+      <Text variant="label" color={foreground} numberOfLines={3} style={layoutStyles.shrink}>
+        {message}
+      </Text>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.input,
+  },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -SPACING.sm },
+  actionLabel: { textDecorationLine: 'underline' },
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.small,
+  },
+});

@@ -1,0 +1,53 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../button';
+import { Icon, type IconSource } from '../icon';
+import { layoutStyles } from '../layout';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { FieldFrame, type FieldFrameProps, useInputStyles } from './field-frame';
+
+interface PickerButtonProps extends FieldFrameProps {
+  valueText: string | undefined;
+  placeholder: string;
+  icon: IconSource;
+  onPress: () => void;
+  /** Replaces the icon with a button that clears the value. */
+  onClear?: () => void;
+}
+
+/** Looks like an input and opens a picker. */
+export function PickerButton({
+  valueText,
+  placeholder,
+  icon,
+  onPress,
+  onClear,
+  ...frameProps
+}: PickerButtonProps): ReactNode {
+  const styles = useInputStyles();
+  const { label, error } = frameProps;
+  return (
+    <FieldFrame {...frameProps}>
+      <View
+        style={[styles.box, Boolean(error) && styles.invalidBox, onClear && { paddingRight: 0 }]}
+      >
+        <Touchable
+          aria-label={`${label}: ${valueText ?? placeholder}`}
+          onPress={onPress}
+          style={[layoutStyles.row, layoutStyles.fill]}
+        >
+          <Text color={valueText === undefined ? 'textMuted' : 'text'} style={styles.value}>
+            {valueText ?? placeholder}
+          </Text>
+          {!onClear && <Icon source={icon} color="textMuted" />}
+        </Touchable>
+        {onClear && (
+          <IconButton icon={X} label={`Clear ${label}`} color="textMuted" onPress={onClear} />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

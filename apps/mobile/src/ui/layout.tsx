@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { CONTENT_MAX_WIDTH, SPACING } from './tokens';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+}
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  wrap: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  centeredText: { textAlign: 'center' },
+  /** The centered column, with the screen's side margins, that holds a screen's content. */
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+});
+
+export function VStack({ gap, style, ...props }: LayoutProps): ReactNode {
+  return <View style={[gap && { gap: SPACING[gap] }, style]} {...props} />;
+}
+
+/** Centers its children vertically. */
+export function HStack({ gap, style, ...props }: LayoutProps): ReactNode {
+  return <View style={[layoutStyles.row, gap && { gap: SPACING[gap] }, style]} {...props} />;
+}

@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { HStack, layoutStyles } from './layout';
+import { Text } from './text';
+import { SPACING } from './tokens';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  /** Text, or nested `Text` elements with the caption variant. */
+  subtitle?: ReactNode;
+  /** Shown at the end of the row, such as a cost. */
+  value?: string | null;
+  leading?: ReactNode;
+  /** Outside the touch target, so it can be a control of its own. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  hasChevron,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="medium" numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && <Text style={styles.value}>{value}</Text>}
+      {hasChevron && <Icon source={ChevronRight} color="textMuted" />}
+    </>
+  );
+  const row = onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+  if (!trailing) return row;
+  return (
+    <HStack gap="sm">
+      <View style={layoutStyles.fill}>{row}</View>
+      {trailing}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

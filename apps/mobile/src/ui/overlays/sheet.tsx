@@ -1,0 +1,86 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../button';
+import { HStack, layoutStyles } from '../layout';
+import { Text } from '../text';
+import { createStylesHook, useIsWideLayout } from '../theme';
+import { SPACING } from '../tokens';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/**
+ * A modal panel that is open while mounted: at the bottom on a phone, centered on a wide screen.
+ * iOS cannot present sibling modals, so a sheet that opens another must render it as a child.
+ */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, isWide && styles.wideOverlay, { paddingTop: insets.top }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isWide && styles.widePanel,
+            { paddingBottom: insets.bottom + SPACING.md },
+          ]}
+        >
+          <HStack style={styles.header}>
+            <Text variant="heading" headingLevel={2} numberOfLines={4} style={layoutStyles.fill}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />
+          </HStack>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
+        {/* After the panel, so that initial focus goes to a visible control. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  wideOverlay: { justifyContent: 'center' },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 480,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    borderTopLeftRadius: SPACING.xl,
+    borderTopRightRadius: SPACING.xl,
+    backgroundColor: colors.surface,
+  },
+  widePanel: { borderRadius: SPACING.xl },
+  header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+}));

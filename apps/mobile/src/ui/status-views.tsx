@@ -1,0 +1,89 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Icon, type IconSource } from './icon';
+import { layoutStyles, VStack } from './layout';
+import { Text } from './text';
+import { createStylesHook, useColors } from './theme';
+import { RADIUS, SPACING } from './tokens';
+
+interface EmptyStateProps {
+  icon: IconSource;
+  title: string;
+  message?: string;
+}
+
+/** Also serves errors. `children` are the actions that lead out of the state. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: PropsWithChildren<EmptyStateProps>): ReactNode {
+  const styles = useStyles();
+  return (
+    <VStack gap="md" style={styles.container}>
+      <View style={styles.iconCircle}>
+        <Icon source={icon} size={32} color="primary" />
+      </View>
+      <Text variant="heading" headingLevel={2} style={layoutStyles.centeredText}>
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="textMuted" style={layoutStyles.centeredText}>
+          {message}
+        </Text>
+      )}
+      {children}
+    </VStack>
+  );
+}
+
+export function LoadingState({ label = 'Loading' }: { label?: string }): ReactNode {
+  return (
+    <View style={useStyles().container}>
+      <ActivityIndicator aria-label={label} size="large" color={useColors().primary} />
+    </View>
+  );
+}
+
+/** `fraction` is in [0, 1]. */
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <VStack gap="xs">
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.progress, { width: `${percent}%` }]} />
+      </View>
+    </VStack>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
+  iconCircle: { padding: 20, borderRadius: RADIUS.pill, backgroundColor: colors.primaryContainer },
+  track: {
+    height: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
+  progress: { height: '100%', backgroundColor: colors.primary },
+}));

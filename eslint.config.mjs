@@ -63,7 +63,7 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/domain/src/**/*.ts'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'apps/mobile/src/platform/web/**', '**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS] },
   },
   {

@@ -1,0 +1,1 @@
+export { PetListScreen as default } from '../../features/pet-list/pet-list-screen';

@@ -1,0 +1,1 @@
+export { EventEditorScreen as default } from '../../../../features/events/event-editor-screen';

@@ -1,0 +1,33 @@
+import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
+import type { PetEvent } from '@pet-records/domain/schemas/tables';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+
+import { createRecordTab, EmptyTab } from '../../records/pet-tab';
+import { RecordRow } from '../../records/record-row';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+
+function EventRow({ event }: { event: PetEvent }): ReactNode {
+  const { formatDate } = useFormatter();
+  const typeLabel = useAppSelector((state) => selectLookupLabel(state, event.typeId));
+  const firstLine = getFirstLine(event.details);
+  return (
+    <RecordRow
+      table="events"
+      record={event}
+      title={firstLine ?? typeLabel}
+      subtitle={joinParts(firstLine && typeLabel, formatDate(event.date))}
+    />
+  );
+}
+
+export const eventsTab = createRecordTab({
+  table: 'events',
+  label: 'Events',
+  addLabel: 'Add event',
+  emptyState: (
+    <EmptyTab icon={NotebookPen} message="Keep track of grooming, purchases and milestones." />
+  ),
+  renderRow: (event) => <EventRow event={event} />,
+});

@@ -1,0 +1,81 @@
+import type { Pet } from '@pet-records/domain/schemas/tables';
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import { type ReactNode, useState } from 'react';
+
+import { goBack } from '../../records/navigation';
+import { NotFoundScreen } from '../../records/not-found-screen';
+import type { PetTab } from '../../records/pet-tab';
+import { useRoutePet } from '../../records/use-route-pet';
+import { useAppSelector } from '../../store/hooks';
+import { IconButton } from '../../ui/button';
+import { BackHeader, Screen } from '../../ui/screen';
+import { TabbedList } from '../../ui/tabbed-list';
+import { appointmentsTab } from '../appointments/appointments-tab';
+import { costsTab } from '../costs/costs-tab';
+import { eventsTab } from '../events/events-tab';
+import { healthTab } from '../health/health-tab';
+import { photosTab } from '../photos/photos-tab';
+import { trainingTab } from '../training/training-tab';
+import { weightsTab } from '../weights/weights-tab';
+import { PetHeader } from './pet-header';
+
+const TABS: readonly PetTab[] = [
+  eventsTab,
+  appointmentsTab,
+  healthTab,
+  trainingTab,
+  weightsTab,
+  photosTab,
+  costsTab,
+];
+const TAB_OPTIONS = TABS.map(({ name, label }) => ({ value: name, label }));
+
+function PetDetail({ pet }: { pet: Pet }): ReactNode {
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const { name, list, Summary, Action } = TABS.find(({ name }) => name === tab) ?? eventsTab;
+  const items = useAppSelector((state) => list?.selectItems(state, pet.id)) ?? [];
+  const [isHeaderHidden, setIsHeaderHidden] = useState(false);
+
+  return (
+    <Screen>
+      <BackHeader title={isHeaderHidden ? pet.name : ''} onBack={goBack}>
+        <IconButton
+          icon={Printer}
+          label="Print a report"
+          onPress={() => router.navigate(`/pets/${pet.id}/report?section=${name}`)}
+        />
+        <IconButton
+          icon={Pencil}
+          label="Edit pet"
+          onPress={() => router.navigate(`/pets/${pet.id}/edit`)}
+        />
+      </BackHeader>
+      <TabbedList
+        header={<PetHeader pet={pet} />}
+        onHeaderHiddenChange={setIsHeaderHidden}
+        tabs={{
+          label: 'Records',
+          options: TAB_OPTIONS,
+          value: name,
+          onChange: (value) => router.setParams({ tab: value }),
+        }}
+        summary={
+          <>
+            {Summary && <Summary petId={pet.id} />}
+            {items.length === 0 && list?.emptyState}
+          </>
+        }
+        items={items}
+        renderItem={(item, index) => list?.renderItem(item, index, items) ?? null}
+      />
+      {Action && <Action petId={pet.id} />}
+    </Screen>
+  );
+}
+
+export function PetDetailScreen(): ReactNode {
+  const pet = useRoutePet();
+  return pet ? <PetDetail pet={pet} /> : <NotFoundScreen />;
+}

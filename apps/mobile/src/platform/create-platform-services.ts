@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services/services';
+import { addForegroundListener, getLocale, systemClock } from './common/device';
+import { createAccountServices } from './native/account-services';
+import { getDisplaySettings } from './native/display-settings';
+import { createDocumentPrinter } from './native/document-printer';
+import { createFileExchange } from './native/file-exchange';
+import { createKeyValueStorage } from './native/key-value-storage';
+import { createNotificationScheduler } from './native/notification-scheduler';
+import { createPhotoPicker } from './native/photo-picker';
+import { createPhotoStorage } from './native/photo-storage';
+
+export function createPlatformServices(): Services {
+  return {
+    clock: systemClock,
+    device: { getLocale, getDisplaySettings, addForegroundListener },
+    generateId: randomUUID,
+    storage: createKeyValueStorage(),
+    notifications: createNotificationScheduler(),
+    photoPicker: createPhotoPicker(),
+    photoStorage: createPhotoStorage(),
+    printer: createDocumentPrinter(),
+    files: createFileExchange(),
+    ...createAccountServices(),
+  };
+}

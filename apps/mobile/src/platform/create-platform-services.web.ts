@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services/services';
+import { addForegroundListener, getLocale, systemClock } from './common/device';
+import { createAccountServices } from './web/account-services';
+import { getDisplaySettings } from './web/display-settings';
+import { createDocumentPrinter } from './web/document-printer';
+import { createFileExchange } from './web/file-exchange';
+import { createKeyValueStorage } from './web/key-value-storage';
+import { createNotificationScheduler } from './web/notification-scheduler';
+import { createPhotoPicker } from './web/photo-picker';
+import { createPhotoStorage } from './web/photo-storage';
+
+export function createPlatformServices(): Services {
+  return {
+    clock: systemClock,
+    device: { getLocale, getDisplaySettings, addForegroundListener },
+    generateId: randomUUID,
+    storage: createKeyValueStorage(),
+    notifications: createNotificationScheduler(),
+    photoPicker: createPhotoPicker(),
+    photoStorage: createPhotoStorage(),
+    printer: createDocumentPrinter(),
+    files: createFileExchange(),
+    ...createAccountServices(),
+  };
+}

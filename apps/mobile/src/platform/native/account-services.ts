@@ -1,0 +1,5 @@
+import type { AccountServices } from '../../services/account-services';
+
+export function createAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentPrinter } from '../../services/document-printer';
+
+export function createDocumentPrinter(): DocumentPrinter {
+  return {};
+}

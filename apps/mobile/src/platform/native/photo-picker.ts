@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../../services/photo-picker';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileExchange } from '../../services/file-exchange';
+
+export function createFileExchange(): FileExchange {
+  return {};
+}

@@ -1,0 +1,36 @@
+import { createStore, entries, set } from 'idb-keyval';
+
+import type { KeyValueStorage } from '../../services/key-value-storage';
+
+const DATABASE_NAME = 'pet-records';
+
+/** Resolves when this tab holds the lock, which the browser releases when the tab closes. */
+function acquireLock(onBlocked: () => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    function holdLock(): Promise<never> {
+      resolve();
+      return new Promise(() => undefined);
+    }
+    navigator.locks
+      .request(DATABASE_NAME, { ifAvailable: true }, (lock) => {
+        if (lock) return holdLock();
+        onBlocked();
+        return navigator.locks.request(DATABASE_NAME, holdLock);
+      })
+      .catch(reject);
+  });
+}
+
+export function createKeyValueStorage(): KeyValueStorage {
+  const objectStore = createStore(DATABASE_NAME, 'entries');
+  let lockRequest: Promise<void> | undefined;
+  return {
+    async open(onBlocked) {
+      await (lockRequest ??= acquireLock(onBlocked));
+      // Not awaited: a browser may ask the user, and the app works with either answer.
+      void navigator.storage.persist();
+    },
+    readAll: async () => new Map(await entries<string, string>(objectStore)),
+    write: (key, value) => set(key, value, objectStore),
+  };
+}

@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '../../services/notification-scheduler';
+
+export function createNotificationScheduler(): NotificationScheduler {
+  return {};
+}

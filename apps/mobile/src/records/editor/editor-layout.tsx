@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { HStack, layoutStyles, VStack } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-containers';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import type { ValidatedForm } from '../forms/use-validated-form';
+import { goBack } from '../navigation';
+
+interface EditorLayoutProps<Values extends FieldValues, Fields> {
+  title: string;
+  form: ValidatedForm<Values, Fields>;
+}
+
+export function EditorLayout<Values extends FieldValues, Fields>({
+  title,
+  form: { formState, submit, submitError },
+  children,
+}: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
+  // An invalid field can be scrolled out of view, so the fixed header reports it too.
+  const hasInvalidField = Object.keys(formState.errors).length > 0;
+  const errorMessage = hasInvalidField ? 'Not saved yet. Check the marked fields.' : submitError;
+  return (
+    <Screen>
+      <VStack gap="sm" style={[layoutStyles.content, styles.header]}>
+        <HStack gap="sm">
+          <Button variant="text" label="Cancel" onPress={goBack} />
+          <Text
+            variant="heading"
+            headingLevel={1}
+            style={[layoutStyles.fill, layoutStyles.centeredText]}
+          >
+            {title}
+          </Text>
+          <Button label="Save" isDisabled={formState.isSubmitting} onPress={submit} />
+        </HStack>
+        {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+      </VStack>
+      <ScrollContent gap="lg">{children}</ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingVertical: SPACING.md } });

@@ -1,0 +1,31 @@
+import type { CalendarDate, LocalDateTime } from '@pet-records/domain/calendar/calendar-date';
+import type { FormatOptions } from '@pet-records/domain/formatting/formatter';
+import type { Row, RowFields } from '@pet-records/domain/schemas/tables';
+import type { FieldValues } from 'react-hook-form';
+import type * as v from 'valibot';
+
+import type { RoutedTableName } from '../navigation';
+
+export interface RecordFormContext<Table extends RoutedTableName> extends FormatOptions {
+  /** The record being edited or duplicated. */
+  record: Row<Table> | undefined;
+  /** The pet's newest record in this table, as a source of defaults. */
+  newestRecord: Row<Table> | undefined;
+  now: LocalDateTime;
+  today: CalendarDate;
+}
+
+export type EditableFields<Table extends RoutedTableName> = Omit<RowFields<Table>, 'petId'>;
+
+/** How one record type maps to and from the values of its form. */
+export interface RecordForm<Table extends RoutedTableName, Values extends FieldValues> {
+  table: Table;
+  /** What the user calls one record, capitalized: "Health entry". */
+  title: string;
+  getInitialValues: (context: RecordFormContext<Table>) => Values;
+  createSchema: (
+    context: RecordFormContext<Table>,
+  ) => v.GenericSchema<Values, EditableFields<Table>>;
+  /** Whether one new record can be saved for several pets. */
+  allowsMultiplePets?: boolean;
+}

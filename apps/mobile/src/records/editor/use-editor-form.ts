@@ -1,0 +1,76 @@
+import { pickChangedFields } from '@pet-records/domain/sync/row-versions';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { useConfirm } from '../../ui/overlays/confirm';
+import {
+  useValidatedForm,
+  type ValidatedForm,
+  type ValidatedFormOptions,
+} from '../forms/use-validated-form';
+import { goBack } from '../navigation';
+
+interface EditorFormOptions<Values extends FieldValues, Fields> extends Omit<
+  ValidatedFormOptions<Values, Fields>,
+  'onSubmit'
+> {
+  /**
+   * An existing row should receive only `changedFields`, so that an edit which sync delivered while
+   * the editor was open survives.
+   */
+  onSave: (fields: Fields, changedFields: Partial<Fields>) => Promise<void>;
+}
+
+export interface EditorForm<Values extends FieldValues, Fields> extends ValidatedForm<
+  Values,
+  Fields
+> {
+  /** Leaves the editor once, without asking about unsaved changes. `navigate` defaults to going back. */
+  closeEditor: (navigate?: () => void) => void;
+}
+
+/** A full-screen form that closes once its write has resolved, and asks before discarding input. */
+export function useEditorForm<Values extends FieldValues, Fields extends object>({
+  schema,
+  onSave,
+  ...options
+}: EditorFormOptions<Values, Fields>): EditorForm<Values, Fields> {
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const [initialValues] = useState(options.initialValues);
+  const isClosingRef = useRef(false);
+
+  function closeEditor(navigate = goBack): void {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    navigate();
+  }
+
+  const form = useValidatedForm({
+    schema,
+    initialValues,
+    async onSubmit(fields) {
+      const initial = v.safeParse(schema, initialValues);
+      await onSave(fields, initial.success ? pickChangedFields(initial.output, fields) : fields);
+      closeEditor();
+    },
+  });
+
+  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
+    if (isClosingRef.current) return navigation.dispatch(action);
+    void confirm({
+      title: 'Discard changes?',
+      message: 'What you entered here hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(action);
+    });
+  });
+
+  return { ...form, closeEditor };
+}

@@ -1,0 +1,43 @@
+import { type LookupKind, lookupItemFields } from '@pet-records/domain/schemas/table-fields';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { useAppDispatch } from '../../store/hooks';
+import { addLookupItem } from '../../store/lookups/add-lookup-item';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { VStack } from '../../ui/layout';
+import { fromRequiredText } from '../forms/form-schemas';
+import { TextField } from '../forms/text-fields';
+import { useValidatedForm } from '../forms/use-validated-form';
+import { LOOKUP_NOUNS } from './lookup-nouns';
+
+export const labelFormSchema = v.object({ label: fromRequiredText(lookupItemFields.label) });
+
+interface AddLookupFormProps {
+  kind: LookupKind;
+  onAdded: (id: string) => void;
+}
+
+export function AddLookupForm({ kind, onAdded }: AddLookupFormProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { control, submit, submitError } = useValidatedForm({
+    schema: labelFormSchema,
+    initialValues: { label: '' },
+    onSubmit: async ({ label }) => onAdded(await dispatch(addLookupItem(kind, label))),
+  });
+  return (
+    <VStack gap="sm">
+      <TextField
+        control={control}
+        name="label"
+        label={`New ${LOOKUP_NOUNS[kind]}`}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {submitError !== null && <Banner tone="error" message={submitError} />}
+      <Button variant="tonal" icon={Plus} label={`Add ${LOOKUP_NOUNS[kind]}`} onPress={submit} />
+    </VStack>
+  );
+}

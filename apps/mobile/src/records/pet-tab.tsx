@@ -1,0 +1,80 @@
+import type { Row } from '@pet-records/domain/schemas/tables';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+
+import { selectRecordsNewestFirst } from '../store/pets/pet-selectors';
+import type { RootState } from '../store/root-reducer';
+import { FloatingButton } from '../ui/button';
+import { CardSegment } from '../ui/card';
+import type { IconSource } from '../ui/icon';
+import { EmptyState } from '../ui/status-views';
+import { NEW_RECORD_ID, openRecord, PATH_SEGMENTS, type RoutedTableName } from './navigation';
+
+export interface PetTabProps {
+  petId: string;
+}
+
+/**
+ * A tab of Pet Detail. The screen owns the one virtualized list, so that the header scrolls away
+ * and the tab strip stays; a tab supplies that list's content.
+ */
+export interface PetTab<Item extends { id: string } = { id: string }> {
+  /** The value of the route's `tab` parameter. */
+  name: string;
+  label: string;
+  /** Above the items, such as a chart. */
+  Summary?: ComponentType<PetTabProps>;
+  /** The floating button. */
+  Action?: ComponentType<PetTabProps>;
+  list?: {
+    /** Must be memoized. */
+    selectItems(state: RootState, petId: string): readonly Item[];
+    renderItem(item: Item, index: number, items: readonly Item[]): ReactElement;
+    emptyState: ReactElement;
+  };
+}
+
+export function EmptyTab({ icon, message }: { icon: IconSource; message: string }): ReactNode {
+  return <EmptyState icon={icon} title="Nothing recorded yet" message={message} />;
+}
+
+interface RecordTabOptions<Table extends RoutedTableName> extends Pick<
+  PetTab,
+  'label' | 'Summary'
+> {
+  table: Table;
+  addLabel: string;
+  emptyState: ReactElement;
+  /** `previousRecord` is the next older one. */
+  renderRow: (record: Row<Table>, previousRecord: Row<Table> | undefined) => ReactNode;
+}
+
+/** A tab that lists a table's records, newest first, with a button that adds one. */
+export function createRecordTab<Table extends RoutedTableName>({
+  table,
+  addLabel,
+  emptyState,
+  renderRow,
+  ...tab
+}: RecordTabOptions<Table>): PetTab<Row<Table>> {
+  return {
+    ...tab,
+    name: PATH_SEGMENTS[table],
+    Action: ({ petId }) => (
+      <FloatingButton
+        icon={Plus}
+        label={addLabel}
+        onPress={() => openRecord(table, { id: NEW_RECORD_ID, petId })}
+      />
+    ),
+    list: {
+      selectItems: (state, petId) => selectRecordsNewestFirst(state, table, petId),
+      renderItem: (record, index, records) => (
+        <CardSegment isFirst={index === 0} isLast={index === records.length - 1}>
+          {renderRow(record, records[index + 1])}
+        </CardSegment>
+      ),
+      emptyState,
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo } from 'react';
+
+import { ReminderEffects } from '../features/reminders/reminder-effects';
+import { startMinuteTimer } from '../store/environment/track-environment';
+import { useAppDispatch } from '../store/hooks';
+import { OverlayProviders } from '../ui/overlays/overlay-providers';
+import { useColors, useThemeName } from '../ui/theme';
+import { StorageGate } from './storage-gate';
+
+export function RootLayout(): ReactNode {
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(startMinuteTimer()), [dispatch]);
+
+  const colors = useColors();
+  const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationTheme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, ...colors, card: colors.surface } }),
+    [baseTheme, colors],
+  );
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="auto" />
+      <OverlayProviders>
+        <StorageGate>
+          <Stack screenOptions={{ headerShown: false }} />
+          <ReminderEffects />
+        </StorageGate>
+      </OverlayProviders>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,39 @@
+/** Packages that ship only ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@exodus',
+  '@reduxjs',
+  'd3-',
+  'immer',
+  'internmap',
+  'lucide-react-native',
+  'p-limit',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/apps/mobile/src', '<rootDir>/test/native'],
+    testMatch: ['**/*.jest.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFiles: ['<rootDir>/test/native/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // With a cold cache, the first render transforms React Native.
+  testTimeout: 240_000,
+};

@@ -1,0 +1,80 @@
+import { createSampleHousehold } from '../../dev/sample-data/sample-household';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  NOW,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
+import { expect, test } from './support/fixtures';
+
+const { rows, pets } = createSampleHousehold(NOW);
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { path: `/pets/${pets.clover.id}`, rows });
+  await expect(page.getByText('Nothing recorded yet')).toBeVisible();
+  await pressControl(page, 'Add event');
+});
+
+async function saveEvent(page) {
+  await chooseOption(page, 'Type', 'Supplies');
+  await fillFields(page, { Details: 'Hay rack', Date: '2026-12-24', Cost: '12,5' });
+  await saveEditor(page);
+  return page.getByRole('button', { name: 'Hay rack Supplies · Dec 24, 2026 $12.50' });
+}
+
+test('editor: a saved event is there after a reload', async ({ page }) => {
+  const row = await saveEvent(page);
+  await page.reload();
+  await expect(row).toBeVisible();
+});
+
+test('editor: Delete offers Undo, and Duplicate adds a second record', async ({ page }) => {
+  const row = await saveEvent(page);
+  await row.click();
+  await pressControl(page, 'Delete');
+  await expect(page.getByText('Nothing recorded yet')).toBeVisible();
+  await pressControl(page, 'Undo');
+  await row.click();
+  await pressControl(page, 'Duplicate');
+  await expect(page.getByRole('heading', { name: 'Event (copy)' })).toBeVisible();
+  await saveEditor(page);
+  await expect(row).toHaveCount(2);
+});
+
+test('editor: invalid input gets a message at its field and stays', async ({ page }) => {
+  await fillFields(page, { Cost: '12abc', Date: '' });
+  await pressControl(page, 'Save');
+  for (const message of ['Choose a type.', 'Choose a date.', 'Enter an amount, such as 12.50.']) {
+    await expect(page.getByText(message)).toBeVisible();
+  }
+  await expect(getField(page, 'Cost')).toHaveValue('12abc');
+});
+
+test('editor: leaving with changes asks first, by Cancel and by the browser', async ({ page }) => {
+  await fillFields(page, { Details: 'Unsaved' });
+  await page.goBack();
+  await pressControl(page, 'Keep editing');
+  await expect(getField(page, 'Details')).toHaveValue('Unsaved');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Discard');
+  await expect(page.getByText('Nothing recorded yet')).toBeVisible();
+});
+
+test('editor: a type added in place is selected, and a double tap saves one row', async ({
+  page,
+}) => {
+  await pressControl(page, 'Type: Choose');
+  await fillFields(page, { 'New event type': 'Adoption' });
+  await pressControl(page, 'Add event type');
+  await expect(page.getByRole('button', { name: 'Type: Adoption' })).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect(page.getByRole('button', { name: 'Add event' })).toBeVisible();
+  await expect(getVisibleText(page, 'Adoption')).toHaveCount(1);
+});

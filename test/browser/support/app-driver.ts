@@ -1,0 +1,73 @@
+import { expect } from '@playwright/test';
+
+import { createSeededStorage } from '../../../dev/sample-data/seeded-storage';
+
+/** The local time at which browser tests start, in the default test zone, UTC. */
+export const NOW = '2027-01-07T09:00';
+
+/** Writes storage entries to IndexedDB from a blank page on the app's origin. */
+export async function seedStorage(page, entries) {
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto('/blank');
+  await page.evaluate(
+    (entries) =>
+      new Promise((resolve, reject) => {
+        const request = indexedDB.open('pet-records');
+        request.onupgradeneeded = () => request.result.createObjectStore('entries');
+        request.onerror = () => reject(request.error);
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('entries', 'readwrite');
+          for (const [key, value] of entries) transaction.objectStore('entries').put(value, key);
+          transaction.oncomplete = () => resolve(request.result.close());
+        };
+      }),
+    [...entries],
+  );
+}
+
+/**
+ * Opens the app at `path`, with `rows` and `settings` already stored. The page's clock starts at the
+ * instant `time` and runs; `null` leaves it real.
+ */
+export async function openApp(page, { path = '/', rows, settings, time = `${NOW}Z` } = {}) {
+  if (time !== null) await page.clock.install({ time });
+  if (rows || settings) {
+    const storage = createSeededStorage(rows ?? []);
+    await storage.open();
+    if (settings) storage.entries.set('documents/settings', JSON.stringify(settings));
+    await seedStorage(page, storage.entries);
+  }
+  await page.goto(path);
+  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+}
+
+/** Unlike `page.getByText`, ignores the hidden screens beneath the current one. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function getField(page, label) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+export async function pressControl(page, name, role = 'button') {
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+export async function fillFields(page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await getField(page, label).fill(value);
+}
+
+export async function chooseOption(page, fieldLabel, optionLabel) {
+  await pressControl(page, new RegExp(`^${fieldLabel}: `));
+  await page.getByRole('dialog').getByRole('radio', { name: optionLabel, exact: true }).click();
+}
+
+/** Presses Save and waits until the editor has closed. */
+export async function saveEditor(page) {
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
+}

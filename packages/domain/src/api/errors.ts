@@ -9,7 +9,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   already_subscribed: 409,
   photo_deleted: 409,
   payload_too_large: 413,
-  /** The account's row or storage limit. Unlike `payload_too_large`, a smaller request may fail too. */
+  /** The account's photo storage is full. */
   quota_exceeded: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -30,6 +30,7 @@ export const pushRequestSchema = v.object({
     }),
   ),
 });
+export type UnvalidatedChange = v.InferOutput<typeof pushRequestSchema>['changes'][number];
 
 const resultKeyFields = { table: v.string(), id: v.string() };
 

@@ -1,0 +1,28 @@
+import { type Queryable, queryRow } from '../../database/database';
+import { ApiError } from '../../http/api-error';
+
+interface LockedUser {
+  syncCursorMs: number;
+  rowCount: number;
+}
+
+/** Returns the user's id. */
+export async function findOrCreateUser(connection: Queryable, email: string): Promise<string> {
+  const { id } = await queryRow<{ id: string }>(
+    connection,
+    'INSERT INTO users (email) VALUES ($1) ON CONFLICT (email) DO UPDATE SET email = $1 RETURNING id',
+    [email],
+  );
+  return id;
+}
+
+/** Serializes all writes to one user's rows and photo files, until `transaction` ends. */
+export async function lockUser(transaction: Queryable, userId: string): Promise<LockedUser> {
+  const [user] = await transaction.query<LockedUser>(
+    `SELECT sync_cursor::float8 AS "syncCursorMs", row_count AS "rowCount"
+     FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
+  );
+  if (!user) throw new ApiError('unauthorized', 'The account was deleted.');
+  return user;
+}

@@ -1,0 +1,92 @@
+import { type Plan, PLANS } from '@pet-records/domain/api/billing';
+import type Stripe from 'stripe';
+
+import type { ProviderSubscription } from '../payment-provider';
+import { listPaidPeriods } from './paid-periods';
+import { listAll, PAGE_SIZE } from './stripe-objects';
+
+/** The statuses in which Stripe still attempts to charge. */
+const BILLABLE_STATUSES: Stripe.Subscription.Status[] = ['active', 'trialing', 'past_due'];
+
+/**
+ * Checkout stores the plan in the subscription's metadata. Unlike a price id, it stays valid when
+ * the operator configures a new price.
+ */
+function getPlan(subscription: Stripe.Subscription): Plan | undefined {
+  return PLANS.find((plan) => plan === subscription.metadata.plan);
+}
+
+function isBillable(subscription: Stripe.Subscription): boolean {
+  return BILLABLE_STATUSES.includes(subscription.status);
+}
+
+/** A cancellation can set `cancel_at` and leave `cancel_at_period_end` false. */
+function isRenewing(subscription: Stripe.Subscription): boolean {
+  return (
+    isBillable(subscription) &&
+    !subscription.cancel_at_period_end &&
+    subscription.cancel_at === null
+  );
+}
+
+/** Newest first. */
+function listSubscriptions(stripe: Stripe, customer: string): Promise<Stripe.Subscription[]> {
+  return listAll(stripe.subscriptions.list({ customer, status: 'all', limit: PAGE_SIZE }));
+}
+
+/**
+ * Derives the paid period from invoices, because Stripe advances a subscription's own period before
+ * it is paid. Also cancels a subscription whose latest payment was refunded: Stripe would renew it.
+ */
+export async function reconcileSubscription(
+  stripe: Stripe,
+  customer: string,
+): Promise<ProviderSubscription | null> {
+  // Invoices are read first, so that the subscription of each is in the second list.
+  const periods = await listPaidPeriods(stripe, customer);
+  const subscriptions = await listSubscriptions(stripe, customer);
+
+  let latestPaid: Omit<ProviderSubscription, 'willRenew'> | null = null;
+  let renewingPlan: Plan | null = null;
+  for (const subscription of subscriptions) {
+    const plan = getPlan(subscription);
+    if (!plan) continue;
+    const ownPeriods = periods.filter((period) => period.subscriptionId === subscription.id);
+    for (const { startMs, endMs, isRefunded } of ownPeriods) {
+      const expiresAtMs = isRefunded ? startMs : endMs;
+      if (!latestPaid || expiresAtMs > latestPaid.expiresAtMs) latestPaid = { plan, expiresAtMs };
+    }
+    if (ownPeriods[0]?.isRefunded && isBillable(subscription)) {
+      await stripe.subscriptions.cancel(subscription.id);
+    } else if (isRenewing(subscription)) {
+      renewingPlan ??= plan;
+    }
+  }
+  if (!latestPaid) return null;
+  return { ...latestPaid, plan: renewingPlan ?? latestPaid.plan, willRenew: renewingPlan !== null };
+}
+
+export async function hasRenewingSubscription(stripe: Stripe, customer: string): Promise<boolean> {
+  return (await listSubscriptions(stripe, customer)).some(isRenewing);
+}
+
+export async function cancelRenewal(stripe: Stripe, customer: string): Promise<void> {
+  for (const subscription of await listSubscriptions(stripe, customer)) {
+    if (subscription.status === 'past_due') {
+      // Its current period is unpaid, and only an immediate cancellation stops the retries.
+      await stripe.subscriptions.cancel(subscription.id);
+    } else if (isRenewing(subscription)) {
+      await stripe.subscriptions.update(subscription.id, { cancel_at_period_end: true });
+    }
+  }
+}
+
+/** Resumes only the newest subscription: an older one was replaced by it. */
+export async function resumeRenewal(stripe: Stripe, customer: string): Promise<void> {
+  const subscription = (await listSubscriptions(stripe, customer)).find(isBillable);
+  if (!subscription || isRenewing(subscription)) return;
+  await stripe.subscriptions.update(
+    subscription.id,
+    subscription.cancel_at_period_end ? { cancel_at_period_end: false } : { cancel_at: '' },
+  );
+}

@@ -1,0 +1,32 @@
+import type { PushChange, UnvalidatedChange } from '@pet-records/domain/api/sync';
+import { formatIssues, instantSchema } from '@pet-records/domain/schemas/fields';
+import { rowSchemas, TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import * as v from 'valibot';
+
+export interface InvalidChange {
+  table: string;
+  id: string;
+  status: 'invalid';
+  message: string;
+}
+
+const tableNameSchema = v.picklist(TABLE_NAMES);
+const baseUpdatedAtSchema = v.nullish(instantSchema);
+
+export function rejectChange({ table, id }: UnvalidatedChange, message: string): InvalidChange {
+  return { table, id, status: 'invalid', message };
+}
+
+export function parseChange(change: UnvalidatedChange): PushChange | InvalidChange {
+  const { table, id, baseUpdatedAt } = change;
+  if (!v.is(tableNameSchema, table)) {
+    return rejectChange(change, `table must be one of ${TABLE_NAMES.join(', ')}.`);
+  }
+  if (!v.is(baseUpdatedAtSchema, baseUpdatedAt)) {
+    return rejectChange(change, 'baseUpdatedAt must be null or a UTC instant with milliseconds.');
+  }
+  const result = v.safeParse(rowSchemas[table], change.row, { abortEarly: true });
+  if (!result.success) return rejectChange(change, formatIssues(result.issues));
+  if (result.output.id !== id) return rejectChange(change, 'id must equal row.id.');
+  return { table, id, row: result.output, baseUpdatedAt };
+}

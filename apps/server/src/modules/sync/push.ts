@@ -1,0 +1,144 @@
+import {
+  MAX_ROWS_PER_ACCOUNT,
+  type PushChange,
+  type PushResult,
+  type UnvalidatedChange,
+} from '@pet-records/domain/api/sync';
+import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+
+import type { Queryable } from '../../database/database';
+import type { ServerContext } from '../../dependencies';
+import { lockUser } from '../auth/users';
+import { deleteTombstonedPhotoFiles } from '../media/photo-files';
+import { parseChange, rejectChange } from './parse-change';
+import { buildDeleteRowsSql, buildSelectRowsSql, buildUpsertSql, serializeRows } from './sql';
+
+/** The state of one push transaction, which the write to each table updates. */
+interface PushState {
+  readonly transaction: Queryable;
+  readonly userId: string;
+  readonly nowMs: number;
+  readonly results: Map<PushChange, PushResult>;
+  syncCursorMs: number;
+  rowCount: number;
+}
+
+interface WrittenRow {
+  id: string;
+  cursorMs: number;
+  isInserted: boolean;
+}
+
+const ROW_LIMIT_MESSAGE = `An account holds at most ${MAX_ROWS_PER_ACCOUNT} rows.`;
+
+/** One upsert cannot write a row twice. Of equal versions the first wins, as in separate pushes. */
+function indexLatestChanges(changes: readonly PushChange[]): Map<string, PushChange> {
+  const changesById = new Map<string, PushChange>();
+  for (const change of changes) {
+    const previous = changesById.get(change.id);
+    if (!previous || change.row.updatedAt > previous.row.updatedAt) {
+      changesById.set(change.id, change);
+    }
+  }
+  return changesById;
+}
+
+async function applyChanges(
+  state: PushState,
+  table: TableName,
+  changes: readonly PushChange[],
+): Promise<void> {
+  const { transaction, userId } = state;
+  const changesById = indexLatestChanges(changes);
+  const latestChanges = [...changesById.values()];
+  const rows = latestChanges.map(({ row }) => row);
+  const baseVersions = latestChanges.map(({ id, baseUpdatedAt }) => [id, baseUpdatedAt]);
+  const writtenRows = await transaction.query<WrittenRow>(buildUpsertSql(table), [
+    userId,
+    serializeRows(table, rows),
+    Math.max(state.nowMs, state.syncCursorMs + 1),
+    JSON.stringify(Object.fromEntries(baseVersions)),
+  ]);
+
+  // Only the upsert knows which rows are new, so those past the limit are deleted after it.
+  const excessIds: string[] = [];
+  for (const { id, cursorMs, isInserted } of writtenRows) {
+    if (isInserted && state.rowCount >= MAX_ROWS_PER_ACCOUNT) {
+      excessIds.push(id);
+      continue;
+    }
+    if (isInserted) state.rowCount += 1;
+    state.syncCursorMs = Math.max(state.syncCursorMs, cursorMs);
+    const change = changesById.get(id);
+    if (change) state.results.set(change, { table, id, status: 'applied' });
+  }
+  if (excessIds.length > 0) await transaction.query(buildDeleteRowsSql(table), [userId, excessIds]);
+}
+
+async function reportStaleChanges(
+  { transaction, userId, results }: PushState,
+  table: TableName,
+  changes: readonly PushChange[],
+): Promise<void> {
+  const unappliedChanges = changes.filter((change) => !results.has(change));
+  if (unappliedChanges.length === 0) return;
+  const storedRows = await transaction.query<{ row: Row }>(buildSelectRowsSql(table), [
+    userId,
+    unappliedChanges.map(({ id }) => id),
+  ]);
+  const rowsById = new Map(storedRows.map(({ row }) => [row.id, row]));
+  for (const change of unappliedChanges) {
+    const row = rowsById.get(change.id);
+    if (row) results.set(change, { table, id: change.id, status: 'stale', row });
+  }
+}
+
+/**
+ * The user's lock is held until commit, so cursors become visible in increasing order and a client
+ * that keeps pulling misses none. A change that exceeds the account's row limit gets no result.
+ */
+function commitChanges(
+  { database, clock }: ServerContext,
+  userId: string,
+  changes: readonly PushChange[],
+): Promise<Map<PushChange, PushResult>> {
+  return database.runTransaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    const nowMs = clock.getNowMs();
+    const state: PushState = { ...user, transaction, userId, nowMs, results: new Map() };
+    for (const table of TABLE_NAMES) {
+      const tableChanges = changes.filter((change) => change.table === table);
+      if (tableChanges.length === 0) continue;
+      await applyChanges(state, table, tableChanges);
+      await reportStaleChanges(state, table, tableChanges);
+    }
+    await transaction.query('UPDATE users SET sync_cursor = $2, row_count = $3 WHERE id = $1', [
+      userId,
+      state.syncCursorMs,
+      state.rowCount,
+    ]);
+    return state.results;
+  });
+}
+
+/** Returns one result per change, in the same order. */
+export async function pushChanges(
+  context: ServerContext,
+  userId: string,
+  changes: readonly UnvalidatedChange[],
+): Promise<PushResult[]> {
+  const parsedChanges = changes.map(parseChange);
+  const validChanges = parsedChanges.filter((change) => 'row' in change);
+  const results = await commitChanges(context, userId, validChanges);
+
+  // Files go after the commit, which could fail. Stale tombstones count too, so that the retry of a
+  // push that was interrupted here completes it.
+  const deletedPhotoIds = validChanges
+    .filter(({ table, row }) => table === 'photos' && row.deleted)
+    .map(({ id }) => id);
+  await deleteTombstonedPhotoFiles(context, userId, deletedPhotoIds);
+
+  return parsedChanges.map((change) =>
+    'row' in change ? (results.get(change) ?? rejectChange(change, ROW_LIMIT_MESSAGE)) : change,
+  );
+}

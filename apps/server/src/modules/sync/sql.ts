@@ -1,0 +1,95 @@
+import { MAX_PULL_CHANGE_COUNT } from '@pet-records/domain/api/sync';
+import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+
+import { type Column, listColumns, toSqlIdentifier } from './columns';
+
+// Rows enter and leave PostgreSQL as JSON. The driver therefore never converts a date, whose result
+// would depend on the time zone of the process, and a pull forwards the text without parsing it.
+
+function formatColumn({ identifier, type }: Column): string {
+  switch (type) {
+    case 'timestamptz':
+      return `to_char(${identifier} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    case 'timestamp':
+      return `to_char(${identifier}, 'YYYY-MM-DD"T"HH24:MI')`;
+    default:
+      return identifier;
+  }
+}
+
+function buildRowJsonExpression(table: TableName): string {
+  const fields = listColumns(table).map((column) => `${formatColumn(column)} AS "${column.field}"`);
+  return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
+}
+
+/** Omits keys that are not columns: they are unvalidated, and PostgreSQL rejects some JSON. */
+export function serializeRows(table: TableName, rows: readonly Row[]): string {
+  const fields = listColumns(table).map(({ field }) => field as keyof Row);
+  return JSON.stringify(
+    rows.map((row) => {
+      const storedFields: Record<string, unknown> = {};
+      for (const field of fields) storedFields[field] = row[field] ?? undefined;
+      return storedFields;
+    }),
+  );
+}
+
+/**
+ * Writes each row that is new, or that is later than the stored one and based on it. Returns the
+ * `id`, `cursorMs` and `isInserted` of each written row.
+ *
+ * - $1: the user's id
+ * - $2: the result of `serializeRows`, with distinct ids
+ * - $3: the cursor of the first row
+ * - $4: a JSON object that maps an id to its `baseUpdatedAt`, for the changes that have one
+ */
+export function buildUpsertSql(table: TableName): string {
+  const columns = listColumns(table);
+  const identifiers = columns.map(({ identifier }) => identifier);
+  const fields = columns.map(({ field }) => `"${field}"`);
+  const fieldDefinitions = columns.map(({ field, type }) => `"${field}" ${type}`);
+  const assignments = ['sync_cursor', ...identifiers.filter((name) => name !== '"id"')].map(
+    (name) => `${name} = excluded.${name}`,
+  );
+  return `
+    INSERT INTO ${toSqlIdentifier(table)} AS stored (user_id, sync_cursor, ${identifiers.join(', ')})
+    SELECT $1, $3::bigint + ordinality - 1, ${fields.join(', ')}
+    FROM ROWS FROM (json_to_recordset($2) AS (${fieldDefinitions.join(', ')})) WITH ORDINALITY
+    ON CONFLICT (user_id, id) DO UPDATE SET ${assignments.join(', ')}
+    WHERE excluded.updated_at > stored.updated_at AND (
+      NOT $4::jsonb ? stored.id::text OR ($4 ->> stored.id::text)::timestamptz = stored.updated_at
+    )
+    RETURNING id, sync_cursor::float8 AS "cursorMs", xmax = 0 AS "isInserted"`;
+}
+
+/** Returns the `row` of user $1 for each id in $2. */
+export function buildSelectRowsSql(table: TableName): string {
+  return `
+    SELECT ${buildRowJsonExpression(table)} AS row FROM ${toSqlIdentifier(table)}
+    WHERE user_id = $1 AND id = ANY($2)`;
+}
+
+/** Deletes the row of user $1 for each id in $2. */
+export function buildDeleteRowsSql(table: TableName): string {
+  return `DELETE FROM ${toSqlIdentifier(table)} WHERE user_id = $1 AND id = ANY($2)`;
+}
+
+function buildTableChangesSql(table: TableName): string {
+  return `(
+    SELECT sync_cursor,
+      concat('{"table":"${table}","id":"', id, '","row":', ${buildRowJsonExpression(table)}, '}') AS "changeJson"
+    FROM (
+      SELECT * FROM ${toSqlIdentifier(table)} WHERE user_id = $1 AND sync_cursor > $2
+      ORDER BY sync_cursor LIMIT ${MAX_PULL_CHANGE_COUNT}
+    ) AS stored
+    ORDER BY sync_cursor)`;
+}
+
+/**
+ * Returns the `cursorMs` and `changeJson` of the next changes of user $1 after cursor $2. It is one
+ * statement, so it reads all tables in one snapshot.
+ */
+export const LIST_CHANGES_SQL = `
+  SELECT sync_cursor::float8 AS "cursorMs", "changeJson"
+  FROM (${TABLE_NAMES.map(buildTableChangesSql).join(' UNION ALL ')}) AS changes
+  ORDER BY sync_cursor LIMIT ${MAX_PULL_CHANGE_COUNT}`;

@@ -1,0 +1,92 @@
+import formBody from '@fastify/formbody';
+import type { Plan } from '@pet-records/domain/api/billing';
+import type { Clock } from '@pet-records/server/clock';
+import { parseInput } from '@pet-records/server/http/api-error';
+import { html, sendPage } from '@pet-records/server/http/page';
+import { PLAN_LABELS } from '@pet-records/server/modules/billing/subscription-page';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import * as v from 'valibot';
+
+import type { FakePaymentStore } from './fake-payment-store';
+
+export const CHECKOUT_PATH = '/dev/checkout';
+export const PAYMENT_METHOD_PATH = '/dev/payment-method';
+export const PRICE_CENTS_BY_PLAN: Record<Plan, number> = {
+  monthly: 299,
+  sixMonthly: 1499,
+  yearly: 2499,
+};
+
+const outcomeFormSchema = v.object({ outcome: v.picklist(['paid', 'declined', 'cancelled']) });
+
+interface FakePaymentPagesOptions {
+  store: FakePaymentStore;
+  clock: Clock;
+  sendWebhook: (customerId: string) => Promise<void>;
+}
+
+function sendCheckoutPage(reply: FastifyReply, plan: Plan, isDeclined: boolean): FastifyReply {
+  const declinedNotice = html`<p class="notice warning" role="alert">Your card was declined.</p>`;
+  const content = html`
+    <p>This page stands in for the payment provider. No money changes hands.</p>
+    <dl>
+      <div>
+        <dt>Plan</dt>
+        <dd>${PLAN_LABELS[plan]}</dd>
+      </div>
+      <div>
+        <dt>Price</dt>
+        <dd>$${(PRICE_CENTS_BY_PLAN[plan] / 100).toFixed(2)}</dd>
+      </div>
+    </dl>
+    ${isDeclined && declinedNotice}
+    <form method="post">
+      <button name="outcome" value="paid" class="primary">Pay</button>
+      <button name="outcome" value="declined">Decline</button>
+      <button name="outcome" value="cancelled" class="destructive">Cancel</button>
+    </form>
+  `;
+  return sendPage(reply, 'Test checkout', content);
+}
+
+export async function registerFakePaymentPages(
+  server: FastifyInstance,
+  { store, clock, sendWebhook }: FakePaymentPagesOptions,
+): Promise<void> {
+  await server.register(formBody);
+
+  server.route<{ Params: { checkoutId: string } }>({
+    method: ['GET', 'POST'],
+    url: `${CHECKOUT_PATH}/:checkoutId(^[\\w-]+$)`,
+    async handler({ method, params: { checkoutId }, body }, reply) {
+      const checkout = await store.findCheckout(checkoutId);
+      if (!checkout) {
+        return sendPage(
+          reply.code(404),
+          'This checkout is closed',
+          html`<p>Go back to the app.</p>`,
+        );
+      }
+      if (method !== 'POST') return sendCheckoutPage(reply, checkout.plan, false);
+
+      switch (parseInput(outcomeFormSchema, body).outcome) {
+        case 'declined':
+          return sendCheckoutPage(reply, checkout.plan, true);
+        case 'cancelled':
+          return reply.redirect(checkout.cancelUrl, 303);
+        case 'paid':
+          await store.payCheckout(
+            checkoutId,
+            checkout.plan,
+            checkout.startsAtMs ?? clock.getNowMs(),
+          );
+          await sendWebhook(checkout.customerId);
+          return reply.redirect(checkout.successUrl, 303);
+      }
+    },
+  });
+
+  server.get(PAYMENT_METHOD_PATH, (_request, reply) =>
+    sendPage(reply, 'Payment method', html`<p>The test provider has no card to change.</p>`),
+  );
+}

@@ -1,0 +1,39 @@
+import { afterAll, beforeEach, expect } from 'vitest';
+
+import { createManualClock, startTestServer } from '../support/server/test-server';
+
+export const START_INSTANT = '2027-01-07T12:00:00.000Z';
+
+/** One server for a test file. Its clock and rate limits are reset before each test. */
+export async function useTestServer({ clock = createManualClock(START_INSTANT), ...options } = {}) {
+  const logLines = [];
+  const logOptions = { level: 'info', stream: { write: (line) => void logLines.push(line) } };
+  const server = await startTestServer({ clock, logOptions, ...options });
+  afterAll(() => server.close());
+  beforeEach(async () => {
+    clock.setNowMs(Date.parse(START_INSTANT));
+    await server.resetRateLimits();
+  });
+  return { ...server, clock, logLines };
+}
+
+export function expectError(response, status, code) {
+  expect({ status: response.status, body: response.body }).toEqual({
+    status,
+    body: { error: { code, message: expect.any(String) } },
+  });
+}
+
+/** Sends `count` requests concurrently and returns how many ended with each status. */
+export async function countStatuses(count, sendRequest) {
+  const responses = await Promise.all(
+    Array.from({ length: count }, (_, index) => sendRequest(index)),
+  );
+  const counts = {};
+  for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}
+
+export function listSortedIds(changes) {
+  return changes.map(({ id }) => id).sort();
+}

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, expect } from 'vitest';
+import { afterAll, beforeEach, expect, vi } from 'vitest';
 
 import { createManualClock, startTestServer } from '../support/server/test-server';
 
@@ -36,4 +36,10 @@ export async function countStatuses(count, sendRequest) {
 
 export function listSortedIds(changes) {
   return changes.map(({ id }) => id).sort();
+}
+
+/** Waits until a query on the database of `storage` is waiting for a lock. */
+export function waitForBlockedQuery(storage) {
+  const sql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return vi.waitUntil(async () => (await storage.query(sql)).length > 0, 30_000);
 }

@@ -7,6 +7,7 @@ import { openDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { ServerContext, ServerDependencies } from './dependencies';
 import { sendJsonError } from './http/error-handler';
+import { registerJsonParser } from './http/json-parser';
 import { createLoggingOptions } from './http/logging';
 import { registerPageAssets } from './http/page';
 import { registerSecurityHeaders } from './http/security-headers';
@@ -49,7 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   server.decorateRequest('session', null);
   server.setErrorHandler(sendJsonError);
-  server.removeContentTypeParser('text/plain');
+  registerJsonParser(server);
   await registerSecurityHeaders(server, configuration);
   await server.register(compress, { globalDecompression: false });
 

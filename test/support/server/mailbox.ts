@@ -22,7 +22,7 @@ export function createMemoryMailbox() {
 export async function startSmtpMailbox(listenerOptions = {}) {
   const messages: MailMessage[] = [];
   const listener = new SMTPServer({
-    authOptional: true,
+    disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, callback) {

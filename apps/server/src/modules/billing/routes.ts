@@ -34,6 +34,7 @@ function createProductLoader(context: ServerContext): () => Promise<Product[]> {
 
 const registerWebhookRoute: FastifyPluginCallback<ServerContext> = (server, context, done) => {
   // The signature covers the exact bytes of the body.
+  server.removeAllContentTypeParsers();
   server.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, next) =>
     next(null, body),
   );

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { beforeEach, expect, it } from 'vitest';
+
+import { createChange, createJpegBytes, editChange } from '../support/server/sample-changes';
+import { countStatuses, expectError, useTestServer } from './use-test-server';
+
+const server = await useTestServer();
+const { mediaDirectory, query } = server.storage;
+const photo = createChange('photos');
+const photoBytes = createJpegBytes(1000);
+let user;
+beforeEach(async () => {
+  user = await server.signInSubscriber();
+});
+
+it('stores a photo as userId/photoId.jpg and returns its bytes', async () => {
+  const remoteKey = `${user.userId}/${photo.id}.jpg`;
+  expect((await user.uploadPhoto(photo.id, photoBytes)).body).toEqual({ remoteKey });
+  expect(await readFile(path.join(mediaDirectory, remoteKey))).toEqual(photoBytes);
+  const { body, headers } = await user.downloadPhoto(photo.id);
+  expect(body).toEqual(photoBytes);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-type': 'image/jpeg',
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+it('keeps one whole file after concurrent uploads under one id', async () => {
+  const versions = Array.from({ length: 4 }, () => createJpegBytes(600_000));
+  expect(await countStatuses(4, (index) => user.uploadPhoto(photo.id, versions[index]))).toEqual({
+    200: 4,
+  });
+  const { body } = await user.downloadPhoto(photo.id);
+  expect(versions.some((version) => version.equals(body))).toBe(true);
+});
+
+it('refuses a type or leading bytes that are not JPEG', async () => {
+  for (const [contentType, body] of [
+    ['image/png', photoBytes],
+    ['application/json', '{}'],
+    ['image/jpeg', '<svg></svg>'],
+    ['image/jpeg', ''],
+  ]) {
+    const options = { body, headers: { 'content-type': contentType } };
+    expectError(
+      await user.request('PUT', `/media/${photo.id}`, options),
+      415,
+      'unsupported_media_type',
+    );
+  }
+  expectError(await user.downloadPhoto(photo.id), 404, 'not_found');
+});
+
+it('refuses a photoId that is not a UUID', async () => {
+  for (const photoId of ['photo', `..%2F${photo.id}`, `${photo.id}%00`, `${photo.id}%0A`, '%E0']) {
+    expectError(await user.uploadPhoto(photoId, photoBytes), 400, 'invalid_request');
+    expectError(await user.downloadPhoto(photoId), 400, 'invalid_request');
+  }
+});
+
+it('takes 10 MB per photo', async () => {
+  expect((await user.uploadPhoto(photo.id, createJpegBytes(10 * 1024 ** 2))).status).toBe(200);
+  expectError(
+    await user.uploadPhoto(photo.id, createJpegBytes(10 * 1024 ** 2 + 1)),
+    413,
+    'payload_too_large',
+  );
+});
+
+it('takes 5 GB per account, counting a repeated upload once and a deleted photo not at all', async () => {
+  await query('INSERT INTO media_files VALUES ($1, $2, $3)', [
+    user.userId,
+    randomUUID(),
+    5 * 1024 ** 3 - 3 * photoBytes.length,
+  ]);
+  await user.uploadPhoto(photo.id, photoBytes);
+  expect(await countStatuses(6, () => user.uploadPhoto(randomUUID(), photoBytes))).toEqual({
+    200: 2,
+    413: 4,
+  });
+  expect((await user.uploadPhoto(photo.id, photoBytes)).status).toBe(200);
+  expectError(await user.uploadPhoto(photo.id, createJpegBytes(1001)), 413, 'quota_exceeded');
+  expect((await user.downloadPhoto(photo.id)).body).toEqual(photoBytes);
+  expect(await readdir(path.join(mediaDirectory, '.staging'))).toEqual([]);
+
+  await user.pushChanges([editChange(photo, { deleted: true })]);
+  expect((await user.uploadPhoto(randomUUID(), photoBytes)).status).toBe(200);
+});
+
+it('deletes the file with its tombstone, and refuses an upload until the photo is restored', async () => {
+  await user.uploadPhoto(photo.id, photoBytes);
+  await user.pushChanges([editChange(photo, { deleted: true })]);
+  expect(await readdir(path.join(mediaDirectory, user.userId))).toEqual([]);
+  expectError(await user.uploadPhoto(photo.id, photoBytes), 409, 'photo_deleted');
+  await user.pushChanges([editChange(photo, {}, 2)]);
+  expect((await user.uploadPhoto(photo.id, photoBytes)).status).toBe(200);
+});
+
+it('keeps the file when a tombstone is stale', async () => {
+  await user.pushChanges([photo]);
+  await user.uploadPhoto(photo.id, photoBytes);
+  await user.pushChanges([editChange(photo, { deleted: true }, -1)]);
+  expect((await user.downloadPhoto(photo.id)).body).toEqual(photoBytes);
+});

@@ -1,0 +1,1 @@
+export { EditPetScreen as default } from '../../../features/pet-editor/pet-editor-screens';

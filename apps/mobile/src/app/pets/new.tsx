@@ -1,0 +1,1 @@
+export { NewPetScreen as default } from '../../features/pet-editor/pet-editor-screens';

@@ -1,0 +1,72 @@
+import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
+import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
+import type { Pet } from '@pet-records/domain/schemas/tables';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { EditorLayout } from '../../records/editor/editor-layout';
+import { type EditorForm, useEditorForm } from '../../records/editor/use-editor-form';
+import { SubmitError } from '../../records/forms/use-validated-form';
+import { useServices } from '../../records/services-context';
+import { selectToday } from '../../store/environment/environment-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { createPet, PetLimitError } from '../../store/pets/create-pets';
+import { updateRow } from '../../store/tables/row-thunks';
+import { useShowToast } from '../../ui/overlays/toast';
+import { PetActions } from './pet-actions';
+import { createPetSchema, getPetValues, type PetProfile, type PetValues } from './pet-form';
+import { PictureFields } from './picture-fields';
+import { CareFields, ProfileFields } from './profile-fields';
+
+function returnToPetList(): void {
+  router.dismissTo('/');
+}
+
+/** Sync or a lapse can take the last slot while the editor is open. */
+function translateLimitError(error: unknown): never {
+  if (!(error instanceof PetLimitError)) throw error;
+  throw new SubmitError(`Keeping more than ${FREE_PET_LIMIT} pets needs a subscription.`);
+}
+
+/** Without `pet`, adds one. */
+export function PetEditor({ pet }: { pet?: Pet }): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const today = useAppSelector(selectToday);
+  // Constant, so that a retried save updates the row of the first attempt.
+  const [newPetId] = useState(useServices().generateId);
+
+  const form: EditorForm<PetValues, PetProfile> = useEditorForm({
+    schema: createPetSchema(pet, today),
+    initialValues: getPetValues(pet),
+    async onSave(fields, changedFields) {
+      if (!pet) return dispatch(createPet({ id: newPetId, fields })).catch(translateLimitError);
+      await dispatch(updateRow('pets', pet, { ...changedFields, deleted: false }));
+      if (changedFields.archivedOn) {
+        form.closeEditor(returnToPetList);
+        showToast({ message: `${fields.name} is now in your archive` });
+      }
+    },
+  });
+
+  /** Goes through the form, so that what was typed before is saved too. */
+  async function saveArchiveDate(archivedOn: CalendarDate | null): Promise<void> {
+    if (await form.trigger()) form.setValue('archivedOn', archivedOn);
+    form.submit();
+  }
+
+  return (
+    <EditorLayout title={pet ? 'Edit pet' : 'New pet'} form={form}>
+      <PictureFields control={form.control} />
+      <ProfileFields control={form.control} />
+      <CareFields control={form.control} isInitiallyExpanded={pet !== undefined} />
+      {pet && (
+        <PetActions
+          pet={pet}
+          onArchivedChange={(isArchived) => void saveArchiveDate(isArchived ? today : null)}
+          onDeleted={() => form.closeEditor(returnToPetList)}
+        />
+      )}
+    </EditorLayout>
+  );
+}

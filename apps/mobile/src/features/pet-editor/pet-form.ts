@@ -1,0 +1,58 @@
+import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
+import { petFields } from '@pet-records/domain/schemas/table-fields';
+import type { Pet, RowFields } from '@pet-records/domain/schemas/tables';
+import * as v from 'valibot';
+
+import { fromOptionalText, fromRequiredText } from '../../records/forms/form-schemas';
+
+type OptionalTextName =
+  'breed' | 'microchip' | 'notes' | 'medicalAlerts' | 'vetContact' | 'careInstructions';
+
+export type PetProfile = Omit<RowFields<'pets'>, 'sortIndex'>;
+export type PetValues = Omit<PetProfile, OptionalTextName> & Record<OptionalTextName, string>;
+
+export function getPetValues(pet: Pet | undefined): PetValues {
+  return {
+    name: pet?.name ?? '',
+    speciesId: pet?.speciesId ?? '',
+    breed: pet?.breed ?? '',
+    sex: pet?.sex ?? 'unknown',
+    neutered: pet?.neutered ?? false,
+    birthDate: pet?.birthDate ?? null,
+    birthDateEstimated: pet?.birthDateEstimated ?? false,
+    groupId: pet?.groupId ?? null,
+    microchip: pet?.microchip ?? '',
+    notes: pet?.notes ?? '',
+    medicalAlerts: pet?.medicalAlerts ?? '',
+    vetContact: pet?.vetContact ?? '',
+    careInstructions: pet?.careInstructions ?? '',
+    avatar: pet?.avatar ?? null,
+    photoId: pet?.photoId ?? null,
+    archivedOn: pet?.archivedOn ?? null,
+  };
+}
+
+export function createPetSchema(
+  pet: Pet | undefined,
+  today: CalendarDate,
+): v.GenericSchema<PetValues, PetProfile> {
+  const { sortIndex, ...profileFields } = petFields;
+  return v.object({
+    ...profileFields,
+    name: fromRequiredText(petFields.name),
+    breed: fromOptionalText(petFields.breed),
+    birthDate: v.pipe(
+      petFields.birthDate,
+      // A stored date that was entered in a time zone further east can be tomorrow here.
+      v.check(
+        (date) => date === null || date <= today || date === pet?.birthDate,
+        'The date of birth can’t be in the future.',
+      ),
+    ),
+    microchip: fromOptionalText(petFields.microchip),
+    notes: fromOptionalText(petFields.notes),
+    medicalAlerts: fromOptionalText(petFields.medicalAlerts),
+    vetContact: fromOptionalText(petFields.vetContact),
+    careInstructions: fromOptionalText(petFields.careInstructions),
+  }) as v.GenericSchema<PetValues, PetProfile>;
+}

@@ -74,13 +74,17 @@ export function buildDeleteRowsSql(table: TableName): string {
   return `DELETE FROM ${toSqlIdentifier(table)} WHERE user_id = $1 AND id = ANY($2)`;
 }
 
+/**
+ * The limit is a subquery so that the planner reads the index in order. With a constant above its
+ * estimate of one user's rows, it reads and sorts all of a large account for every page.
+ */
 function buildTableChangesSql(table: TableName): string {
   return `(
     SELECT sync_cursor,
       concat('{"table":"${table}","id":"', id, '","row":', ${buildRowJsonExpression(table)}, '}') AS "changeJson"
     FROM (
       SELECT * FROM ${toSqlIdentifier(table)} WHERE user_id = $1 AND sync_cursor > $2
-      ORDER BY sync_cursor LIMIT ${MAX_PULL_CHANGE_COUNT}
+      ORDER BY sync_cursor LIMIT (SELECT ${MAX_PULL_CHANGE_COUNT})
     ) AS stored
     ORDER BY sync_cursor)`;
 }

@@ -18,6 +18,7 @@ export function findOverdueOccurrence(
   entry: HealthEntry,
   time: LocalTime,
 ): LocalDateTime | null {
+  if (records.pet.archivedOn !== null) return null;
   const occurrence = findPreviousOccurrence(entry, time.now);
   if (occurrence === null || !canBeOverdue(entry, occurrence, time)) return null;
   return findDoseLog(records, entry, occurrence) ? null : occurrence;

@@ -5,7 +5,7 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import { getOriginDate, listNextOccurrences, type Schedule } from '../calendar/recurrence';
-import type { HealthEntry, HealthLog } from '../schemas/tables';
+import { type HealthEntry, type HealthLog, isValidEndDate } from '../schemas/tables';
 
 const DAYS_PER_WEEK = 7;
 
@@ -40,4 +40,21 @@ export function getRecurrenceStartAfterEdit(
   if (!previousEntry || getDatePart(previousEntry.start) !== getDatePart(start)) return start;
   if (previousEntry.start === start) return previousEntry.recurrenceStart;
   return joinDateTime(getDatePart(previousEntry.recurrenceStart), getTimePart(start));
+}
+
+type ScheduleBounds = Pick<HealthEntry, 'start' | 'end'>;
+
+/**
+ * Applies an editor's `changes` to `currentEntry`, which may have changed since the editor opened.
+ * If that would put `end` before `start`, both come from `editedBounds`, which the user saw.
+ */
+export function mergeScheduleEdit(
+  currentEntry: HealthEntry,
+  editedBounds: ScheduleBounds,
+  changes: Partial<ScheduleBounds>,
+): ScheduleBounds & Pick<HealthEntry, 'recurrenceStart'> {
+  const mergedEntry = { ...currentEntry, ...changes };
+  const isValid = isValidEndDate(getDatePart(mergedEntry.start), mergedEntry.end);
+  const { start, end } = isValid ? mergedEntry : editedBounds;
+  return { start, end, recurrenceStart: getRecurrenceStartAfterEdit(currentEntry, start) };
 }

@@ -1,8 +1,10 @@
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import { createLocalTime } from '@pet-records/domain/care/local-time';
+import type { PetRecords } from '@pet-records/domain/schemas/tables';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { selectTimeZone } from '../environment/environment-slice';
+import { selectPet, selectPetRecords } from '../pets/pet-selectors';
 import type { RootState } from '../root-reducer';
 
 function selectMinuteStartMs({ environment: { nowMs } }: RootState): number {
@@ -16,3 +18,9 @@ export const selectLocalTime = createSelector(
   // The default memoizer would retain one result for every elapsed minute.
   { memoize: lruMemoize },
 );
+
+/** `undefined` if the pet is absent or deleted. */
+export function selectRecordsByPetId(state: RootState, petId: string): PetRecords | undefined {
+  const pet = selectPet(state, petId);
+  return pet && selectPetRecords(state, pet);
+}

@@ -1,0 +1,1 @@
+export { HealthEditorScreen as default } from '../../../../../features/health/health-editor-screen';

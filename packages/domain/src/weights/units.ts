@@ -34,3 +34,23 @@ export function chooseDisplayUnit(valueKg: number, weightUnit: WeightUnit): Mass
   if (fromKilograms(valueKg, weightUnit) >= 1) return weightUnit;
   return weightUnit === 'kg' ? 'g' : 'oz';
 }
+
+/** The decimals with which a weight is shown: 1 from 10 up, and 2 below. */
+export function chooseDecimalCount(valueKg: number, unit: MassUnit): number {
+  return fromKilograms(valueKg, unit, 2) >= 10 ? 1 : 2;
+}
+
+/**
+ * The unit in which `valueKg` was typed, which no row stores: the one that gives it exactly with
+ * the fewest decimals. A tie goes to `weightUnit`.
+ */
+export function inferInputUnit(valueKg: number, weightUnit: WeightUnit): MassUnit {
+  const preferredUnit = chooseDisplayUnit(valueKg, weightUnit);
+  const otherUnit = chooseDisplayUnit(valueKg, weightUnit === 'kg' ? 'lb' : 'kg');
+  function countDecimals(unit: MassUnit): number {
+    const value = fromKilograms(valueKg, unit);
+    if (toKilograms(value, unit) !== valueKg) return Infinity;
+    return String(value).split('.')[1]?.length ?? 0;
+  }
+  return countDecimals(otherUnit) < countDecimals(preferredUnit) ? otherUnit : preferredUnit;
+}

@@ -1,3 +1,32 @@
-import type { PetTab } from '../../records/pet-tab';
+import { layoutBars } from '@pet-records/domain/charts/bar-chart';
+import type { CostRange } from '@pet-records/domain/costs/cost-ranges';
+import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
+import { type ReactNode, useMemo, useState } from 'react';
 
-export const costsTab: PetTab = { name: 'costs', label: 'Costs' };
+import type { PetTab, PetTabProps } from '../../records/pet-tab';
+import { CardRows } from '../../ui/card';
+import { CostBarRow } from './cost-bar-row';
+import { getCostTypeId, openCostDetail, useCostItems } from './cost-filter';
+import { CostTotal } from './cost-total';
+
+function PetCosts({ petId }: PetTabProps): ReactNode {
+  const [range, setRange] = useState<CostRange>('allTime');
+  const items = useCostItems(range, petId);
+  const bars = useMemo(() => layoutBars(groupCostsByType(items)), [items]);
+  return (
+    <>
+      <CostTotal items={items} range={range} onRangeChange={setRange} />
+      <CardRows>
+        {bars.map((bar) => (
+          <CostBarRow
+            key={bar.key}
+            bar={bar}
+            onPress={() => openCostDetail({ range, petId, typeId: getCostTypeId(bar) })}
+          />
+        ))}
+      </CardRows>
+    </>
+  );
+}
+
+export const costsTab: PetTab = { name: 'costs', label: 'Costs', Summary: PetCosts };

@@ -1,3 +1,40 @@
-import type { PetTab } from '../../records/pet-tab';
+import type { Row } from '@pet-records/domain/schemas/tables';
+import { formatWeightChange } from '@pet-records/domain/weights/weight-change';
+import Weight from 'lucide-react-native/icons/weight';
+import type { ReactNode } from 'react';
 
-export const weightsTab: PetTab = { name: 'weights', label: 'Weights' };
+import { openRecord } from '../../records/navigation';
+import { createRecordTab, EmptyTab } from '../../records/pet-tab';
+import { useFormatter } from '../../store/hooks';
+import { ListRow } from '../../ui/list-row';
+import { WeightSummary } from './weight-summary';
+
+interface WeightRowProps {
+  weight: Row<'weights'>;
+  previousWeight: Row<'weights'> | undefined;
+}
+
+function WeightRow({ weight, previousWeight }: WeightRowProps): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <ListRow
+      title={formatter.formatWeight(weight.valueKg)}
+      subtitle={formatter.formatDate(weight.date)}
+      value={previousWeight && formatWeightChange(weight, previousWeight, formatter)}
+      onPress={() => openRecord('weights', weight)}
+    />
+  );
+}
+
+export const weightsTab = createRecordTab({
+  table: 'weights',
+  label: 'Weights',
+  addLabel: 'Add weight',
+  Summary: WeightSummary,
+  emptyState: (
+    <EmptyTab icon={Weight} message="Add a weight now and then to see the trend on a chart." />
+  ),
+  renderRow: (weight, previousWeight) => (
+    <WeightRow weight={weight} previousWeight={previousWeight} />
+  ),
+});

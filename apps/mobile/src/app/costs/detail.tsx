@@ -1,0 +1,1 @@
+export { CostDetailScreen as default } from '../../features/costs/cost-detail-screen';

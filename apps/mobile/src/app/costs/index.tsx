@@ -1,0 +1,1 @@
+export { AllCostsScreen as default } from '../../features/costs/all-costs-screen';

@@ -1,0 +1,1 @@
+export { WeightEditorScreen as default } from '../../../../features/weights/weight-editor-screen';

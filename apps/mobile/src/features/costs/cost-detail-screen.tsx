@@ -1,0 +1,73 @@
+import { type CostItem, sortCostItems } from '@pet-records/domain/costs/cost-items';
+import { COST_RANGE_OPTIONS } from '@pet-records/domain/costs/cost-ranges';
+import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
+import { joinParts } from '@pet-records/domain/formatting/text';
+import { RECORD_NOUNS } from '@pet-records/domain/records/record-nouns';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+
+import { goBack } from '../../records/navigation';
+import { NotFoundScreen } from '../../records/not-found-screen';
+import { RecordRow } from '../../records/record-row';
+import { useRoutePet } from '../../records/use-route-pet';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectPet } from '../../store/pets/pet-selectors';
+import { CardSegment } from '../../ui/card';
+import { BackHeader, Screen } from '../../ui/screen';
+import { VirtualList } from '../../ui/scroll-containers';
+import { type CostFilter, getCostTypeId, useCostItems } from './cost-filter';
+import { CostTotal } from './cost-total';
+
+function CostItemRow({ item, showsPet }: { item: CostItem; showsPet: boolean }): ReactNode {
+  const { formatDate } = useFormatter();
+  const petName = useAppSelector((state) => selectPet(state, item.petId)?.name);
+  return (
+    <RecordRow
+      table={item.table === 'healthLogs' ? 'healthEntries' : item.table}
+      record={{ ...item, id: item.healthEntryId ?? item.id }}
+      title={item.title}
+      subtitle={joinParts(showsPet && petName, RECORD_NOUNS[item.table], formatDate(item.date))}
+    />
+  );
+}
+
+/** Lists the costs behind one bar: those of a type, of a pet, or of one pet's type. */
+export function CostDetailScreen(): ReactNode {
+  const { petId, typeId, range: rangeParameter } = useLocalSearchParams<CostFilter>();
+  const range =
+    COST_RANGE_OPTIONS.find(({ value }) => value === rangeParameter)?.value ?? 'allTime';
+  const pet = useRoutePet();
+  const allTimeItems = useCostItems('allTime', petId);
+  const itemsInRange = useCostItems(range, petId);
+  const type = useMemo(
+    () => groupCostsByType(allTimeItems).find((group) => getCostTypeId(group) === typeId),
+    [allTimeItems, typeId],
+  );
+  const items = useMemo(
+    () => sortCostItems(itemsInRange.filter((item) => !typeId || item.typeKey === type?.key)),
+    [itemsInRange, type, typeId],
+  );
+  if (petId && !pet) return <NotFoundScreen />;
+
+  return (
+    <Screen>
+      <BackHeader title={type?.label ?? 'Costs'} onBack={goBack} />
+      <VirtualList
+        data={items}
+        ListHeaderComponent={
+          <CostTotal
+            label={`Total for ${pet?.name ?? 'all pets'}`}
+            items={items}
+            range={range}
+            onRangeChange={(value) => router.setParams({ range: value })}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+            <CostItemRow item={item} showsPet={!pet} />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { type CostItem, listCostItems } from '@pet-records/domain/costs/cost-items';
+import { type CostRange, getCostDateRange } from '@pet-records/domain/costs/cost-ranges';
+import type { CostGroup } from '@pet-records/domain/costs/cost-totals';
+import { deriveId } from '@pet-records/domain/derive-id';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+
+import { selectToday } from '../../store/environment/environment-slice';
+import { useAppSelector } from '../../store/hooks';
+import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import { selectAllPetRecords } from '../../store/pets/pet-selectors';
+
+/** The parameters of the detail route. An absent id matches every pet or every type. */
+export type CostFilter = { range: CostRange; petId?: string; typeId?: string };
+
+/** Identifies a type group in a URL without exposing the user's label. */
+export function getCostTypeId(group: CostGroup): string {
+  return deriveId('costType', group.key);
+}
+
+export function openCostDetail(filter: CostFilter): void {
+  router.navigate({ pathname: '/costs/detail', params: filter });
+}
+
+/** The costs within `range` of one pet or, without `petId`, of all. */
+export function useCostItems(range: CostRange, petId?: string): CostItem[] {
+  const allPets = useAppSelector(selectAllPetRecords);
+  const lookupIndex = useAppSelector(selectLookupIndex);
+  const today = useAppSelector(selectToday);
+  return useMemo(() => {
+    const pets = petId ? allPets.filter(({ pet }) => pet.id === petId) : allPets;
+    return listCostItems(pets, lookupIndex, getCostDateRange(range, today));
+  }, [allPets, lookupIndex, petId, range, today]);
+}

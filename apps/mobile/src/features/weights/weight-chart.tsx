@@ -1,0 +1,64 @@
+import { findNearestPointIndex, layoutLineChart } from '@pet-records/domain/charts/line-chart';
+import { joinParts } from '@pet-records/domain/formatting/text';
+import type { Row } from '@pet-records/domain/schemas/tables';
+import { createWeightSeries } from '@pet-records/domain/weights/weight-series';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormatter } from '../../store/hooks';
+import { ChartTooltip } from '../../ui/charts/chart-tooltip';
+import { LineChart } from '../../ui/charts/line-chart';
+
+const CHART_HEIGHT = 170;
+const TOOLTIP_HEIGHT = 24;
+const LABEL_FONT_SIZE = 12;
+/** Larger labels would leave no room for the line. */
+const MAX_FONT_SCALE = 1.5;
+
+/** `weights` are newest first. The newest is selected until the user taps another. */
+export function WeightChart({ weights }: { weights: readonly Row<'weights'>[] }): ReactNode {
+  const formatter = useFormatter();
+  const fontSize = LABEL_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [width, setWidth] = useState(0);
+  const [selection, setSelection] = useState({ weights, pointIndex: weights.length - 1 });
+  const series = useMemo(() => createWeightSeries(weights, formatter), [weights, formatter]);
+  const geometry = useMemo(
+    () =>
+      series && width > 0
+        ? layoutLineChart(series, { width, height: CHART_HEIGHT, fontSize }, formatter)
+        : null,
+    [series, width, fontSize, formatter],
+  );
+
+  const pointIndex = selection.weights === weights ? selection.pointIndex : weights.length - 1;
+  const point = geometry?.points[pointIndex];
+  const weight = weights.at(-1 - pointIndex);
+  return (
+    <View style={styles.container} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {series && geometry && point && weight && (
+        <>
+          <ChartTooltip
+            text={joinParts(
+              formatter.formatDate(weight.date),
+              formatter.formatWeight(weight.valueKg),
+            )}
+            fraction={point.x / width}
+          />
+          <LineChart
+            description={series.description}
+            geometry={geometry}
+            selectedPoint={point}
+            onPress={(location) =>
+              setSelection({
+                weights,
+                pointIndex: findNearestPointIndex(geometry.points, location),
+              })
+            }
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { minHeight: CHART_HEIGHT + TOOLTIP_HEIGHT } });

@@ -1,0 +1,59 @@
+import { formatDecimalInput } from '@pet-records/domain/formatting/decimal';
+import { createFormatter } from '@pet-records/domain/formatting/formatter';
+import { weightFields } from '@pet-records/domain/schemas/table-fields';
+import {
+  fromKilograms,
+  inferInputUnit,
+  MASS_UNITS,
+  type MassUnit,
+  MAX_WEIGHT_KG,
+  toKilograms,
+} from '@pet-records/domain/weights/units';
+import * as v from 'valibot';
+
+import type { RecordForm } from '../../records/editor/record-form';
+import { fromDecimalText } from '../../records/forms/form-schemas';
+
+interface WeightValues {
+  amount: string;
+  unit: MassUnit;
+  date: string;
+}
+
+export const weightForm: RecordForm<'weights', WeightValues> = {
+  table: 'weights',
+  title: 'Weight',
+  getInitialValues({ record, newestRecord, today, locale, weightUnit }) {
+    const reference = record ?? newestRecord;
+    const unit = reference ? inferInputUnit(reference.valueKg, weightUnit) : weightUnit;
+    return {
+      amount: record ? formatDecimalInput(fromKilograms(record.valueKg, unit), locale) : '',
+      unit,
+      date: record?.date ?? today,
+    };
+  },
+  createSchema(context) {
+    const { locale } = context;
+    const amountSchema = v.number(`Enter a weight, such as ${formatDecimalInput(4.25, locale)}.`);
+    function formatRangeMessage(unit: MassUnit): string {
+      const maxAmount = createFormatter(context).formatNumber(fromKilograms(MAX_WEIGHT_KG, unit));
+      return `Enter a weight above 0 and up to ${maxAmount} ${unit}.`;
+    }
+    return v.pipe(
+      v.object({
+        amount: fromDecimalText(amountSchema, locale),
+        unit: v.picklist(MASS_UNITS),
+        date: weightFields.date,
+      }),
+      v.forward(
+        v.partialCheck(
+          [['amount'], ['unit']],
+          ({ amount, unit }) => v.is(weightFields.valueKg, toKilograms(amount, unit)),
+          ({ input }) => formatRangeMessage(input.unit),
+        ),
+        ['amount'],
+      ),
+      v.transform(({ amount, unit, date }) => ({ date, valueKg: toKilograms(amount, unit) })),
+    );
+  },
+};

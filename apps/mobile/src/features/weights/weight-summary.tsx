@@ -1,0 +1,55 @@
+import { WEIGHT_UNITS } from '@pet-records/domain/schemas/settings';
+import { describeWeightChange } from '@pet-records/domain/weights/weight-change';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PetTabProps } from '../../records/pet-tab';
+import { useRunCommand } from '../../records/use-command';
+import { selectToday } from '../../store/environment/environment-slice';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
+import { updateSettings } from '../../store/settings/settings';
+import { Card } from '../../ui/card';
+import { HStack } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { WeightChart } from './weight-chart';
+
+const UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
+
+export function WeightSummary({ petId }: PetTabProps): ReactNode {
+  const formatter = useFormatter();
+  const runCommand = useRunCommand();
+  const today = useAppSelector(selectToday);
+  const weights = useAppSelector((state) => selectRecordsNewestFirst(state, 'weights', petId));
+  const [newestWeight, previousWeight] = weights;
+  if (!newestWeight) return null;
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <HStack gap="sm" style={styles.header}>
+          <Text variant="title">{formatter.formatWeight(newestWeight.valueKg)}</Text>
+          <SegmentedControl
+            label="Weight unit"
+            options={UNIT_OPTIONS}
+            value={formatter.options.weightUnit}
+            onChange={(weightUnit) => runCommand(updateSettings({ weightUnit }))}
+          />
+        </HStack>
+        <Text variant="caption" color="textMuted">
+          {previousWeight
+            ? describeWeightChange(newestWeight, previousWeight, today, formatter)
+            : 'Add another weight to see the change.'}
+        </Text>
+      </View>
+      <WeightChart weights={weights} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, marginBottom: SPACING.md },
+  header: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,7 +1,33 @@
-import type { NotificationScheduler } from '../../apps/mobile/src/services/notification-scheduler';
+import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
 
-export type FakeNotificationScheduler = NotificationScheduler;
+import type {
+  NotificationPermission,
+  NotificationScheduler,
+} from '../../apps/mobile/src/services/notification-scheduler';
+
+/** Holds notifications and never delivers them. */
+export interface FakeNotificationScheduler extends NotificationScheduler {
+  permission: NotificationPermission;
+  pending: Map<string, PlannedNotification>;
+  /** The task that the most recently started store registered. */
+  runBackgroundTask?: () => Promise<void>;
+}
 
 export function createFakeNotificationScheduler(): FakeNotificationScheduler {
-  return {};
+  const pending = new Map<string, PlannedNotification>();
+  const scheduler: FakeNotificationScheduler = {
+    capacity: 60,
+    requiresOpenApp: false,
+    permission: 'granted',
+    pending,
+    getPermission: () => Promise.resolve(scheduler.permission),
+    requestPermission: () => Promise.resolve(void (scheduler.permission = 'granted')),
+    listScheduled: () => Promise.resolve([...pending.values()]),
+    schedule: (item) => Promise.resolve(void pending.set(item.identifier, item)),
+    cancel: (identifier) => Promise.resolve(void pending.delete(identifier)),
+    display: () => Promise.resolve(),
+    addListener: () => () => undefined,
+    registerBackgroundTask: (task) => Promise.resolve(void (scheduler.runBackgroundTask = task)),
+  };
+  return scheduler;
 }

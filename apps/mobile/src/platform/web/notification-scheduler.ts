@@ -1,5 +1,99 @@
-import type { NotificationScheduler } from '../../services/notification-scheduler';
+import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
 
+import type {
+  ImmediateNotification,
+  NotificationEvent,
+  NotificationPermission,
+  NotificationScheduler,
+} from '../../services/notification-scheduler';
+
+const CAPACITY = 60;
+/**
+ * The clock is read again at least this often, because a timer does not advance while the computer
+ * sleeps, and a delay above 2^31 - 1 ms (24.8 days) overflows and fires immediately.
+ */
+const MAX_TIMER_DELAY_MS = 30_000;
+
+function readPermission(): NotificationPermission {
+  if (typeof Notification === 'undefined') return 'unsupported';
+  return Notification.permission === 'default' ? 'prompt' : Notification.permission;
+}
+
+/** The Notification API cannot schedule, so the page holds the pending list and one timer. */
 export function createNotificationScheduler(): NotificationScheduler {
-  return {};
+  const pending = new Map<string, PlannedNotification>();
+  const listeners = new Set<(event: NotificationEvent) => void>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function emitEvent(event: NotificationEvent): void {
+    for (const listener of listeners) listener(event);
+  }
+
+  function displayNotification(notification: ImmediateNotification): void {
+    const { title, body, data } = notification;
+    try {
+      const displayed = new Notification(title, { body, requireInteraction: data !== null });
+      displayed.addEventListener('click', () => {
+        window.focus();
+        displayed.close();
+        emitEvent({ type: 'opened', data });
+      });
+    } catch {
+      // The constructor is missing in Safari on iOS, and throws in Chrome on Android.
+      emitEvent({ type: 'displayFailed', notification });
+    }
+  }
+
+  function deliverDueNotifications(): void {
+    const nowMs = Date.now();
+    const dueNotifications = [...pending.values()]
+      .filter(({ triggerMs }) => triggerMs <= nowMs)
+      .sort((first, second) => first.triggerMs - second.triggerMs);
+    for (const { identifier } of dueNotifications) pending.delete(identifier);
+    // After a long sleep, a record's latest reminder supersedes its earlier ones.
+    const latestByRecordId = new Map(dueNotifications.map((item) => [item.data?.recordId, item]));
+    for (const notification of latestByRecordId.values()) displayNotification(notification);
+    restartTimer();
+  }
+
+  function restartTimer(): void {
+    clearTimeout(timer);
+    if (pending.size === 0) return;
+    const nextTriggerMs = Math.min(...[...pending.values()].map(({ triggerMs }) => triggerMs));
+    const delayMs = Math.min(nextTriggerMs - Date.now(), MAX_TIMER_DELAY_MS);
+    timer = setTimeout(deliverDueNotifications, Math.max(delayMs, 0));
+  }
+
+  return {
+    capacity: CAPACITY,
+    requiresOpenApp: true,
+    getPermission: () => Promise.resolve(readPermission()),
+    async requestPermission() {
+      // Without a user gesture, browsers refuse the prompt or count it against the site.
+      if (navigator.userActivation.isActive) await Notification.requestPermission();
+    },
+    listScheduled() {
+      // After a sleep this can precede the timer, and the caller would cancel what is overdue.
+      deliverDueNotifications();
+      return Promise.resolve([...pending.values()]);
+    },
+    schedule(notification) {
+      pending.set(notification.identifier, notification);
+      restartTimer();
+      return Promise.resolve();
+    },
+    cancel(identifier) {
+      pending.delete(identifier);
+      restartTimer();
+      return Promise.resolve();
+    },
+    display(notification) {
+      displayNotification(notification);
+      return Promise.resolve();
+    },
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
 }

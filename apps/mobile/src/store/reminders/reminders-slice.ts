@@ -1,3 +1,27 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const remindersSlice = createSlice({ name: 'reminders', initialState: {}, reducers: {} });
+import type { NotificationPermission } from '../../services/notification-scheduler';
+
+/** The outcome of the latest attempt to hand the plan to the platform. */
+interface RemindersState {
+  /** `null` until the first attempt. */
+  permission: NotificationPermission | null;
+  plan: PlannedNotification[];
+  hasFailed: boolean;
+}
+
+const initialState: RemindersState = { permission: null, plan: [], hasFailed: false };
+
+export const remindersSlice = createSlice({
+  name: 'reminders',
+  initialState,
+  reducers: {
+    planApplied: (_state, action: PayloadAction<RemindersState>) => action.payload,
+    schedulingFailed(state) {
+      state.hasFailed = true;
+    },
+  },
+});
+
+export const { planApplied, schedulingFailed } = remindersSlice.actions;

@@ -1,5 +1,93 @@
-import type { AppThunk } from '../create-store';
+import type { TableName } from '@pet-records/domain/schemas/tables';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 
+import { addAppListener, type AppThunk } from '../create-store';
+import { appForegrounded } from '../environment/track-environment';
+import { storeLoaded } from '../persistence/storage-slice';
+import type { RootState } from '../root-reducer';
+import { selectFormatter } from '../settings/settings';
+import { applyReminderPlan } from './apply-reminder-plan';
+import { rescheduleRequested } from './reminder-thunks';
+
+/** Lets the screen that follows a save or a launch render first, and batches a burst of writes. */
+const RUN_DELAY_MS = 100;
+
+const PLAN_INPUT_TABLES: readonly TableName[] = [
+  'pets',
+  'lookupItems',
+  'appointments',
+  'healthEntries',
+  'healthLogs',
+];
+
+const isRunRequest = isAnyOf(storeLoaded, appForegrounded, rescheduleRequested);
+
+function isPlanOutdated(action: UnknownAction, state: RootState, previous: RootState): boolean {
+  if (state.storage.status !== 'ready') return false;
+  const { environment, reminders, tables } = state;
+  // A delivery frees a slot, which matters in an app that stays open for days.
+  const hasDelivered =
+    environment !== previous.environment &&
+    (reminders.plan[0]?.triggerMs ?? Infinity) <= environment.nowMs;
+  return (
+    isRunRequest(action) ||
+    hasDelivered ||
+    environment.timeZone !== previous.environment.timeZone ||
+    selectFormatter(state) !== selectFormatter(previous) ||
+    PLAN_INPUT_TABLES.some((table) => tables[table] !== previous.tables[table])
+  );
+}
+
+function waitUntilLoadSettles(): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    new Promise((resolve) => {
+      const isSettled = (): boolean => getState().storage.status !== 'loading';
+      if (isSettled()) return resolve();
+      dispatch(
+        addAppListener({
+          predicate: isSettled,
+          effect(_action, { unsubscribe }) {
+            unsubscribe();
+            resolve();
+          },
+        }),
+      );
+    });
+}
+
+/** Keeps the platform's notifications in step with the store. Nothing else schedules any. */
 export function startReminders(): AppThunk {
-  return () => undefined;
+  return (dispatch, _getState, { services }) => {
+    const runQueue = pLimit(1);
+    let isRunWaiting = false;
+    let isRescheduleRequested = false;
+
+    function enqueueRun(): Promise<void> {
+      return runQueue(() => {
+        const reschedulesAll = isRescheduleRequested;
+        isRescheduleRequested = false;
+        isRunWaiting = false;
+        return dispatch(applyReminderPlan(reschedulesAll));
+      });
+    }
+
+    dispatch(
+      addAppListener({
+        predicate: isPlanOutdated,
+        async effect(action, { delay }) {
+          isRescheduleRequested ||= rescheduleRequested.match(action);
+          // A run that has not started yet will read this change too.
+          if (isRunWaiting) return;
+          isRunWaiting = true;
+          await delay(RUN_DELAY_MS);
+          await enqueueRun();
+        },
+      }),
+    );
+
+    services.notifications
+      .registerBackgroundTask?.(() => dispatch(waitUntilLoadSettles()).then(enqueueRun))
+      .catch((error: unknown) => console.warn('Registering the background task failed', error));
+  };
 }

@@ -1,0 +1,91 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  openExactAlarmSettings,
+  requestNotificationPermission,
+  rescheduleRequested,
+} from '../../store/reminders/reminder-thunks';
+import type { RootState } from '../../store/root-reducer';
+import { selectSettings } from '../../store/settings/settings';
+import { Banner } from '../../ui/banner';
+import { useServices } from '../services-context';
+import { useSystemRequest } from './use-system-request';
+
+type ReminderProblem = 'prompt' | 'denied' | 'failed' | 'inexact';
+
+function selectProblem(state: RootState, hasExactAlarmSetting: boolean): ReminderProblem | null {
+  const { permission, plan, hasFailed } = state.reminders;
+  if (hasFailed) return 'failed';
+  if (plan.length === 0) return null;
+  if (permission === 'prompt' || permission === 'denied') return permission;
+  const { hasOpenedExactAlarmSettings } = selectSettings(state);
+  return hasExactAlarmSetting && !hasOpenedExactAlarmSettings ? 'inexact' : null;
+}
+
+/** Names what keeps reminders from arriving on time, with the action that fixes it. */
+export function ReminderBanner(): ReactNode {
+  const dispatch = useAppDispatch();
+  const watchRequest = useSystemRequest();
+  const { notifications } = useServices();
+  const { openSystemSettings } = notifications;
+  const problem = useAppSelector((state) =>
+    selectProblem(state, notifications.openExactAlarmSettings !== undefined),
+  );
+
+  switch (problem) {
+    case null:
+      return null;
+    case 'prompt':
+      return (
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          message="Reminders can’t reach you until you allow notifications."
+          action={{
+            label: 'Allow notifications',
+            onPress: () => watchRequest(dispatch(requestNotificationPermission())),
+          }}
+        />
+      );
+    case 'denied':
+      return (
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          message={
+            openSystemSettings
+              ? 'Notifications are off, so reminders can’t reach you.'
+              : 'Notifications are blocked. To get reminders, allow them in your browser’s site settings.'
+          }
+          action={
+            openSystemSettings
+              ? { label: 'Open settings', onPress: () => watchRequest(openSystemSettings()) }
+              : { label: 'Check again', onPress: () => dispatch(rescheduleRequested()) }
+          }
+        />
+      );
+    case 'inexact':
+      return (
+        <Banner
+          tone="warning"
+          icon={AlarmClock}
+          message="Reminders can be up to an hour late until you allow “Alarms & reminders”."
+          action={{
+            label: 'Allow exact times',
+            onPress: () => watchRequest(dispatch(openExactAlarmSettings())),
+          }}
+        />
+      );
+    case 'failed':
+      return (
+        <Banner
+          tone="error"
+          message="Some reminders couldn’t be scheduled."
+          action={{ label: 'Try again', onPress: () => dispatch(rescheduleRequested()) }}
+        />
+      );
+  }
+}

@@ -1,0 +1,61 @@
+import type { Schedule } from '@pet-records/domain/calendar/recurrence';
+import { getPassedReminders } from '@pet-records/domain/reminders/passed-reminders';
+import {
+  formatReminderOffset,
+  REMINDER_OFFSET_OPTIONS,
+} from '@pet-records/domain/reminders/reminder-offsets';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { type FieldValues, useWatch } from 'react-hook-form';
+
+import { useAppSelector } from '../../store/hooks';
+import { Banner } from '../../ui/banner';
+import { SelectInput } from '../../ui/inputs/select-input';
+import { VStack } from '../../ui/layout';
+import { type FieldProps, useField } from '../forms/use-field';
+import { useServices } from '../services-context';
+
+const PASSED_MESSAGES = {
+  all: 'The time for this reminder has already passed, so it won’t be sent.',
+  next: 'The time for the next reminder has already passed. Later ones will be sent.',
+};
+
+interface ReminderFieldProps<Values extends FieldValues> extends Pick<
+  FieldProps<Values, number | null>,
+  'control' | 'name'
+> {
+  /** Derives the record's schedule from the form. Returns `null` while the input is invalid. */
+  getSchedule: (values: Values) => Schedule | null;
+}
+
+/** Picks the reminder offset, in minutes. */
+export function ReminderField<Values extends FieldValues>({
+  control,
+  name,
+  getSchedule,
+}: ReminderFieldProps<Values>): ReactNode {
+  const { value, onChange, error } = useField<Values, number | null>(control, name);
+  const { requiresOpenApp } = useServices().notifications;
+  const schedule = useWatch({ control, compute: getSchedule });
+  const { nowMs, timeZone } = useAppSelector((state) => state.environment);
+  const passed = schedule ? getPassedReminders(schedule, value, nowMs, timeZone) : 'none';
+  const hasBrowserHint = requiresOpenApp && value !== null && passed !== 'all';
+  return (
+    <VStack gap="sm">
+      <SelectInput
+        label="Reminder"
+        options={REMINDER_OFFSET_OPTIONS}
+        value={value}
+        unlistedValueText={formatReminderOffset(value)}
+        onChange={onChange}
+        error={error}
+        hint={
+          hasBrowserHint ? 'In a browser, reminders arrive only while the app is open.' : undefined
+        }
+      />
+      {passed !== 'none' && (
+        <Banner tone="warning" icon={BellOff} message={PASSED_MESSAGES[passed]} />
+      )}
+    </VStack>
+  );
+}

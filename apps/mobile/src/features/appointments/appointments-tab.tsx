@@ -1,3 +1,55 @@
-import type { PetTab } from '../../records/pet-tab';
+import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
+import { formatRelativeDay } from '@pet-records/domain/care/day-text';
+import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
+import type { Appointment } from '@pet-records/domain/schemas/tables';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
 
-export const appointmentsTab: PetTab = { name: 'appointments', label: 'Appointments' };
+import { createRecordTab, EmptyTab } from '../../records/pet-tab';
+import { RecordRow } from '../../records/record-row';
+import { ReminderBanner } from '../../records/reminders/reminder-banner';
+import { selectNow, selectToday } from '../../store/environment/environment-slice';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { Text } from '../../ui/text';
+
+function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {
+  const { start, typeId, details, location } = appointment;
+  const { formatDateTime } = useFormatter();
+  const typeLabel = useAppSelector((state) => selectLookupLabel(state, typeId));
+  const relativeDay = useAppSelector((state) =>
+    start >= selectNow(state) ? formatRelativeDay(getDatePart(start), selectToday(state)) : null,
+  );
+  const firstLine = getFirstLine(details);
+  const typeAndLocation = joinParts(firstLine && typeLabel, location);
+  return (
+    <RecordRow
+      table="appointments"
+      record={appointment}
+      title={firstLine ?? typeLabel}
+      subtitle={
+        <>
+          {formatDateTime(start)}
+          {relativeDay !== null && (
+            <Text variant="caption" color="primary">{` · ${relativeDay}`}</Text>
+          )}
+          {typeAndLocation !== '' && `\n${typeAndLocation}`}
+        </>
+      }
+    />
+  );
+}
+
+export const appointmentsTab = createRecordTab({
+  table: 'appointments',
+  label: 'Appointments',
+  addLabel: 'Add appointment',
+  Summary: ReminderBanner,
+  emptyState: (
+    <EmptyTab
+      icon={CalendarDays}
+      message="Add vet and grooming visits, and get reminded in time."
+    />
+  ),
+  renderRow: (appointment) => <AppointmentRow appointment={appointment} />,
+});

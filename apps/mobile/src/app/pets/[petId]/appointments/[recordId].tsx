@@ -1,0 +1,1 @@
+export { AppointmentEditorScreen as default } from '../../../../features/appointments/appointment-editor-screen';

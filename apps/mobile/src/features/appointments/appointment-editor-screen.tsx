@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { RecordEditor } from '../../records/editor/record-editor';
+import { DateField, TimeField } from '../../records/forms/date-time-fields';
+import { CostField, TextField } from '../../records/forms/text-fields';
+import { LookupField } from '../../records/lookups/lookup-field';
+import { ReminderField } from '../../records/reminders/reminder-field';
+import { FieldRow } from '../../ui/inputs/field-frame';
+import { appointmentForm, getAppointmentSchedule } from './appointment-form';
+
+export function AppointmentEditorScreen(): ReactNode {
+  return (
+    <RecordEditor recordForm={appointmentForm}>
+      {({ control }) => (
+        <>
+          <LookupField control={control} name="typeId" label="Type" kind="apptType" />
+          <FieldRow>
+            <DateField control={control} name="date" label="Date" />
+            <TimeField control={control} name="time" label="Time" />
+          </FieldRow>
+          <ReminderField
+            control={control}
+            name="reminderOffsetMin"
+            getSchedule={getAppointmentSchedule}
+          />
+          <TextField control={control} name="location" label="Location" autoCapitalize="words" />
+          <TextField control={control} name="details" label="Details" multiline />
+          <FieldRow>
+            <TextField
+              control={control}
+              name="durationMin"
+              label="Duration"
+              suffix="minutes"
+              inputMode="numeric"
+            />
+            <CostField control={control} name="cost" />
+          </FieldRow>
+        </>
+      )}
+    </RecordEditor>
+  );
+}

@@ -17,15 +17,16 @@ export const labelFormSchema = v.object({ label: fromRequiredText(lookupItemFiel
 
 interface AddLookupFormProps {
   kind: LookupKind;
-  onAdded: (id: string) => void;
+  autoFocus?: boolean;
+  onAdded: (id: string, label: string) => void;
 }
 
-export function AddLookupForm({ kind, onAdded }: AddLookupFormProps): ReactNode {
+export function AddLookupForm({ kind, autoFocus, onAdded }: AddLookupFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const { control, submit, submitError } = useValidatedForm({
     schema: labelFormSchema,
     initialValues: { label: '' },
-    onSubmit: async ({ label }) => onAdded(await dispatch(addLookupItem(kind, label))),
+    onSubmit: async ({ label }) => onAdded(await dispatch(addLookupItem(kind, label)), label),
   });
   return (
     <VStack gap="sm">
@@ -33,6 +34,7 @@ export function AddLookupForm({ kind, onAdded }: AddLookupFormProps): ReactNode 
         control={control}
         name="label"
         label={`New ${LOOKUP_NOUNS[kind]}`}
+        autoFocus={autoFocus}
         enterKeyHint="done"
         onSubmitEditing={submit}
       />

@@ -8,6 +8,7 @@ import {
   requestNotificationPermission,
   rescheduleRequested,
 } from '../../store/reminders/reminder-thunks';
+import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
@@ -20,7 +21,7 @@ function selectProblem(state: RootState, hasExactAlarmSetting: boolean): Reminde
   const { permission, plan, hasFailed } = state.reminders;
   if (hasFailed) return 'failed';
   if (plan.length === 0) return null;
-  if (permission === 'prompt' || permission === 'denied') return permission;
+  if (isPermissionMissing(permission)) return permission;
   const { hasOpenedExactAlarmSettings } = selectSettings(state);
   return hasExactAlarmSetting && !hasOpenedExactAlarmSettings ? 'inexact' : null;
 }

@@ -15,6 +15,8 @@ import { VStack } from '../../ui/layout';
 import { type FieldProps, useField } from '../forms/use-field';
 import { useServices } from '../services-context';
 
+export const OPEN_APP_NOTICE = 'In a browser, reminders arrive only while the app is open.';
+
 const PASSED_MESSAGES = {
   all: 'The time for this reminder has already passed, so it won’t be sent.',
   next: 'The time for the next reminder has already passed. Later ones will be sent.',
@@ -49,9 +51,7 @@ export function ReminderField<Values extends FieldValues>({
         unlistedValueText={formatReminderOffset(value)}
         onChange={onChange}
         error={error}
-        hint={
-          hasBrowserHint ? 'In a browser, reminders arrive only while the app is open.' : undefined
-        }
+        hint={hasBrowserHint ? OPEN_APP_NOTICE : undefined}
       />
       {passed !== 'none' && (
         <Banner tone="warning" icon={BellOff} message={PASSED_MESSAGES[passed]} />

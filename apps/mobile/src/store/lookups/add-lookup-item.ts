@@ -5,6 +5,7 @@ import { getNextSortIndex } from '@pet-records/domain/sort-index';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import { buildUpsert } from '../tables/row-thunks';
+import { writeItemChanges } from './edit-lookup-items';
 import { selectLookupIndex, selectLookupOptions } from './lookup-selectors';
 
 /** Resolves to the item's id. An item with an equal label is reused, and restored if removed. */
@@ -15,10 +16,13 @@ export function addLookupItem(kind: LookupKind, label: string): AppThunk<Promise
     const liveItem = equalItems.find((item) => !item.deleted);
     if (liveItem) return liveItem.id;
 
-    const [removedItem] = equalItems;
-    const id = removedItem?.id ?? writer.services.generateId();
     const sortIndex = getNextSortIndex(selectLookupOptions(state, kind));
-    const fields = { kind, label: removedItem?.label ?? label.trim(), sortIndex };
+    if (equalItems[0]) {
+      await writeItemChanges(writer, equalItems, { deleted: false, sortIndex });
+      return equalItems[0].id;
+    }
+    const id = writer.services.generateId();
+    const fields = { kind, label: label.trim(), sortIndex };
     await writer.writeRows([buildUpsert(writer, 'lookupItems', id, fields)]);
     return id;
   });

@@ -25,3 +25,9 @@ export const remindersSlice = createSlice({
 });
 
 export const { planApplied, schedulingFailed } = remindersSlice.actions;
+
+export function isPermissionMissing(
+  permission: NotificationPermission | null,
+): permission is 'prompt' | 'denied' {
+  return permission === 'prompt' || permission === 'denied';
+}

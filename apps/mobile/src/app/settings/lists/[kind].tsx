@@ -1,0 +1,1 @@
+export { LookupListScreen as default } from '../../../features/settings/lookup-list-screen';

@@ -1,0 +1,1 @@
+export { ReminderStatusScreen as default } from '../../features/reminders/reminder-status-screen';

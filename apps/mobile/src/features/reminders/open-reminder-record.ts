@@ -1,0 +1,7 @@
+import type { ReminderData } from '@pet-records/domain/reminders/notifications';
+
+import { openRecord } from '../../records/navigation';
+
+export function openReminderRecord({ table, petId, recordId }: ReminderData): void {
+  openRecord(table, { id: recordId, petId });
+}

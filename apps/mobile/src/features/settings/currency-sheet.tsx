@@ -1,0 +1,45 @@
+import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { TextField } from '../../records/forms/text-fields';
+import { useValidatedForm } from '../../records/forms/use-validated-form';
+import { useAppDispatch } from '../../store/hooks';
+import { updateSettings } from '../../store/settings/settings';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/overlays/sheet';
+
+const currencyFormSchema = v.object({ currency: currencySymbolSchema });
+
+interface CurrencySheetProps {
+  currency: string;
+  onClose: () => void;
+}
+
+export function CurrencySheet({ currency, onClose }: CurrencySheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { control, submit, submitError } = useValidatedForm({
+    schema: currencyFormSchema,
+    initialValues: { currency },
+    onSubmit: (changes) => dispatch(updateSettings(changes)).then(onClose),
+  });
+  return (
+    <Sheet title="Currency symbol" onClose={onClose}>
+      <TextField
+        control={control}
+        name="currency"
+        label="Symbol"
+        hint="Only the symbol changes. Amounts aren’t converted."
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {submitError !== null && <Banner tone="error" message={submitError} />}
+      <Button label="Save" onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { listEqualItems } from '@pet-records/domain/lookups/labels';
+import type { LookupItem } from '@pet-records/domain/schemas/tables';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { TextField } from '../../records/forms/text-fields';
+import { useValidatedForm } from '../../records/forms/use-validated-form';
+import { labelFormSchema } from '../../records/lookups/add-lookup-form';
+import { LOOKUP_NOUNS } from '../../records/lookups/lookup-nouns';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { renameLookupItem } from '../../store/lookups/edit-lookup-items';
+import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/overlays/sheet';
+
+interface RenameLookupSheetProps {
+  item: LookupItem;
+  onClose: () => void;
+}
+
+export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { control, submit, submitError } = useValidatedForm({
+    schema: labelFormSchema,
+    initialValues: { label: item.label },
+    onSubmit: ({ label }) => dispatch(renameLookupItem(item, label)).then(onClose),
+  });
+  const label = useWatch({ control, name: 'label' });
+  const equalItems = listEqualItems(useAppSelector(selectLookupIndex), item.kind, label);
+  const isMerge = equalItems.length > 0 && equalItems.every(({ id }) => id !== item.id);
+  return (
+    <Sheet title={`Rename ${LOOKUP_NOUNS[item.kind]}`} onClose={onClose}>
+      <TextField
+        control={control}
+        name="label"
+        label="Name"
+        hint="The name changes everywhere it’s used."
+        autoFocus
+        enterKeyHint="done"
+        // A merge cannot be undone, so it takes a press of its own button.
+        onSubmitEditing={isMerge ? undefined : submit}
+      />
+      {isMerge && (
+        <Banner
+          tone="warning"
+          message={`You’ve already used “${label.trim()}”. The two will become one, and can’t be separated later.`}
+        />
+      )}
+      {submitError !== null && <Banner tone="error" message={submitError} />}
+      <Button label={isMerge ? 'Combine' : 'Save'} onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { isRemovable, listEqualItems } from '@pet-records/domain/lookups/labels';
+import { type LookupItem, parseRow } from '@pet-records/domain/schemas/tables';
+import { editRow, type RowChanges } from '@pet-records/domain/sync/row-versions';
+
+import type { AppThunk } from '../create-store';
+import { enqueueWrite, type Writer } from '../persistence/write-queue';
+import { selectLookupIndex } from './lookup-selectors';
+
+// Two devices can each add the same label. Those items are one list entry, so they change together.
+
+export function writeItemChanges(
+  { nowMs, writeRows }: Writer,
+  items: readonly LookupItem[],
+  changes: RowChanges<LookupItem>,
+): Promise<void> {
+  const rows = items.map((item) => parseRow('lookupItems', editRow(item, changes, nowMs)));
+  return writeRows(rows.map((row) => ({ table: 'lookupItems', row })));
+}
+
+/** If `newLabel` equals that of another entry, removed or not, the two become one. */
+export function renameLookupItem(
+  { kind, label }: LookupItem,
+  newLabel: string,
+): AppThunk<Promise<void>> {
+  return enqueueWrite((writer) => {
+    const lookupIndex = selectLookupIndex(writer.getState());
+    const items = [label, newLabel].flatMap((text) => listEqualItems(lookupIndex, kind, text));
+    const changes = { label: newLabel.trim(), deleted: false };
+    return writeItemChanges(writer, [...new Set(items)], changes);
+  });
+}
+
+/** Resolves to false, and changes nothing, for the last species. */
+export function removeLookupItem({ kind, label }: LookupItem): AppThunk<Promise<boolean>> {
+  return enqueueWrite(async (writer) => {
+    const lookupIndex = selectLookupIndex(writer.getState());
+    if (!isRemovable(lookupIndex, kind)) return false;
+    await writeItemChanges(writer, listEqualItems(lookupIndex, kind, label), { deleted: true });
+    return true;
+  });
+}
+
+/** Unlike adding the label again, this keeps the entry's position. */
+export function restoreLookupItem({ kind, label }: LookupItem): AppThunk<Promise<void>> {
+  return enqueueWrite((writer) => {
+    const items = listEqualItems(selectLookupIndex(writer.getState()), kind, label);
+    return writeItemChanges(writer, items, { deleted: false });
+  });
+}

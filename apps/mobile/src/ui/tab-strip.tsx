@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { SelectionProps } from './option';
@@ -6,6 +6,7 @@ import { Text } from './text';
 import { createStylesHook } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './touchable';
+import { useCenteredSelection } from './use-centered-selection';
 
 /** Scrolls horizontally, and keeps the selected tab centered. */
 export function TabStrip<Value extends string>({
@@ -15,24 +16,9 @@ export function TabStrip<Value extends string>({
   onChange,
 }: SelectionProps<Value>): ReactNode {
   const styles = useStyles();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
-  const selectedCenter = tabCenters[value];
-
-  useEffect(() => {
-    if (selectedCenter === undefined || viewportWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - viewportWidth / 2) });
-  }, [selectedCenter, viewportWidth]);
-
+  const { scrollViewProps, recordItemLayout } = useCenteredSelection(value);
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-      style={styles.strip}
-    >
+    <ScrollView {...scrollViewProps} style={styles.strip}>
       <View role="tablist" aria-label={label} style={styles.tabs}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -42,12 +28,7 @@ export function TabStrip<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabCenters((centers) => ({
-                  ...centers,
-                  [option.value]: layout.x + layout.width / 2,
-                }))
-              }
+              onLayout={(event) => recordItemLayout(option.value, event)}
               style={styles.tab}
             >
               <Text variant="medium" color={isSelected ? 'primary' : 'textMuted'}>

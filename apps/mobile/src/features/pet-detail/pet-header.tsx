@@ -1,17 +1,65 @@
+import { joinParts } from '@pet-records/domain/formatting/text';
+import { formatPetAge, formatPetSex } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/schemas/tables';
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 
 import { PetAvatar } from '../../records/pet-avatar';
-import { HStack, layoutStyles } from '../../ui/layout';
+import { useRunCommand } from '../../records/use-command';
+import { selectToday } from '../../store/environment/environment-slice';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { unarchivePet } from '../../store/pets/unarchive-pet';
+import { Banner } from '../../ui/banner';
+import { CardRows } from '../../ui/card';
+import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { PetSummary } from './pet-summary';
+import { ProfileDetailsRow, useProfileDetails } from './profile-details';
 
-export function PetHeader({ pet }: { pet: Pet }): ReactNode {
+function PetIdentity({ pet }: { pet: Pet }): ReactNode {
+  const today = useAppSelector(selectToday);
+  const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
   return (
     <HStack gap="md">
       <PetAvatar pet={pet} size={84} />
-      <Text variant="title" headingLevel={1} style={layoutStyles.fill}>
-        {pet.name}
-      </Text>
+      <VStack style={layoutStyles.fill}>
+        <Text variant="title" headingLevel={1}>
+          {pet.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {joinParts(pet.breed ?? speciesLabel, formatPetSex(pet), formatPetAge(pet, today))}
+        </Text>
+        {pet.microchip !== null && (
+          <Text variant="caption" color="textMuted" selectable>
+            Microchip {pet.microchip}
+          </Text>
+        )}
+      </VStack>
     </HStack>
+  );
+}
+
+export function PetHeader({ pet }: { pet: Pet }): ReactNode {
+  const { formatDate } = useFormatter();
+  const runCommand = useRunCommand();
+  const details = useProfileDetails(pet);
+  return (
+    <VStack gap="md">
+      <PetIdentity pet={pet} />
+      {pet.archivedOn !== null && (
+        <Banner
+          tone="info"
+          icon={Archive}
+          message={`In your archive since ${formatDate(pet.archivedOn)}. Every record is kept, and reminders are off.`}
+          action={{ label: 'Bring back', onPress: () => runCommand(unarchivePet(pet.id)) }}
+        />
+      )}
+      {pet.medicalAlerts !== null && <Banner tone="warning" message={pet.medicalAlerts} />}
+      <CardRows>
+        <PetSummary pet={pet} />
+        {details.length > 0 && <ProfileDetailsRow petName={pet.name} details={details} />}
+      </CardRows>
+    </VStack>
   );
 }

@@ -1,38 +1,70 @@
 import { router } from 'expo-router';
-import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { openPet } from '../../records/navigation';
-import { PetAvatar } from '../../records/pet-avatar';
 import { useAppSelector } from '../../store/hooks';
+import { selectListedPets } from '../../store/pets/pet-list-selectors';
 import { selectAvailablePetSlots, selectPets } from '../../store/pets/pet-selectors';
-import { FloatingButton } from '../../ui/button';
-import { CardRows } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
+import { selectSettings } from '../../store/settings/settings';
+import { Banner } from '../../ui/banner';
+import { FloatingButton, IconButton } from '../../ui/button';
+import { VStack } from '../../ui/layout';
 import { LargeHeader, Screen } from '../../ui/screen';
-import { VirtualList } from '../../ui/scroll-containers';
-import { EmptyState } from '../../ui/status-views';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { CustomOrderGrid } from './custom-order-grid';
+import { useGridLayout } from './grid-layout';
+import { GroupFilter } from './group-filter';
+import { PetGrid } from './pet-grid';
+import { PetListControls } from './pet-list-controls';
+import { PetListFooter } from './pet-list-footer';
+import { selectPetSections } from './pet-sections';
+
+function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
+  const hasUnreadableShards = useAppSelector((state) => state.storage.unreadableKeys.length > 0);
+  return (
+    <VStack gap="sm" style={styles.notices}>
+      {hasUnreadableShards && (
+        <Banner
+          tone="error"
+          message="Some saved records couldn’t be read, so they aren’t shown. They have been left untouched, and everything else works as usual."
+          action={{ label: 'Restore a backup', onPress: () => router.navigate('/settings/backup') }}
+        />
+      )}
+      {hasDragHint && (
+        <Text variant="caption" color="textMuted">
+          Press and hold a card, then drag it into place.
+        </Text>
+      )}
+    </VStack>
+  );
+}
 
 export function PetListScreen(): ReactNode {
-  const pets = useAppSelector(selectPets);
+  const sections = useAppSelector(selectPetSections);
+  const { petSortMode, groupFilterId } = useAppSelector(selectSettings);
+  const hasPets = useAppSelector((state) => selectPets(state).length > 0);
+  const hasListedPets = useAppSelector((state) => selectListedPets(state).length > 0);
   const canAddPet = useAppSelector((state) => selectAvailablePetSlots(state) > 0);
+  const isReorderable = petSortMode === 'custom' && sections.some(({ pets }) => pets.length > 1);
+  const Grid = isReorderable ? CustomOrderGrid : PetGrid;
   return (
     <Screen>
-      <LargeHeader title="Pets" />
-      <VirtualList
-        data={pets}
-        renderItem={({ item: pet }) => (
-          <CardRows>
-            <ListRow
-              title={pet.name}
-              leading={<PetAvatar pet={pet} size={64} />}
-              hasChevron
-              onPress={() => openPet(pet.id)}
-            />
-          </CardRows>
+      <LargeHeader title="Pets" style={useGridLayout().contentStyle}>
+        {hasPets && (
+          <IconButton icon={Search} label="Search" onPress={() => router.navigate('/search')} />
         )}
-        ListEmptyComponent={<EmptyState icon={PawPrint} title="No pets yet – add your first pet" />}
+        {hasListedPets && <PetListControls />}
+      </LargeHeader>
+      {hasListedPets && <GroupFilter />}
+      <Grid
+        // A new order or filter starts at the top.
+        key={`${petSortMode}/${groupFilterId}`}
+        sections={sections}
+        header={<PetListNotices hasDragHint={isReorderable} />}
+        footer={<PetListFooter isListEmpty={sections.length === 0} />}
       />
       <FloatingButton
         icon={Plus}
@@ -42,3 +74,5 @@ export function PetListScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notices: { paddingBottom: SPACING.sm } });

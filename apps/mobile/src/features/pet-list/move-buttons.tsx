@@ -1,0 +1,60 @@
+import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Move } from '@pet-records/domain/sort-index';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { useRunCommand } from '../../records/use-command';
+import { movePet } from '../../store/pets/move-pet';
+import { Icon } from '../../ui/icon';
+import { VStack } from '../../ui/layout';
+import { Touchable } from '../../ui/touchable';
+
+const DIRECTIONS = [
+  { label: 'Move up', icon: ChevronUp, offset: -1 },
+  { label: 'Move down', icon: ChevronDown, offset: 1 },
+];
+
+/** `null` if the indices are equal or out of range. */
+export function createMove(pets: readonly Pet[], fromIndex: number, toIndex: number): Move | null {
+  const [movedPet, targetPet] = [pets[fromIndex], pets[toIndex]];
+  if (!movedPet || !targetPet || movedPet === targetPet) return null;
+  const position = toIndex < fromIndex ? 'before' : 'after';
+  return { movedId: movedPet.id, position, targetId: targetPet.id };
+}
+
+/** Moves `pet` within `pets` without a drag: by one tap, a keyboard or a screen reader. */
+export function MoveButtons({ pet, pets }: { pet: Pet; pets: readonly Pet[] }): ReactNode {
+  const runCommand = useRunCommand();
+  const index = pets.indexOf(pet);
+
+  function moveToIndex(toIndex: number): void {
+    const move = createMove(pets, index, toIndex);
+    if (!move) return;
+    runCommand(movePet(move), () =>
+      AccessibilityInfo.announceForAccessibility(`${pet.name}, ${toIndex + 1} of ${pets.length}`),
+    );
+  }
+
+  return (
+    <VStack>
+      {DIRECTIONS.map(({ label, icon, offset }) => {
+        const isEnabled = pets[index + offset] !== undefined;
+        return (
+          <Touchable
+            key={label}
+            aria-label={`${label}: ${pet.name}`}
+            disabled={!isEnabled}
+            onPress={() => moveToIndex(index + offset)}
+            style={styles.button}
+          >
+            <Icon source={icon} color={isEnabled ? 'primary' : 'inputBorder'} />
+          </Touchable>
+        );
+      })}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center' } });

@@ -1,0 +1,103 @@
+import { findMostUrgentItem } from '@pet-records/domain/care/due-items';
+import { formatUrgentItem, getUrgency } from '@pet-records/domain/care/status-text';
+import { joinParts } from '@pet-records/domain/formatting/text';
+import { formatPetAge } from '@pet-records/domain/pets/profile-text';
+import type { Pet } from '@pet-records/domain/schemas/tables';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { memo, type ReactNode, useMemo } from 'react';
+
+import { PetAvatar } from '../../records/pet-avatar';
+import { selectLocalTime } from '../../store/care/care-selectors';
+import { selectToday } from '../../store/environment/environment-slice';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLookupIndex, selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { selectPetRecords } from '../../store/pets/pet-selectors';
+import { Badge } from '../../ui/banner';
+import { Icon } from '../../ui/icon';
+import { HStack, layoutStyles, VStack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { MIN_CARD_HEIGHT } from './grid-layout';
+
+const BADGE_PROPS_BY_URGENCY = {
+  overdue: { tone: 'error', icon: CircleAlert },
+  soon: { tone: 'warning', icon: Clock },
+  later: { tone: 'neutral', icon: Calendar },
+} as const;
+
+/** Computed per mounted card, so that the list never reads the records of off-screen pets. */
+function UrgentItemBadge({ pet }: { pet: Pet }): ReactNode {
+  const formatter = useFormatter();
+  const lookupIndex = useAppSelector(selectLookupIndex);
+  const time = useAppSelector(selectLocalTime);
+  const records = useAppSelector((state) => selectPetRecords(state, pet));
+  const item = useMemo(() => findMostUrgentItem(records, time), [records, time]);
+  if (!item) return null;
+  return (
+    <Badge
+      {...BADGE_PROPS_BY_URGENCY[getUrgency(item, time.today)]}
+      message={formatUrgentItem(item, time.today, lookupIndex, formatter)}
+    />
+  );
+}
+
+interface PetCardProps {
+  pet: Pet;
+  onOpen: (petId: string) => void;
+  /** Controls in place of the chevron, outside the card's touch target. */
+  trailing?: ReactNode;
+}
+
+export const PetCard = memo(function PetCard({ pet, onOpen, trailing }: PetCardProps): ReactNode {
+  const styles = useStyles();
+  const today = useAppSelector(selectToday);
+  const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
+  return (
+    <HStack style={styles.card}>
+      <Touchable onPress={() => onOpen(pet.id)} style={[layoutStyles.row, styles.target]}>
+        <PetAvatar pet={pet} size={64} />
+        <VStack gap="xs" style={layoutStyles.fill}>
+          <VStack>
+            <Text variant="heading" numberOfLines={2} testID="pet-card-name">
+              {pet.name}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {joinParts(speciesLabel, formatPetAge(pet, today))}
+            </Text>
+          </VStack>
+          <UrgentItemBadge pet={pet} />
+        </VStack>
+        {!trailing && (
+          <VStack style={styles.chevron}>
+            <Icon source={ChevronRight} color="textMuted" />
+          </VStack>
+        )}
+      </Touchable>
+      {trailing}
+    </HStack>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    flexGrow: 1,
+    minHeight: MIN_CARD_HEIGHT,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  target: {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+    paddingLeft: SPACING.lg,
+  },
+  chevron: { marginLeft: -SPACING.sm, marginRight: SPACING.md },
+}));

@@ -4,9 +4,19 @@ export interface MemoryPhotoStorage extends PhotoStorage {
   files: Map<string, Uint8Array<ArrayBuffer>>;
 }
 
-function toDataUri(bytes: Uint8Array): string {
+const DATA_URI_PREFIX = 'data:image/jpeg;base64,';
+
+export function toDataUri(bytes: Uint8Array): string {
   const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
-  return `data:image/jpeg;base64,${btoa(binaryText)}`;
+  return DATA_URI_PREFIX + btoa(binaryText);
+}
+
+/** Decodes the fake picker's data URIs without `fetch`, which the native Jest presets lack. */
+async function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  if (!uri.startsWith(DATA_URI_PREFIX))
+    return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+  const binaryText = atob(uri.slice(DATA_URI_PREFIX.length));
+  return Uint8Array.from(binaryText, (character) => character.charCodeAt(0));
 }
 
 /** Keeps images as they are: it neither re-encodes them nor makes thumbnails. */
@@ -15,8 +25,7 @@ export function createMemoryPhotoStorage(): MemoryPhotoStorage {
   return {
     files,
     async importImage(photoId, sourceUri) {
-      const response = await fetch(sourceUri);
-      files.set(photoId, new Uint8Array(await response.arrayBuffer()));
+      files.set(photoId, await readUri(sourceUri));
     },
     writeBytes(photoId, jpegBytes) {
       files.set(photoId, jpegBytes);

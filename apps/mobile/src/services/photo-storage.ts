@@ -6,6 +6,9 @@ export interface PhotoHandle {
   release: () => void;
 }
 
+/** The source of `importImage` is no image, is damaged, or has a format that the platform lacks. */
+export class UnreadableImageError extends Error {}
+
 /** Permanent storage of JPEG files, addressed by the id of the photo row. */
 export interface PhotoStorage {
   /** Re-encodes a picked image and stores it with a thumbnail. A failure leaves nothing behind. */

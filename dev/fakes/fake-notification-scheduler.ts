@@ -26,6 +26,7 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
     schedule: (item) => Promise.resolve(void pending.set(item.identifier, item)),
     cancel: (identifier) => Promise.resolve(void pending.delete(identifier)),
     display: () => Promise.resolve(),
+    dismissDisplayed: () => Promise.resolve(),
     addListener: () => () => undefined,
     registerBackgroundTask: (task) => Promise.resolve(void (scheduler.runBackgroundTask = task)),
   };

@@ -31,6 +31,8 @@ export interface NotificationScheduler {
   schedule: (notification: PlannedNotification) => Promise<void>;
   cancel: (identifier: string) => Promise<void>;
   display: (notification: ImmediateNotification) => Promise<void>;
+  /** Removes matching notifications that are already on display. */
+  dismissDisplayed: (predicate: (data: ReminderData) => boolean) => Promise<void>;
   /** Also reports the event that launched the app, once. Returns a function that unsubscribes. */
   addListener: (listener: (event: NotificationEvent) => void) => () => void;
   /** Absent in a browser. */

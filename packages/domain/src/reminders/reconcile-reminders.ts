@@ -19,7 +19,8 @@ export interface ReminderChanges {
   notificationsToSchedule: PlannedNotification[];
 }
 
-function isOccurrencePending(pets: readonly PetRecords[], data: ReminderData): boolean {
+/** False once the occurrence is marked, moved or deleted, or its pet is archived. */
+export function isOccurrencePending(pets: readonly PetRecords[], data: ReminderData): boolean {
   const { table, petId, recordId, occurrenceStart } = data;
   const records = pets.find(({ pet }) => pet.id === petId && pet.archivedOn === null);
   if (!records) return false;

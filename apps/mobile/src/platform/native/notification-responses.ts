@@ -12,13 +12,10 @@ export function addResponseListener(listener: (event: NotificationEvent) => void
     if (!response) return;
     Notifications.clearLastNotificationResponse();
 
-    const { identifier, content } = response.notification.request;
-    const data = parseReminderData(content.data);
+    const data = parseReminderData(response.notification.request.content.data);
     const action = DOSE_ACTIONS.find((item) => item.identifier === response.actionIdentifier);
-    if (!data || !action) return listener({ type: 'opened', data });
-    // Android leaves a notification in the tray after one of its buttons is pressed.
-    void Notifications.dismissNotificationAsync(identifier);
-    listener({ type: 'doseAction', data, status: action.identifier });
+    if (data && action) listener({ type: 'doseAction', data, status: action.identifier });
+    else listener({ type: 'opened', data });
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(consumeLastResponse);

@@ -106,6 +106,12 @@ export function createNotificationScheduler(): NotificationScheduler {
         trigger: { channelId: CHANNEL_ID },
       });
     },
+    async dismissDisplayed(predicate) {
+      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+        const { identifier, data } = fromRequest(request);
+        if (data && predicate(data)) await Notifications.dismissNotificationAsync(identifier);
+      }
+    },
     addListener: addResponseListener,
     openSystemSettings: () => Linking.openSettings(),
     openExactAlarmSettings: needsExactAlarmOptIn ? openExactAlarmSettings : undefined,

@@ -1,4 +1,7 @@
-import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
+import type {
+  PlannedNotification,
+  ReminderData,
+} from '@pet-records/domain/reminders/notifications';
 
 import type {
   ImmediateNotification,
@@ -22,6 +25,7 @@ function readPermission(): NotificationPermission {
 /** The Notification API cannot schedule, so the page holds the pending list and one timer. */
 export function createNotificationScheduler(): NotificationScheduler {
   const pending = new Map<string, PlannedNotification>();
+  const displayedReminders = new Map<Notification, ReminderData>();
   const listeners = new Set<(event: NotificationEvent) => void>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -33,6 +37,8 @@ export function createNotificationScheduler(): NotificationScheduler {
     const { title, body, data } = notification;
     try {
       const displayed = new Notification(title, { body, requireInteraction: data !== null });
+      if (data) displayedReminders.set(displayed, data);
+      displayed.addEventListener('close', () => displayedReminders.delete(displayed));
       displayed.addEventListener('click', () => {
         window.focus();
         displayed.close();
@@ -89,6 +95,10 @@ export function createNotificationScheduler(): NotificationScheduler {
     },
     display(notification) {
       displayNotification(notification);
+      return Promise.resolve();
+    },
+    dismissDisplayed(predicate) {
+      for (const [displayed, data] of displayedReminders) if (predicate(data)) displayed.close();
       return Promise.resolve();
     },
     addListener(listener) {

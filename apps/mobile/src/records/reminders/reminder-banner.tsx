@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -26,19 +27,12 @@ function selectProblem(state: RootState, hasExactAlarmSetting: boolean): Reminde
   return hasExactAlarmSetting && !hasOpenedExactAlarmSettings ? 'inexact' : null;
 }
 
-/** Names what keeps reminders from arriving on time, with the action that fixes it. */
-export function ReminderBanner(): ReactNode {
+function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
   const dispatch = useAppDispatch();
   const watchRequest = useSystemRequest();
-  const { notifications } = useServices();
-  const { openSystemSettings } = notifications;
-  const problem = useAppSelector((state) =>
-    selectProblem(state, notifications.openExactAlarmSettings !== undefined),
-  );
+  const { openSystemSettings } = useServices().notifications;
 
   switch (problem) {
-    case null:
-      return null;
     case 'prompt':
       return (
         <Banner
@@ -89,4 +83,16 @@ export function ReminderBanner(): ReactNode {
         />
       );
   }
+}
+
+/** Names what keeps reminders from arriving on time, if anything, with the action that fixes it. */
+export function ReminderBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  const hasExactAlarmSetting = useServices().notifications.openExactAlarmSettings !== undefined;
+  const problem = useAppSelector((state) => selectProblem(state, hasExactAlarmSetting));
+  if (problem === null) return null;
+  return (
+    <View style={style}>
+      <ProblemBanner problem={problem} />
+    </View>
+  );
 }

@@ -1,6 +1,7 @@
 import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
 import { planReminders } from '@pet-records/domain/reminders/plan-reminders';
 import {
+  isOccurrencePending,
   reconcileReminders,
   type ReminderChanges,
 } from '@pet-records/domain/reminders/reconcile-reminders';
@@ -66,6 +67,10 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
       const hasFailed = errors.length > 0 && permission === 'granted';
       if (hasFailed) console.warn(`${errors.length} notification requests failed`, errors[0]);
       dispatch(planApplied({ permission, plan, hasFailed }));
+      // A notification that stays on display for a dose already given invites a second dose.
+      await notifications
+        .dismissDisplayed((data) => !isOccurrencePending(pets, data))
+        .catch((error: unknown) => console.warn('Dismissing notifications failed', error));
     } catch (error) {
       console.warn('Applying the reminder plan failed', error);
       dispatch(schedulingFailed());

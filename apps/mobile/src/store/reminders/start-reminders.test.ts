@@ -1,0 +1,174 @@
+import { editRow } from '@pet-records/domain/sync/row-versions';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { createFakeClock } from '../../../../../dev/fakes/fake-device';
+import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
+import { launchStore } from '../../../../../test/support/store';
+import { markDose } from '../care/dose-thunks';
+import { refreshEnvironment } from '../environment/track-environment';
+import { enqueueWrite } from '../persistence/write-queue';
+import { updateSettings } from '../settings/settings';
+import { startStore } from '../start-store';
+import { updateRow } from '../tables/row-thunks';
+import { rescheduleRequested } from './reminder-thunks';
+
+const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+const pet = addPet('Miso', 'Cat');
+const entry = addRow('healthEntries', {
+  petId: pet.id,
+  typeId: getLookupId('healthType', 'Medication'),
+  details: 'Insulin',
+  start: '2027-01-01T08:00',
+  repeat: 'daily',
+  reminderOffsetMin: 0,
+});
+
+async function launchWithReminders() {
+  const clock = createFakeClock('2027-01-07T15:00:00Z', 'Europe/Berlin');
+  const { store, services } = await launchStore({ rows, clock });
+  await vi.runAllTimersAsync();
+  const { notifications } = services;
+  return {
+    store,
+    services,
+    notifications,
+    listPending: () =>
+      [...notifications.pending.values()].sort(
+        (first, second) => first.triggerMs - second.triggerMs,
+      ),
+    async dispatchAndSettle(action) {
+      await store.dispatch(action);
+      await vi.runAllTimersAsync();
+    },
+  };
+}
+
+/** Stores a version of the entry as a pull does: acknowledged, and through no editor. */
+function writePulledEntry(changes) {
+  return enqueueWrite(({ nowMs, writeStoredRows }) => {
+    const row = editRow(entry, changes, nowMs);
+    return writeStoredRows([
+      { table: 'healthEntries', storedRow: { row, serverUpdatedAt: row.updatedAt } },
+    ]);
+  });
+}
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+describe('changes that reschedule', () => {
+  it('moves daily 08:00 from 07:00Z to 13:00Z when the zone changes to New York', async () => {
+    const { services, listPending, dispatchAndSettle } = await launchWithReminders();
+    const listUtcHours = () =>
+      new Set(listPending().map(({ triggerMs }) => new Date(triggerMs).getUTCHours()));
+    expect(listUtcHours()).toEqual(new Set([7]));
+
+    services.clock.timeZone = 'America/New_York';
+    await dispatchAndSettle(refreshEnvironment());
+    expect(listUtcHours()).toEqual(new Set([13]));
+    expect(listPending()).toHaveLength(60);
+  });
+
+  it('replaces the notifications of an entry edited on another device', async () => {
+    const { listPending, dispatchAndSettle } = await launchWithReminders();
+    await dispatchAndSettle(writePulledEntry({ start: '2027-01-01T07:30', end: '2027-01-09' }));
+    expect(listPending().map(({ identifier }) => identifier)).toEqual([
+      `${entry.id}@2027-01-08T07:30`,
+      `${entry.id}@2027-01-09T07:30`,
+    ]);
+  });
+
+  it.each([
+    ['the entry is deleted on another device', writePulledEntry({ deleted: true })],
+    ['the pet is deleted', updateRow('pets', pet, { deleted: true })],
+    ['the pet is archived', updateRow('pets', pet, { archivedOn: '2027-01-07' })],
+  ])('cancels every notification when %s', async (_description, action) => {
+    const { listPending, dispatchAndSettle } = await launchWithReminders();
+    await dispatchAndSettle(action);
+    expect(listPending()).toEqual([]);
+  });
+
+  it('cancels the reminder of a marked dose and resubmits no unchanged one', async () => {
+    const { notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    const schedule = vi.spyOn(notifications, 'schedule');
+    const dose = { petId: pet.id, healthEntryId: entry.id, occurrenceStart: '2027-01-08T08:00' };
+    await dispatchAndSettle(markDose(dose, { status: 'skipped' }));
+    expect(listPending()[0].data.occurrenceStart).toBe('2027-01-09T08:00');
+    expect(schedule.mock.calls.map(([{ identifier }]) => identifier)).toEqual([
+      `${entry.id}@2027-03-08T08:00`,
+      'capacity-notice',
+    ]);
+  });
+
+  it('rewords the notifications when the clock format changes', async () => {
+    const { listPending, dispatchAndSettle } = await launchWithReminders();
+    await dispatchAndSettle(updateSettings({ clock: '24h' }));
+    expect(listPending()[0].body).toBe('Today at 08:00 · Insulin');
+  });
+
+  it('fills the slot of a delivered reminder while the app stays open', async () => {
+    const { services, notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    const [delivered] = listPending();
+    notifications.pending.delete(delivered.identifier);
+    services.clock.epochMs = delivered.triggerMs;
+    await dispatchAndSettle(refreshEnvironment());
+    expect(listPending()).toHaveLength(60);
+  });
+});
+
+describe('runs', () => {
+  it('resolves saves while a run is blocked, and follows it with one run', async () => {
+    const { notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    let unblockRun;
+    vi.spyOn(notifications, 'schedule').mockImplementationOnce(
+      () => new Promise((resolve) => (unblockRun = resolve)),
+    );
+    const listScheduled = vi.spyOn(notifications, 'listScheduled');
+    for (const details of ['1 unit', '2 units', '3 units']) {
+      await dispatchAndSettle(updateRow('healthEntries', entry, { details }));
+    }
+    expect(listScheduled).toHaveBeenCalledTimes(1);
+
+    unblockRun();
+    await vi.runAllTimersAsync();
+    expect(listScheduled).toHaveBeenCalledTimes(2);
+    expect(listPending()[0].body).toBe('Today at 8:00 AM · 3 units');
+  });
+
+  it('reports a rejected request, schedules the others, and recovers on retry', async () => {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    const { store, notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    notifications.pending.clear();
+    vi.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('Rejected'));
+    await dispatchAndSettle(rescheduleRequested());
+    expect(listPending()).toHaveLength(59);
+    expect(store.getState().reminders.hasFailed).toBe(true);
+
+    await dispatchAndSettle(rescheduleRequested());
+    expect(listPending()).toHaveLength(60);
+    expect(store.getState().reminders.hasFailed).toBe(false);
+  });
+
+  it('tops up from a background task that starts before the store has loaded', async () => {
+    const { services, notifications, listPending } = await launchWithReminders();
+    services.clock.epochMs = Date.parse('2027-02-01T12:00Z');
+    startStore(services);
+    await notifications.runBackgroundTask();
+    expect(listPending()).toHaveLength(60);
+    expect(listPending()[0].data.occurrenceStart).toBe('2027-02-02T08:00');
+  });
+
+  it('cancels nothing if the store fails to load', async () => {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    const { services, notifications, listPending } = await launchWithReminders();
+    vi.spyOn(services.storage, 'open').mockRejectedValue(new Error('Device locked'));
+    await launchStore(services);
+    await notifications.runBackgroundTask();
+    services.device.emitForeground();
+    await vi.runAllTimersAsync();
+    expect(listPending()).toHaveLength(60);
+  });
+});

@@ -1,0 +1,112 @@
+import { joinParts } from '@pet-records/domain/formatting/text';
+import { summarizeRecord } from '@pet-records/domain/records/record-summaries';
+import type { Pet } from '@pet-records/domain/schemas/tables';
+import { findExcerpt } from '@pet-records/domain/search/excerpt';
+import type { IndexedRecord } from '@pet-records/domain/search/record-index';
+import { createMicrochipMatcher, listProfileTexts } from '@pet-records/domain/search/search-pets';
+import { foldText, listMissingTerms, parseTerms } from '@pet-records/domain/search/search-terms';
+import type { ReactNode } from 'react';
+
+import { openPet, openRecord } from '../../records/navigation';
+import { PetAvatar } from '../../records/pet-avatar';
+import { useAppSelector } from '../../store/hooks';
+import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { selectPet, selectPetRecords } from '../../store/pets/pet-selectors';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { selectSummaryContext } from './summary-context';
+
+/** The start of a title that a row shows on the narrowest screen. */
+const VISIBLE_TITLE_LENGTH = 60;
+
+interface ResultRowProps {
+  pet: Pet;
+  query: string;
+  title: string;
+  subtitle: string;
+  /** Quoted if they hold a term that neither `title` nor `subtitle` shows. */
+  texts: readonly string[];
+  onPress: () => void;
+}
+
+function ResultRow({ pet, query, title, subtitle, texts, onPress }: ResultRowProps): ReactNode {
+  const visibleText = foldText(`${title.slice(0, VISIBLE_TITLE_LENGTH)} ${subtitle}`);
+  const excerpt = findExcerpt(texts, listMissingTerms(visibleText, parseTerms(query)));
+  return (
+    <ListRow
+      title={title}
+      subtitle={
+        excerpt ? (
+          <>
+            {`${subtitle}\n${excerpt.prefix}`}
+            <Text variant="label" color="primary">
+              {excerpt.word}
+            </Text>
+            {excerpt.suffix}
+          </>
+        ) : (
+          subtitle
+        )
+      }
+      leading={<PetAvatar pet={pet} size={40} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+export function PetResultRow({ pet, query }: { pet: Pet; query: string }): ReactNode {
+  const labels = useAppSelector((state) =>
+    joinParts(
+      selectLookupLabel(state, pet.speciesId),
+      pet.breed,
+      pet.groupId && selectLookupLabel(state, pet.groupId),
+      pet.archivedOn && 'In your archive',
+    ),
+  );
+  const isMicrochipMatch = createMicrochipMatcher(query)(pet);
+  return (
+    <ResultRow
+      pet={pet}
+      query={query}
+      title={pet.name}
+      subtitle={isMicrochipMatch ? `${labels}\nMicrochip ${pet.microchip}` : labels}
+      texts={listProfileTexts(pet)}
+      onPress={() => openPet(pet.id)}
+    />
+  );
+}
+
+export function RecordResultRow({
+  record: { table, row },
+  query,
+}: {
+  record: IndexedRecord;
+  query: string;
+}): ReactNode {
+  const context = useAppSelector(selectSummaryContext);
+  const pet = useAppSelector((state) => selectPet(state, row.petId));
+  const records = useAppSelector((state) => pet && selectPetRecords(state, pet));
+  const summary = records && summarizeRecord(records, table, row, context);
+  // Results lag behind a delete until the next search completes.
+  if (!pet || !summary) return null;
+  return (
+    <ResultRow
+      pet={pet}
+      query={query}
+      title={summary.title}
+      subtitle={joinParts(
+        pet.name,
+        summary.typeLabel !== summary.title && summary.typeLabel,
+        context.formatter.formatDate(summary.date),
+      )}
+      texts={summary.texts}
+      onPress={() =>
+        openRecord(table === 'healthLogs' ? 'healthEntries' : table, {
+          id: summary.healthEntryId ?? row.id,
+          petId: pet.id,
+        })
+      }
+    />
+  );
+}

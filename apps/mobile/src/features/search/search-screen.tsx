@@ -1,0 +1,38 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { goBack } from '../../records/navigation';
+import { useFormatter } from '../../store/hooks';
+import { SearchInput } from '../../ui/inputs/search-input';
+import { layoutStyles, VStack } from '../../ui/layout';
+import { BackHeader, Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { ResultList } from './result-list';
+import { useSearchResults } from './use-search-results';
+
+export function SearchScreen(): ReactNode {
+  const { formatNumber } = useFormatter();
+  const [query, setQuery] = useState('');
+  const results = useSearchResults(query.trim());
+  const resultCount = results.pets.length + results.records.length;
+  const countText = `${formatNumber(resultCount)} ${resultCount === 1 ? 'result' : 'results'}`;
+  return (
+    <Screen>
+      <BackHeader title="Search" onBack={goBack}>
+        <Text variant="caption" color="textMuted" aria-live="polite" style={styles.status}>
+          {query.trim() !== '' && (results.query === '' ? 'Searching…' : countText)}
+        </Text>
+      </BackHeader>
+      <VStack style={[layoutStyles.content, styles.input]}>
+        <SearchInput label="Search pets and records" value={query} onChange={setQuery} autoFocus />
+      </VStack>
+      <ResultList {...results} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexShrink: 1, maxWidth: '45%', paddingRight: SPACING.md, textAlign: 'right' },
+  input: { paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,41 @@
+/** Characters that Unicode decomposition leaves apart from what people type for them. */
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const FOLDED_CHARACTER_PATTERN = new RegExp(
+  `[\\u0300-\\u036f${Object.keys(REPLACEMENTS).join('')}]`,
+  'g',
+);
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/** Removes case and accents. ASCII text skips `normalize`, which Hermes delegates to the platform. */
+export function foldText(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? '');
+}
+
+/** The distinct folded words of `query`. */
+export function parseTerms(query: string): string[] {
+  return [...new Set(foldText(query).match(/\S+/g))];
+}
+
+/** The `terms` that `foldedText` does not contain. */
+export function listMissingTerms(foldedText: string, terms: readonly string[]): string[] {
+  return terms.filter((term) => !foldedText.includes(term));
+}

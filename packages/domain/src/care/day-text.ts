@@ -1,4 +1,11 @@
-import { type CalendarDate, countDaysBetween, countMonthsBetween } from '../calendar/calendar-date';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  countMonthsBetween,
+  getDatePart,
+  getTimePart,
+  type LocalDateTime,
+} from '../calendar/calendar-date';
 import { type Formatter, formatWeekdayName } from '../formatting/formatter';
 
 const DAY_NAMES_BY_OFFSET = new Map([
@@ -22,6 +29,17 @@ export function formatDayHeading(
     getAdjacentDayName(date, today) ??
     `${formatWeekdayName(date)}, ${formatter.formatShortDate(date, today)}`
   );
+}
+
+/** "Today, 8:00 AM" or "Jan 3, 9:00 AM". */
+export function formatDayAndTime(
+  dateTime: LocalDateTime,
+  today: CalendarDate,
+  formatter: Formatter,
+): string {
+  const date = getDatePart(dateTime);
+  const day = getAdjacentDayName(date, today) ?? formatter.formatShortDate(date, today);
+  return `${day}, ${formatter.formatTime(getTimePart(dateTime))}`;
 }
 
 function formatDistance(startDate: CalendarDate, endDate: CalendarDate): string {

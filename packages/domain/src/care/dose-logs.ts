@@ -25,7 +25,8 @@ const groupLogsByEntryId = memoizeWeakly((logs: readonly HealthLog[]) =>
   groupByKey(logs, (log) => log.healthEntryId),
 );
 
-function listEntryLogs(records: PetRecords, entry: HealthEntry): readonly HealthLog[] {
+/** In no particular order. */
+export function listEntryLogs(records: PetRecords, entry: HealthEntry): readonly HealthLog[] {
   return groupLogsByEntryId(records.healthLogs).get(entry.id) ?? NO_LOGS;
 }
 

@@ -16,7 +16,7 @@ export interface Dose {
 }
 
 /** Pairs the occurrences and logs of one date, nearest pair first, so exact matches always hold. */
-function matchLogs(
+export function matchLogs(
   occurrences: readonly LocalDateTime[],
   logs: readonly HealthLog[],
 ): Map<LocalDateTime, HealthLog> {

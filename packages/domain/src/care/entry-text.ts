@@ -6,7 +6,7 @@ import {
 } from '../calendar/calendar-date';
 import type { Formatter } from '../formatting/formatter';
 import { joinParts } from '../formatting/text';
-import type { HealthEntry, PetRecords } from '../schemas/tables';
+import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { findNextOccurrence } from './entry-status';
 import type { LocalTime } from './local-time';
 import { formatSchedule } from './schedule-text';
@@ -49,5 +49,16 @@ export function formatEntryTiming(
     scheduleText,
     startDate > time.today && `From ${formatDate(startDate)}`,
     end && `Until ${formatDate(end)}`,
+  );
+}
+
+/** "1,204 done · 3 skipped", or "No doses marked yet". */
+export function formatLogCounts(logs: readonly HealthLog[], { formatNumber }: Formatter): string {
+  if (logs.length === 0) return 'No doses marked yet';
+  const skippedCount = logs.filter(({ status }) => status === 'skipped').length;
+  const doneCount = logs.length - skippedCount;
+  return joinParts(
+    doneCount > 0 && `${formatNumber(doneCount)} done`,
+    skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
   );
 }

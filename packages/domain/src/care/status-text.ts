@@ -6,11 +6,17 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import type { Formatter } from '../formatting/formatter';
+import { joinParts } from '../formatting/text';
 import type { LookupIndex } from '../lookups/labels';
 import { getRecordTitle } from '../records/record-mappers';
 import type { HealthLog } from '../schemas/tables';
-import { formatRelativeDay, getAdjacentDayName } from './day-text';
+import { formatDayAndTime, formatRelativeDay, getAdjacentDayName } from './day-text';
+import { getLogDateTime } from './dose-logs';
+import type { Dose } from './doses';
 import type { DueItem } from './due-items';
+import type { LocalTime } from './local-time';
+import { formatTimes } from './schedule-text';
+import type { UpcomingItem } from './upcoming';
 
 export type Urgency = 'overdue' | 'soon' | 'later';
 
@@ -54,4 +60,39 @@ export function formatLogStatus(log: HealthLog, formatter: Formatter): string {
   const time = formatter.formatTime(getTimePart(log.completedLocalDateTime));
   if (date === dueDate) return `Done at ${time}`;
   return `Done ${formatter.formatShortDate(date, dueDate)} at ${time}`;
+}
+
+/** "Done at 8:04 AM · $5.00 · Ate well", "Not marked" or "Due in 12 days". */
+export function formatDoseStatus(
+  { occurrenceStart, log }: Dose,
+  time: LocalTime,
+  formatter: Formatter,
+): string {
+  if (log) {
+    const costText = log.cost !== null && formatter.formatCost(log.cost);
+    return joinParts(formatLogStatus(log, formatter), costText, log.notes);
+  }
+  if (occurrenceStart < time.now) return 'Not marked';
+  return `Due ${formatRelativeDay(getDatePart(occurrenceStart), time.today)}`;
+}
+
+/** "8:00 AM and 8:00 PM", "Done at 8:04 AM", "Yesterday, 8:00 PM" or "4 days ago". */
+export function formatUpcomingStatus(
+  { occurrenceStart, times, log }: UpcomingItem,
+  today: CalendarDate,
+  formatter: Formatter,
+): string {
+  const date = getDatePart(occurrenceStart);
+  if (date >= today) {
+    if (log?.status === 'done') return formatLogStatus(log, formatter);
+    return joinParts(formatTimes(times, formatter), log && formatLogStatus(log, formatter));
+  }
+  const relativeDay = formatRelativeDay(date, today);
+  if (log) {
+    const completionTime = formatter.formatTime(getTimePart(getLogDateTime(log)));
+    return joinParts(`Done at ${completionTime}`, `Was due ${relativeDay}`);
+  }
+  return getAdjacentDayName(date, today)
+    ? formatDayAndTime(occurrenceStart, today, formatter)
+    : relativeDay;
 }

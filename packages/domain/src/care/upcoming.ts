@@ -8,6 +8,7 @@ import {
 } from '../calendar/calendar-date';
 import type { HealthLog, PetRecords } from '../schemas/tables';
 import { type ActiveRecord, listActiveRecords } from './active-records';
+import { findLastDoneLog, getLogDateTime } from './dose-logs';
 import { listDoses } from './doses';
 import { compareDueItems, type DueItem, getUpcomingRange } from './due-items';
 import { findOverdueOccurrence } from './entry-status';
@@ -57,6 +58,11 @@ function listSourceItems(source: ActiveRecord, time: LocalTime, range: DateRange
   if (overdueOccurrence !== null) {
     items.push({ ...createItem(source, overdueOccurrence, null), isOverdue: true });
   }
+  // A dose of an earlier date that was given today moves to today's section.
+  const lastLog = findLastDoneLog(source.records, source.row);
+  if (lastLog && lastLog.occurrenceStart < time.today && getLogDateTime(lastLog) >= time.today) {
+    items.push(createItem(source, lastLog.occurrenceStart, lastLog));
+  }
   let mergedDate = '';
   let mergedTimes: ClockTime[] = [];
   listDoses(source.records, source.row, range).forEach(({ occurrenceStart, log }) => {
@@ -95,7 +101,7 @@ export function listUpcomingSections(
   );
   let section: UpcomingSection | undefined;
   for (const start of [...itemsByStart.keys()].sort()) {
-    const date = getDatePart(start);
+    const date = start < time.today ? time.today : getDatePart(start);
     if (section?.date !== date) {
       section = { kind: date === time.today ? 'today' : 'later', date, items: [] };
       sections.push(section);

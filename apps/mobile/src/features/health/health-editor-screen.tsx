@@ -1,4 +1,3 @@
-import type { HealthEntry } from '@pet-records/domain/schemas/tables';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -6,25 +5,33 @@ import { RecordEditor } from '../../records/editor/record-editor';
 import { CostField, TextField } from '../../records/forms/text-fields';
 import type { FormControl } from '../../records/forms/use-field';
 import { LookupField } from '../../records/lookups/lookup-field';
+import { ReminderField } from '../../records/reminders/reminder-field';
+import { CurrentDoses } from './current-doses';
 import { healthForm, type HealthValues } from './health-form';
 import { ScheduleFields } from './schedule-fields';
 import { SchedulePreview } from './schedule-preview';
-import { useDraftSchedule } from './use-draft-schedule';
+import { useScheduleParser } from './use-schedule-parser';
 
 const REPEATING_COST_HINT =
   'Counted once, on the start date. You can add a cost to any dose when you mark it.';
 
-interface ScheduleDependentFieldsProps {
-  control: FormControl<HealthValues>;
-  savedEntry: HealthEntry | undefined;
-}
-
-function ScheduleDependentFields({ control, savedEntry }: ScheduleDependentFieldsProps): ReactNode {
-  const schedule = useDraftSchedule(control, savedEntry);
+function HealthFields({ control }: { control: FormControl<HealthValues> }): ReactNode {
+  const parseSchedule = useScheduleParser();
   const isRepeating = useWatch({ control, name: 'repeat' }) !== 'none';
   return (
     <>
-      {schedule && <SchedulePreview schedule={schedule} />}
+      <CurrentDoses />
+      <LookupField control={control} name="typeId" label="Type" kind="healthType" />
+      <TextField
+        control={control}
+        name="details"
+        label="Details"
+        placeholder="Name and dose, or what happened"
+        multiline
+      />
+      <ScheduleFields control={control} />
+      <SchedulePreview control={control} />
+      <ReminderField control={control} name="reminderOffsetMin" getSchedule={parseSchedule} />
       <CostField
         control={control}
         name="cost"
@@ -37,20 +44,7 @@ function ScheduleDependentFields({ control, savedEntry }: ScheduleDependentField
 export function HealthEditorScreen(): ReactNode {
   return (
     <RecordEditor recordForm={healthForm}>
-      {({ control }, savedEntry) => (
-        <>
-          <LookupField control={control} name="typeId" label="Type" kind="healthType" />
-          <TextField
-            control={control}
-            name="details"
-            label="Details"
-            placeholder="Name and dose, or what happened"
-            multiline
-          />
-          <ScheduleFields control={control} />
-          <ScheduleDependentFields control={control} savedEntry={savedEntry} />
-        </>
-      )}
+      {({ control }) => <HealthFields control={control} />}
     </RecordEditor>
   );
 }

@@ -1,15 +1,21 @@
-import type { Schedule } from '@pet-records/domain/calendar/recurrence';
 import { formatNextDates } from '@pet-records/domain/care/schedule-text';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
+import type { FormControl } from '../../records/forms/use-field';
 import { selectLocalTime } from '../../store/care/care-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
+import type { HealthValues } from './health-form';
+import { useScheduleParser } from './use-schedule-parser';
 
-export function SchedulePreview({ schedule }: { schedule: Schedule }): ReactNode {
+export function SchedulePreview({ control }: { control: FormControl<HealthValues> }): ReactNode {
   const { now, today } = useAppSelector(selectLocalTime);
   const formatter = useFormatter();
+  const parseSchedule = useScheduleParser();
+  const schedule = parseSchedule(useWatch({ control }));
+  if (!schedule) return null;
   if (schedule.repeat !== 'none') {
     return (
       <Banner tone="info" icon={RepeatIcon} message={formatNextDates(schedule, now, formatter)} />

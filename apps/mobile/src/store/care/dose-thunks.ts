@@ -1,82 +1,86 @@
 import type { LocalDateTime } from '@pet-records/domain/calendar/calendar-date';
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { deriveDoseLogId } from '@pet-records/domain/care/dose-logs';
-import { findDoseLog } from '@pet-records/domain/care/doses';
-import { getRecurrenceStartForLateDose } from '@pet-records/domain/care/recurrence-start';
-import type { HealthEntry, HealthLog } from '@pet-records/domain/schemas/tables';
+import { type DoseMark, resolveDoseMark } from '@pet-records/domain/care/dose-marks';
+import {
+  findScheduleRestart,
+  getRecurrenceStartWithoutLog,
+  type ScheduleRestart,
+} from '@pet-records/domain/care/late-doses';
+import { createLocalTime } from '@pet-records/domain/care/local-time';
+import { getRecordTitle } from '@pet-records/domain/records/record-mappers';
+import type { HealthEntry } from '@pet-records/domain/schemas/tables';
+import { editRow } from '@pet-records/domain/sync/row-versions';
 
 import type { AppThunk } from '../create-store';
-import { enqueueWrite } from '../persistence/write-queue';
-import { selectPet, selectPetRecords } from '../pets/pet-selectors';
-import type { RootState } from '../root-reducer';
-import { selectRow } from '../tables/row-selectors';
-import { buildUpsert, updateRow } from '../tables/row-thunks';
+import { selectLookupIndex } from '../lookups/lookup-selectors';
+import { enqueueWrite, type Writer } from '../persistence/write-queue';
+import { buildUpsert } from '../tables/row-thunks';
+import { type DoseReference, selectDose } from './care-selectors';
 
-/** Identifies one occurrence of a health entry. */
-export type DoseReference = Pick<HealthLog, 'petId' | 'healthEntryId' | 'occurrenceStart'>;
-
-/** An omitted field keeps its stored value. `completedLocalDateTime` defaults to the current time. */
-export type DoseMark = Pick<HealthLog, 'status'> &
-  Partial<Pick<HealthLog, 'completedLocalDateTime' | 'notes' | 'cost'>>;
-
-export interface MarkedDose {
-  entry: HealthEntry;
-  log: HealthLog;
-  /** `null` if the occurrence was unmarked. */
-  previousLog: HealthLog | null;
+export interface MarkDoseResult {
+  entryTitle: string;
+  petName: string;
+  /** Passing it to `markDose` undoes the change, including its effect on the schedule. */
+  previousMark: DoseMark | null;
+  /** Set if the dose is late enough for the next one to count from it. */
+  restart: ScheduleRestart | null;
 }
 
-function selectDoseEntry(state: RootState, dose: DoseReference): HealthEntry | undefined {
-  return selectRow(state, 'healthEntries', { id: dose.healthEntryId, petId: dose.petId });
+async function writeRecurrenceStart(
+  { nowMs, writeRows }: Writer,
+  entry: HealthEntry,
+  recurrenceStart: LocalDateTime,
+): Promise<void> {
+  const row = editRow(entry, { recurrenceStart }, nowMs);
+  if (row !== entry) await writeRows([{ table: 'healthEntries', row }]);
 }
 
-/** Creates or updates the log of an occurrence. Resolves with `null` if its entry or pet is deleted. */
+/**
+ * Creates or updates the log of an occurrence; a `mark` of `null` deletes it. A schedule that was
+ * restarted from the dose follows the change. Resolves with `null` if the entry or pet is deleted.
+ */
 export function markDose(
-  dose: DoseReference,
-  mark: DoseMark,
-): AppThunk<Promise<MarkedDose | null>> {
+  reference: DoseReference,
+  mark: DoseMark | null,
+): AppThunk<Promise<MarkDoseResult | null>> {
   return enqueueWrite(async (writer) => {
-    const state = writer.getState();
-    const pet = selectPet(state, dose.petId);
-    const entry = selectDoseEntry(state, dose);
-    if (!pet || !entry) return null;
+    const dose = selectDose(writer.getState(), reference);
+    if (!dose) return null;
+    const { records, entry, log } = dose;
+    const time = createLocalTime(writer.nowMs, writer.services.clock.getTimeZone());
+    const plannedRecurrenceStart = getRecurrenceStartWithoutLog(records, entry, log);
+    const result = {
+      entryTitle: getRecordTitle(entry, selectLookupIndex(writer.getState())),
+      petName: records.pet.name,
+      previousMark: log && resolveDoseMark(records, entry, dose, log, time),
+    };
 
-    const previousLog = findDoseLog(selectPetRecords(state, pet), entry, dose.occurrenceStart);
-    const {
-      id = deriveDoseLogId(entry.id, dose.occurrenceStart),
-      occurrenceStart = dose.occurrenceStart,
-      status,
-      completedLocalDateTime,
-      notes = null,
-      cost = null,
-    } = { ...previousLog, ...mark };
-    const now = toLocalDateTime(writer.nowMs, writer.services.clock.getTimeZone());
-    const upsert = buildUpsert(writer, 'healthLogs', id, {
-      petId: pet.id,
-      healthEntryId: entry.id,
-      occurrenceStart,
-      status,
-      completedLocalDateTime: status === 'done' ? (completedLocalDateTime ?? now) : null,
-      notes,
-      cost,
-    });
-    await writer.writeRows([upsert]);
-    return { entry, log: upsert.row as HealthLog, previousLog };
-  });
-}
+    // A restart removes the occurrence, so in both branches it is stored only while the log is.
+    if (mark === null) {
+      await writeRecurrenceStart(writer, entry, plannedRecurrenceStart);
+      if (log) {
+        const row = editRow(log, { deleted: true }, writer.nowMs);
+        await writer.writeRows([{ table: 'healthLogs', row }]);
+      }
+      return { ...result, restart: null };
+    }
 
-export function unmarkDose(log: HealthLog): AppThunk<Promise<void>> {
-  return updateRow('healthLogs', log, { deleted: true });
-}
-
-/** Counts the entry's next dose from the date of `log`. Does nothing unless that dose was late. */
-export function restartScheduleFromDose(log: HealthLog): AppThunk<Promise<void>> {
-  return enqueueWrite(async (writer) => {
-    const entry = selectDoseEntry(writer.getState(), log);
-    const recurrenceStart = entry && getRecurrenceStartForLateDose(entry, log);
-    if (!recurrenceStart) return;
+    const { restartsSchedule, ...fields } = resolveDoseMark(records, entry, dose, mark, time);
+    const { occurrenceStart } = log ?? dose;
     await writer.writeRows([
-      buildUpsert(writer, 'healthEntries', entry.id, { ...entry, recurrenceStart }),
+      buildUpsert(writer, 'healthLogs', log?.id ?? deriveDoseLogId(entry.id, occurrenceStart), {
+        ...fields,
+        petId: entry.petId,
+        healthEntryId: entry.id,
+        occurrenceStart,
+      }),
     ]);
+    const restart = findScheduleRestart(records, entry, dose, fields.completedLocalDateTime);
+    await writeRecurrenceStart(
+      writer,
+      entry,
+      restart && restartsSchedule ? restart.recurrenceStart : plannedRecurrenceStart,
+    );
+    return { ...result, restart };
   });
 }

@@ -1,0 +1,105 @@
+import {
+  compareChronologically,
+  getDatePart,
+  joinDateTime,
+  type LocalDateTime,
+} from '../calendar/calendar-date';
+import {
+  findPreviousOccurrence,
+  listNextOccurrences,
+  listOccurrences,
+} from '../calendar/recurrence';
+import { groupByKey } from '../group-by-key';
+import { memoizeWeakly } from '../memoize-weakly';
+import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import { listEntryLogs } from './dose-logs';
+import { type Dose, findDoseLog, matchLogs } from './doses';
+import { findNextOccurrence, findOverdueOccurrence } from './entry-status';
+import type { LocalTime } from './local-time';
+
+const groupLogsByDate = memoizeWeakly((logs: readonly HealthLog[]) =>
+  groupByKey(logs, (log) => getDatePart(log.occurrenceStart)),
+);
+
+/** The doses of one date, latest first. A log that marks no occurrence is a dose of its own. */
+function mergeDoses(occurrences: readonly LocalDateTime[], logs: readonly HealthLog[]): Dose[] {
+  const logsByOccurrence = matchLogs(occurrences, logs);
+  const matchedLogs = new Set(logsByOccurrence.values());
+  return [
+    ...occurrences.map((occurrenceStart) => ({
+      occurrenceStart,
+      log: logsByOccurrence.get(occurrenceStart) ?? null,
+    })),
+    ...logs
+      .filter((log) => !matchedLogs.has(log))
+      .map((log) => ({ occurrenceStart: log.occurrenceStart, log })),
+  ].sort((first, second) => compareChronologically(second.occurrenceStart, first.occurrenceStart));
+}
+
+function* iterateDoseHistory(
+  records: PetRecords,
+  entry: HealthEntry,
+  now: LocalDateTime,
+): Generator<Dose, undefined> {
+  const logsByDate = groupLogsByDate(listEntryLogs(records, entry));
+  const logDates = [...logsByDate.keys()].sort();
+  let occurrence = findPreviousOccurrence(entry, now);
+  while (occurrence !== null || logDates.length > 0) {
+    const logDate = logDates.at(-1) ?? '';
+    const occurrenceDate = getDatePart(occurrence ?? '');
+    const date = logDate > occurrenceDate ? logDate : occurrenceDate;
+    if (date === logDate) logDates.pop();
+    if (date === occurrenceDate)
+      occurrence = findPreviousOccurrence(entry, joinDateTime(date, '00:00'));
+    const occurrences = listOccurrences(entry, { startDate: date, endDate: date });
+    yield* mergeDoses(occurrences, logsByDate.get(date) ?? []).filter(
+      ({ occurrenceStart, log }) => log !== null || occurrenceStart < now,
+    );
+  }
+}
+
+/** The latest `maxCount` doses of `entry` that are marked or past, in descending order. */
+export function listDoseHistory(
+  records: PetRecords,
+  entry: HealthEntry,
+  now: LocalDateTime,
+  maxCount: number,
+): Dose[] {
+  const doses: Dose[] = [];
+  for (const dose of iterateDoseHistory(records, entry, now)) {
+    if (doses.push(dose) >= maxCount) break;
+  }
+  return doses;
+}
+
+function findLatestPastDose(
+  records: PetRecords,
+  entry: HealthEntry,
+  now: LocalDateTime,
+): Dose | null {
+  for (const dose of iterateDoseHistory(records, entry, now)) {
+    if (dose.occurrenceStart < now) return dose;
+  }
+  return null;
+}
+
+/**
+ * In ascending order: the latest past dose if it is marked, overdue or of today; the next dose if
+ * it was marked early; and the next unmarked dose, unless the pet is archived.
+ */
+export function listCurrentDoses(records: PetRecords, entry: HealthEntry, time: LocalTime): Dose[] {
+  const doses: Dose[] = [];
+  const pastDose = findLatestPastDose(records, entry, time.now);
+  const isOverdue = findOverdueOccurrence(records, entry, time) !== null;
+  if (pastDose && (pastDose.log || isOverdue || pastDose.occurrenceStart >= time.today))
+    doses.push(pastDose);
+
+  for (const occurrenceStart of listNextOccurrences(entry, time.now, 1)) {
+    const log = findDoseLog(records, entry, occurrenceStart);
+    if (log) doses.push({ occurrenceStart, log });
+  }
+  const nextOccurrence = findNextOccurrence(records, entry, time);
+  if (nextOccurrence && records.pet.archivedOn === null)
+    doses.push({ occurrenceStart: nextOccurrence, log: null });
+  return doses;
+}

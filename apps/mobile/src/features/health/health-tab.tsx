@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 
 import { createRecordTab, EmptyTab } from '../../records/pet-tab';
 import { RecordRow } from '../../records/record-row';
+import { ReminderBanner } from '../../records/reminders/reminder-banner';
 import { selectLocalTime, selectRecordsByPetId } from '../../store/care/care-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
@@ -46,6 +47,7 @@ export const healthTab = createRecordTab({
   table: 'healthEntries',
   label: 'Health',
   addLabel: 'Add health entry',
+  Summary: ReminderBanner,
   emptyState: (
     <EmptyTab icon={HeartPulse} message="Keep track of medication, vaccinations and symptoms." />
   ),

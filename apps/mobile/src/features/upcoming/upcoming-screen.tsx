@@ -6,6 +6,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement, ReactNode } from 'react';
 
 import { DoseSheetProvider } from '../../records/doses/dose-sheet-provider';
+import { ReminderBanner } from '../../records/reminders/reminder-banner';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Button, IconButton } from '../../ui/button';
@@ -88,6 +89,7 @@ export function UpcomingScreen(): ReactNode {
             keyExtractor={getListItemKey}
             renderItem={renderListItem}
             initialNumToRender={14}
+            ListHeaderComponent={ReminderBanner}
             ListEmptyComponent={EmptyUpcoming}
           />
         )}

@@ -23,6 +23,7 @@ export function useCenteredSelection(selectedKey: string): CenteredSelection {
     scrollViewProps: {
       ref: scrollViewRef,
       horizontal: true,
+      keyboardShouldPersistTaps: 'handled',
       showsHorizontalScrollIndicator: false,
       onLayout: (event) => setViewportWidth(event.nativeEvent.layout.width),
     },

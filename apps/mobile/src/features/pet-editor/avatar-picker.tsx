@@ -1,47 +1,45 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Avatar, AVATAR_NAMES, type AvatarName } from '../../ui/avatar';
-import type { SelectionProps } from '../../ui/option';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useCenteredSelection } from '../../ui/use-centered-selection';
 
-const COLUMN_COUNT = 6;
+interface AvatarPickerProps {
+  value: AvatarName | null;
+  onChange: (value: AvatarName) => void;
+}
 
-export function AvatarPicker({
-  value,
-  onChange,
-}: Pick<SelectionProps<AvatarName>, 'value' | 'onChange'>): ReactNode {
+export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode {
   const styles = useStyles();
+  const { scrollViewProps, recordItemLayout } = useCenteredSelection(value ?? '');
   return (
-    <View role="radiogroup" aria-label="Avatar" style={styles.grid}>
-      {AVATAR_NAMES.map((name) => (
-        <Touchable
-          key={name}
-          role="radio"
-          aria-label={`${name} avatar`}
-          aria-checked={name === value}
-          onPress={() => onChange(name)}
-          style={styles.cell}
-        >
-          <View style={[styles.outline, name === value && styles.selectedOutline]}>
-            <Avatar name={name} size={40} />
-          </View>
-        </Touchable>
-      ))}
-    </View>
+    <ScrollView {...scrollViewProps} style={styles.scrollView}>
+      <View role="radiogroup" aria-label="Avatar" style={styles.row}>
+        {AVATAR_NAMES.map((name) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={`${name} avatar`}
+            aria-checked={name === value}
+            onPress={() => onChange(name)}
+            onLayout={(event) => recordItemLayout(name, event)}
+          >
+            <View style={[styles.outline, name === value && styles.selectedOutline]}>
+              <Avatar name={name} size={40} />
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.xs,
-  },
-  cell: { width: `${Math.floor(100 / COLUMN_COUNT)}%`, alignItems: 'center' },
+  scrollView: { marginHorizontal: -SPACING.lg },
+  row: { flexDirection: 'row', gap: 2, paddingHorizontal: SPACING.lg },
   outline: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.pill },
   selectedOutline: { borderColor: colors.primary },
 }));

@@ -10,7 +10,10 @@ import { SubmitError } from '../../records/forms/use-validated-form';
 import { useServices } from '../../records/services-context';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { savePetWithPhoto } from '../../store/photos/add-photo';
 import { createPet, PetLimitError } from '../../store/pets/create-pets';
+import { selectFilterGroup } from '../../store/pets/pet-list-selectors';
+import { updateSettings } from '../../store/settings/settings';
 import { updateRow } from '../../store/tables/row-thunks';
 import { useShowToast } from '../../ui/overlays/toast';
 import { PetActions } from './pet-actions';
@@ -35,13 +38,24 @@ export function PetEditor({ pet }: { pet?: Pet }): ReactNode {
   const today = useAppSelector(selectToday);
   // Constant, so that a retried save updates the row of the first attempt.
   const [newPetId] = useState(useServices().generateId);
+  const filterGroup = useAppSelector(selectFilterGroup);
+
+  async function addPet({ photo, ...fields }: PetProfile): Promise<void> {
+    const savePet = createPet({ id: newPetId, fields: { ...fields, photoId: null } });
+    await dispatch(savePetWithPhoto(newPetId, photo, savePet)).catch(translateLimitError);
+    // A filter must not hide the pet that was just added.
+    if (filterGroup && filterGroup.id !== fields.groupId) {
+      await dispatch(updateSettings({ groupFilterId: null }));
+    }
+  }
 
   const form: EditorForm<PetValues, PetProfile> = useEditorForm({
     schema: createPetSchema(pet, today),
-    initialValues: getPetValues(pet),
-    async onSave(fields, changedFields) {
-      if (!pet) return dispatch(createPet({ id: newPetId, fields })).catch(translateLimitError);
-      await dispatch(updateRow('pets', pet, { ...changedFields, deleted: false }));
+    initialValues: getPetValues(pet, filterGroup?.isRemoved === false ? filterGroup.id : null),
+    async onSave(fields, { photo, ...changedFields }) {
+      if (!pet) return addPet(fields);
+      const savePet = updateRow('pets', pet, { ...changedFields, deleted: false });
+      await dispatch(savePetWithPhoto(pet.id, photo, savePet));
       if (changedFields.archivedOn) {
         form.closeEditor(returnToPetList);
         showToast({ message: `${fields.name} is now in your archive` });
@@ -57,7 +71,7 @@ export function PetEditor({ pet }: { pet?: Pet }): ReactNode {
 
   return (
     <EditorLayout title={pet ? 'Edit pet' : 'New pet'} form={form}>
-      <PictureFields control={form.control} />
+      <PictureFields control={form.control} petId={pet?.id ?? newPetId} />
       <ProfileFields control={form.control} />
       <CareFields control={form.control} isInitiallyExpanded={pet !== undefined} />
       {pet && (

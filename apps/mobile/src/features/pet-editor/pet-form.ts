@@ -4,14 +4,18 @@ import type { Pet, RowFields } from '@pet-records/domain/schemas/tables';
 import * as v from 'valibot';
 
 import { fromOptionalText, fromRequiredText } from '../../records/forms/form-schemas';
+import { profilePhotoSchema } from '../../records/photos/profile-photo-field';
+import type { ProfilePhotoChoice } from '../../store/photos/add-photo';
 
 type OptionalTextName =
   'breed' | 'microchip' | 'notes' | 'medicalAlerts' | 'vetContact' | 'careInstructions';
 
-export type PetProfile = Omit<RowFields<'pets'>, 'sortIndex'>;
+export type PetProfile = Omit<RowFields<'pets'>, 'sortIndex' | 'photoId'> & {
+  photo: ProfilePhotoChoice;
+};
 export type PetValues = Omit<PetProfile, OptionalTextName> & Record<OptionalTextName, string>;
 
-export function getPetValues(pet: Pet | undefined): PetValues {
+export function getPetValues(pet: Pet | undefined, defaultGroupId: string | null): PetValues {
   return {
     name: pet?.name ?? '',
     speciesId: pet?.speciesId ?? '',
@@ -20,14 +24,14 @@ export function getPetValues(pet: Pet | undefined): PetValues {
     neutered: pet?.neutered ?? false,
     birthDate: pet?.birthDate ?? null,
     birthDateEstimated: pet?.birthDateEstimated ?? false,
-    groupId: pet?.groupId ?? null,
+    groupId: pet ? pet.groupId : defaultGroupId,
     microchip: pet?.microchip ?? '',
     notes: pet?.notes ?? '',
     medicalAlerts: pet?.medicalAlerts ?? '',
     vetContact: pet?.vetContact ?? '',
     careInstructions: pet?.careInstructions ?? '',
     avatar: pet?.avatar ?? null,
-    photoId: pet?.photoId ?? null,
+    photo: pet?.photoId ?? null,
     archivedOn: pet?.archivedOn ?? null,
   };
 }
@@ -36,9 +40,10 @@ export function createPetSchema(
   pet: Pet | undefined,
   today: CalendarDate,
 ): v.GenericSchema<PetValues, PetProfile> {
-  const { sortIndex, ...profileFields } = petFields;
+  const { sortIndex, photoId, ...profileFields } = petFields;
   return v.object({
     ...profileFields,
+    photo: profilePhotoSchema,
     name: fromRequiredText(petFields.name),
     breed: fromOptionalText(petFields.breed),
     birthDate: v.pipe(

@@ -3,17 +3,32 @@ import { useWatch } from 'react-hook-form';
 
 import { resolveAvatarName } from '../../records/avatar-name';
 import { useField } from '../../records/forms/use-field';
+import { ProfilePhotoField } from '../../records/photos/profile-photo-field';
 import { useAppSelector } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import type { ProfilePhotoChoice } from '../../store/photos/add-photo';
+import { VStack } from '../../ui/layout';
 import { AvatarPicker } from './avatar-picker';
 import type { PetValues } from './pet-form';
 import type { PetFieldsProps } from './profile-fields';
 
 /** Until the user picks an avatar, it follows the species. */
-export function PictureFields({ control }: PetFieldsProps): ReactNode {
+export function PictureFields({ control, petId }: PetFieldsProps & { petId: string }): ReactNode {
   const avatar = useField<PetValues, string | null>(control, 'avatar');
+  const photo = useField<PetValues, ProfilePhotoChoice>(control, 'photo');
   const speciesId = useWatch({ control, name: 'speciesId' });
   const species = useAppSelector((state) => selectLookupIndex(state).get(speciesId));
   const avatarName = resolveAvatarName(avatar.value, species?.label ?? '');
-  return <AvatarPicker value={avatarName} onChange={avatar.onChange} />;
+  return (
+    <VStack gap="md">
+      <ProfilePhotoField control={control} name="photo" petId={petId} avatarName={avatarName} />
+      <AvatarPicker
+        value={photo.value === null ? avatarName : null}
+        onChange={(name) => {
+          avatar.onChange(name);
+          photo.onChange(null);
+        }}
+      />
+    </VStack>
+  );
 }

@@ -1,3 +1,4 @@
+import { NO_GROUP_LABEL } from '@pet-records/domain/pets/pet-groups';
 import { SEX_LABELS } from '@pet-records/domain/pets/profile-text';
 import { SEXES } from '@pet-records/domain/schemas/table-fields';
 import Plus from 'lucide-react-native/icons/plus';
@@ -48,7 +49,7 @@ export function ProfileFields({ control }: PetFieldsProps): ReactNode {
           name="groupId"
           label="Group"
           kind="group"
-          nullLabel="No group"
+          nullLabel={NO_GROUP_LABEL}
         />
       </FieldRow>
       {/* Older chips have letters, so the keyboard is not numeric. */}

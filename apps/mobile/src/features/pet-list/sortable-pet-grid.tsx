@@ -42,7 +42,7 @@ export function SortablePetGrid({ sections, header, footer }: PetGridProps): Rea
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView testID="sortable-pet-grid">
       <Animated.ScrollView
         ref={scrollViewRef}
         onScroll={({ nativeEvent }) => mountNextBatch(nativeEvent)}

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { getDatePart, getTimePart } from '../calendar/calendar-date';
-import { formatDayHeading } from '../care/day-text';
+import { type CalendarDate, getDatePart, getTimePart } from '../calendar/calendar-date';
+import { formatDayHeading, formatRelativeDay, getAdjacentDayName } from '../care/day-text';
 import type { Formatter } from '../formatting/formatter';
 import { getFirstLine, joinParts } from '../formatting/text';
 import { getLookupLabel, type LookupIndex } from '../lookups/labels';
@@ -59,6 +59,14 @@ export function createReminderNotification(
     ),
     data: { table, petId: row.petId, recordId: row.id, occurrenceStart },
   };
+}
+
+/** Corrects a leading "Today" or "Tomorrow" for a delivery that is later than planned. */
+export function rewordForDeliveryDate(notification: PlannedNotification, deliveryDate: CalendarDate): PlannedNotification {
+  if (!notification.data) return notification;
+  const date = getDatePart(notification.data.occurrenceStart);
+  const day = getAdjacentDayName(date, deliveryDate) ?? formatRelativeDay(date, deliveryDate);
+  return { ...notification, body: notification.body.replace(/^(Today|Tomorrow)/, day) };
 }
 
 export function createCapacityNotice(triggerMs: number): PlannedNotification {

@@ -6,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { AddLookupForm } from '../../records/lookups/add-lookup-form';
-import { LOOKUP_NOUNS } from '../../records/lookups/lookup-nouns';
 import { goBack } from '../../records/navigation';
 import { NotFoundScreen } from '../../records/not-found-screen';
 import { useRunCommand } from '../../records/use-command';
@@ -67,7 +66,6 @@ function LookupListEditor({ kind, title, icon }: LookupList): ReactNode {
   const items = useAppSelector((state) => selectLookupOptions(state, kind));
   const [isAdding, setIsAdding] = useState(false);
   const [renamedItem, setRenamedItem] = useState<LookupItem>();
-  const addLabel = `Add ${LOOKUP_NOUNS[kind]}`;
 
   function handleAdded(id: string, label: string): void {
     setIsAdding(false);
@@ -101,9 +99,9 @@ function LookupListEditor({ kind, title, icon }: LookupList): ReactNode {
           />
         }
       />
-      <FloatingButton icon={Plus} label={addLabel} onPress={() => setIsAdding(true)} />
+      <FloatingButton icon={Plus} label="Add" onPress={() => setIsAdding(true)} />
       {isAdding && (
-        <Sheet title={addLabel} onClose={() => setIsAdding(false)}>
+        <Sheet title={title} onClose={() => setIsAdding(false)}>
           <AddLookupForm kind={kind} autoFocus onAdded={handleAdded} />
         </Sheet>
       )}

@@ -1,7 +1,5 @@
-import type {
-  PlannedNotification,
-  ReminderData,
-} from '@pet-records/domain/reminders/notifications';
+import { createLocalTime } from '@pet-records/domain/care/local-time';
+import { type PlannedNotification, type ReminderData, rewordForDeliveryDate } from '@pet-records/domain/reminders/notifications';
 
 import type {
   ImmediateNotification,
@@ -9,6 +7,7 @@ import type {
   NotificationPermission,
   NotificationScheduler,
 } from '../../services/notification-scheduler';
+import { systemClock } from '../common/device';
 
 const CAPACITY = 60;
 /**
@@ -52,13 +51,16 @@ export function createNotificationScheduler(): NotificationScheduler {
 
   function deliverDueNotifications(): void {
     const nowMs = Date.now();
+    const { today } = createLocalTime(nowMs, systemClock.getTimeZone());
     const dueNotifications = [...pending.values()]
       .filter(({ triggerMs }) => triggerMs <= nowMs)
       .sort((first, second) => first.triggerMs - second.triggerMs);
     for (const { identifier } of dueNotifications) pending.delete(identifier);
     // After a long sleep, a record's latest reminder supersedes its earlier ones.
     const latestByRecordId = new Map(dueNotifications.map((item) => [item.data?.recordId, item]));
-    for (const notification of latestByRecordId.values()) displayNotification(notification);
+    for (const notification of latestByRecordId.values()) {
+ displayNotification(rewordForDeliveryDate(notification, today));
+}
     restartTimer();
   }
 

@@ -19,6 +19,13 @@ test.beforeEach(async ({ page }) => {
   await pressControl(page, 'Add event');
 });
 
+/** `page.goBack` would wait for a navigation that the editor cancels. */
+async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 async function saveEvent(page) {
   await chooseOption(page, 'Type', 'Supplies');
   await fillFields(page, { Details: 'Hay rack', Date: '2026-12-24', Cost: '12,5' });
@@ -56,7 +63,7 @@ test('editor: invalid input gets a message at its field and stays', async ({ pag
 
 test('editor: leaving with changes asks first, by Cancel and by the browser', async ({ page }) => {
   await fillFields(page, { Details: 'Unsaved' });
-  await page.goBack();
+  await pressBrowserBack(page);
   await pressControl(page, 'Keep editing');
   await expect(getField(page, 'Details')).toHaveValue('Unsaved');
   await pressControl(page, 'Cancel');

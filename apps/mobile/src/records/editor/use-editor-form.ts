@@ -1,10 +1,9 @@
 import { pickChangedFields } from '@pet-records/domain/sync/row-versions';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import * as v from 'valibot';
 
+import { useLeaveGuard } from '../../ui/leave-guard/use-leave-guard';
 import { useConfirm } from '../../ui/overlays/confirm';
 import {
   useValidatedForm,
@@ -39,7 +38,6 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
   ...options
 }: EditorFormOptions<Values, Fields>): EditorForm<Values, Fields> {
   const confirm = useConfirm();
-  const navigation = useNavigation();
   const [initialValues] = useState(options.initialValues);
   const isClosingRef = useRef(false);
 
@@ -59,8 +57,8 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     },
   });
 
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
-    if (isClosingRef.current) return navigation.dispatch(action);
+  useLeaveGuard(form.formState.isDirty, (resume) => {
+    if (isClosingRef.current) return resume();
     void confirm({
       title: 'Discard changes?',
       message: 'What you entered here hasn’t been saved.',
@@ -68,7 +66,7 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
       cancelLabel: 'Keep editing',
       isDestructive: true,
     }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(action);
+      if (isConfirmed) resume();
     });
   });
 

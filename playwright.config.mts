@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/browser/support/find-chromium';
+import { findChromium } from './dev/scripts/find-chromium';
 
 export default defineConfig({
   testDir: 'test/browser',

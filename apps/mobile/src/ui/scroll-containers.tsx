@@ -16,7 +16,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       bottomOffset={SPACING.xxl * 2}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.content, styles.content]}
+      contentContainerStyle={scrollContentStyle}
     >
       <VStack gap={gap}>{children}</VStack>
     </KeyboardAwareScrollView>
@@ -34,7 +34,7 @@ export function VirtualList<Item>({
       // Android's default of true detaches sticky rows.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.content, styles.content, contentContainerStyle]}
+      contentContainerStyle={[scrollContentStyle, contentContainerStyle]}
       {...props}
     />
   );
@@ -43,3 +43,6 @@ export function VirtualList<Item>({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });
+
+/** The content column, with room below it for the floating button. */
+export const scrollContentStyle = [layoutStyles.content, styles.content];

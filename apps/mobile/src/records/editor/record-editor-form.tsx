@@ -38,7 +38,7 @@ interface RecordEditorFormProps<
 }
 
 export function RecordEditorForm<Table extends RoutedTableName, Values extends FieldValues>({
-  recordForm: { table, title, getInitialValues, createSchema, allowsMultiplePets },
+  recordForm: { table, title, getInitialValues, createSchema, updateRecord, allowsMultiplePets },
   petId,
   context,
   savedRecord,
@@ -55,8 +55,12 @@ export function RecordEditorForm<Table extends RoutedTableName, Values extends F
     schema: createSchema(context),
     initialValues: getInitialValues(context),
     async onSave(fields, changedFields) {
-      if (savedRecord)
-        return dispatch(updateRow(table, savedRecord, { ...changedFields, deleted: false }));
+      if (savedRecord) {
+        return dispatch(
+          updateRecord?.(savedRecord, fields, changedFields) ??
+            updateRow(table, savedRecord, { ...changedFields, deleted: false }),
+        );
+      }
       const records = petIds.map((id) => ({
         id: deriveId(draftId, id),
         fields: { ...fields, petId: id } as RowFields<Table>,

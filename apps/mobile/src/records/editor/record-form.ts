@@ -4,6 +4,7 @@ import type { Row, RowFields } from '@pet-records/domain/schemas/tables';
 import type { FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
 
+import type { AppThunk } from '../../store/create-store';
 import type { RoutedTableName } from '../navigation';
 
 export interface RecordFormContext<Table extends RoutedTableName> extends FormatOptions {
@@ -26,6 +27,12 @@ export interface RecordForm<Table extends RoutedTableName, Values extends FieldV
   createSchema: (
     context: RecordFormContext<Table>,
   ) => v.GenericSchema<Values, EditableFields<Table>>;
+  /** Replaces the default write of `changedFields`, for fields that depend on the stored row. */
+  updateRecord?: (
+    record: Row<Table>,
+    fields: EditableFields<Table>,
+    changedFields: Partial<EditableFields<Table>>,
+  ) => AppThunk<Promise<void>>;
   /** Whether one new record can be saved for several pets. */
   allowsMultiplePets?: boolean;
 }

@@ -41,8 +41,27 @@ export const getRowsById = memoizeWeakly(
     new Map(shard.rows.map((storedRow) => [storedRow.row.id, storedRow])),
 );
 
+/** About the rows per shard: past this many lookups, indexing the partition costs less. */
+const MAX_UNINDEXED_LOOKUPS = 100;
+
+/** A single edit asks each shard in turn; a bulk operation switches to one index of all rows. */
+const getShardFinder = memoizeWeakly((partition: Partition) => {
+  let lookupCount = 0;
+  let shardsById: Map<string, Shard> | undefined;
+  return (id: string): Shard | undefined => {
+    lookupCount += 1;
+    if (lookupCount <= MAX_UNINDEXED_LOOKUPS) {
+      return partition.findLast((shard) => getRowsById(shard).has(id));
+    }
+    shardsById ??= new Map(
+      partition.flatMap((shard) => shard.rows.map(({ row }) => [row.id, shard] as const)),
+    );
+    return shardsById.get(id);
+  };
+});
+
 export function findShard(partition: Partition, id: string): Shard | undefined {
-  return partition.findLast((shard) => getRowsById(shard).has(id));
+  return getShardFinder(partition)(id);
 }
 
 /**

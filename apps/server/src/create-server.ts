@@ -14,6 +14,7 @@ import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebExport } from './http/web-export';
 import { createStartupErrorHandler } from './lifecycle';
 import { registerAuthRoutes } from './modules/auth/routes';
+import { createTokenLoader } from './modules/auth/token-loader';
 import { registerBillingRoutes } from './modules/billing/routes';
 import { openMediaStorage } from './modules/media/media-storage';
 import { registerMediaRoutes } from './modules/media/routes';
@@ -46,7 +47,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   );
   const database = openDatabase(DATABASE_URL);
   server.addHook('onClose', () => database.close());
-  const context: ServerContext = { ...dependencies, database, mediaStorage };
+  const loadToken = createTokenLoader(database, dependencies.clock);
+  const context: ServerContext = { ...dependencies, database, mediaStorage, loadToken };
 
   server.decorateRequest('session', null);
   server.setErrorHandler(sendJsonError);

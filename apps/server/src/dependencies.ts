@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { ServerConfiguration } from './configuration';
 import type { Database } from './database/database';
 import type { Mailer } from './modules/auth/mailer';
+import type { TokenLoader } from './modules/auth/token-loader';
 import type { PaymentProvider } from './modules/billing/payment-provider';
 import type { MediaStorage } from './modules/media/media-storage';
 
@@ -23,4 +24,5 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   database: Database;
   mediaStorage: MediaStorage;
+  loadToken: TokenLoader;
 }

@@ -3,48 +3,28 @@ import type { FastifyRequest, RouteShorthandOptionsWithHandler, FastifyReply } f
 
 import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import { type SubscriptionRecord, toSubscriptionStatus } from '../billing/subscription-status';
+import { toSubscriptionStatus } from '../billing/subscription-status';
+import type { TokenRecord } from './token-loader';
 import { hashToken, type TokenScope } from './tokens';
 
-interface AuthenticatedUser {
-  userId: string;
-  email: string;
-  /** The cursor of the user's latest committed change. */
-  syncCursorMs: number;
-}
-
-export interface Session extends AuthenticatedUser {
+export interface Session extends Pick<TokenRecord, 'userId' | 'email' | 'syncCursorMs'> {
   tokenHash: Buffer;
   subscription: SubscriptionStatus;
 }
 
-/** Reads the cursor and the subscription too, so that a pull with nothing new needs no other query. */
-const FIND_SESSION_STATEMENT = {
-  name: 'find_session',
-  text: `
-    SELECT users.id AS "userId", email, sync_cursor::float8 AS "syncCursorMs", plan,
-      (extract(epoch FROM subscriptions.expires_at) * 1000)::float8 AS "expiresAtMs",
-      will_renew IS TRUE AS "willRenew"
-    FROM tokens
-    JOIN users ON users.id = tokens.user_id
-    LEFT JOIN subscriptions ON subscriptions.user_id = tokens.user_id
-    WHERE token_hash = $1 AND scope = $2 AND tokens.expires_at > $3`,
-};
-
 export async function authenticateToken(
-  { database, clock }: ServerContext,
+  { loadToken, clock }: ServerContext,
   token: string,
   scope: TokenScope,
 ): Promise<Session> {
-  const nowMs = clock.getNowMs();
   const tokenHash = hashToken(token);
-  const [row] = await database.query<AuthenticatedUser & SubscriptionRecord>(
-    FIND_SESSION_STATEMENT,
-    [tokenHash, scope, new Date(nowMs)],
-  );
-  if (!row) throw new ApiError('unauthorized', 'The token is unknown, revoked or expired.');
-  const { userId, email, syncCursorMs } = row;
-  return { userId, email, syncCursorMs, tokenHash, subscription: toSubscriptionStatus(row, nowMs) };
+  const record = await loadToken(tokenHash);
+  if (record?.scope !== scope) {
+    throw new ApiError('unauthorized', 'The token is unknown, revoked or expired.');
+  }
+  const { userId, email, syncCursorMs } = record;
+  const subscription = toSubscriptionStatus(record, clock.getNowMs());
+  return { userId, email, syncCursorMs, tokenHash, subscription };
 }
 
 export async function requireSession(

@@ -11,7 +11,7 @@ import type { ServerContext } from '../../dependencies';
 import { lockUser } from '../auth/users';
 import { deleteTombstonedPhotoFiles } from '../media/photo-files';
 import { parseChange, rejectChange } from './parse-change';
-import { buildDeleteRowsSql, buildSelectRowsSql, buildUpsertSql, serializeRows } from './sql';
+import { buildDeleteRowsSql, buildSelectRowsSql, buildUpsertSql, buildUpsertValues } from './sql';
 
 /** The state of one push transaction, which the write to each table updates. */
 interface PushState {
@@ -50,15 +50,11 @@ async function applyChanges(
 ): Promise<void> {
   const { transaction, userId } = state;
   const changesById = indexLatestChanges(changes);
-  const latestChanges = [...changesById.values()];
-  const rows = latestChanges.map(({ row }) => row);
-  const baseVersions = latestChanges.map(({ id, baseUpdatedAt }) => [id, baseUpdatedAt]);
-  const writtenRows = await transaction.query<WrittenRow>(buildUpsertSql(table), [
-    userId,
-    serializeRows(table, rows),
-    Math.max(state.nowMs, state.syncCursorMs + 1),
-    JSON.stringify(Object.fromEntries(baseVersions)),
-  ]);
+  const firstCursorMs = Math.max(state.nowMs, state.syncCursorMs + 1);
+  const writtenRows = await transaction.query<WrittenRow>(
+    buildUpsertSql(table),
+    buildUpsertValues(table, userId, changesById.values(), firstCursorMs),
+  );
 
   // Only the upsert knows which rows are new, so those past the limit are deleted after it.
   const excessIds: string[] = [];

@@ -1,3 +1,5 @@
+import zlib from 'node:zlib';
+
 import {
   MAX_PUSH_BYTES,
   MAX_PUSH_CHANGE_COUNT,
@@ -14,6 +16,16 @@ import { ApiError, parseInput } from '../../http/api-error';
 import { createSubscriberRoute } from '../auth/authentication';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
+/** A response is compressed for one client only, so speed matters more than the last few bytes. */
+const FAST_COMPRESSION = {
+  zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: zlib.constants.Z_BEST_SPEED },
+  brotliOptions: {
+    chunkSize: COMPRESSION_CHUNK_BYTES,
+    params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 },
+  },
+};
 
 const CURSOR_MESSAGE = 'Expected the nextCursor of an earlier pull.';
 
@@ -33,6 +45,7 @@ const pullQuerySchema = v.object({
 export function registerSyncRoutes(server: FastifyInstance, context: ServerContext): void {
   server.post('/sync/push', {
     bodyLimit: MAX_PUSH_BYTES,
+    compress: FAST_COMPRESSION,
     ...createSubscriberRoute(context, async ({ userId }, request): Promise<PushResponse> => {
       const { changes } = parseInput(pushRequestSchema, request.body);
       if (changes.length > MAX_PUSH_CHANGE_COUNT) {
@@ -45,12 +58,12 @@ export function registerSyncRoutes(server: FastifyInstance, context: ServerConte
     }),
   });
 
-  server.get(
-    '/sync/pull',
-    createSubscriberRoute(context, (session, request, reply) => {
+  server.get('/sync/pull', {
+    compress: FAST_COMPRESSION,
+    ...createSubscriberRoute(context, (session, request, reply) => {
       const { since } = parseInput(pullQuerySchema, request.query);
       reply.type('application/json; charset=utf-8');
       return pullChanges(context.database, session, since);
     }),
-  );
+  });
 }

@@ -1,4 +1,4 @@
-import { MAX_PULL_CHANGE_COUNT } from '@pet-records/domain/api/sync';
+import { MAX_PULL_CHANGE_COUNT, type PushChange } from '@pet-records/domain/api/sync';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
 
 import { type Column, listColumns, toSqlIdentifier } from './columns';
@@ -22,26 +22,30 @@ function buildRowJsonExpression(table: TableName): string {
   return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
 }
 
-/** Omits keys that are not columns: they are unvalidated, and PostgreSQL rejects some JSON. */
-export function serializeRows(table: TableName, rows: readonly Row[]): string {
+/** The parameters of `buildUpsertSql(table)`. `changes` must have distinct ids. */
+export function buildUpsertValues(
+  table: TableName,
+  userId: string,
+  changes: Iterable<PushChange>,
+  firstCursorMs: number,
+): unknown[] {
   const fields = listColumns(table).map(({ field }) => field as keyof Row);
-  return JSON.stringify(
-    rows.map((row) => {
-      const storedFields: Record<string, unknown> = {};
-      for (const field of fields) storedFields[field] = row[field] ?? undefined;
-      return storedFields;
-    }),
-  );
+  const rows: Record<string, unknown>[] = [];
+  // V8 would create a hidden class for each id that is added to an ordinary object.
+  const baseUpdatedAtById = Object.create(null) as Record<string, unknown>;
+  for (const { id, row, baseUpdatedAt } of changes) {
+    // Keys that are not columns are unvalidated, and PostgreSQL rejects some valid JSON.
+    const storedFields: Record<string, unknown> = {};
+    for (const field of fields) storedFields[field] = row[field] ?? undefined;
+    rows.push(storedFields);
+    if (baseUpdatedAt !== undefined) baseUpdatedAtById[id] = baseUpdatedAt;
+  }
+  return [userId, JSON.stringify(rows), firstCursorMs, JSON.stringify(baseUpdatedAtById)];
 }
 
 /**
- * Writes each row that is new, or that is later than the stored one and based on it. Returns the
- * `id`, `cursorMs` and `isInserted` of each written row.
- *
- * - $1: the user's id
- * - $2: the result of `serializeRows`, with distinct ids
- * - $3: the cursor of the first row
- * - $4: a JSON object that maps an id to its `baseUpdatedAt`, for the changes that have one
+ * Writes each row that is new, or that is later than the stored one and not based on another version.
+ * Returns the `id`, `cursorMs` and `isInserted` of each written row.
  */
 export function buildUpsertSql(table: TableName): string {
   const columns = listColumns(table);

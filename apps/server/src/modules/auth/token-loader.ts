@@ -1,0 +1,49 @@
+import DataLoader from 'dataloader';
+
+import type { Clock } from '../../clock';
+import type { Queryable } from '../../database/database';
+import type { SubscriptionRecord } from '../billing/subscription-status';
+import type { TokenScope } from './tokens';
+
+export interface TokenRecord extends SubscriptionRecord {
+  scope: TokenScope;
+  userId: string;
+  email: string;
+  /** The cursor of the user's latest committed change. */
+  syncCursorMs: number;
+}
+
+/** Resolves to `undefined` for the hash of an unknown or expired token. */
+export type TokenLoader = (tokenHash: Buffer) => Promise<TokenRecord | undefined>;
+
+/** Reads the cursor and the subscription too, so that a pull with nothing new needs no other query. */
+const FIND_TOKENS_STATEMENT = {
+  name: 'find_tokens',
+  text: `
+    SELECT encode(token_hash, 'hex') AS "hexHash", scope, users.id AS "userId", email,
+      sync_cursor::float8 AS "syncCursorMs", plan, will_renew IS TRUE AS "willRenew",
+      (extract(epoch FROM subscriptions.expires_at) * 1000)::float8 AS "expiresAtMs"
+    FROM tokens
+    JOIN users ON users.id = tokens.user_id
+    LEFT JOIN subscriptions ON subscriptions.user_id = tokens.user_id
+    WHERE token_hash = ANY($1) AND tokens.expires_at > $2`,
+};
+
+/**
+ * Requests that arrive in the same turn of the event loop share one query. Nothing is cached, so a
+ * revocation on any instance applies to the next request.
+ */
+export function createTokenLoader(database: Queryable, clock: Clock): TokenLoader {
+  const loader = new DataLoader<Buffer, TokenRecord | undefined>(
+    async (tokenHashes) => {
+      const rows = await database.query<TokenRecord & { hexHash: string }>(FIND_TOKENS_STATEMENT, [
+        tokenHashes,
+        new Date(clock.getNowMs()),
+      ]);
+      const rowsByHash = new Map(rows.map((row) => [row.hexHash, row]));
+      return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash.toString('hex')));
+    },
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+  );
+  return (tokenHash) => loader.load(tokenHash);
+}

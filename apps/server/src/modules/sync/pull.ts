@@ -5,16 +5,16 @@ import type { Session } from '../auth/authentication';
 import { LIST_CHANGES_SQL } from './sql';
 
 /** Ends a page of rows with long notes early, so that a phone can download and parse it. */
-const MAX_PAGE_CHARACTER_COUNT = 8 * 1024 ** 2;
+const MAX_PAGE_BYTES = 8 * 1024 ** 2;
 
 const LIST_CHANGES_STATEMENT = { name: 'list_changes', text: LIST_CHANGES_SQL };
 
-/** Returns the JSON text of a `PullResponse`. */
+/** Returns a `PullResponse` as UTF-8 JSON. */
 export async function pullChanges(
   database: Queryable,
   { userId, syncCursorMs }: Session,
   sinceMs: number,
-): Promise<string> {
+): Promise<Buffer> {
   const rows =
     sinceMs < syncCursorMs
       ? await database.query<{ cursorMs: number; changeJson: string }>(LIST_CHANGES_STATEMENT, [
@@ -23,15 +23,22 @@ export async function pullChanges(
         ])
       : [];
 
-  const changes: string[] = [];
+  // Changes are encoded one by one. In a joined string, one emoji would make V8 use UTF-16 for the
+  // whole page, which is several times slower to encode.
+  const changes: Buffer[] = [];
   let nextCursorMs = sinceMs;
-  let characterCount = 0;
+  let byteCount = 0;
   for (const { cursorMs, changeJson } of rows) {
-    characterCount += changeJson.length;
-    if (characterCount > MAX_PAGE_CHARACTER_COUNT) break;
-    changes.push(changeJson);
+    const change = Buffer.from(changes.length === 0 ? changeJson : `,${changeJson}`);
+    byteCount += change.length;
+    if (byteCount > MAX_PAGE_BYTES) break;
+    changes.push(change);
     nextCursorMs = cursorMs;
   }
   const hasMore = changes.length > 0 && nextCursorMs < syncCursorMs;
-  return `{"changes":[${changes.join(',')}],"nextCursor":"${toInstant(nextCursorMs)}","hasMore":${hasMore}}`;
+  return Buffer.concat([
+    Buffer.from('{"changes":['),
+    ...changes,
+    Buffer.from(`],"nextCursor":"${toInstant(nextCursorMs)}","hasMore":${hasMore}}`),
+  ]);
 }

@@ -1,7 +1,51 @@
-import type { AccountServices } from '../../apps/mobile/src/services/account-services';
+import type {
+  AccountServices,
+  NetworkMonitor,
+  TokenStorage,
+} from '../../apps/mobile/src/services/account-services';
+import { createFakeApiClient } from './fake-api-client';
+import { createFakeBilling, type FakeBilling } from './fake-billing';
 
-export type FakeAccountServices = AccountServices;
+interface FakeNetworkMonitor extends NetworkMonitor {
+  setConnected: (isConnected: boolean) => void;
+}
 
-export function createFakeAccountServices(): FakeAccountServices {
-  return {};
+export interface FakeAccountServices extends AccountServices {
+  billing: FakeBilling;
+  network: FakeNetworkMonitor;
+}
+
+function createFakeNetworkMonitor(): FakeNetworkMonitor {
+  let isConnected = true;
+  let connectivityListener: ((isConnected: boolean) => void) | undefined;
+  return {
+    // A restarted store replaces the listener of the store before it.
+    addConnectivityListener(listener) {
+      connectivityListener = listener;
+      listener(isConnected);
+    },
+    setConnected(value) {
+      isConnected = value;
+      connectivityListener?.(value);
+    },
+  };
+}
+
+function createMemoryTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  return {
+    read: () => Promise.resolve(storedToken),
+    write: (token) => Promise.resolve(void (storedToken = token)),
+    clear: () => Promise.resolve(void (storedToken = null)),
+  };
+}
+
+/** Needs no server and no network. A purchased period starts at `getEpochMs()`. */
+export function createFakeAccountServices(getEpochMs = () => Date.now()): FakeAccountServices {
+  return {
+    api: createFakeApiClient(),
+    billing: createFakeBilling(getEpochMs),
+    network: createFakeNetworkMonitor(),
+    tokenStorage: createMemoryTokenStorage(),
+  };
 }

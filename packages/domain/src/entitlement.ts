@@ -1,12 +1,15 @@
 import * as v from 'valibot';
 
-import { PLANS, type SubscriptionStatus } from './api/billing';
-import { MS_PER_DAY } from './calendar/calendar-date';
+import { type Plan, PLANS, type SubscriptionStatus } from './api/billing';
+import { MS_PER_DAY, MS_PER_HOUR } from './calendar/calendar-date';
 import { toInstant } from './calendar/time-zone';
 import { allowNull, instantSchema } from './schemas/fields';
 
 export const FREE_PET_LIMIT = 4;
 const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
+const CHECK_INTERVAL_MS = MS_PER_HOUR;
+
+export const MONTH_COUNT_BY_PLAN: Record<Plan, number> = { monthly: 1, sixMonthly: 6, yearly: 12 };
 
 /** The last subscription status that the device received. */
 export const entitlementSchema = v.object({
@@ -17,6 +20,8 @@ export const entitlementSchema = v.object({
   lastChecked: allowNull(instantSchema),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+
+export const NO_ENTITLEMENT: Entitlement = v.parse(entitlementSchema, {});
 
 export function toEntitlement(status: SubscriptionStatus, nowMs: number): Entitlement {
   const { productId, expiresAt, active, willRenew } = status;
@@ -29,6 +34,21 @@ export function toEntitlement(status: SubscriptionStatus, nowMs: number): Entitl
  */
 export function isEntitled({ active, expiresAt }: Entitlement, nowMs: number): boolean {
   return active && expiresAt !== null && nowMs < Date.parse(expiresAt) + GRACE_PERIOD_MS;
+}
+
+/** Whether the entitlement rests on the grace period, with no check since `expiresAt`. */
+export function isExpiryUnconfirmed(entitlement: Entitlement, nowMs: number): boolean {
+  const { expiresAt, lastChecked } = entitlement;
+  if (expiresAt === null || !isEntitled(entitlement, nowMs)) return false;
+  return Date.parse(expiresAt) <= nowMs && (lastChecked === null || lastChecked < expiresAt);
+}
+
+/** Always due without an entitlement, since a purchase can complete elsewhere at any time. */
+export function isEntitlementCheckDue(entitlement: Entitlement, nowMs: number): boolean {
+  if (entitlement.lastChecked === null || !isEntitled(entitlement, nowMs)) return true;
+  // The absolute value covers a clock that was set back.
+  const elapsedMs = Math.abs(nowMs - Date.parse(entitlement.lastChecked));
+  return elapsedMs >= CHECK_INTERVAL_MS || isExpiryUnconfirmed(entitlement, nowMs);
 }
 
 /** How many pets can be added to `petCount` existing ones, archived pets included. */

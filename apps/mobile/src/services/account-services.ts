@@ -1,6 +1,22 @@
+import type { ApiClient } from './api-client';
 import type { Billing } from './billing';
+
+/** Holds the session token apart from the records, so that no backup contains it. */
+export interface TokenStorage {
+  read: () => Promise<string | null>;
+  write: (token: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current state and each change. An unknown state counts as connected. */
+  addConnectivityListener: (listener: (isConnected: boolean) => void) => void;
+}
 
 /** The services that talk to the server. */
 export interface AccountServices {
-  billing?: Billing;
+  api: ApiClient;
+  billing: Billing;
+  network: NetworkMonitor;
+  tokenStorage: TokenStorage;
 }

@@ -1,5 +1,35 @@
-import type { AccountServices } from '../../services/account-services';
+import { createStore, del, get, set } from 'idb-keyval';
+
+import type {
+  AccountServices,
+  NetworkMonitor,
+  TokenStorage,
+} from '../../services/account-services';
+import { createHttpServices } from '../http/http-services';
+import { showPage } from './show-page';
+
+const TOKEN_KEY = 'token';
+
+function createTokenStorage(): TokenStorage {
+  const objectStore = createStore('pet-records-session', 'entries');
+  return {
+    read: async () => (await get<string>(TOKEN_KEY, objectStore)) ?? null,
+    write: (token) => set(TOKEN_KEY, token, objectStore),
+    clear: () => del(TOKEN_KEY, objectStore),
+  };
+}
+
+/** netinfo listens to `navigator.connection` where it exists, and then misses these events. */
+const network: NetworkMonitor = {
+  addConnectivityListener(listener) {
+    window.addEventListener('online', () => listener(true));
+    window.addEventListener('offline', () => listener(false));
+    listener(navigator.onLine);
+  },
+};
 
 export function createAccountServices(): AccountServices {
-  return {};
+  const baseUrl = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
+  const tokenStorage = createTokenStorage();
+  return { ...createHttpServices({ baseUrl, fetch, tokenStorage, showPage }), network };
 }

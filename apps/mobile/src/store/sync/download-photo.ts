@@ -1,9 +1,98 @@
+import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
 import type { Photo } from '@pet-records/domain/schemas/tables';
+import { getBackoffDelayMs } from '@pet-records/domain/sync/backoff';
+import pLimit from 'p-limit';
 
+import { hasStatus, isTransientError } from '../../services/api-client';
+import { selectSession } from '../account/account-selectors';
+import { runAuthenticated } from '../account/session';
 import type { AppThunk } from '../create-store';
+import { listLivePhotos } from './live-photos';
+import { runConcurrently } from './run-concurrently';
+
+const DOWNLOAD_CONCURRENCY = 4;
+const MAX_ATTEMPT_COUNT = 3;
+
+/** Takes the extra argument of a thunk, of which each store has one. */
+const getDownloads = memoizeWeakly(() => ({
+  limit: pLimit(DOWNLOAD_CONCURRENCY),
+  promisesByPhotoId: new Map<string, Promise<boolean>>(),
+}));
+
+function downloadWithRetries(photoId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, context) => {
+    const { api, photoStorage } = context.services;
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      try {
+        return await getDownloads(context).limit(async () => {
+          if (!selectSession(getState())) return false;
+          const bytes = await dispatch(runAuthenticated(() => api.downloadPhoto(photoId)));
+          await photoStorage.writeBytes(photoId, bytes);
+          return true;
+        });
+      } catch (error) {
+        if (hasStatus(error, 404)) return false;
+        const canRetry = isTransientError(error) && getState().sync.isConnected;
+        if (!canRetry || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      }
+      const delayMs = getBackoffDelayMs(attemptCount, Math.random());
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+    }
+  };
+}
+
+/** Like `ensurePhotoDownloaded`, but rejects if the server or the device's storage fails. */
+function downloadIfMissing({ id, remoteKey }: Photo): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, context) => {
+    const handle = await context.services.photoStorage.open(id, 'full');
+    handle?.release();
+    if (handle || remoteKey === null) return handle !== null;
+
+    const { promisesByPhotoId } = getDownloads(context);
+    const download =
+      promisesByPhotoId.get(id) ??
+      dispatch(downloadWithRetries(id)).finally(() => promisesByPhotoId.delete(id));
+    promisesByPhotoId.set(id, download);
+    return download;
+  };
+}
+
+function logDownloadFailure(error: unknown): false {
+  console.warn('Downloading a photo failed', error);
+  return false;
+}
 
 /** Downloads the photo's file if it is missing. Resolves to whether the file is on this device. */
 export function ensurePhotoDownloaded(photo: Photo): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { services }) =>
-    (await services.photoStorage.readBytes(photo.id)) !== null;
+  return (dispatch) => dispatch(downloadIfMissing(photo)).catch(logDownloadFailure);
+}
+
+/** The photos whose files are not on this device. */
+export function listMissingPhotos(): AppThunk<Promise<Photo[]>> {
+  return async (_dispatch, getState, { services }) => {
+    const localIds = new Set(await services.photoStorage.listIds());
+    return listLivePhotos(getState()).filter(({ id }) => !localIds.has(id));
+  };
+}
+
+/**
+ * Downloads every missing photo, and resolves to the number that are still missing. It stops early
+ * if the server or the device's storage fails.
+ */
+export function downloadMissingPhotos(
+  onProgress?: (completedCount: number, totalCount: number) => void,
+): AppThunk<Promise<number>> {
+  return async (dispatch) => {
+    const photos = await dispatch(listMissingPhotos());
+    let missingCount = photos.length;
+    let completedCount = 0;
+    if (photos.length > 0) onProgress?.(0, photos.length);
+    // Leaves one download free for a photo on the screen.
+    await runConcurrently(photos, DOWNLOAD_CONCURRENCY - 1, async (photo) => {
+      if (await dispatch(downloadIfMissing(photo))) missingCount -= 1;
+      completedCount += 1;
+      onProgress?.(completedCount, photos.length);
+    }).catch(logDownloadFailure);
+    return missingCount;
+  };
 }

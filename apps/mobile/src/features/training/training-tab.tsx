@@ -1,3 +1,28 @@
-import type { PetTab } from '../../records/pet-tab';
+import { joinParts } from '@pet-records/domain/formatting/text';
+import type { TrainingEntry } from '@pet-records/domain/schemas/tables';
+import Award from 'lucide-react-native/icons/award';
+import type { ReactNode } from 'react';
 
-export const trainingTab: PetTab = { name: 'training', label: 'Training' };
+import { createRecordTab, EmptyTab } from '../../records/pet-tab';
+import { RecordRow } from '../../records/record-row';
+import { useFormatter } from '../../store/hooks';
+
+function TrainingRow({ entry }: { entry: TrainingEntry }): ReactNode {
+  const { formatDate, formatNumber } = useFormatter();
+  const subtitle = joinParts(
+    formatDate(entry.date),
+    entry.rating !== null && `★\u00A0${entry.rating}/5`,
+    entry.score !== null && `Score\u00A0${formatNumber(entry.score)}`,
+  );
+  return (
+    <RecordRow table="trainingEntries" record={entry} title={entry.type} subtitle={subtitle} />
+  );
+}
+
+export const trainingTab = createRecordTab({
+  table: 'trainingEntries',
+  label: 'Training',
+  addLabel: 'Add training entry',
+  emptyState: <EmptyTab icon={Award} message="Rate each lesson or class to see the progress." />,
+  renderRow: (entry) => <TrainingRow entry={entry} />,
+});

@@ -1,0 +1,1 @@
+export { TrainingEditorScreen as default } from '../../../../features/training/training-editor-screen';

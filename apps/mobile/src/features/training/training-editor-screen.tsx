@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { RecordEditor } from '../../records/editor/record-editor';
+import { DateField } from '../../records/forms/date-time-fields';
+import { CostField, TextField } from '../../records/forms/text-fields';
+import { FieldRow } from '../../ui/inputs/field-frame';
+import { RatingInput } from '../../ui/inputs/rating-input';
+import { VStack } from '../../ui/layout';
+import { RecentTypeChips } from './recent-type-chips';
+import { trainingForm } from './training-form';
+
+export function TrainingEditorScreen(): ReactNode {
+  return (
+    <RecordEditor recordForm={trainingForm}>
+      {({ control }) => (
+        <>
+          <VStack gap="xs">
+            <TextField control={control} name="type" label="Type" placeholder="Recall, agility…" />
+            <RecentTypeChips control={control} />
+          </VStack>
+          <DateField control={control} name="date" label="Date" />
+          <Controller
+            control={control}
+            name="rating"
+            render={({ field }) => (
+              <RatingInput label="Rating" value={field.value} onChange={field.onChange} />
+            )}
+          />
+          <FieldRow>
+            <TextField control={control} name="score" label="Score" inputMode="decimal" />
+            <CostField control={control} name="cost" />
+          </FieldRow>
+          <TextField control={control} name="comments" label="Comments" multiline />
+        </>
+      )}
+    </RecordEditor>
+  );
+}

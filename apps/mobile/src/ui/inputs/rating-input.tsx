@@ -1,0 +1,54 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+
+import { Button } from '../button';
+import { Icon } from '../icon';
+import { HStack, layoutStyles } from '../layout';
+import { Touchable } from '../touchable';
+import { FieldFrame } from './field-frame';
+
+const RATINGS = [1, 2, 3, 4, 5];
+
+interface RatingInputProps {
+  label: string;
+  value: number | null;
+  onChange: (value: number | null) => void;
+}
+
+export function RatingInput({ label, value, onChange }: RatingInputProps): ReactNode {
+  return (
+    <FieldFrame label={label}>
+      <HStack gap="sm" style={layoutStyles.wrap}>
+        <HStack role="radiogroup" aria-label={label}>
+          {RATINGS.map((rating) => {
+            const isFilled = rating <= (value ?? 0);
+            return (
+              <Touchable
+                key={rating}
+                role="radio"
+                aria-label={rating === 1 ? '1 star' : `${rating} stars`}
+                aria-checked={rating === value}
+                onPress={() => onChange(rating)}
+              >
+                <Icon
+                  source={Star}
+                  size={32}
+                  color={isFilled ? 'primary' : 'inputBorder'}
+                  isFilled={isFilled}
+                />
+              </Touchable>
+            );
+          })}
+        </HStack>
+        {value !== null && (
+          <Button
+            variant="text"
+            label="Clear"
+            accessibilityLabel={`Clear ${label.toLowerCase()}`}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </HStack>
+    </FieldFrame>
+  );
+}

@@ -1,3 +1,74 @@
-import type { PetTab } from '../../records/pet-tab';
+import { getFirstLine } from '@pet-records/domain/formatting/text';
+import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import type { Photo } from '@pet-records/domain/schemas/tables';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-export const photosTab: PetTab = { name: 'photos', label: 'Photos' };
+import { NEW_RECORD_ID, openRecord, PATH_SEGMENTS } from '../../records/navigation';
+import { EmptyTab, type PetTab } from '../../records/pet-tab';
+import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
+import { FloatingButton } from '../../ui/button';
+import { HStack } from '../../ui/layout';
+import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { PhotoThumbnail } from './photo-thumbnail';
+import { usePhotoDate } from './use-photo-date';
+
+const COLUMN_COUNT = 3;
+const TILE_PADDING = SPACING.xs / 2;
+
+/** One item of Pet Detail's virtualized list. */
+interface GridRow {
+  id: string;
+  photos: readonly Photo[];
+}
+
+const splitIntoRows = memoizeWeakly((photos: readonly Photo[]): GridRow[] =>
+  Array.from({ length: Math.ceil(photos.length / COLUMN_COUNT) }, (_, rowIndex) => ({
+    id: `photo-row-${rowIndex}`,
+    photos: photos.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+  })),
+);
+
+const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): ReactNode {
+  const dateText = usePhotoDate(photo);
+  return (
+    <Touchable
+      aria-label={`${getFirstLine(photo.caption) ?? 'Photo'}, ${dateText}`}
+      onPress={() => openRecord('photos', photo)}
+      style={styles.tile}
+    >
+      <PhotoThumbnail photo={photo} />
+    </Touchable>
+  );
+});
+
+export const photosTab: PetTab<GridRow> = {
+  name: PATH_SEGMENTS.photos,
+  label: 'Photos',
+  Action: ({ petId }) => (
+    <FloatingButton
+      icon={Plus}
+      label="Add photos"
+      onPress={() => openRecord('photos', { id: NEW_RECORD_ID, petId })}
+    />
+  ),
+  list: {
+    selectItems: (state, petId) => splitIntoRows(selectRecordsNewestFirst(state, 'photos', petId)),
+    renderItem: ({ photos }) => (
+      <HStack style={styles.row}>
+        {photos.map((photo) => (
+          <PhotoTile key={photo.id} photo={photo} />
+        ))}
+      </HStack>
+    ),
+    emptyState: <EmptyTab icon={Images} message="Add photos to start an album." />,
+  },
+};
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -TILE_PADDING },
+  tile: { width: `${100 / COLUMN_COUNT}%`, padding: TILE_PADDING },
+});

@@ -2,7 +2,10 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'onError' | 'onLoad'> {
+interface PhotoImageProps extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'contentFit' | 'onError' | 'onLoad'
+> {
   uri: string;
 }
 

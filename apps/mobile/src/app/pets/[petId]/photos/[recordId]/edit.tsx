@@ -1,0 +1,1 @@
+export { PhotoEditorScreen as default } from '../../../../../features/photos/photo-editor-screen';

@@ -1,0 +1,1 @@
+export { AddPhotosScreen as default } from '../../../../features/photos/add-photos-screen';

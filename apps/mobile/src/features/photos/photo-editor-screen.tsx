@@ -1,0 +1,54 @@
+import { getDatePart, getTimePart } from '@pet-records/domain/calendar/calendar-date';
+import { toEpochMs, toInstant, toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
+import { calendarDateSchema } from '@pet-records/domain/schemas/fields';
+import { photoFields } from '@pet-records/domain/schemas/table-fields';
+import type { Photo } from '@pet-records/domain/schemas/tables';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { EditorLayout } from '../../records/editor/editor-layout';
+import { useEditorForm } from '../../records/editor/use-editor-form';
+import { DateField } from '../../records/forms/date-time-fields';
+import { fromOptionalText } from '../../records/forms/form-schemas';
+import { TextField } from '../../records/forms/text-fields';
+import { NotFoundScreen } from '../../records/not-found-screen';
+import { useRoutePet } from '../../records/use-route-pet';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRow } from '../../store/tables/row-selectors';
+import { updateRow } from '../../store/tables/row-thunks';
+import { PhotoThumbnail } from './photo-thumbnail';
+
+const schema = v.object({
+  caption: fromOptionalText(photoFields.caption),
+  date: calendarDateSchema,
+});
+
+function PhotoEditor({ photo }: { photo: Photo }): ReactNode {
+  const dispatch = useAppDispatch();
+  const timeZone = useAppSelector((state) => state.environment.timeZone);
+  const takenDateTime = toLocalDateTime(Date.parse(photo.takenAt), timeZone);
+  const form = useEditorForm({
+    schema,
+    initialValues: { caption: photo.caption ?? '', date: getDatePart(takenDateTime) },
+    onSave(_fields, { caption, date }) {
+      const takenAt =
+        date && toInstant(toEpochMs(`${date}T${getTimePart(takenDateTime)}`, timeZone));
+      return dispatch(updateRow('photos', photo, { caption, takenAt }));
+    },
+  });
+  return (
+    <EditorLayout title="Photo" form={form}>
+      <PhotoThumbnail photo={photo} size={160} />
+      <TextField control={form.control} name="caption" label="Caption" multiline />
+      <DateField control={form.control} name="date" label="Date taken" />
+    </EditorLayout>
+  );
+}
+
+export function PhotoEditorScreen(): ReactNode {
+  const { petId, recordId } = useLocalSearchParams<{ petId: string; recordId: string }>();
+  const pet = useRoutePet();
+  const photo = useAppSelector((state) => selectRow(state, 'photos', { id: recordId, petId }));
+  return pet && photo ? <PhotoEditor key={photo.id} photo={photo} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,55 @@
+import type { Photo } from '@pet-records/domain/schemas/tables';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { PhotoImage } from '../../records/photos/photo-image';
+import { usePhotoFile } from '../../records/photos/use-photo-file';
+import type { Size } from '../../ui/gallery/gallery-props';
+import { EmptyState, LoadingState } from '../../ui/status-views';
+
+/** The gallery limits panning to the slide's bounds, so those must be the image's. */
+function fitSize({ width, height }: Size, frame: Size): Size {
+  const scale = Math.min(frame.width / width, frame.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
+/** Must be keyed by the photo's id. */
+export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): ReactNode {
+  const { status, uri } = usePhotoFile(photo, 'full');
+  const [imageSize, setImageSize] = useState<Size>();
+  const [isDamaged, setIsDamaged] = useState(false);
+  const { width, height } = imageSize ? fitSize(imageSize, frame) : frame;
+
+  if (uri !== undefined && !isDamaged) {
+    return (
+      <View accessible role="img" aria-label={photo.caption ?? 'Photo'} style={{ width, height }}>
+        <PhotoImage
+          uri={uri}
+          contentFit="contain"
+          allowDownscaling={false}
+          onLoad={({ source }) => setImageSize(source)}
+          onError={() => setIsDamaged(true)}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={{ width, height }}>
+      {isDamaged && <EmptyState icon={ImageOff} title="This photo’s file is damaged" />}
+      {status === 'downloading' && <LoadingState label="Downloading photo" />}
+      {status === 'missing' && (
+        <EmptyState
+          icon={CloudOff}
+          title="This photo isn’t on this device yet"
+          message={
+            photo.remoteKey === null
+              ? 'It will appear once the device that added it has synced.'
+              : 'It will download when you’re online and signed in.'
+          }
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Photo } from '@pet-records/domain/schemas/tables';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Icon, type IconSource } from '../../ui/icon';
+import { HStack, layoutStyles } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { usePhotoDate } from './use-photo-date';
+
+interface StepButtonProps {
+  icon: IconSource;
+  label: string;
+  onPress: (() => void) | undefined;
+}
+
+function StepButton({ icon, label, onPress }: StepButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} disabled={!onPress} onPress={onPress} style={useStyles().button}>
+      <Icon source={icon} size={22} />
+    </Touchable>
+  );
+}
+
+interface ViewerFooterProps {
+  photo: Photo;
+  /** `undefined` at that end of the album. */
+  onPrevious: StepButtonProps['onPress'];
+  onNext: StepButtonProps['onPress'];
+}
+
+export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): ReactNode {
+  const styles = useStyles();
+  const dateText = usePhotoDate(photo);
+  return (
+    <HStack gap="md" style={[layoutStyles.content, styles.footer]}>
+      <StepButton icon={ChevronLeft} label="Previous photo" onPress={onPrevious} />
+      <ScrollView
+        key={photo.id}
+        tabIndex={0}
+        style={styles.scroller}
+        contentContainerStyle={styles.texts}
+      >
+        {photo.caption !== null && (
+          <Text variant="medium" style={layoutStyles.centeredText}>
+            {photo.caption}
+          </Text>
+        )}
+        <Text variant="caption" color="textMuted" style={layoutStyles.centeredText}>
+          {dateText}
+        </Text>
+      </ScrollView>
+      <StepButton icon={ChevronRight} label="Next photo" onPress={onNext} />
+    </HStack>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // Fixed, so that a longer caption scrolls and does not resize the photo after a swipe.
+  footer: { height: 120, paddingVertical: SPACING.sm },
+  button: { alignItems: 'center', borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  scroller: { flex: 1, alignSelf: 'stretch' },
+  texts: { flexGrow: 1, justifyContent: 'center' },
+}));

@@ -20,6 +20,7 @@ import {
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
+import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';
@@ -57,8 +58,7 @@ function ReminderStatus(): ReactNode {
   }
 
   return (
-    <ScrollContent gap="md">
-      <ReminderBanner />
+    <VStack gap="md">
       <CardRows>
         <ListRow
           title="Notifications"
@@ -111,7 +111,7 @@ function ReminderStatus(): ReactNode {
           </CardRows>
         </View>
       )}
-    </ScrollContent>
+    </VStack>
   );
 }
 
@@ -122,7 +122,14 @@ export function ReminderStatusScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title="Reminders" onBack={goBack} />
-      {isLoading ? <LoadingState /> : <ReminderStatus />}
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <ScrollContent>
+          <ReminderBanner />
+          <ReminderStatus />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { applyReminderPlan } from './apply-reminder-plan';
 import { rescheduleRequested } from './reminder-thunks';
 
 /** Lets the screen that follows a save or a launch render first, and batches a burst of writes. */
-const RUN_DELAY_MS = 100;
+const DEBOUNCE_DELAY_MS = 100;
 
 const PLAN_INPUT_TABLES: readonly TableName[] = [
   'pets',
@@ -60,14 +60,12 @@ function waitUntilLoadSettles(): AppThunk<Promise<void>> {
 export function startReminders(): AppThunk {
   return (dispatch, _getState, { services }) => {
     const runQueue = pLimit(1);
-    let isRunWaiting = false;
     let isRescheduleRequested = false;
 
     function enqueueRun(): Promise<void> {
       return runQueue(() => {
         const reschedulesAll = isRescheduleRequested;
         isRescheduleRequested = false;
-        isRunWaiting = false;
         return dispatch(applyReminderPlan(reschedulesAll));
       });
     }
@@ -75,13 +73,12 @@ export function startReminders(): AppThunk {
     dispatch(
       addAppListener({
         predicate: isPlanOutdated,
-        async effect(action, { delay }) {
+        async effect(action, { cancelActiveListeners, delay }) {
           isRescheduleRequested ||= rescheduleRequested.match(action);
+          cancelActiveListeners();
+          await delay(DEBOUNCE_DELAY_MS);
           // A run that has not started yet will read this change too.
-          if (isRunWaiting) return;
-          isRunWaiting = true;
-          await delay(RUN_DELAY_MS);
-          await enqueueRun();
+          if (runQueue.pendingCount === 0) await enqueueRun();
         },
       }),
     );

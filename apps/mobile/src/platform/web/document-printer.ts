@@ -1,5 +1,34 @@
 import type { DocumentPrinter } from '../../services/document-printer';
+import { downloadBlob } from './file-exchange';
+
+function loadHiddenFrame(html: string): Promise<HTMLIFrameElement> {
+  const frame = document.createElement('iframe');
+  // Without `allow-scripts`: the app can print the document, and the document can run nothing.
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  // Firefox prints a blank page from a frame with `display: none`.
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  frame.srcdoc = html;
+  return new Promise((resolve) => {
+    frame.addEventListener('load', () => resolve(frame), { once: true });
+    document.body.append(frame);
+  });
+}
 
 export function createDocumentPrinter(): DocumentPrinter {
-  return {};
+  // Kept until the next job, since mobile browsers read the frame after `print` has returned.
+  let frame: HTMLIFrameElement | undefined;
+  return {
+    async printDocument({ html }) {
+      frame?.remove();
+      frame = await loadHiddenFrame(html);
+      frame.contentWindow?.print();
+    },
+    sharePdf: null,
+    async shareImage(view, fileName) {
+      // Its renderer is too large for the first load.
+      const { captureRef } = await import('react-native-view-shot');
+      const response = await fetch(await captureRef(view, { format: 'png', result: 'data-uri' }));
+      downloadBlob(fileName, await response.blob());
+    },
+  };
 }

@@ -1,0 +1,87 @@
+import { layoutLineChart, type TimeSeries } from '@pet-records/domain/charts/line-chart';
+import type { IdentityBlock, ReportBlock } from '@pet-records/domain/reports/report-model';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFormatter } from '../../../store/hooks';
+import { LineChart } from '../../../ui/charts/line-chart';
+import { HStack, layoutStyles, VStack } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { createStylesHook } from '../../../ui/theme';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+import { TableView } from './table-view';
+
+const CHART_SIZE = { height: 170, fontSize: 12 };
+
+function IdentityView({ block }: { block: IdentityBlock }): ReactNode {
+  const styles = useStyles();
+  return (
+    <VStack gap="sm">
+      <HStack style={styles.masthead}>
+        <Text variant="strong" color="primary" style={layoutStyles.shrink}>
+          {block.title}
+        </Text>
+        <Text variant="caption" color="textMuted" style={layoutStyles.shrink}>
+          {block.period}
+        </Text>
+      </HStack>
+      <View>
+        <Text variant="title" headingLevel={2}>
+          {block.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {block.description}
+        </Text>
+      </View>
+      <View style={styles.facts}>
+        {block.facts.map(({ label, value }) => (
+          <View key={label} style={styles.fact}>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </View>
+        ))}
+      </View>
+    </VStack>
+  );
+}
+
+function ChartView({ series, width }: { series: TimeSeries; width: number }): ReactNode {
+  const geometry = layoutLineChart(series, { ...CHART_SIZE, width }, useFormatter());
+  return <LineChart description={series.description} geometry={geometry} />;
+}
+
+export function BlockView({ block, width }: { block: ReportBlock; width: number }): ReactNode {
+  const styles = useStyles();
+  if (block.kind === 'identity') return <IdentityView block={block} />;
+  const isAlert = block.kind === 'note' && block.isAlert;
+  return (
+    <View style={isAlert && styles.alert}>
+      <Text variant="strong" color={isAlert ? 'warning' : 'text'} headingLevel={3}>
+        {block.heading}
+      </Text>
+      {block.kind === 'note' && <Text variant="caption">{block.text}</Text>}
+      {block.kind === 'chart' && <ChartView series={block.series} width={width} />}
+      {block.kind === 'table' && <TableView table={block} width={width} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  masthead: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingBottom: SPACING.xs,
+    borderBottomWidth: 2,
+    borderColor: colors.primary,
+  },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, rowGap: SPACING.sm },
+  fact: { flexGrow: 1, flexShrink: 1 },
+  alert: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.warningContainer,
+  },
+}));

@@ -1,0 +1,138 @@
+import type { TableBlock, TableCell, TableColumn } from '@pet-records/domain/reports/report-model';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Bar } from '../../../ui/charts/bar';
+import { Icon } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import { createStylesHook } from '../../../ui/theme';
+import { SPACING } from '../../../ui/tokens';
+
+/** Below this width, stacked columns leave the row. */
+const FULL_TABLE_MIN_WIDTH = 560;
+
+type RowKind = 'header' | 'body' | 'total';
+
+function CellContent({
+  cell,
+  column,
+  rowKind,
+}: {
+  cell: TableCell;
+  column: TableColumn;
+  rowKind: RowKind;
+}): ReactNode {
+  const styles = useStyles();
+  if (typeof cell === 'string') {
+    return (
+      <Text
+        variant="caption"
+        color={rowKind === 'header' ? 'textMuted' : 'text'}
+        style={[
+          { textAlign: column.align },
+          (rowKind === 'total' || (rowKind === 'body' && column.isEmphasized)) && styles.emphasized,
+        ]}
+      >
+        {cell}
+      </Text>
+    );
+  }
+  return 'barFraction' in cell ? (
+    <View style={styles.bar}>
+      <Bar fraction={cell.barFraction} />
+    </View>
+  ) : (
+    <View
+      accessible
+      role="img"
+      aria-label={`${cell.label}: ${cell.isChecked ? 'done' : 'to give'}`}
+      style={styles.checkbox}
+    >
+      <Icon source={cell.isChecked ? SquareCheck : Square} color="textMuted" />
+    </View>
+  );
+}
+
+interface RowViewProps {
+  columns: readonly TableColumn[];
+  cells: readonly TableCell[];
+  rowKind: RowKind;
+  isCompact: boolean;
+}
+
+function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNode {
+  const styles = useStyles();
+  const lines: Record<'above' | 'inline' | 'below', ReactNode[]> = {
+    above: [],
+    inline: [],
+    below: [],
+  };
+  columns.forEach((column, index) => {
+    const cell = cells[index] ?? '';
+    const content = cell !== '' && (
+      <CellContent key={index} cell={cell} column={column} rowKind={rowKind} />
+    );
+    if (!isCompact || !column.isStacked) {
+      lines.inline.push(
+        <View
+          key={index}
+          style={[{ flex: column.widthPercent }, !column.align && styles.paddedCell]}
+        >
+          {content}
+        </View>,
+      );
+    } else if (rowKind !== 'header') {
+      lines[index === 0 ? 'above' : 'below'].push(content);
+    }
+  });
+  return (
+    <View style={[styles.row, styles[rowKind]]}>
+      {lines.above}
+      <View style={styles.inlineCells}>{lines.inline}</View>
+      {lines.below}
+    </View>
+  );
+}
+
+export function TableView({
+  table: { columns, rows },
+  width,
+}: {
+  table: TableBlock;
+  width: number;
+}): ReactNode {
+  const isCompact = width / useWindowDimensions().fontScale < FULL_TABLE_MIN_WIDTH;
+  return (
+    <View>
+      <RowView
+        columns={columns}
+        cells={columns.map(({ label }) => label)}
+        rowKind="header"
+        isCompact={isCompact}
+      />
+      {rows.map(({ cells, isTotal }, index) => (
+        <RowView
+          key={index}
+          columns={columns}
+          cells={cells}
+          rowKind={isTotal ? 'total' : 'body'}
+          isCompact={isCompact}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { paddingVertical: 6 },
+  header: { borderBottomWidth: 1, borderColor: colors.text },
+  body: { borderBottomWidth: 1, borderColor: colors.border },
+  total: { marginTop: -1, borderTopWidth: 1, borderColor: colors.text },
+  inlineCells: { flexDirection: 'row' },
+  paddedCell: { paddingRight: SPACING.xs },
+  emphasized: { fontWeight: '600' },
+  bar: { paddingVertical: SPACING.xs },
+  checkbox: { alignSelf: 'center' },
+}));

@@ -1,0 +1,66 @@
+import type { ReportSection } from '@pet-records/domain/reports/create-report';
+import type { ReactNode } from 'react';
+
+import { SegmentedField } from '../../records/forms/choice-fields';
+import { DateField } from '../../records/forms/date-time-fields';
+import type { ValidatedForm } from '../../records/forms/use-validated-form';
+import { PetsInput } from '../../records/pets-input';
+import { selectToday } from '../../store/environment/environment-slice';
+import { useAppSelector } from '../../store/hooks';
+import { FieldRow } from '../../ui/inputs/field-frame';
+import { SelectInput } from '../../ui/inputs/select-input';
+import { resolvePetIds, selectPetOptions } from './pet-options';
+import {
+  getDefaultDates,
+  hasCustomDates,
+  PERIOD_OPTIONS,
+  type ReportRequest,
+} from './report-request';
+import { SectionPicker } from './section-picker';
+
+export function ReportFields({
+  form: { control, watch, setValue, clearErrors },
+}: {
+  form: ValidatedForm<ReportRequest, ReportRequest>;
+}): ReactNode {
+  const today = useAppSelector(selectToday);
+  const petOptions = useAppSelector(selectPetOptions);
+  const request = watch();
+  const petIds = resolvePetIds(request, petOptions);
+  const isSitterSheet = request.section === 'sitterSheet';
+
+  function changeSection(section: ReportSection): void {
+    setValue('section', section);
+    // A sitter sheet looks ahead and the other reports look back, so dates do not carry over.
+    if (isSitterSheet === (section === 'sitterSheet')) return;
+    const { startDate, endDate } = getDefaultDates(section, today);
+    setValue('startDate', startDate);
+    setValue('endDate', endDate);
+    clearErrors();
+  }
+
+  return (
+    <>
+      <SectionPicker value={request.section} onChange={changeSection} />
+      {isSitterSheet ? (
+        <PetsInput label="Pets" petIds={petIds} onChange={(ids) => setValue('petIds', ids)} />
+      ) : (
+        <SelectInput
+          label="Pet"
+          options={petOptions}
+          value={petIds[0] ?? ''}
+          onChange={(id) => setValue('petIds', [id])}
+        />
+      )}
+      {!isSitterSheet && (
+        <SegmentedField control={control} name="period" label="Dates" options={PERIOD_OPTIONS} />
+      )}
+      {hasCustomDates(request) && (
+        <FieldRow>
+          <DateField control={control} name="startDate" label="First day" />
+          <DateField control={control} name="endDate" label="Last day" />
+        </FieldRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/overlays/sheet';
+import { ReportFields } from './report-fields';
+import type { ReportRequest } from './report-request';
+import { useReportForm } from './use-report-form';
+
+export function ReportOptionsSheet({
+  request,
+  onClose,
+}: {
+  request: ReportRequest;
+  onClose: () => void;
+}): ReactNode {
+  const form = useReportForm(request, (parameters) => {
+    router.setParams(parameters);
+    onClose();
+  });
+  return (
+    <Sheet
+      title="Report options"
+      onClose={onClose}
+      footer={<Button label="Update preview" onPress={form.submit} />}
+    >
+      <ReportFields form={form} />
+    </Sheet>
+  );
+}

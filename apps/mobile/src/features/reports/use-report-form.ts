@@ -1,0 +1,20 @@
+import { useValidatedForm, type ValidatedForm } from '../../records/forms/use-validated-form';
+import { useAppSelector } from '../../store/hooks';
+import { resolvePetIds, selectPetOptions } from './pet-options';
+import { type ReportParameters, type ReportRequest, reportRequestSchema } from './report-request';
+
+/** `onSubmit` receives the route parameters of a valid request. */
+export function useReportForm(
+  initialValues: ReportRequest,
+  onSubmit: (parameters: ReportParameters) => void,
+): ValidatedForm<ReportRequest, ReportRequest> {
+  const petOptions = useAppSelector(selectPetOptions);
+  return useValidatedForm({
+    schema: reportRequestSchema,
+    initialValues,
+    onSubmit(request) {
+      onSubmit({ ...request, petIds: resolvePetIds(request, petOptions).join(',') });
+      return Promise.resolve();
+    },
+  });
+}

@@ -1,0 +1,73 @@
+import { formatCount, formatList, joinParts } from '../formatting/text';
+import type { PetRecords } from '../schemas/tables';
+import { paginateBlocks } from './layout/paginate';
+import { choosePaper } from './layout/paper';
+import type { Report, ReportContext } from './report-model';
+import { createNotes } from './sections/common-blocks';
+import { createCostBlocks } from './sections/costs';
+import { createHealthBlocks } from './sections/health';
+import { createIdentityBlock } from './sections/identity';
+import {
+  createAppointmentBlocks,
+  createEventBlocks,
+  createTrainingBlocks,
+} from './sections/record-lists';
+import { createSitterSheetBlocks } from './sections/sitter-sheet';
+import { createVetSummaryBlocks } from './sections/vet-summary';
+import { createWeightBlocks } from './sections/weights';
+
+/** A section that has a tab in Pet Detail has that tab's name. */
+const SECTIONS = {
+  vetSummary: { title: 'Vet summary', createBlocks: createVetSummaryBlocks },
+  sitterSheet: { title: 'Sitter sheet', createBlocks: createSitterSheetBlocks },
+  events: { title: 'Events report', createBlocks: createEventBlocks },
+  appointments: { title: 'Appointments report', createBlocks: createAppointmentBlocks },
+  health: { title: 'Health report', createBlocks: createHealthBlocks },
+  training: { title: 'Training report', createBlocks: createTrainingBlocks },
+  weights: { title: 'Weights report', createBlocks: createWeightBlocks },
+  costs: { title: 'Costs report', createBlocks: createCostBlocks },
+};
+
+export type ReportSection = keyof typeof SECTIONS;
+export const REPORT_SECTIONS = Object.keys(SECTIONS) as ReportSection[];
+
+/** Keeps the footer on one line, and a file name under 255 bytes. */
+const LONG_SUBJECT_PATTERN = /^(.{24}).{2,}$/u;
+/** Characters that a file system or a file URI reserves. */
+// eslint-disable-next-line no-control-regex -- Control characters are among them.
+const RESERVED_CHARACTERS_PATTERN = /[\u0000-\u0020"#%*./:<>?[\\\]^`{|}]+/g;
+
+export function createReport(
+  section: ReportSection,
+  pets: readonly PetRecords[],
+  context: ReportContext,
+): Report {
+  const { formatter, time } = context;
+  const { title, createBlocks } = SECTIONS[section];
+  const blocksByPet = pets.map((records) => {
+    const blocks = createBlocks(records, context);
+    const emptyText = blocks.length === 0 ? 'There are no records for these dates.' : null;
+    return [
+      createIdentityBlock(records, title, context),
+      ...blocks,
+      ...createNotes('Nothing recorded', emptyText),
+    ];
+  });
+  const names = formatList(pets.map(({ pet }) => pet.name));
+  const subject = names.replace(
+    LONG_SUBJECT_PATTERN,
+    pets.length > 1 ? formatCount(pets.length, 'pet') : '$1…',
+  );
+  const paper = choosePaper(formatter.options.locale);
+  return {
+    title: `${subject} – ${title}`,
+    fileName: `${subject} ${title} ${time.today}`.replace(RESERVED_CHARACTERS_PATTERN, ' ').trim(),
+    footer: joinParts(subject, title, `Created ${formatter.formatDate(time.today)}`),
+    paper,
+    pages: paginateBlocks(blocksByPet, paper),
+  };
+}
+
+export function formatPageNumber(report: Report, pageIndex: number): string {
+  return `Page ${pageIndex + 1} of ${report.pages.length}`;
+}

@@ -1,0 +1,74 @@
+import {
+  BLOCK_GAP,
+  BOX_PADDING,
+  CELL_PADDING,
+  COLUMN_GAP,
+  FONT_SIZE,
+  FOOTER_HEIGHT,
+  HEADING_FONT_SIZE,
+  HEADING_LINE_HEIGHT,
+  LINE_HEIGHT,
+  NAME_FONT_SIZE,
+  NAME_LINE_HEIGHT,
+  SMALL_FONT_SIZE,
+} from '../layout/metrics';
+import type { Paper } from '../layout/paper';
+
+/**
+ * Only iOS supports `-webkit-touch-callout`. It takes the paper and its margins from the print job,
+ * and would add those of `@page` to them.
+ */
+export function createStyleSheet({ width, height, margin }: Paper): string {
+  return `
+@supports not (-webkit-touch-callout: none) {
+  @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+}
+:root { --text: #1e2422; --muted: #5c6561; --rule: #dcdfdc; --accent: #0f6b5c; }
+* { box-sizing: border-box; margin: 0; }
+body {
+  font: ${FONT_SIZE}px/${LINE_HEIGHT}px "Helvetica Neue", Roboto, Arial, sans-serif;
+  color: var(--text); background: #fff; overflow-wrap: anywhere;
+  -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact;
+}
+p, th, td { white-space: pre-wrap; }
+h1 { font-size: ${NAME_FONT_SIZE}px; line-height: ${NAME_LINE_HEIGHT}px; letter-spacing: -0.01em; }
+h2 { font-size: ${HEADING_FONT_SIZE}px; line-height: ${HEADING_LINE_HEIGHT}px; break-after: avoid; }
+dt, th, footer { font-size: ${SMALL_FONT_SIZE}px; color: var(--muted); }
+
+.page { position: relative; min-height: 99vh; padding-bottom: ${FOOTER_HEIGHT}px; }
+.page + .page { break-before: page; }
+.page > * + section { margin-top: ${BLOCK_GAP}px; }
+.page > * + header { margin-top: ${2 * BLOCK_GAP}px; }
+.masthead, footer { display: flex; justify-content: space-between; }
+footer { position: absolute; right: 0; bottom: 0; left: 0; }
+
+.masthead { margin-bottom: ${BOX_PADDING}px; padding-bottom: ${BOX_PADDING - 4}px; border-bottom: 2px solid var(--accent); }
+.masthead strong { font-size: ${HEADING_FONT_SIZE}px; color: var(--accent); }
+.muted { color: var(--muted); }
+dl { display: flex; gap: ${COLUMN_GAP}px; margin-top: ${BOX_PADDING}px; }
+dl > div { flex: 1; }
+dd, .emphasized, .total { font-weight: 600; }
+
+.alert { padding: ${BOX_PADDING - 1}px; border: 1px solid #b98a2e; border-radius: 6px; background: #fdf4e1; }
+.alert h2 { color: #7f5200; }
+
+table { width: 100%; table-layout: fixed; border-spacing: 0; font-variant-numeric: tabular-nums; }
+th, td { padding: ${CELL_PADDING}px ${COLUMN_GAP}px ${CELL_PADDING}px 0; text-align: left; vertical-align: top; }
+th { border-bottom: 1px solid var(--text); vertical-align: bottom; }
+td { border-bottom: 1px solid var(--rule); }
+.total td { border-top: 1px solid var(--text); border-bottom: 0; }
+.right { padding-right: 0; text-align: right; }
+.center { padding-right: 0; text-align: center; }
+.bar { height: ${LINE_HEIGHT - 6}px; margin-top: 3px; border-radius: 2px; background: var(--accent); }
+.checkbox {
+  width: ${LINE_HEIGHT}px; height: ${LINE_HEIGHT}px; margin: auto; line-height: ${LINE_HEIGHT - 2}px;
+  border: 1px solid var(--text); border-radius: 3px;
+}
+
+svg { display: block; width: 100%; }
+svg text { fill: var(--muted); }
+svg .grid { stroke: var(--rule); }
+svg .line { fill: none; stroke: var(--accent); stroke-width: 1.5; stroke-linejoin: round; }
+svg circle { fill: #fff; stroke: var(--accent); stroke-width: 1.5; }
+`;
+}

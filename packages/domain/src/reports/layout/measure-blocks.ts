@@ -1,0 +1,58 @@
+import type { IdentityBlock, NoteBlock, TableCell, TableColumn } from '../report-model';
+import {
+  BOX_PADDING,
+  CELL_PADDING,
+  COLUMN_GAP,
+  HEADING_FONT_SIZE,
+  HEADING_LINE_HEIGHT,
+  LINE_HEIGHT,
+  NAME_FONT_SIZE,
+  NAME_LINE_HEIGHT,
+} from './metrics';
+import { countLines } from './wrap-text';
+
+/** The width of regular text relative to bold text. */
+const BOLD_WIDTH_RATIO = 0.92;
+
+/** The padding and the rule of a table row. */
+export const ROW_FRAME_HEIGHT = 2 * CELL_PADDING + 1;
+
+export function measureHeading(heading: string, width: number): number {
+  return countLines(heading, width * BOLD_WIDTH_RATIO, HEADING_FONT_SIZE) * HEADING_LINE_HEIGHT;
+}
+
+export function measureIdentity(
+  { name, description, facts }: IdentityBlock,
+  width: number,
+): number {
+  const factWidth = (width / facts.length - COLUMN_GAP) * BOLD_WIDTH_RATIO;
+  const factLineCount = Math.max(0, ...facts.map(({ value }) => 1 + countLines(value, factWidth)));
+  return (
+    countLines(name, width * BOLD_WIDTH_RATIO, NAME_FONT_SIZE) * NAME_LINE_HEIGHT +
+    (1 + countLines(description, width) + factLineCount) * LINE_HEIGHT +
+    3 * BOX_PADDING
+  );
+}
+
+/** The padding around a note, summed over two opposite sides. */
+export function getNotePadding({ isAlert }: NoteBlock): number {
+  return isAlert ? 2 * BOX_PADDING : 0;
+}
+
+/** The width at which the text of each column wraps. */
+export function getTextWidths(columns: readonly TableColumn[], tableWidth: number): number[] {
+  return columns.map(({ widthPercent, align, isEmphasized }) => {
+    const width = (tableWidth * widthPercent) / 100 - (align ? 0 : COLUMN_GAP);
+    return isEmphasized ? width * BOLD_WIDTH_RATIO : width;
+  });
+}
+
+export function measureRow(cells: readonly TableCell[], textWidths: readonly number[]): number {
+  const lineCount = textWidths.reduce((maxCount, width, index) => {
+    const cell = cells[index];
+    return cell && typeof cell === 'string'
+      ? Math.max(maxCount, countLines(cell, width))
+      : maxCount;
+  }, 1);
+  return lineCount * LINE_HEIGHT + ROW_FRAME_HEIGHT;
+}

@@ -1,0 +1,74 @@
+import type { DateRange } from '../calendar/calendar-date';
+import type { LocalTime } from '../care/local-time';
+import type { TimeSeries } from '../charts/line-chart';
+import type { Formatter } from '../formatting/formatter';
+import type { LookupIndex } from '../lookups/labels';
+import type { Paper } from './layout/paper';
+
+// The preview and the print HTML both render this model. Every string in it is plain text.
+
+export interface ReportContext {
+  lookupIndex: LookupIndex;
+  formatter: Formatter;
+  time: LocalTime;
+  range: DateRange;
+}
+
+/** Begins a pet's part of a report. */
+export interface IdentityBlock {
+  kind: 'identity';
+  title: string;
+  period: string;
+  name: string;
+  description: string;
+  facts: { label: string; value: string }[];
+}
+
+export interface NoteBlock {
+  kind: 'note';
+  heading: string;
+  text: string;
+  isAlert: boolean;
+}
+
+export interface ChartBlock {
+  kind: 'chart';
+  heading: string;
+  series: TimeSeries;
+}
+
+export interface TableColumn {
+  label: string;
+  /** A table's widths add up to 100. */
+  widthPercent: number;
+  align?: 'center' | 'right';
+  isEmphasized?: boolean;
+  /** On a narrow screen the cell takes a line of its own: above the row if it is the first. */
+  isStacked?: boolean;
+}
+
+export type TableCell = string | { barFraction: number } | { isChecked: boolean; label: string };
+
+export interface TableRow {
+  cells: TableCell[];
+  isTotal?: boolean;
+}
+
+export interface TableBlock {
+  kind: 'table';
+  heading: string;
+  columns: TableColumn[];
+  rows: TableRow[];
+}
+
+export type ReportBlock = IdentityBlock | NoteBlock | ChartBlock | TableBlock;
+
+export interface Report {
+  /** "Miso – Health report". */
+  title: string;
+  /** Without an extension. */
+  fileName: string;
+  footer: string;
+  paper: Paper;
+  pages: ReportBlock[][];
+}

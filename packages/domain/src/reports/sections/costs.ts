@@ -1,0 +1,41 @@
+import { layoutBars } from '../../charts/bar-chart';
+import { listCostItems, sortCostItems } from '../../costs/cost-items';
+import { groupCostsByType } from '../../costs/cost-totals';
+import { RECORD_NOUNS } from '../../records/record-nouns';
+import type { PetRecords } from '../../schemas/tables';
+import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
+import { createCostTables, DATE_COLUMN, TYPE_COLUMN } from './common-blocks';
+
+const BAR_COLUMNS: TableColumn[] = [
+  { ...TYPE_COLUMN, widthPercent: 26 },
+  { label: 'Share', widthPercent: 60, isStacked: true },
+];
+
+const ITEM_COLUMNS: TableColumn[] = [
+  DATE_COLUMN,
+  TYPE_COLUMN,
+  { label: 'For', widthPercent: 51, isStacked: true },
+];
+
+export function createCostBlocks(
+  records: PetRecords,
+  { range, lookupIndex, formatter }: ReportContext,
+): ReportBlock[] {
+  const costItems = sortCostItems(listCostItems([records], lookupIndex, range));
+  const bars = layoutBars(groupCostsByType(costItems)).map(({ label, fraction, total }) => ({
+    cells: [label, { barFraction: fraction }],
+    cost: total,
+  }));
+  const items = costItems.map(({ date, typeLabel, title, table, cost }) => ({
+    cells: [
+      formatter.formatDate(date),
+      typeLabel,
+      title === typeLabel ? RECORD_NOUNS[table] : title,
+    ],
+    cost,
+  }));
+  return [
+    ...createCostTables('Costs by type', BAR_COLUMNS, bars, formatter),
+    ...createCostTables('All costs', ITEM_COLUMNS, items, formatter),
+  ];
+}

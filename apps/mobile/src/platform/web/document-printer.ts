@@ -3,8 +3,6 @@ import { downloadBlob } from './file-exchange';
 
 function loadHiddenFrame(html: string): Promise<HTMLIFrameElement> {
   const frame = document.createElement('iframe');
-  // Without `allow-scripts`: the app can print the document, and the document can run nothing.
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
   // Firefox prints a blank page from a frame with `display: none`.
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = html;

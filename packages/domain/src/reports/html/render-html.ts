@@ -102,6 +102,7 @@ export function renderReportHtml(report: Report, formatter: Formatter): string {
 <html lang="en">
   <head>
     <meta charset="utf-8">
+    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${report.title}</title>
     <style>${{ markup: createStyleSheet(report.paper) }}</style>

@@ -27,7 +27,7 @@ export function createStyleSheet({ width, height, margin }: Paper): string {
 * { box-sizing: border-box; margin: 0; }
 body {
   font: ${FONT_SIZE}px/${LINE_HEIGHT}px "Helvetica Neue", Roboto, Arial, sans-serif;
-  color: var(--text); background: #fff; overflow-wrap: anywhere;
+  color: var(--text); background: #fff; overflow-wrap: anywhere; text-rendering: geometricPrecision;
   -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 p, th, td { white-space: pre-wrap; }

@@ -43,7 +43,8 @@ const LONG_TITLE_PATTERN = /^(.{60}).{2,}$/u;
 export function formatCourse(entry: HealthEntry, formatter: Formatter): string {
   const isSingleDose = entry.repeat === 'none' && entry.additionalTimes.length === 0;
   return joinLines(
-    !isSingleDose && formatSchedule(entry, formatter),
+    // A no-break space keeps a time with its AM or PM.
+    !isSingleDose && formatSchedule(entry, formatter).replace(/ (?=[AP]M)/g, '\u00a0'),
     entry.end && `Until ${formatter.formatDate(entry.end)}`,
   );
 }

@@ -31,7 +31,7 @@ function CellContent({
         variant="caption"
         color={rowKind === 'header' ? 'textMuted' : 'text'}
         style={[
-          { textAlign: column.align },
+          column.align ? { textAlign: column.align } : styles.paddedCell,
           (rowKind === 'total' || (rowKind === 'body' && column.isEmphasized)) && styles.emphasized,
         ]}
       >
@@ -64,34 +64,40 @@ interface RowViewProps {
 
 function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNode {
   const styles = useStyles();
-  const lines: Record<'above' | 'inline' | 'below', ReactNode[]> = {
-    above: [],
-    inline: [],
-    below: [],
-  };
-  columns.forEach((column, index) => {
-    const cell = cells[index] ?? '';
-    const content = cell !== '' && (
-      <CellContent key={index} cell={cell} column={column} rowKind={rowKind} />
+  const stackedColumns = isCompact ? columns.filter(({ isStacked }) => isStacked) : [];
+  const inlineColumns = columns.filter((column) => !stackedColumns.includes(column));
+  // Stacked cells align with the emphasized column, and the columns before it stay beside them.
+  const bodyIndex = Math.max(
+    0,
+    inlineColumns.findIndex(({ isEmphasized }) => isEmphasized),
+  );
+  const bodyColumns = inlineColumns.slice(bodyIndex);
+
+  function renderContent(column: TableColumn): ReactNode {
+    const cell = cells[columns.indexOf(column)];
+    return cell ? (
+      <CellContent key={column.label} cell={cell} column={column} rowKind={rowKind} />
+    ) : null;
+  }
+
+  function renderInlineCell(column: TableColumn): ReactNode {
+    return (
+      <View key={column.label} style={{ flex: column.widthPercent }}>
+        {renderContent(column)}
+      </View>
     );
-    if (!isCompact || !column.isStacked) {
-      lines.inline.push(
-        <View
-          key={index}
-          style={[{ flex: column.widthPercent }, !column.align && styles.paddedCell]}
-        >
-          {content}
-        </View>,
-      );
-    } else if (rowKind !== 'header') {
-      lines[index === 0 ? 'above' : 'below'].push(content);
-    }
-  });
+  }
+
+  const stackedCells = rowKind !== 'header' && stackedColumns.map(renderContent);
+  const isStackedFirst = stackedColumns[0] === columns[0];
   return (
-    <View style={[styles.row, styles[rowKind]]}>
-      {lines.above}
-      <View style={styles.inlineCells}>{lines.inline}</View>
-      {lines.below}
+    <View style={[styles.inlineCells, styles.row, styles[rowKind]]}>
+      {inlineColumns.slice(0, bodyIndex).map(renderInlineCell)}
+      <View style={{ flex: bodyColumns.reduce((sum, { widthPercent }) => sum + widthPercent, 0) }}>
+        {isStackedFirst && stackedCells}
+        <View style={styles.inlineCells}>{bodyColumns.map(renderInlineCell)}</View>
+        {!isStackedFirst && stackedCells}
+      </View>
     </View>
   );
 }

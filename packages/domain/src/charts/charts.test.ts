@@ -1,0 +1,159 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { addDays } from '../calendar/calendar-date';
+import { createFormatter } from '../formatting/formatter';
+import { createWeightSeries } from '../weights/weight-series';
+import { layoutBars } from './bar-chart';
+import { findNearestPointIndex, layoutLineChart } from './line-chart';
+
+const formatter = createFormatter({
+  locale: 'en-US',
+  clock: '12h',
+  currency: '$',
+  weightUnit: 'kg',
+});
+
+/** `samples` are `[dayOffset, valueKg]`, oldest first. */
+function layoutWeights(samples, width = 320) {
+  const weights = samples.map(([dayOffset, valueKg]) => ({
+    date: addDays('2026-01-01', dayOffset),
+    valueKg,
+  }));
+  const series = createWeightSeries(weights.reverse(), formatter);
+  const geometry = layoutLineChart(series, { width, height: 170, fontSize: 12 }, formatter);
+  const listLabels = (anchor) => geometry.labels.filter((label) => label.anchor === anchor);
+  return { ...geometry, series, valueLabels: listLabels('end'), timeLabels: listLabels('middle') };
+}
+
+const listTexts = (labels) => labels.map(({ text }) => text);
+
+function expectReadableChart({ points, valueLabels, timeLabels, width, height }) {
+  expect(points.filter(({ x, y }) => !(x > 0 && x < width && y > 0 && y < height))).toEqual([]);
+  expect(valueLabels.length).toBeGreaterThan(1);
+  expect(new Set(listTexts(valueLabels)).size).toBe(valueLabels.length);
+  expect(timeLabels.length).toBeGreaterThan(0);
+  timeLabels.slice(1).forEach((label, index) => {
+    const previousLabel = timeLabels[index];
+    const halfWidthSum = (label.text.length + previousLabel.text.length) * 3.3;
+    expect(label.x - previousLabel.x).toBeGreaterThan(halfWidthSum);
+  });
+}
+
+it.each([
+  ['one weight', [[0, 4.2]], ['Jan 1, 2026']],
+  [
+    'two weights on one date',
+    [
+      [0, 4.2],
+      [0, 4.4],
+    ],
+    ['Jan 1, 2026'],
+  ],
+  [
+    'weights on consecutive days',
+    [
+      [0, 4.2],
+      [1, 4.4],
+    ],
+    ['Jan 1', 'Jan 2'],
+  ],
+  [
+    'equal weights',
+    [
+      [0, 5],
+      [100, 5],
+      [365, 5],
+    ],
+    ['Jan 2026', 'Apr', 'Jul', 'Oct', 'Jan 2027'],
+  ],
+  [
+    'weights over three years',
+    [
+      [0, 5],
+      [1100, 30],
+    ],
+    ['2026', '2027', '2028', '2029'],
+  ],
+])('draws a readable chart of %s', (_name, samples, expectedTimeLabels) => {
+  const chart = layoutWeights(samples);
+  expectReadableChart(chart);
+  expect(chart.markers).toHaveLength(samples.length);
+  expect(listTexts(chart.timeLabels)).toEqual(expectedTimeLabels);
+});
+
+it('draws a readable chart of any weights at any width', () => {
+  const samplesArbitrary = fc.constantFrom(5, 60, 400, 2000, 20_000).chain((maxDayOffset) =>
+    fc.array(
+      fc.tuple(
+        fc.nat(maxDayOffset),
+        fc.integer({ min: 1, max: 1e6 }).map((grams) => grams / 1000),
+      ),
+      { minLength: 1 },
+    ),
+  );
+  const property = fc.property(
+    samplesArbitrary,
+    fc.integer({ min: 250, max: 700 }),
+    (samples, width) => {
+      expectReadableChart(
+        layoutWeights(
+          samples.sort(([first], [second]) => first - second),
+          width,
+        ),
+      );
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 2000 });
+});
+
+it('spaces points by elapsed time', () => {
+  const [first, second, third] = layoutWeights([
+    [0, 4],
+    [10, 5],
+    [100, 6],
+  ]).points;
+  expect((second.x - first.x) / (third.x - first.x)).toBeCloseTo(0.1);
+});
+
+it('shows 35 g and 31 g in grams, far apart', () => {
+  const { points, valueLabels, series } = layoutWeights([
+    [0, 0.035],
+    [7, 0.031],
+  ]);
+  expect(points[1].y - points[0].y).toBeGreaterThan(100);
+  expect(listTexts(valueLabels)).toEqual(['31 g', '32 g', '33 g', '34 g', '35 g']);
+  expect(series.description).toBe(
+    'Weight chart: 2 weights, from 35 g on Jan 1, 2026 to 31 g on Jan 8, 2026. Lowest 31 g, highest 35 g.',
+  );
+});
+
+it('bounds the path of 5,000 weights by the width, and keeps an outlier', () => {
+  const { linePath, points, markers, width } = layoutWeights(
+    Array.from({ length: 5000 }, (_value, index) => [
+      index,
+      index === 2501 ? 9 : 4 + (index % 7) / 10,
+    ]),
+  );
+  expect(linePath.split('L').length).toBeLessThan(4 * width);
+  expect(linePath).toContain(`${points[2501].x.toFixed(1)},${points[2501].y.toFixed(1)}`);
+  expect(markers).toHaveLength(1);
+  expect(findNearestPointIndex(points, points[2501])).toBe(2501);
+});
+
+it('selects the point above a tap, and the nearer of two on one date', () => {
+  const { points, height } = layoutWeights([
+    [0, 6],
+    [30, 4],
+    [30, 5],
+  ]);
+  expect(findNearestPointIndex(points, { x: points[0].x + 20, y: height })).toBe(0);
+  expect(findNearestPointIndex(points, { x: points[2].x, y: points[2].y + 5 })).toBe(2);
+});
+
+it('scales bars to the largest total, and keeps a small one visible', () => {
+  const listFractions = (totals) =>
+    layoutBars(totals.map((total) => ({ total }))).map(({ fraction }) => fraction);
+  expect(listFractions([1000, 250, 0.5, 0])).toEqual([1, 0.25, 0.01, 0]);
+  expect(listFractions([0])).toEqual([0]);
+});

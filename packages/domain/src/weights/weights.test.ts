@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { createFormatter } from '../formatting/formatter';
+import { fromKilograms, inferInputUnit, MASS_UNITS, toKilograms } from './units';
+import { describeWeightChange, formatWeightChange } from './weight-change';
+
+const createUnitFormatter = (weightUnit) =>
+  createFormatter({ locale: 'en-US', clock: '12h', currency: '$', weightUnit });
+
+it('reads a typed amount back unchanged in every unit', () => {
+  const property = fc.property(
+    fc.integer({ min: 1, max: 100_000 }),
+    fc.constantFrom(...MASS_UNITS),
+    (hundredths, unit) => {
+      expect(fromKilograms(toKilograms(hundredths / 100, unit), unit)).toBe(hundredths / 100);
+    },
+  );
+  fc.assert(property, { seed: 1 });
+});
+
+it.each([
+  [26.5, 'lb'],
+  [4.25, 'kg'],
+  [35, 'g'],
+  [1.2, 'oz'],
+])('infers that %d %s was typed, whatever the setting', (amount, unit) => {
+  const valueKg = toKilograms(amount, unit);
+  expect([inferInputUnit(valueKg, 'kg'), inferInputUnit(valueKg, 'lb')]).toEqual([unit, unit]);
+});
+
+it.each([
+  [4.2, 4.25, 'kg', '+0.05 kg', 'Up 0.05 kg since Jan 2'],
+  [0.035, 0.031, 'kg', '−4 g', 'Down 4 g since Jan 2'],
+  [0.95, 1.1, 'kg', '+0.15 kg', 'Up 0.15 kg since Jan 2'],
+  [9.98, 10, 'kg', '+0.02 kg', 'Up 0.02 kg since Jan 2'],
+  // Shown as 22.0 lb and 26.5 lb, although the exact difference is 4.41 lb.
+  [10, 12, 'lb', '+4.5 lb', 'Up 4.5 lb since Jan 2'],
+  [5, 5, 'kg', 'No change', 'No change since Jan 2'],
+])(
+  'states the change from %d kg to %d kg in %s',
+  (previousKg, valueKg, weightUnit, expectedChange, expectedDescription) => {
+    const weights = [
+      { date: '2027-01-07', valueKg },
+      { date: '2027-01-02', valueKg: previousKg },
+    ];
+    const formatter = createUnitFormatter(weightUnit);
+    expect(formatWeightChange(...weights, formatter)).toBe(expectedChange);
+    expect(describeWeightChange(...weights, '2027-01-07', formatter)).toBe(expectedDescription);
+  },
+);

@@ -1,0 +1,65 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { chooseOption, fillFields, getField, getVisibleText, openApp, pressControl, saveEditor } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+
+function createHousehold(entryFields) {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const petId = addPet('Miso', 'Cat').id;
+  const typeId = getLookupId('healthType', 'Medication');
+  const entryId = entryFields ? addRow('healthEntries', { petId, typeId, ...entryFields }).id : 'new';
+  return { rows, path: `/pets/${petId}/health/${entryId}` };
+}
+
+const INSULIN = { details: 'Insulin', start: '2027-01-05T08:00', repeat: 'daily', additionalTimes: ['20:00'] };
+const FLEA_TREATMENT = { details: 'Flea treatment', start: '2026-10-11T09:00', repeat: 'weekly', repeatInterval: 12 };
+
+test('acceptance check 4: a weekly entry appears in Upcoming until its end date', async ({ page }) => {
+  await openApp(page, createHousehold());
+  await chooseOption(page, 'Type', 'Medication');
+  await pressControl(page, 'Weekly', 'radio');
+  await fillFields(page, { Details: 'Ear drops', Time: '20:00', 'End date': '2027-01-06' });
+  await pressControl(page, 'Save');
+  await expect(page.getByText('The end date can’t be before the start date.')).toBeVisible();
+  await fillFields(page, { 'End date': '2027-01-28' });
+  await expect(page.getByText('Next: Jan 7 · Jan 14 · Jan 21')).toBeVisible();
+  await saveEditor(page);
+
+  await pressControl(page, 'Upcoming', 'tab');
+  const occurrenceRows = page.getByRole('button', { name: 'Ear drops Miso · 8:00 PM' });
+  await expect(occurrenceRows).toHaveCount(4);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Today', 'Thursday, Jan 14', 'Thursday, Jan 21', 'Thursday, Jan 28']);
+  await occurrenceRows.last().click();
+  await expect(getField(page, 'End date')).toHaveValue('2027-01-28');
+});
+
+test('daily care: a marked dose stays marked after its time is edited and after a reload', async ({ page }) => {
+  await openApp(page, { rows: createHousehold(INSULIN).rows });
+  await pressControl(page, 'Upcoming', 'tab');
+  await pressControl(page, 'Done: Insulin, Miso, Today, 8:00 AM');
+  await pressControl(page, 'Insulin Miso · Done at 9:00 AM');
+  await fillFields(page, { Time: '07:30' });
+  await saveEditor(page);
+  await page.reload();
+  await pressControl(page, 'Change: Insulin, Miso, Today, 7:30 AM');
+  await expect(getField(page, 'Time given')).toHaveValue('09:00');
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await pressControl(page, 'Unmark');
+  await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+});
+
+test('daily care: an open editor keeps a moved schedule, and a copy starts afresh', async ({ page }) => {
+  const household = createHousehold(FLEA_TREATMENT);
+  await openApp(page, household);
+  await fillFields(page, { Time: '07:30' });
+  await pressControl(page, 'Done: Jan 3, 9:00 AM');
+  await pressControl(page, 'Move to Apr 1');
+  await expect(page.getByText('Next: Apr 1 · Jun 24 · Sep 16')).toBeVisible();
+  await saveEditor(page);
+
+  await page.goto(household.path);
+  await expect(page.getByText('Apr 1, 7:30 AM')).toBeVisible();
+  await pressControl(page, 'Duplicate');
+  await expect(getVisibleText(page, 'Next: Mar 28 · Jun 20 · Sep 12')).toBeVisible();
+});

@@ -1,21 +1,44 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
-import { chooseOption, fillFields, getField, getVisibleText, openApp, pressControl, saveEditor } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 
-function createHousehold(entryFields) {
+/** `path` leads to the editor of the first of `entries`, or of a new entry if there is none. */
+function createHousehold(...entries) {
   const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
   const petId = addPet('Miso', 'Cat').id;
   const typeId = getLookupId('healthType', 'Medication');
-  const entryId = entryFields ? addRow('healthEntries', { petId, typeId, ...entryFields }).id : 'new';
+  const [entryId = 'new'] = entries.map(
+    (fields) => addRow('healthEntries', { petId, typeId, ...fields }).id,
+  );
   return { rows, path: `/pets/${petId}/health/${entryId}` };
 }
 
-const INSULIN = { details: 'Insulin', start: '2027-01-05T08:00', repeat: 'daily', additionalTimes: ['20:00'] };
-const FLEA_TREATMENT = { details: 'Flea treatment', start: '2026-10-11T09:00', repeat: 'weekly', repeatInterval: 12 };
+const INSULIN = {
+  details: 'Insulin',
+  start: '2027-01-05T08:00',
+  repeat: 'daily',
+  additionalTimes: ['20:00'],
+};
+const FLEA_TREATMENT = {
+  details: 'Flea treatment',
+  start: '2026-10-11T09:00',
+  repeat: 'weekly',
+  repeatInterval: 12,
+};
 
-test('acceptance check 4: a weekly entry appears in Upcoming until its end date', async ({ page }) => {
+test('acceptance check 4: a weekly entry appears in Upcoming until its end date', async ({
+  page,
+}) => {
   await openApp(page, createHousehold());
   await chooseOption(page, 'Type', 'Medication');
   await pressControl(page, 'Weekly', 'radio');
@@ -29,18 +52,26 @@ test('acceptance check 4: a weekly entry appears in Upcoming until its end date'
   await pressControl(page, 'Upcoming', 'tab');
   const occurrenceRows = page.getByRole('button', { name: 'Ear drops Miso · 8:00 PM' });
   await expect(occurrenceRows).toHaveCount(4);
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Today', 'Thursday, Jan 14', 'Thursday, Jan 21', 'Thursday, Jan 28']);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Today',
+    'Thursday, Jan 14',
+    'Thursday, Jan 21',
+    'Thursday, Jan 28',
+  ]);
   await occurrenceRows.last().click();
   await expect(getField(page, 'End date')).toHaveValue('2027-01-28');
 });
 
-test('daily care: a marked dose stays marked after its time is edited and after a reload', async ({ page }) => {
+test('daily care: a marked dose stays marked after its time is edited and after a reload', async ({
+  page,
+}) => {
   await openApp(page, { rows: createHousehold(INSULIN).rows });
   await pressControl(page, 'Upcoming', 'tab');
   await pressControl(page, 'Done: Insulin, Miso, Today, 8:00 AM');
   await pressControl(page, 'Insulin Miso · Done at 9:00 AM');
   await fillFields(page, { Time: '07:30' });
   await saveEditor(page);
+  await expect(page).toHaveURL('/upcoming');
   await page.reload();
   await pressControl(page, 'Change: Insulin, Miso, Today, 7:30 AM');
   await expect(getField(page, 'Time given')).toHaveValue('09:00');
@@ -49,7 +80,9 @@ test('daily care: a marked dose stays marked after its time is edited and after 
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
 });
 
-test('daily care: an open editor keeps a moved schedule, and a copy starts afresh', async ({ page }) => {
+test('daily care: an open editor keeps a moved schedule, and a copy starts afresh', async ({
+  page,
+}) => {
   const household = createHousehold(FLEA_TREATMENT);
   await openApp(page, household);
   await fillFields(page, { Time: '07:30' });
@@ -62,4 +95,30 @@ test('daily care: an open editor keeps a moved schedule, and a copy starts afres
   await expect(page.getByText('Apr 1, 7:30 AM')).toBeVisible();
   await pressControl(page, 'Duplicate');
   await expect(getVisibleText(page, 'Next: Mar 28 · Jun 20 · Sep 12')).toBeVisible();
+});
+
+test('daily care: a double tap on Done does not mark the dose that moves beneath it', async ({
+  page,
+}) => {
+  await openApp(page, {
+    rows: createHousehold(FLEA_TREATMENT, {
+      ...INSULIN,
+      start: '2027-01-01T08:00',
+      repeat: 'none',
+      additionalTimes: [],
+    }).rows,
+    path: '/upcoming',
+  });
+  const doneButtons = page.getByRole('button', { name: /^Done: / });
+  await expect(doneButtons).toHaveCount(2);
+  const { x, y } = await doneButtons.first().boundingBox();
+  await page.clock.pauseAt('2027-01-07T09:30Z');
+  await page.mouse.click(x + 20, y + 20);
+  await expect(doneButtons).toHaveCount(1);
+  expect(await doneButtons.boundingBox()).toMatchObject({ x, y });
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
+
+  await pressControl(page, 'Undo');
+  await expect(doneButtons).toHaveCount(2);
 });

@@ -43,7 +43,9 @@ function* iterateDoseHistory(
 ): Generator<Dose, undefined> {
   const logsByDate = groupLogsByDate(listEntryLogs(records, entry));
   const logDates = [...logsByDate.keys()].sort();
-  let occurrence = findPreviousOccurrence(entry, now);
+  const { archivedOn } = records.pet;
+  const cutoff = archivedOn !== null && archivedOn < now ? joinDateTime(archivedOn, '00:00') : now;
+  let occurrence = findPreviousOccurrence(entry, cutoff);
   while (occurrence !== null || logDates.length > 0) {
     const logDate = logDates.at(-1) ?? '';
     const occurrenceDate = getDatePart(occurrence ?? '');
@@ -53,12 +55,15 @@ function* iterateDoseHistory(
       occurrence = findPreviousOccurrence(entry, joinDateTime(date, '00:00'));
     const occurrences = listOccurrences(entry, { startDate: date, endDate: date });
     yield* mergeDoses(occurrences, logsByDate.get(date) ?? []).filter(
-      ({ occurrenceStart, log }) => log !== null || occurrenceStart < now,
+      ({ occurrenceStart, log }) => log !== null || occurrenceStart < cutoff,
     );
   }
 }
 
-/** The latest `maxCount` doses of `entry` that are marked or past, in descending order. */
+/**
+ * The latest `maxCount` doses of `entry` that are marked or past, in descending order. Unmarked
+ * doses stop at the date on which the pet was archived.
+ */
 export function listDoseHistory(
   records: PetRecords,
   entry: HealthEntry,
@@ -84,15 +89,18 @@ function findLatestPastDose(
 }
 
 /**
- * In ascending order: the latest past dose if it is marked, overdue or of today; the next dose if
- * it was marked early; and the next unmarked dose, unless the pet is archived.
+ * In ascending order: the overdue dose, or else the latest past one if it is marked or of today;
+ * the next dose if it was marked early; and the next unmarked dose, unless the pet is archived.
  */
 export function listCurrentDoses(records: PetRecords, entry: HealthEntry, time: LocalTime): Dose[] {
   const doses: Dose[] = [];
-  const pastDose = findLatestPastDose(records, entry, time.now);
-  const isOverdue = findOverdueOccurrence(records, entry, time) !== null;
-  if (pastDose && (pastDose.log || isOverdue || pastDose.occurrenceStart >= time.today))
-    doses.push(pastDose);
+  const overdueOccurrence = findOverdueOccurrence(records, entry, time);
+  if (overdueOccurrence) {
+    doses.push({ occurrenceStart: overdueOccurrence, log: null });
+  } else {
+    const pastDose = findLatestPastDose(records, entry, time.now);
+    if (pastDose && (pastDose.log || pastDose.occurrenceStart >= time.today)) doses.push(pastDose);
+  }
 
   for (const occurrenceStart of listNextOccurrences(entry, time.now, 1)) {
     const log = findDoseLog(records, entry, occurrenceStart);

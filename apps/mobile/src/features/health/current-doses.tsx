@@ -5,7 +5,7 @@ import { formatLogCounts } from '@pet-records/domain/care/entry-text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DoseSheetProvider } from '../../records/doses/dose-sheet-provider';
+import { DoseActionsProvider } from '../../records/doses/dose-actions';
 import { getRecordPath } from '../../records/navigation';
 import { selectLocalTime } from '../../store/care/care-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -29,7 +29,7 @@ export function CurrentDoses(): ReactNode {
 
   const overdueOccurrence = findOverdueOccurrence(records, entry, time);
   return (
-    <DoseSheetProvider>
+    <DoseActionsProvider>
       <CardRows>
         {doses.map((dose) => (
           <EntryDoseRow
@@ -48,6 +48,6 @@ export function CurrentDoses(): ReactNode {
           />
         )}
       </CardRows>
-    </DoseSheetProvider>
+    </DoseActionsProvider>
   );
 }

@@ -8,7 +8,7 @@ import type { HealthEntry, PetRecords } from '@pet-records/domain/schemas/tables
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 
-import { DoseSheetProvider } from '../../records/doses/dose-sheet-provider';
+import { DoseActionsProvider } from '../../records/doses/dose-actions';
 import { goBack } from '../../records/navigation';
 import { NotFoundScreen } from '../../records/not-found-screen';
 import { PetAvatar } from '../../records/pet-avatar';
@@ -74,9 +74,9 @@ export function DoseHistoryScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title="Dose history" onBack={goBack} />
-      <DoseSheetProvider>
+      <DoseActionsProvider>
         <DoseHistory {...routeEntry} />
-      </DoseSheetProvider>
+      </DoseActionsProvider>
     </Screen>
   );
 }

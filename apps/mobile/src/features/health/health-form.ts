@@ -16,6 +16,7 @@ import * as v from 'valibot';
 
 import type { RecordForm } from '../../records/editor/record-form';
 import { fromDecimalText, fromOptionalText, toCostText } from '../../records/forms/form-schemas';
+import { updateHealthEntry } from '../../store/care/update-health-entry';
 
 interface ScheduleValues {
   startDate: string;
@@ -90,6 +91,7 @@ export const healthForm: RecordForm<'healthEntries', HealthValues> = {
   table: 'healthEntries',
   title: 'Health entry',
   allowsMultiplePets: true,
+  updateRecord: updateHealthEntry,
   getInitialValues: ({ record, now, locale }) => ({
     typeId: record?.typeId ?? '',
     details: record?.details ?? '',

@@ -13,6 +13,7 @@ import { selectLocalTime, selectRecordsByPetId } from '../../store/care/care-sel
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
 
 function HealthRow({ entry }: { entry: HealthEntry }): ReactNode {
   const formatter = useFormatter();
@@ -47,7 +48,7 @@ export const healthTab = createRecordTab({
   table: 'healthEntries',
   label: 'Health',
   addLabel: 'Add health entry',
-  Summary: ReminderBanner,
+  Summary: () => <ReminderBanner style={{ marginBottom: SPACING.md }} />,
   emptyState: (
     <EmptyTab icon={HeartPulse} message="Keep track of medication, vaccinations and symptoms." />
   ),

@@ -5,7 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement, ReactNode } from 'react';
 
-import { DoseSheetProvider } from '../../records/doses/dose-sheet-provider';
+import { DoseActionsProvider } from '../../records/doses/dose-actions';
 import { ReminderBanner } from '../../records/reminders/reminder-banner';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -82,7 +82,7 @@ export function UpcomingScreen(): ReactNode {
           onPress={() => router.navigate('/settings/export')}
         />
       </LargeHeader>
-      <DoseSheetProvider>
+      <DoseActionsProvider>
         {listItems && (
           <VirtualList
             data={listItems}
@@ -93,7 +93,7 @@ export function UpcomingScreen(): ReactNode {
             ListEmptyComponent={EmptyUpcoming}
           />
         )}
-      </DoseSheetProvider>
+      </DoseActionsProvider>
     </Screen>
   );
 }

@@ -4,10 +4,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { DoseReference } from '../../store/care/care-selectors';
-import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
@@ -15,11 +14,8 @@ import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useOpenDoseSheet } from './dose-sheet-provider';
+import { useDoseActions } from './dose-actions';
 import { useMarkDose } from './use-mark-dose';
-
-/** The controls wrap below the text rather than leave it less than this width. */
-const MIN_CONTENT_WIDTH = 170;
 
 interface DoseProps {
   reference: DoseReference;
@@ -30,10 +26,18 @@ interface DoseProps {
 function DoneButton({ reference, description }: DoseProps): ReactNode {
   const styles = useStyles();
   const markDose = useMarkDose();
+  const { isThrottled, startThrottle } = useDoseActions();
+
+  function handlePress(): void {
+    startThrottle();
+    markDose(reference, { status: 'done' });
+  }
+
   return (
     <Touchable
       aria-label={`Done: ${description}`}
-      onPress={() => markDose(reference, { status: 'done' })}
+      onPress={handlePress}
+      style={isThrottled && styles.throttled}
     >
       <HStack gap="xs" style={styles.doneButton}>
         <Icon source={Check} size={16} color="primary" />
@@ -45,13 +49,33 @@ function DoneButton({ reference, description }: DoseProps): ReactNode {
   );
 }
 
+function DetailsButton({
+  reference,
+  description,
+  log,
+}: DoseProps & { log: HealthLog | null }): ReactNode {
+  const styles = useStyles();
+  const { openSheet } = useDoseActions();
+  return (
+    <Touchable
+      aria-label={`${log ? 'Change' : 'Skip or add details'}: ${description}`}
+      onPress={() => openSheet(reference)}
+      style={[layoutStyles.row, styles.detailsButton]}
+    >
+      {log?.status === 'done' && <Icon source={CircleCheck} size={24} color="primary" />}
+      {log?.status === 'skipped' && <Icon source={CircleSlash} size={24} color="textMuted" />}
+      <Icon source={EllipsisVertical} color="textMuted" />
+    </Touchable>
+  );
+}
+
 interface DoseRowProps extends DoseProps, Omit<ListRowProps, 'trailing'> {
   log: HealthLog | null;
   /** Whether to offer Done in one tap while the dose is unmarked. */
   isDue: boolean;
 }
 
-/** A list row with the controls that mark a dose. Requires a `DoseSheetProvider` ancestor. */
+/** A list row with the controls that mark a dose. Requires a `DoseActionsProvider` ancestor. */
 export function DoseRow({
   reference,
   description,
@@ -60,23 +84,16 @@ export function DoseRow({
   ...rowProps
 }: DoseRowProps): ReactNode {
   const styles = useStyles();
-  const openDoseSheet = useOpenDoseSheet();
-  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
+  // On a narrow screen or with large text, the controls wrap below the content.
+  const flexBasis = rowProps.leading ? '58%' : '50%';
   return (
     <HStack style={layoutStyles.wrap}>
       <View style={[styles.content, { flexBasis }]}>
         <ListRow {...rowProps} />
       </View>
       <HStack style={styles.controls}>
-        {log?.status === 'done' && <Icon source={CircleCheck} size={24} color="primary" />}
-        {log?.status === 'skipped' && <Icon source={CircleSlash} size={24} color="textMuted" />}
         {!log && isDue && <DoneButton reference={reference} description={description} />}
-        <IconButton
-          icon={EllipsisVertical}
-          color="textMuted"
-          label={`${log ? 'Change' : 'Skip or add details'}: ${description}`}
-          onPress={() => openDoseSheet(reference)}
-        />
+        <DetailsButton reference={reference} description={description} log={log} />
       </HStack>
     </HStack>
   );
@@ -90,6 +107,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
+  throttled: { pointerEvents: 'none' },
+  detailsButton: { justifyContent: 'flex-end', gap: SPACING.sm, paddingRight: SPACING.md },
   doneButton: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -1,0 +1,84 @@
+import { screen } from 'expo-router/testing-library';
+
+import { selectRecordsByPetId } from '../../apps/mobile/src/store/care/care-selectors';
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { enterText, pressControl, renderApp } from './support/render-app';
+
+const INSULIN = { details: 'Insulin', start: '2027-01-05T08:00', repeat: 'daily' };
+
+async function renderHealthTab(...entries) {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const petId = addPet('Miso', 'Cat').id;
+  const typeId = getLookupId('healthType', 'Medication');
+  for (const fields of entries) addRow('healthEntries', { petId, typeId, ...fields });
+  const { store, services } = await renderApp({ url: `/pets/${petId}?tab=health`, rows });
+  return { services, getRecords: () => selectRecordsByPetId(store.getState(), petId) };
+}
+
+async function openUpcoming() {
+  await pressControl('Back');
+  await pressControl('Upcoming', 'tab');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('saves an entry that repeats every 2 days at two times', async () => {
+  const { getRecords } = await renderHealthTab();
+  await pressControl('Add health entry');
+  await pressControl('Type: Choose');
+  await pressControl('Medication', 'radio');
+  await pressControl('Daily', 'radio');
+  await enterText('Every', '2');
+  await pressControl('Add another time');
+  await pressControl('Add another time');
+  await pressControl('Remove time 2');
+  expect(screen.getByText('Next: Jan 7 · Jan 9 · Jan 11')).toBeVisible();
+  await pressControl('Save');
+
+  expect(getRecords().healthEntries).toMatchObject([
+    { start: '2027-01-07T09:00', repeatInterval: 2, additionalTimes: ['15:00'] },
+  ]);
+  expect(screen.getByText('Every 2 days, 9:00 AM and 3:00 PM')).toBeVisible();
+});
+
+it('undoes a late dose together with the schedule that it moved', async () => {
+  const { getRecords } = await renderHealthTab({ start: '2027-01-03T09:00', repeat: 'monthly' });
+  expect(screen.getByText('Overdue since Jan 3')).toBeVisible();
+  await openUpcoming();
+  await pressControl('Done: Medication, Miso, Jan 3, 9:00 AM');
+  await pressControl('Move to Feb 7');
+  expect(screen.getByText('Miso · Done at 9:00 AM · Was due 4 days ago')).toBeVisible();
+  expect(getRecords().healthEntries).toMatchObject([{ recurrenceStart: '2027-01-07T09:00' }]);
+
+  await pressControl('Undo');
+  expect(screen.getByText('4 days ago')).toBeVisible();
+  expect(screen.getByText('Wednesday, Feb 3')).toBeVisible();
+});
+
+it('keeps the note of a skipped dose when the sheet is closed and when the write fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { services, getRecords } = await renderHealthTab(INSULIN);
+  await openUpcoming();
+  await pressControl('Skip or add details: Insulin, Miso, Today, 8:00 AM');
+  await pressControl('Skipped', 'radio');
+  await enterText('Note', 'Not eating');
+  await pressControl('Close');
+  await pressControl('Keep editing');
+  jest.spyOn(services.storage, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  await pressControl('Save dose');
+  expect(screen.getByText(/Couldn’t save/)).toBeVisible();
+
+  await pressControl('Save dose');
+  expect(getRecords().healthLogs).toMatchObject([{ status: 'skipped', notes: 'Not eating' }]);
+  expect(screen.getByText('Miso · 8:00 AM · Skipped')).toBeVisible();
+});
+
+it('marks a missed dose from the history, at the time at which it was due', async () => {
+  const { getRecords } = await renderHealthTab(INSULIN);
+  await pressControl(/^Insulin/);
+  await pressControl(/^Dose history/);
+  expect(screen.getAllByText('Not marked')).toHaveLength(2);
+  await pressControl('Done: Jan 5, 8:00 AM');
+  expect(getRecords().healthLogs).toMatchObject([{ completedLocalDateTime: '2027-01-05T08:00' }]);
+  expect(screen.getByText('Miso · 1 done')).toBeVisible();
+});

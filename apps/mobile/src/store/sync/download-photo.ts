@@ -77,22 +77,28 @@ export function listMissingPhotos(): AppThunk<Promise<Photo[]>> {
 
 /**
  * Downloads every missing photo, and resolves to the number that are still missing. It stops early
- * if the server or the device's storage fails.
+ * if the server or the device's storage fails. If `onProgress` rejects, it stops and rejects too.
  */
 export function downloadMissingPhotos(
-  onProgress?: (completedCount: number, totalCount: number) => void,
+  onProgress?: (completedCount: number, totalCount: number) => Promise<void> | void,
 ): AppThunk<Promise<number>> {
   return async (dispatch) => {
     const photos = await dispatch(listMissingPhotos());
     let missingCount = photos.length;
     let completedCount = 0;
-    if (photos.length > 0) onProgress?.(0, photos.length);
+    let hasFailed = false;
+    if (photos.length > 0) await onProgress?.(0, photos.length);
     // Leaves one download free for a photo on the screen.
     await runConcurrently(photos, DOWNLOAD_CONCURRENCY - 1, async (photo) => {
-      if (await dispatch(downloadIfMissing(photo))) missingCount -= 1;
+      if (hasFailed) return;
+      const isDownloaded = await dispatch(downloadIfMissing(photo)).catch((error: unknown) => {
+        hasFailed = true;
+        return logDownloadFailure(error);
+      });
+      if (isDownloaded) missingCount -= 1;
       completedCount += 1;
-      onProgress?.(completedCount, photos.length);
-    }).catch(logDownloadFailure);
+      await onProgress?.(completedCount, photos.length);
+    });
     return missingCount;
   };
 }

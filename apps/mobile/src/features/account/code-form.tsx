@@ -1,0 +1,107 @@
+import { signInCodeSchema } from '@pet-records/domain/api/auth';
+import { formatCount } from '@pet-records/domain/formatting/text';
+import { type ReactNode, useTransition } from 'react';
+import * as v from 'valibot';
+
+import { TextField } from '../../records/forms/text-fields';
+import { useValidatedForm } from '../../records/forms/use-validated-form';
+import { useServices } from '../../records/services-context';
+import { hasStatus } from '../../services/api-client';
+import { type AccountChange, signIn } from '../../store/account/sign-in';
+import { useAppDispatch } from '../../store/hooks';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { VStack } from '../../ui/layout';
+import { useConfirm } from '../../ui/overlays/confirm';
+import { useShowToast } from '../../ui/overlays/toast';
+import { describeSignInError, toSubmitError } from './sign-in-errors';
+
+/** Accepts a code that was typed or pasted with spaces, as in "123 456". */
+const codeFormSchema = v.object({
+  code: v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(/\s/g, '')),
+    signInCodeSchema,
+  ),
+});
+
+function describeAccountChange({ previousEmail, email, missingPhotoCount }: AccountChange): string {
+  const photoWarning =
+    missingPhotoCount > 0
+      ? ` That leaves out ${formatCount(missingPhotoCount, 'photo')} not downloaded to this device. To include them, sign in to the other account and download them first.`
+      : '';
+  return `This device last synced with another account, ${previousEmail}. All its pets and records will be copied to ${email}.${photoWarning}`;
+}
+
+interface CodeFormProps {
+  email: string;
+  onCancel: () => void;
+}
+
+export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
+  const { api } = useServices();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const [isResending, startResending] = useTransition();
+
+  function confirmAccountChange(change: AccountChange): Promise<boolean> {
+    return confirm({
+      title: 'Switch accounts?',
+      message: describeAccountChange(change),
+      confirmLabel: 'Switch and copy',
+    });
+  }
+
+  const { control, formState, reset, setError, submit, submitError } = useValidatedForm({
+    schema: codeFormSchema,
+    initialValues: { code: '' },
+    async onSubmit({ code }): Promise<void> {
+      try {
+        const isSignedIn = await dispatch(signIn(email, code, confirmAccountChange));
+        if (!isSignedIn) onCancel();
+      } catch (error) {
+        if (!hasStatus(error, 401)) throw toSubmitError(error);
+        setError('code', {
+          message: 'That code is wrong or has expired. Check it, or send a new one.',
+        });
+      }
+    },
+  });
+
+  async function resendCode(): Promise<void> {
+    try {
+      await api.requestCode(email);
+      reset();
+      showToast({ message: 'A new code is on its way.' });
+    } catch (error) {
+      showToast({ message: describeSignInError(error) });
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="code"
+        label="Code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {submitError !== null && <Banner tone="error" message={submitError} />}
+      <Button label="Sign in" isBusy={formState.isSubmitting} onPress={submit} />
+      <VStack>
+        <Button
+          variant="text"
+          label="Send a new code"
+          isBusy={isResending}
+          onPress={() => startResending(resendCode)}
+        />
+        <Button variant="text" label="Use another email" onPress={onCancel} />
+      </VStack>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { codeRequestSchema } from '@pet-records/domain/api/auth';
+import type { ReactNode } from 'react';
+
+import { TextField } from '../../records/forms/text-fields';
+import { useValidatedForm } from '../../records/forms/use-validated-form';
+import { useServices } from '../../records/services-context';
+import { hasStatus } from '../../services/api-client';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { toSubmitError } from './sign-in-errors';
+
+interface EmailFormProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
+  const { api } = useServices();
+  const { control, formState, setError, submit, submitError } = useValidatedForm({
+    schema: codeRequestSchema,
+    initialValues: { email: initialEmail },
+    async onSubmit({ email }): Promise<void> {
+      try {
+        await api.requestCode(email);
+        onCodeSent(email);
+      } catch (error) {
+        if (!hasStatus(error, 400)) throw toSubmitError(error);
+        setError('email', { message: 'We can’t send email to this address. Check its spelling.' });
+      }
+    },
+  });
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      {submitError !== null && <Banner tone="error" message={submitError} />}
+      <Button label="Send code" isBusy={formState.isSubmitting} onPress={submit} />
+    </>
+  );
+}

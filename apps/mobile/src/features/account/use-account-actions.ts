@@ -1,0 +1,75 @@
+import { formatCount } from '@pet-records/domain/formatting/text';
+import { useState } from 'react';
+
+import { WRITE_ERROR_MESSAGE } from '../../records/use-command';
+import { ApiError } from '../../services/api-client';
+import { deleteAccount } from '../../store/account/delete-account';
+import { signOut } from '../../store/account/session';
+import { useAppDispatch } from '../../store/hooks';
+import { syncNow } from '../../store/sync/sync-scheduler';
+import { useConfirm } from '../../ui/overlays/confirm';
+import { useShowToast } from '../../ui/overlays/toast';
+import type { MissingPhotos } from './use-missing-photos';
+
+type ActionName = 'downloadPhotos' | 'signOut' | 'deleteAccount';
+
+const SIGN_OUT_MESSAGE =
+  'Your pets and records stay on this device. Sync and unlimited pets are off here until you sign in again. Signing out doesn’t cancel a subscription.';
+const DELETE_MESSAGE =
+  'This permanently deletes your account and its copy of your records and photos. Any subscription ends now and won’t renew. Your pets and records stay on this device.';
+
+export function useAccountActions({ missingCount, downloadAll }: MissingPhotos): {
+  runningAction: ActionName | null;
+  runAction: (name: ActionName) => void;
+} {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const [runningAction, setRunningAction] = useState<ActionName | null>(null);
+
+  const actions: Record<ActionName, () => Promise<void>> = {
+    async downloadPhotos() {
+      const failedCount = await downloadAll();
+      const failureMessage = `${formatCount(failedCount, 'photo')} couldn’t be downloaded. Sync your other devices, then try again.`;
+      showToast({ message: failedCount > 0 ? failureMessage : 'All photos are on this device.' });
+    },
+    async signOut() {
+      const photoWarning = `\n\nWhile signed out, you won’t see ${formatCount(missingCount, 'photo')} that this device hasn’t downloaded.`;
+      const isConfirmed = await confirm({
+        title: 'Sign out?',
+        message: SIGN_OUT_MESSAGE + (missingCount > 0 ? photoWarning : ''),
+        confirmLabel: 'Sign out',
+      });
+      if (isConfirmed) await dispatch(signOut());
+    },
+    async deleteAccount() {
+      // Brings in what other devices have added, so that it outlives the account.
+      await dispatch(syncNow());
+      const lostCount = await downloadAll();
+      const photoWarning = `\n\n${formatCount(lostCount, 'photo')} couldn’t be downloaded to this device and would be lost.`;
+      const isConfirmed = await confirm({
+        title: 'Delete your account?',
+        message: DELETE_MESSAGE + (lostCount > 0 ? photoWarning : ''),
+        confirmLabel: 'Delete permanently',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await dispatch(deleteAccount());
+      showToast({ message: 'Your account is deleted.' });
+    },
+  };
+
+  function runAction(name: ActionName): void {
+    if (runningAction !== null) return;
+    setRunningAction(name);
+    void actions[name]()
+      .catch((error: unknown) => {
+        // Deleting the account is the only action that a server failure rejects.
+        const serverMessage = 'Can’t delete your account right now. Try again later.';
+        showToast({ message: error instanceof ApiError ? serverMessage : WRITE_ERROR_MESSAGE });
+      })
+      .finally(() => setRunningAction(null));
+  }
+
+  return { runningAction, runAction };
+}

@@ -1,0 +1,82 @@
+import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
+import { addListener, removeListener } from '@reduxjs/toolkit';
+import Cloud from 'lucide-react-native/icons/cloud';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import { type ReactNode, useEffect } from 'react';
+
+import { goBack } from '../../records/navigation';
+import { checkEntitlement, selectEntitlement } from '../../store/entitlement/check-entitlement';
+import { appForegrounded } from '../../store/environment/track-environment';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAvailablePetSlots } from '../../store/pets/pet-selectors';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { CardRows } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { VStack } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { BackHeader, Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-containers';
+import { PlanPicker } from './plan-picker';
+import { StatusCard } from './status-card';
+import { useBillingActions } from './use-billing-actions';
+
+/** While the status is on screen, it is checked whether or not a check is due. */
+function useEntitlementRefresh(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const listener = { actionCreator: appForegrounded, effect: () => dispatch(checkEntitlement()) };
+    void listener.effect();
+    dispatch(addListener(listener));
+    return () => void dispatch(removeListener(listener));
+  }, [dispatch]);
+}
+
+export function SubscriptionsScreen(): ReactNode {
+  useEntitlementRefresh();
+  const actions = useBillingActions();
+  const { plan, willRenew } = useAppSelector(selectEntitlement);
+  const isAtPetLimit = useAppSelector((state) => selectAvailablePetSlots(state) === 0);
+
+  return (
+    <Screen>
+      <BackHeader title="Subscriptions" onBack={goBack} />
+      <ScrollContent gap="md">
+        {isAtPetLimit && (
+          <Banner
+            tone="info"
+            message={`The free plan holds ${FREE_PET_LIMIT} pets, including archived ones. Subscribe to add more.`}
+          />
+        )}
+        <StatusCard />
+        <CardRows>
+          <ListRow
+            leading={<Icon source={PawPrint} color="primary" />}
+            title="Unlimited pets"
+            subtitle="A subscription has room for them all."
+          />
+          <ListRow
+            leading={<Icon source={Cloud} color="primary" />}
+            title="Cloud sync"
+            subtitle="Records and photos on all your devices."
+          />
+        </CardRows>
+        {!willRenew && <PlanPicker actions={actions} />}
+        <VStack gap="xs">
+          <Button
+            variant={plan === 'none' ? 'text' : 'tonal'}
+            label="Manage subscription"
+            onPress={actions.managePlan}
+          />
+          <Button
+            variant="text"
+            label="Restore"
+            isBusy={actions.runningAction === 'restore'}
+            isDisabled={actions.runningAction === 'buy'}
+            onPress={actions.restorePlan}
+          />
+        </VStack>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { sessionResponseSchema, verifyResponseSchema } from '@pet-records/domain/api/auth';
+import { PHOTO_CONTENT_TYPE, uploadResponseSchema } from '@pet-records/domain/api/media';
+import {
+  MAX_PUSH_BYTES,
+  pullResponseSchema,
+  pushResponseSchema,
+} from '@pet-records/domain/api/sync';
+
+import type { ApiClient } from '../../services/api-client';
+import { createJsonReader, ignoreResponse, type SendRequest, toJsonBody } from './http-client';
+
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8. */
+const MAX_PUSH_BODY_LENGTH = MAX_PUSH_BYTES / 3;
+
+/** A captive portal answers 200 with a page, which must not be stored as the photo. */
+async function readJpegBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const contentType = response.headers.get('content-type');
+  if (contentType !== PHOTO_CONTENT_TYPE) {
+    throw new TypeError(`Content-Type must be ${PHOTO_CONTENT_TYPE}, received ${contentType}`);
+  }
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function createApiClient(sendRequest: SendRequest): ApiClient {
+  const pushChanges: ApiClient['pushChanges'] = async (changes, signal) => {
+    const body = toJsonBody({ changes });
+    if (body.content.length > MAX_PUSH_BODY_LENGTH && changes.length > 1) {
+      const middleIndex = Math.ceil(changes.length / 2);
+      const firstResults = await pushChanges(changes.slice(0, middleIndex), signal);
+      return firstResults.concat(await pushChanges(changes.slice(middleIndex), signal));
+    }
+    const readResponse = createJsonReader(pushResponseSchema);
+    const path = '/sync/push';
+    return (await sendRequest({ method: 'POST', path, body, signal, readResponse })).results;
+  };
+
+  return {
+    requestCode: (email) =>
+      sendRequest({
+        method: 'POST',
+        path: '/auth/request-code',
+        token: null,
+        body: toJsonBody({ email }),
+        readResponse: ignoreResponse,
+      }),
+    verifyCode: (email, code) =>
+      sendRequest({
+        method: 'POST',
+        path: '/auth/verify',
+        token: null,
+        body: toJsonBody({ email, code }),
+        readResponse: createJsonReader(verifyResponseSchema),
+      }),
+    async refreshSession() {
+      const readResponse = createJsonReader(sessionResponseSchema);
+      await sendRequest({ method: 'GET', path: '/auth/session', readResponse });
+    },
+    revokeToken: (token) =>
+      sendRequest({ method: 'POST', path: '/auth/signout', token, readResponse: ignoreResponse }),
+    deleteAccount: () =>
+      sendRequest({ method: 'DELETE', path: '/account', readResponse: ignoreResponse }),
+    pullChanges: (cursor, signal) =>
+      sendRequest({
+        method: 'GET',
+        path: cursor === null ? '/sync/pull' : `/sync/pull?since=${encodeURIComponent(cursor)}`,
+        signal,
+        readResponse: createJsonReader(pullResponseSchema),
+      }),
+    pushChanges,
+    async uploadPhoto(photoId, jpegBytes, signal) {
+      const { remoteKey } = await sendRequest({
+        method: 'PUT',
+        path: `/media/${photoId}`,
+        body: { contentType: PHOTO_CONTENT_TYPE, content: jpegBytes },
+        signal,
+        readResponse: createJsonReader(uploadResponseSchema),
+      });
+      return remoteKey;
+    },
+    downloadPhoto: (photoId) =>
+      sendRequest({ method: 'GET', path: `/media/${photoId}`, readResponse: readJpegBytes }),
+  };
+}

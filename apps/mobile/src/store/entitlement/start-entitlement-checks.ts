@@ -1,0 +1,42 @@
+import { isEntitlementCheckDue, isExpiryUnconfirmed } from '@pet-records/domain/entitlement';
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { selectSession } from '../account/account-selectors';
+import { clearToken } from '../account/session';
+import { addAppListener, type AppThunk } from '../create-store';
+import { environmentRefreshed } from '../environment/environment-slice';
+import { storeLoaded } from '../persistence/storage-slice';
+import type { RootState } from '../root-reducer';
+import { isForegroundOrReconnect } from '../sync/triggers';
+import { checkEntitlement, selectEntitlement } from './check-entitlement';
+
+function isCheckTrigger(
+  action: UnknownAction,
+  state: RootState,
+  previousState: RootState,
+): boolean {
+  if (state.storage.status !== 'ready' || !state.sync.isConnected) return false;
+  const entitlement = selectEntitlement(state);
+  const { nowMs } = state.environment;
+  // The paid period can end while the app stays open, and grace applies only without the server.
+  if (environmentRefreshed.match(action)) return isExpiryUnconfirmed(entitlement, nowMs);
+  return (
+    isForegroundOrReconnect(action, state, previousState) &&
+    isEntitlementCheckDue(entitlement, nowMs)
+  );
+}
+
+export function startEntitlementChecks(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(
+      addAppListener({
+        actionCreator: storeLoaded,
+        // The iOS keychain can hold a token from before the app was uninstalled.
+        effect: () => dispatch(selectSession(getState()) ? checkEntitlement() : clearToken()),
+      }),
+    );
+    dispatch(
+      addAppListener({ predicate: isCheckTrigger, effect: () => dispatch(checkEntitlement()) }),
+    );
+  };
+}

@@ -1,0 +1,200 @@
+import { MS_PER_DAY, MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { createFakeAccountServices } from '../../../../../dev/fakes/fake-account-services';
+import { createFakeClock } from '../../../../../dev/fakes/fake-device';
+import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
+import { launchStore } from '../../../../../test/support/store';
+import { ApiError } from '../../services/api-client';
+import { signIn } from '../account/sign-in';
+import { purchasePlan } from '../entitlement/billing-thunks';
+import { refreshEnvironment } from '../environment/track-environment';
+import { selectIsSubscriber } from '../pets/pet-selectors';
+import { listStoredRows } from '../tables/row-selectors';
+import { updateRow } from '../tables/row-thunks';
+import { ensurePhotoDownloaded } from './download-photo';
+import { selectPendingCount } from './pending-rows';
+import { syncNow } from './sync-scheduler';
+
+const advanceTimers = (durationMs) => vi.advanceTimersByTimeAsync(durationMs);
+/** Call it after launch: Redux Toolkit derives listener ids from `Math.random`. */
+const disableJitter = () => vi.spyOn(Math, 'random').mockReturnValue(0);
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers().restoreAllMocks());
+
+/** A monthly subscriber whose rows are synced. */
+async function launchSubscriber(weightCount = 0) {
+  const { rows, addPet, addRow } = createHouseholdBuilder();
+  const pet = addPet('Miso', 'Cat');
+  const weightFields = { petId: pet.id, date: '2027-01-01', valueKg: 4 };
+  const weights = Array.from({ length: weightCount }, () => addRow('weights', weightFields));
+  const clock = createFakeClock();
+  const accountServices = createFakeAccountServices(clock.getEpochMs);
+  const { store, services } = await launchStore({ rows, clock, ...accountServices });
+  await store.dispatch(signIn('owner@example.com', '123456'));
+  await store.dispatch(purchasePlan('monthly'));
+  await advanceTimers(MS_PER_HOUR);
+  expect(selectPendingCount(store.getState())).toBe(0);
+  return {
+    store,
+    services,
+    weights,
+    pull: vi.spyOn(services.api, 'pullChanges'),
+    push: vi.spyOn(services.api, 'pushChanges'),
+    getStatus: vi.spyOn(services.billing, 'getStatus'),
+    editPet: (notes) => store.dispatch(updateRow('pets', pet, { notes })),
+  };
+}
+
+it('sends a burst of edits in one cycle, then leaves no timer', async () => {
+  const { pull, push, editPet } = await launchSubscriber();
+  for (const notes of ['a', 'b', 'c']) {
+    await editPet(notes);
+    await advanceTimers(900);
+  }
+  expect(pull).not.toHaveBeenCalled();
+  await advanceTimers(MS_PER_HOUR);
+  expect(pull).toHaveBeenCalledOnce();
+  expect(push.mock.calls.map(([changes]) => changes)).toMatchObject([[{ row: { notes: 'c' } }]]);
+  expect(vi.getTimerCount()).toBe(0);
+});
+
+it('pauses while offline, and syncs on reconnect, on foreground and at launch', async () => {
+  const { store, services, pull, editPet } = await launchSubscriber();
+  services.network.setConnected(false);
+  await editPet('Offline');
+  services.device.emitForeground();
+  await advanceTimers(MS_PER_HOUR);
+  expect(pull).not.toHaveBeenCalled();
+  expect(selectPendingCount(store.getState())).toBe(1);
+
+  const triggers = [
+    () => services.network.setConnected(true),
+    () => services.device.emitForeground(),
+    () => launchStore(services),
+  ];
+  for (const [index, trigger] of triggers.entries()) {
+    await trigger();
+    await advanceTimers(0);
+    expect(pull).toHaveBeenCalledTimes(index + 1);
+  }
+  expect(selectPendingCount(store.getState())).toBe(0);
+});
+
+it('runs one more cycle for any number of requests during a cycle', async () => {
+  const { store, pull } = await launchSubscriber();
+  const page = { changes: [], hasMore: false };
+  pull.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5000, page)));
+  for (let count = 0; count < 4; count += 1) {
+    void store.dispatch(syncNow());
+    await advanceTimers(1000);
+  }
+  expect(pull).toHaveBeenCalledOnce();
+  await advanceTimers(MS_PER_HOUR);
+  expect(pull).toHaveBeenCalledTimes(2);
+});
+
+it.each([undefined, 500])('doubles the delay after status %s, despite edits', async (status) => {
+  const { store, pull, editPet } = await launchSubscriber();
+  disableJitter();
+  pull.mockRejectedValue(new ApiError('Failed', { status }));
+  await store.dispatch(syncNow());
+  for (const delaySeconds of [1, 2, 4, 8, 16, 32, 64, 128, 150, 150]) {
+    pull.mockClear();
+    await editPet(`After ${Date.now()}`);
+    await advanceTimers(delaySeconds * 1000 - 1);
+    expect(pull).not.toHaveBeenCalled();
+    await advanceTimers(1);
+    expect(pull).toHaveBeenCalledOnce();
+  }
+
+  pull.mockRestore();
+  await advanceTimers(MS_PER_HOUR);
+  expect(store.getState().sync.failure).toBeNull();
+  expect(selectPendingCount(store.getState())).toBe(0);
+});
+
+it('waits for Retry-After', async () => {
+  const { store, pull } = await launchSubscriber();
+  pull.mockRejectedValueOnce(new ApiError('Limited', { status: 429, retryAfterMs: 60_000 }));
+  await store.dispatch(syncNow());
+  await advanceTimers(59_999);
+  expect(pull).toHaveBeenCalledOnce();
+  await advanceTimers(1);
+  expect(pull).toHaveBeenCalledTimes(2);
+});
+
+it.each([402, 403])('starts no cycle by itself after status %d', async (status) => {
+  const { store, services, pull, editPet } = await launchSubscriber();
+  pull.mockRejectedValue(new ApiError('Denied', { status }));
+  await store.dispatch(syncNow());
+  await editPet('Queued');
+  services.device.emitForeground();
+  await advanceTimers(MS_PER_DAY);
+  expect(pull).toHaveBeenCalledOnce();
+});
+
+it('does not send a refused row again until it changes', async () => {
+  const { services, push, editPet } = await launchSubscriber();
+  push.mockResolvedValue([{ status: 'invalid', message: 'Refused' }]);
+  await editPet('First');
+  await advanceTimers(MS_PER_HOUR);
+  services.device.emitForeground();
+  await advanceTimers(MS_PER_HOUR);
+  expect(push).toHaveBeenCalledOnce();
+  await editPet('Second');
+  await advanceTimers(MS_PER_HOUR);
+  expect(push).toHaveBeenCalledTimes(2);
+});
+
+it('retries a failed download after a delay', async () => {
+  const { store, services } = await launchSubscriber();
+  disableJitter();
+  const remoteKey = await services.api.uploadPhoto('photo', Uint8Array.of(1));
+  vi.spyOn(services.api, 'downloadPhoto').mockRejectedValueOnce(new ApiError('Timeout'));
+  const download = store.dispatch(ensurePhotoDownloaded({ id: 'photo', remoteKey }));
+  await advanceTimers(999);
+  expect(services.photoStorage.files.size).toBe(0);
+  await advanceTimers(1);
+  expect(await download).toBe(true);
+});
+
+it('checks the entitlement on foreground only when due', async () => {
+  const { services, getStatus } = await launchSubscriber();
+  for (const expectedCount of [0, 1, 1, 2]) {
+    services.clock.epochMs += MS_PER_HOUR / 2;
+    services.device.emitForeground();
+    await advanceTimers(0);
+    expect(getStatus).toHaveBeenCalledTimes(expectedCount);
+  }
+});
+
+it.each([
+  [1, true, false],
+  [3 * MS_PER_DAY - 1, false, true],
+  [3 * MS_PER_DAY, false, false],
+])(
+  '%d ms after a lapse, reachable: %s, is entitled: %s',
+  async (elapsedMs, isReachable, expected) => {
+    const { store, services, getStatus } = await launchSubscriber();
+    const { billing, clock } = services;
+    billing.status = { ...billing.status, active: false, willRenew: false };
+    if (!isReachable) getStatus.mockRejectedValue(new ApiError('Timeout'));
+    clock.epochMs = Date.parse(billing.status.expiresAt) + elapsedMs;
+    store.dispatch(refreshEnvironment());
+    await advanceTimers(0);
+    expect(selectIsSubscriber(store.getState())).toBe(expected);
+  },
+);
+
+it('counts and sends an edit without reading the rows of other shards', async () => {
+  const { store, weights, push } = await launchSubscriber(2000);
+  const [storedRow] = listStoredRows(store.getState(), 'weights');
+  const readRow = vi.spyOn(storedRow, 'row', 'get').mockReturnValue(weights[0]);
+  await store.dispatch(updateRow('weights', weights.at(-1), { valueKg: 5 }));
+  expect(selectPendingCount(store.getState())).toBe(1);
+  await advanceTimers(MS_PER_HOUR);
+  expect(push).toHaveBeenCalledOnce();
+  expect(readRow).not.toHaveBeenCalled();
+});

@@ -1,0 +1,33 @@
+import { selectSession } from '../account/account-selectors';
+import { selectIsSubscriber } from '../pets/pet-selectors';
+import type { RootState } from '../root-reducer';
+import { selectStoredRow } from '../tables/row-selectors';
+import type { Refusal } from './sync-slice';
+
+export type SyncStatus = 'off' | 'idle' | 'syncing' | 'error';
+
+export function selectCanSync(state: RootState): boolean {
+  return (
+    selectSession(state) !== null && state.storage.status === 'ready' && selectIsSubscriber(state)
+  );
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  const { isRunning, failure } = state.sync;
+  if (!selectCanSync(state)) return 'off';
+  if (isRunning) return 'syncing';
+  if (failure === 'denied') return 'off';
+  return failure === null ? 'idle' : 'error';
+}
+
+export function selectIsAutoSyncEnabled(state: RootState): boolean {
+  return selectSyncStatus(state) !== 'off' && state.sync.isConnected;
+}
+
+/** The refusals whose rows have not changed since. Not memoized. */
+export function listRefusals(state: RootState): Refusal[] {
+  return Object.values(state.sync.refusals).filter(
+    (refusal) =>
+      selectStoredRow(state, refusal.table, refusal)?.row.updatedAt === refusal.updatedAt,
+  );
+}

@@ -1,0 +1,29 @@
+import { deriveId } from '@pet-records/domain/derive-id';
+import { EPOCH } from '@pet-records/domain/sync/row-versions';
+
+import { type ApiClient, ApiError } from '../../apps/mobile/src/services/api-client';
+
+/** An account with one device: any code signs in, every push is applied, and no pull has changes. */
+export function createFakeApiClient(): ApiClient {
+  const photoFiles = new Map<string, Uint8Array<ArrayBuffer>>();
+  return {
+    requestCode: () => Promise.resolve(),
+    verifyCode: (email) =>
+      Promise.resolve({ userId: deriveId('user', email), email, token: 'fake-token' }),
+    refreshSession: () => Promise.resolve(),
+    revokeToken: () => Promise.resolve(),
+    deleteAccount: () => Promise.resolve(photoFiles.clear()),
+    pullChanges: () => Promise.resolve({ changes: [], nextCursor: EPOCH, hasMore: false }),
+    pushChanges: (changes) =>
+      Promise.resolve(changes.map(({ table, id }) => ({ table, id, status: 'applied' }))),
+    uploadPhoto(photoId, jpegBytes) {
+      photoFiles.set(photoId, jpegBytes);
+      return Promise.resolve(`fake/${photoId}.jpg`);
+    },
+    downloadPhoto(photoId) {
+      const bytes = photoFiles.get(photoId);
+      if (bytes) return Promise.resolve(bytes);
+      return Promise.reject(new ApiError(`No file for photoId ${photoId}`, { status: 404 }));
+    },
+  };
+}

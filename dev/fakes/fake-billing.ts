@@ -1,0 +1,43 @@
+import { PLANS, type SubscriptionStatus } from '@pet-records/domain/api/billing';
+import { addMonths, getDatePart } from '@pet-records/domain/calendar/calendar-date';
+import { toInstant } from '@pet-records/domain/calendar/time-zone';
+import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
+
+import type { Billing } from '../../apps/mobile/src/services/billing';
+
+const PRICE_CENTS_BY_PLAN = { monthly: 299, sixMonthly: 1499, yearly: 2499 };
+
+export interface FakeBilling extends Billing {
+  /** Assign it to simulate a renewal, a lapse or a purchase on another device. */
+  status: SubscriptionStatus;
+}
+
+/** Every purchase succeeds at once. Managing the subscription cancels or resumes its renewal. */
+export function createFakeBilling(getEpochMs: () => number): FakeBilling {
+  const billing: FakeBilling = {
+    status: { productId: null, expiresAt: null, active: false, willRenew: false },
+    getProducts: () =>
+      Promise.resolve(
+        PLANS.map((plan) => ({
+          productId: plan,
+          priceMinorUnits: PRICE_CENTS_BY_PLAN[plan],
+          currency: 'USD',
+        })),
+      ),
+    getStatus: () => Promise.resolve(billing.status),
+    purchase(plan) {
+      const now = toInstant(getEpochMs());
+      const today = getDatePart(now);
+      const expiresAt = now.replace(today, addMonths(today, MONTH_COUNT_BY_PLAN[plan]));
+      billing.status = { productId: plan, expiresAt, active: true, willRenew: true };
+      return Promise.resolve(billing.status);
+    },
+    restore: () => Promise.resolve(billing.status),
+    openManagement() {
+      const { active, willRenew } = billing.status;
+      billing.status = { ...billing.status, willRenew: active && !willRenew };
+      return Promise.resolve();
+    },
+  };
+  return billing;
+}

@@ -1,0 +1,172 @@
+import { expect, it, vi } from 'vitest';
+
+import { deleteAccount } from '../../apps/mobile/src/store/account/delete-account';
+import { signOut } from '../../apps/mobile/src/store/account/session';
+import {
+  downloadMissingPhotos,
+  ensurePhotoDownloaded,
+} from '../../apps/mobile/src/store/sync/download-photo';
+import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import {
+  buildHousehold,
+  dropRequest,
+  respondWithError,
+  runBeforeRequest,
+  syncInOrder,
+  useSyncServer,
+} from './use-sync-server';
+
+const { server, addDevice, startSyncedPair } = await useSyncServer();
+
+const createJpeg = (marker) => Uint8Array.of(0xff, 0xd8, 0xff, marker);
+const getFiles = (device) => device.services.photoStorage.files;
+const countRequests = (device, prefix) =>
+  device.requests.filter((request) => request.startsWith(prefix)).length;
+
+/** Both devices have the rows. Device A has the files, and has not uploaded them. */
+async function startWithPhotos(photoCount) {
+  const { rows, pet, addPhoto, addEvent } = buildHousehold();
+  const event = addEvent();
+  const photos = Array.from({ length: photoCount }, addPhoto);
+  const pair = await startSyncedPair(rows);
+  photos.forEach(({ id }, index) => getFiles(pair.deviceA).set(id, createJpeg(index)));
+  return { ...pair, pet, event, photos };
+}
+
+it('uploads each file once, and downloads it once when it is needed', async () => {
+  const { user, deviceA, deviceB, photos } = await startWithPhotos(12);
+  await syncInOrder(deviceA, deviceA, deviceB);
+  expect(countRequests(deviceA, 'PUT /media')).toBe(12);
+  expect(deviceA.getPendingCount()).toBe(0);
+  expect(deviceB.getRow('photos', photos[0]).remoteKey).toBe(`${user.userId}/${photos[0].id}.jpg`);
+  expect(getFiles(deviceB).size).toBe(0);
+
+  let activeCount = 0;
+  let maxActiveCount = 0;
+  function countConcurrency(sendRequest) {
+    maxActiveCount = Math.max(maxActiveCount, (activeCount += 1));
+    return sendRequest().finally(() => (activeCount -= 1));
+  }
+  deviceB.interceptRequests('GET /media', countConcurrency, Infinity);
+  const download = (photo) =>
+    deviceB.dispatch(ensurePhotoDownloaded(deviceB.getRow('photos', photo)));
+  expect(await Promise.all([...photos, ...photos].map(download))).not.toContain(false);
+  expect(await download(photos[0])).toBe(true);
+  expect(getFiles(deviceB)).toEqual(getFiles(deviceA));
+  expect(countRequests(deviceB, 'GET /media')).toBe(12);
+  expect(maxActiveCount).toBe(4);
+});
+
+it('uploads the other files while one fails, and retries that one', async () => {
+  const { user, deviceA, photos } = await startWithPhotos(10);
+  deviceA.interceptRequests(`PUT /media/${photos[0].id}`, dropRequest);
+  expect(await deviceA.trySync()).toBe('unreachable');
+  expect(deviceA.getState().sync.pendingPhotoCount).toBe(1);
+  expect((await user.downloadPhoto(photos[9].id)).status).toBe(200);
+
+  await deviceA.sync();
+  expect(deviceA.getState().sync.pendingPhotoCount).toBe(0);
+  expect((await user.downloadPhoto(photos[0].id)).status).toBe(200);
+});
+
+it('reports files that the server refuses, and keeps them', async () => {
+  const { deviceA, photos } = await startWithPhotos(3);
+  getFiles(deviceA).set(photos[0].id, Uint8Array.of(1, 2, 3));
+  deviceA.interceptRequests(`PUT /media/${photos[1].id}`, respondWithError(413, 'quota_exceeded'));
+  await deviceA.sync();
+  const reasons = listRefusals(deviceA.getState()).map(({ id, reason }) => [id, reason]);
+  expect(Object.fromEntries(reasons)).toEqual({
+    [photos[0].id]: 'invalidFile',
+    [photos[1].id]: 'quotaExceeded',
+  });
+  expect(getFiles(deviceA).size).toBe(3);
+});
+
+it('accepts that a photo is deleted elsewhere during its upload', async () => {
+  const { deviceA, deviceB, photos } = await startWithPhotos(1);
+  await deviceB.dispatch(updateRow('photos', photos[0], { deleted: true }));
+  deviceA.interceptRequests('PUT /media', runBeforeRequest(deviceB.sync));
+  await deviceA.sync();
+  expect(deviceA.getRow('photos', photos[0])).toBeUndefined();
+});
+
+it('uploads a photo again that is restored after its tombstone deleted the file', async () => {
+  const { user, deviceA, deviceB, photos } = await startWithPhotos(1);
+  await syncInOrder(deviceA, deviceB);
+  for (const deleted of [true, false]) {
+    await deviceB.dispatch(updateRow('photos', photos[0], { deleted }));
+    await deviceB.sync();
+  }
+  expect((await user.downloadPhoto(photos[0].id)).status).toBe(404);
+
+  await syncInOrder(deviceA, deviceA);
+  expect((await user.downloadPhoto(photos[0].id)).body).toEqual(Buffer.from(createJpeg(0)));
+  expect(countRequests(deviceA, 'PUT /media')).toBe(2);
+});
+
+it('downloads all missing photos with progress, and counts those that remain', async () => {
+  const { deviceA, deviceB, photos } = await startWithPhotos(9);
+  getFiles(deviceA).delete(photos[8].id);
+  await syncInOrder(deviceA, deviceB);
+
+  const sendPortalPage = async () => new Response('<html>');
+  const stopIntercepting = deviceB.interceptRequests('GET /media', sendPortalPage, Infinity);
+  expect(await deviceB.dispatch(downloadMissingPhotos())).toBe(9);
+  expect(countRequests(deviceB, 'GET /media')).toBe(3);
+  stopIntercepting();
+
+  const cancelAfterFirst = (count) => (count > 0 ? Promise.reject(new Error('Cancelled')) : null);
+  await expect(deviceB.dispatch(downloadMissingPhotos(cancelAfterFirst))).rejects.toThrow(
+    'Cancelled',
+  );
+  expect(getFiles(deviceB).size).toBe(3);
+
+  const onProgress = vi.fn();
+  expect(await deviceB.dispatch(downloadMissingPhotos(onProgress))).toBe(1);
+  expect(onProgress.mock.calls).toEqual([0, 1, 2, 3, 4, 5, 6].map((count) => [count, 6]));
+  expect(getFiles(deviceB)).toEqual(getFiles(deviceA));
+});
+
+it('asks before an account change, then copies rows and local files', async () => {
+  const { user, deviceA, photos } = await startWithPhotos(2);
+  await deviceA.sync();
+  getFiles(deviceA).delete(photos[1].id);
+  await deviceA.dispatch(signOut());
+  const otherUser = await server.signInSubscriber();
+
+  const storedEntries = new Map(deviceA.services.storage.entries);
+  const declineChange = vi.fn().mockResolvedValue(false);
+  expect(await deviceA.signIn(otherUser.email, declineChange)).toBe(false);
+  expect(declineChange).toHaveBeenCalledWith({
+    previousEmail: user.email,
+    email: otherUser.email,
+    missingPhotoCount: 1,
+  });
+  expect(deviceA.services.storage.entries).toEqual(storedEntries);
+  expect(await deviceA.services.tokenStorage.read()).toBeNull();
+
+  await deviceA.signIn(otherUser.email);
+  const otherDevice = await addDevice(otherUser);
+  await syncInOrder(deviceA, otherDevice);
+  expect(otherDevice.getRowsById()).toEqual(deviceA.getRowsById());
+  expect(await otherDevice.dispatch(downloadMissingPhotos())).toBe(1);
+  expect(getFiles(otherDevice)).toEqual(getFiles(deviceA));
+});
+
+it('keeps everything local when the account is deleted, and copies it to the next', async () => {
+  const { user, deviceA, deviceB, pet, photos } = await startWithPhotos(1);
+  await deviceA.sync();
+  await deviceA.dispatch(deleteAccount());
+  await deviceB.trySync();
+  for (const device of [deviceA, deviceB]) {
+    expect(device.getState().documents.account.session).toBeNull();
+    expect(device.getRow('pets', pet)).toEqual(pet);
+  }
+
+  const nextUser = await server.signInSubscriber(user.email);
+  await deviceA.signIn(user.email, () => expect.unreachable('No previous account exists'));
+  await deviceA.sync();
+  expect(await nextUser.pullAllChanges()).toHaveLength(Object.keys(deviceA.getRowsById()).length);
+  expect((await nextUser.downloadPhoto(photos[0].id)).status).toBe(200);
+});

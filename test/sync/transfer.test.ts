@@ -1,0 +1,148 @@
+import { expect, it, vi } from 'vitest';
+
+import { enqueueWrite } from '../../apps/mobile/src/store/persistence/write-queue';
+import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
+import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
+import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { buildHousehold, dropRequest, syncInOrder, useSyncServer } from './use-sync-server';
+
+const { server, addDevice, startSyncedPair } = await useSyncServer();
+
+function buildEvents(eventCount, fields) {
+  const { rows, pet, addEvent } = buildHousehold();
+  return { rows, pet, events: Array.from({ length: eventCount }, () => addEvent(fields)) };
+}
+
+/** Rejects the writes for which `shouldFail(key, index)` holds, until the spy is restored. */
+function failWrites({ services: { storage } }, shouldFail) {
+  const { write } = storage;
+  let writeCount = 0;
+  return vi.spyOn(storage, 'write').mockImplementation(async (key, value) => {
+    if (shouldFail(key, writeCount++)) throw new Error('Interrupted');
+    await write(key, value);
+  });
+}
+
+it('pulls each of 2,500 rows with one updatedAt exactly once, across a lost page', async () => {
+  const { rows } = buildEvents(2500, { updatedAt: '2027-01-01T00:00:00.000Z' });
+  const { user, deviceA } = await startSyncedPair(rows);
+  const device = await addDevice(user);
+  const pulledIds = [];
+  async function recordPage(sendRequest) {
+    const page = await (await sendRequest()).json();
+    pulledIds.push(...page.changes.map(({ id }) => id));
+    return Response.json(page);
+  }
+  device.interceptRequests('GET /sync/pull', recordPage);
+  device.interceptRequests('GET /sync/pull', dropRequest);
+  device.interceptRequests('GET /sync/pull', recordPage, Infinity);
+
+  expect(await device.trySync()).toBe('unreachable');
+  await device.restart();
+  await syncInOrder(device, device);
+  expect(pulledIds.sort()).toEqual(rows.map(({ row }) => row.id).sort());
+  expect(device.getRowsById()).toEqual(deviceA.getRowsById());
+});
+
+it('splits a push that exceeds the byte limit', async () => {
+  const { rows, events } = buildEvents(300, { details: '猫'.repeat(10_000) });
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  expect(deviceA.getPendingCount()).toBe(0);
+  expect(events.map((event) => deviceB.getRow('events', event))).toEqual(events);
+});
+
+it('rewrites no shard when a pull returns only its own pushes', async () => {
+  const { deviceA } = await startSyncedPair(buildEvents(50).rows);
+  const write = vi.spyOn(deviceA.services.storage, 'write');
+  await deviceA.sync();
+  expect(new Set(write.mock.calls.map(([key]) => key))).toEqual(new Set(['documents/account']));
+});
+
+it.each([
+  ['fails', (index, failingIndex) => index === failingIndex],
+  ['ends the process', (index, failingIndex) => index >= failingIndex],
+])('completes a pull after any one of its writes %s', async (_description, shouldFail) => {
+  const { rows, pet, events } = buildEvents(20);
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  // The longer texts split the shard that also holds the unsent edit of device B.
+  for (const event of events) {
+    await deviceA.dispatch(updateRow('events', event, { details: 'x'.repeat(9000) }));
+  }
+  await deviceA.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
+  await deviceA.sync();
+  await deviceB.dispatch(updateRow('events', events[19], { cost: 7 }));
+  deviceB.interceptRequests('POST /sync/push', dropRequest, Infinity);
+  // The entitlement check at launch would add a write at an arbitrary moment.
+  deviceB.interceptRequests('GET /billing', dropRequest, Infinity);
+  const { entries } = deviceB.services.storage;
+  const initialEntries = [...entries];
+
+  let failingIndex = 0;
+  for (let failure = 'storage'; failure === 'storage'; failingIndex += 1) {
+    entries.clear();
+    for (const [key, value] of initialEntries) entries.set(key, value);
+    await deviceB.restart();
+    const write = failWrites(deviceB, (_key, index) => shouldFail(index, failingIndex));
+    failure = await deviceB.trySync();
+    write.mockRestore();
+
+    await deviceB.restart();
+    await deviceB.trySync();
+    const { [events[19].id]: editedEvent, ...otherRows } = deviceB.getRowsById();
+    expect(editedEvent).toMatchObject({ cost: 7, details: 'x'.repeat(9000) });
+    expect(deviceA.getRowsById()).toMatchObject(otherRows);
+    expect(listStoredRows(deviceB.getState(), 'events')).toHaveLength(20);
+    expect(deviceB.getPendingCount()).toBe(1);
+  }
+  expect(failingIndex).toBeGreaterThan(8);
+});
+
+it('completes an interrupted cascade after the tombstone of its pet was acknowledged', async () => {
+  const { rows, pet, events } = buildEvents(1);
+  const { deviceA } = await startSyncedPair(rows);
+  const write = failWrites(deviceA, (key) => key.startsWith('rows/events/'));
+  await deviceA.dispatch(deletePet(pet.id));
+  write.mockRestore();
+  await deviceA.sync();
+  await deviceA.restart();
+  expect(deviceA.getRowsById()[events[0].id].deleted).toBe(true);
+});
+
+it('reports a row that the server calls invalid, and syncs the others', async () => {
+  const { rows, events } = buildEvents(2);
+  const user = await server.signInSubscriber();
+  const device = await addDevice(user, { rows });
+  const row = { ...events[0], cost: -1 };
+  await device.dispatch(enqueueWrite(({ writeRows }) => writeRows([{ table: 'events', row }])));
+  await device.sync();
+  expect(listRefusals(device.getState())).toMatchObject([
+    { id: row.id, reason: 'invalidRow', message: expect.stringContaining('cost') },
+  ]);
+  expect(device.getPendingCount()).toBe(1);
+  expect(await user.pullAllChanges()).toHaveLength(rows.length - 1);
+
+  await device.dispatch(updateRow('events', row, { cost: 1 }));
+  expect(listRefusals(device.getState())).toEqual([]);
+  await device.sync();
+  expect(await user.pullAllChanges()).toHaveLength(rows.length);
+});
+
+it('keeps unknown keys of a pulled row, and pulls an invalid row again', async () => {
+  const { rows, pet, events } = buildEvents(1);
+  const { user } = await startSyncedPair(rows);
+  const device = await addDevice(user);
+  device.interceptRequests('GET /sync/pull', async (sendRequest) => {
+    const page = await (await sendRequest()).json();
+    page.changes.find(({ id }) => id === pet.id).row.colour = 'Tabby';
+    page.changes.find(({ id }) => id === events[0].id).row.date = 'sometime';
+    return Response.json(page);
+  });
+  expect(await device.trySync()).toBe('outdated');
+  expect(device.getRow('events', events[0])).toBeUndefined();
+
+  await device.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
+  await device.sync();
+  expect(device.getRow('pets', pet)).toMatchObject({ name: 'Renamed', colour: 'Tabby' });
+  expect(device.getRow('events', events[0])).toEqual(events[0]);
+});

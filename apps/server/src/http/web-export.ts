@@ -27,9 +27,9 @@ export async function registerWebExport(
 
   server.setNotFoundHandler(({ method, url, headers }, reply) => {
     if (directory !== null && ['GET', 'HEAD'].includes(method) && !API_PATH_PATTERN.test(url)) {
-      if (APP_PATH_PATTERN.test(url)) return reply.sendFile('index.html');
-      // A browser gets the app for any other path too, and the app's router decides what to show.
-      if (headers.accept?.includes('text/html')) return reply.sendFile('index.html');
+      // A browser gets the app for an unknown path too, and the app's router decides what to show.
+      const isPageRequest = APP_PATH_PATTERN.test(url) || headers.accept?.includes('text/html');
+      if (isPageRequest) return reply.sendFile('index.html');
     }
     throw new ApiError('not_found', `No route matches this ${method} request.`);
   });

@@ -38,7 +38,7 @@ const SCHEDULED_RECORD_TYPES = {
   reminderOffsetMin: 'integer',
 } as const;
 
-/** A field that is added to a row schema does not compile until it is here and needs a migration. */
+/** A new field in a row schema is a type error until it is listed here. It also needs a migration. */
 const FIELD_TYPES: { [Table in TableName]: Record<keyof RowFields<Table>, ColumnType> } = {
   lookupItems: { kind: 'text', label: 'text', sortIndex: 'bigint' },
   pets: {

@@ -12,6 +12,7 @@ import { selectNow, selectToday } from '../../store/environment/environment-slic
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
 
 function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {
   const { start, typeId, details, location } = appointment;
@@ -44,7 +45,7 @@ export const appointmentsTab = createRecordTab({
   table: 'appointments',
   label: 'Appointments',
   addLabel: 'Add appointment',
-  Summary: ReminderBanner,
+  Summary: () => <ReminderBanner style={{ marginBottom: SPACING.md }} />,
   emptyState: (
     <EmptyTab
       icon={CalendarDays}

@@ -20,7 +20,6 @@ import {
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
-import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';
@@ -58,7 +57,8 @@ function ReminderStatus(): ReactNode {
   }
 
   return (
-    <VStack gap="md">
+    <ScrollContent gap="md">
+      <ReminderBanner />
       <CardRows>
         <ListRow
           title="Notifications"
@@ -111,7 +111,7 @@ function ReminderStatus(): ReactNode {
           </CardRows>
         </View>
       )}
-    </VStack>
+    </ScrollContent>
   );
 }
 
@@ -122,14 +122,7 @@ export function ReminderStatusScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title="Reminders" onBack={goBack} />
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <ScrollContent>
-          <ReminderBanner />
-          <ReminderStatus />
-        </ScrollContent>
-      )}
+      {isLoading ? <LoadingState /> : <ReminderStatus />}
     </Screen>
   );
 }

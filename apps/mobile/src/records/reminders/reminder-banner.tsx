@@ -1,7 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -13,7 +13,6 @@ import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
-import { SPACING } from '../../ui/tokens';
 import { useServices } from '../services-context';
 import { useSystemRequest } from './use-system-request';
 
@@ -87,15 +86,13 @@ function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
 }
 
 /** Names what keeps reminders from arriving on time, if anything, with the action that fixes it. */
-export function ReminderBanner(): ReactNode {
+export function ReminderBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const hasExactAlarmSetting = useServices().notifications.openExactAlarmSettings !== undefined;
   const problem = useAppSelector((state) => selectProblem(state, hasExactAlarmSetting));
   if (problem === null) return null;
   return (
-    <View style={styles.container}>
+    <View style={style}>
       <ProblemBanner problem={problem} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ container: { marginBottom: SPACING.md } });

@@ -1,8 +1,9 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import { formatPetAge, formatPetSex } from '@pet-records/domain/pets/profile-text';
+import { formatPetAge, SEX_LABELS } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/schemas/tables';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PetAvatar } from '../../records/pet-avatar';
 import { useRunCommand } from '../../records/use-command';
@@ -14,6 +15,7 @@ import { Banner } from '../../ui/banner';
 import { CardRows } from '../../ui/card';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
 import { PetSummary } from './pet-summary';
 import { ProfileDetailsRow, useProfileDetails } from './profile-details';
 
@@ -28,7 +30,11 @@ function PetIdentity({ pet }: { pet: Pet }): ReactNode {
           {pet.name}
         </Text>
         <Text variant="caption" color="textMuted">
-          {joinParts(pet.breed ?? speciesLabel, formatPetSex(pet), formatPetAge(pet, today))}
+          {joinParts(
+            pet.breed ?? speciesLabel,
+            pet.sex !== 'unknown' && SEX_LABELS[pet.sex],
+            formatPetAge(pet, today),
+          )}
         </Text>
         {pet.microchip !== null && (
           <Text variant="caption" color="textMuted" selectable>
@@ -45,7 +51,7 @@ export function PetHeader({ pet }: { pet: Pet }): ReactNode {
   const runCommand = useRunCommand();
   const details = useProfileDetails(pet);
   return (
-    <VStack gap="md">
+    <VStack gap="md" style={styles.header}>
       <PetIdentity pet={pet} />
       {pet.archivedOn !== null && (
         <Banner
@@ -63,3 +69,5 @@ export function PetHeader({ pet }: { pet: Pet }): ReactNode {
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.xs } });

@@ -1,4 +1,5 @@
 import { getLookupLabel } from '@pet-records/domain/lookups/labels';
+import { formatPetSex } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/schemas/tables';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
@@ -25,6 +26,7 @@ export function useProfileDetails(pet: Pet): ProfileDetail[] {
   return Object.entries({
     // The header shows the breed in place of the species.
     Species: pet.breed && getLookupLabel(lookupIndex, pet.speciesId),
+    Sex: formatPetSex(pet),
     'Date of birth': pet.birthDate && formatDate(pet.birthDate) + birthDateSuffix,
     Group: pet.groupId && getLookupLabel(lookupIndex, pet.groupId),
     'Vet contact': pet.vetContact,

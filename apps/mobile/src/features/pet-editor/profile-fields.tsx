@@ -88,7 +88,7 @@ export function CareFields({
         control={control}
         name="medicalAlerts"
         label="Medical alerts"
-        hint="Conditions and allergies. Shown at the top of the profile."
+        hint="Conditions and allergies. Shown under the name."
         autoFocus={!isInitiallyExpanded}
         multiline
       />

@@ -4,7 +4,7 @@ import { useIsWideLayout } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
 export const CARD_GAP = SPACING.md;
-export const MIN_CARD_HEIGHT = 96;
+export const MIN_CARD_HEIGHT = 98;
 const THREE_COLUMN_MIN_WIDTH = 1240;
 
 interface GridLayout {

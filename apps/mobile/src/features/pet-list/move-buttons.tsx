@@ -9,6 +9,7 @@ import { useRunCommand } from '../../records/use-command';
 import { movePet } from '../../store/pets/move-pet';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';
+import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const DIRECTIONS = [
@@ -38,7 +39,7 @@ export function MoveButtons({ pet, pets }: { pet: Pet; pets: readonly Pet[] }): 
   }
 
   return (
-    <VStack>
+    <VStack style={styles.column}>
       {DIRECTIONS.map(({ label, icon, offset }) => {
         const isEnabled = pets[index + offset] !== undefined;
         return (
@@ -57,4 +58,7 @@ export function MoveButtons({ pet, pets }: { pet: Pet; pets: readonly Pet[] }): 
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  column: { marginLeft: -SPACING.sm },
+  button: { alignItems: 'center' },
+});

@@ -60,7 +60,7 @@ export const PetCard = memo(function PetCard({ pet, onOpen, trailing }: PetCardP
   return (
     <HStack style={styles.card}>
       <Touchable onPress={() => onOpen(pet.id)} style={[layoutStyles.row, styles.target]}>
-        <PetAvatar pet={pet} size={64} />
+        <PetAvatar pet={pet} size={60} />
         <VStack gap="xs" style={layoutStyles.fill}>
           <VStack>
             <Text variant="heading" numberOfLines={2} testID="pet-card-name">
@@ -96,8 +96,8 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     alignSelf: 'stretch',
     gap: SPACING.md,
-    paddingVertical: SPACING.lg,
-    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
   },
-  chevron: { marginLeft: -SPACING.sm, marginRight: SPACING.md },
+  chevron: { marginLeft: -SPACING.sm, marginRight: SPACING.sm },
 }));

@@ -1,10 +1,10 @@
 import type { PetSection } from '@pet-records/domain/pets/pet-groups';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useRef, useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { layoutStyles } from '../../ui/layout';
+import { scrollContentStyle } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
 import { useGridLayout } from './grid-layout';
 import type { PetGridProps } from './pet-grid';
@@ -28,6 +28,8 @@ export function SortablePetGrid({ sections, header, footer }: PetGridProps): Rea
   const { columnCount, viewportRowCount, contentStyle } = useGridLayout();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [batchCount, setBatchCount] = useState(1);
+  // The content grows only after a batch is measured. Until then, no further batch is requested.
+  const extendedHeightRef = useRef(0);
   // The extra row guarantees that a partial list overflows, and so can be scrolled.
   const cardCount = batchCount * (viewportRowCount + 1) * columnCount;
   const isComplete = cardCount >= sections.reduce((sum, { pets }) => sum + pets.length, 0);
@@ -38,7 +40,9 @@ export function SortablePetGrid({ sections, header, footer }: PetGridProps): Rea
     layoutMeasurement,
   }: NativeScrollEvent): void {
     const isNearEnd = contentSize.height - contentOffset.y < 3 * layoutMeasurement.height;
-    if (isNearEnd && !isComplete) setBatchCount(batchCount + 1);
+    if (isComplete || !isNearEnd || contentSize.height === extendedHeightRef.current) return;
+    extendedHeightRef.current = contentSize.height;
+    setBatchCount(batchCount + 1);
   }
 
   return (
@@ -46,7 +50,7 @@ export function SortablePetGrid({ sections, header, footer }: PetGridProps): Rea
       <Animated.ScrollView
         ref={scrollViewRef}
         onScroll={({ nativeEvent }) => mountNextBatch(nativeEvent)}
-        contentContainerStyle={[layoutStyles.content, { paddingBottom: 96 }, contentStyle]}
+        contentContainerStyle={[scrollContentStyle, contentStyle]}
       >
         {header}
         {listMountedSections(sections, cardCount).map(({ id, label, pets, mountedCount }) => (

@@ -1,7 +1,8 @@
 import type { Pet } from '@pet-records/domain/schemas/tables';
-import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { compareBySortIndex } from '@pet-records/domain/sort-index';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import { openPet } from '../../records/navigation';
 import { useRunCommand } from '../../records/use-command';
@@ -17,6 +18,32 @@ interface SortableSectionProps {
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
 }
 
+/**
+ * The first `mountedCount` of `pets`. New data resets the grid's order, so data that changes during
+ * a drag is put in `dragOrder`. A change of `dragOrder` alone keeps the result's identity.
+ */
+function useMountedPets(
+  pets: readonly Pet[],
+  mountedCount: number,
+  dragOrder: Record<string, number>,
+): Pet[] {
+  const [snapshot, setSnapshot] = useState({
+    pets,
+    mountedCount,
+    data: pets.slice(0, mountedCount),
+  });
+  if (snapshot.pets !== pets || snapshot.mountedCount !== mountedCount) {
+    const getIndex = (pet: Pet): number => dragOrder[pet.id] ?? mountedCount;
+    const data = pets
+      .slice(0, mountedCount)
+      .sort(
+        (first, second) => getIndex(first) - getIndex(second) || compareBySortIndex(first, second),
+      );
+    setSnapshot({ pets, mountedCount, data });
+  }
+  return snapshot.data;
+}
+
 export function SortableSection({
   pets,
   mountedCount,
@@ -24,7 +51,8 @@ export function SortableSection({
   scrollViewRef,
 }: SortableSectionProps): ReactNode {
   const runCommand = useRunCommand();
-  const mountedPets = useMemo(() => pets.slice(0, mountedCount), [pets, mountedCount]);
+  const [dragOrder, setDragOrder] = useState<Record<string, number>>({});
+  const mountedPets = useMountedPets(pets, mountedCount, dragOrder);
   // The grid keeps a dropped order by itself, so a failed write must remount it.
   const [failureCount, setFailureCount] = useState(0);
   // In a browser, releasing a drag also presses the card.
@@ -43,11 +71,14 @@ export function SortableSection({
     [pets],
   );
 
-  function saveMove({ fromIndex, toIndex }: { fromIndex: number; toIndex: number }): void {
+  function saveMove({ key, toIndex }: SortableGridDragEndParams<Pet>): void {
+    setDragOrder({});
+    const fromIndex = pets.findIndex((pet) => pet.id === key);
     const move = createMove(pets, fromIndex, toIndex);
     if (!move) return;
     runCommand((dispatch) =>
       dispatch(movePet(move)).catch((error: unknown) => {
+        isDraggingRef.current = false;
         setFailureCount((count) => count + 1);
         throw error;
       }),
@@ -73,6 +104,7 @@ export function SortableSection({
       onDragStart={() => {
         isDraggingRef.current = true;
       }}
+      onOrderChange={({ keyToIndex }) => setDragOrder(keyToIndex)}
       onDragEnd={saveMove}
       onActiveItemDropped={() => {
         isDraggingRef.current = false;

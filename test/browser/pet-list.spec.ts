@@ -121,3 +121,15 @@ test.describe('on a desktop', () => {
     await expectCardOrder(page, ['Miso', 'Biscuit', 'Pip', 'Clover']);
   });
 });
+
+test('pet editor: a future date of birth is refused, and the input is kept', async ({ page }) => {
+  await openApp(page, { path: '/pets/new' });
+  await fillFields(page, { Name: 'Pip', 'Date of birth': '2027-01-08' });
+  await chooseOption(page, 'Species', 'Bird');
+  await pressControl(page, 'Save');
+  await expect(getVisibleText(page, 'The date of birth can’t be in the future.')).toBeVisible();
+  await fillFields(page, { 'Date of birth': '2024-11-01' });
+  await pressControl(page, 'Estimated date', 'checkbox');
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Pip Bird · about 2 years' })).toBeVisible();
+});

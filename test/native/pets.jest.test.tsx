@@ -1,0 +1,128 @@
+import { screen } from 'expo-router/testing-library';
+
+import {
+  selectPet,
+  selectPetRecords,
+  selectPets,
+} from '../../apps/mobile/src/store/pets/pet-selectors';
+import { createSampleHousehold } from '../../dev/sample-data/sample-household';
+import { createSeededStorage } from '../../dev/sample-data/seeded-storage';
+import { enterText, pressControl, renderApp } from './support/render-app';
+
+const { rows, pets } = createSampleHousehold('2027-01-07T09:00');
+
+function listCardNames() {
+  return screen.queryAllByTestId('pet-card-name').map(({ props }) => props.children);
+}
+
+it('adds a pet with an avatar when the camera is denied, then gives it a photo', async () => {
+  const { store, services } = await renderApp();
+  services.photoPicker.hasCameraPermission = false;
+  await pressControl('Add pet');
+  await pressControl('Save');
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a species.')).toBeOnTheScreen();
+
+  await enterText('Name', ' Clover ');
+  await pressControl(/^Species: /);
+  await pressControl('Hamster', 'radio');
+  await pressControl('Take photo');
+  expect(screen.getByText(/isn’t allowed to use the camera/)).toBeOnTheScreen();
+  await pressControl('squirrel avatar', 'radio');
+  await pressControl('Alerts, vet and care');
+  await enterText('Medical alerts', 'No nuts');
+  await pressControl('Save');
+  expect(selectPets(store.getState())).toMatchObject([
+    { name: 'Clover', avatar: 'squirrel', medicalAlerts: 'No nuts', breed: null, photoId: null },
+  ]);
+
+  await pressControl(/^Clover/);
+  await pressControl('Edit pet');
+  await pressControl('Choose photo');
+  await pressControl('Save');
+  const [pet] = selectPets(store.getState());
+  expect(selectPetRecords(store.getState(), pet).photos).toMatchObject([{ id: pet.photoId }]);
+  expect(pet).not.toHaveProperty('photo');
+});
+
+it('shows urgent items, and moves a pet under a filter without reordering hidden pets', async () => {
+  await renderApp({ rows });
+  expect(screen.getByText('Flea treatment overdue')).toBeOnTheScreen();
+  expect(screen.getByText('Nail trim in 12 days')).toBeOnTheScreen();
+  await pressControl(/^Sort by/);
+  await pressControl('Custom', 'radio');
+  await pressControl('Indoor', 'radio');
+  expect(screen.getByTestId('sortable-pet-grid')).toBeOnTheScreen();
+  await pressControl('Move down: Miso');
+  expect(listCardNames()).toEqual(['Pip', 'Miso']);
+  await pressControl('All', 'radio');
+  expect(listCardNames()).toEqual(['Biscuit', 'Pip', 'Miso', 'Clover']);
+});
+
+it('reports an unreadable shard above the pets', async () => {
+  const storage = createSeededStorage(rows);
+  await storage.open();
+  storage.entries.set(
+    [...storage.entries.keys()].find((key) => key.includes('events')),
+    '{"rows":[',
+  );
+  await renderApp({ storage });
+  expect(screen.getByText(/^Some saved records couldn’t be read/)).toBeOnTheScreen();
+  expect(listCardNames()).toHaveLength(4);
+});
+
+it('summarizes a pet, and shows its care notes outside the editor', async () => {
+  await renderApp({ rows, url: `/pets/${pets.miso.id}` });
+  expect(screen.getByText('Siamese · Female · 11 years 4 months')).toBeOnTheScreen();
+  expect(screen.getByText(pets.miso.medicalAlerts)).toBeOnTheScreen();
+  for (const [statistic, tab] of [
+    [/^Weight ?\d/, 'Weights'],
+    [/^Next due ?8:00 PM/, 'Health'],
+    [/^12 months ?\$705/, 'Costs'],
+  ]) {
+    await pressControl(statistic);
+    expect(screen.getByRole('tab', { name: tab })).toBeSelected();
+  }
+  await pressControl('Profile and care notes');
+  expect(screen.getByText(pets.miso.careInstructions)).toBeOnTheScreen();
+  expect(screen.getByText('Spayed female')).toBeOnTheScreen();
+});
+
+it('archives a pet together with unsaved notes, and brings it back', async () => {
+  const { store } = await renderApp({ rows, url: `/pets/${pets.pip.id}/edit` });
+  await enterText('Notes', 'Lives with Sam now');
+  await pressControl('Archive');
+  await pressControl('Move to archive');
+  expect(listCardNames()).toEqual(['Miso', 'Biscuit', 'Clover']);
+  expect(selectPet(store.getState(), pets.pip.id)).toMatchObject({
+    archivedOn: '2027-01-07',
+    notes: 'Lives with Sam now',
+  });
+  await pressControl('Archive (1)');
+  await pressControl('Bring back Pip');
+  expect(screen.getByText('No one in the archive')).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(listCardNames()).toContain('Pip');
+});
+
+it('counts the records that a delete removes, then removes them', async () => {
+  const { store } = await renderApp({ rows, url: `/pets/${pets.pip.id}` });
+  await pressControl('Edit pet');
+  await pressControl('Delete');
+  expect(
+    screen.getByText(/the profile, 1 event, 1 appointment, 1 training entry and 5 weights/),
+  ).toBeOnTheScreen();
+  await pressControl('Delete for good');
+  expect(listCardNames()).toEqual(['Miso', 'Biscuit', 'Clover']);
+  expect(selectPetRecords(store.getState(), pets.pip).weights).toEqual([]);
+});
+
+it('opens a search result, and drops it once it is deleted', async () => {
+  await renderApp({ rows });
+  await pressControl('Search');
+  await enterText('Search pets and records', 'KENNELS');
+  await pressControl(/^Ten nights at Hilltop Kennels/);
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('Ten nights at Hilltop Kennels');
+  await pressControl('Delete');
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+});

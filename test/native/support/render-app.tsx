@@ -11,6 +11,8 @@ const ROUTE_DIRECTORY = path.resolve(__dirname, '../../../apps/mobile/src/app');
 export async function renderApp({ url = '/', ...storeOptions } = {}) {
   jest.useFakeTimers();
   const { store, services } = await launchStore(storeOptions);
+  // `renderRouter` resets the fake timers, which would discard those set at launch.
+  await jest.advanceTimersByTimeAsync(100);
   renderRouter(ROUTE_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => (

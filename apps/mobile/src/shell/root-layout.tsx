@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
+import { InterruptedPickRedirect } from '../features/photos/interrupted-pick-redirect';
 import { ReminderEffects } from '../features/reminders/reminder-effects';
 import { startMinuteTimer } from '../store/environment/track-environment';
 import { useAppDispatch } from '../store/hooks';
@@ -27,6 +28,7 @@ export function RootLayout(): ReactNode {
         <StorageGate>
           <Stack screenOptions={{ headerShown: false }} />
           <ReminderEffects />
+          <InterruptedPickRedirect />
         </StorageGate>
       </OverlayProviders>
     </ThemeProvider>

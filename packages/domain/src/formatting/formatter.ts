@@ -10,7 +10,12 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import type { ClockFormat, DisplaySettings } from '../schemas/settings';
-import { chooseDisplayUnit, fromKilograms, type MassUnit } from '../weights/units';
+import {
+  chooseDecimalCount,
+  chooseDisplayUnit,
+  fromKilograms,
+  type MassUnit,
+} from '../weights/units';
 import { getLocaleConventions } from './locale-conventions';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -95,7 +100,7 @@ export function createFormatter(options: FormatOptions): Formatter {
       return isCurrencyLast ? `${amount} ${currency}` : currencyPrefix + amount;
     },
     formatWeight(valueKg, unit = chooseDisplayUnit(valueKg, weightUnit)) {
-      const decimalCount = fromKilograms(valueKg, unit, 2) >= 10 ? 1 : 2;
+      const decimalCount = chooseDecimalCount(valueKg, unit);
       const roundedValue = fromKilograms(valueKg, unit, decimalCount);
       // Grams omit trailing zeros: a kitchen scale reads 35 g, not 35.0 g.
       return `${formatNumber(roundedValue, unit === 'g' ? undefined : decimalCount)} ${unit}`;

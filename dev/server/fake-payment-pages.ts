@@ -1,9 +1,8 @@
 import formBody from '@fastify/formbody';
-import type { Plan } from '@pet-records/domain/api/billing';
+import { type Plan, PLAN_LABELS } from '@pet-records/domain/api/billing';
 import type { Clock } from '@pet-records/server/clock';
 import { parseInput } from '@pet-records/server/http/api-error';
 import { html, sendPage } from '@pet-records/server/http/page';
-import { PLAN_LABELS } from '@pet-records/server/modules/billing/subscription-page';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 

@@ -1,12 +1,11 @@
 import type { Plan } from '@pet-records/domain/api/billing';
+import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
 import type {
   CheckoutOptions,
   ProviderSubscription,
 } from '@pet-records/server/modules/billing/payment-provider';
 
 import { queryOnce } from './databases';
-
-const MONTH_COUNT_BY_PLAN: Record<Plan, number> = { monthly: 1, sixMonthly: 6, yearly: 12 };
 
 /** The lock serializes instances that start at the same time. */
 const CREATE_TABLES_SQL = `

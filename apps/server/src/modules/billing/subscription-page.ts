@@ -1,14 +1,8 @@
-import type { Plan, SubscriptionStatus } from '@pet-records/domain/api/billing';
+import { PLAN_LABELS, type SubscriptionStatus } from '@pet-records/domain/api/billing';
 
 import { type Html, html } from '../../http/page';
 
 export const SUBSCRIPTION_ACTIONS = ['cancel', 'resume', 'change-payment-method'] as const;
-
-export const PLAN_LABELS: Record<Plan, string> = {
-  monthly: 'Monthly',
-  sixMonthly: 'Every 6 months',
-  yearly: 'Yearly',
-};
 
 const utcDateFormat = new Intl.DateTimeFormat('en-US', { dateStyle: 'long', timeZone: 'UTC' });
 

@@ -8,22 +8,6 @@ const BLOCK_BYTE_COUNT = 2048;
 /** chardet ranks UTF-8 below Windows-1252 in English text with fewer than 4 non-ASCII characters. */
 const BLOCK_REPEAT_COUNT = 4;
 
-/** The encodings that the preview offers, by WHATWG name. Detection can return others too. */
-export const CSV_ENCODINGS = [
-  { encoding: 'utf-8', label: 'Unicode (UTF-8)' },
-  { encoding: 'utf-16le', label: 'Unicode (UTF-16)' },
-  { encoding: 'windows-1252', label: 'Western (Windows)' },
-  { encoding: 'macintosh', label: 'Western (Mac)' },
-  { encoding: 'windows-1250', label: 'Central European' },
-  { encoding: 'windows-1251', label: 'Cyrillic' },
-  { encoding: 'windows-1253', label: 'Greek' },
-  { encoding: 'windows-1254', label: 'Turkish' },
-  { encoding: 'shift_jis', label: 'Japanese' },
-  { encoding: 'gb18030', label: 'Simplified Chinese' },
-  { encoding: 'big5', label: 'Traditional Chinese' },
-  { encoding: 'euc-kr', label: 'Korean' },
-] as const;
-
 /** ZIP (.xlsx, .ods, .numbers) and OLE (.xls). */
 const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xD0\xCF\x11\xE0'];
 const DOCUMENT_SIGNATURES = ['%PDF', '{\\rt', '\x89PNG', '\xFF\xD8\xFF'];

@@ -1,3 +1,4 @@
+import { type IncrementalTask, visitIncrementally } from '../incremental-task';
 import { type LookupIndex, normalizeLabel } from '../lookups/labels';
 import type { Row } from '../schemas/tables';
 import type { ImportTableName } from './columns';
@@ -30,11 +31,11 @@ function getTypeLabel(row: ComparableRow, lookupIndex: LookupIndex): string {
  * `petId`. Each existing row matches once, so two equal purchases on one day both import, and both
  * are skipped the next time.
  */
-export function createDuplicateMatcher(
+export function* createDuplicateMatcher(
   table: ImportTableName,
   existingRows: readonly Row<ImportTableName>[],
   lookupIndex: LookupIndex,
-): (row: ImportedRow, petId?: string) => boolean {
+): IncrementalTask<(row: ImportedRow, petId?: string) => boolean> {
   const fields: readonly string[] = IDENTITY_FIELDS[table];
 
   // The schemas exclude U+0000 from text, so it is a safe separator.
@@ -45,10 +46,10 @@ export function createDuplicateMatcher(
   }
 
   const unmatchedCounts = new Map<string, number>();
-  for (const row of existingRows) {
+  yield* visitIncrementally(existingRows, (row) => {
     const key = getKey(row, 'petId' in row ? row.petId : undefined);
     unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1);
-  }
+  });
   return (row, petId) => {
     if (unmatchedCounts.size === 0) return false;
     const key = getKey(row, petId);

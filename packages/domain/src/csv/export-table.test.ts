@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { buildHousehold } from '../../../../test/fixtures/household-rows';
 import { addDays } from '../calendar/calendar-date';
 import { REPEATS } from '../calendar/recurrence';
+import { runToCompletion } from '../incremental-task';
 import { SEXES } from '../schemas/table-fields';
 import { IMPORT_TABLE_NAMES } from './columns';
 import { decodeCsv } from './decode';
@@ -126,14 +127,16 @@ describe('exportCsvTable', () => {
             locale: exportLocale,
             weightUnit,
           });
-          const sheet = readCsvSheet(decodeCsv(new TextEncoder().encode(file)).text);
-          const parsed = parseCsvRows(sheet, { table, locale: importLocale });
+          const sheet = runToCompletion(
+            readCsvSheet(decodeCsv(new TextEncoder().encode(file)).text),
+          );
+          const parsed = runToCompletion(parseCsvRows(sheet, { table, locale: importLocale }));
 
           const labels = table === 'pets' ? { species: name, group: name } : { pet: name };
           expect(parsed.errors).toEqual([]);
           for (const row of rows)
             expect(parsed.rows).toContainEqual(expect.objectContaining({ ...row, ...labels }));
-          expect(planCsvImport(parsed, household, {})).toMatchObject({
+          expect(runToCompletion(planCsvImport(parsed, household, {}))).toMatchObject({
             rows: [],
             errors: [],
             duplicateCount: rows.length,

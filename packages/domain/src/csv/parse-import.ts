@@ -1,3 +1,4 @@
+import { runToCompletion } from '../incremental-task';
 import type { ImportTableName } from './columns';
 import { decodeCsv } from './decode';
 import { toCsvError } from './errors';
@@ -12,7 +13,8 @@ export function parseCsvImport<Table extends ImportTableName>(
 ): Pick<ParsedCsv<Table>, 'rows' | 'errors'> {
   try {
     const { text } = decodeCsv(bytes, options.encoding);
-    const { rows, errors } = parseCsvRows(readCsvSheet(text), options);
+    const sheet = runToCompletion(readCsvSheet(text));
+    const { rows, errors } = runToCompletion(parseCsvRows(sheet, options));
     return { rows, errors };
   } catch (error) {
     return { rows: [], errors: [toCsvError(error, null)] };

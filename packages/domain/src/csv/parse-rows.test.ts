@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { runToCompletion } from '../incremental-task';
 import { parseCsvRows } from './parse-rows';
 import { readCsvSheet } from './read-sheet';
 
@@ -17,7 +18,8 @@ function parseRecords(table, records, { delimiter = '\t', ...options } = {}) {
   const lines = [Object.keys(rows[0]), ...rows.map(Object.values)].map((cells) =>
     cells.join(delimiter),
   );
-  return parseCsvRows(readCsvSheet(lines.join('\n')), { table, locale: 'en-US', ...options });
+  const sheet = runToCompletion(readCsvSheet(lines.join('\n')));
+  return runToCompletion(parseCsvRows(sheet, { table, locale: 'en-US', ...options }));
 }
 
 const parseColumn = (table, header, cells, options) =>

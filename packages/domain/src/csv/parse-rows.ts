@@ -1,4 +1,5 @@
 import { formatList } from '../formatting/text';
+import { type IncrementalTask, visitIncrementally } from '../incremental-task';
 import { suggestColumnMapping } from './column-mapping';
 import { CSV_HEADERS, type ImportTableName, REQUIRED_CSV_FIELDS } from './columns';
 import { type CsvQuestion, toCsvError } from './errors';
@@ -7,10 +8,10 @@ import type { CsvSheet } from './read-sheet';
 import { ROW_READER_FACTORIES } from './row-readers';
 
 /** Validates every row. The result is incomplete for as long as an error has a `question`. */
-export function parseCsvRows<Table extends ImportTableName>(
+export function* parseCsvRows<Table extends ImportTableName>(
   sheet: CsvSheet,
   options: CsvParseOptions<Table>,
-): ParsedCsv<Table> {
+): IncrementalTask<ParsedCsv<Table>> {
   const { table, mapping = suggestColumnMapping(sheet.headers, table) } = options;
   const result: ParsedCsv<Table> = { table, rows: [], lineNumbers: [], errors: [] };
 
@@ -23,10 +24,10 @@ export function parseCsvRows<Table extends ImportTableName>(
 
   const readRow = ROW_READER_FACTORIES[table]({ ...options, sheet, mapping });
   const raisedQuestions = new Set<CsvQuestion | undefined>();
-  for (const { lineNumber, cells, syntaxError } of sheet.rows) {
+  yield* visitIncrementally(sheet.rows, ({ lineNumber, cells, syntaxError }) => {
     if (syntaxError) {
       result.errors.push({ lineNumber, message: syntaxError });
-      continue;
+      return;
     }
     try {
       result.rows.push(readRow(cells));
@@ -36,6 +37,6 @@ export function parseCsvRows<Table extends ImportTableName>(
       if (!raisedQuestions.has(error.question)) result.errors.push(error);
       if (error.question) raisedQuestions.add(error.question);
     }
-  }
+  });
   return result;
 }

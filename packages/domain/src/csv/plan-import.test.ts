@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
+import { runToCompletion } from '../incremental-task';
 import { createDefaultLookupItems, getDefaultItemId } from '../lookups/default-items';
 import { rowSchemas } from '../schemas/tables';
 import { buildHousehold } from '../../../../test/fixtures/household-rows';
@@ -13,14 +14,16 @@ import { readCsvSheet } from './read-sheet';
 const DEFAULT_ROWS = createDefaultLookupItems().map((row) => ({ table: 'lookupItems', row }));
 
 function planFile(table, text, existingRows, options) {
-  const parsed = parseCsvRows(readCsvSheet(text), { table, locale: 'en-US' });
-  return planCsvImport(parsed, buildHousehold([...DEFAULT_ROWS, ...existingRows]), {
+  const sheet = runToCompletion(readCsvSheet(text));
+  const parsed = runToCompletion(parseCsvRows(sheet, { table, locale: 'en-US' }));
+  const task = planCsvImport(parsed, buildHousehold([...DEFAULT_ROWS, ...existingRows]), {
     availablePetSlots: Infinity,
     generateId: randomUUID,
     nowMs: Date.UTC(2027, 0, 7),
     today: '2027-01-07',
     ...options,
   });
+  return runToCompletion(task);
 }
 
 const petRows = planFile('pets', 'Name,Species\nRex,Dog\nMax,Dog\nMax,Cat', []).rows;

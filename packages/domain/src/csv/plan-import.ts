@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar/calendar-date';
 import { FREE_PET_LIMIT } from '../entitlement';
+import { type IncrementalTask, visitIncrementally } from '../incremental-task';
 import { normalizeLabel } from '../lookups/labels';
 import type { LookupKind } from '../schemas/table-fields';
 import type { Row, RowFields, TableRow } from '../schemas/tables';
@@ -46,14 +47,17 @@ export interface ImportPlan {
 type TablePlan = Omit<ImportPlan, 'addedCount' | 'createdTypeCount'>;
 type PlanContext = Household & ImportPlanOptions & Pick<LookupResolver, 'resolveId'>;
 
-function planPets({ rows, lineNumbers }: ParsedCsv<'pets'>, context: PlanContext): TablePlan {
+function* planPets(
+  { rows, lineNumbers }: ParsedCsv<'pets'>,
+  context: PlanContext,
+): IncrementalTask<TablePlan> {
   const { lookupIndex, availablePetSlots, resolveId, generateId, nowMs, today } = context;
   const plan: TablePlan = { rows: [], duplicateCount: 0, overLimitCount: 0, errors: [] };
   const existingPets = context.pets.map(({ pet }) => pet);
-  const matchDuplicate = createDuplicateMatcher('pets', existingPets, lookupIndex);
+  const matchDuplicate = yield* createDuplicateMatcher('pets', existingPets, lookupIndex);
   const firstSortIndex = getNextSortIndex(existingPets);
 
-  rows.forEach((row, index) => {
+  yield* visitIncrementally(rows, (row, index) => {
     const lineNumber = lineNumbers[index] ?? null;
     if (matchDuplicate(row)) {
       plan.duplicateCount += 1;
@@ -94,10 +98,10 @@ function describePetError(name: string, matchCount: number): string {
     : `${matchCount} pets are named ${quoteText(name)}. Rename one, or choose the pet for this file.`;
 }
 
-function planRecords(
+function* planRecords(
   { table, rows, lineNumbers }: ParsedCsv<RecordTable>,
   context: PlanContext,
-): TablePlan {
+): IncrementalTask<TablePlan> {
   const { pets, lookupIndex, petId: chosenPetId, resolveId, generateId, nowMs } = context;
   const plan: TablePlan = { rows: [], duplicateCount: 0, overLimitCount: 0, errors: [] };
   if (!chosenPetId && rows.some((row) => row.pet === null)) {
@@ -106,10 +110,10 @@ function planRecords(
   }
   const petIdsByName = indexPetIds(context);
   const existingRows = pets.flatMap((records): readonly Row<RecordTable>[] => records[table]);
-  const matchDuplicate = createDuplicateMatcher(table, existingRows, lookupIndex);
+  const matchDuplicate = yield* createDuplicateMatcher(table, existingRows, lookupIndex);
   const typeKind = TYPE_KINDS[table];
 
-  rows.forEach((row, index) => {
+  yield* visitIncrementally(rows, (row, index) => {
     const name = row.pet ?? '';
     const petIds = chosenPetId ? [chosenPetId] : (petIdsByName.get(normalizeLabel(name)) ?? []);
     if (petIds.some((petId) => matchDuplicate(row, petId))) {
@@ -133,11 +137,11 @@ function planRecords(
 }
 
 /** The rows to write for `parsed`, in time linear in the file's and the household's row counts. */
-export function planCsvImport(
+export function* planCsvImport(
   parsed: ParsedCsv,
   household: Household,
   options: ImportPlanOptions,
-): ImportPlan {
+): IncrementalTask<ImportPlan> {
   const { resolveId, changedItems } = createLookupResolver(
     household.lookupIndex,
     options.generateId,
@@ -146,8 +150,8 @@ export function planCsvImport(
   const context = { ...household, ...options, resolveId };
   const plan =
     parsed.table === 'pets'
-      ? planPets(parsed as ParsedCsv<'pets'>, context)
-      : planRecords(parsed as ParsedCsv<RecordTable>, context);
+      ? yield* planPets(parsed as ParsedCsv<'pets'>, context)
+      : yield* planRecords(parsed as ParsedCsv<RecordTable>, context);
   return {
     ...plan,
     rows: [...changedItems.map((row): TableRow => ({ table: 'lookupItems', row })), ...plan.rows],

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import type { IncrementalTask } from '../incremental-task';
 import { isAmount } from './cells/numbers';
 import { CsvInputError } from './errors';
 import {
@@ -11,6 +12,7 @@ import {
 
 const MAX_ROW_COUNT = 100_000;
 const MAX_COLUMN_COUNT = 500;
+const CHARACTERS_PER_STEP = 100_000;
 const TOTAL_LABEL_PATTERN = /^\s*((grand |sub-?)?totals?( \w+)?|sum|average|count):?\s*$/i;
 
 export interface SheetRow {
@@ -29,36 +31,51 @@ export interface CsvSheet {
   rows: SheetRow[];
 }
 
-function visitRows(
+function* visitRows(
   text: string,
   { delimiter, newline }: SheetLayout,
   visit: (row: SheetRow) => void,
-): void {
+): IncrementalTask<void> {
   let nextLineNumber = 1;
   let newlineIndex = text.indexOf(newline);
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline,
-    // Fast mode splits the whole text before the first step, which delays the row limit's refusal.
-    fastMode: false,
-    step({ data: cells, errors, meta: { cursor } }) {
-      const lineNumber = nextLineNumber;
-      while (newlineIndex !== -1 && newlineIndex < cursor) {
-        nextLineNumber += 1;
-        newlineIndex = text.indexOf(newline, newlineIndex + 1);
-      }
-      if (!cells.some(isFilled)) return;
-      // The CR of a CRLF stays in the last cell unless that cell is quoted.
-      if (text[cursor - 2] === '\r' && text[cursor - 1] === '\n' && text[cursor - 3] !== '"') {
-        cells.push((cells.pop() ?? '').slice(0, -1));
-      }
-      const syntaxError =
-        errors.length > 0
-          ? describeQuoteError(lineNumber, nextLineNumber - Number(text[cursor - 1] === newline))
-          : null;
-      visit({ lineNumber, cells, syntaxError });
-    },
-  });
+
+  function visitCells(cells: string[], hasQuoteError: boolean, cursor: number): void {
+    const lineNumber = nextLineNumber;
+    while (newlineIndex !== -1 && newlineIndex < cursor) {
+      nextLineNumber += 1;
+      newlineIndex = text.indexOf(newline, newlineIndex + 1);
+    }
+    if (!cells.some(isFilled)) return;
+    // The CR of a CRLF stays in the last cell unless that cell is quoted.
+    if (text[cursor - 2] === '\r' && text[cursor - 1] === '\n' && text[cursor - 3] !== '"') {
+      cells.push((cells.pop() ?? '').slice(0, -1));
+    }
+    const syntaxError = hasQuoteError
+      ? describeQuoteError(lineNumber, nextLineNumber - Number(text[cursor - 1] === newline))
+      : null;
+    visit({ lineNumber, cells, syntaxError });
+  }
+
+  let cursor = 0;
+  let hasMoreRows = true;
+  while (hasMoreRows) {
+    yield cursor / (text.length || 1);
+    // A step starts at the preceding newline, since Papa Parse drops a leading U+FEFF uncounted.
+    const offset = Math.max(0, cursor - 1);
+    hasMoreRows = false;
+    Papa.parse<string[]>(text.slice(offset), {
+      delimiter,
+      newline,
+      // Fast mode splits the whole text before its first row.
+      fastMode: false,
+      step({ data, errors, meta }, parser) {
+        cursor = offset + meta.cursor;
+        visitCells(data, errors.length > 0, cursor);
+        hasMoreRows = meta.cursor > CHARACTERS_PER_STEP && cursor < text.length;
+        if (hasMoreRows) parser.abort();
+      },
+    });
+  }
 }
 
 function describeQuoteError(firstLineNumber: number, lastLineNumber: number): string {
@@ -78,7 +95,7 @@ function isTotalRow(cells: readonly string[]): boolean {
 }
 
 /** Finds the delimiter and the header. Throws `CsvInputError` for an empty or oversized sheet. */
-export function readCsvSheet(fileText: string): CsvSheet {
+export function* readCsvSheet(fileText: string): IncrementalTask<CsvSheet> {
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '').replace(/^\uFEFF+/, '');
   const layout = findSheetLayout(text, SEPARATOR_LINE_PATTERN.exec(fileText)?.[1]);
   const { delimiter, firstRowIndex, hasHeader } = layout;
@@ -86,7 +103,7 @@ export function readCsvSheet(fileText: string): CsvSheet {
   let firstCells: string[] = [];
   let rowIndex = -1;
 
-  visitRows(text, layout, (row) => {
+  yield* visitRows(text, layout, (row) => {
     rowIndex += 1;
     const { cells } = row;
     if (rowIndex === firstRowIndex) firstCells = cells.slice(0, MAX_COLUMN_COUNT);

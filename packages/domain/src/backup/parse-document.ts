@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+
+import type { Instant } from '../calendar/calendar-date';
+import { allowNull, formatIssues, idSchema, instantSchema } from '../schemas/fields';
+import { RECORD_TABLE_NAMES, TABLE_NAMES } from '../schemas/tables';
+import { BackupError, createDamageError, createForeignFileError } from './errors';
+import {
+  type BackupTables,
+  DOCUMENT_ENTRY_NAME,
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  type ProgressListener,
+} from './format';
+import { validateTables } from './validate-tables';
+
+export interface BackupDocument {
+  createdAt: Instant | null;
+  /** The only tombstones are those of lookup items. */
+  tables: BackupTables;
+  omittedPhotoIds: string[];
+}
+
+const identitySchema = v.object({ format: v.literal(FORMAT_NAME) });
+const newerVersionSchema = v.object({
+  formatVersion: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)),
+});
+const documentSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
+  createdAt: allowNull(instantSchema),
+  omittedPhotoIds: v.optional(v.array(idSchema), []),
+  tables: v.pipe(
+    v.custom((tables) => !Array.isArray(tables), 'Expected an object.'),
+    v.record(v.picklist(TABLE_NAMES, 'There is no such table.'), v.array(v.unknown())),
+  ),
+});
+
+/** A restore deletes no pet and no record, whatever the file holds. */
+function omitDeletedRows(tables: BackupTables): BackupTables {
+  const pets = tables.pets.filter((pet) => !pet.deleted);
+  const petIds = new Set(pets.map((pet) => pet.id));
+  const recordEntries = RECORD_TABLE_NAMES.map(
+    (table) =>
+      [table, tables[table].filter((row) => !row.deleted && petIds.has(row.petId))] as const,
+  );
+  return { ...tables, pets, ...Object.fromEntries(recordEntries) };
+}
+
+/** Validates the text of `backup.json`. Rejects with a `BackupError` that names the first fault. */
+export async function parseDocument(
+  text: string,
+  onProgress: ProgressListener,
+): Promise<BackupDocument> {
+  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
+  if (!json.success) throw createDamageError(`“${DOCUMENT_ENTRY_NAME}” isn’t valid JSON.`);
+  const input: unknown = json.output;
+  if (!v.is(identitySchema, input)) throw createForeignFileError('Another app made it.');
+  if (v.is(newerVersionSchema, input)) {
+    throw new BackupError(
+      'A newer version of the app made this backup. Update the app to restore it.',
+    );
+  }
+  const document = v.safeParse(documentSchema, input);
+  if (!document.success) throw createDamageError(formatIssues(document.issues));
+
+  const { createdAt, omittedPhotoIds } = document.output;
+  const tables = await validateTables(
+    document.output.tables,
+    ({ table, rowNumber, cause }) => {
+      throw createDamageError(`Row ${rowNumber} of “${table}” is invalid. ${cause}`);
+    },
+    onProgress,
+  );
+  return { createdAt, omittedPhotoIds, tables: omitDeletedRows(tables) };
+}

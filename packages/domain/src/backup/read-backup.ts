@@ -1,0 +1,94 @@
+import { BackupError, createDamageError, createForeignFileError } from './errors';
+import {
+  DOCUMENT_ENTRY_NAME,
+  formatPhotoEntryName,
+  hasJpegSignature,
+  type ProgressListener,
+  scaleProgress,
+} from './format';
+import { assertWithinLimit } from './limits';
+import { type BackupDocument, parseDocument } from './parse-document';
+import { listZipEntries, type RandomAccessFile, type ZipEntry } from './zip-directory';
+import { readZipEntry } from './zip-entry';
+
+/** A backup whose rows and photos have all been verified. */
+export interface Backup extends Omit<BackupDocument, 'omittedPhotoIds'> {
+  /** Each reads from the backup file again, so that no photo stays in memory. */
+  photoFiles: { id: string; readBytes: () => Promise<Uint8Array<ArrayBuffer>> }[];
+}
+
+/** Zipping an unpacked backup again can put its files in a directory. */
+function findDocumentEntry(entries: readonly ZipEntry[]): ZipEntry {
+  const [entry, otherEntry] = entries.filter(({ name }) =>
+    `/${name}`.endsWith(`/${DOCUMENT_ENTRY_NAME}`),
+  );
+  if (!entry) throw createForeignFileError(`It has no “${DOCUMENT_ENTRY_NAME}”.`);
+  if (otherEntry) {
+    throw new BackupError('This ZIP file holds several backups. Zip one of them on its own.');
+  }
+  return entry;
+}
+
+async function readDocumentText(
+  file: RandomAccessFile,
+  entry: ZipEntry,
+  onProgress: ProgressListener,
+): Promise<string> {
+  assertWithinLimit('documentBytes', entry.unpackedByteCount);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
+  await readZipEntry(file, entry, (chunk, chunkOffset) => {
+    try {
+      parts.push(decoder.decode(chunk, { stream: true }));
+    } catch {
+      throw createDamageError(`“${entry.name}” isn’t UTF-8 text.`);
+    }
+    return onProgress(chunkOffset / entry.unpackedByteCount);
+  });
+  return parts.join('');
+}
+
+async function readPhoto(
+  file: RandomAccessFile,
+  entry: ZipEntry,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(entry.unpackedByteCount);
+  await readZipEntry(file, entry, (chunk, chunkOffset) => bytes.set(chunk, chunkOffset));
+  if (!hasJpegSignature(bytes)) throw createDamageError(`“${entry.name}” isn’t a JPEG image.`);
+  return bytes;
+}
+
+/** Verifies the whole file. Rejects with a `BackupError` if it is damaged, foreign or newer. */
+export async function readBackup(
+  file: RandomAccessFile,
+  onProgress: ProgressListener,
+): Promise<Backup> {
+  const entries = await listZipEntries(file);
+  const documentEntry = findDocumentEntry(entries);
+  const documentShare = Math.max(0.1, documentEntry.packedByteCount / file.byteCount);
+  const { createdAt, tables, omittedPhotoIds } = await parseDocument(
+    await readDocumentText(file, documentEntry, scaleProgress(onProgress, 0, documentShare / 2)),
+    scaleProgress(onProgress, documentShare / 2, documentShare),
+  );
+  assertWithinLimit('photoCount', tables.photos.length);
+
+  const namePrefix = documentEntry.name.slice(0, -DOCUMENT_ENTRY_NAME.length);
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const omittedIds = new Set(omittedPhotoIds);
+  const photoFiles = tables.photos
+    .filter(({ id }) => !omittedIds.has(id))
+    .map(({ id }) => {
+      const name = formatPhotoEntryName(id);
+      const entry = entriesByName.get(namePrefix + name);
+      if (!entry) throw createDamageError(`“${name}” is missing.`);
+      assertWithinLimit('photoBytes', entry.unpackedByteCount);
+      return { id, readBytes: () => readPhoto(file, entry) };
+    });
+
+  const onPhotoProgress = scaleProgress(onProgress, documentShare, 1);
+  for (const [index, { readBytes }] of photoFiles.entries()) {
+    await onPhotoProgress(index / photoFiles.length);
+    await readBytes();
+  }
+  return { createdAt, tables, photoFiles };
+}

@@ -1,0 +1,32 @@
+import type { BackupTables } from '@pet-records/domain/backup/format';
+import { RECORD_TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../store/hooks';
+import { HStack, layoutStyles } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+export function BackupContents({ tables }: { tables: BackupTables }): ReactNode {
+  const { formatNumber } = useFormatter();
+  const rowCount = RECORD_TABLE_NAMES.reduce((sum, table) => sum + tables[table].length, 0);
+  const counts = {
+    Pets: tables.pets.length,
+    Records: rowCount - tables.photos.length,
+    Photos: tables.photos.length,
+  };
+  return (
+    <HStack gap="md" style={layoutStyles.wrap}>
+      {Object.entries(counts).map(([label, count]) => (
+        <View key={label} accessible style={styles.figure}>
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+          <Text variant="heading">{formatNumber(count)}</Text>
+        </View>
+      ))}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

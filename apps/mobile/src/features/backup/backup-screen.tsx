@@ -1,0 +1,57 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+import { goBack } from '../../records/navigation';
+import { selectBackupTables } from '../../store/backup/create-backup';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/settings';
+import { Badge } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { VStack } from '../../ui/layout';
+import { BackHeader, Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-containers';
+import { SectionHeading } from '../../ui/section-heading';
+import { Text } from '../../ui/text';
+import { BackupButton } from './backup-button';
+import { BackupContents } from './backup-contents';
+import { RestoreButton } from './restore-button';
+import { useInstantText } from './use-instant-text';
+
+export function BackupScreen(): ReactNode {
+  const tables = useAppSelector(selectBackupTables);
+  const lastBackupText = useInstantText(useAppSelector(selectSettings).lastBackupAt);
+  return (
+    <Screen>
+      <BackHeader title="Backup and restore" onBack={goBack} />
+      <ScrollContent>
+        <SectionHeading title="Back up" />
+        <Card>
+          <VStack gap="md">
+            <BackupContents tables={tables} />
+            {lastBackupText ? (
+              <Badge tone="info" icon={ShieldCheck} message={`Last backup ${lastBackupText}`} />
+            ) : (
+              <Badge tone="warning" icon={ShieldAlert} message="No backup yet" />
+            )}
+            <Text color="textMuted">
+              One file holds all of it. Keep it in your cloud drive or on a computer, and use it to
+              move to a new phone.
+            </Text>
+            <BackupButton />
+          </VStack>
+        </Card>
+        <SectionHeading title="Restore" />
+        <Card>
+          <VStack gap="md">
+            <Text color="textMuted">
+              Bring back the pets, records and photos in a backup. You’ll see what the file holds
+              before anything changes.
+            </Text>
+            <RestoreButton />
+          </VStack>
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Backup } from '@pet-records/domain/backup/read-backup';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { type ReactNode, useState } from 'react';
+
+import { useServices } from '../../records/services-context';
+import { TaskStatus } from '../../records/task-status';
+import { useTask } from '../../records/use-task';
+import type { PickedFile } from '../../services/file-exchange';
+import { openBackup } from '../../store/backup/restore-backup';
+import { Button } from '../../ui/button';
+import { RestoreSheet } from './restore-sheet';
+
+/** Picks and verifies a backup file, then offers to restore it. */
+export function RestoreButton(): ReactNode {
+  const { files } = useServices();
+  const [selection, setSelection] = useState<{ file: PickedFile; backup: Backup }>();
+  const task = useTask({
+    failureMessage: 'Couldn’t read this file. Copy it to this device, then try again.',
+    isCancellable: true,
+  });
+
+  function chooseFile(): void {
+    task.start(async (checkpoint) => {
+      const file = await files.pickFile();
+      if (!file) return;
+      try {
+        setSelection({ file, backup: await openBackup(file, checkpoint) });
+      } catch (error) {
+        file.release();
+        throw error;
+      }
+    });
+  }
+
+  function closeSheet(): void {
+    setSelection(undefined);
+    selection?.file.release();
+  }
+
+  return (
+    <>
+      <Button
+        variant="tonal"
+        label="Choose backup file"
+        icon={FolderOpen}
+        isBusy={task.isRunning}
+        onPress={chooseFile}
+      />
+      <TaskStatus task={task} />
+      {selection && <RestoreSheet backup={selection.backup} onClose={closeSheet} />}
+    </>
+  );
+}

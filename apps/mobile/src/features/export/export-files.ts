@@ -1,0 +1,46 @@
+import type { Household } from '@pet-records/domain/csv/household';
+import type { TableName } from '@pet-records/domain/schemas/tables';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { TABLE_LABELS } from '../../records/table-labels';
+import type { AppThunk } from '../../store/create-store';
+import { selectToday } from '../../store/environment/environment-slice';
+import { selectSettings } from '../../store/settings/settings';
+import { selectHousehold } from '../../store/spreadsheets/household';
+import { loadSpreadsheets } from '../../store/spreadsheets/load-spreadsheets';
+import { loadModule } from '../../store/tasks/load-module';
+
+export const selectCalendarHousehold = createSelector(
+  [selectHousehold],
+  ({ pets, lookupIndex }): Household => ({
+    pets: pets.filter(({ pet }) => pet.archivedOn === null),
+    lookupIndex,
+  }),
+);
+
+export function shareCsvTable(table: TableName): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services }) => {
+    const { exportCsvTable } = await loadSpreadsheets();
+    const state = getState();
+    const { locale, timeZone } = state.environment;
+    const { weightUnit } = selectSettings(state);
+    const baseName = TABLE_LABELS[table].title.toLowerCase().replaceAll(' ', '-');
+    await services.files.shareFile(
+      { name: `${baseName}-${selectToday(state)}.csv`, mimeType: 'text/csv' },
+      (writeChunk) =>
+        writeChunk(exportCsvTable(table, selectHousehold(state), { locale, timeZone, weightUnit })),
+    );
+  };
+}
+
+export function shareCalendar(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services }) => {
+    const { exportCalendar } = await loadModule(
+      () => import('@pet-records/domain/icalendar/export-calendar'),
+    );
+    await services.files.shareFile(
+      { name: `pet-calendar-${selectToday(getState())}.ics`, mimeType: 'text/calendar' },
+      (writeChunk) => writeChunk(exportCalendar(selectCalendarHousehold(getState()))),
+    );
+  };
+}

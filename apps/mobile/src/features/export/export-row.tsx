@@ -1,0 +1,52 @@
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useTask } from '../../records/use-task';
+import type { AppThunk } from '../../store/create-store';
+import { useAppDispatch } from '../../store/hooks';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { RADIUS, SPACING, TONES } from '../../ui/tokens';
+
+interface ExportRowProps {
+  title: string;
+  /** What the file would hold. If it is empty, the row cannot be pressed. */
+  contents: string;
+  command: AppThunk<Promise<void>>;
+}
+
+export function ExportRow({ title, contents, command }: ExportRowProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const colors = useColors();
+  const { foreground, background } = contents ? TONES.info : TONES.neutral;
+  const { start, isRunning, errorMessage } = useTask({
+    failureMessage: 'Couldn’t export. Check that this device has free storage, then try again.',
+    isCancellable: false,
+  });
+  const errorText = errorMessage && (
+    <Text variant="caption" color="error" role="alert">
+      {errorMessage}
+    </Text>
+  );
+  return (
+    <ListRow
+      title={title}
+      subtitle={errorText || contents || 'Nothing to export yet'}
+      leading={
+        <View style={[styles.icon, { backgroundColor: colors[background] }]}>
+          {isRunning ? (
+            <ActivityIndicator aria-hidden color={colors[foreground]} />
+          ) : (
+            <Icon source={Download} color={foreground} />
+          )}
+        </View>
+      }
+      onPress={contents ? () => start(() => dispatch(command)) : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ icon: { padding: SPACING.sm, borderRadius: RADIUS.pill } });

@@ -1,0 +1,55 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '../../store/hooks';
+import { Button } from '../../ui/button';
+import { CardRows, CardSegment } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { VStack } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { VirtualList } from '../../ui/scroll-containers';
+import { SectionHeading } from '../../ui/section-heading';
+import { ImportOptions } from './import-options';
+import { ImportSummary } from './import-summary';
+import type { PreviewProps } from './preview-props';
+
+/** The options and the outcome, followed by the rows that cannot be imported, however many. */
+export function PreviewList({ flow, preview }: PreviewProps): ReactNode {
+  const { formatNumber } = useFormatter();
+  const { file, sheet, questions, rowErrors } = preview;
+  const header = (
+    <>
+      <VStack gap="lg">
+        <CardRows>
+          <ListRow
+            title={file.name}
+            subtitle={`${formatNumber(sheet.rows.length)} ${sheet.rows.length === 1 ? 'row' : 'rows'}`}
+            leading={<Icon source={FileSpreadsheet} size={24} color="primary" />}
+            trailing={
+              <Button
+                variant="text"
+                label="Change"
+                accessibilityLabel="Change file"
+                onPress={flow.chooseFile}
+              />
+            }
+          />
+        </CardRows>
+        <ImportOptions flow={flow} preview={preview} />
+      </VStack>
+      {questions.length === 0 && <ImportSummary preview={preview} />}
+      {rowErrors.length > 0 && <SectionHeading title="Rows left out" color="error" />}
+    </>
+  );
+  return (
+    <VirtualList
+      data={rowErrors}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === rowErrors.length - 1}>
+          <ListRow title={`Line ${item.lineNumber}`} subtitle={item.message} />
+        </CardSegment>
+      )}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { CsvQuestion } from '@pet-records/domain/csv/errors';
+
+import type { ImportPreview } from '../../store/spreadsheets/import-csv';
+import type { ImportFlow } from './use-import';
+
+export interface PreviewProps {
+  flow: ImportFlow;
+  preview: ImportPreview;
+}
+
+export function findQuestionText(
+  preview: ImportPreview,
+  question: CsvQuestion,
+): string | undefined {
+  return preview.questions.find((error) => error.question === question)?.message;
+}

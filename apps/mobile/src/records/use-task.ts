@@ -1,0 +1,71 @@
+import { BackupError } from '@pet-records/domain/backup/errors';
+import { CsvInputError } from '@pet-records/domain/csv/errors';
+import { useEffect, useRef, useState } from 'react';
+
+import { type Checkpoint, createCheckpoint, type Progress } from '../store/tasks/checkpoint';
+import { ModuleLoadError } from '../store/tasks/load-module';
+import { useShowToast } from '../ui/overlays/toast';
+
+interface TaskState {
+  isRunning: boolean;
+  /** Absent during the first time slice, so that quick work shows no progress bar. */
+  progress?: Progress;
+  errorMessage?: string;
+}
+
+export interface Task extends TaskState {
+  /** Replaces a cancellable run that is in progress. During any other run it does nothing. */
+  start: (work: (checkpoint: Checkpoint) => Promise<void>) => void;
+  cancel?: () => void;
+}
+
+interface TaskOptions {
+  /** Shown for an error that has no message for the user. */
+  failureMessage: string;
+  /** Cancellable work also stops when its component unmounts. Work that writes rows must not. */
+  isCancellable: boolean;
+}
+
+function describeError(error: unknown, failureMessage: string): string {
+  if (error instanceof BackupError || error instanceof CsvInputError) return error.message;
+  console.warn('A task failed', error);
+  return error instanceof ModuleLoadError
+    ? 'Couldn’t load this part of the app. Check your connection, reload the page and try again.'
+    : failureMessage;
+}
+
+/** Runs long work on a file and tracks its progress and its error. */
+export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
+  const showToast = useShowToast();
+  const [state, setState] = useState<TaskState>({ isRunning: false });
+  const controllerRef = useRef<AbortController>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      if (isCancellable) controllerRef.current?.abort();
+    };
+  }, [isCancellable]);
+
+  function endRun(errorMessage?: string): void {
+    controllerRef.current?.abort();
+    controllerRef.current = null;
+    setState({ isRunning: false, errorMessage });
+    if (errorMessage && !isMountedRef.current) showToast({ message: errorMessage });
+  }
+
+  const start: Task['start'] = (work) => {
+    if (controllerRef.current && !isCancellable) return;
+    controllerRef.current?.abort();
+    const { signal } = (controllerRef.current = new AbortController());
+    setState({ isRunning: true });
+    work(createCheckpoint((progress) => setState({ isRunning: true, progress }), signal)).then(
+      () => signal.aborted || endRun(),
+      (error: unknown) => signal.aborted || endRun(describeError(error, failureMessage)),
+    );
+  };
+
+  return { ...state, start, cancel: isCancellable ? () => endRun() : undefined };
+}

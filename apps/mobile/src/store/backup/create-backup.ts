@@ -1,0 +1,56 @@
+import type { BackupTables } from '@pet-records/domain/backup/format';
+import type { BackupOmissions } from '@pet-records/domain/backup/write-backup';
+import { toInstant } from '@pet-records/domain/calendar/time-zone';
+import { RECORD_TABLE_NAMES, type Row } from '@pet-records/domain/schemas/tables';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { AppThunk } from '../create-store';
+import { selectToday } from '../environment/environment-slice';
+import { selectLookupIndex } from '../lookups/lookup-selectors';
+import { selectAllPetRecords } from '../pets/pet-selectors';
+import { updateSettings } from '../settings/settings';
+import { downloadMissingPhotos } from '../sync/download-photo';
+import { skipCheckpoint } from '../tasks/checkpoint';
+import { loadArchive } from './load-archive';
+
+/** Deleted pets and records stay out. Removed lookup items stay in, since records refer to them. */
+export const selectBackupTables = createSelector(
+  [selectAllPetRecords, selectLookupIndex],
+  (petRecords, lookupIndex) => {
+    const recordEntries = RECORD_TABLE_NAMES.map((table) => [
+      table,
+      petRecords.flatMap((records): readonly Row[] => records[table]),
+    ]);
+    return {
+      lookupItems: [...lookupIndex.values()],
+      pets: petRecords.map(({ pet }) => pet),
+      ...Object.fromEntries(recordEntries),
+    } as BackupTables;
+  },
+);
+
+/** Writes a backup, hands it to the share sheet and resolves to what it lacks. */
+export function createBackup(checkpoint = skipCheckpoint): AppThunk<Promise<BackupOmissions>> {
+  return async (dispatch, getState, { services: { clock, files, photoStorage } }) => {
+    const { writeBackup } = await loadArchive();
+    await dispatch(downloadMissingPhotos());
+
+    const createdAt = toInstant(clock.getEpochMs());
+    const tables = selectBackupTables(getState());
+    const name = `pet-records-backup-${selectToday(getState())}.zip`;
+    let omissions: BackupOmissions = { omittedPhotoIds: [], invalidRows: [] };
+    await files.shareFile({ name, mimeType: 'application/zip' }, async (writeChunk) => {
+      omissions = await writeBackup(
+        { tables, createdAt, readPhoto: photoStorage.readBytes },
+        writeChunk,
+        (fraction) => checkpoint('Making your backup', fraction),
+      );
+    });
+
+    // The backup exists whether or not its date can be stored.
+    await dispatch(updateSettings({ lastBackupAt: createdAt })).catch((error: unknown) =>
+      console.warn('Storing lastBackupAt failed', error),
+    );
+    return omissions;
+  };
+}

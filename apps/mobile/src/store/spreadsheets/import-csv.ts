@@ -1,0 +1,146 @@
+import type { ColumnMapping } from '@pet-records/domain/csv/column-mapping';
+import { type CsvError, CsvInputError } from '@pet-records/domain/csv/errors';
+import type { CsvParseOptions, ParsedCsv } from '@pet-records/domain/csv/import-types';
+import type { ImportPlan } from '@pet-records/domain/csv/plan-import';
+import type { CsvSheet } from '@pet-records/domain/csv/read-sheet';
+
+import type { PickedFile } from '../../services/file-exchange';
+import type { AppThunk } from '../create-store';
+import { selectToday } from '../environment/environment-slice';
+import { enqueueWrite } from '../persistence/write-queue';
+import { writeNewPets } from '../pets/create-pets';
+import { selectAvailablePetSlots, selectPet } from '../pets/pet-selectors';
+import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';
+import { writeRowsInOrder } from '../tasks/write-rows-in-order';
+import { selectHousehold } from './household';
+import { loadSpreadsheets } from './load-spreadsheets';
+
+export interface CsvFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** What the user has chosen in the preview. Whatever is absent is taken from the file. */
+export interface ImportChoices extends Partial<
+  Omit<CsvParseOptions, 'locale' | 'timeZone' | 'pet'>
+> {
+  encoding?: string;
+  petId?: string;
+}
+
+export interface ImportPreview {
+  file: CsvFile;
+  choices: ImportChoices;
+  encoding: string;
+  sheet: CsvSheet;
+  mapping: ColumnMapping;
+  parsed: ParsedCsv;
+  counts: Omit<ImportPlan, 'rows' | 'errors'>;
+  /** The errors that a choice resolves. Nothing can be saved while there is one. */
+  questions: CsvError[];
+  /** The rows that will be left out, by line. */
+  rowErrors: CsvError[];
+}
+
+/** Releases `file`. Rejects with a `CsvInputError`, without reading it, above the size limit. */
+export async function readCsvFile(file: PickedFile): Promise<CsvFile> {
+  try {
+    (await loadSpreadsheets()).assertCsvSize(file.byteCount);
+    return { name: file.name, bytes: await file.readRange(0, file.byteCount) };
+  } finally {
+    file.release();
+  }
+}
+
+function planImport(
+  { parsed, choices: { petId } }: Pick<ImportPreview, 'parsed' | 'choices'>,
+  generateId: () => string,
+  checkpoint: Checkpoint,
+): AppThunk<Promise<ImportPlan>> {
+  return async (_dispatch, getState, { services }) => {
+    const { planCsvImport } = await loadSpreadsheets();
+    const state = getState();
+    if (petId && !selectPet(state, petId)) {
+      throw new CsvInputError('That pet has been deleted. Choose another one.');
+    }
+    const nowMs = services.clock.getEpochMs();
+    const task = planCsvImport(parsed, selectHousehold(state), {
+      petId,
+      generateId,
+      nowMs,
+      today: selectToday(state),
+      availablePetSlots: selectAvailablePetSlots(state, nowMs),
+    });
+    return runWithCheckpoints(task, 'Looking for duplicates', checkpoint);
+  };
+}
+
+/**
+ * Computes what an import would save, and changes nothing.
+ *
+ * @param source A file, or an earlier preview, whose sheet is reused while the encoding is the same.
+ */
+export function previewImport(
+  source: CsvFile | ImportPreview,
+  choices: ImportChoices,
+  checkpoint = skipCheckpoint,
+): AppThunk<Promise<ImportPreview>> {
+  return async (dispatch, getState) => {
+    const csv = await loadSpreadsheets();
+    const file = 'file' in source ? source.file : source;
+
+    async function readSheet(): Promise<Pick<ImportPreview, 'encoding' | 'sheet'>> {
+      if ('file' in source && source.choices.encoding === choices.encoding) return source;
+      const { text, encoding } = csv.decodeCsv(file.bytes, choices.encoding);
+      const sheet = await runWithCheckpoints(
+        csv.readCsvSheet(text),
+        'Reading the file',
+        checkpoint,
+      );
+      return { encoding, sheet };
+    }
+
+    const { encoding, sheet } = await readSheet();
+    const table = choices.table ?? csv.suggestTable(sheet.headers, file.name);
+    const mapping = choices.mapping ?? csv.suggestColumnMapping(sheet.headers, table);
+    const { locale, timeZone } = getState().environment;
+    const pet = choices.petId && selectPet(getState(), choices.petId)?.name;
+    const task = csv.parseCsvRows(sheet, { ...choices, table, mapping, locale, timeZone, pet });
+    const parsed = await runWithCheckpoints(task, 'Checking each row', checkpoint);
+    // The rows of this plan are discarded, so they need no ids.
+    const {
+      rows,
+      errors: planErrors,
+      ...counts
+    } = await dispatch(planImport({ parsed, choices }, () => '', checkpoint));
+    const errors = [...parsed.errors, ...planErrors];
+    const questions = errors.filter((error) => error.question);
+    const rowErrors = errors
+      .filter((error) => !error.question)
+      .sort((first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0));
+    return { file, choices, encoding, sheet, mapping, parsed, counts, questions, rowErrors };
+  };
+}
+
+/** Saves the readable rows of `preview` and resolves to their number, less the duplicates. */
+export function saveImport(
+  preview: ImportPreview,
+  checkpoint = skipCheckpoint,
+): AppThunk<Promise<number>> {
+  return (dispatch) =>
+    dispatch(
+      enqueueWrite(async (writer) => {
+        const [openQuestion] = preview.questions;
+        if (openQuestion) throw new CsvInputError(openQuestion.message);
+        // A sync or another import may have changed the store since the preview.
+        const plan = await dispatch(planImport(preview, writer.services.generateId, checkpoint));
+        const otherRows = plan.rows.filter(({ table }) => table !== 'pets');
+        await writeRowsInOrder(writer, otherRows, 'Saving', checkpoint);
+        const newPets = plan.rows.flatMap(({ table, row }) =>
+          table === 'pets' ? { id: row.id, fields: row } : [],
+        );
+        await writeNewPets(writer, newPets);
+        return plan.addedCount;
+      }),
+    );
+}

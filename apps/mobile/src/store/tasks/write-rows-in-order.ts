@@ -1,0 +1,28 @@
+import { groupByKey } from '@pet-records/domain/group-by-key';
+import type { TableRow } from '@pet-records/domain/schemas/tables';
+
+import type { Writer } from '../persistence/write-queue';
+import type { Checkpoint } from './checkpoint';
+
+const ROWS_PER_WRITE = 2000;
+
+/** Writes in batches. Each table is stored whole before the next one in `rows` starts. */
+export async function writeRowsInOrder(
+  writer: Writer,
+  rows: readonly TableRow[],
+  label: string,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  let writtenCount = 0;
+  for (const tableRows of groupByKey(rows, ({ table }) => table).values()) {
+    // With a pet's rows adjacent, a batch touches few shards.
+    const petGroups = groupByKey(tableRows, ({ row }) => 'petId' in row && row.petId);
+    const orderedRows = [...petGroups.values()].flat();
+    for (let index = 0; index < orderedRows.length; index += ROWS_PER_WRITE) {
+      await checkpoint(label, writtenCount / rows.length);
+      const batch = orderedRows.slice(index, index + ROWS_PER_WRITE);
+      await writer.writeRows(batch);
+      writtenCount += batch.length;
+    }
+  }
+}

@@ -8,7 +8,6 @@ import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import { selectIsSubscriber, selectPets } from '../pets/pet-selectors';
-import { retainPhotoFiles } from '../photos/start-photo-cleanup';
 import type { RootState } from '../root-reducer';
 import { listStoredRows } from '../tables/row-selectors';
 import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';
@@ -86,6 +85,5 @@ export function restoreBackup(
   backup: Backup,
   checkpoint = skipCheckpoint,
 ): AppThunk<Promise<void>> {
-  const restore = enqueueWrite((writer) => writeRestore(writer, backup, checkpoint));
-  return (dispatch) => dispatch(retainPhotoFiles(() => dispatch(restore)));
+  return enqueueWrite((writer) => writeRestore(writer, backup, checkpoint));
 }

@@ -1,0 +1,39 @@
+import { TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { createBackup } from '../../apps/mobile/src/store/backup/create-backup';
+import { openBackup, restoreBackup } from '../../apps/mobile/src/store/backup/restore-backup';
+import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
+import { createPickedFile } from '../../dev/fakes/fake-file-exchange';
+import { launchStore } from './store';
+
+/** Starts a store that holds `rows` and the files in `photoFiles`, a map from photo id to bytes. */
+export async function launchDevice({ photoFiles = new Map(), rows } = {}) {
+  const device = await launchStore({ rows });
+  for (const [id, bytes] of photoFiles) await device.services.photoStorage.writeBytes(id, bytes);
+  return device;
+}
+
+export async function createBackupBytes({ store, services }) {
+  await store.dispatch(createBackup());
+  return services.files.sharedFiles.at(-1).bytes;
+}
+
+export async function restoreBytes({ store }, bytes) {
+  await store.dispatch(restoreBackup(await openBackup(createPickedFile('backup.zip', bytes))));
+}
+
+/** Every stored row as `{table, row}`, tombstones included. */
+export function listTableRows({ store }) {
+  return TABLE_NAMES.flatMap((table) =>
+    listStoredRows(store.getState(), table).map(({ row }) => ({ table, row })),
+  );
+}
+
+/** Zips a backup again after `edit` has mutated its parsed document and its other entries. */
+export function editBackup(bytes, edit) {
+  const { 'backup.json': documentBytes, ...entries } = unzipSync(bytes);
+  const document = JSON.parse(strFromU8(documentBytes));
+  edit(document, entries);
+  return zipSync({ 'backup.json': strToU8(JSON.stringify(document)), ...entries });
+}

@@ -4,10 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '../../services/file-exchange';
-
-function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
-}
+import { deleteFileIfPresent } from './photo-storage';
 
 function readRange(file: File, offset: number, byteCount: number): Uint8Array<ArrayBuffer> {
   const handle = file.open(FileMode.ReadOnly);
@@ -31,7 +28,7 @@ export function allocateSharedFile(name: string): File {
       entry.delete();
   }
   const file = new File(directory, name);
-  deleteIfPresent(file);
+  deleteFileIfPresent(file);
   return file;
 }
 
@@ -47,7 +44,7 @@ export function createFileExchange(): FileExchange {
         byteCount: file.size,
         readRange: (offset, byteCount) =>
           new Promise((resolve) => resolve(readRange(file, offset, byteCount))),
-        release: () => deleteIfPresent(file),
+        release: () => deleteFileIfPresent(file),
       };
     },
     async shareFile({ name, mimeType }, writeContent) {

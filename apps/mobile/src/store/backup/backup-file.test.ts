@@ -6,8 +6,16 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createPickedFile } from '../../../../../dev/fakes/fake-file-exchange';
-import { createBackupBytes, editBackup, launchDevice, restoreBytes } from '../../../../../test/support/backup';
-import { buildSmallHousehold, createPhotoBytes } from '../../../../../test/support/backup-household';
+import {
+  createBackupBytes,
+  editBackup,
+  launchDevice,
+  restoreBytes,
+} from '../../../../../test/support/backup';
+import {
+  buildSmallHousehold,
+  createPhotoBytes,
+} from '../../../../../test/support/backup-household';
 import { createBackup } from './create-backup';
 import { openBackup } from './restore-backup';
 
@@ -52,19 +60,39 @@ describe('refused files', () => {
     ['a password', patchDirectory(backupBytes, ['backup.json'], 8, 1, 2), /has a password/],
     ['LZMA', patchDirectory(backupBytes, [photoName], 10, 14, 2), /compression that the app can’t/],
     ['a false size', patchDirectory(backupBytes, ['backup.json'], 24, 10), /is corrupted/],
-    ['a newer format', editDocument((document) => Object.assign(document, { formatVersion: 2, tables: 0 })), /newer version/],
+    [
+      'a newer format',
+      editDocument((document) => Object.assign(document, { formatVersion: 2, tables: 0 })),
+      /newer version/,
+    ],
     ['no tables', editDocument((document) => (document.tables = [])), /damaged. tables/],
-    ['an unknown table', editDocument(({ tables }) => (tables.wieghts = [])), /wieghts: There is no such table/],
+    [
+      'an unknown table',
+      editDocument(({ tables }) => (tables.wieghts = [])),
+      /wieghts: There is no such table/,
+    ],
     [
       'an invalid third row',
       editDocument(({ tables }) => (tables.lookupItems[2].label = '')),
       /Row 3 of “lookupItems” is invalid. label: Enter a name/,
     ],
-    ['a repeated id', editDocument(({ tables }) => tables.events.push(tables.events[0])), /Row 2 of “events”.*same id/],
+    [
+      'a repeated id',
+      editDocument(({ tables }) => tables.events.push(tables.events[0])),
+      /Row 2 of “events”.*same id/,
+    ],
     ['a record without a pet', editDocument(({ tables }) => tables.pets.pop()), /Its pet isn’t/],
-    ['a path as an id', editDocument(({ tables }) => (tables.photos[0].id = '../../a')), /Row 1 of “photos”.*UUID/],
+    [
+      'a path as an id',
+      editDocument(({ tables }) => (tables.photos[0].id = '../../a')),
+      /Row 1 of “photos”.*UUID/,
+    ],
     ['a missing photo', editDocument((_, files) => delete files[photoName]), /jpg” is missing/],
-    ['text as a photo', editDocument((_, files) => (files[photoName] = strToU8('<svg/>'))), /isn’t a JPEG/],
+    [
+      'text as a photo',
+      editDocument((_, files) => (files[photoName] = strToU8('<svg/>'))),
+      /isn’t a JPEG/,
+    ],
   ])('names the cause for %s, and writes nothing', async (_name, bytes, expectedMessage) => {
     const device = await launchDevice();
     const write = vi.spyOn(device.services.storage, 'write');
@@ -107,7 +135,10 @@ describe('a backup that was unzipped and zipped again', () => {
     ],
     ['by Explorer', { ...entries, 'photos/Thumbs.db': metadata }],
     ['by PowerShell', renameEntries((name) => `backup/${name}`.replaceAll('/', '\\'))],
-    ['after Notepad saved it', { ...entries, 'backup.json': strToU8(`\uFEFF${documentText.replaceAll('\n', '\r\n')}`) }],
+    [
+      'after Notepad saved it',
+      { ...entries, 'backup.json': strToU8(`\uFEFF${documentText.replaceAll('\n', '\r\n')}`) },
+    ],
   ])('reads like the original: %s', async (_name, files) => {
     expect(await readContents(zipSync(files))).toBe(expectedContents);
   });
@@ -119,7 +150,12 @@ describe('a backup that was unzipped and zipped again', () => {
 
   it('stores no file under the name of an entry', async () => {
     const strayPhoto = createPhotoBytes('Stray');
-    const strayNames = ['../../a.jpg', '/a.jpg', 'photos/../a.jpg', `photos/${household.pet.id}.jpg`];
+    const strayNames = [
+      '../../a.jpg',
+      '/a.jpg',
+      'photos/../a.jpg',
+      `photos/${household.pet.id}.jpg`,
+    ];
     const device = await launchDevice();
     const strayEntries = Object.fromEntries(strayNames.map((name) => [name, strayPhoto]));
     await restoreBytes(device, zipSync({ ...entries, ...strayEntries }));

@@ -33,7 +33,11 @@ export const selectBackupTables = createSelector(
 export function createBackup(checkpoint = skipCheckpoint): AppThunk<Promise<BackupOmissions>> {
   return async (dispatch, getState, { services: { clock, files, photoStorage } }) => {
     const { writeBackup } = await loadArchive();
-    await dispatch(downloadMissingPhotos());
+    await dispatch(
+      downloadMissingPhotos((completedCount, totalCount) =>
+        checkpoint('Downloading photos', completedCount / totalCount),
+      ),
+    );
 
     const createdAt = toInstant(clock.getEpochMs());
     const tables = selectBackupTables(getState());

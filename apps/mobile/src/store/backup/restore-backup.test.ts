@@ -4,8 +4,17 @@ import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
-import { createBackupBytes, editBackup, launchDevice, listTableRows, restoreBytes } from '../../../../../test/support/backup';
-import { buildSmallHousehold, indexRowContents } from '../../../../../test/support/backup-household';
+import {
+  createBackupBytes,
+  editBackup,
+  launchDevice,
+  listTableRows,
+  restoreBytes,
+} from '../../../../../test/support/backup';
+import {
+  buildSmallHousehold,
+  indexRowContents,
+} from '../../../../../test/support/backup-household';
 import { launchStore } from '../../../../../test/support/store';
 import { documentsChanged } from '../documents-slice';
 import { deletePet } from '../pets/delete-pet';
@@ -43,7 +52,9 @@ describe('merging', () => {
   it('merges edits to different fields, and changes to the default lists', async () => {
     const { rows, pet } = buildSmallHousehold();
     const [source, target] = [await launchDevice({ rows }), await launchDevice({ rows })];
-    const [dog, fish] = ['Dog', 'Fish'].map((label) => ({ id: getDefaultItemId('species', label) }));
+    const [dog, fish] = ['Dog', 'Fish'].map((label) => ({
+      id: getDefaultItemId('species', label),
+    }));
     await source.store.dispatch(updateRow('pets', pet, { breed: 'Siamese' }));
     await source.store.dispatch(updateRow('lookupItems', dog, { label: 'Hound' }));
     await source.store.dispatch(updateRow('lookupItems', fish, { deleted: true }));
@@ -62,7 +73,9 @@ describe('merging', () => {
     photoFiles.delete(photos[1].id);
     const target = await launchDevice();
     await restoreBytes(target, await createBackupBytes(await launchDevice({ rows, photoFiles })));
-    const restoredPhotos = photos.map((photo) => selectRow(target.store.getState(), 'photos', photo));
+    const restoredPhotos = photos.map((photo) =>
+      selectRow(target.store.getState(), 'photos', photo),
+    );
     expect(restoredPhotos).toMatchObject([
       { remoteKey: null, fieldUpdatedAt: { remoteKey: '2027-01-07T09:00:00.000Z' } },
       { remoteKey: 'user/photo.jpg' },
@@ -74,11 +87,16 @@ describe('merging', () => {
     const device = await launchDevice({ rows });
     const otherPetId = device.services.generateId();
     const bytes = editBackup(await createBackupBytes(device), ({ tables }) => {
-      tables.pets = [{ ...pet, deleted: true, fieldUpdatedAt: null }, { ...pet, id: otherPetId }];
+      tables.pets = [
+        { ...pet, deleted: true, fieldUpdatedAt: null },
+        { ...pet, id: otherPetId },
+      ];
       tables.events = [{ ...event, petId: otherPetId, fieldUpdatedAt: null }];
     });
     await restoreBytes(device, bytes);
-    expect(selectAllPetRecords(device.store.getState()).map(({ events }) => events.length)).toEqual([1, 0]);
+    expect(selectAllPetRecords(device.store.getState()).map(({ events }) => events.length)).toEqual(
+      [1, 0],
+    );
   });
 
   it('gives absent optional fields their defaults', async () => {
@@ -94,7 +112,9 @@ describe('merging', () => {
     expect(selectAllPetRecords(device.store.getState())).toMatchObject([
       {
         pet: { sex: 'unknown', neutered: false, breed: null, createdAt: updatedAt },
-        healthEntries: [{ repeatInterval: 1, additionalTimes: [], recurrenceStart: start, end: null }],
+        healthEntries: [
+          { repeatInterval: 1, additionalTimes: [], recurrenceStart: start, end: null },
+        ],
       },
     ]);
   });
@@ -113,15 +133,18 @@ describe('pet limit', () => {
     { deviceCount: 9, backupCount: 6, sharesIds: true, expectedCount: 9 },
     { deviceCount: 3, backupCount: 6, sharesIds: true, expectedCount: 6 },
     { deviceCount: 3, backupCount: 6, isSubscriber: true, expectedCount: 9 },
-  ])('restores %o', async ({ deviceCount, backupCount, sharesIds, isSubscriber, expectedCount }) => {
-    const device = await launchWithPets(deviceCount, sharesIds ? 1 : 2);
-    if (isSubscriber) {
-      const entitlement = { active: true, expiresAt: '2028-01-01T00:00:00.000Z' };
-      device.store.dispatch(documentsChanged({ entitlement }));
-    }
-    await restoreBytes(device, await createBackupBytes(await launchWithPets(backupCount, 1)));
-    expect(selectPets(device.store.getState())).toHaveLength(expectedCount);
-  });
+  ])(
+    'restores %o',
+    async ({ deviceCount, backupCount, sharesIds, isSubscriber, expectedCount }) => {
+      const device = await launchWithPets(deviceCount, sharesIds ? 1 : 2);
+      if (isSubscriber) {
+        const entitlement = { active: true, expiresAt: '2028-01-01T00:00:00.000Z' };
+        device.store.dispatch(documentsChanged({ entitlement }));
+      }
+      await restoreBytes(device, await createBackupBytes(await launchWithPets(backupCount, 1)));
+      expect(selectPets(device.store.getState())).toHaveLength(expectedCount);
+    },
+  );
 
   it.each([
     [3, 2],
@@ -140,12 +163,15 @@ describe('interruption', () => {
   /** Rejects every write after the first `writeCount`. Returns a function that undoes this. */
   function limitWrites({ storage, photoStorage }, writeCount, canRemove) {
     const originals = [{ ...storage }, { ...photoStorage }];
-    const limit = (write) => (...args) =>
-      writeCount-- > 0 ? write(...args) : Promise.reject(new Error('Interrupted'));
+    const limit =
+      (write) =>
+      (...args) =>
+        writeCount-- > 0 ? write(...args) : Promise.reject(new Error('Interrupted'));
     storage.write = limit(storage.write);
     photoStorage.writeBytes = limit(photoStorage.writeBytes);
     if (!canRemove) photoStorage.remove = limit(photoStorage.remove);
-    return () => [storage, photoStorage].forEach((service, index) => Object.assign(service, originals[index]));
+    return () =>
+      [storage, photoStorage].forEach((service, index) => Object.assign(service, originals[index]));
   }
 
   function expectNoVisibleOrphan({ store, services }) {
@@ -165,7 +191,8 @@ describe('interruption', () => {
     async (wasDeleted) => {
       const { rows, photoFiles, addRow, event, pet } = buildSmallHousehold();
       const { id, ...fields } = event;
-      for (let count = 0; count < 12; count += 1) addRow('events', { ...fields, details: 'x'.repeat(9000) });
+      for (let count = 0; count < 12; count += 1)
+        addRow('events', { ...fields, details: 'x'.repeat(9000) });
       const bytes = await createBackupBytes(await launchDevice({ rows, photoFiles }));
 
       let writeCount = 0;

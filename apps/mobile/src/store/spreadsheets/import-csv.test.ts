@@ -95,17 +95,22 @@ it('refuses a file over 20 MB without reading it', async () => {
   expect(file.release).toHaveBeenCalled();
 });
 
-it.each(['\n', '\r\n', '\r'])('keeps cells and line numbers across steps, with newline %j', async (newline) => {
-  const { store } = await launchWithPet();
-  const expectedRows = Array.from({ length: 10_000 }, (_, index) => ({
-    lineNumber: 2 + 2 * index,
-    cells: ['\uFEFFMiso', '2020-01-01', `Bath${newline}${index}`],
-    syntaxError: null,
-  }));
-  const lines = expectedRows.map(({ cells: [pet, date, details] }) => `${pet},${date},"${details}"`);
-  const { sheet } = await previewFile(store, ['Pet,Date,Details', ...lines].join(newline));
-  expect(sheet.rows).toEqual(expectedRows);
-});
+it.each(['\n', '\r\n', '\r'])(
+  'keeps cells and line numbers across steps, with newline %j',
+  async (newline) => {
+    const { store } = await launchWithPet();
+    const expectedRows = Array.from({ length: 10_000 }, (_, index) => ({
+      lineNumber: 2 + 2 * index,
+      cells: ['\uFEFFMiso', '2020-01-01', `Bath${newline}${index}`],
+      syntaxError: null,
+    }));
+    const lines = expectedRows.map(
+      ({ cells: [pet, date, details] }) => `${pet},${date},"${details}"`,
+    );
+    const { sheet } = await previewFile(store, ['Pet,Date,Details', ...lines].join(newline));
+    expect(sheet.rows).toEqual(expectedRows);
+  },
+);
 
 it('saves each row once when an import is repeated after a failed write', async () => {
   const { store, services, getRecords } = await launchWithPet();

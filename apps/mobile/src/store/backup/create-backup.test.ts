@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
+import { expect, it, vi } from 'vitest';
+
+import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
+import {
+  createBackupBytes,
+  launchDevice,
+  listTableRows,
+  restoreBytes,
+} from '../../../../../test/support/backup';
+import {
+  buildSmallHousehold,
+  createPhotoBytes,
+  indexRowContents,
+} from '../../../../../test/support/backup-household';
+import { FIELD_ARBITRARIES, label } from '../../../../../test/support/field-arbitraries';
+import { deletePet } from '../pets/delete-pet';
+import { createBackup } from './create-backup';
+
+const { pets: petFields, ...recordFields } = FIELD_ARBITRARIES;
+const petArbitrary = fc.record({
+  fields: fc.record({ ...petFields, fieldOfNewerVersion: label }),
+  typeLabel: label,
+  photos: fc.array(fc.uint8Array({ maxLength: 50 }), { maxLength: 3 }),
+  records: fc.record(
+    Object.fromEntries(
+      Object.entries(recordFields).map(([table, fields]) => [
+        table,
+        fc.array(fc.record(fields), { maxLength: 3 }),
+      ]),
+    ),
+  ),
+});
+
+function buildHousehold(pets) {
+  const { rows, addPet, addRow, addDoseLog, getLookupId } = createHouseholdBuilder();
+  const photoFiles = new Map();
+  for (const { fields, typeLabel, photos, records } of pets) {
+    const petId = addPet(fields.name, typeLabel, fields).id;
+    const typeId = getLookupId('healthType', typeLabel);
+    for (const [table, fieldSets] of Object.entries(records)) {
+      for (const fieldSet of fieldSets) {
+        const row = addRow(table, { ...fieldSet, petId, typeId });
+        if (table === 'healthEntries') addDoseLog(row, row.start, { notes: row.details });
+      }
+    }
+    for (const bytes of photos) {
+      const { id } = addRow('photos', { petId, takenAt: '2026-01-01T00:00:00.000Z' });
+      photoFiles.set(id, createPhotoBytes(String.fromCharCode(...bytes)));
+    }
+  }
+  return { rows, photoFiles };
+}
+
+async function expectRoundTrip({ rows, photoFiles }) {
+  const target = await launchDevice();
+  await restoreBytes(target, await createBackupBytes(await launchDevice({ rows, photoFiles })));
+  expect(indexRowContents(listTableRows(target))).toEqual(indexRowContents(rows));
+  const { files } = target.services.photoStorage;
+  expect([...files.keys()]).toEqual([...photoFiles.keys()]);
+  for (const [id, bytes] of photoFiles) expect(Buffer.compare(files.get(id), bytes)).toBe(0);
+}
+
+it('round-trips random households with their photos', async () => {
+  const property = fc.asyncProperty(fc.array(petArbitrary, { maxLength: 6 }), (pets) =>
+    expectRoundTrip(buildHousehold(pets)),
+  );
+  await fc.assert(property, { seed: 20270107, numRuns: 40 });
+});
+
+it('round-trips a document and a photo that span several chunks', async () => {
+  const { rows, addRow, pet, event, photos, photoFiles } = buildSmallHousehold();
+  for (let index = 0; index < 4321; index += 1) {
+    const details = `${'洗澡🐈'.repeat(20)}${index}`;
+    addRow('events', { petId: pet.id, typeId: event.typeId, date: event.date, details });
+  }
+  photoFiles.set(photos[0].id, createPhotoBytes('abc'.repeat(800_000)));
+  await expectRoundTrip({ rows, photoFiles });
+});
+
+it('writes each photo before it reads the next', async () => {
+  const { store, services } = await launchDevice(buildSmallHousehold());
+  const { files, readBytes } = services.photoStorage;
+  const operations = [];
+  services.photoStorage.readBytes = (id) => {
+    operations.push('read');
+    return readBytes(id);
+  };
+  services.files.shareFile = (_file, writeContent) =>
+    writeContent((chunk) => [...files.values()].includes(chunk) && operations.push('write'));
+  await store.dispatch(createBackup());
+  expect(operations).toEqual(['read', 'write', 'read', 'write']);
+});
+
+it('leaves a deleted pet and its records out of the file', async () => {
+  const household = buildSmallHousehold();
+  const device = await launchDevice(household);
+  await device.store.dispatch(deletePet(household.pet.id));
+  const entries = unzipSync(await createBackupBytes(device));
+  expect(Object.keys(entries)).toEqual(['backup.json']);
+  expect(strFromU8(entries['backup.json'])).not.toContain(household.pet.id);
+});
+
+it('reports an invalid stored row and unreadable photos, and the rest restores', async () => {
+  const { rows, event, photos } = buildSmallHousehold();
+  event.date = 'never';
+  const source = await launchDevice({
+    rows,
+    photoFiles: new Map([[photos[0].id, new Uint8Array()]]),
+  });
+  expect(await source.store.dispatch(createBackup())).toMatchObject({
+    omittedPhotoIds: photos.map(({ id }) => id),
+    invalidRows: [{ table: 'events', row: event }],
+  });
+  const target = await launchDevice();
+  await restoreBytes(target, source.services.files.sharedFiles[0].bytes);
+  expect(listTableRows(target)).toHaveLength(rows.length - 1);
+});
+
+it('hands over the backup when its date cannot be stored', async () => {
+  const { store, services } = await launchDevice(buildSmallHousehold());
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  vi.spyOn(services.storage, 'write').mockRejectedValue(new Error('Disk full'));
+  await store.dispatch(createBackup());
+  expect(services.files.sharedFiles).toMatchObject([{ name: 'pet-records-backup-2027-01-07.zip' }]);
+});

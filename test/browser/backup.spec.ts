@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+
+import { indexRowContents } from '../support/backup-household';
+import { getVisibleText, openApp, pressControl } from './support/app-driver';
+import { downloadFile, pickFile } from './support/files';
+import { expect, test } from './support/fixtures';
+
+const FIXTURE_DIRECTORY = new URL('../fixtures/backup/v1/', import.meta.url);
+const fixtureBytes = readFileSync(new URL('backup.zip', FIXTURE_DIRECTORY));
+const household = JSON.parse(readFileSync(new URL('expected.json', FIXTURE_DIRECTORY)));
+const path = '/settings/backup';
+
+/** Every entry of a database's only object store. A Blob is returned as an array of bytes. */
+function readDatabase(page, databaseName) {
+  return page.evaluate(async (name) => {
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open(name));
+    const [storeName] = database.objectStoreNames;
+    const store = database.transaction(storeName).objectStore(storeName);
+    const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()].map(getResult));
+    return Promise.all(
+      values.map(async (value, index) => [
+        keys[index],
+        value instanceof Blob ? [...new Uint8Array(await value.arrayBuffer())] : value,
+      ]),
+    );
+  }, databaseName);
+}
+
+async function readProfile(page) {
+  const rows = (await readDatabase(page, 'pet-records'))
+    .filter(([key]) => key.startsWith('rows/'))
+    .flatMap(([key, value]) => JSON.parse(value).rows.map(({ row }) => ({ table: key.split('/')[1], row })));
+  const photoFiles = (await readDatabase(page, 'pet-record-photos'))
+    .filter(([[size]]) => size === 'full')
+    .map(([[, id], bytes]) => [id, Buffer.from(bytes).toString('base64')]);
+  return { rows: indexRowContents(rows), photoFiles: Object.fromEntries(photoFiles) };
+}
+
+async function openProfile(page) {
+  await page.addInitScript(() => {
+    window.deliveredReminders = [];
+    window.Notification = class extends EventTarget {
+      static permission = 'granted';
+      constructor(title, { body }) {
+        super();
+        window.deliveredReminders.push(`${title} ${body}`);
+      }
+      close() {}
+    };
+  });
+  await openApp(page, { path });
+}
+
+async function restoreFile(page, bytes) {
+  await pickFile(page, 'Choose backup file', 'backup.zip', bytes);
+  await expect(page.getByRole('dialog')).toContainText(/Miso.*Jan 7, 2027.*Pets1Records6Photos2/);
+  await pressControl(page, 'Restore');
+  await expect(getVisibleText(page, 'Backup restored')).toBeVisible();
+}
+
+async function deliverReminders(page) {
+  await page.clock.fastForward('29:30:00');
+  await expect.poll(() => page.evaluate(() => window.deliveredReminders)).toHaveLength(2);
+  return page.evaluate(() => window.deliveredReminders);
+}
+
+test('backup: a fresh profile gets the same rows, photo bytes and reminders', async ({ page, browser }) => {
+  const sourcePage = await browser.newPage();
+  await openProfile(sourcePage);
+  await restoreFile(sourcePage, fixtureBytes);
+  await expect(getVisibleText(sourcePage, 'No backup yet')).toBeVisible();
+  const { name, bytes } = await downloadFile(sourcePage, 'Back up now');
+  expect(name).toBe('pet-records-backup-2027-01-07.zip');
+  await expect(getVisibleText(sourcePage, 'Last backup Jan 7, 2027')).toBeVisible();
+  const expectedReminders = await deliverReminders(sourcePage);
+  expect(expectedReminders.join()).toMatch(/Insulin.*Check-up/s);
+  await sourcePage.close();
+
+  await openProfile(page);
+  await restoreFile(page, bytes);
+  expect(await readProfile(page)).toEqual({ ...household, rows: indexRowContents(household.rows) });
+  expect(await deliverReminders(page)).toEqual(expectedReminders);
+});
+
+test('backup: a truncated file names the cause and changes nothing', async ({ page }) => {
+  await openApp(page, { path });
+  const expectedEntries = await readDatabase(page, 'pet-records');
+  await pickFile(page, 'Choose backup file', 'backup.zip', fixtureBytes.subarray(0, -100));
+  await expect(page.getByRole('alert')).toContainText('The end of the file is missing');
+  expect(await readDatabase(page, 'pet-records')).toEqual(expectedEntries);
+});
+
+test('backup: a failed chunk load has a message, and a retry succeeds', async ({ browser }) => {
+  // Not the `page` fixture, which fails on the console error of the aborted request.
+  const page = await browser.newPage({ serviceWorkers: 'block' });
+  await openApp(page, { path });
+  await page.route('**/archive-*.js', (route) => route.abort(), { times: 1 });
+  await pressControl(page, 'Back up now');
+  await expect(page.getByRole('alert')).toContainText('Check your connection');
+  expect((await downloadFile(page, 'Back up now')).name).toMatch(/\.zip$/);
+  await page.close();
+});

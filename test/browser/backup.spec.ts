@@ -31,7 +31,9 @@ function readDatabase(page, databaseName) {
 async function readProfile(page) {
   const rows = (await readDatabase(page, 'pet-records'))
     .filter(([key]) => key.startsWith('rows/'))
-    .flatMap(([key, value]) => JSON.parse(value).rows.map(({ row }) => ({ table: key.split('/')[1], row })));
+    .flatMap(([key, value]) =>
+      JSON.parse(value).rows.map(({ row }) => ({ table: key.split('/')[1], row })),
+    );
   const photoFiles = (await readDatabase(page, 'pet-record-photos'))
     .filter(([[size]]) => size === 'full')
     .map(([[, id], bytes]) => [id, Buffer.from(bytes).toString('base64')]);
@@ -66,7 +68,10 @@ async function deliverReminders(page) {
   return page.evaluate(() => window.deliveredReminders);
 }
 
-test('backup: a fresh profile gets the same rows, photo bytes and reminders', async ({ page, browser }) => {
+test('backup: a fresh profile gets the same rows, photo bytes and reminders', async ({
+  page,
+  browser,
+}) => {
   const sourcePage = await browser.newPage();
   await openProfile(sourcePage);
   await restoreFile(sourcePage, fixtureBytes);

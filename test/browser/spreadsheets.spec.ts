@@ -17,7 +17,9 @@ async function exportLines(page, title) {
   return bytes.toString().trim().split('\r\n');
 }
 
-test('import: asks what the file leaves open, lists unreadable rows and skips duplicates', async ({ page }) => {
+test('import: asks what the file leaves open, lists unreadable rows and skips duplicates', async ({
+  page,
+}) => {
   const text = 'Date;Weight;Mood\n03/04/2020;4,250;calm\nsoon;4;calm\n05/06/2020;4,300;cross';
   await openPreview(page, text);
   const answers = {
@@ -48,8 +50,13 @@ test('import: asks what the file leaves open, lists unreadable rows and skips du
   ]);
 });
 
-test('import: takes the chosen table, columns and encoding, within the pet limit', async ({ page }) => {
-  const lines = ['Pet,Especie,Date', ...['Ni\x96o', 'B', 'C', 'D'].map((name) => `${name},Gato,2020-05-07`)];
+test('import: takes the chosen table, columns and encoding, within the pet limit', async ({
+  page,
+}) => {
+  const lines = [
+    'Pet,Especie,Date',
+    ...['Ni\x96o', 'B', 'C', 'D'].map((name) => `${name},Gato,2020-05-07`),
+  ];
   await openPreview(page, Buffer.from(lines.join('\r'), 'latin1'));
   await chooseOption(page, 'Import as', 'Pets');
   await chooseOption(page, 'Species column', 'Especie');

@@ -25,7 +25,8 @@ beforeEach(() => {
   sharedFiles = [];
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   shareAsync.mockImplementation(async (uri, { mimeType }) => {
-    if (!uri.startsWith('file://')) throw new Error(`Only file URIs can be shared, received ${uri}`);
+    if (!uri.startsWith('file://'))
+      throw new Error(`Only file URIs can be shared, received ${uri}`);
     const file = new File(uri);
     sharedFiles.push({ name: file.name, mimeType, bytes: await file.bytes() });
   });
@@ -153,7 +154,9 @@ it('shares a table and the calendar', async () => {
   await renderApp({ url: '/settings/export', rows: buildSmallHousehold().rows, files });
   await pressControl(/^Weights/);
   await pressControl(/^Calendar file/);
-  expect(sharedFiles.map(({ mimeType, bytes }) => [mimeType, Buffer.from(bytes).toString()])).toEqual([
+  expect(
+    sharedFiles.map(({ mimeType, bytes }) => [mimeType, Buffer.from(bytes).toString()]),
+  ).toEqual([
     ['text/csv', '\uFEFFPet,Date,Weight,Unit\r\nMiso,2027-01-04,4.25,kg\r\n'],
     ['text/calendar', expect.stringContaining('RRULE:FREQ=DAILY')],
   ]);

@@ -50,13 +50,22 @@ async function readView(file: RandomAccessFile, offset: number, length: number):
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
+/** In a truncated file the signature can be a photo's: a real record ends the file or the directory. */
+function isEndRecord(tail: DataView, offset: number, tailOffset: number): boolean {
+  if (!hasRecord(tail, offset, END_RECORD)) return false;
+  const commentEnd = offset + END_RECORD.byteCount + tail.getUint16(offset + 20, true);
+  const directoryEnd = tail.getUint32(offset + 16, true) + tail.getUint32(offset + 12, true);
+  return commentEnd === tail.byteLength || directoryEnd === tailOffset + offset;
+}
+
 async function locateDirectory(
   file: RandomAccessFile,
 ): Promise<{ entryCount: number; byteCount: number; offset: number }> {
   const tailLength = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_COMMENT_BYTES;
-  const tail = await readView(file, Math.max(0, file.byteCount - tailLength), tailLength);
+  const tailOffset = Math.max(0, file.byteCount - tailLength);
+  const tail = await readView(file, tailOffset, tailLength);
   let endOffset = tail.byteLength - END_RECORD.byteCount;
-  while (endOffset >= 0 && !hasRecord(tail, endOffset, END_RECORD)) endOffset -= 1;
+  while (endOffset >= 0 && !isEndRecord(tail, endOffset, tailOffset)) endOffset -= 1;
   if (endOffset < 0) {
     throw hasRecord(await readView(file, 0, LOCAL_HEADER.byteCount), 0, LOCAL_HEADER)
       ? createDamageError('The end of the file is missing. Copy or download it again.')

@@ -1,0 +1,74 @@
+import { chooseOption, fillFields, getField, getVisibleText, openApp, pressControl, saveEditor } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+import { printReport, readPdfPages } from './support/printing';
+
+async function fillNewEntry(page, type, repeat, valuesByLabel) {
+  await pressControl(page, 'Add health entry');
+  await chooseOption(page, 'Type', type);
+  await pressControl(page, repeat, 'radio');
+  await fillFields(page, valuesByLabel);
+}
+
+async function openUpcomingAt(page, dateTime) {
+  await page.clock.setSystemTime(`${dateTime}Z`);
+  await page.goto('/');
+  await pressControl(page, 'Upcoming', 'tab');
+}
+
+async function markInsulinDone(page, dateTime, dueTime) {
+  await openUpcomingAt(page, dateTime);
+  await pressControl(page, `Done: Insulin, Miso, Today, ${dueTime}`);
+  await expect(page.getByRole('status')).toContainText('Insulin done for Miso');
+}
+
+test('daily care: three days with a diabetic cat end in a vet summary', async ({ page }) => {
+  await test.step('add the cat and its treatments', async () => {
+    await openApp(page, { time: '2027-01-07T07:00Z' });
+    await pressControl(page, 'Add pet');
+    await fillFields(page, { Name: 'Miso' });
+    await chooseOption(page, 'Species', 'Cat');
+    await saveEditor(page);
+    await pressControl(page, /^Miso/);
+    await pressControl(page, 'Health', 'tab');
+
+    await fillNewEntry(page, 'Medication', 'Daily', { Details: 'Insulin', Time: '08:00' });
+    await pressControl(page, 'Add another time');
+    await expect(getField(page, 'Time 2')).toHaveValue('20:00');
+    await saveEditor(page);
+    await fillNewEntry(page, 'Parasite control', 'Weekly', { Details: 'Flea treatment', Time: '09:00', Every: '12' });
+    await saveEditor(page);
+    await fillNewEntry(page, 'Vaccination', 'Yearly', { Details: 'Rabies', 'Start date': '2025-05-14', Time: '10:00', Every: '3' });
+    await saveEditor(page);
+    await expect(getVisibleText(page, 'Vaccination · Next on May 14, 2028')).toBeVisible();
+  });
+
+  await test.step('mark doses, and miss the second evening', async () => {
+    await markInsulinDone(page, '2027-01-07T08:04', '8:00 AM');
+    await markInsulinDone(page, '2027-01-07T19:55', '8:00 PM');
+    await markInsulinDone(page, '2027-01-08T08:10', '8:00 AM');
+    await openUpcomingAt(page, '2027-01-09T07:50');
+    await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Overdue');
+    await pressControl(page, 'Skip or add details: Insulin, Miso, Yesterday, 8:00 PM');
+    await pressControl(page, 'Skipped', 'radio');
+    await fillFields(page, { Note: 'Home late' });
+    await pressControl(page, 'Save dose');
+    await expect(page.getByRole('status')).toContainText('Insulin skipped for Miso');
+    await markInsulinDone(page, '2027-01-09T08:02', '8:00 AM');
+  });
+
+  await test.step('give the flea treatment late', async () => {
+    await expect(getVisibleText(page, '2 days ago')).toBeVisible();
+    await pressControl(page, /^Done: Flea treatment/);
+    await pressControl(page, 'Move to Apr 3');
+    await expect(page.getByRole('heading', { name: 'Overdue' })).toBeHidden();
+  });
+
+  await test.step('print the vet summary', async () => {
+    await pressControl(page, 'Reports', 'tab');
+    await pressControl(page, /^Vet summary/, 'radio');
+    await pressControl(page, 'Preview report');
+    const [text] = await readPdfPages(page, await printReport(page));
+    console.log(text);
+    expect(text).toContain('Insulin: skipped · Home late');
+  });
+});

@@ -14,6 +14,7 @@ import { fromOptionalText } from '../../records/forms/form-schemas';
 import { TextField } from '../../records/forms/text-fields';
 import { NotFoundScreen } from '../../records/not-found-screen';
 import { useRoutePet } from '../../records/use-route-pet';
+import { selectTimeZone } from '../../store/environment/environment-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRow } from '../../store/tables/row-selectors';
 import { updateRow } from '../../store/tables/row-thunks';
@@ -26,7 +27,7 @@ const schema = v.object({
 
 function PhotoEditor({ photo }: { photo: Photo }): ReactNode {
   const dispatch = useAppDispatch();
-  const timeZone = useAppSelector((state) => state.environment.timeZone);
+  const timeZone = useAppSelector(selectTimeZone);
   const takenDateTime = toLocalDateTime(Date.parse(photo.takenAt), timeZone);
   const form = useEditorForm({
     schema,

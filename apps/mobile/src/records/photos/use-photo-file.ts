@@ -2,7 +2,10 @@ import type { Photo } from '@pet-records/domain/schemas/tables';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PhotoHandle, PhotoSize } from '../../services/photo-storage';
-import { useAppDispatch } from '../../store/hooks';
+import { selectSession } from '../../store/account/account-selectors';
+import { selectNow } from '../../store/environment/environment-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/root-reducer';
 import { ensurePhotoDownloaded } from '../../store/sync/download-photo';
 import { useServices } from '../services-context';
 
@@ -11,18 +14,24 @@ interface FileState {
   uri?: string;
 }
 
+/** Changes when a missing file may have become available, and each minute. */
+function selectRetryKey(state: RootState, { remoteKey, updatedAt }: Photo): string {
+  const canDownload = state.sync.isConnected && Boolean(selectSession(state));
+  return [remoteKey, updatedAt, canDownload, selectNow(state)].join();
+}
+
 /**
- * Opens the photo's file, downloading it if needed, and releases it on unmount. A missing file is
- * tried again when `remoteKey` changes. The calling component must be keyed by the photo's id.
+ * Opens the photo's file, downloading it if needed, and releases it on unmount. The calling
+ * component must be keyed by the photo's id.
  */
-export function usePhotoFile(photo: Photo, size: PhotoSize): FileState & { retry: () => void } {
+export function usePhotoFile(photo: Photo, size: PhotoSize): FileState {
   const dispatch = useAppDispatch();
   const { photoStorage } = useServices();
-  const [state, setState] = useState<FileState>({ status: 'opening' });
-  const retryKey = photo.remoteKey;
+  const [file, setFile] = useState<FileState>({ status: 'opening' });
+  const retryKey = useAppSelector((state) => selectRetryKey(state, photo));
   const [attempt, setAttempt] = useState({ retryKey });
   const downloadFile = useEffectEvent(() => dispatch(ensurePhotoDownloaded(photo)));
-  if (state.status === 'missing' && attempt.retryKey !== retryKey) setAttempt({ retryKey });
+  if (file.status === 'missing' && attempt.retryKey !== retryKey) setAttempt({ retryKey });
 
   useEffect(() => {
     let isActive = true;
@@ -30,7 +39,7 @@ export function usePhotoFile(photo: Photo, size: PhotoSize): FileState & { retry
     async function openFile(): Promise<PhotoHandle | null> {
       const handle = await photoStorage.open(photo.id, size);
       if (handle || !isActive) return handle;
-      setState({ status: 'downloading' });
+      setFile((current) => (current.status === 'opening' ? { status: 'downloading' } : current));
       return (await downloadFile()) ? photoStorage.open(photo.id, size) : null;
     }
 
@@ -39,7 +48,7 @@ export function usePhotoFile(photo: Photo, size: PhotoSize): FileState & { retry
       return null;
     });
     void opening.then((handle) => {
-      if (isActive) setState(handle ? { status: 'ready', uri: handle.uri } : { status: 'missing' });
+      if (isActive) setFile(handle ? { status: 'ready', uri: handle.uri } : { status: 'missing' });
     });
     return () => {
       isActive = false;
@@ -47,5 +56,5 @@ export function usePhotoFile(photo: Photo, size: PhotoSize): FileState & { retry
     };
   }, [photoStorage, photo.id, size, attempt]);
 
-  return { ...state, retry: () => setAttempt({ retryKey }) };
+  return file;
 }

@@ -1,0 +1,152 @@
+import { editRow } from '@pet-records/domain/sync/row-versions';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import { createMemoryPhotoStorage, toDataUri } from '../../../../../dev/fakes/memory-photo-storage';
+import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
+import { launchStore } from '../../../../../test/support/store';
+import { formatShardKey } from '../persistence/shard-format';
+import { enqueueWrite } from '../persistence/write-queue';
+import { createPet, PetLimitError } from '../pets/create-pets';
+import { deletePet } from '../pets/delete-pet';
+import { selectPet } from '../pets/pet-selectors';
+import { selectRow } from '../tables/row-selectors';
+import { addPhoto, savePetWithPhoto } from './add-photo';
+import { deletePhoto } from './delete-photo';
+
+const BYTES = Uint8Array.of(0xff, 0xd8, 0xff);
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000001';
+const NEW_PHOTO = { id: UNKNOWN_ID, uri: toDataUri(BYTES), fileName: null, takenAtMs: null };
+
+/** The fakes resolve in microtasks, so one macrotask completes all background work. */
+function flushTasks() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+async function launchWithPhoto({ photoFields, petCount = 1 } = {}) {
+  const { rows, addPet, addRow } = createHouseholdBuilder();
+  const [pet] = Array.from({ length: petCount }, () => addPet('Miso', 'Cat'));
+  const photo = addRow('photos', { petId: pet.id, takenAt: pet.createdAt, ...photoFields });
+  pet.photoId = photo.id;
+  const photoStorage = createMemoryPhotoStorage();
+  photoStorage.files.set(photo.id, BYTES);
+  const { store, services } = await launchStore({ rows, photoStorage });
+  async function listFileIds() {
+    await flushTasks();
+    return photoStorage.listIds();
+  }
+  return { store, services, pet, photo, listFileIds };
+}
+
+afterEach(() => vi.restoreAllMocks());
+
+describe('adding a photo', () => {
+  it.each([
+    ['file', (services) => vi.spyOn(services.photoStorage, 'importImage')],
+    ['row', (services) => vi.spyOn(services.storage, 'write')],
+  ])('leaves nothing if writing its %s fails', async (_, spyOnWrite) => {
+    const { store, services, pet, photo, listFileIds } = await launchWithPhoto();
+    spyOnWrite(services).mockRejectedValueOnce(new Error('Disk full'));
+
+    await expect(store.dispatch(addPhoto(pet.id, NEW_PHOTO))).rejects.toThrow('Disk full');
+    expect(selectRow(store.getState(), 'photos', { ...NEW_PHOTO, petId: pet.id })).toBeUndefined();
+    expect(await listFileIds()).toEqual([photo.id]);
+  });
+
+  it.each([
+    [Date.UTC(2021, 4, 2), '2021-05-02'],
+    [Date.UTC(2099, 0, 1), '2027-01-07'],
+    [0, '2027-01-07'],
+    [null, '2027-01-07'],
+  ])('dates takenAtMs %s as %s', async (takenAtMs, expectedDate) => {
+    const { store, pet } = await launchWithPhoto();
+    await store.dispatch(addPhoto(pet.id, { ...NEW_PHOTO, takenAtMs }));
+    const { takenAt } = selectRow(store.getState(), 'photos', { ...NEW_PHOTO, petId: pet.id });
+    expect(takenAt.slice(0, 10)).toBe(expectedDate);
+  });
+
+  it("becomes a new pet's profile photo", async () => {
+    const { store, services, pet, listFileIds } = await launchWithPhoto();
+    const id = services.generateId();
+    const savePet = createPet({ id, fields: { name: 'Pip', speciesId: pet.speciesId } });
+    await store.dispatch(savePetWithPhoto(id, NEW_PHOTO, savePet));
+
+    expect(selectPet(store.getState(), id).photoId).toBe(NEW_PHOTO.id);
+    expect(selectRow(store.getState(), 'photos', { ...NEW_PHOTO, petId: id })).toBeDefined();
+    expect(await listFileIds()).toContain(NEW_PHOTO.id);
+  });
+
+  it('leaves nothing if the new pet exceeds the limit', async () => {
+    const { store, services, pet, photo, listFileIds } = await launchWithPhoto({ petCount: 4 });
+    const id = services.generateId();
+    const savePet = createPet({ id, fields: { name: 'Pip', speciesId: pet.speciesId } });
+
+    const saving = store.dispatch(savePetWithPhoto(id, NEW_PHOTO, savePet));
+    await expect(saving).rejects.toBeInstanceOf(PetLimitError);
+    expect(store.getState().tables.photos[id]).toBeUndefined();
+    expect(await listFileIds()).toEqual([photo.id]);
+  });
+});
+
+describe('the cleanup', () => {
+  it('removes the file of a deleted profile photo, which the pet no longer refers to', async () => {
+    const { store, pet, photo, listFileIds } = await launchWithPhoto();
+    await store.dispatch(deletePhoto(photo));
+    expect(await listFileIds()).toEqual([]);
+    expect(selectPet(store.getState(), pet.id).photoId).toBeNull();
+  });
+
+  it("removes the files of a deleted pet's photos", async () => {
+    const { store, pet, listFileIds } = await launchWithPhoto();
+    await store.dispatch(deletePet(pet.id));
+    expect(await listFileIds()).toEqual([]);
+  });
+
+  it('removes the file of a pulled tombstone', async () => {
+    const { store, photo, listFileIds } = await launchWithPhoto();
+    const row = editRow(photo, { deleted: true }, Date.UTC(2026, 0, 1));
+    const storedRow = { row, serverUpdatedAt: row.updatedAt };
+    await store.dispatch(
+      enqueueWrite((writer) => writer.writeStoredRows([{ table: 'photos', storedRow }])),
+    );
+    expect(await listFileIds()).toEqual([]);
+  });
+
+  it.each([
+    ['retries a failed removal at launch', false],
+    ['keeps the file while a shard of its album is unreadable', true],
+  ])('%s', async (_, hasUnreadableShard) => {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    const { store, services, photo, listFileIds } = await launchWithPhoto();
+    vi.spyOn(services.photoStorage, 'remove').mockRejectedValueOnce(new Error('Busy'));
+    await store.dispatch(deletePhoto(photo));
+    expect(await listFileIds()).toEqual([photo.id]);
+
+    if (hasUnreadableShard)
+      await services.storage.write(formatShardKey('photos', photo.petId, 12), '{');
+    await launchStore(services);
+    expect(await listFileIds()).toEqual(hasUnreadableShard ? [photo.id] : []);
+  });
+
+  it('keeps files whose row or pet has not arrived', async () => {
+    const { services, photo, listFileIds } = await launchWithPhoto({
+      photoFields: { petId: UNKNOWN_ID },
+    });
+    await services.photoStorage.writeBytes(UNKNOWN_ID, BYTES);
+    await launchStore(services);
+    expect(await listFileIds()).toEqual([photo.id, UNKNOWN_ID]);
+  });
+
+  it('keeps the file that a restore writes before it replaces the tombstone', async () => {
+    const { store, photo, listFileIds } = await launchWithPhoto();
+    await store.dispatch(
+      enqueueWrite(async ({ services, writeRows, nowMs }) => {
+        const tombstone = editRow(photo, { deleted: true }, nowMs);
+        await writeRows([{ table: 'photos', row: tombstone }]);
+        await services.photoStorage.writeBytes(photo.id, BYTES);
+        await flushTasks();
+        await writeRows([{ table: 'photos', row: editRow(tombstone, { deleted: false }, nowMs) }]);
+      }),
+    );
+    expect(await listFileIds()).toEqual([photo.id]);
+  });
+});

@@ -1,0 +1,78 @@
+import { readFile } from 'node:fs/promises';
+
+import { addDays } from '@pet-records/domain/calendar/calendar-date';
+
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { createSampleHousehold } from '../../dev/sample-data/sample-household';
+import { chooseOption, fillFields, getVisibleText, NOW, openApp, pressControl } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+import { printReport, readPdfPages } from './support/printing';
+
+const { rows, pets } = createSampleHousehold(NOW);
+
+test('acceptance check 12: a Health report is previewed and printed', async ({ page }) => {
+  await openApp(page, { rows });
+  await pressControl(page, 'Reports', 'tab');
+  await pressControl(page, 'Health', 'radio');
+  await chooseOption(page, 'Pet', 'Miso');
+  await pressControl(page, 'Preview report');
+
+  const expectedTexts = ['Insulin, 2 units', 'Flea treatment', 'Rabies booster', 'Dental cleaning', '$555.50', 'Dose history'];
+  for (const text of expectedTexts) await expect(getVisibleText(page, text).first()).toBeVisible();
+  const [firstPage] = await readPdfPages(page, await printReport(page));
+  for (const text of [...expectedTexts, '900 000 123 456 789']) expect(firstPage).toContain(text);
+});
+
+test('reports: 300 rows and 5,000 characters reach the PDF as plain text', async ({ page }) => {
+  const name = '<img src=x onerror=alert(1)>';
+  const words = Array.from({ length: 1000 }, (_value, index) => `w${String(index).padStart(3, '0')}`);
+  const labels = Array.from({ length: 300 }, (_value, index) => `=1+${index};`);
+  const builder = createHouseholdBuilder();
+  const pet = builder.addPet(name, 'Cat');
+  labels.forEach((label, index) =>
+    builder.addRow('healthEntries', {
+      petId: pet.id,
+      typeId: builder.getLookupId('healthType', 'Medication'),
+      start: `${addDays('2027-01-01', -index)}T15:00`,
+      repeat: 'none',
+      details: index === 20 ? `${label} ${words.join(' ')}` : label,
+      cost: 0.1,
+    }),
+  );
+  await openApp(page, { path: `/pets/${pet.id}/report?section=health`, rows: builder.rows });
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(page.getByText(labels.at(-1))).toHaveCount(0);
+
+  const pdfPages = await readPdfPages(page, await printReport(page, 'Save PDF'));
+  const pdfText = pdfPages.join(' ');
+  expect(pdfText.match(/=1\+\d+;/g)).toEqual(labels);
+  expect(pdfText.match(/w\d{3}/g)).toEqual(words);
+  expect(pdfText).toContain('Total $30.00');
+  pdfPages.forEach((pageText, index) => {
+    expect(pageText).toContain('Start Type Details Schedule Cost');
+    expect(pageText).toContain(`Page ${index + 1} of ${pdfPages.length}`);
+  });
+  expect(pdfPages[0]).toContain(name);
+});
+
+test("reports: the printer button opens the tab's report, whose dates can be changed", async ({ page }) => {
+  await openApp(page, { path: `/pets/${pets.miso.id}?tab=events`, rows });
+  await pressControl(page, 'Print a report');
+  await expect(getVisibleText(page, '$254.70')).toBeVisible();
+
+  await pressControl(page, 'Report options');
+  await pressControl(page, 'Custom', 'radio');
+  await fillFields(page, { 'First day': '2026-12-01', 'Last day': '2026-11-30' });
+  await pressControl(page, 'Update preview');
+  await expect(getVisibleText(page, 'Choose a date on or after the first day.')).toBeVisible();
+  await fillFields(page, { 'Last day': '2027-01-07' });
+  await pressControl(page, 'Update preview');
+  await expect(getVisibleText(page, '$109.80')).toBeVisible();
+  await expect(getVisibleText(page, 'Summer clip')).toBeHidden();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Share page 1 as an image')]);
+  expect(download.suggestedFilename()).toBe('Miso Events report 2027-01-07 page 1.png');
+  const png = await readFile(await download.path());
+  const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)];
+  expect(width / height).toBeCloseTo(8.5 / 11);
+});

@@ -34,7 +34,8 @@ const ROW_NOUNS: Record<TableName, string> = {
 function describeRefusal({ reason, message }: Refusal): string {
   switch (reason) {
     case 'invalidRow':
-      return `The server didn’t accept it. ${message}`.trim();
+      // A validation message starts with the path of its field, which means nothing to the user.
+      return `The server didn’t accept it. ${message.replace(/^[\w.]+: /, '')}`.trim();
     case 'invalidFile':
       return 'The picture is damaged or too large.';
     case 'quotaExceeded':

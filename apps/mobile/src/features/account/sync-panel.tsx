@@ -1,25 +1,18 @@
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
-import { formatCount, joinParts } from '@pet-records/domain/formatting/text';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-import { selectAccount } from '../../store/account/account-selectors';
 import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
-import type { RootState } from '../../store/root-reducer';
-import { selectFormatter } from '../../store/settings/settings';
-import { selectPendingCount } from '../../store/sync/pending-rows';
 import { syncNow } from '../../store/sync/sync-scheduler';
-import { listRefusals, selectCanSync, selectSyncStatus } from '../../store/sync/sync-selectors';
+import { selectCanSync } from '../../store/sync/sync-selectors';
 import type { SyncFailure, SyncProgress } from '../../store/sync/sync-slice';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { CardRows } from '../../ui/card';
 import { VStack } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/status-views';
 import { Text } from '../../ui/text';
+import { SyncStatusCard } from './sync-status-card';
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   unreachable:
@@ -31,32 +24,6 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
     'The server turned sync off for this account. Your changes are safe on this device. Check your subscription, then choose Sync now.',
   outdated: 'Some records from another device can’t be read. Update this app to get them.',
 };
-
-function selectStatusText(state: RootState): string {
-  const status = selectSyncStatus(state);
-  if (status === 'off') return 'Off';
-  if (status === 'syncing') return 'Syncing…';
-  if (!state.sync.isConnected) return 'Offline';
-  if (status === 'error' || listRefusals(state).length > 0) return 'Needs attention';
-  return selectPendingCount(state) > 0 ? 'About to sync' : 'Up to date';
-}
-
-function selectLastSyncText(state: RootState): string {
-  const { lastSyncedAt } = selectAccount(state);
-  if (lastSyncedAt === null) return 'Never';
-  const dateTime = toLocalDateTime(Date.parse(lastSyncedAt), state.environment.timeZone);
-  return selectFormatter(state).formatDateTime(dateTime);
-}
-
-function selectPendingText(state: RootState): string {
-  const rowCount = selectPendingCount(state);
-  const photoCount = state.sync.pendingPhotoCount;
-  const text = joinParts(
-    rowCount > 0 && formatCount(rowCount, 'change'),
-    photoCount > 0 && formatCount(photoCount, 'photo'),
-  );
-  return text || 'Nothing';
-}
 
 function SyncBanner(): ReactNode {
   const canSync = useAppSelector(selectCanSync);
@@ -102,11 +69,7 @@ export function SyncPanel(): ReactNode {
   return (
     <VStack gap="md">
       <SyncBanner />
-      <CardRows>
-        <ListRow title="Status" value={useAppSelector(selectStatusText)} />
-        <ListRow title="Last synced" value={useAppSelector(selectLastSyncText)} />
-        <ListRow title="Waiting to sync" value={useAppSelector(selectPendingText)} />
-      </CardRows>
+      <SyncStatusCard />
       {canSync && (
         <Button
           icon={RefreshCw}

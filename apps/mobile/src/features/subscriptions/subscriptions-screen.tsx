@@ -1,7 +1,5 @@
 import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
 import { addListener, removeListener } from '@reduxjs/toolkit';
-import Cloud from 'lucide-react-native/icons/cloud';
-import PawPrint from 'lucide-react-native/icons/paw-print';
 import { type ReactNode, useEffect } from 'react';
 
 import { goBack } from '../../records/navigation';
@@ -11,12 +9,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAvailablePetSlots } from '../../store/pets/pet-selectors';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { CardRows } from '../../ui/card';
-import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
+import { BenefitList } from './benefit-list';
 import { PlanPicker } from './plan-picker';
 import { StatusCard } from './status-card';
 import { useBillingActions } from './use-billing-actions';
@@ -49,20 +45,9 @@ export function SubscriptionsScreen(): ReactNode {
           />
         )}
         <StatusCard />
-        <CardRows>
-          <ListRow
-            leading={<Icon source={PawPrint} color="primary" />}
-            title="Unlimited pets"
-            subtitle="A subscription has room for them all."
-          />
-          <ListRow
-            leading={<Icon source={Cloud} color="primary" />}
-            title="Cloud sync"
-            subtitle="Records and photos on all your devices."
-          />
-        </CardRows>
+        <BenefitList />
         {!willRenew && <PlanPicker actions={actions} />}
-        <VStack gap="xs">
+        <VStack>
           <Button
             variant={plan === 'none' ? 'text' : 'tonal'}
             label="Manage subscription"

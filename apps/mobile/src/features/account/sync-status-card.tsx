@@ -1,0 +1,87 @@
+import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
+import { formatCount, formatList } from '@pet-records/domain/formatting/text';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectAccount } from '../../store/account/account-selectors';
+import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/root-reducer';
+import { selectFormatter } from '../../store/settings/settings';
+import { selectPendingCount } from '../../store/sync/pending-rows';
+import { listRefusals, selectSyncStatus } from '../../store/sync/sync-selectors';
+import { Card } from '../../ui/card';
+import { Icon, type IconSource } from '../../ui/icon';
+import { HStack, layoutStyles, VStack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { RADIUS, SPACING, type Tone, TONES } from '../../ui/tokens';
+
+interface Headline {
+  title: string;
+  icon: IconSource;
+  tone: Tone;
+}
+
+const HEADLINES = {
+  off: { title: 'Sync is off', icon: CloudOff, tone: 'neutral' },
+  syncing: { title: 'Syncing…', icon: CloudUpload, tone: 'info' },
+  offline: { title: 'Offline', icon: CloudOff, tone: 'warning' },
+  error: { title: 'Needs attention', icon: CloudAlert, tone: 'error' },
+  pending: { title: 'About to sync', icon: CloudUpload, tone: 'info' },
+  synced: { title: 'Up to date', icon: CloudCheck, tone: 'info' },
+} satisfies Record<string, Headline>;
+
+function selectHeadline(state: RootState): Headline {
+  const status = selectSyncStatus(state);
+  if (status === 'off' || status === 'syncing') return HEADLINES[status];
+  if (!state.sync.isConnected) return HEADLINES.offline;
+  if (status === 'error' || listRefusals(state).length > 0) return HEADLINES.error;
+  return selectPendingCount(state) > 0 ? HEADLINES.pending : HEADLINES.synced;
+}
+
+function selectLastSyncText(state: RootState): string {
+  const { lastSyncedAt } = selectAccount(state);
+  if (lastSyncedAt === null) return 'never';
+  const dateTime = toLocalDateTime(Date.parse(lastSyncedAt), state.environment.timeZone);
+  return selectFormatter(state).formatDateTime(dateTime);
+}
+
+function selectPendingText(state: RootState): string {
+  const countsByNoun = { change: selectPendingCount(state), photo: state.sync.pendingPhotoCount };
+  const parts = Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  return formatList(parts) || 'nothing';
+}
+
+export function SyncStatusCard(): ReactNode {
+  const { title, icon, tone } = useAppSelector(selectHeadline);
+  const lastSyncText = useAppSelector(selectLastSyncText);
+  const pendingText = useAppSelector(selectPendingText);
+  const backgroundColor = useColors()[TONES[tone].background];
+  return (
+    <Card style={styles.card}>
+      <HStack gap="md">
+        <View style={[styles.iconCircle, { backgroundColor }]}>
+          <Icon source={icon} size={24} color={TONES[tone].foreground} />
+        </View>
+        <Text variant="heading" aria-live="polite" style={layoutStyles.fill}>
+          {title}
+        </Text>
+      </HStack>
+      <VStack gap="xs">
+        <Text color="textMuted">Last synced: {lastSyncText}</Text>
+        <Text color="textMuted">Waiting to sync: {pendingText}</Text>
+      </VStack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  iconCircle: { padding: SPACING.md, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,178 @@
+import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
+
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { createEmail, createManualClock, startTestServer } from '../support/server/test-server';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  NOW,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
+import { test as base, expect, WEB_EXPORT_DIRECTORY } from './support/fixtures';
+
+/** Each test has its own server, with an SMTP listener and a clock that the test can move. */
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  async accountServer({}, use) {
+    const clock = createManualClock(`${NOW}Z`);
+    const webExportDirectory = WEB_EXPORT_DIRECTORY;
+    const server = await startTestServer({ clock, useSmtp: true, webExportDirectory });
+    await use({ ...server, clock });
+    await server.close();
+  },
+  baseURL: ({ accountServer }, use) => use(accountServer.url),
+});
+
+const { rows, addPet } = createHouseholdBuilder();
+const [miso] = ['Miso', 'Biscuit', 'Pip', 'Clover'].map((name) => addPet(name, 'Cat'));
+
+const expectText = (page, text) => expect(getVisibleText(page, text)).toBeVisible();
+
+async function signIn(page, server, email) {
+  await fillFields(page, { Email: email });
+  await pressControl(page, 'Send code');
+  await expect(getField(page, 'Code')).toBeFocused();
+  await page.keyboard.type(server.getLatestCode(email));
+  await page.keyboard.press('Enter');
+}
+
+async function openPopup(page, buttonName) {
+  const popup = page.context().waitForEvent('page');
+  await pressControl(page, buttonName);
+  return popup;
+}
+
+async function syncNow(page) {
+  const pull = page.waitForResponse(/\/sync\/pull/);
+  await pressControl(page, 'Sync now');
+  await pull;
+  await expectText(page, 'Up to date');
+}
+
+test('acceptance check 11: a fifth pet reaches a second device, and stays after a lapse', async ({
+  accountServer: server,
+  browser,
+  page: pageA,
+}) => {
+  const email = createEmail();
+  const pageB = await (await browser.newContext()).newPage();
+
+  await test.step('buying leads through sign-in and checkout', async () => {
+    await openApp(pageA, { rows });
+    await pressControl(pageA, 'Add pet');
+    await expectText(pageA, 'The free plan holds 4 pets');
+    await pressControl(pageA, /^Monthly/, 'radio');
+    await pressControl(pageA, 'Buy');
+    await signIn(pageA, server, email);
+    await expect(pageA.getByRole('radio', { name: /^Monthly/ })).toBeChecked();
+    const checkout = await openPopup(pageA, 'Buy');
+    await pressControl(checkout, 'Pay');
+    // The checkout is still open.
+    await expectText(pageA, 'Renews on Feb 7, 2027');
+    await checkout.close();
+  });
+
+  await test.step('the second device gets the pet and its photo after Sync now', async () => {
+    await openApp(pageB, { path: '/settings/account' });
+    await signIn(pageB, server, email);
+    await expectText(pageB, 'Up to date');
+
+    await pressControl(pageA, 'Back');
+    await pressControl(pageA, 'Add pet');
+    await fillFields(pageA, { Name: 'Juniper' });
+    await chooseOption(pageA, 'Species', 'Dog');
+    const buffer = await pageA.screenshot({ type: 'jpeg' });
+    const fileChooser = pageA.waitForEvent('filechooser');
+    await pressControl(pageA, 'Choose photo');
+    await (await fileChooser).setFiles({ name: 'juniper.jpg', mimeType: 'image/jpeg', buffer });
+    await expectText(pageA, 'Remove photo');
+    await saveEditor(pageA);
+    await pageA.goto('/settings/account');
+    await syncNow(pageA);
+
+    await syncNow(pageB);
+    await pressControl(pageB, 'Back');
+    const photo = pageB.getByRole('button', { name: /Juniper/ }).locator('img');
+    await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  });
+
+  await test.step('a cancelled subscription stays active', async () => {
+    await pageA.goto('/subscriptions');
+    const management = await openPopup(pageA, 'Manage subscription');
+    await pressControl(management, 'Cancel subscription');
+    await expectText(management, 'Resume subscription');
+    await management.close();
+    await expectText(pageA, 'Stays active until Feb 7, 2027');
+    await pageA.goto('/pets/new');
+    await expect(getField(pageA, 'Name')).toBeVisible();
+    await pageA.goto('about:blank');
+  });
+
+  await test.step('after the lapse five pets are editable and a sixth is blocked', async () => {
+    server.clock.advanceByMs(32 * MS_PER_DAY);
+    await pageB.clock.setSystemTime(server.clock.getNowMs());
+    await pageB.goto('/settings/account');
+    await expectText(pageB, 'Sync needs a subscription');
+    await pageB.goto(`/pets/${miso.id}/edit`);
+    await fillFields(pageB, { Name: 'Mochi' });
+    await saveEditor(pageB);
+    for (const name of ['Mochi', 'Biscuit', 'Pip', 'Clover', 'Juniper']) await expectText(pageB, name);
+    await pressControl(pageB, 'Add pet');
+    await expectText(pageB, 'Your subscription ended on Feb 7, 2027');
+  });
+  await pageB.context().close();
+});
+
+test('subscriptions: a cancelled or blocked checkout shows a message and changes nothing', async ({
+  accountServer: server,
+  page,
+}) => {
+  await openApp(page, { path: '/subscriptions', rows });
+  await pressControl(page, 'Restore');
+  await signIn(page, server, createEmail());
+  const checkout = await openPopup(page, 'Buy');
+  await pressControl(checkout, 'Cancel');
+  await expectText(checkout, 'Purchase cancelled');
+  expect(await checkout.evaluate(() => window.opener)).toBeNull();
+  await checkout.close();
+  await expectText(page, 'The purchase wasn’t completed');
+
+  await page.evaluate(() => void (window.open = () => null));
+  await pressControl(page, 'Buy');
+  await expectText(page, 'allows pop-ups');
+  await expectText(page, 'The free plan holds 4 pets');
+});
+
+test('sync: an offline edit is counted as waiting, and is sent on reconnect', async ({
+  accountServer: server,
+  context,
+}) => {
+  // The `page` fixture would fail on the error that Chromium logs for its favicon while offline.
+  const page = await context.newPage();
+  const user = await server.signInSubscriber();
+  await openApp(page, { path: '/settings/account' });
+  await signIn(page, server, user.email);
+  await expectText(page, 'Up to date');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Add pet');
+  await fillFields(page, { Name: 'Juniper' });
+  await chooseOption(page, 'Species', 'Dog');
+
+  const failedUrls = [];
+  page.on('requestfailed', (request) => failedUrls.push(request.url()));
+  await context.setOffline(true);
+  await saveEditor(page);
+  await page.getByRole('navigation').getByText('Settings').click();
+  await pressControl(page, /^Account & Sync/);
+  await expectText(page, 'You’re offline');
+  await expectText(page, 'Waiting to sync: 1 change');
+  expect(failedUrls.filter((url) => !url.endsWith('favicon.ico'))).toEqual([]);
+
+  await context.setOffline(false);
+  await expectText(page, 'Up to date');
+  expect((await user.pullAllChanges()).at(-1).row.name).toBe('Juniper');
+});

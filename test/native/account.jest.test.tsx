@@ -1,0 +1,147 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { ApiError } from '../../apps/mobile/src/services/api-client';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { createFakeAccountServices } from '../../dev/fakes/fake-account-services';
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
+
+const { rows, addPet, addRow } = createHouseholdBuilder();
+const [pet] = ['Miso', 'Biscuit', 'Pip', 'Clover'].map((name) => addPet(name, 'Cat'));
+const photoFields = { petId: pet.id, remoteKey: 'key', takenAt: '2027-01-01T00:00:00.000Z' };
+const photos = [addRow('photos', photoFields), addRow('photos', photoFields)];
+
+const expectText = (text) => expect(screen.getByText(text)).toBeVisible();
+const createAccountServices = () => createFakeAccountServices(() => Date.parse('2027-01-07T09:00Z'));
+
+async function signIn(email = 'sam@example.com') {
+  await enterText('Email', email);
+  await pressControl('Send code');
+  await enterText('Code', '123 456');
+  await pressControl('Sign in');
+}
+
+async function openAccountAsSubscriber() {
+  const accountServices = createAccountServices();
+  await accountServices.billing.purchase('yearly');
+  const app = await renderApp({ url: '/settings/account', rows, ...accountServices });
+  await signIn();
+  return app;
+}
+
+it('leads from the pet limit through sign-in to a purchase and its cancellation', async () => {
+  const { services } = await renderApp({ rows, ...createAccountServices() });
+  jest.spyOn(services.billing, 'getProducts').mockRejectedValueOnce(new ApiError('Timeout'));
+  await pressControl('Add pet');
+  expectText(/The free plan holds 4 pets/);
+  expectText(/Subscriptions can’t be reached/);
+  await pressControl('Try again');
+
+  await pressControl(/6 months/, 'radio');
+  await pressControl('Buy');
+  await signIn();
+  expect(screen).toHavePathname('/subscriptions');
+  await pressControl('Restore');
+  expectText('This account has no active subscription.');
+  jest.spyOn(services.billing, 'purchase').mockResolvedValueOnce(null);
+  await pressControl('Buy');
+  expectText(/The purchase wasn’t completed/);
+  expectText('Free');
+
+  await pressControl('Buy');
+  expectText('Renews on Jul 7, 2027.');
+  expect(screen.queryByText(/The free plan holds/)).toBeNull();
+  await pressControl('Manage subscription');
+  expectText('Stays active until Jul 7, 2027.');
+});
+
+it('explains each way in which signing in fails', async () => {
+  const { services } = await renderApp({ url: '/settings/account' });
+  const requestCode = jest
+    .spyOn(services.api, 'requestCode')
+    .mockRejectedValueOnce(new ApiError('Timeout'))
+    .mockRejectedValueOnce(new ApiError('Limited', { status: 429, retryAfterMs: 90_000 }));
+  await enterText('Email', 'sam');
+  await pressControl('Send code');
+  expectText(/Enter an email address/);
+  await enterText('Email', ' Sam@Example.com ');
+  await pressControl('Send code');
+  expectText(/Can’t sign in right now/);
+  await pressControl('Send code');
+  expectText('Too many tries. Try again in 2 minutes.');
+  expect(requestCode).toHaveBeenLastCalledWith('sam@example.com');
+
+  const wrongCodeError = new ApiError('Wrong code', { status: 401 });
+  jest.spyOn(services.api, 'verifyCode').mockRejectedValueOnce(wrongCodeError);
+  await signIn();
+  expectText(/That code is wrong or has expired/);
+  await pressControl('Send a new code');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+  await enterText('Code', '654321');
+  await pressControl('Sign in');
+  expectText(/Sync needs a subscription/);
+});
+
+it('shows the last sync, pending changes, failures and refused rows', async () => {
+  const { store, services } = await openAccountAsSubscriber();
+  expectText('Up to date');
+  expectText('Last synced: Jan 7, 2027, 9:00 AM');
+
+  const push = jest.spyOn(services.api, 'pushChanges');
+  push.mockRejectedValue(new ApiError('Down', { status: 503 }));
+  await act(() => store.dispatch(updateRow('pets', pet, { notes: 'Shy' })));
+  await advanceTimers(1000);
+  expectText(/The server has a problem/);
+  expectText('Waiting to sync: 1 change');
+
+  push.mockResolvedValue([{ status: 'invalid', message: 'notes: Too long.' }]);
+  await pressControl('Sync now');
+  expectText('Miso · Profile');
+  expectText('The server didn’t accept it. Too long.');
+
+  push.mockRejectedValue(new ApiError('Revoked', { status: 401 }));
+  await pressControl('Sync now');
+  expectText(/You’ve been signed out/);
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
+});
+
+it('shows the progress of an upload', async () => {
+  const { store, services } = await openAccountAsSubscriber();
+  const upload = jest.spyOn(services.api, 'uploadPhoto');
+  upload.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000, 'key')));
+  for (const photo of photos) {
+    services.photoStorage.files.set(photo.id, Uint8Array.of(1));
+    await act(() => store.dispatch(updateRow('photos', photo, { remoteKey: null })));
+  }
+  await advanceTimers(1000);
+  expectText('Uploading photos: 1 of 2');
+  await advanceTimers(5000);
+  expectText('Up to date');
+});
+
+it('asks before it copies the records to another account', async () => {
+  await openAccountAsSubscriber();
+  await pressControl('Sign out');
+  expectText(/you won’t see 2 photos/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTimers();
+
+  await signIn('alex@example.com');
+  expectText(/another account, sam@example.com.*leaves out 2 photos/);
+  await pressControl('Switch and copy');
+  expectText('alex@example.com');
+});
+
+it('downloads photos before it deletes the account, and counts those that would be lost', async () => {
+  const { services } = await openAccountAsSubscriber();
+  await services.api.uploadPhoto(photos[0].id, Uint8Array.of(1));
+  const deleteAccount = jest.spyOn(services.api, 'deleteAccount');
+  await pressControl('Delete account');
+  expectText(/1 photo couldn’t be downloaded to this device and would be lost/);
+  expect([...services.photoStorage.files.keys()]).toEqual([photos[0].id]);
+  expect(deleteAccount).not.toHaveBeenCalled();
+
+  await pressControl('Delete permanently');
+  expect(deleteAccount).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+});

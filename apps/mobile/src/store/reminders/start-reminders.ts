@@ -47,8 +47,8 @@ function waitUntilLoadSettles(): AppThunk<Promise<void>> {
       dispatch(
         addAppListener({
           predicate: isSettled,
-          effect(_action, { unsubscribe }) {
-            unsubscribe();
+          effect(_action, listener) {
+            listener.unsubscribe();
             resolve();
           },
         }),
@@ -73,10 +73,10 @@ export function startReminders(): AppThunk {
     dispatch(
       addAppListener({
         predicate: isPlanOutdated,
-        async effect(action, { cancelActiveListeners, delay }) {
+        async effect(action, listener) {
           isRescheduleRequested ||= rescheduleRequested.match(action);
-          cancelActiveListeners();
-          await delay(DEBOUNCE_DELAY_MS);
+          listener.cancelActiveListeners();
+          await listener.delay(DEBOUNCE_DELAY_MS);
           // A run that has not started yet will read this change too.
           if (runQueue.pendingCount === 0) await enqueueRun();
         },

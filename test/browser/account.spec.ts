@@ -120,7 +120,8 @@ test('acceptance check 11: a fifth pet reaches a second device, and stays after 
     await pageB.goto(`/pets/${miso.id}/edit`);
     await fillFields(pageB, { Name: 'Mochi' });
     await saveEditor(pageB);
-    for (const name of ['Mochi', 'Biscuit', 'Pip', 'Clover', 'Juniper']) await expectText(pageB, name);
+    for (const name of ['Mochi', 'Biscuit', 'Pip', 'Clover', 'Juniper'])
+      await expectText(pageB, name);
     await pressControl(pageB, 'Add pet');
     await expectText(pageB, 'Your subscription ended on Feb 7, 2027');
   });

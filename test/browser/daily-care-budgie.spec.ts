@@ -1,20 +1,37 @@
-import { chooseOption, fillFields, getVisibleText, openApp, pressControl, saveEditor } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getVisibleText,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { printReport, readPdfPages } from './support/printing';
 
 test.use({ locale: 'de-DE' });
 
-test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's sitter sheet", async ({ page }) => {
+test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's sitter sheet", async ({
+  page,
+}) => {
   await openApp(page);
   await pressControl(page, 'Add pet');
-  await fillFields(page, { Name: 'Bubi', 'Care instructions': 'Täglich frisches Wasser.', 'Vet contact': 'Dr. Weiß, 030 555 0142' });
+  await fillFields(page, {
+    Name: 'Bubi',
+    'Care instructions': 'Täglich frisches Wasser.',
+    'Vet contact': 'Dr. Weiß, 030 555 0142',
+  });
   await chooseOption(page, 'Species', 'Bird');
   await saveEditor(page);
   await pressControl(page, /^Bubi/);
 
   await pressControl(page, 'Weights', 'tab');
   // The first weight is in kilograms. The editor then offers grams.
-  for (const [weight, date] of [['0,035', '2026-12-24'], ['31', '2027-01-01'], ['34,5', '2027-01-07']]) {
+  for (const [weight, date] of [
+    ['0,035', '2026-12-24'],
+    ['31', '2027-01-01'],
+    ['34,5', '2027-01-07'],
+  ]) {
     await pressControl(page, 'Add weight');
     await fillFields(page, { Weight: weight, Date: date });
     await saveEditor(page);
@@ -40,7 +57,13 @@ test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's s
   expect(html.match(/class="checkbox"/g)).toHaveLength(7);
   const pdfPages = await readPdfPages(page, html);
   expect(pdfPages).toHaveLength(1);
-  for (const text of ['7 Jan 2027 – 13 Jan 2027', '34,5 g', 'Täglich frisches Wasser.', 'Dr. Weiß', 'Vitamine, 2 Tropfen 18:30']) {
+  for (const text of [
+    '7 Jan 2027 – 13 Jan 2027',
+    '34,5 g',
+    'Täglich frisches Wasser.',
+    'Dr. Weiß',
+    'Vitamine, 2 Tropfen 18:30',
+  ]) {
     expect(pdfPages[0]).toContain(text);
   }
 });

@@ -1,4 +1,12 @@
-import { chooseOption, fillFields, getField, getVisibleText, openApp, pressControl, saveEditor } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { printReport, readPdfPages } from './support/printing';
 
@@ -35,9 +43,18 @@ test('daily care: three days with a diabetic cat end in a vet summary', async ({
     await pressControl(page, 'Add another time');
     await expect(getField(page, 'Time 2')).toHaveValue('20:00');
     await saveEditor(page);
-    await fillNewEntry(page, 'Parasite control', 'Weekly', { Details: 'Flea treatment', Time: '09:00', Every: '12' });
+    await fillNewEntry(page, 'Parasite control', 'Weekly', {
+      Details: 'Flea treatment',
+      Time: '09:00',
+      Every: '12',
+    });
     await saveEditor(page);
-    await fillNewEntry(page, 'Vaccination', 'Yearly', { Details: 'Rabies', 'Start date': '2025-05-14', Time: '10:00', Every: '3' });
+    await fillNewEntry(page, 'Vaccination', 'Yearly', {
+      Details: 'Rabies',
+      'Start date': '2025-05-14',
+      Time: '10:00',
+      Every: '3',
+    });
     await saveEditor(page);
     await expect(getVisibleText(page, 'Vaccination · Next on May 14, 2028')).toBeVisible();
   });

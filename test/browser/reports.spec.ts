@@ -4,7 +4,14 @@ import { addDays } from '@pet-records/domain/calendar/calendar-date';
 
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { createSampleHousehold } from '../../dev/sample-data/sample-household';
-import { chooseOption, fillFields, getVisibleText, NOW, openApp, pressControl } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getVisibleText,
+  NOW,
+  openApp,
+  pressControl,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { printReport, readPdfPages } from './support/printing';
 
@@ -17,7 +24,14 @@ test('acceptance check 12: a Health report is previewed and printed', async ({ p
   await chooseOption(page, 'Pet', 'Miso');
   await pressControl(page, 'Preview report');
 
-  const expectedTexts = ['Insulin, 2 units', 'Flea treatment', 'Rabies booster', 'Dental cleaning', '$555.50', 'Dose history'];
+  const expectedTexts = [
+    'Insulin, 2 units',
+    'Flea treatment',
+    'Rabies booster',
+    'Dental cleaning',
+    '$555.50',
+    'Dose history',
+  ];
   for (const text of expectedTexts) await expect(getVisibleText(page, text).first()).toBeVisible();
   const [firstPage] = await readPdfPages(page, await printReport(page));
   for (const text of [...expectedTexts, '900 000 123 456 789']) expect(firstPage).toContain(text);
@@ -25,7 +39,10 @@ test('acceptance check 12: a Health report is previewed and printed', async ({ p
 
 test('reports: 300 rows and 5,000 characters reach the PDF as plain text', async ({ page }) => {
   const name = '<img src=x onerror=alert(1)>';
-  const words = Array.from({ length: 1000 }, (_value, index) => `w${String(index).padStart(3, '0')}`);
+  const words = Array.from(
+    { length: 1000 },
+    (_value, index) => `w${String(index).padStart(3, '0')}`,
+  );
   const labels = Array.from({ length: 300 }, (_value, index) => `=1+${index};`);
   const builder = createHouseholdBuilder();
   const pet = builder.addPet(name, 'Cat');
@@ -55,7 +72,9 @@ test('reports: 300 rows and 5,000 characters reach the PDF as plain text', async
   expect(pdfPages[0]).toContain(name);
 });
 
-test("reports: the printer button opens the tab's report, whose dates can be changed", async ({ page }) => {
+test("reports: the printer button opens the tab's report, whose dates can be changed", async ({
+  page,
+}) => {
   await openApp(page, { path: `/pets/${pets.miso.id}?tab=events`, rows });
   await pressControl(page, 'Print a report');
   await expect(getVisibleText(page, '$254.70')).toBeVisible();
@@ -70,7 +89,10 @@ test("reports: the printer button opens the tab's report, whose dates can be cha
   await expect(getVisibleText(page, '$109.80')).toBeVisible();
   await expect(getVisibleText(page, 'Summer clip')).toBeHidden();
 
-  const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Share page 1 as an image')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressControl(page, 'Share page 1 as an image'),
+  ]);
   expect(download.suggestedFilename()).toBe('Miso Events report 2027-01-07 page 1.png');
   const png = await readFile(await download.path());
   const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)];

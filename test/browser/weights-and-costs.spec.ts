@@ -1,6 +1,15 @@
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { createSampleHousehold } from '../../dev/sample-data/sample-household';
-import { chooseOption, fillFields, getField, getVisibleText, NOW, openApp, pressControl, saveEditor } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  NOW,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -12,7 +21,9 @@ async function openEmptyPet(page) {
   await pressControl(page, /^Biscuit/);
 }
 
-test('acceptance check 6: an event and an appointment of one type share a bar', async ({ page }) => {
+test('acceptance check 6: an event and an appointment of one type share a bar', async ({
+  page,
+}) => {
   await openEmptyPet(page);
   for (const [tab, addLabel, fields] of [
     ['Events', 'Add event', { Cost: '20' }],
@@ -63,7 +74,10 @@ test('costs: all pets add up by type and by pet', async ({ page }) => {
   await openApp(page, { path: '/reports', rows: createSampleHousehold(NOW).rows });
   await pressControl(page, /^Costs for all pets/);
   await pressControl(page, 'Surgery $730.00');
-  await expect(page.getByRole('button', { name: /\$/ })).toHaveText([/Dental cleaning.*Miso.*\$410/, /Neutering.*Biscuit.*\$320/]);
+  await expect(page.getByRole('button', { name: /\$/ })).toHaveText([
+    /Dental cleaning.*Miso.*\$410/,
+    /Neutering.*Biscuit.*\$320/,
+  ]);
 
   await pressControl(page, 'Back');
   await pressControl(page, 'By pet', 'radio');

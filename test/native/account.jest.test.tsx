@@ -12,7 +12,8 @@ const photoFields = { petId: pet.id, remoteKey: 'key', takenAt: '2027-01-01T00:0
 const photos = [addRow('photos', photoFields), addRow('photos', photoFields)];
 
 const expectText = (text) => expect(screen.getByText(text)).toBeVisible();
-const createAccountServices = () => createFakeAccountServices(() => Date.parse('2027-01-07T09:00Z'));
+const createAccountServices = () =>
+  createFakeAccountServices(() => Date.parse('2027-01-07T09:00Z'));
 
 async function signIn(email = 'sam@example.com') {
   await enterText('Email', email);

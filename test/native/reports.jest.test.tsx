@@ -29,13 +29,19 @@ function writeCacheFile(name, content) {
 
 async function emitLayout(componentType) {
   const layout = { x: 0, y: 0, width: 320, height: 200 };
-  fireEvent(screen.UNSAFE_getByType(componentType).children[0], 'layout', { nativeEvent: { layout } });
+  fireEvent(screen.UNSAFE_getByType(componentType).children[0], 'layout', {
+    nativeEvent: { layout },
+  });
   await advanceTimers();
 }
 
 function readSharedFile() {
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
-  return { name: decodeURIComponent(uri.split('/').pop()), mimeType, content: new File(uri).textSync() };
+  return {
+    name: decodeURIComponent(uri.split('/').pop()),
+    mimeType,
+    content: new File(uri).textSync(),
+  };
 }
 
 afterEach(() => {
@@ -53,7 +59,12 @@ it('acceptance check 12: a Health report is previewed and sent to expo-print', a
 
   expect(printAsync).toHaveBeenCalledTimes(1);
   const [{ html, ...options }] = printAsync.mock.lastCall;
-  expect(options).toEqual({ width: 612, height: 792, margins: { top: 42, right: 42, bottom: 42, left: 42 }, textZoom: 100 });
+  expect(options).toEqual({
+    width: 612,
+    height: 792,
+    margins: { top: 42, right: 42, bottom: 42, left: 42 },
+    textZoom: 100,
+  });
   for (const text of ['Flea treatment', 'Rabies booster', 'Dental cleaning', '$555.50']) {
     expect(screen.getAllByText(text)[0]).toBeVisible();
     expect(html).toContain(text);
@@ -78,14 +89,22 @@ it("shares the PDF and a page's image under the report's name", async () => {
   printToFileAsync.mockResolvedValue({ uri: writeCacheFile('5F1C.pdf', 'PDF') });
   await pressControl('Share PDF');
   expect(printToFileAsync.mock.lastCall[0].html).toContain('Flight cage');
-  expect(readSharedFile()).toEqual({ name: 'Pip Events report 2027-01-07.pdf', mimeType: 'application/pdf', content: 'PDF' });
+  expect(readSharedFile()).toEqual({
+    name: 'Pip Events report 2027-01-07.pdf',
+    mimeType: 'application/pdf',
+    content: 'PDF',
+  });
 
   const imageUri = writeCacheFile('9A2B.png', 'PNG');
   captureRef.mockResolvedValue(Platform.OS === 'ios' ? imageUri.replace('file://', '') : imageUri);
   await pressControl('Share page 1 as an image');
   expect(captureRef).not.toHaveBeenCalled();
   await emitLayout(CapturedPage);
-  expect(readSharedFile()).toEqual({ name: 'Pip Events report 2027-01-07 page 1.png', mimeType: 'image/png', content: 'PNG' });
+  expect(readSharedFile()).toEqual({
+    name: 'Pip Events report 2027-01-07 page 1.png',
+    mimeType: 'image/png',
+    content: 'PNG',
+  });
   expect(screen.UNSAFE_queryByType(CapturedPage)).toBeNull();
 });
 
@@ -93,13 +112,18 @@ it('adds a weight in the unit of the last one, and shows a tapped point', async 
   await openUrl(`/pets/${pets.pip.id}?tab=weights`);
   await pressControl('kg', 'radio');
   await pressControl('Add weight');
-  expect(screen.getByLabelText('Weight').props).toMatchObject({ autoFocus: true, inputMode: 'decimal' });
+  expect(screen.getByLabelText('Weight').props).toMatchObject({
+    autoFocus: true,
+    inputMode: 'decimal',
+  });
   await enterText('Weight', '36');
   await pressControl('Save');
   expect(screen.getByText('Up 1 g since Jan 4')).toBeVisible();
 
   await emitLayout(WeightChart);
-  fireEvent(screen.getByLabelText(/^Weight chart: 6 weights/), 'responderRelease', { nativeEvent: { locationX: 0, locationY: 50 } });
+  fireEvent(screen.getByLabelText(/^Weight chart: 6 weights/), 'responderRelease', {
+    nativeEvent: { locationX: 0, locationY: 50 },
+  });
   expect(screen.getByText('Sep 6, 2026 · 34 g')).toBeVisible();
 });
 

@@ -52,7 +52,9 @@ describe('listUpcomingSections', () => {
   });
 
   it('lists a late dose under the day on which it was given', () => {
-    const log = buildLog(fleaTreatment, '2027-01-03T09:00', { completedLocalDateTime: '2027-01-07T10:00' });
+    const log = buildLog(fleaTreatment, '2027-01-03T09:00', {
+      completedLocalDateTime: '2027-01-07T10:00',
+    });
     const petRecords = buildPetRecords({ healthEntries: [fleaTreatment], healthLogs: [log] });
     expect(summarizeSections(petRecords)).toEqual([['today 2027-01-07', 'Fleas 09:00 done']]);
     expect(summarizeSections(petRecords, '2027-01-08T00:00')).toEqual([]);

@@ -62,7 +62,10 @@ export function createReminderNotification(
 }
 
 /** Corrects a leading "Today" or "Tomorrow" for a delivery that is later than planned. */
-export function rewordForDeliveryDate(notification: PlannedNotification, deliveryDate: CalendarDate): PlannedNotification {
+export function rewordForDeliveryDate(
+  notification: PlannedNotification,
+  deliveryDate: CalendarDate,
+): PlannedNotification {
   if (!notification.data) return notification;
   const date = getDatePart(notification.data.occurrenceStart);
   const day = getAdjacentDayName(date, deliveryDate) ?? formatRelativeDay(date, deliveryDate);

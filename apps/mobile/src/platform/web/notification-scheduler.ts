@@ -1,5 +1,9 @@
 import { createLocalTime } from '@pet-records/domain/care/local-time';
-import { type PlannedNotification, type ReminderData, rewordForDeliveryDate } from '@pet-records/domain/reminders/notifications';
+import {
+  type PlannedNotification,
+  type ReminderData,
+  rewordForDeliveryDate,
+} from '@pet-records/domain/reminders/notifications';
 
 import type {
   ImmediateNotification,
@@ -59,8 +63,8 @@ export function createNotificationScheduler(): NotificationScheduler {
     // After a long sleep, a record's latest reminder supersedes its earlier ones.
     const latestByRecordId = new Map(dueNotifications.map((item) => [item.data?.recordId, item]));
     for (const notification of latestByRecordId.values()) {
- displayNotification(rewordForDeliveryDate(notification, today));
-}
+      displayNotification(rewordForDeliveryDate(notification, today));
+    }
     restartTimer();
   }
 

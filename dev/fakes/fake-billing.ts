@@ -1,11 +1,10 @@
-import { PLANS, type SubscriptionStatus } from '@pet-records/domain/api/billing';
+import type { SubscriptionStatus } from '@pet-records/domain/api/billing';
 import { addMonths, getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
 import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
 
 import type { Billing } from '../../apps/mobile/src/services/billing';
-
-const PRICE_CENTS_BY_PLAN = { monthly: 299, sixMonthly: 1499, yearly: 2499 };
+import { FAKE_PRODUCTS } from './fake-products';
 
 export interface FakeBilling extends Billing {
   /** Assign it to simulate a renewal, a lapse or a purchase on another device. */
@@ -16,14 +15,7 @@ export interface FakeBilling extends Billing {
 export function createFakeBilling(getEpochMs: () => number): FakeBilling {
   const billing: FakeBilling = {
     status: { productId: null, expiresAt: null, active: false, willRenew: false },
-    getProducts: () =>
-      Promise.resolve(
-        PLANS.map((plan) => ({
-          productId: plan,
-          priceMinorUnits: PRICE_CENTS_BY_PLAN[plan],
-          currency: 'USD',
-        })),
-      ),
+    getProducts: () => Promise.resolve(FAKE_PRODUCTS),
     getStatus: () => Promise.resolve(billing.status),
     purchase(plan) {
       const now = toInstant(getEpochMs());

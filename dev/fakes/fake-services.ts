@@ -15,8 +15,9 @@ let generatedIdCount = 0;
 
 /** In-memory services that run in plain Node. */
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  const { clock = createFakeClock() } = overrides;
   return {
-    clock: createFakeClock(),
+    clock,
     device: createFakeDevice(),
     generateId: () => deriveId('fake', String((generatedIdCount += 1))),
     storage: createMemoryStorage(),
@@ -25,7 +26,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     photoStorage: createMemoryPhotoStorage(),
     printer: createFakeDocumentPrinter(),
     files: createFakeFileExchange(),
-    ...createFakeAccountServices(),
+    ...createFakeAccountServices(() => clock.getEpochMs()),
     ...overrides,
   };
 }

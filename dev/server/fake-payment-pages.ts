@@ -6,15 +6,11 @@ import { html, sendPage } from '@pet-records/server/http/page';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 
+import { PRICE_CENTS_BY_PLAN } from '../fakes/fake-products';
 import type { FakePaymentStore } from './fake-payment-store';
 
 export const CHECKOUT_PATH = '/dev/checkout';
 export const PAYMENT_METHOD_PATH = '/dev/payment-method';
-export const PRICE_CENTS_BY_PLAN: Record<Plan, number> = {
-  monthly: 299,
-  sixMonthly: 1499,
-  yearly: 2499,
-};
 
 const outcomeFormSchema = v.object({ outcome: v.picklist(['paid', 'declined', 'cancelled']) });
 

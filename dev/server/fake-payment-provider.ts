@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { PLANS } from '@pet-records/domain/api/billing';
 import type { Clock } from '@pet-records/server/clock';
 import type { ServerConfiguration } from '@pet-records/server/configuration';
 import { ApiError } from '@pet-records/server/http/api-error';
 import type { PaymentProvider } from '@pet-records/server/modules/billing/payment-provider';
 import type { FastifyInstance } from 'fastify';
 
-import {
-  CHECKOUT_PATH,
-  PAYMENT_METHOD_PATH,
-  PRICE_CENTS_BY_PLAN,
-  registerFakePaymentPages,
-} from './fake-payment-pages';
+import { FAKE_PRODUCTS } from '../fakes/fake-products';
+import { CHECKOUT_PATH, PAYMENT_METHOD_PATH, registerFakePaymentPages } from './fake-payment-pages';
 import { FakePaymentStore } from './fake-payment-store';
 
 const SIGNATURE_HEADER = 'fake-signature';
@@ -29,14 +24,9 @@ export async function createFakePaymentProvider(
 ): Promise<FakePaymentProvider> {
   const store = await FakePaymentStore.open(DATABASE_URL);
   const webhookSecret = randomUUID();
-  const products = PLANS.map((plan) => ({
-    productId: plan,
-    priceMinorUnits: PRICE_CENTS_BY_PLAN[plan],
-    currency: 'USD',
-  }));
 
   return {
-    listProducts: () => Promise.resolve(products),
+    listProducts: () => Promise.resolve(FAKE_PRODUCTS),
     createCustomer: (userId) => Promise.resolve(`fake_${userId}`),
     async createCheckout(options) {
       const checkoutId = randomUUID();

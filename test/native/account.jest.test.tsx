@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { ApiError } from '../../apps/mobile/src/services/api-client';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
-import { createFakeAccountServices } from '../../dev/fakes/fake-account-services';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
 
@@ -12,8 +11,6 @@ const photoFields = { petId: pet.id, remoteKey: 'key', takenAt: '2027-01-01T00:0
 const photos = [addRow('photos', photoFields), addRow('photos', photoFields)];
 
 const expectText = (text) => expect(screen.getByText(text)).toBeVisible();
-const createAccountServices = () =>
-  createFakeAccountServices(() => Date.parse('2027-01-07T09:00Z'));
 
 async function signIn(email = 'sam@example.com') {
   await enterText('Email', email);
@@ -23,15 +20,14 @@ async function signIn(email = 'sam@example.com') {
 }
 
 async function openAccountAsSubscriber() {
-  const accountServices = createAccountServices();
-  await accountServices.billing.purchase('yearly');
-  const app = await renderApp({ url: '/settings/account', rows, ...accountServices });
+  const app = await renderApp({ url: '/settings/account', rows });
+  await app.services.billing.purchase('yearly');
   await signIn();
   return app;
 }
 
 it('leads from the pet limit through sign-in to a purchase and its cancellation', async () => {
-  const { services } = await renderApp({ rows, ...createAccountServices() });
+  const { services } = await renderApp({ rows });
   jest.spyOn(services.billing, 'getProducts').mockRejectedValueOnce(new ApiError('Timeout'));
   await pressControl('Add pet');
   expectText(/The free plan holds 4 pets/);

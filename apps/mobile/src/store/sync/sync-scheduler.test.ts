@@ -1,8 +1,6 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { createFakeAccountServices } from '../../../../../dev/fakes/fake-account-services';
-import { createFakeClock } from '../../../../../dev/fakes/fake-device';
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
 import { launchStore } from '../../../../../test/support/store';
 import { ApiError } from '../../services/api-client';
@@ -29,9 +27,7 @@ async function launchSubscriber(weightCount = 0) {
   const pet = addPet('Miso', 'Cat');
   const weightFields = { petId: pet.id, date: '2027-01-01', valueKg: 4 };
   const weights = Array.from({ length: weightCount }, () => addRow('weights', weightFields));
-  const clock = createFakeClock();
-  const accountServices = createFakeAccountServices(clock.getEpochMs);
-  const { store, services } = await launchStore({ rows, clock, ...accountServices });
+  const { store, services } = await launchStore({ rows });
   await store.dispatch(signIn('owner@example.com', '123456'));
   await store.dispatch(purchasePlan('monthly'));
   await advanceTimers(MS_PER_HOUR);

@@ -89,12 +89,15 @@ export function IconButton({ icon, label, onPress, color, isChecked }: IconButto
   );
 }
 
+interface FloatingButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'isBusy' | 'onPress'> {
+  /** For a screen that widens its content column. */
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
 /** A screen's main action. Scrolling containers reserve room for it below their content. */
-export function FloatingButton(
-  props: Pick<ButtonProps, 'label' | 'icon' | 'isBusy' | 'onPress'>,
-): ReactNode {
+export function FloatingButton({ contentStyle, ...props }: FloatingButtonProps): ReactNode {
   return (
-    <View style={styles.floatingContainer}>
+    <View style={[layoutStyles.content, styles.floatingContainer, contentStyle]}>
       <Button {...props} style={styles.floating} />
     </View>
   );
@@ -110,8 +113,6 @@ const styles = StyleSheet.create({
   filled: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   floatingContainer: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
     bottom: SPACING.lg,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

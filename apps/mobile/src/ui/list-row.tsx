@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
+import { useIsStackedLayout } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './touchable';
 
@@ -30,6 +31,8 @@ export function ListRow({
   hasChevron,
   onPress,
 }: ListRowProps): ReactNode {
+  const isStacked = useIsStackedLayout();
+  const valueText = Boolean(value) && <Text style={!isStacked && styles.value}>{value}</Text>;
   const content = (
     <>
       {leading}
@@ -42,8 +45,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && valueText}
       </View>
-      {Boolean(value) && <Text style={styles.value}>{value}</Text>}
+      {!isStacked && valueText}
       {hasChevron && <Icon source={ChevronRight} color="textMuted" />}
     </>
   );

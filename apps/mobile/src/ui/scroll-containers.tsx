@@ -5,7 +5,8 @@ import { KeyboardAwareScrollView } from './keyboard';
 import { layoutStyles, VStack } from './layout';
 import { SPACING } from './tokens';
 
-const FLOATING_BUTTON_CLEARANCE = 96;
+/** Fits a label of two lines at 200% text size. */
+const FLOATING_BUTTON_CLEARANCE = 128;
 
 /** A screen's scrolling content column. It keeps the focused input above the keyboard. */
 export function ScrollContent({

@@ -1,8 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
-import { type TextVariant, TYPOGRAPHY } from './tokens';
-
-const DEFAULT_ROOT_FONT_SIZE = 16;
+import { DEFAULT_ROOT_FONT_SIZE, type TextVariant, TYPOGRAPHY } from './tokens';
 
 /** Sized in `rem`, so that text follows the browser's font size setting. */
 export const textStyles = StyleSheet.create(
@@ -13,6 +11,8 @@ export const textStyles = StyleSheet.create(
         fontSize: `${fontSize / DEFAULT_ROOT_FONT_SIZE}rem`,
         lineHeight: `${lineHeight / DEFAULT_ROOT_FONT_SIZE}rem`,
         fontWeight,
+        // As on phones, a word that is longer than its row breaks instead of widening the row.
+        overflowWrap: 'anywhere',
       },
     ]),
   ) as unknown as Record<TextVariant, TextStyle>,

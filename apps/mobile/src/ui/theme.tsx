@@ -1,7 +1,14 @@
 import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { type Colors, DARK_COLORS, LIGHT_COLORS, WIDE_LAYOUT_MIN_WIDTH } from './tokens';
+import {
+  type Colors,
+  DARK_COLORS,
+  INLINE_LAYOUT_MIN_WIDTH,
+  LIGHT_COLORS,
+  WIDE_LAYOUT_MIN_WIDTH,
+} from './tokens';
+import { useFontScale } from './use-font-scale';
 
 export type ThemeName = 'light' | 'dark';
 
@@ -42,4 +49,9 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Whether text is so large for the window that items of one row must stack. */
+export function useIsStackedLayout(): boolean {
+  return useWindowDimensions().width / useFontScale() < INLINE_LAYOUT_MIN_WIDTH;
 }

@@ -57,10 +57,14 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** The size of `1rem` in a browser with default settings. */
+export const DEFAULT_ROOT_FONT_SIZE = 16;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { small: 8, input: 12, card: 16, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+export const INLINE_LAYOUT_MIN_WIDTH = 280;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const CONTENT_MAX_WIDTH = 640;
 export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.2)';

@@ -1,10 +1,11 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { VStack } from '../layout';
 import { Text } from '../text';
 import { createStylesHook } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
+import { useFontScale } from '../use-font-scale';
 
 export interface FieldFrameProps {
   label: string;
@@ -43,7 +44,7 @@ const MIN_FIELD_WIDTH = 150;
 /** Fields side by side. They stack when the width or the text size leaves too little room. */
 export function FieldRow({ children }: PropsWithChildren): ReactNode {
   const styles = useInputStyles();
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(

@@ -39,7 +39,11 @@ export function PickerButton({
           onPress={onPress}
           style={[layoutStyles.row, layoutStyles.fill]}
         >
-          <Text color={valueText === undefined ? 'textMuted' : 'text'} style={styles.value}>
+          <Text
+            color={valueText === undefined ? 'textMuted' : 'text'}
+            numberOfLines={3}
+            style={styles.value}
+          >
             {valueText ?? placeholder}
           </Text>
           {!onClear && <Icon source={icon} color="textMuted" />}

@@ -148,6 +148,26 @@ it('charges for a new plan only when the cancelled one ends', async () => {
   await expectStatus({ productId: 'yearly', expiresAt: '2028-02-07T12:00:00.000Z' });
 });
 
+it('loses no paid time when a new plan is bought on the last day', async () => {
+  await purchasePlan();
+  await user.manageSubscription('cancel');
+  clock.setNowMs(Date.parse('2027-02-06T12:00:00.000Z'));
+  const { session, subscription } = await submitCheckout('yearly');
+  await deliverEvent('checkout.session.completed', session);
+  await expectStatus({ ...FIRST_PERIOD, productId: 'yearly' });
+  await payInvoice(stripe.startPeriod(subscription));
+  await expectStatus({ productId: 'yearly', expiresAt: '2028-02-07T12:00:00.000Z' });
+});
+
+it('charges the first payment method until the user changes it, then the new one', async () => {
+  const { subscription } = await purchasePlan();
+  await user.manageSubscription('change-payment-method');
+  expect(stripe.getChargedPaymentMethod(subscription)).toBe('pm_checkout');
+  stripe.submitPortal(subscription.customer, 'pm_new');
+  await user.manageSubscription('change-payment-method');
+  expect(stripe.getChargedPaymentMethod(subscription)).toBe('pm_new');
+});
+
 it('ends the period and the subscription on a full refund, but not on a partial one', async () => {
   const { subscription, charge } = await purchasePlan('yearly');
   await deliverEvent('charge.refunded', Object.assign(charge, { amount_refunded: 100 }));

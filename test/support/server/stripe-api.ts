@@ -36,7 +36,9 @@ export function createStripeObjects() {
 /** Smaller than any `limit`, so that every list in a test has several pages. */
 const PAGE_SIZE = 2;
 
-export function createStripeApi(objects) {
+const HOUR_SECONDS = 3600;
+
+export function createStripeApi(objects, clock) {
   const api = Fastify({ forceCloseConnections: true }).register(formBody);
   const sendError = (reply, statusCode, message) =>
     reply.code(statusCode).send({ error: { type: 'invalid_request_error', message } });
@@ -70,8 +72,16 @@ export function createStripeApi(objects) {
   }));
   api.get('/v1/prices/:id', ({ params }) => objects.get(params.id));
   api.post('/v1/customers', ({ body }) => objects.create('customer', body));
+  api.post('/v1/customers/:id', ({ params, body }) => Object.assign(objects.get(params.id), body));
 
-  api.post('/v1/checkout/sessions', ({ body }) => {
+  api.post('/v1/checkout/sessions', ({ body }, reply) => {
+    const getDelayHours = (name) =>
+      (body[`subscription_data[${name}]`] - clock.getNowMs() / 1000) / HOUR_SECONDS;
+    if (getDelayHours('trial_end') < 48) return sendError(reply, 400, 'trial_end is too near');
+    const anchorDelayHours = getDelayHours('billing_cycle_anchor');
+    if (anchorDelayHours <= 0 || anchorDelayHours > 28 * 24) {
+      return sendError(reply, 400, 'billing_cycle_anchor is outside the first interval');
+    }
     const session = objects.create('checkout.session', { ...body, status: 'open' });
     return Object.assign(session, { url: `${api.listeningOrigin}/pay/${session.id}` });
   });
@@ -87,6 +97,7 @@ export function createStripeApi(objects) {
   api.post('/v1/subscriptions/:id', ({ params, body }, reply) => {
     const subscription = objects.get(params.id);
     if (subscription.status === 'canceled') return sendError(reply, 400, 'Already canceled');
+    if (body.default_payment_method === '') subscription.default_payment_method = null;
     if (body.cancel_at === '') subscription.cancel_at = null;
     if (body.cancel_at_period_end)
       subscription.cancel_at_period_end = body.cancel_at_period_end === 'true';

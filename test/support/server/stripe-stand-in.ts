@@ -3,6 +3,8 @@ import Stripe from 'stripe';
 
 import { createStripeApi, createStripeObjects, STRIPE_CONFIGURATION } from './stripe-api';
 
+const CUSTOMER_PAYMENT_METHOD_KEY = 'invoice_settings[default_payment_method]';
+
 /** The body and headers of a webhook request about `object`. */
 export function signEvent(type, object, signatureOptions = {}) {
   const body = JSON.stringify({ id: 'evt_1', object: 'event', type, data: { object } }, null, 2);
@@ -20,7 +22,7 @@ export function signEvent(type, object, signatureOptions = {}) {
 /** The production provider on a loopback API, with functions that do what Stripe does by itself. */
 export async function startStripeStandIn(clock) {
   const objects = createStripeObjects();
-  const api = createStripeApi(objects);
+  const api = createStripeApi(objects, clock);
   const controls = { isAvailable: true, beforeResponse: async () => {} };
   api.addHook('onRequest', async (_request, reply) => {
     if (controls.isAvailable) return;
@@ -66,18 +68,24 @@ export async function startStripeStandIn(clock) {
     if (session.status !== 'open') throw new Error(`Checkout session is ${session.status}`);
     session.status = 'complete';
     const trialEnd = Number(session['subscription_data[trial_end]']) || undefined;
+    // Without prorations, Stripe creates no invoice until the anchor.
+    const anchor =
+      session['subscription_data[proration_behavior]'] === 'none' &&
+      Number(session['subscription_data[billing_cycle_anchor]']);
     const item = {
       price: objects.get(session['line_items[0][price]']),
-      current_period_end: clock.getNowMs() / 1000,
+      current_period_end: anchor || clock.getNowMs() / 1000,
     };
     const subscription = objects.create('subscription', {
       customer: session.customer,
       status: trialEnd ? 'trialing' : 'incomplete',
+      default_payment_method: 'pm_checkout',
       cancel_at: null,
       cancel_at_period_end: false,
       metadata: { plan: session['subscription_data[metadata][plan]'] },
       items: { data: [item] },
     });
+    if (anchor) return { session, subscription: Object.assign(subscription, { status: 'active' }) };
     return { session, subscription, invoice: startPeriod(subscription, trialEnd) };
   }
 
@@ -91,6 +99,12 @@ export async function startStripeStandIn(clock) {
     submitCheckout,
     startPeriod,
     payInvoice,
+    submitPortal(customerId, paymentMethodId) {
+      objects.get(customerId)[CUSTOMER_PAYMENT_METHOD_KEY] = paymentMethodId;
+    },
+    getChargedPaymentMethod: (subscription) =>
+      subscription.default_payment_method ??
+      objects.get(subscription.customer)[CUSTOMER_PAYMENT_METHOD_KEY],
     close: () => api.close(),
   };
 }

@@ -11,19 +11,35 @@ import { listAll } from './stripe-objects';
 import {
   cancelRenewal,
   hasRenewingSubscription,
+  movePaymentMethodToCustomer,
   reconcileSubscription,
   resumeRenewal,
 } from './stripe-subscriptions';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 /** Checkout rejects a `trial_end` that is less than 48 hours away. */
-const MIN_START_DELAY_MS = 49 * MS_PER_HOUR;
+const MIN_TRIAL_DURATION_MS = 49 * MS_PER_HOUR;
 
 const customerObjectSchema = v.object({ customer: v.string() });
 
 function throwProviderError(cause: unknown): never {
   if (!(cause instanceof Stripe.errors.StripeError)) throw cause;
   throw new ApiError('service_unavailable', 'The payment provider is unavailable.', { cause });
+}
+
+/**
+ * Defers the first charge to `startsAtMs`. Stripe limits an anchor to one billing interval ahead, so
+ * it serves only for the starts that are too near for a trial.
+ */
+function getDeferralOptions(
+  startsAtMs: number | null,
+  nowMs: number,
+): Stripe.Checkout.SessionCreateParams['subscription_data'] {
+  if (startsAtMs === null) return {};
+  const startsAtSeconds = Math.ceil(startsAtMs / 1000);
+  return startsAtMs - nowMs > MIN_TRIAL_DURATION_MS
+    ? { trial_end: startsAtSeconds }
+    : { billing_cycle_anchor: startsAtSeconds, proration_behavior: 'none' };
 }
 
 export function createStripeProvider(
@@ -57,15 +73,13 @@ export function createStripeProvider(
     if (await hasRenewingSubscription(stripe, customerId)) {
       throw new ApiError('already_subscribed', 'The account has a payment in progress.');
     }
-    const isDeferred = startsAtMs !== null && startsAtMs > clock.getNowMs() + MIN_START_DELAY_MS;
     const session = await stripe.checkout.sessions.create({
       mode: 'subscription',
       customer: customerId,
       line_items: [{ price: priceIds[plan], quantity: 1 }],
       subscription_data: {
         metadata: { plan },
-        // `trial_end` is Stripe's way to defer the first charge to the end of the paid period.
-        trial_end: isDeferred ? Math.ceil(startsAtMs / 1000) : undefined,
+        ...getDeferralOptions(startsAtMs, clock.getNowMs()),
       },
       success_url: options.successUrl,
       cancel_url: options.cancelUrl,
@@ -77,6 +91,19 @@ export function createStripeProvider(
   async function expireCheckouts(customer: string): Promise<void> {
     const sessions = await listAll(stripe.checkout.sessions.list({ customer, status: 'open' }));
     for (const { id } of sessions) await stripe.checkout.sessions.expire(id);
+  }
+
+  async function createPaymentMethodLink(customer: string, returnUrl: string): Promise<string> {
+    await movePaymentMethodToCustomer(stripe, customer);
+    const { url } = await stripe.billingPortal.sessions.create({
+      customer,
+      return_url: returnUrl,
+      flow_data: {
+        type: 'payment_method_update',
+        after_completion: { type: 'redirect', redirect: { return_url: returnUrl } },
+      },
+    });
+    return url;
   }
 
   return {
@@ -92,16 +119,7 @@ export function createStripeProvider(
     setRenewal: (customerId, willRenew) =>
       (willRenew ? resumeRenewal : cancelRenewal)(stripe, customerId).catch(throwProviderError),
     createPaymentMethodLink: (customerId, returnUrl) =>
-      stripe.billingPortal.sessions
-        .create({
-          customer: customerId,
-          return_url: returnUrl,
-          flow_data: {
-            type: 'payment_method_update',
-            after_completion: { type: 'redirect', redirect: { return_url: returnUrl } },
-          },
-        })
-        .then(({ url }) => url, throwProviderError),
+      createPaymentMethodLink(customerId, returnUrl).catch(throwProviderError),
     verifyWebhook(body, headers) {
       try {
         const { data } = stripe.webhooks.constructEvent(

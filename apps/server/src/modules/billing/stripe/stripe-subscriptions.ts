@@ -3,7 +3,7 @@ import type Stripe from 'stripe';
 
 import type { ProviderSubscription } from '../payment-provider';
 import { listPaidPeriods } from './paid-periods';
-import { listAll, PAGE_SIZE } from './stripe-objects';
+import { getObjectId, listAll, PAGE_SIZE } from './stripe-objects';
 
 /** The statuses in which Stripe still attempts to charge. */
 const BILLABLE_STATUSES: Stripe.Subscription.Status[] = ['active', 'trialing', 'past_due'];
@@ -89,4 +89,19 @@ export async function resumeRenewal(stripe: Stripe, customer: string): Promise<v
     subscription.id,
     subscription.cancel_at_period_end ? { cancel_at_period_end: false } : { cancel_at: '' },
   );
+}
+
+/**
+ * Checkout stores the payment method on the subscription, where it overrides the customer's default,
+ * which is the one that the portal changes.
+ */
+export async function movePaymentMethodToCustomer(stripe: Stripe, customer: string): Promise<void> {
+  const subscription = (await listSubscriptions(stripe, customer)).find(isBillable);
+  const paymentMethodId = getObjectId(subscription?.default_payment_method);
+  if (!subscription || !paymentMethodId) return;
+  // In this order, the subscription has a payment method at every moment.
+  await stripe.customers.update(customer, {
+    invoice_settings: { default_payment_method: paymentMethodId },
+  });
+  await stripe.subscriptions.update(subscription.id, { default_payment_method: '' });
 }

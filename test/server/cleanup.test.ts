@@ -4,6 +4,7 @@ import path from 'node:path';
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { expect, it } from 'vitest';
 
+import { createChange, createJpegBytes } from '../support/server/sample-changes';
 import { createEmail, startTestServer } from '../support/server/test-server';
 import { useTestServer } from './use-test-server';
 
@@ -26,4 +27,20 @@ it('deletes expired rows and abandoned uploads at start, and keeps the rest', as
   expect(await storage.query('SELECT FROM sign_in_codes')).toHaveLength(0);
   expect(await storage.query('SELECT FROM rate_limit_events')).toHaveLength(2);
   expect(await readdir(stagingDirectory)).toEqual(['in-progress']);
+});
+
+it('deletes the file of a tombstone whose push was interrupted after its commit', async () => {
+  const user = await server.signInSubscriber();
+  const [deletedPhoto, livePhoto] = [createChange('photos'), createChange('photos')];
+  await user.pushChanges([deletedPhoto, livePhoto]);
+  for (const { id } of [deletedPhoto, livePhoto]) await user.uploadPhoto(id, createJpegBytes());
+  await storage.query(`UPDATE photos SET deleted = true WHERE id = '${deletedPhoto.id}'`);
+
+  await (await startTestServer({ storage, clock })).close();
+
+  expect((await user.downloadPhoto(deletedPhoto.id)).status).toBe(404);
+  expect((await user.downloadPhoto(livePhoto.id)).status).toBe(200);
+  expect(await storage.query('SELECT photo_id FROM media_files')).toEqual([
+    { photo_id: livePhoto.id },
+  ]);
 });

@@ -2,16 +2,19 @@ import { MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServerContext } from './dependencies';
+import { deleteOrphanedPhotoFiles } from './modules/media/photo-files';
 
 const EXPIRING_TABLES = ['tokens', 'sign_in_codes', 'rate_limit_events'];
 
-async function deleteExpiredData({ database, mediaStorage, clock }: ServerContext): Promise<void> {
+async function deleteExpiredData(context: ServerContext): Promise<void> {
+  const { database, mediaStorage, clock } = context;
   for (const table of EXPIRING_TABLES) {
     await database.query(`DELETE FROM ${table} WHERE expires_at <= $1`, [
       new Date(clock.getNowMs()),
     ]);
   }
   await mediaStorage.deleteAbandonedUploads();
+  await deleteOrphanedPhotoFiles(context);
 }
 
 /** Reclaims space at start and hourly. Every read checks expiry itself, so a failed run is harmless. */

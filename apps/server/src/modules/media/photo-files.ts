@@ -73,3 +73,15 @@ export async function deleteTombstonedPhotoFiles(
     await Promise.all(deletedIds.map((id) => mediaStorage.deleteFile(getRemoteKey(userId, id))));
   });
 }
+
+/** Deletes the files that remain where a server stopped between a tombstone and their deletion. */
+export async function deleteOrphanedPhotoFiles(context: ServerContext): Promise<void> {
+  const owners = await context.database.query<{ userId: string; photoIds: string[] }>(
+    `SELECT photos.user_id AS "userId", array_agg(photos.id) AS "photoIds"
+     FROM photos JOIN media_files ON (media_files.user_id, photo_id) = (photos.user_id, photos.id)
+     WHERE deleted GROUP BY photos.user_id`,
+  );
+  for (const { userId, photoIds } of owners) {
+    await deleteTombstonedPhotoFiles(context, userId, photoIds);
+  }
+}

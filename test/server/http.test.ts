@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -25,16 +25,20 @@ const server = await useTestServer({
   environment: { CORS_ORIGINS: APP_ORIGIN },
 });
 
-it.each([
-  '/',
-  '/upcoming',
-  '/settings/account',
-  '/pets/1/weights/new',
-  '/search?q=dr.lee',
-  '/subscriptions',
-])('serves the app at %s, to be revalidated', async (route) => {
-  const { status, headers, body } = await server.request('GET', route);
-  expect([status, body, headers.get('cache-control')]).toEqual([200, INDEX_HTML, 'no-cache']);
+it('serves the app at each of its routes, to be revalidated', async () => {
+  const routeDirectory = new URL('../../apps/mobile/src/app', import.meta.url);
+  const routes = (await readdir(routeDirectory, { recursive: true }))
+    .filter((filePath) => /^[^_+]+\.tsx$/.test(filePath))
+    .map((filePath) => `/${filePath.replace(/\(\w+\).|(index)?\.tsx$|[[\]]/g, '')}`);
+  expect(routes).toContain('/pets/petId/weights/recordId');
+  for (const route of [...routes, '/search?q=dr.lee']) {
+    const { status, headers, body } = await server.request('GET', route);
+    expect([status, body, headers.get('cache-control')], route).toEqual([
+      200,
+      INDEX_HTML,
+      'no-cache',
+    ]);
+  }
 });
 
 it('leaves an unknown page to the app, but never an API path or a missing file', async () => {

@@ -4,7 +4,8 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from './api-error';
 
 const API_PATH_PATTERN = /^\/(account|auth|billing|health|media|sync)([/?]|$)/;
-const APP_PATH_PATTERN = /^\/(|costs|pets|reports|search|settings|subscriptions|upcoming)([/?]|$)/;
+const APP_PATH_PATTERN =
+  /^\/(|archive|costs|pets|reports|search|settings|sign-in|subscriptions|upcoming)([/?]|$)/;
 const HASHED_FILE_NAME_PATTERN = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 /** Serves the single-page app in `directory`, if any, and answers requests that match no route. */

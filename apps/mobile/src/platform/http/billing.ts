@@ -38,22 +38,27 @@ export function createBilling(sendRequest: SendRequest, showPage: ShowPage): Bil
     );
   }
 
-  /** A user can pay and return to the app without closing the page. */
-  async function waitForCloseOrPayment(pageClosing: Promise<void>): Promise<void> {
+  /**
+   * Resolves to the paid status, or to `null` if the page closes first. A user can pay and return to
+   * the app without closing the page.
+   */
+  async function pollForPayment(pageClosing: Promise<void>): Promise<SubscriptionStatus | null> {
     let timer: ReturnType<typeof setInterval> | undefined;
-    const polling = new Promise<void>((resolve) => {
+    const polling = new Promise<SubscriptionStatus | null>((resolve) => {
       let pollCount = 0;
       timer = setInterval(() => {
         pollCount += 1;
-        if (pollCount > MAX_POLL_COUNT) return resolve();
+        if (pollCount > MAX_POLL_COUNT) return resolve(null);
         // A failed poll is followed by the next one.
         getStatus().then(
-          (status) => isPaid(status) && resolve(),
+          (status) => isPaid(status) && resolve(status),
           () => undefined,
         );
       }, POLL_INTERVAL_MS);
     });
-    await Promise.race([pageClosing, polling]).finally(() => clearInterval(timer));
+    return Promise.race([pageClosing.then(() => null), polling]).finally(() =>
+      clearInterval(timer),
+    );
   }
 
   return {
@@ -66,9 +71,9 @@ export function createBilling(sendRequest: SendRequest, showPage: ShowPage): Bil
       }),
     getStatus,
     async purchase(plan) {
-      await waitForCloseOrPayment(showLinkedPage('/billing/checkout', { plan }));
+      const polledStatus = await pollForPayment(showLinkedPage('/billing/checkout', { plan }));
       // The provider's event may not have reached the server yet, so the server must refetch.
-      const status = await restore();
+      const status = polledStatus ?? (await restore());
       return isPaid(status) ? status : null;
     },
     restore,

@@ -64,5 +64,18 @@ it('completes a purchase while the checkout page stays open, then stops polling'
   status = { productId: 'yearly', expiresAt, active: true, willRenew: true };
   await vi.advanceTimersByTimeAsync(3000);
   expect(await purchase).toEqual(status);
+  // A provider outage must not turn a confirmed payment into an error.
+  expect(fetch).not.toHaveBeenCalledWith('https://api.test/billing/restore', expect.anything());
   expect(vi.getTimerCount()).toBe(0);
+});
+
+it.each([
+  ['succeeds if renewal is on again', true],
+  ['fails if only the cancelled period is active', false],
+])('a purchase after a cancellation %s', async (_description, willRenew) => {
+  const expiresAt = '2027-02-07T12:00:00.000Z';
+  const status = { productId: 'monthly', expiresAt, active: true, willRenew };
+  const fetch = async () => Response.json(status);
+  const { billing } = createServices({ fetch, showPage: async () => {} });
+  expect(await billing.purchase('monthly')).toEqual(willRenew ? status : null);
 });

@@ -36,11 +36,10 @@ export function isEntitled({ active, expiresAt }: Entitlement, nowMs: number): b
   return active && expiresAt !== null && nowMs < Date.parse(expiresAt) + GRACE_PERIOD_MS;
 }
 
-/** Whether the entitlement rests on the grace period, with no check since `expiresAt`. */
-export function isExpiryUnconfirmed(entitlement: Entitlement, nowMs: number): boolean {
-  const { expiresAt, lastChecked } = entitlement;
-  if (expiresAt === null || !isEntitled(entitlement, nowMs)) return false;
-  return Date.parse(expiresAt) <= nowMs && (lastChecked === null || lastChecked < expiresAt);
+/** Whether the paid period has ended, and neither a renewal nor a lapse has been received. */
+export function isInGracePeriod(entitlement: Entitlement, nowMs: number): boolean {
+  const { expiresAt } = entitlement;
+  return expiresAt !== null && Date.parse(expiresAt) <= nowMs && isEntitled(entitlement, nowMs);
 }
 
 /** Always due without an entitlement, since a purchase can complete elsewhere at any time. */
@@ -48,7 +47,7 @@ export function isEntitlementCheckDue(entitlement: Entitlement, nowMs: number): 
   if (entitlement.lastChecked === null || !isEntitled(entitlement, nowMs)) return true;
   // The absolute value covers a clock that was set back.
   const elapsedMs = Math.abs(nowMs - Date.parse(entitlement.lastChecked));
-  return elapsedMs >= CHECK_INTERVAL_MS || isExpiryUnconfirmed(entitlement, nowMs);
+  return elapsedMs >= CHECK_INTERVAL_MS || isInGracePeriod(entitlement, nowMs);
 }
 
 /** How many pets can be added to `petCount` existing ones, archived pets included. */

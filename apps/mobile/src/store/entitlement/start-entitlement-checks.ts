@@ -1,4 +1,4 @@
-import { isEntitlementCheckDue, isExpiryUnconfirmed } from '@pet-records/domain/entitlement';
+import { isEntitlementCheckDue, isInGracePeriod } from '@pet-records/domain/entitlement';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { selectSession } from '../account/account-selectors';
@@ -19,7 +19,7 @@ function isCheckTrigger(
   const entitlement = selectEntitlement(state);
   const { nowMs } = state.environment;
   // The paid period can end while the app stays open, and grace applies only without the server.
-  if (environmentRefreshed.match(action)) return isExpiryUnconfirmed(entitlement, nowMs);
+  if (environmentRefreshed.match(action)) return isInGracePeriod(entitlement, nowMs);
   return (
     isForegroundOrReconnect(action, state, previousState) &&
     isEntitlementCheckDue(entitlement, nowMs)

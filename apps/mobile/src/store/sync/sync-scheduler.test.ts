@@ -184,6 +184,21 @@ it.each([
   },
 );
 
+it('keeps checking while a renewal is being charged, and ends when it fails', async () => {
+  const { store, services } = await launchSubscriber();
+  const { billing, clock } = services;
+  for (const [elapsedMs, active] of [
+    [1, true],
+    [MS_PER_DAY, false],
+  ]) {
+    billing.status = { ...billing.status, active };
+    clock.epochMs = Date.parse(billing.status.expiresAt) + elapsedMs;
+    store.dispatch(refreshEnvironment());
+    await advanceTimers(0);
+    expect(selectIsSubscriber(store.getState())).toBe(active);
+  }
+});
+
 it('counts and sends an edit without reading the rows of other shards', async () => {
   const { store, weights, push } = await launchSubscriber(2000);
   const [storedRow] = listStoredRows(store.getState(), 'weights');

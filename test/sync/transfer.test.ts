@@ -146,3 +146,16 @@ it('keeps unknown keys of a pulled row, and pulls an invalid row again', async (
   expect(device.getRow('pets', pet)).toMatchObject({ name: 'Renamed', colour: 'Tabby' });
   expect(device.getRow('events', events[0])).toEqual(events[0]);
 });
+
+it('syncs the tables that it knows when a page also holds another', async () => {
+  const { rows, pet } = buildEvents(0);
+  const { user, deviceA } = await startSyncedPair(rows);
+  await deviceA.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
+  deviceA.interceptRequests('GET /sync/pull', async (sendRequest) => {
+    const page = await (await sendRequest()).json();
+    page.changes.push({ table: 'meals', id: pet.id, row: {} });
+    return Response.json(page);
+  });
+  expect(await deviceA.trySync()).toBe('outdated');
+  expect((await user.pullAllChanges()).at(-1).row.name).toBe('Renamed');
+});

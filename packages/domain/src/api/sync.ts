@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Instant } from '../calendar/calendar-date';
 import { instantSchema } from '../schemas/fields';
-import { type Row, TABLE_NAMES, type TableName } from '../schemas/tables';
+import type { Row, TableName } from '../schemas/tables';
 
 export const MAX_PUSH_CHANGE_COUNT = 1000;
 export const MAX_PUSH_BYTES = 8 * 1024 ** 2;
@@ -46,7 +46,7 @@ export const pushResponseSchema = v.object({ results: v.array(pushResultSchema) 
 export type PushResponse = v.InferOutput<typeof pushResponseSchema>;
 
 export const pullResponseSchema = v.object({
-  changes: v.array(v.object({ table: v.picklist(TABLE_NAMES), id: v.string(), row: v.unknown() })),
+  changes: v.array(v.object({ table: v.string(), id: v.string(), row: v.unknown() })),
   nextCursor: instantSchema,
   hasMore: v.boolean(),
 });

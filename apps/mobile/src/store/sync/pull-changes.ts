@@ -1,6 +1,6 @@
 import type { PullResponse } from '@pet-records/domain/api/sync';
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
-import type { Row, TableName } from '@pet-records/domain/schemas/tables';
+import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
 
 import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
@@ -24,7 +24,8 @@ interface RemoteRow {
 /** A pull returns the device's own pushes too. They need neither validation nor a write. */
 function isKnownVersion(
   state: RootState,
-  { table, id, row }: PullResponse['changes'][number],
+  table: TableName,
+  { id, row }: PullResponse['changes'][number],
 ): boolean {
   const { petId, updatedAt } = (row ?? {}) as Record<string, unknown>;
   const storedRow = selectStoredRow(state, table, { id, petId: String(petId) });
@@ -68,9 +69,10 @@ export function pullChanges(signal: AbortSignal): AppThunk<Promise<boolean>> {
       }
       const state = getState();
       for (const change of changes) {
-        if (isKnownVersion(state, change)) continue;
-        const row = parseRemoteRow(change.table, change.row);
-        if (row) bufferedRows.push({ table: change.table, row });
+        const table = TABLE_NAMES.find((name) => name === change.table);
+        if (table && isKnownVersion(state, table, change)) continue;
+        const row = table && parseRemoteRow(table, change.row);
+        if (row) bufferedRows.push({ table, row });
         else areAllValid = false;
       }
       if (areAllValid) pullCursor = nextCursor;

@@ -1,6 +1,6 @@
 import { signInCodeSchema } from '@pet-records/domain/api/auth';
 import { formatCount } from '@pet-records/domain/formatting/text';
-import { type ReactNode, useTransition } from 'react';
+import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
 import { TextField } from '../../records/forms/text-fields';
@@ -43,7 +43,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useShowToast();
-  const [isResending, startResending] = useTransition();
+  const [isResending, setIsResending] = useState(false);
 
   function confirmAccountChange(change: AccountChange): Promise<boolean> {
     return confirm({
@@ -70,6 +70,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   });
 
   async function resendCode(): Promise<void> {
+    setIsResending(true);
     try {
       await api.requestCode(email);
       reset();
@@ -77,6 +78,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
     } catch (error) {
       showToast({ message: describeSignInError(error) });
     }
+    setIsResending(false);
   }
 
   return (
@@ -98,7 +100,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
           variant="text"
           label="Send a new code"
           isBusy={isResending}
-          onPress={() => startResending(resendCode)}
+          onPress={() => void resendCode()}
         />
         <Button variant="text" label="Use another email" onPress={onCancel} />
       </VStack>

@@ -12,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
 import { selectFormatter } from '../../store/settings/settings';
 import { selectPendingCount } from '../../store/sync/pending-rows';
-import { listRefusals, selectSyncStatus } from '../../store/sync/sync-selectors';
+import { selectSyncSummary, type SyncSummary } from '../../store/sync/sync-summary';
 import { Card } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
@@ -20,28 +20,16 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING, type Tone, TONES } from '../../ui/tokens';
 
-interface Headline {
-  title: string;
-  icon: IconSource;
-  tone: Tone;
-}
-
-const HEADLINES = {
-  off: { title: 'Sync is off', icon: CloudOff, tone: 'neutral' },
-  syncing: { title: 'Syncing…', icon: CloudUpload, tone: 'info' },
-  offline: { title: 'Offline', icon: CloudOff, tone: 'warning' },
-  error: { title: 'Needs attention', icon: CloudAlert, tone: 'error' },
-  pending: { title: 'About to sync', icon: CloudUpload, tone: 'info' },
-  synced: { title: 'Up to date', icon: CloudCheck, tone: 'info' },
-} satisfies Record<string, Headline>;
-
-function selectHeadline(state: RootState): Headline {
-  const status = selectSyncStatus(state);
-  if (status === 'off' || status === 'syncing') return HEADLINES[status];
-  if (!state.sync.isConnected) return HEADLINES.offline;
-  if (status === 'error' || listRefusals(state).length > 0) return HEADLINES.error;
-  return selectPendingCount(state) > 0 ? HEADLINES.pending : HEADLINES.synced;
-}
+const SUMMARY_ICONS: Record<SyncSummary, { icon: IconSource; tone: Tone }> = {
+  'Not signed in': { icon: CloudOff, tone: 'neutral' },
+  'Sign in again to sync': { icon: CloudOff, tone: 'warning' },
+  'Sync is off': { icon: CloudOff, tone: 'neutral' },
+  'Syncing…': { icon: CloudUpload, tone: 'info' },
+  Offline: { icon: CloudOff, tone: 'warning' },
+  'Needs attention': { icon: CloudAlert, tone: 'error' },
+  'About to sync': { icon: CloudUpload, tone: 'info' },
+  'Up to date': { icon: CloudCheck, tone: 'info' },
+};
 
 function selectLastSyncText(state: RootState): string {
   const { lastSyncedAt } = selectAccount(state);
@@ -59,7 +47,8 @@ function selectPendingText(state: RootState): string {
 }
 
 export function SyncStatusCard(): ReactNode {
-  const { title, icon, tone } = useAppSelector(selectHeadline);
+  const summary = useAppSelector(selectSyncSummary);
+  const { icon, tone } = SUMMARY_ICONS[summary];
   const lastSyncText = useAppSelector(selectLastSyncText);
   const pendingText = useAppSelector(selectPendingText);
   const backgroundColor = useColors()[TONES[tone].background];
@@ -70,7 +59,7 @@ export function SyncStatusCard(): ReactNode {
           <Icon source={icon} size={24} color={TONES[tone].foreground} />
         </View>
         <Text variant="heading" aria-live="polite" style={layoutStyles.fill}>
-          {title}
+          {summary}
         </Text>
       </HStack>
       <VStack gap="xs">

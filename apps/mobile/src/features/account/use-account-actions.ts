@@ -3,10 +3,9 @@ import { useState } from 'react';
 
 import { WRITE_ERROR_MESSAGE } from '../../records/use-command';
 import { ApiError } from '../../services/api-client';
-import { deleteAccount } from '../../store/account/delete-account';
+import { deleteAccount, syncBeforeAccountDeletion } from '../../store/account/delete-account';
 import { signOut } from '../../store/account/session';
 import { useAppDispatch } from '../../store/hooks';
-import { syncNow } from '../../store/sync/sync-scheduler';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
 import type { MissingPhotos } from './use-missing-photos';
@@ -16,7 +15,9 @@ type ActionName = 'downloadPhotos' | 'signOut' | 'deleteAccount';
 const SIGN_OUT_MESSAGE =
   'Your pets and records stay on this device. Sync and unlimited pets are off here until you sign in again. Signing out doesn’t cancel a subscription.';
 const DELETE_MESSAGE =
-  'This permanently deletes your account and its copy of your records and photos. Any subscription ends now and won’t renew. Your pets and records stay on this device.';
+  'This permanently deletes your account and its copy of your records and photos. Any subscription ends now and won’t renew. Your pets and records stay on this device, and missing photos are downloaded first.';
+const UNSYNCED_WARNING =
+  'This device couldn’t sync just now, so it may lack changes that you made on other devices.';
 
 export function useAccountActions({ missingCount, downloadAll }: MissingPhotos): {
   runningAction: ActionName | null;
@@ -26,6 +27,24 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
   const confirm = useConfirm();
   const showToast = useShowToast();
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
+
+  /** Resolves to whether this device has everything, or the user accepts the loss of the rest. */
+  async function copyAccountToDevice(): Promise<boolean> {
+    const hasAllRows = await dispatch(syncBeforeAccountDeletion());
+    const lostPhotoCount = await downloadAll();
+    const warnings = [
+      !hasAllRows && UNSYNCED_WARNING,
+      lostPhotoCount > 0 &&
+        `${formatCount(lostPhotoCount, 'photo')} couldn’t be downloaded to this device and would be lost.`,
+    ].filter(Boolean);
+    if (warnings.length === 0) return true;
+    return confirm({
+      title: 'Delete without a full copy?',
+      message: warnings.join('\n\n'),
+      confirmLabel: 'Delete anyway',
+      isDestructive: true,
+    });
+  }
 
   const actions: Record<ActionName, () => Promise<void>> = {
     async downloadPhotos() {
@@ -43,17 +62,13 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
       if (isConfirmed) await dispatch(signOut());
     },
     async deleteAccount() {
-      // Brings in what other devices have added, so that it outlives the account.
-      await dispatch(syncNow());
-      const lostCount = await downloadAll();
-      const photoWarning = `\n\n${formatCount(lostCount, 'photo')} couldn’t be downloaded to this device and would be lost.`;
       const isConfirmed = await confirm({
         title: 'Delete your account?',
-        message: DELETE_MESSAGE + (lostCount > 0 ? photoWarning : ''),
+        message: DELETE_MESSAGE,
         confirmLabel: 'Delete permanently',
         isDestructive: true,
       });
-      if (!isConfirmed) return;
+      if (!isConfirmed || !(await copyAccountToDevice())) return;
       await dispatch(deleteAccount());
       showToast({ message: 'Your account is deleted.' });
     },

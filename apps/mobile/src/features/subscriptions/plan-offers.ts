@@ -1,11 +1,5 @@
-import { type Plan, PLANS, type Product } from '@pet-records/domain/api/billing';
+import { type Plan, PLAN_LABELS, PLANS, type Product } from '@pet-records/domain/api/billing';
 import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
-
-export const PLAN_NAMES: Record<Plan, string> = {
-  monthly: 'Monthly',
-  sixMonthly: '6 months',
-  yearly: 'Yearly',
-};
 
 const BILLING_PERIODS: Record<Plan, string> = {
   monthly: 'every month',
@@ -50,7 +44,7 @@ export function listPlanOffers(products: readonly Product[], locale: string): Pl
       monthlyProduct?.currency === currency ? monthlyAmount / toMajorUnits(monthlyProduct) : 1;
     return {
       plan,
-      name: PLAN_NAMES[plan],
+      name: PLAN_LABELS[plan],
       price: priceFormat.format(toMajorUnits(product)),
       monthlyPrice: priceFormat.format(monthlyAmount),
       billingPeriod: BILLING_PERIODS[plan],

@@ -4,6 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 
+import { useAppSelector } from '../../store/hooks';
+import { selectIsSubscriber } from '../../store/pets/pet-selectors';
 import { Badge, Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -58,6 +60,7 @@ function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode
 export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode {
   const { offers, reload } = usePlanOffers();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
+  const hasPaidPeriod = useAppSelector(selectIsSubscriber);
   if (!offers) return <LoadingState label="Loading plans" />;
 
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
@@ -67,6 +70,9 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
   }
 
   const isBuying = actions.runningAction === 'buy';
+  const terms = hasPaidPeriod
+    ? 'It starts when the time you’ve paid for ends.'
+    : 'If you cancel, you keep the time you’ve paid for.';
   return (
     <VStack gap="md">
       <VStack gap="sm" role="radiogroup" aria-label="Plan">
@@ -88,7 +94,7 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
       >
         {isBuying
           ? 'Finish paying on the checkout page, or close it to cancel.'
-          : `${selectedOffer.price} ${selectedOffer.billingPeriod} until you cancel. If you cancel, you keep the time you’ve paid for.`}
+          : `${selectedOffer.price} ${selectedOffer.billingPeriod} until you cancel. ${terms}`}
       </Text>
     </VStack>
   );

@@ -1,3 +1,4 @@
+import { PLAN_LABELS } from '@pet-records/domain/api/billing';
 import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
@@ -14,7 +15,6 @@ import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { PLAN_NAMES } from './plan-offers';
 
 interface StatusText {
   planName: string;
@@ -32,7 +32,7 @@ function describeStatus(state: RootState): StatusText {
   const date = selectFormatter(state).formatDate(
     getDatePart(toLocalDateTime(expiresAtMs, timeZone)),
   );
-  const planName = PLAN_NAMES[plan];
+  const planName = PLAN_LABELS[plan];
 
   if (selectIsSubscriber(state)) {
     if (expiresAtMs <= nowMs) {

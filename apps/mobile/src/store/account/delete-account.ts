@@ -1,8 +1,21 @@
 import type { AppThunk } from '../create-store';
+import { selectEntitlement } from '../entitlement/check-entitlement';
 import { enqueueWrite } from '../persistence/write-queue';
 import { getSyncRuntime } from '../sync/sync-runtime';
+import { syncNow } from '../sync/sync-scheduler';
+import { selectSyncStatus } from '../sync/sync-selectors';
 import { detachSyncedAccount } from './reset-sync-metadata';
 import { endSession, runAuthenticated } from './session';
+
+/** Resolves to whether this device is known to hold every row of the account. */
+export function syncBeforeAccountDeletion(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    await dispatch(syncNow());
+    const state = getState();
+    // An account that never subscribed holds no rows.
+    return selectSyncStatus(state) === 'idle' || selectEntitlement(state).plan === 'none';
+  };
+}
 
 /** Deletes the account on the server. Everything on this device stays. */
 export function deleteAccount(): AppThunk<Promise<void>> {

@@ -45,7 +45,7 @@ export default defineConfig(
   },
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
-    files: ['{apps,dev,packages}/**/*.{ts,tsx}'],
+    files: ['{apps,bench,dev,packages}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: {

@@ -1,5 +1,6 @@
-import { openApp, seedStorage } from './support/app-driver';
+import { openApp } from './support/app-driver';
 import { expect, test } from './support/fixtures';
+import { seedStorage } from './support/seed-storage';
 
 test('storage: a second tab waits until the first closes', async ({ page, context }) => {
   await openApp(page);

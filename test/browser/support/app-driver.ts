@@ -1,31 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { createSeededStorage } from '../../../dev/sample-data/seeded-storage';
+import { seedStorage } from './seed-storage';
 
 /** The local time at which browser tests start, in the default test zone, UTC. */
 export const NOW = '2027-01-07T09:00';
-
-/** Writes storage entries to IndexedDB from a blank page on the app's origin. */
-export async function seedStorage(page, entries) {
-  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
-    times: 1,
-  });
-  await page.goto('/blank');
-  await page.evaluate(
-    (entries) =>
-      new Promise((resolve, reject) => {
-        const request = indexedDB.open('pet-records');
-        request.onupgradeneeded = () => request.result.createObjectStore('entries');
-        request.onerror = () => reject(request.error);
-        request.onsuccess = () => {
-          const transaction = request.result.transaction('entries', 'readwrite');
-          for (const [key, value] of entries) transaction.objectStore('entries').put(value, key);
-          transaction.oncomplete = () => resolve(request.result.close());
-        };
-      }),
-    [...entries],
-  );
-}
 
 /**
  * Opens the app at `path`, with `rows` and `settings` already stored. The page's clock starts at the

@@ -77,7 +77,7 @@ export function createUserClient(
       while (pages.at(-1).hasMore) pages.push(await pullPage(pages.at(-1).nextCursor));
       return pages.flatMap((page) => page.changes);
     },
-    uploadPhoto: (photoId: string, body: Buffer) =>
+    uploadPhoto: (photoId: string, body: Buffer<ArrayBuffer>) =>
       request('PUT', `/media/${photoId}`, { body, headers: { 'content-type': 'image/jpeg' } }),
     downloadPhoto: (photoId: string) => request('GET', `/media/${photoId}`),
   };

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 
 import type { MailMessage } from '@pet-records/server/modules/auth/mailer';
@@ -9,7 +10,7 @@ import { SMTPServer } from 'smtp-server';
 export function findLatestCode(messages: MailMessage[], email: string) {
   const message = messages.find(({ to }) => to === email.trim().toLowerCase());
   if (!message) throw new Error(`No message was sent to ${email}`);
-  return message.text.match(/\b\d{6}\b/)[0];
+  return message.text.match(/\b\d{6}\b/)![0];
 }
 
 export function createMemoryMailbox() {
@@ -29,7 +30,7 @@ export async function startSmtpMailbox(listenerOptions = {}) {
       const [header, ...paragraphs] = (await readText(stream)).split('\r\n\r\n');
       messages.unshift({
         to: envelope.rcptTo.map(({ address }) => address).join(','),
-        subject: header.match(/^Subject: (.*)/m)[1],
+        subject: header!.match(/^Subject: (.*)/m)![1]!,
         text: paragraphs.join('\n\n'),
       });
       callback();
@@ -37,7 +38,7 @@ export async function startSmtpMailbox(listenerOptions = {}) {
     ...listenerOptions,
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
-  const smtpUrl = `smtp://127.0.0.1:${listener.server.address().port}`;
+  const smtpUrl = `smtp://127.0.0.1:${(listener.server.address() as AddressInfo).port}`;
   return {
     messages,
     smtpUrl,

@@ -16,7 +16,7 @@ export function spawnServerProcess(entryPoint: EntryPoint, environment: Record<s
   );
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT_PATHS[entryPoint]], {
     cwd: new URL('../../..', import.meta.url),
-    env: { ...Object.fromEntries(inherited), ...environment },
+    env: { ...Object.fromEntries(inherited), ...environment } as NodeJS.ProcessEnv,
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
@@ -46,6 +46,7 @@ export async function startServerProcess(
   const listDevMessages = async () => (await request('GET', '/dev/mail')).body;
   return {
     url,
+    pid: child.pid,
     request,
     getOutput,
     /** The production entry point needs `listMessages`, which reads its SMTP listener. */

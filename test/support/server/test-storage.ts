@@ -16,7 +16,7 @@ export type TestStorage = Awaited<ReturnType<typeof createTestStorage>>;
 /** An empty database on the PostgreSQL server at `DATABASE_URL`, and an empty media directory. */
 export async function createTestStorage() {
   const databaseName = `pet_records_test_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(loadDevEnvironment().DATABASE_URL, databaseName);
+  const databaseUrl = replaceDatabaseName(loadDevEnvironment().DATABASE_URL!, databaseName);
   await createDatabaseIfMissing(databaseUrl);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'pet-records-media-'));
   return {

@@ -8,7 +8,7 @@ import {
   saveEditor,
 } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import { printReport, readPdfPages } from './support/printing';
+import { printReport } from './support/printing';
 
 async function fillNewEntry(page, type, repeat, valuesByLabel) {
   await pressControl(page, 'Add health entry');
@@ -84,8 +84,14 @@ test('daily care: three days with a diabetic cat end in a vet summary', async ({
     await pressControl(page, 'Reports', 'tab');
     await pressControl(page, /^Vet summary/, 'radio');
     await pressControl(page, 'Preview report');
-    const [text] = await readPdfPages(page, await printReport(page));
-    console.log(text);
+    const html = await printReport(page);
+    const printPage = await page.context().newPage();
+    await printPage.setContent(html);
+    const rowTexts = await printPage.getByRole('row').allInnerTexts();
+    const text = rowTexts.map((rowText) => rowText.replace(/\s+/g, ' ')).join('\n');
+    expect(text).toMatch(/^Insulin .* Jan 9, 2027, 8:02 AM 4 of 5 doses .* Jan 9, 2027, 8:00 PM$/m);
+    expect(text).toMatch(/^Flea treatment Every 12 weeks .* Jan 9, 2027 Apr 3, 2027$/m);
+    expect(text).toMatch(/^Rabies Every 3 years .* May 14, 2028$/m);
     expect(text).toContain('Insulin: skipped · Home late');
   });
 });

@@ -1,9 +1,11 @@
 import type { ReminderData } from '@pet-records/domain/reminders/notifications';
+import { isOccurrencePending } from '@pet-records/domain/reminders/reconcile-reminders';
 import type { HealthLog } from '@pet-records/domain/schemas/tables';
 import { useStore } from 'react-redux';
 
 import { useMarkDose } from '../../records/doses/use-mark-dose';
 import { selectDose } from '../../store/care/care-selectors';
+import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import type { RootState } from '../../store/root-reducer';
 import { useShowToast } from '../../ui/overlays/toast';
 import { openReminderRecord } from './open-reminder-record';
@@ -16,11 +18,15 @@ export function useDoseAction(): (data: ReminderData, status: HealthLog['status'
   return (data, status) => {
     const { petId, recordId, occurrenceStart } = data;
     const dose = { petId, healthEntryId: recordId, occurrenceStart };
-    const log = selectDose(store.getState(), dose)?.log;
-    if (!log) return markDose(dose, { status });
-    // The notification predates the log, so its button must not overwrite it.
+    const state = store.getState();
+    if (isOccurrencePending(selectAllPetRecords(state), data)) return markDose(dose, { status });
+    // An outdated notification must neither overwrite a log nor write one for an occurrence that
+    // was edited away, which would mark another dose of that date.
+    const log = selectDose(state, dose)?.log;
     showToast({
-      message: `This dose was already marked ${log.status}`,
+      message: log
+        ? `This dose was already marked ${log.status}`
+        : 'Not marked: this dose has been moved or removed',
       action: { label: 'View', onPress: () => openReminderRecord(data) },
     });
   };

@@ -5,9 +5,9 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import { deriveId } from '../derive-id';
+import { groupByKey } from '../group-by-key';
 import { memoizeWeakly } from '../memoize-weakly';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
-import { groupByKey } from '../group-by-key';
 
 /** Two devices that mark one occurrence derive the same id, and so write one row. */
 export function deriveDoseLogId(healthEntryId: string, occurrenceStart: LocalDateTime): string {

@@ -6,13 +6,13 @@ import {
   getTimePart,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import { groupByKey } from '../group-by-key';
 import type { HealthLog, PetRecords } from '../schemas/tables';
 import { type ActiveRecord, listActiveRecords } from './active-records';
 import { findLastDoneLog, getLogDateTime } from './dose-logs';
 import { listDoses } from './doses';
 import { compareDueItems, type DueItem, getUpcomingRange } from './due-items';
 import { findOverdueOccurrence } from './entry-status';
-import { groupByKey } from '../group-by-key';
 import type { LocalTime } from './local-time';
 
 export type UpcomingItem = DueItem & {

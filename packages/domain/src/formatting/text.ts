@@ -19,6 +19,14 @@ export function getFirstLine(text: string | null): string | null {
   return text?.match(/\S.*/)?.[0].trimEnd() ?? null;
 }
 
+/** Limits `text` to `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = [...text];
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}
+
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 /** Alphabetical comparator that ignores case and orders "Kitten 2" before "Kitten 10". */

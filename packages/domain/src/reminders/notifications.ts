@@ -1,22 +1,26 @@
 import * as v from 'valibot';
 
-import { type CalendarDate, getDatePart, getTimePart } from '../calendar/calendar-date';
-import { formatDayHeading, formatRelativeDay, getAdjacentDayName } from '../care/day-text';
+import { getDatePart, getTimePart } from '../calendar/calendar-date';
+import { formatDayHeading } from '../care/day-text';
 import type { Formatter } from '../formatting/formatter';
-import { getFirstLine, joinParts } from '../formatting/text';
+import { getFirstLine, joinParts, truncateText } from '../formatting/text';
 import { getLookupLabel, type LookupIndex } from '../lookups/labels';
 import { idSchema, localDateTimeSchema } from '../schemas/fields';
 import { subtractOffset } from './reminder-offsets';
 import type { Reminder } from './reminder-queue';
+
+/** Android keeps every pending request in one preferences file, which each change rewrites. */
+const MAX_DETAILS_LENGTH = 120;
 
 const reminderDataSchema = v.object({
   table: v.picklist(['appointments', 'healthEntries']),
   petId: idSchema,
   recordId: idSchema,
   occurrenceStart: localDateTimeSchema,
+  offsetMin: v.number(),
 });
 
-/** Identifies the occurrence that a notification is for. */
+/** The occurrence that a notification is for, and the offset at which it was scheduled. */
 export type ReminderData = v.InferOutput<typeof reminderDataSchema>;
 
 export interface PlannedNotification {
@@ -54,22 +58,11 @@ export function createReminderNotification(
     title: `${records.pet.name}: ${getLookupLabel(lookupIndex, row.typeId)}`,
     body: joinParts(
       `${day} at ${formatter.formatTime(getTimePart(occurrenceStart))}`,
-      getFirstLine(row.details),
+      truncateText(getFirstLine(row.details) ?? '', MAX_DETAILS_LENGTH),
       table === 'appointments' && row.location,
     ),
-    data: { table, petId: row.petId, recordId: row.id, occurrenceStart },
+    data: { table, petId: row.petId, recordId: row.id, occurrenceStart, offsetMin },
   };
-}
-
-/** Corrects a leading "Today" or "Tomorrow" for a delivery that is later than planned. */
-export function rewordForDeliveryDate(
-  notification: PlannedNotification,
-  deliveryDate: CalendarDate,
-): PlannedNotification {
-  if (!notification.data) return notification;
-  const date = getDatePart(notification.data.occurrenceStart);
-  const day = getAdjacentDayName(date, deliveryDate) ?? formatRelativeDay(date, deliveryDate);
-  return { ...notification, body: notification.body.replace(/^(Today|Tomorrow)/, day) };
 }
 
 export function createCapacityNotice(triggerMs: number): PlannedNotification {

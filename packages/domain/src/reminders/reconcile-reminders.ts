@@ -1,7 +1,10 @@
 import { getDatePart, MS_PER_HOUR } from '../calendar/calendar-date';
 import { listDoses } from '../care/doses';
+import { createLocalTime } from '../care/local-time';
 import type { PetRecords } from '../schemas/tables';
+import { prepareLateDelivery } from './late-delivery';
 import type { PlannedNotification, ReminderData } from './notifications';
+import { getTriggerMs } from './reminder-offsets';
 
 /** Android can deliver an inexact alarm this long after its trigger time. */
 const MAX_DELIVERY_DELAY_MS = MS_PER_HOUR;
@@ -9,6 +12,7 @@ const MAX_DELIVERY_DELAY_MS = MS_PER_HOUR;
 export interface ReconcileOptions {
   pets: readonly PetRecords[];
   nowMs: number;
+  timeZone: string;
   /** Schedules unchanged notifications too: Android can list one whose alarm no longer exists. */
   reschedulesAll: boolean;
 }
@@ -16,6 +20,8 @@ export interface ReconcileOptions {
 /** Cancel first, so that the pending count stays within the platform's limit. */
 export interface ReminderChanges {
   identifiersToCancel: string[];
+  /** Reminders whose time has passed without a delivery. */
+  notificationsToDisplay: PlannedNotification[];
   notificationsToSchedule: PlannedNotification[];
 }
 
@@ -41,7 +47,7 @@ export function isOccurrencePending(pets: readonly PetRecords[], data: ReminderD
 export function reconcileReminders(
   plan: readonly PlannedNotification[],
   scheduled: readonly PlannedNotification[],
-  { pets, nowMs, reschedulesAll }: ReconcileOptions,
+  { pets, nowMs, timeZone, reschedulesAll }: ReconcileOptions,
 ): ReminderChanges {
   const plannedIdentifiers = new Set(plan.map(({ identifier }) => identifier));
   const scheduledByIdentifier = new Map(scheduled.map((item) => [item.identifier, item]));
@@ -51,15 +57,27 @@ export function reconcileReminders(
     return isRecentlyDue && data !== null && isOccurrencePending(pets, data);
   }
 
+  /** The platform has lost or deferred the alarm, or a move to the east has skipped its time. */
+  function isMissed({ data }: PlannedNotification): boolean {
+    return (
+      data !== null &&
+      isOccurrencePending(pets, data) &&
+      getTriggerMs(data.occurrenceStart, data.offsetMin, timeZone) <= nowMs
+    );
+  }
+
   function isScheduled({ identifier, triggerMs, title, body }: PlannedNotification): boolean {
     const current = scheduledByIdentifier.get(identifier);
     return current?.triggerMs === triggerMs && current.title === title && current.body === body;
   }
 
+  const obsolete = scheduled.filter(
+    (item) => !plannedIdentifiers.has(item.identifier) && !isAwaitingDelivery(item),
+  );
+  const { today } = createLocalTime(nowMs, timeZone);
   return {
-    identifiersToCancel: scheduled
-      .filter((item) => !plannedIdentifiers.has(item.identifier) && !isAwaitingDelivery(item))
-      .map(({ identifier }) => identifier),
+    identifiersToCancel: obsolete.map(({ identifier }) => identifier),
+    notificationsToDisplay: prepareLateDelivery(obsolete.filter(isMissed), today),
     notificationsToSchedule: plan.filter((item) => reschedulesAll || !isScheduled(item)),
   };
 }

@@ -11,7 +11,7 @@ import { appointmentForm, getAppointmentSchedule } from './appointment-form';
 export function AppointmentEditorScreen(): ReactNode {
   return (
     <RecordEditor recordForm={appointmentForm}>
-      {({ control }) => (
+      {({ control }, savedRecord) => (
         <>
           <LookupField control={control} name="typeId" label="Type" kind="apptType" />
           <FieldRow>
@@ -22,6 +22,7 @@ export function AppointmentEditorScreen(): ReactNode {
             control={control}
             name="reminderOffsetMin"
             getSchedule={getAppointmentSchedule}
+            savedRecord={savedRecord}
           />
           <TextField control={control} name="location" label="Location" autoCapitalize="words" />
           <TextField control={control} name="details" label="Details" multiline />

@@ -1,3 +1,4 @@
+import type { HealthEntry } from '@pet-records/domain/schemas/tables';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -15,7 +16,12 @@ import { useScheduleParser } from './use-schedule-parser';
 const REPEATING_COST_HINT =
   'Counted once, on the start date. You can add a cost to any dose when you mark it.';
 
-function HealthFields({ control }: { control: FormControl<HealthValues> }): ReactNode {
+interface HealthFieldsProps {
+  control: FormControl<HealthValues>;
+  savedRecord: HealthEntry | undefined;
+}
+
+function HealthFields({ control, savedRecord }: HealthFieldsProps): ReactNode {
   const parseSchedule = useScheduleParser();
   const isRepeating = useWatch({ control, name: 'repeat' }) !== 'none';
   return (
@@ -31,7 +37,12 @@ function HealthFields({ control }: { control: FormControl<HealthValues> }): Reac
       />
       <ScheduleFields control={control} />
       <SchedulePreview control={control} />
-      <ReminderField control={control} name="reminderOffsetMin" getSchedule={parseSchedule} />
+      <ReminderField
+        control={control}
+        name="reminderOffsetMin"
+        getSchedule={parseSchedule}
+        savedRecord={savedRecord}
+      />
       <CostField
         control={control}
         name="cost"
@@ -44,7 +55,7 @@ function HealthFields({ control }: { control: FormControl<HealthValues> }): Reac
 export function HealthEditorScreen(): ReactNode {
   return (
     <RecordEditor recordForm={healthForm}>
-      {({ control }) => <HealthFields control={control} />}
+      {({ control }, savedRecord) => <HealthFields control={control} savedRecord={savedRecord} />}
     </RecordEditor>
   );
 }

@@ -1,8 +1,8 @@
 import { createLocalTime } from '@pet-records/domain/care/local-time';
-import {
-  type PlannedNotification,
-  type ReminderData,
-  rewordForDeliveryDate,
+import { prepareLateDelivery } from '@pet-records/domain/reminders/late-delivery';
+import type {
+  PlannedNotification,
+  ReminderData,
 } from '@pet-records/domain/reminders/notifications';
 
 import type {
@@ -42,6 +42,8 @@ export function createNotificationScheduler(): NotificationScheduler {
       const displayed = new Notification(title, { body, requireInteraction: data !== null });
       if (data) displayedReminders.set(displayed, data);
       displayed.addEventListener('close', () => displayedReminders.delete(displayed));
+      // Without permission the constructor succeeds, and this event follows.
+      displayed.addEventListener('error', () => emitEvent({ type: 'displayFailed', notification }));
       displayed.addEventListener('click', () => {
         window.focus();
         displayed.close();
@@ -56,15 +58,9 @@ export function createNotificationScheduler(): NotificationScheduler {
   function deliverDueNotifications(): void {
     const nowMs = Date.now();
     const { today } = createLocalTime(nowMs, systemClock.getTimeZone());
-    const dueNotifications = [...pending.values()]
-      .filter(({ triggerMs }) => triggerMs <= nowMs)
-      .sort((first, second) => first.triggerMs - second.triggerMs);
+    const dueNotifications = [...pending.values()].filter(({ triggerMs }) => triggerMs <= nowMs);
     for (const { identifier } of dueNotifications) pending.delete(identifier);
-    // After a long sleep, a record's latest reminder supersedes its earlier ones.
-    const latestByRecordId = new Map(dueNotifications.map((item) => [item.data?.recordId, item]));
-    for (const notification of latestByRecordId.values()) {
-      displayNotification(rewordForDeliveryDate(notification, today));
-    }
+    prepareLateDelivery(dueNotifications, today).forEach(displayNotification);
     restartTimer();
   }
 
@@ -84,11 +80,7 @@ export function createNotificationScheduler(): NotificationScheduler {
       // Without a user gesture, browsers refuse the prompt or count it against the site.
       if (navigator.userActivation.isActive) await Notification.requestPermission();
     },
-    listScheduled() {
-      // After a sleep this can precede the timer, and the caller would cancel what is overdue.
-      deliverDueNotifications();
-      return Promise.resolve([...pending.values()]);
-    },
+    listScheduled: () => Promise.resolve([...pending.values()]),
     schedule(notification) {
       pending.set(notification.identifier, notification);
       restartTimer();

@@ -1,6 +1,7 @@
 import { getDatePart, type LocalDateTime } from '@pet-records/domain/calendar/calendar-date';
 import type { DoseMark } from '@pet-records/domain/care/dose-marks';
 import type { ScheduleRestart } from '@pet-records/domain/care/late-doses';
+import { truncateText } from '@pet-records/domain/formatting/text';
 
 import type { DoseReference } from '../../store/care/care-selectors';
 import { markDose, type MarkDoseResult } from '../../store/care/dose-thunks';
@@ -9,6 +10,8 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
 import { useRunCommand } from '../use-command';
+
+const MAX_TOAST_NAME_LENGTH = 30;
 
 /**
  * Returns a function that marks a dose, or unmarks it if `mark` is `null`, and offers Undo. After a
@@ -58,8 +61,10 @@ export function useReportMarkResult(): (
   const showToast = useShowToast();
   return (dose, mark, result) => {
     if (!result) return showToast({ message: 'This health entry has been deleted.' });
+    const entryTitle = truncateText(result.entryTitle, MAX_TOAST_NAME_LENGTH);
+    const petName = truncateText(result.petName, MAX_TOAST_NAME_LENGTH);
     showToast({
-      message: `${result.entryTitle} ${mark?.status ?? 'unmarked'} for ${result.petName}`,
+      message: `${entryTitle} ${mark?.status ?? 'unmarked'} for ${petName}`,
       action: { label: 'Undo', onPress: () => runCommand(markDose(dose, result.previousMark)) },
     });
   };

@@ -1,5 +1,8 @@
 import type { Schedule } from '@pet-records/domain/calendar/recurrence';
-import { getPassedReminders } from '@pet-records/domain/reminders/passed-reminders';
+import {
+  getPassedReminders,
+  type RemindedRecord,
+} from '@pet-records/domain/reminders/passed-reminders';
 import {
   formatReminderOffset,
   REMINDER_OFFSET_OPTIONS,
@@ -28,6 +31,7 @@ interface ReminderFieldProps<Values extends FieldValues> extends Pick<
 > {
   /** Derives the record's schedule from the form. Returns `null` while the input is invalid. */
   getSchedule: (values: Values) => Schedule | null;
+  savedRecord: RemindedRecord | undefined;
 }
 
 /** Picks the reminder offset, in minutes. */
@@ -35,12 +39,15 @@ export function ReminderField<Values extends FieldValues>({
   control,
   name,
   getSchedule,
+  savedRecord,
 }: ReminderFieldProps<Values>): ReactNode {
   const { value, onChange, error } = useField<Values, number | null>(control, name);
   const { requiresOpenApp } = useServices().notifications;
   const schedule = useWatch({ control, compute: getSchedule });
   const { nowMs, timeZone } = useAppSelector((state) => state.environment);
-  const passed = schedule ? getPassedReminders(schedule, value, nowMs, timeZone) : 'none';
+  const passed = schedule
+    ? getPassedReminders({ ...schedule, reminderOffsetMin: value }, savedRecord, nowMs, timeZone)
+    : 'none';
   const hasBrowserHint = requiresOpenApp && value !== null && passed !== 'all';
   return (
     <VStack gap="sm">

@@ -16,7 +16,7 @@ import { planApplied, schedulingFailed } from './reminders-slice';
 /** Attempts every change, soonest first, and resolves to the errors. */
 async function applyChanges(
   { notifications, clock }: Services,
-  { identifiersToCancel, notificationsToSchedule }: ReminderChanges,
+  { identifiersToCancel, notificationsToDisplay, notificationsToSchedule }: ReminderChanges,
 ): Promise<unknown[]> {
   const errors: unknown[] = [];
   const recordError = (error: unknown): void => void errors.push(error);
@@ -29,6 +29,7 @@ async function applyChanges(
   for (const identifier of identifiersToCancel) {
     await notifications.cancel(identifier).catch(recordError);
   }
+  for (const item of notificationsToDisplay) await notifications.display(item).catch(recordError);
   for (const item of notificationsToSchedule) await submitNotification(item).catch(recordError);
   return errors;
 }
@@ -48,9 +49,10 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
       const state = getState();
       const pets = selectAllPetRecords(state);
       const nowMs = clock.getEpochMs();
+      const timeZone = clock.getTimeZone();
       const plan = planReminders(pets, {
         nowMs,
-        timeZone: clock.getTimeZone(),
+        timeZone,
         capacity: notifications.capacity,
         lookupIndex: selectLookupIndex(state),
         formatter: selectFormatter(state),
@@ -59,6 +61,7 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
       const changes = reconcileReminders(plan, scheduled, {
         pets,
         nowMs,
+        timeZone,
         // At launch, `previous.permission` is `null` and so differs.
         reschedulesAll: reschedulesAll || previous.hasFailed || previous.permission !== permission,
       });

@@ -72,6 +72,18 @@ describe('changes that reschedule', () => {
     expect(listPending()).toHaveLength(60);
   });
 
+  it('displays a reminder whose time is skipped by a move to the east, once', async () => {
+    const { services, notifications, dispatchAndSettle } = await launchWithReminders();
+    const display = vi.spyOn(notifications, 'display');
+    Object.assign(services.clock, {
+      epochMs: Date.parse('2027-01-08T03:00Z'),
+      timeZone: 'Asia/Tokyo',
+    });
+    await dispatchAndSettle(refreshEnvironment());
+    await dispatchAndSettle(rescheduleRequested());
+    expect(display.mock.calls).toMatchObject([[{ body: 'Today at 8:00 AM · Insulin' }]]);
+  });
+
   it('replaces the notifications of an entry edited on another device', async () => {
     const { listPending, dispatchAndSettle } = await launchWithReminders();
     await dispatchAndSettle(writePulledEntry({ start: '2027-01-01T07:30', end: '2027-01-09' }));
@@ -159,6 +171,14 @@ describe('runs', () => {
     await notifications.runBackgroundTask();
     expect(listPending()).toHaveLength(60);
     expect(listPending()[0].data.occurrenceStart).toBe('2027-02-02T08:00');
+  });
+
+  it('displays the latest of the reminders that the platform failed to deliver', async () => {
+    const { services, notifications } = await launchWithReminders();
+    const display = vi.spyOn(notifications, 'display');
+    services.clock.epochMs = Date.parse('2027-01-11T05:00Z');
+    await notifications.runBackgroundTask();
+    expect(display.mock.calls).toMatchObject([[{ body: 'Yesterday at 8:00 AM · Insulin' }]]);
   });
 
   it('cancels nothing if the store fails to load', async () => {

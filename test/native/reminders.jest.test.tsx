@@ -1,12 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { BackgroundTaskStatus, getStatusAsync, registerTaskAsync } from 'expo-background-task';
+import Constants from 'expo-constants';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { act, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
+import appConfig from '../../apps/mobile/app.json';
 import { createNotificationScheduler } from '../../apps/mobile/src/platform/native/notification-scheduler';
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createFakeClock } from '../../dev/fakes/fake-device';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { launchStore } from '../support/store';
@@ -29,7 +32,7 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(),
 }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }));
 
@@ -73,6 +76,7 @@ async function launchFromNotification(buttonTitle) {
   const { services } = await launchApp();
   screen.unmount();
   const [request] = deliverUntil('2027-01-07T20:00Z');
+  services.clock.epochMs = system.nowMs;
   pressNotification(request, buttonTitle);
   const { store } = await launchApp(services);
   await advanceTimers(1000);
@@ -83,6 +87,7 @@ async function launchFromNotification(buttonTitle) {
 }
 
 beforeAll(() => {
+  Object.assign(Constants.expoConfig, appConfig.expo);
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   if (isAndroid) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
@@ -131,6 +136,7 @@ it('acceptance check 3: a 1-day reminder arrives a day before the appointment, w
           petId: pet.id,
           recordId: id,
           occurrenceStart: '2027-01-09T15:00',
+          offsetMin: 1440,
           triggerMs,
         },
       },
@@ -183,6 +189,16 @@ it.each([
   expect(listLogs()).toMatchObject([{ occurrenceStart: '2027-01-07T20:00', status }]);
 });
 
+it('marks no other dose from the notification of one that was edited away', async () => {
+  const { store } = await launchApp();
+  const [request] = deliverUntil('2027-01-07T20:00Z');
+  await act(() => store.dispatch(updateRow('healthEntries', entry, { additionalTimes: [] })));
+  act(() => pressNotification(request, 'Done'));
+  await advanceTimers();
+  expect(screen.getByText('Not marked: this dose has been moved or removed')).toBeVisible();
+  expect(selectRecordsNewestFirst(store.getState(), 'healthLogs', pet.id)).toEqual([]);
+});
+
 it('tops up from the background task, with no UI mounted', async () => {
   const { services } = await launchStore({ rows, notifications: createNotificationScheduler() });
   const [taskName, runTask] = defineTask.mock.lastCall;
@@ -212,8 +228,9 @@ if (isAndroid) {
     scheduleNotificationAsync.mockClear();
     await pressControl('Continue');
     await advanceTimers(1000);
-    expect(startActivityAsync.mock.lastCall[0]).toBe(
+    expect(startActivityAsync).toHaveBeenCalledWith(
       'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      { data: 'package:app.petrecordmanager' },
     );
     expect(scheduleNotificationAsync).toHaveBeenCalledTimes(CAPACITY);
     expect(screen.queryByText(/up to an hour late/)).toBeNull();

@@ -1,12 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { BackgroundTaskStatus, getStatusAsync, registerTaskAsync } from 'expo-background-task';
-import Constants from 'expo-constants';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { act, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
-import appConfig from '../../apps/mobile/app.json';
 import { createNotificationScheduler } from '../../apps/mobile/src/platform/native/notification-scheduler';
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
@@ -24,6 +22,7 @@ import {
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
 
 jest.mock('expo-notifications', () => jest.requireActual('./doubles/notifications'));
+jest.mock('expo-application', () => ({ applicationId: 'app.petrecordmanager' }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -87,7 +86,6 @@ async function launchFromNotification(buttonTitle) {
 }
 
 beforeAll(() => {
-  Object.assign(Constants.expoConfig, appConfig.expo);
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   if (isAndroid) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);

@@ -2,8 +2,7 @@ import {
   parseReminderData,
   type PlannedNotification,
 } from '@pet-records/domain/reminders/notifications';
-import { isRunningInExpoGo } from 'expo';
-import Constants from 'expo-constants';
+import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -56,11 +55,8 @@ function fromRequest(request: Notifications.NotificationRequest): PlannedNotific
 }
 
 async function openExactAlarmSettings(): Promise<void> {
-  const packageName = isRunningInExpoGo()
-    ? 'host.exp.exponent'
-    : Constants.expoConfig?.android?.package;
   await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-    data: `package:${packageName}`,
+    data: `package:${applicationId}`,
   });
 }
 

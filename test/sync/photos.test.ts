@@ -2,17 +2,20 @@ import { expect, it, vi } from 'vitest';
 
 import { deleteAccount } from '../../apps/mobile/src/store/account/delete-account';
 import { signOut } from '../../apps/mobile/src/store/account/session';
+import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import {
   downloadMissingPhotos,
   ensurePhotoDownloaded,
 } from '../../apps/mobile/src/store/sync/download-photo';
 import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { createBackupBytes, restoreBytes } from '../support/backup';
 import {
   buildHousehold,
   dropRequest,
   respondWithError,
   runBeforeRequest,
+  setClock,
   syncInOrder,
   useSyncServer,
 } from './use-sync-server';
@@ -103,6 +106,28 @@ it('uploads a photo again that is restored after its tombstone deleted the file'
   await syncInOrder(deviceA, deviceA);
   expect((await user.downloadPhoto(photos[0].id)).body).toEqual(Buffer.from(createJpeg(0)));
   expect(countRequests(deviceA, 'PUT /media')).toBe(2);
+});
+
+it('keeps a deleted pet that a new phone restores from a backup before it signs in', async () => {
+  const { user, deviceA, deviceB, pet, event, photos } = await startWithPhotos(2);
+  await deviceA.sync();
+  const expectedFiles = new Map(getFiles(deviceA));
+  const backupBytes = await createBackupBytes(deviceA);
+  await deviceA.dispatch(deletePet(pet.id));
+  await syncInOrder(deviceA, deviceB);
+  expect((await user.downloadPhoto(photos[0].id)).status).toBe(404);
+
+  const newDevice = await addDevice(null);
+  setClock(newDevice, '2027-01-08T09:00Z');
+  await restoreBytes(newDevice, backupBytes);
+  await newDevice.signIn(user.email);
+  for (const device of [newDevice, deviceA, deviceB, newDevice]) {
+    await device.sync();
+    expect(device.getRow('pets', pet).name).toBe(pet.name);
+    expect(device.getRow('events', event).date).toBe(event.date);
+    expect(await device.dispatch(downloadMissingPhotos())).toBe(0);
+    expect(getFiles(device)).toEqual(expectedFiles);
+  }
 });
 
 it('downloads all missing photos with progress, and counts those that remain', async () => {

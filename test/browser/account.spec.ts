@@ -148,6 +148,23 @@ test('subscriptions: a cancelled or blocked checkout shows a message and changes
   await expectText(page, 'The free plan holds 4 pets');
 });
 
+test('account: a wrong code can be corrected without leaving the keyboard', async ({
+  accountServer: server,
+  context,
+}) => {
+  // The `page` fixture would fail on the error that Chromium logs for the 401 response.
+  const page = await context.newPage();
+  const email = createEmail();
+  await openApp(page, { path: '/settings/account' });
+  const getWrongCode = () => (server.getLatestCode(email) === '000000' ? '111111' : '000000');
+  await signIn(page, { getLatestCode: getWrongCode }, email);
+  await expectText(page, 'That code is wrong');
+  await expect(getField(page, 'Code')).toBeFocused();
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.type(`${server.getLatestCode(email)}\n`);
+  await expectText(page, 'Sync needs a subscription');
+});
+
 test('sync: an offline edit is counted as waiting, and is sent on reconnect', async ({
   accountServer: server,
   context,

@@ -117,7 +117,7 @@ button {
   min-height: 48px;
   padding: 12px 16px;
   border: 0;
-  border-radius: 12px;
+  border-radius: 24px;
   background: var(--primary-container);
   color: var(--primary);
   font: inherit;

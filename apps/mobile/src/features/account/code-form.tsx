@@ -62,9 +62,8 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
         if (!isSignedIn) onCancel();
       } catch (error) {
         if (!hasStatus(error, 401)) throw toSubmitError(error);
-        setError('code', {
-          message: 'That code is wrong or has expired. Check it, or send a new one.',
-        });
+        const message = 'That code is wrong or has expired. Check it, or send a new one.';
+        setError('code', { message }, { shouldFocus: true });
       }
     },
   });

@@ -25,7 +25,8 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         onCodeSent(email);
       } catch (error) {
         if (!hasStatus(error, 400)) throw toSubmitError(error);
-        setError('email', { message: 'We can’t send email to this address. Check its spelling.' });
+        const message = 'We can’t send email to this address. Check its spelling.';
+        setError('email', { message }, { shouldFocus: true });
       }
     },
   });

@@ -63,8 +63,12 @@ export function SyncStatusCard(): ReactNode {
         </Text>
       </HStack>
       <VStack gap="xs">
-        <Text color="textMuted">Last synced: {lastSyncText}</Text>
-        <Text color="textMuted">Waiting to sync: {pendingText}</Text>
+        <Text variant="caption" color="textMuted">
+          Last synced: {lastSyncText}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          Waiting to sync: {pendingText}
+        </Text>
       </VStack>
     </Card>
   );

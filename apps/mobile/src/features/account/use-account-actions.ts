@@ -15,7 +15,7 @@ type ActionName = 'downloadPhotos' | 'signOut' | 'deleteAccount';
 const SIGN_OUT_MESSAGE =
   'Your pets and records stay on this device. Sync and unlimited pets are off here until you sign in again. Signing out doesn’t cancel a subscription.';
 const DELETE_MESSAGE =
-  'This permanently deletes your account and its copy of your records and photos. Any subscription ends now and won’t renew. Your pets and records stay on this device, and missing photos are downloaded first.';
+  'This permanently deletes your account and its copy of your records and photos. Any subscription ends now and won’t renew. Missing photos are downloaded first, and you keep only what is on your devices.';
 const UNSYNCED_WARNING =
   'This device couldn’t sync just now, so it may lack changes that you made on other devices.';
 

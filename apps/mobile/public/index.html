@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -9,7 +9,7 @@ interface LayoutProps extends ViewProps {
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   wrap: { flexWrap: 'wrap' },
   row: { flexDirection: 'row', alignItems: 'center' },
   centeredText: { textAlign: 'center' },

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,11 +14,23 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web lets the space bar press only buttons, not checkboxes, radios, switches or tabs. */
+const SPACE_KEY_PROPS = Platform.select({
+  web: {
+    onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) event.currentTarget.click();
+    },
+  },
+});
+
 /** The base of every control: a full-size touch target that shows when it is pressed. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && SPACE_KEY_PROPS)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
       {...props}
     />

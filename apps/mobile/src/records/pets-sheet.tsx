@@ -1,15 +1,16 @@
-import { formatCount } from '@pet-records/domain/formatting/text';
+import { formatCount, joinParts } from '@pet-records/domain/formatting/text';
 import { listPetGroups } from '@pet-records/domain/pets/pet-groups';
 import type { Pet } from '@pet-records/domain/schemas/tables';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 
 import { useAppSelector } from '../store/hooks';
-import { selectLookupIndex } from '../store/lookups/lookup-selectors';
+import { selectLookupIndex, selectLookupLabel } from '../store/lookups/lookup-selectors';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { Checkbox } from '../ui/inputs/checkbox';
 import { HStack, layoutStyles, VStack } from '../ui/layout';
 import { Sheet } from '../ui/overlays/sheet';
+import { PetAvatar } from './pet-avatar';
 
 type SetSelected = (pets: readonly Pet[], isSelected: boolean) => void;
 
@@ -25,8 +26,15 @@ const PetCheckbox = memo(function PetCheckbox({
   isChecked,
   onChange,
 }: PetCheckboxProps): ReactNode {
+  const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
   return (
-    <Checkbox label={pet.name} isChecked={isChecked} onChange={() => onChange([pet], !isChecked)} />
+    <Checkbox
+      label={pet.name}
+      description={joinParts(speciesLabel, pet.breed)}
+      leading={<PetAvatar pet={pet} size={36} />}
+      isChecked={isChecked}
+      onChange={() => onChange([pet], !isChecked)}
+    />
   );
 });
 
@@ -82,7 +90,7 @@ export function PetsSheet({ pets, initialIds, onClose }: PetsSheetProps): ReactN
           );
         })}
       </HStack>
-      <VStack>
+      <VStack gap="sm">
         {pets.map((pet) => (
           <PetCheckbox
             key={pet.id}

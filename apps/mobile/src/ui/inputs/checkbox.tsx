@@ -3,17 +3,26 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../icon';
-import { HStack, layoutStyles } from '../layout';
+import { HStack, layoutStyles, VStack } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 
 interface CheckboxProps {
   label: string;
+  description?: string;
+  /** Between the box and the label. */
+  leading?: ReactNode;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
+export function Checkbox({
+  label,
+  description,
+  leading,
+  isChecked,
+  onChange,
+}: CheckboxProps): ReactNode {
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
       <HStack gap="md">
@@ -22,7 +31,15 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
           size={24}
           color={isChecked ? 'primary' : 'inputBorder'}
         />
-        <Text style={layoutStyles.shrink}>{label}</Text>
+        {leading}
+        <VStack style={layoutStyles.shrink}>
+          <Text>{label}</Text>
+          {description !== undefined && (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {description}
+            </Text>
+          )}
+        </VStack>
       </HStack>
     </Touchable>
   );

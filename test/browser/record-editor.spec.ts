@@ -39,7 +39,7 @@ test('editor: a saved event is there after a reload', async ({ page }) => {
   await expect(row).toBeVisible();
 });
 
-test('editor: Delete offers Undo, and Duplicate adds a second record', async ({ page }) => {
+test('editor: Delete offers Undo, and Duplicate adds a record for today', async ({ page }) => {
   const row = await saveEvent(page);
   await row.click();
   await pressControl(page, 'Delete');
@@ -49,7 +49,10 @@ test('editor: Delete offers Undo, and Duplicate adds a second record', async ({ 
   await pressControl(page, 'Duplicate');
   await expect(page.getByRole('heading', { name: 'Event (copy)' })).toBeVisible();
   await saveEditor(page);
-  await expect(row).toHaveCount(2);
+  await expect(page.getByRole('button', { name: /^Hay rack/ })).toHaveText([
+    /Jan 7, 2027/,
+    /Dec 24, 2026/,
+  ]);
 });
 
 test('editor: invalid input gets a message at its field and stays', async ({ page }) => {

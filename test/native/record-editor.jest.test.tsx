@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
-import { enterText, pressControl, renderApp } from './support/render-app';
+import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
 
 async function openNewEvent() {
   const { rows, addPet } = createHouseholdBuilder();
@@ -16,6 +16,31 @@ async function openNewEvent() {
   return {
     services,
     listEvents: () => selectRecordsNewestFirst(store.getState(), 'events', pet.id),
+  };
+}
+
+/** Opens Miso, whose one event is of a type that two devices have each added. */
+async function openPetWithEvent() {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const pets = [addPet('Miso', 'Cat'), addPet('Bo', 'Cat'), addPet('Bo', 'Dog')];
+  const typeId = getLookupId('eventType', 'grooming');
+  addRow('events', { petId: pets[0].id, typeId, date: '2026-12-24', details: 'Bath' });
+  const { store, services } = await renderApp({ url: `/pets/${pets[0].id}`, rows });
+  const countEvents = ({ id }) => selectRecordsNewestFirst(store.getState(), 'events', id).length;
+  return { services, listEventCounts: () => pets.map(countEvents) };
+}
+
+/** Delays the next write until the returned function is called. */
+function blockNextWrite({ storage }) {
+  const { write } = storage;
+  let unblock;
+  const unblocked = new Promise((resolve) => (unblock = resolve));
+  jest
+    .spyOn(storage, 'write')
+    .mockImplementationOnce((...entry) => unblocked.then(() => write(...entry)));
+  return async () => {
+    unblock();
+    await advanceTimers();
   };
 }
 
@@ -52,4 +77,46 @@ it('keeps the input after a failed write, and saves one row on retry', async () 
 
   await pressControl('Save');
   expect(listEvents()).toMatchObject([{ details: 'Summer clip' }]);
+});
+
+it('names the pet of a saved record, and checks the option whose label equals its type', async () => {
+  await openPetWithEvent();
+  await pressControl('Bath');
+  expect(screen.getByText('For Miso')).toBeVisible();
+  await pressControl('Type: Grooming');
+  expect(screen.getByRole('radio', { name: 'Grooming' })).toBeChecked();
+});
+
+it('tells pets of one name apart, and asks before discarding a choice of pets', async () => {
+  const { listEventCounts } = await openPetWithEvent();
+  await pressControl('Bath');
+  await pressControl('Duplicate');
+  await pressControl('For: Miso');
+  await pressControl('Dog', 'checkbox');
+  await pressControl('Choose 2 pets');
+  await pressControl('Cancel');
+  await pressControl('Keep editing');
+  await pressControl('Save');
+  expect(listEventCounts()).toEqual([2, 0, 1]);
+});
+
+it('does not offer to discard a save that is running', async () => {
+  const { services } = await openNewEvent();
+  const completeWrite = blockNextWrite(services);
+  await pressControl('Save');
+  await pressControl('Cancel');
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  await completeWrite();
+  expect(screen.getByRole('button', { name: 'Add event' })).toBeVisible();
+  expect(screen.getByText('Grooming')).toBeVisible();
+});
+
+it('closes no other screen when a slow delete resolves after Cancel', async () => {
+  const { services } = await openPetWithEvent();
+  await pressControl('Bath');
+  const completeWrite = blockNextWrite(services);
+  await pressControl('Delete');
+  await pressControl('Cancel');
+  await completeWrite();
+  expect(screen.getByText('Nothing recorded yet')).toBeVisible();
 });

@@ -14,11 +14,13 @@ import { goBack } from '../navigation';
 
 interface EditorLayoutProps<Values extends FieldValues, Fields> {
   title: string;
+  subtitle?: string;
   form: ValidatedForm<Values, Fields>;
 }
 
 export function EditorLayout<Values extends FieldValues, Fields>({
   title,
+  subtitle,
   form: { formState, submit, submitError },
   children,
 }: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
@@ -30,13 +32,21 @@ export function EditorLayout<Values extends FieldValues, Fields>({
       <VStack gap="sm" style={[layoutStyles.content, styles.header]}>
         <HStack gap="sm">
           <Button variant="text" label="Cancel" onPress={goBack} />
-          <Text
-            variant="heading"
-            headingLevel={1}
-            style={[layoutStyles.fill, layoutStyles.centeredText]}
-          >
-            {title}
-          </Text>
+          <VStack style={layoutStyles.fill}>
+            <Text variant="heading" headingLevel={1} style={layoutStyles.centeredText}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                style={layoutStyles.centeredText}
+              >
+                {subtitle}
+              </Text>
+            )}
+          </VStack>
           <Button label="Save" isDisabled={formState.isSubmitting} onPress={submit} />
         </HStack>
         {errorMessage !== null && <Banner tone="error" message={errorMessage} />}

@@ -1,5 +1,5 @@
 import { deriveId } from '@pet-records/domain/derive-id';
-import type { Row, RowFields } from '@pet-records/domain/schemas/tables';
+import type { Pet, Row, RowFields } from '@pet-records/domain/schemas/tables';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,14 +32,14 @@ interface RecordEditorFormProps<
   Table extends RoutedTableName,
   Values extends FieldValues,
 > extends RecordEditorProps<Table, Values> {
-  petId: string;
+  pet: Pet;
   context: RecordFormContext<Table>;
   savedRecord: Row<Table> | undefined;
 }
 
 export function RecordEditorForm<Table extends RoutedTableName, Values extends FieldValues>({
   recordForm: { table, title, getInitialValues, createSchema, updateRecord, allowsMultiplePets },
-  petId,
+  pet,
   context,
   savedRecord,
   children: renderFields,
@@ -49,11 +49,12 @@ export function RecordEditorForm<Table extends RoutedTableName, Values extends F
   const showToast = useShowToast();
   // New ids derive from this one, so that a retried save updates the rows of the first attempt.
   const [draftId] = useState(useServices().generateId);
-  const [petIds, setPetIds] = useState([petId]);
+  const [petIds, setPetIds] = useState([pet.id]);
 
   const form = useEditorForm({
     schema: createSchema(context),
     initialValues: getInitialValues(context),
+    hasExternalChanges: petIds.some((id) => id !== pet.id),
     async onSave(fields, changedFields) {
       if (savedRecord) {
         return dispatch(
@@ -79,15 +80,20 @@ export function RecordEditorForm<Table extends RoutedTableName, Values extends F
   }
 
   function duplicateRecord(record: Row<Table>): void {
-    router.replace(`${getRecordPath(table, { id: NEW_RECORD_ID, petId })}?copyOf=${record.id}`);
+    router.replace(
+      `${getRecordPath(table, { id: NEW_RECORD_ID, petId: pet.id })}?copyOf=${record.id}`,
+    );
   }
 
+  const hasPetsInput = allowsMultiplePets && !savedRecord;
   const isCopy = context.record && !savedRecord;
   return (
-    <EditorLayout title={isCopy ? `${title} (copy)` : title} form={form}>
-      {allowsMultiplePets && !savedRecord && (
-        <PetsInput label="For" petIds={petIds} onChange={setPetIds} />
-      )}
+    <EditorLayout
+      title={isCopy ? `${title} (copy)` : title}
+      subtitle={hasPetsInput ? undefined : `For ${pet.name}`}
+      form={form}
+    >
+      {hasPetsInput && <PetsInput label="For" petIds={petIds} onChange={setPetIds} />}
       {renderFields(form, savedRecord)}
       {savedRecord && (
         <FieldRow>

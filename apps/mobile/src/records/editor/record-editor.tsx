@@ -1,3 +1,4 @@
+import type { Pet, Row } from '@pet-records/domain/schemas/tables';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -13,20 +14,38 @@ import { NotFoundScreen } from '../not-found-screen';
 import { RecordEditorForm, type RecordEditorProps } from './record-editor-form';
 import type { RecordFormContext } from './record-form';
 
-function selectFormContext<Table extends RoutedTableName>(
+type RouteParams = Record<'petId' | 'recordId', string> & { copyOf?: string };
+
+interface EditorSnapshot<Table extends RoutedTableName> {
+  pet: Pet;
+  savedRecord: Row<Table> | undefined;
+  context: RecordFormContext<Table>;
+}
+
+/** `null` if the pet or the record is unknown or deleted. */
+function selectSnapshot<Table extends RoutedTableName>(
   state: RootState,
   table: Table,
-  petId: string,
-  recordId: string | undefined,
-): RecordFormContext<Table> | null {
-  const record = recordId ? selectRow(state, table, { id: recordId, petId }) : undefined;
-  if (!selectPet(state, petId) || (recordId && !record)) return null;
+  { petId, recordId, copyOf }: RouteParams,
+): EditorSnapshot<Table> | null {
+  const isNew = recordId === NEW_RECORD_ID;
+  const sourceId = isNew ? copyOf : recordId;
+  const pet = selectPet(state, petId);
+  const record = sourceId ? selectRow(state, table, { id: sourceId, petId }) : undefined;
+  if (!pet || (sourceId && !record)) return null;
+
+  const today = selectToday(state);
   return {
-    ...selectFormatter(state).options,
-    record,
-    newestRecord: selectRecordsNewestFirst(state, table, petId)[0],
-    now: selectNow(state),
-    today: selectToday(state),
+    pet,
+    savedRecord: isNew ? undefined : record,
+    context: {
+      ...selectFormatter(state).options,
+      // A copy records that the same thing happened again. A schedule (`start`) is copied as it is.
+      record: isNew && record && 'date' in record ? { ...record, date: today } : record,
+      newestRecord: selectRecordsNewestFirst(state, table, petId)[0],
+      now: selectNow(state),
+      today,
+    },
   };
 }
 
@@ -34,28 +53,14 @@ function selectFormContext<Table extends RoutedTableName>(
 export function RecordEditor<Table extends RoutedTableName, Values extends FieldValues>(
   props: RecordEditorProps<Table, Values>,
 ): ReactNode {
-  const { petId, recordId, copyOf } = useLocalSearchParams<{
-    petId: string;
-    recordId: string;
-    copyOf?: string;
-  }>();
+  const { petId, recordId, copyOf } = useLocalSearchParams<RouteParams>();
   const { table } = props.recordForm;
-  const isNew = recordId === NEW_RECORD_ID;
-  const sourceId = isNew ? copyOf : recordId;
   const store = useStore<RootState>();
-  // A snapshot, so that a change which sync delivers cannot replace or discard the user's input.
-  const context = useMemo(
-    () => selectFormContext(store.getState(), table, petId, sourceId),
-    [store, table, petId, sourceId],
+  // Read once, so that a change which sync delivers cannot replace or discard the user's input.
+  const snapshot = useMemo(
+    () => selectSnapshot(store.getState(), table, { petId, recordId, copyOf }),
+    [store, table, petId, recordId, copyOf],
   );
-  if (!context) return <NotFoundScreen />;
-  return (
-    <RecordEditorForm
-      key={`${petId}/${recordId}`}
-      {...props}
-      petId={petId}
-      context={context}
-      savedRecord={isNew ? undefined : context.record}
-    />
-  );
+  if (!snapshot) return <NotFoundScreen />;
+  return <RecordEditorForm key={`${petId}/${recordId}`} {...props} {...snapshot} />;
 }

@@ -8,7 +8,7 @@ import type { AppThunk } from '../../store/create-store';
 import type { RoutedTableName } from '../navigation';
 
 export interface RecordFormContext<Table extends RoutedTableName> extends FormatOptions {
-  /** The record being edited or duplicated. */
+  /** The record being edited, or the draft of a copy. */
   record: Row<Table> | undefined;
   /** The pet's newest record in this table, as a source of defaults. */
   newestRecord: Row<Table> | undefined;

@@ -1,4 +1,5 @@
 import { pickChangedFields } from '@pet-records/domain/sync/row-versions';
+import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import * as v from 'valibot';
@@ -21,6 +22,8 @@ interface EditorFormOptions<Values extends FieldValues, Fields> extends Omit<
    * the editor was open survives.
    */
   onSave: (fields: Fields, changedFields: Partial<Fields>) => Promise<void>;
+  /** Whether the user has changed input that the form's values do not hold. */
+  hasExternalChanges?: boolean;
 }
 
 export interface EditorForm<Values extends FieldValues, Fields> extends ValidatedForm<
@@ -35,14 +38,17 @@ export interface EditorForm<Values extends FieldValues, Fields> extends Validate
 export function useEditorForm<Values extends FieldValues, Fields extends object>({
   schema,
   onSave,
+  hasExternalChanges = false,
   ...options
 }: EditorFormOptions<Values, Fields>): EditorForm<Values, Fields> {
   const confirm = useConfirm();
+  const navigation = useNavigation();
   const [initialValues] = useState(options.initialValues);
   const isClosingRef = useRef(false);
 
   function closeEditor(navigate = goBack): void {
-    if (isClosingRef.current) return;
+    // A slow write can resolve while another screen is in front, which must stay open.
+    if (isClosingRef.current || !navigation.isFocused()) return;
     isClosingRef.current = true;
     navigate();
   }
@@ -57,8 +63,11 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     },
   });
 
-  useLeaveGuard(form.formState.isDirty, (resume) => {
+  const { isDirty, isSubmitting } = form.formState;
+  useLeaveGuard(isDirty || hasExternalChanges, (resume) => {
     if (isClosingRef.current) return resume();
+    // A running save cannot be discarded. It closes the editor, or fails and keeps the input.
+    if (isSubmitting) return;
     void confirm({
       title: 'Discard changes?',
       message: 'What you entered here hasn’t been saved.',

@@ -1,3 +1,4 @@
+import { normalizeLabel } from '@pet-records/domain/lookups/labels';
 import type { LookupKind } from '@pet-records/domain/schemas/table-fields';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -28,6 +29,10 @@ export function LookupField<Values extends FieldValues>({
   const valueLabel = useAppSelector((state) =>
     value ? selectLookupLabel(state, value) : undefined,
   );
+  // Items with equal labels share one option, whose id can differ from `value`.
+  const selectedItem = items.find(
+    ({ label }) => normalizeLabel(label) === normalizeLabel(valueLabel ?? ''),
+  );
   const options: Option<string | null>[] = items.map(({ id, label }) => ({ value: id, label }));
   if (nullLabel) options.unshift({ value: null, label: nullLabel });
 
@@ -35,7 +40,7 @@ export function LookupField<Values extends FieldValues>({
     <SelectInput
       {...inputProps}
       options={options}
-      value={value}
+      value={selectedItem?.id ?? value}
       unlistedValueText={valueLabel}
       onChange={onChange}
       error={error}

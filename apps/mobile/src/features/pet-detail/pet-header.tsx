@@ -19,6 +19,9 @@ import { SPACING } from '../../ui/tokens';
 import { PetSummary } from './pet-summary';
 import { ProfileDetailsRow, useProfileDetails } from './profile-details';
 
+/** A longer name would take more than two lines of a phone's header in the title size. */
+const MAX_TITLE_LENGTH = 24;
+
 function PetIdentity({ pet }: { pet: Pet }): ReactNode {
   const today = useAppSelector(selectToday);
   const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
@@ -26,7 +29,7 @@ function PetIdentity({ pet }: { pet: Pet }): ReactNode {
     <HStack gap="md">
       <PetAvatar pet={pet} size={84} />
       <VStack style={layoutStyles.fill}>
-        <Text variant="title" headingLevel={1}>
+        <Text variant={pet.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} headingLevel={1}>
           {pet.name}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -35,7 +35,7 @@ function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
       )}
       {hasDragHint && (
         <Text variant="caption" color="textMuted">
-          Press and hold a card, then drag it into place.
+          Hold and drag a card, or use its arrows.
         </Text>
       )}
     </VStack>

@@ -7,13 +7,22 @@ import { createRecordTab, EmptyTab } from '../../records/pet-tab';
 import { RecordRow } from '../../records/record-row';
 import { useFormatter } from '../../store/hooks';
 
+const MAX_PREVIEW_LENGTH = 80;
+
+function formatPreview(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, ' '));
+  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
+  return characters.length > MAX_PREVIEW_LENGTH ? `${preview}…` : preview;
+}
+
 function TrainingRow({ entry }: { entry: TrainingEntry }): ReactNode {
   const { formatDate, formatNumber } = useFormatter();
-  const subtitle = joinParts(
+  const result = joinParts(
     formatDate(entry.date),
     entry.rating !== null && `★\u00A0${entry.rating}/5`,
     entry.score !== null && `Score\u00A0${formatNumber(entry.score)}`,
   );
+  const subtitle = entry.comments === null ? result : `${result}\n${formatPreview(entry.comments)}`;
   return (
     <RecordRow table="trainingEntries" record={entry} title={entry.type} subtitle={subtitle} />
   );

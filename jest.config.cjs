@@ -25,7 +25,11 @@ function createProject(platform) {
     testMatch: ['**/*.jest.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
-      '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }],
+      '\\.m?[jt]sx?$': [
+        'babel-jest',
+        // The preset leaves `import()` to Metro, and Jest's CommonJS runtime cannot evaluate it.
+        { presets: ['babel-preset-expo'], plugins: ['babel-plugin-dynamic-import-node'], caller },
+      ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/test/native/support/setup.ts'],

@@ -1,6 +1,14 @@
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { createSampleHousehold } from '../../dev/sample-data/sample-household';
-import { chooseOption, getVisibleText, NOW, openApp, pressControl } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  NOW,
+  openApp,
+  pressControl,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import {
   addPet,
@@ -119,6 +127,9 @@ test.describe('on a desktop', () => {
     await expectCardOrder(page, ['Miso', 'Pip', 'Biscuit', 'Clover']);
     await page.keyboard.press('Enter');
     await expectCardOrder(page, ['Miso', 'Biscuit', 'Pip', 'Clover']);
+
+    await page.getByRole('radio', { name: 'Indoor' }).press('Space');
+    await expectCardOrder(page, ['Miso', 'Pip']);
   });
 });
 
@@ -132,4 +143,15 @@ test('pet editor: a future date of birth is refused, and the input is kept', asy
   await pressControl(page, 'Estimated date', 'checkbox');
   await pressControl(page, 'Save');
   await expect(page.getByRole('button', { name: 'Pip Bird · about 2 years' })).toBeVisible();
+});
+
+test('pet detail: from launch, a weight is saved in 4 taps plus the number', async ({ page }) => {
+  await openApp(page, { rows, settings: { weightUnit: 'kg' } });
+  await pressControl(page, /^Miso/);
+  await pressControl(page, 'Weight 4.25 kg');
+  await pressControl(page, 'Add weight');
+  await expect(getField(page, 'Weight')).toBeFocused();
+  await page.keyboard.type('4.3');
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Weight 4.30 kg', exact: true })).toBeVisible();
 });

@@ -35,9 +35,18 @@ export async function addPet(page, name, species, { newGroup } = {}) {
   await saveEditor(page);
 }
 
-/** Waits for the drag libraries, and for the card to stop moving. */
+/** The grid ignores touches until it has measured its cards and positioned them absolutely. */
+function isDraggable(element) {
+  const grid = element.closest('[data-testid="sortable-pet-grid"]');
+  for (let ancestor = element; grid && ancestor !== grid; ancestor = ancestor.parentElement) {
+    if (getComputedStyle(ancestor).position === 'absolute') return true;
+  }
+  return false;
+}
+
+/** Waits until the card can be dragged and has stopped moving. */
 export async function getCardCenter(page, name) {
-  await expect(page.getByTestId('sortable-pet-grid')).toBeVisible();
+  await expect.poll(() => getCardName(page, name).evaluate(isDraggable)).toBe(true);
   await getCardName(page, name).hover({ trial: true });
   return getCardName(page, name).evaluate((element) => {
     const { x, y, width, height } = element.closest('button').getBoundingClientRect();

@@ -9,9 +9,24 @@ export const MAX_LINE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;
 const MAX_COST = 999_999_999.99;
 
+const ID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
+const INSTANT_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
 /** U+0000 and unpaired surrogates, neither of which PostgreSQL stores. */
 // eslint-disable-next-line no-control-regex -- U+0000 is the character to exclude.
 const UNSTORABLE_CHARACTER_PATTERN = /[\u0000\uD800-\uDFFF]/u;
+
+/** One `custom` step is several times faster than a `pipe` without a JIT, and a row has many. */
+function createStringFormatSchema(
+  isValid: (text: string) => boolean,
+  message: string,
+  typeMessage = message,
+): v.GenericSchema<string> {
+  return v.custom<string>(
+    (input) => typeof input === 'string' && isValid(input),
+    ({ input }) => (typeof input === 'string' ? message : typeMessage),
+  );
+}
 
 function createTextSchema(maxLength: number, message: string): v.GenericSchema<string> {
   return v.pipe(
@@ -36,7 +51,7 @@ export function createRequiredLineSchema(message: string): v.GenericSchema<strin
 
 /** Lower case only: ids are compared as strings, and PostgreSQL returns them in lower case. */
 export function createIdSchema(message: string): v.GenericSchema<string> {
-  return v.pipe(v.string(message), v.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, message));
+  return createStringFormatSchema((text) => ID_PATTERN.test(text), message);
 }
 
 export function createIntegerSchema(min: number, max: number): v.GenericSchema<number> {
@@ -59,33 +74,26 @@ export const idSchema = createIdSchema('Expected a lower-case UUID.');
 
 export const sortIndexSchema = v.pipe(v.number(), v.safeInteger());
 
-export const calendarDateSchema = v.pipe(
-  v.string('Choose a date.'),
-  v.check(isCalendarDate, 'Choose a valid date between 1800 and 2199.'),
+export const calendarDateSchema = createStringFormatSchema(
+  isCalendarDate,
+  'Choose a valid date between 1800 and 2199.',
+  'Choose a date.',
 );
 
-export const clockTimeSchema = v.pipe(
-  v.string('Choose a time.'),
-  v.check(isClockTime, 'Enter a time, such as 8:30 AM or 20:30.'),
+export const clockTimeSchema = createStringFormatSchema(
+  isClockTime,
+  'Enter a time, such as 8:30 AM or 20:30.',
+  'Choose a time.',
 );
 
-export const localDateTimeSchema = v.pipe(
-  v.string(),
-  v.check(
-    (text) =>
-      text[10] === 'T' && isCalendarDate(getDatePart(text)) && isClockTime(getTimePart(text)),
-    'Expected a local date-time in the form 2027-01-07T15:00.',
-  ),
+export const localDateTimeSchema = createStringFormatSchema(
+  (text) => text[10] === 'T' && isCalendarDate(getDatePart(text)) && isClockTime(getTimePart(text)),
+  'Expected a local date-time in the form 2027-01-07T15:00.',
 );
 
-export const instantSchema = v.pipe(
-  v.string(),
-  v.check(
-    (text) =>
-      /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/.test(text) &&
-      isCalendarDate(getDatePart(text)),
-    'Expected a UTC instant in the form 2027-01-07T15:00:00.000Z.',
-  ),
+export const instantSchema = createStringFormatSchema(
+  (text) => INSTANT_PATTERN.test(text) && isCalendarDate(getDatePart(text)),
+  'Expected a UTC instant in the form 2027-01-07T15:00:00.000Z.',
 );
 
 const COST_RANGE_MESSAGE = 'Enter an amount from 0 to 999,999,999.99.';

@@ -36,10 +36,17 @@ export function getPartitionKey(table: TableName, { id, petId }: RowReference): 
 }
 
 /** Built on first use, so that loading indexes nothing. */
-export const getRowsById = memoizeWeakly(
-  (shard: Shard): ReadonlyMap<string, StoredRow> =>
-    new Map(shard.rows.map((storedRow) => [storedRow.row.id, storedRow])),
-);
+export const getRowsById = memoizeWeakly((shard: Shard): ReadonlyMap<string, StoredRow> => {
+  const rowsById = new Map<string, StoredRow>();
+  shard.rows.forEach((storedRow) => rowsById.set(storedRow.row.id, storedRow));
+  return rowsById;
+});
+
+function indexShardsByRowId(partition: Partition): Map<string, Shard> {
+  const shardsById = new Map<string, Shard>();
+  for (const shard of partition) shard.rows.forEach(({ row }) => shardsById.set(row.id, shard));
+  return shardsById;
+}
 
 /** About the rows per shard: past this many lookups, indexing the partition costs less. */
 const MAX_UNINDEXED_LOOKUPS = 100;
@@ -53,9 +60,7 @@ const getShardFinder = memoizeWeakly((partition: Partition) => {
     if (lookupCount <= MAX_UNINDEXED_LOOKUPS) {
       return partition.findLast((shard) => getRowsById(shard).has(id));
     }
-    shardsById ??= new Map(
-      partition.flatMap((shard) => shard.rows.map(({ row }) => [row.id, shard] as const)),
-    );
+    shardsById ??= indexShardsByRowId(partition);
     return shardsById.get(id);
   };
 });
@@ -70,8 +75,8 @@ export function findShard(partition: Partition, id: string): Shard | undefined {
  */
 export function removeDuplicateRows(partition: Partition): Partition {
   if (partition.length < 2) return partition;
-  const ids = partition.flatMap((shard) => shard.rows.map(({ row }) => row.id));
-  if (new Set(ids).size === ids.length) return partition;
+  const rowCount = partition.reduce((count, { rows }) => count + rows.length, 0);
+  if (indexShardsByRowId(partition).size === rowCount) return partition;
 
   const latestVersions = new Map<string, { shardIndex: number; updatedAt: Instant }>();
   for (const { index: shardIndex, rows } of partition) {

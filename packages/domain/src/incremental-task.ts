@@ -13,7 +13,7 @@ export function* visitIncrementally<Item>(
   }
 }
 
-export function runToCompletion<Result>(task: IncrementalTask<Result>): Result {
+export function runToCompletion<Result>(task: Iterator<unknown, Result>): Result {
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value;

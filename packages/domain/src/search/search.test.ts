@@ -13,7 +13,8 @@ import {
   lookupIndex,
 } from '../../../../test/fixtures/care-records';
 import { findExcerpt } from './excerpt';
-import { iterateSearchSteps, searchPetRecords } from './search';
+import { runToCompletion } from '../incremental-task';
+import { iterateSearchSteps } from './search';
 
 const context = { lookupIndex, formatter, timeZone: 'UTC' };
 const entry = buildEntry({ details: 'Insulin' });
@@ -36,7 +37,7 @@ const records = buildPetRecords({
 });
 
 function listMatches(query, petRecords = records, searchContext = context) {
-  const results = searchPetRecords([petRecords], query, searchContext);
+  const results = runToCompletion(iterateSearchSteps([petRecords], query, searchContext));
   return [...results.pets.map(() => 'pets'), ...results.records.map(({ table }) => table)];
 }
 

@@ -66,13 +66,3 @@ export function* iterateSearchSteps(
   }
   return { query, pets: petMatches.map(({ pet }) => pet), records };
 }
-
-/** Runs all steps of a search at once. */
-export function searchPetRecords(
-  ...parameters: Parameters<typeof iterateSearchSteps>
-): SearchResults {
-  const steps = iterateSearchSteps(...parameters);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}

@@ -17,6 +17,7 @@ import { selectIsSubscriber } from '../../store/pets/pet-selectors';
 import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
 import { selectFormatter, selectSettings } from '../../store/settings/settings';
+import { selectSyncSummary } from '../../store/sync/sync-summary';
 import { CardRows } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
@@ -59,6 +60,7 @@ function selectRemindersText({ reminders: { permission, plan, hasFailed } }: Roo
 export function SettingsScreen(): ReactNode {
   const remindersText = useAppSelector(selectRemindersText);
   const backupText = useAppSelector(selectBackupText);
+  const syncText = useAppSelector(selectSyncSummary);
   const planText = useAppSelector(selectIsSubscriber) ? 'Subscribed' : 'Free plan';
   return (
     <Screen>
@@ -72,7 +74,12 @@ export function SettingsScreen(): ReactNode {
             path="/settings/reminders"
           />
           <LinkRow icon={Star} title="Subscriptions" subtitle={planText} path="/subscriptions" />
-          <LinkRow icon={Cloud} title="Account & Sync" path="/settings/account" />
+          <LinkRow
+            icon={Cloud}
+            title="Account & Sync"
+            subtitle={syncText}
+            path="/settings/account"
+          />
         </CardRows>
 
         <SectionHeading title="Display" />

@@ -51,6 +51,8 @@ it('adds a pet with an avatar when the camera is denied, then gives it a photo',
 });
 
 it('shows urgent items, and moves a pet under a filter without reordering hidden pets', async () => {
+  // Reanimated warns that the preset's ScrollView has no native node.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   await renderApp({ rows });
   expect(screen.getByText('Flea treatment overdue')).toBeOnTheScreen();
   expect(screen.getByText('Nail trim in 12 days')).toBeOnTheScreen();

@@ -13,8 +13,9 @@ import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { unarchivePet } from '../../store/pets/unarchive-pet';
 import { Banner } from '../../ui/banner';
 import { CardRows } from '../../ui/card';
-import { HStack, layoutStyles, VStack } from '../../ui/layout';
+import { layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsStackedLayout } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { PetSummary } from './pet-summary';
 import { ProfileDetailsRow, useProfileDetails } from './profile-details';
@@ -25,14 +26,19 @@ const MAX_TITLE_LENGTH = 24;
 function PetIdentity({ pet }: { pet: Pet }): ReactNode {
   const today = useAppSelector(selectToday);
   const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
+  const isStacked = useIsStackedLayout();
   return (
-    <HStack gap="md">
+    <VStack gap="md" style={!isStacked && layoutStyles.row}>
       <PetAvatar pet={pet} size={84} />
-      <VStack style={layoutStyles.fill}>
-        <Text variant={pet.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} headingLevel={1}>
+      <VStack style={!isStacked && layoutStyles.fill}>
+        <Text
+          variant={pet.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          headingLevel={1}
+          numberOfLines={4}
+        >
           {pet.name}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" numberOfLines={4}>
           {joinParts(
             pet.breed ?? speciesLabel,
             pet.sex !== 'unknown' && SEX_LABELS[pet.sex],
@@ -45,7 +51,7 @@ function PetIdentity({ pet }: { pet: Pet }): ReactNode {
           </Text>
         )}
       </VStack>
-    </HStack>
+    </VStack>
   );
 }
 

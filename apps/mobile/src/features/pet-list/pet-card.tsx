@@ -19,7 +19,7 @@ import { Badge } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useIsStackedLayout } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { MIN_CARD_HEIGHT } from './grid-layout';
@@ -55,24 +55,28 @@ interface PetCardProps {
 
 export const PetCard = memo(function PetCard({ pet, onOpen, trailing }: PetCardProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const today = useAppSelector(selectToday);
   const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
   return (
     <HStack style={styles.card}>
-      <Touchable onPress={() => onOpen(pet.id)} style={[layoutStyles.row, styles.target]}>
+      <Touchable
+        onPress={() => onOpen(pet.id)}
+        style={[styles.target, isStacked ? styles.stackedTarget : layoutStyles.row]}
+      >
         <PetAvatar pet={pet} size={60} />
-        <VStack gap="xs" style={layoutStyles.fill}>
+        <VStack gap="xs" style={!isStacked && layoutStyles.fill}>
           <VStack>
             <Text variant="heading" numberOfLines={2} testID="pet-card-name">
               {pet.name}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" numberOfLines={3}>
               {joinParts(speciesLabel, formatPetAge(pet, today))}
             </Text>
           </VStack>
           <UrgentItemBadge pet={pet} />
         </VStack>
-        {!trailing && (
+        {!trailing && !isStacked && (
           <VStack style={styles.chevron}>
             <Icon source={ChevronRight} color="textMuted" />
           </VStack>
@@ -99,5 +103,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
   },
+  stackedTarget: { paddingRight: SPACING.md },
   chevron: { marginLeft: -SPACING.sm, marginRight: SPACING.sm },
 }));

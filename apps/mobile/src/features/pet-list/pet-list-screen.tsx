@@ -48,11 +48,12 @@ export function PetListScreen(): ReactNode {
   const hasPets = useAppSelector((state) => selectPets(state).length > 0);
   const hasListedPets = useAppSelector((state) => selectListedPets(state).length > 0);
   const canAddPet = useAppSelector((state) => selectAvailablePetSlots(state) > 0);
+  const { contentStyle } = useGridLayout();
   const isReorderable = petSortMode === 'custom' && sections.some(({ pets }) => pets.length > 1);
   const Grid = isReorderable ? CustomOrderGrid : PetGrid;
   return (
     <Screen>
-      <LargeHeader title="Pets" style={useGridLayout().contentStyle}>
+      <LargeHeader title="Pets" style={contentStyle}>
         {hasPets && (
           <IconButton icon={Search} label="Search" onPress={() => router.navigate('/search')} />
         )}
@@ -69,6 +70,7 @@ export function PetListScreen(): ReactNode {
       <FloatingButton
         icon={Plus}
         label="Add pet"
+        contentStyle={contentStyle}
         onPress={() => router.navigate(canAddPet ? '/pets/new' : '/subscriptions')}
       />
     </Screen>

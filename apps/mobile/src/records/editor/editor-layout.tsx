@@ -8,6 +8,7 @@ import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { Text } from '../../ui/text';
+import { useIsStackedLayout } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { ValidatedForm } from '../forms/use-validated-form';
 import { goBack } from '../navigation';
@@ -27,31 +28,38 @@ export function EditorLayout<Values extends FieldValues, Fields>({
   // An invalid field can be scrolled out of view, so the fixed header reports it too.
   const hasInvalidField = Object.keys(formState.errors).length > 0;
   const errorMessage = hasInvalidField ? 'Not saved yet. Check the marked fields.' : submitError;
+  const isStacked = useIsStackedLayout();
+  const heading = (
+    <>
+      <Text variant="heading" headingLevel={1} style={layoutStyles.centeredText}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={layoutStyles.centeredText}
+        >
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Screen>
       <VStack gap="sm" style={[layoutStyles.content, styles.header]}>
         <HStack gap="sm">
           <Button variant="text" label="Cancel" onPress={goBack} />
-          <VStack style={layoutStyles.fill}>
-            <Text variant="heading" headingLevel={1} style={layoutStyles.centeredText}>
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text
-                variant="caption"
-                color="textMuted"
-                numberOfLines={1}
-                style={layoutStyles.centeredText}
-              >
-                {subtitle}
-              </Text>
-            )}
-          </VStack>
+          <VStack style={layoutStyles.fill}>{!isStacked && heading}</VStack>
           <Button label="Save" isDisabled={formState.isSubmitting} onPress={submit} />
         </HStack>
         {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       </VStack>
-      <ScrollContent gap="lg">{children}</ScrollContent>
+      <ScrollContent gap="lg">
+        {isStacked && <VStack>{heading}</VStack>}
+        {children}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { IconButton } from '../button';
 import { Icon, type IconSource } from '../icon';
 import { layoutStyles } from '../layout';
 import { Text } from '../text';
+import { SPACING } from '../tokens';
 import { Touchable } from '../touchable';
 import { FieldFrame, type FieldFrameProps, useInputStyles } from './field-frame';
 
@@ -17,6 +18,9 @@ interface PickerButtonProps extends FieldFrameProps {
   /** Replaces the icon with a button that clears the value. */
   onClear?: () => void;
 }
+
+/** A browser shows the lines past `numberOfLines` in a text's padding, but not in its margin. */
+const CLAMPED_TEXT_STYLE = { paddingVertical: 0, marginVertical: SPACING.md };
 
 /** Looks like an input and opens a picker. */
 export function PickerButton({
@@ -42,7 +46,7 @@ export function PickerButton({
           <Text
             color={valueText === undefined ? 'textMuted' : 'text'}
             numberOfLines={3}
-            style={styles.value}
+            style={[styles.value, CLAMPED_TEXT_STYLE]}
           >
             {valueText ?? placeholder}
           </Text>

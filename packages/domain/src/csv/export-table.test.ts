@@ -95,6 +95,19 @@ describe('exportCsvTable', () => {
   });
 
   it.each([
+    [[4.25, 0.9], 'lb', ['4.25,kg', '0.9,kg']],
+    [[0.035, 0.031], 'kg', ['35,g', '31,g']],
+    [[12.020212], 'kg', ['26.5,lb']],
+  ])('writes %j kg as typed, with the setting %s', (values, weightUnit, expectedCells) => {
+    const weights = values.map((valueKg) => ({ date: '2020-05-07', valueKg }));
+    const text = exportCsvTable('weights', createHousehold('Rex', { weights }), {
+      ...OPTIONS,
+      weightUnit,
+    });
+    expect(text.match(/[\d.]+,[a-z]+/g)).toEqual(expectedCells);
+  });
+
+  it.each([
     ['healthLogs', "Rex,2020-05-07,08:00,Rex,Insulin,done,2020-05-07 08:10,'=1+1,2.5"],
     ['photos', 'Rex,2020-05-08,00:30,Asleep'],
     ['lookupItems', 'Health types,Rex'],

@@ -15,7 +15,13 @@ import type {
   RecordTableName,
   TableName,
 } from '../schemas/tables';
-import { fromKilograms, toKilograms, WEIGHT_DECIMAL_COUNT } from '../weights/units';
+import {
+  fromKilograms,
+  inferInputUnit,
+  type MassUnit,
+  toKilograms,
+  WEIGHT_DECIMAL_COUNT,
+} from '../weights/units';
 import { CSV_FIELDS, CSV_HEADERS } from './columns';
 import { getPlainLabel, type Household } from './household';
 import { type CellValue, writeCsv } from './write-csv';
@@ -69,7 +75,7 @@ function formatDateTime(dateTime: LocalDateTime | null): string | null {
 }
 
 /** The amount as it was typed in `unit`, or with as many decimals as restore `valueKg` exactly. */
-function convertLosslessly(valueKg: number, unit: WeightUnit): number {
+function convertLosslessly(valueKg: number, unit: MassUnit): number {
   const amount = fromKilograms(valueKg, unit);
   return toKilograms(amount, unit) === valueKg
     ? amount
@@ -115,8 +121,16 @@ const RECORD_MAPPERS: {
     });
   },
   trainingEntries: ({ trainingEntries }) => trainingEntries,
-  weights: ({ weights }, { weightUnit: unit }) =>
-    weights.map(({ date, valueKg }) => ({ date, unit, weight: convertLosslessly(valueKg, unit) })),
+  weights({ weights }, { weightUnit }) {
+    // The numbers that the owner typed, and in one unit for each pet so that they can be charted.
+    const maxKg = weights.reduce((max, { valueKg }) => Math.max(max, valueKg), 0);
+    const unit = inferInputUnit(maxKg, weightUnit);
+    return weights.map(({ date, valueKg }) => ({
+      date,
+      unit,
+      weight: convertLosslessly(valueKg, unit),
+    }));
+  },
   photos: ({ photos }, { timeZone }) =>
     photos.map(({ caption, takenAt }) => ({
       caption,

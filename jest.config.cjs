@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@exodus',
   '@reduxjs',
+  '@zip.js',
   'd3-',
   'immer',
   'internmap',
@@ -24,6 +25,8 @@ function createProject(platform) {
     roots: ['<rootDir>/apps/mobile/src', '<rootDir>/test/native'],
     testMatch: ['**/*.jest.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // This entry point has an `import` condition, which Metro resolves, and no `require` condition.
+    moduleNameMapper: { '^@zip.js/zip.js/(.*)': '<rootDir>/node_modules/@zip.js/zip.js/$1' },
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',

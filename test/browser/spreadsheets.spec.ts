@@ -8,10 +8,12 @@ async function openPreview(page, content) {
   const { rows, addPet } = createHouseholdBuilder();
   addPet('Miso', 'Cat');
   await openApp(page, { path: '/settings/import', rows });
+  await page.context().setOffline(true);
   await pickFile(page, 'Choose CSV file', 'sheet.csv', content);
 }
 
 async function exportLines(page, title) {
+  await page.context().setOffline(false);
   await page.goto('/settings/export');
   const { bytes } = await downloadFile(page, new RegExp(`^${title} \\d`));
   return bytes.toString().trim().split('\r\n');
@@ -81,6 +83,7 @@ test('export: archived pets are in the spreadsheets and not in the calendar', as
   const { rows, pets } = createSampleHousehold(NOW);
   Object.assign(pets.pip, { name: '=1+1', archivedOn: '2027-01-01' });
   await openApp(page, { path: '/settings/export', rows });
+  await page.context().setOffline(true);
 
   const calendar = await downloadFile(page, 'Calendar file');
   expect(calendar.name).toBe('pet-calendar-2027-01-07.ics');

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createFileExchange } from '../../apps/mobile/src/platform/native/file-exchange';
 import { AppProviders } from '../../apps/mobile/src/shell/app-providers';
 import { RecoveryScreen } from '../../apps/mobile/src/shell/recovery-screen';
+import { unreadableShardsFound } from '../../apps/mobile/src/store/persistence/storage-slice';
 import { selectPetRecords, selectPets } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { createBackupBytes, launchDevice, listTableRows } from '../support/backup';
@@ -117,11 +118,17 @@ it('explains a damaged backup and one past the pet limit', async () => {
   expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
 });
 
-it('backs up from the recovery screen, and counts the photos that it lacks', async () => {
+it('backs up from the recovery screen, and says what the backup lacks', async () => {
   jest.useFakeTimers();
   const device = await launchDevice({ rows: buildSmallHousehold().rows });
+  device.store.dispatch(unreadableShardsFound(['rows/weights/unreadable/0']));
   render(
-    <SafeAreaProvider>
+    <SafeAreaProvider
+      initialMetrics={{
+        frame: { x: 0, y: 0, width: 390, height: 844 },
+        insets: { top: 47, right: 0, bottom: 34, left: 0 },
+      }}
+    >
       <AppProviders {...device}>
         <RecoveryScreen error={new Error('Render failed')} retry={jest.fn()} />
       </AppProviders>
@@ -130,6 +137,7 @@ it('backs up from the recovery screen, and counts the photos that it lacks', asy
   await pressControl('Back up now');
   expect(device.services.files.sharedFiles).toHaveLength(1);
   expect(screen.getByText(/lacks 2 photos/)).toBeVisible();
+  expect(screen.getByText(/can’t be read, so this backup lacks them/)).toBeVisible();
 });
 
 it('imports a UTF-16 file once its questions are answered', async () => {

@@ -8,3 +8,13 @@ jest.mock('react-native-keyboard-controller', () =>
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// The library picks its code at import. Beside Node's Buffer, which Hermes lacks, it would take
+// Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer, HermesInternal } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined, HermesInternal: {} });
+  const library = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  Object.assign(globalThis, { Buffer, HermesInternal });
+  return library;
+});

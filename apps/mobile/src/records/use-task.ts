@@ -3,7 +3,6 @@ import { CsvInputError } from '@pet-records/domain/csv/errors';
 import { useEffect, useRef, useState } from 'react';
 
 import { type Checkpoint, createCheckpoint, type Progress } from '../store/tasks/checkpoint';
-import { ModuleLoadError } from '../store/tasks/load-module';
 import { useShowToast } from '../ui/overlays/toast';
 
 interface TaskState {
@@ -29,9 +28,7 @@ interface TaskOptions {
 function describeError(error: unknown, failureMessage: string): string {
   if (error instanceof BackupError || error instanceof CsvInputError) return error.message;
   console.warn('A task failed', error);
-  return error instanceof ModuleLoadError
-    ? 'Couldn’t load this part of the app. Check your connection, reload the page and try again.'
-    : failureMessage;
+  return failureMessage;
 }
 
 /** Runs long work on a file and tracks its progress and its error. */

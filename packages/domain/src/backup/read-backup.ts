@@ -1,3 +1,5 @@
+import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+
 import { BackupError, createDamageError, createForeignFileError } from './errors';
 import {
   DOCUMENT_ENTRY_NAME,
@@ -8,8 +10,12 @@ import {
 } from './format';
 import { assertWithinLimit } from './limits';
 import { type BackupDocument, parseDocument } from './parse-document';
-import { listZipEntries, type RandomAccessFile, type ZipEntry } from './zip-directory';
-import { readZipEntry } from './zip-entry';
+import {
+  listZipEntries,
+  type RandomAccessFile,
+  readEntryBytes,
+  visitEntryChunks,
+} from './read-zip';
 
 /** A backup whose rows and photos have all been verified. */
 export interface Backup extends Omit<BackupDocument, 'omittedPhotoIds'> {
@@ -18,9 +24,9 @@ export interface Backup extends Omit<BackupDocument, 'omittedPhotoIds'> {
 }
 
 /** Zipping an unpacked backup again can put its files in a directory. */
-function findDocumentEntry(entries: readonly ZipEntry[]): ZipEntry {
-  const [entry, otherEntry] = entries.filter(({ name }) =>
-    `/${name}`.endsWith(`/${DOCUMENT_ENTRY_NAME}`),
+function findDocumentEntry(entries: readonly FileEntry[]): FileEntry {
+  const [entry, otherEntry] = entries.filter(({ filename }) =>
+    `/${filename}`.endsWith(`/${DOCUMENT_ENTRY_NAME}`),
   );
   if (!entry) throw createForeignFileError(`It has no “${DOCUMENT_ENTRY_NAME}”.`);
   if (otherEntry) {
@@ -29,32 +35,26 @@ function findDocumentEntry(entries: readonly ZipEntry[]): ZipEntry {
   return entry;
 }
 
-async function readDocumentText(
-  file: RandomAccessFile,
-  entry: ZipEntry,
-  onProgress: ProgressListener,
-): Promise<string> {
-  assertWithinLimit('documentBytes', entry.unpackedByteCount);
+async function readDocumentText(entry: FileEntry, onProgress: ProgressListener): Promise<string> {
+  assertWithinLimit('documentBytes', entry.uncompressedSize);
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parts: string[] = [];
-  await readZipEntry(file, entry, (chunk, chunkOffset) => {
+  let byteCount = 0;
+  await visitEntryChunks(entry, (chunk) => {
     try {
       parts.push(decoder.decode(chunk, { stream: true }));
     } catch {
-      throw createDamageError(`“${entry.name}” isn’t UTF-8 text.`);
+      throw createDamageError(`“${entry.filename}” isn’t UTF-8 text.`);
     }
-    return onProgress(chunkOffset / entry.unpackedByteCount);
+    byteCount += chunk.length;
+    return onProgress(byteCount / entry.uncompressedSize);
   });
   return parts.join('');
 }
 
-async function readPhoto(
-  file: RandomAccessFile,
-  entry: ZipEntry,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = new Uint8Array(entry.unpackedByteCount);
-  await readZipEntry(file, entry, (chunk, chunkOffset) => bytes.set(chunk, chunkOffset));
-  if (!hasJpegSignature(bytes)) throw createDamageError(`“${entry.name}” isn’t a JPEG image.`);
+async function readPhoto(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = await readEntryBytes(entry);
+  if (!hasJpegSignature(bytes)) throw createDamageError(`“${entry.filename}” isn’t a JPEG image.`);
   return bytes;
 }
 
@@ -65,15 +65,15 @@ export async function readBackup(
 ): Promise<Backup> {
   const entries = await listZipEntries(file);
   const documentEntry = findDocumentEntry(entries);
-  const documentShare = Math.max(0.1, documentEntry.packedByteCount / file.byteCount);
+  const documentShare = Math.max(0.1, documentEntry.compressedSize / file.byteCount);
   const { createdAt, tables, omittedPhotoIds } = await parseDocument(
-    await readDocumentText(file, documentEntry, scaleProgress(onProgress, 0, documentShare / 2)),
+    await readDocumentText(documentEntry, scaleProgress(onProgress, 0, documentShare / 2)),
     scaleProgress(onProgress, documentShare / 2, documentShare),
   );
   assertWithinLimit('photoCount', tables.photos.length);
 
-  const namePrefix = documentEntry.name.slice(0, -DOCUMENT_ENTRY_NAME.length);
-  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const namePrefix = documentEntry.filename.slice(0, -DOCUMENT_ENTRY_NAME.length);
+  const entriesByName = new Map(entries.map((entry) => [entry.filename, entry]));
   const omittedIds = new Set(omittedPhotoIds);
   const photoFiles = tables.photos
     .filter(({ id }) => !omittedIds.has(id))
@@ -81,8 +81,8 @@ export async function readBackup(
       const name = formatPhotoEntryName(id);
       const entry = entriesByName.get(namePrefix + name);
       if (!entry) throw createDamageError(`“${name}” is missing.`);
-      assertWithinLimit('photoBytes', entry.unpackedByteCount);
-      return { id, readBytes: () => readPhoto(file, entry) };
+      assertWithinLimit('photoBytes', entry.uncompressedSize);
+      return { id, readBytes: () => readPhoto(entry) };
     });
 
   const onPhotoProgress = scaleProgress(onProgress, documentShare, 1);

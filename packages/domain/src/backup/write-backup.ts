@@ -1,5 +1,4 @@
-import crc32 from 'crc-32';
-import { strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import type { Instant } from '../calendar/calendar-date';
 import { TABLE_NAMES } from '../schemas/tables';
@@ -16,7 +15,7 @@ import {
 } from './format';
 import { assertWithinLimit } from './limits';
 import { countRows, type InvalidRow, validateTables } from './validate-tables';
-import { STORED_METHOD } from './zip-entry';
+import { CODEC_OPTIONS } from './zip-options';
 
 /** For progress, the number of rows that take about as long as one photo. */
 const ROWS_PER_PHOTO = 200;
@@ -35,7 +34,7 @@ export interface BackupOmissions {
 }
 
 /** The JSON document in chunks, with one row on each line. */
-function* serializeDocument(header: object, tables: BackupTables): Generator<string> {
+function* serializeDocument(header: object, tables: BackupTables): Generator<string, void> {
   yield `${JSON.stringify(header).slice(0, -1)},"tables":{`;
   for (const [tableIndex, table] of TABLE_NAMES.entries()) {
     yield `${tableIndex === 0 ? '' : ','}\n"${table}":[`;
@@ -67,9 +66,9 @@ export async function writeBackup(
     scaleProgress(onProgress, 0, rowShare),
   );
 
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    writeChunk(chunk);
+  const zipWriter = new ZipWriter(new WritableStream({ write: writeChunk }), {
+    ...CODEC_OPTIONS,
+    lastModDate: new Date(createdAt),
   });
 
   let photoByteCount = 0;
@@ -84,33 +83,29 @@ export async function writeBackup(
     photoByteCount += bytes.length;
     assertWithinLimit('photoBytes', bytes.length);
     assertWithinLimit('unpackedBytes', photoByteCount);
-    // Unlike `ZipPassThrough`, a plain entry takes its checksum from the faster crc-32.
-    const entry: ZipInputFile = {
-      filename: formatPhotoEntryName(id),
-      mtime: createdAt,
-      compression: STORED_METHOD,
-      size: bytes.length,
-      crc: crc32.buf(bytes),
-    };
-    zip.add(entry);
-    entry.ondata?.(null, bytes, true);
+    await zipWriter.add(formatPhotoEntryName(id), new Uint8ArrayReader(bytes), { level: 0 });
   }
 
   // The document is last, because it lists the photos that could not be read.
-  const document = new ZipDeflate(DOCUMENT_ENTRY_NAME, { level: 1 });
-  document.mtime = createdAt;
-  zip.add(document);
   const header = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION, createdAt, ...omissions };
+  const texts = serializeDocument(header, tables);
   const onDocumentProgress = scaleProgress(onProgress, 1 - rowShare, 1);
   let chunkCount = 0;
-  for (const text of serializeDocument(header, tables)) {
-    document.push(strToU8(text));
-    assertWithinLimit('documentBytes', document.size);
-    assertWithinLimit('unpackedBytes', photoByteCount + document.size);
-    chunkCount += 1;
-    await onDocumentProgress(Math.min(1, (chunkCount * ROW_BATCH_SIZE) / rowCount));
-  }
-  document.push(new Uint8Array(), true);
-  zip.end();
+  let documentByteCount = 0;
+  const document = new ReadableStream<Uint8Array>({
+    async pull(controller) {
+      const { done, value: text } = texts.next();
+      if (done) return controller.close();
+      const chunk = new TextEncoder().encode(text);
+      chunkCount += 1;
+      documentByteCount += chunk.length;
+      assertWithinLimit('documentBytes', documentByteCount);
+      assertWithinLimit('unpackedBytes', photoByteCount + documentByteCount);
+      await onDocumentProgress(Math.min(1, (chunkCount * ROW_BATCH_SIZE) / rowCount));
+      controller.enqueue(chunk);
+    },
+  });
+  await zipWriter.add(DOCUMENT_ENTRY_NAME, document, { level: 1 });
+  await zipWriter.close();
   return omissions;
 }

@@ -12,13 +12,18 @@ import { Button } from '../../ui/button';
 import { VStack } from '../../ui/layout';
 import { useShowToast } from '../../ui/overlays/toast';
 
-function listWarnings({ omittedPhotoIds, invalidRows }: BackupOmissions): string[] {
+function listWarnings(
+  { omittedPhotoIds, invalidRows }: BackupOmissions,
+  hasUnreadableShards: boolean,
+): string[] {
   const photos = formatCount(omittedPhotoIds.length, 'photo that isn’t', 'photos that aren’t');
   const records = formatCount(invalidRows.length, 'record is', 'records are');
   return [
     omittedPhotoIds.length > 0 &&
       `This backup lacks ${photos} on this device. Sign in, go online and back up again for a complete one.`,
     invalidRows.length > 0 && `${records} damaged on this device and won’t be restored.`,
+    hasUnreadableShards &&
+      'Some records on this device can’t be read, so this backup lacks them. Keep your earlier backups too.',
   ].filter((warning) => warning !== false);
 }
 
@@ -26,7 +31,7 @@ function listWarnings({ omittedPhotoIds, invalidRows }: BackupOmissions): string
 export function BackupButton(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
+  const { status, unreadableKeys } = useAppSelector((state) => state.storage);
   const [warnings, setWarnings] = useState<string[]>([]);
   const task = useTask({
     failureMessage:
@@ -37,13 +42,14 @@ export function BackupButton(): ReactNode {
   function startBackup(): void {
     setWarnings([]);
     task.start(async (checkpoint) => {
-      setWarnings(listWarnings(await dispatch(createBackup(checkpoint))));
+      const omissions = await dispatch(createBackup(checkpoint));
+      setWarnings(listWarnings(omissions, unreadableKeys.length > 0));
       showToast({ message: 'Backup made. Keep the file somewhere other than this device.' });
     });
   }
 
   // The backup of a store that has not loaded would be empty.
-  if (!isStoreLoaded) return null;
+  if (status !== 'ready') return null;
   return (
     <VStack gap="md">
       <Button label="Back up now" icon={Download} isBusy={task.isRunning} onPress={startBackup} />

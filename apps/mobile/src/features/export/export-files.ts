@@ -1,4 +1,6 @@
+import { exportCsvTable } from '@pet-records/domain/csv/export-table';
 import type { Household } from '@pet-records/domain/csv/household';
+import { exportCalendar } from '@pet-records/domain/icalendar/export-calendar';
 import type { TableName } from '@pet-records/domain/schemas/tables';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -7,8 +9,6 @@ import type { AppThunk } from '../../store/create-store';
 import { selectToday } from '../../store/environment/environment-slice';
 import { selectSettings } from '../../store/settings/settings';
 import { selectHousehold } from '../../store/spreadsheets/household';
-import { loadSpreadsheets } from '../../store/spreadsheets/load-spreadsheets';
-import { loadModule } from '../../store/tasks/load-module';
 
 export const selectCalendarHousehold = createSelector(
   [selectHousehold],
@@ -20,7 +20,6 @@ export const selectCalendarHousehold = createSelector(
 
 export function shareCsvTable(table: TableName): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
-    const { exportCsvTable } = await loadSpreadsheets();
     const state = getState();
     const { locale, timeZone } = state.environment;
     const { weightUnit } = selectSettings(state);
@@ -35,9 +34,6 @@ export function shareCsvTable(table: TableName): AppThunk<Promise<void>> {
 
 export function shareCalendar(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
-    const { exportCalendar } = await loadModule(
-      () => import('@pet-records/domain/icalendar/export-calendar'),
-    );
     await services.files.shareFile(
       { name: `pet-calendar-${selectToday(getState())}.ics`, mimeType: 'text/calendar' },
       (writeChunk) => writeChunk(exportCalendar(selectCalendarHousehold(getState()))),

@@ -1,7 +1,9 @@
+import { hasJpegSignature } from '@pet-records/domain/backup/format';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, it, vi } from 'vitest';
 
+import { createPickedFile } from '../../../../../dev/fakes/fake-file-exchange';
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
 import {
   createBackupBytes,
@@ -17,6 +19,7 @@ import {
 import { FIELD_ARBITRARIES, label } from '../../../../../test/support/field-arbitraries';
 import { deletePet } from '../pets/delete-pet';
 import { createBackup } from './create-backup';
+import { openBackup } from './restore-backup';
 
 const { pets: petFields, ...recordFields } = FIELD_ARBITRARIES;
 const petArbitrary = fc.record({
@@ -81,16 +84,38 @@ it('round-trips a document and a photo that span several chunks', async () => {
 
 it('writes each photo before it reads the next', async () => {
   const { store, services } = await launchDevice(buildSmallHousehold());
-  const { files, readBytes } = services.photoStorage;
+  const { readBytes } = services.photoStorage;
   const operations = [];
   services.photoStorage.readBytes = (id) => {
     operations.push('read');
     return readBytes(id);
   };
   services.files.shareFile = (_file, writeContent) =>
-    writeContent((chunk) => [...files.values()].includes(chunk) && operations.push('write'));
+    writeContent((chunk) => hasJpegSignature(chunk) && operations.push('write'));
   await store.dispatch(createBackup());
   expect(operations).toEqual(['read', 'write', 'read', 'write']);
+});
+
+it('stops at any checkpoint of a backup or a verification, and the next run succeeds', async () => {
+  const device = await launchDevice(buildSmallHousehold());
+  const { sharedFiles } = device.services.files;
+  const cancellation = new Error('Cancelled');
+  const tasks = [
+    (checkpoint) => device.store.dispatch(createBackup(checkpoint)),
+    (checkpoint) => openBackup(createPickedFile('backup.zip', sharedFiles[0].bytes), checkpoint),
+  ];
+  for (const runTask of tasks) {
+    let result = cancellation;
+    let runCount = 0;
+    while (result === cancellation) {
+      let remainingCount = runCount++;
+      const checkpoint = async () => (remainingCount-- > 0 ? null : Promise.reject(cancellation));
+      result = await runTask(checkpoint).catch((error) => error);
+    }
+    expect(result).not.toBeInstanceOf(Error);
+    expect(runCount).toBeGreaterThan(3);
+  }
+  expect(sharedFiles).toHaveLength(1);
 });
 
 it('leaves a deleted pet and its records out of the file', async () => {

@@ -1,5 +1,5 @@
 import type { BackupTables } from '@pet-records/domain/backup/format';
-import type { BackupOmissions } from '@pet-records/domain/backup/write-backup';
+import { type BackupOmissions, writeBackup } from '@pet-records/domain/backup/write-backup';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
 import { RECORD_TABLE_NAMES, type Row } from '@pet-records/domain/schemas/tables';
 import { createSelector } from '@reduxjs/toolkit';
@@ -11,7 +11,6 @@ import { selectAllPetRecords } from '../pets/pet-selectors';
 import { updateSettings } from '../settings/settings';
 import { downloadMissingPhotos } from '../sync/download-photo';
 import { skipCheckpoint } from '../tasks/checkpoint';
-import { loadArchive } from './load-archive';
 
 /** Deleted pets and records stay out. Removed lookup items stay in, since records refer to them. */
 export const selectBackupTables = createSelector(
@@ -32,7 +31,6 @@ export const selectBackupTables = createSelector(
 /** Writes a backup, hands it to the share sheet and resolves to what it lacks. */
 export function createBackup(checkpoint = skipCheckpoint): AppThunk<Promise<BackupOmissions>> {
   return async (dispatch, getState, { services: { clock, files, photoStorage } }) => {
-    const { writeBackup } = await loadArchive();
     await dispatch(
       downloadMissingPhotos((completedCount, totalCount) =>
         checkpoint('Downloading photos', completedCount / totalCount),

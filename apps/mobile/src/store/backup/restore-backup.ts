@@ -1,6 +1,6 @@
 import { BackupError } from '@pet-records/domain/backup/errors';
 import { describePetLimitRefusal, restoreRow } from '@pet-records/domain/backup/plan-restore';
-import type { Backup } from '@pet-records/domain/backup/read-backup';
+import { type Backup, readBackup } from '@pet-records/domain/backup/read-backup';
 import { type IncrementalTask, visitIncrementally } from '@pet-records/domain/incremental-task';
 import { RECORD_TABLE_NAMES, type TableRow } from '@pet-records/domain/schemas/tables';
 
@@ -12,7 +12,6 @@ import type { RootState } from '../root-reducer';
 import { listStoredRows } from '../tables/row-selectors';
 import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';
 import { writeRowsInOrder } from '../tasks/write-rows-in-order';
-import { loadArchive } from './load-archive';
 
 /**
  * A row follows the rows to which it refers, except that pets are last: records are hidden until
@@ -21,8 +20,7 @@ import { loadArchive } from './load-archive';
 const WRITE_ORDER = ['lookupItems', ...RECORD_TABLE_NAMES, 'pets'] as const;
 
 /** Verifies the whole file and changes nothing. `file` must stay readable until the restore ends. */
-export async function openBackup(file: PickedFile, checkpoint = skipCheckpoint): Promise<Backup> {
-  const { readBackup } = await loadArchive();
+export function openBackup(file: PickedFile, checkpoint = skipCheckpoint): Promise<Backup> {
   return readBackup(file, (fraction) => checkpoint('Checking the backup', fraction));
 }
 

@@ -1,8 +1,11 @@
-import type { ColumnMapping } from '@pet-records/domain/csv/column-mapping';
+import { type ColumnMapping, suggestColumnMapping } from '@pet-records/domain/csv/column-mapping';
+import { assertCsvSize, decodeCsv } from '@pet-records/domain/csv/decode';
 import { type CsvError, CsvInputError } from '@pet-records/domain/csv/errors';
 import type { CsvParseOptions, ParsedCsv } from '@pet-records/domain/csv/import-types';
-import type { ImportPlan } from '@pet-records/domain/csv/plan-import';
-import type { CsvSheet } from '@pet-records/domain/csv/read-sheet';
+import { parseCsvRows } from '@pet-records/domain/csv/parse-rows';
+import { type ImportPlan, planCsvImport } from '@pet-records/domain/csv/plan-import';
+import { type CsvSheet, readCsvSheet } from '@pet-records/domain/csv/read-sheet';
+import { suggestTable } from '@pet-records/domain/csv/suggest-table';
 
 import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
@@ -13,7 +16,6 @@ import { selectAvailablePetSlots, selectPet } from '../pets/pet-selectors';
 import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';
 import { writeRowsInOrder } from '../tasks/write-rows-in-order';
 import { selectHousehold } from './household';
-import { loadSpreadsheets } from './load-spreadsheets';
 
 export interface CsvFile {
   name: string;
@@ -45,7 +47,7 @@ export interface ImportPreview {
 /** Releases `file`. Rejects with a `CsvInputError`, without reading it, above the size limit. */
 export async function readCsvFile(file: PickedFile): Promise<CsvFile> {
   try {
-    (await loadSpreadsheets()).assertCsvSize(file.byteCount);
+    assertCsvSize(file.byteCount);
     return { name: file.name, bytes: await file.readRange(0, file.byteCount) };
   } finally {
     file.release();
@@ -57,8 +59,7 @@ function planImport(
   generateId: () => string,
   checkpoint: Checkpoint,
 ): AppThunk<Promise<ImportPlan>> {
-  return async (_dispatch, getState, { services }) => {
-    const { planCsvImport } = await loadSpreadsheets();
+  return (_dispatch, getState, { services }) => {
     const state = getState();
     if (petId && !selectPet(state, petId)) {
       throw new CsvInputError('That pet has been deleted. Choose another one.');
@@ -86,26 +87,21 @@ export function previewImport(
   checkpoint = skipCheckpoint,
 ): AppThunk<Promise<ImportPreview>> {
   return async (dispatch, getState) => {
-    const csv = await loadSpreadsheets();
     const file = 'file' in source ? source.file : source;
 
     async function readSheet(): Promise<Pick<ImportPreview, 'encoding' | 'sheet'>> {
       if ('file' in source && source.choices.encoding === choices.encoding) return source;
-      const { text, encoding } = csv.decodeCsv(file.bytes, choices.encoding);
-      const sheet = await runWithCheckpoints(
-        csv.readCsvSheet(text),
-        'Reading the file',
-        checkpoint,
-      );
+      const { text, encoding } = decodeCsv(file.bytes, choices.encoding);
+      const sheet = await runWithCheckpoints(readCsvSheet(text), 'Reading the file', checkpoint);
       return { encoding, sheet };
     }
 
     const { encoding, sheet } = await readSheet();
-    const table = choices.table ?? csv.suggestTable(sheet.headers, file.name);
-    const mapping = choices.mapping ?? csv.suggestColumnMapping(sheet.headers, table);
+    const table = choices.table ?? suggestTable(sheet.headers, file.name);
+    const mapping = choices.mapping ?? suggestColumnMapping(sheet.headers, table);
     const { locale, timeZone } = getState().environment;
     const pet = choices.petId && selectPet(getState(), choices.petId)?.name;
-    const task = csv.parseCsvRows(sheet, { ...choices, table, mapping, locale, timeZone, pet });
+    const task = parseCsvRows(sheet, { ...choices, table, mapping, locale, timeZone, pet });
     const parsed = await runWithCheckpoints(task, 'Checking each row', checkpoint);
     // The rows of this plan are discarded, so they need no ids.
     const {

@@ -45,14 +45,21 @@ function omitDeletedRows(tables: BackupTables): BackupTables {
   return { ...tables, pets, ...Object.fromEntries(recordEntries) };
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    // Only a file that was edited by hand has a correct CRC-32 and invalid JSON.
+    throw createDamageError(`“${DOCUMENT_ENTRY_NAME}” isn’t valid JSON. ${String(error)}`);
+  }
+}
+
 /** Validates the text of `backup.json`. Rejects with a `BackupError` that names the first fault. */
 export async function parseDocument(
   text: string,
   onProgress: ProgressListener,
 ): Promise<BackupDocument> {
-  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
-  if (!json.success) throw createDamageError(`“${DOCUMENT_ENTRY_NAME}” isn’t valid JSON.`);
-  const input: unknown = json.output;
+  const input = parseJson(text);
   if (!v.is(identitySchema, input)) throw createForeignFileError('Another app made it.');
   if (v.is(newerVersionSchema, input)) {
     throw new BackupError(

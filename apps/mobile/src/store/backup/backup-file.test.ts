@@ -54,7 +54,11 @@ describe('refused files', () => {
     ['a text file', strToU8('Name,Species'), /isn’t a Pet Record Manager backup/],
     ['another ZIP file', zipSync({ 'a.txt': strToU8('a') }), /It has no “backup.json”/],
     ['another app’s backup', zipSync({ 'backup.json': strToU8('[]') }), /Another app made it/],
-    ['invalid JSON', zipSync({ 'backup.json': strToU8('{"format"') }), /isn’t valid JSON/],
+    [
+      'invalid JSON',
+      zipSync({ 'backup.json': strToU8('{"format"') }),
+      /isn’t valid JSON.*position 9/,
+    ],
     ['UTF-16 JSON', zipSync({ 'backup.json': Buffer.from('\uFEFF{}', 'utf16le') }), /isn’t UTF-8/],
     ['two backups', zipSync({ first: entries, second: entries }), /several backups/],
     ['a password', patchDirectory(backupBytes, ['backup.json'], 8, 1, 2), /has a password/],

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import { RECORD_TABLE_NAMES } from '@pet-records/domain/schemas/tables';
 import { strToU8, zipSync } from 'fflate';
@@ -17,6 +19,7 @@ import {
 } from '../../../../../test/support/backup-household';
 import { launchStore } from '../../../../../test/support/store';
 import { documentsChanged } from '../documents-slice';
+import { selectLookupLabel } from '../lookups/lookup-selectors';
 import { deletePet } from '../pets/delete-pet';
 import { selectAllPetRecords, selectPet, selectPets } from '../pets/pet-selectors';
 import { selectRow } from '../tables/row-selectors';
@@ -97,6 +100,15 @@ describe('merging', () => {
     expect(selectAllPetRecords(device.store.getState()).map(({ events }) => events.length)).toEqual(
       [1, 0],
     );
+  });
+
+  it('restores the example in docs/backup-format.md', async () => {
+    const [, json] = /```json(.+?)```/s.exec(readFileSync('docs/backup-format.md', 'utf8'));
+    const device = await launchDevice();
+    await restoreBytes(device, zipSync({ 'backup.json': strToU8(json) }));
+    const state = device.store.getState();
+    const [{ name, speciesId }] = selectPets(state);
+    expect([name, selectLookupLabel(state, speciesId)]).toEqual(['Miso', 'Ferret']);
   });
 
   it('gives absent optional fields their defaults', async () => {

@@ -61,8 +61,8 @@ test('import: takes the chosen table, columns and encoding, within the pet limit
   ];
   await openPreview(page, Buffer.from(lines.join('\r'), 'latin1'));
   await chooseOption(page, 'Import as', 'Pets');
-  await chooseOption(page, 'Species column', 'Especie');
   await pressControl(page, 'Change columns and formats');
+  await chooseOption(page, 'Species column', 'Especie');
   await chooseOption(page, 'Birth date column', 'Date');
   await chooseOption(page, 'Text encoding', 'Western (Mac)');
   await expect(getVisibleText(page, 'Subscribe to add “D”')).toBeVisible();

@@ -32,6 +32,8 @@ export const CSV_HEADERS = {
   cost: 'Cost',
   weight: 'Weight',
   unit: 'Unit',
+  ounces: 'Ounces',
+  endTime: 'End time',
   durationMin: 'Duration (minutes)',
   location: 'Location',
   reminderOffsetMin: 'Reminder (minutes before)',
@@ -94,9 +96,16 @@ export const CSV_FIELDS = {
   trainingEntries: ['pet', 'date', 'type', 'rating', 'score', 'comments', 'cost'],
 } as const satisfies Record<ImportTableName, readonly CsvField[]>;
 
+/** With the fields that other programs write, and the export does not. */
+export const IMPORT_FIELDS: Record<ImportTableName, readonly CsvField[]> = {
+  ...CSV_FIELDS,
+  weights: [...CSV_FIELDS.weights, 'ounces'],
+  appointments: [...CSV_FIELDS.appointments, 'endTime'],
+};
+
 /** The fields that must have a column. */
 export const REQUIRED_CSV_FIELDS: Record<ImportTableName, readonly CsvField[]> = {
-  pets: ['name', 'species'],
+  pets: ['name'],
   weights: ['date', 'weight'],
   events: ['date'],
   appointments: ['date'],

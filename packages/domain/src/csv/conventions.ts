@@ -1,10 +1,10 @@
 import { getLocaleConventions } from '../formatting/locale-conventions';
 import type { MassUnit } from '../weights/units';
-import { type DateOrder, detectDateOrder } from './cells/dates';
+import { type DateOrder, detectDateOrder, isYearFirstLikely } from './cells/dates';
 import { type DecimalSeparator, detectDecimalSeparator } from './cells/numbers';
 import { findMassUnit } from './cells/weights';
 import { type ColumnMapping, normalizeHeader } from './column-mapping';
-import type { CsvField } from './columns';
+import { CSV_HEADERS, type CsvField } from './columns';
 import type { CsvParseOptions } from './import-types';
 import type { CsvSheet } from './read-sheet';
 
@@ -20,18 +20,28 @@ const DECIMAL_FIELDS: CsvField[] = ['cost', 'weight', 'score'];
 /** Spreadsheets delimit with semicolons exactly where the comma is the decimal separator. */
 const SEPARATOR_BY_DELIMITER: Partial<Record<string, DecimalSeparator>> = { ',': '.', ';': ',' };
 
+/** The header of the column of `field`, or the field's own name if it has no column. */
+export function getHeader({ sheet, mapping }: SheetContext, field: CsvField): string {
+  return sheet.headers[mapping[field] ?? -1] ?? CSV_HEADERS[field];
+}
+
+function listDistinctCells({ sheet, mapping }: SheetContext, field: CsvField): string[] {
+  const columnIndex = mapping[field];
+  if (columnIndex === undefined) return [];
+  return [...new Set(sheet.rows.map((row) => row.cells[columnIndex] ?? ''))];
+}
+
 /** The distinct results of `detect` in the column of `field`; if none, in those of `otherFields`. */
 function collectEvidence<Value>(
-  { sheet, mapping }: SheetContext,
+  context: SheetContext,
   field: CsvField,
   otherFields: readonly CsvField[],
   detect: (cell: string) => Value | null,
 ): Value[] {
   function scanColumn(columnField: CsvField): Value[] {
-    const columnIndex = mapping[columnField];
-    if (columnIndex === undefined) return [];
-    const distinctCells = new Set(sheet.rows.map((row) => row.cells[columnIndex] ?? ''));
-    return [...distinctCells].map(detect).filter((value) => value !== null);
+    return listDistinctCells(context, columnField)
+      .map(detect)
+      .filter((value) => value !== null);
   }
   const values = scanColumn(field);
   return [
@@ -49,18 +59,20 @@ function getOnlyValue<Value>(values: readonly Value[]): Value | null {
 
 /** The only word of the header of `field` that `findUnit` recognizes, as in "Weight (lb)". */
 export function findHeaderUnit<Unit>(
-  { sheet, mapping }: SheetContext,
+  context: SheetContext,
   field: CsvField,
   findUnit: (word: string) => Unit | null,
 ): Unit | null {
-  const words = normalizeHeader(sheet.headers[mapping[field] ?? -1] ?? '').split(' ');
+  const words = normalizeHeader(getHeader(context, field)).split(' ');
   return getOnlyValue(words.map(findUnit).filter((unit) => unit !== null));
 }
 
 export function resolveDateOrder(context: SheetContext, field: CsvField): DateOrder | null {
-  return (
-    context.dateOrder ?? getOnlyValue(collectEvidence(context, field, DATE_FIELDS, detectDateOrder))
-  );
+  if (context.dateOrder) return context.dateOrder;
+  const order = getOnlyValue(collectEvidence(context, field, DATE_FIELDS, detectDateOrder));
+  return order === 'dayFirst' && isYearFirstLikely(listDistinctCells(context, field))
+    ? null
+    : order;
 }
 
 /** Dotted dates are day first, unless one of them is a date only with the month first. */

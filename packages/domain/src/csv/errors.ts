@@ -1,5 +1,5 @@
 /** The import option that the user must choose, because the file does not determine it. */
-export type CsvQuestion = 'dateOrder' | 'decimalSeparator' | 'unit' | 'mapping' | 'pet';
+export type CsvQuestion = 'dateOrder' | 'decimalSeparator' | 'unit' | 'mapping' | 'pet' | 'species';
 
 export interface CsvError {
   /** The 1-based line on which the row starts; `null` for an error of the whole file. */

@@ -36,6 +36,10 @@ export interface CsvParseOptions<Table extends ImportTableName = ImportTableName
   mapping?: ColumnMapping;
   /** The pet name of every row, in place of the pet column. */
   pet?: string;
+  /** The species of every pet, in place of the species column. */
+  species?: string;
+  /** Appends the columns that no field takes to each row's notes, details or comments. */
+  keepsOtherColumns?: boolean;
   /** The unit of weights whose row states none. It overrides the header's. */
   unit?: MassUnit;
   dateOrder?: DateOrder;

@@ -106,6 +106,14 @@ describe('refused files', () => {
 });
 
 describe('invalid rows', () => {
+  it('reports a row with bytes that are invalid in the encoding', () => {
+    const content = Buffer.from(CLEAN_FILE, 'latin1');
+    expect(parseFile(content, { encoding: 'utf-8' })).toEqual({
+      rows: [EXPECTED_ROWS[1]],
+      errors: [{ lineNumber: 2, message: expect.stringContaining('text encoding') }],
+    });
+  });
+
   it('reports the line in the file and the cause, and keeps the valid rows', () => {
     const { rows, errors } = parseFile(
       [

@@ -5,7 +5,7 @@ import { CSV_HEADERS, type ImportTableName, REQUIRED_CSV_FIELDS } from './column
 import { type CsvQuestion, toCsvError } from './errors';
 import type { CsvParseOptions, ParsedCsv } from './import-types';
 import type { CsvSheet } from './read-sheet';
-import { ROW_READER_FACTORIES } from './row-readers';
+import { ROW_READER_FACTORIES } from './readers/row-readers';
 
 /** Validates every row. The result is incomplete for as long as an error has a `question`. */
 export function* parseCsvRows<Table extends ImportTableName>(

@@ -13,6 +13,8 @@ import {
 const MAX_ROW_COUNT = 100_000;
 const MAX_COLUMN_COUNT = 500;
 const CHARACTERS_PER_STEP = 100_000;
+/** What a decoder writes for bytes that are invalid in its encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 const TOTAL_LABEL_PATTERN = /^\s*((grand |sub-?)?totals?( \w+)?|sum|average|count):?\s*$/i;
 
 export interface SheetRow {
@@ -94,6 +96,12 @@ function isTotalRow(cells: readonly string[]): boolean {
   );
 }
 
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new CsvInputError('This file has more than 100,000 rows. Split it into smaller files.');
+  }
+}
+
 /** Finds the delimiter and the header. Throws `CsvInputError` for an empty or oversized sheet. */
 export function* readCsvSheet(fileText: string): IncrementalTask<CsvSheet> {
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '').replace(/^\uFEFF+/, '');
@@ -113,9 +121,11 @@ export function* readCsvSheet(fileText: string): IncrementalTask<CsvSheet> {
     if (cells.length > firstCells.length && cells.slice(firstCells.length).some(isFilled)) {
       row.syntaxError ??= `This row has more values than there are columns. Put quotation marks around a value that contains ${delimiter === '\t' ? 'a tab' : `“${delimiter}”`}.`;
     }
-    if (rows.push(row) > MAX_ROW_COUNT) {
-      throw new CsvInputError('This file has more than 100,000 rows. Split it into smaller files.');
+    if (cells.some((cell) => cell.includes(REPLACEMENT_CHARACTER))) {
+      row.syntaxError ??=
+        'Some letters in this row can’t be read. Choose another text encoding, or type them again.';
     }
+    assertRowCount(rows.push(row));
   });
 
   if (firstCells.length === 0) throw new CsvInputError('This file is empty.');

@@ -1,7 +1,12 @@
 import { suggestColumnMapping } from './column-mapping';
-import { IMPORT_TABLE_NAMES, type ImportTableName, REQUIRED_CSV_FIELDS } from './columns';
+import {
+  type CsvField,
+  IMPORT_TABLE_NAMES,
+  type ImportTableName,
+  REQUIRED_CSV_FIELDS,
+} from './columns';
 
-/** Words in a file's name or headers that decide between tables whose columns fit equally well. */
+/** Words in a file's name or headers that outweigh one column of another table. */
 const KEYWORD_PATTERNS: Partial<Record<ImportTableName, RegExp>> = {
   weights: /weigh/i,
   appointments: /appointment|visit/i,
@@ -14,8 +19,11 @@ export function suggestTable(headers: readonly string[], fileName: string): Impo
   const text = [fileName, ...headers].join(' ');
   return IMPORT_TABLE_NAMES.map((table) => {
     const mapping = suggestColumnMapping(headers, table);
-    const isComplete = REQUIRED_CSV_FIELDS[table].every((field) => field in mapping);
-    const keywordScore = KEYWORD_PATTERNS[table]?.test(text) ? 0.5 : 0;
-    return { table, score: Object.keys(mapping).length + Number(isComplete) + keywordScore };
+    // Nearly every file names a pet, so a name alone does not make a list of pets.
+    const keyFields: readonly CsvField[] =
+      table === 'pets' ? ['name', 'species'] : REQUIRED_CSV_FIELDS[table];
+    const completenessScore = keyFields.every((field) => field in mapping) ? 2 : 0;
+    const keywordScore = KEYWORD_PATTERNS[table]?.test(text) ? 1.5 : 0;
+    return { table, score: Object.keys(mapping).length + completenessScore + keywordScore };
   }).reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).table;
 }

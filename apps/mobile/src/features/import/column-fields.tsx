@@ -1,4 +1,4 @@
-import { CSV_FIELDS, CSV_HEADERS, REQUIRED_CSV_FIELDS } from '@pet-records/domain/csv/columns';
+import { CSV_HEADERS, IMPORT_FIELDS, REQUIRED_CSV_FIELDS } from '@pet-records/domain/csv/columns';
 import { quoteText } from '@pet-records/domain/csv/errors';
 import type { ReactNode } from 'react';
 
@@ -24,7 +24,7 @@ export function ColumnFields({
   const requiredFields = REQUIRED_CSV_FIELDS[table];
   return (
     <FieldRow>
-      {(isExpanded ? CSV_FIELDS[table] : requiredFields).map((field) => {
+      {(isExpanded ? IMPORT_FIELDS[table] : requiredFields).map((field) => {
         const columnIndex = mapping[field];
         const firstCell = rows[0]?.cells[columnIndex ?? -1]?.trim();
         const isMissing = columnIndex === undefined && requiredFields.includes(field);

@@ -43,10 +43,57 @@ it.each([
   ['Pet,Date,Type,Notes', 'sheet.csv', 'events'],
   ['Pet,Date,Type,Notes', 'Vet visits.csv', 'appointments'],
   ['Pet,Date,Vaccine', 'sheet.csv', 'healthEntries'],
+  ['Pet,Vaccine,Date given,Vet', 'sheet.csv', 'healthEntries'],
+  ['Date of visit,Reason,Total charge', 'sheet.csv', 'appointments'],
+  ['Name,Species,Weight,Vaccinated', 'sheet.csv', 'pets'],
   ['Date,Skill,Notes', 'sheet.csv', 'trainingEntries'],
 ])('takes %s in %s for %s', async (header, name, expectedTable) => {
   const { store } = await launchStore();
   expect((await previewFile(store, header, {}, name)).parsed.table).toBe(expectedTable);
+});
+
+it('reads a weight log with a column for each pet', async () => {
+  const { rows, addPet } = createHouseholdBuilder();
+  for (const name of ['Miso', 'Mr Pip']) addPet(name, 'Cat');
+  const { store } = await launchStore({ rows });
+  const text =
+    'Date,Miso (kg),Mr Pip g,Bo\n2020-01-01,4.2,35,1\n2020-02-01,,0.036 kg,\n2020-03-01,ill,,';
+  expect(await previewFile(store, text)).toMatchObject({
+    parsed: {
+      table: 'weights',
+      rows: [
+        { pet: 'Miso', date: '2020-01-01', valueKg: 4.2 },
+        { pet: 'Mr Pip', date: '2020-01-01', valueKg: 0.035 },
+        { pet: 'Mr Pip', date: '2020-02-01', valueKg: 0.036 },
+      ],
+    },
+    unmappedHeaders: ['Bo'],
+    rowErrors: [{ lineNumber: 4 }],
+  });
+});
+
+it.each([
+  ['Dose', {}, 'Insulin\nDose: 2'],
+  ['Dose', { keepsOtherColumns: false }, 'Insulin'],
+  ['Row id', {}, 'Insulin'],
+  ['Row id', { keepsOtherColumns: true }, 'Insulin\nRow id: 2'],
+])('handles the unmapped column %s with the choices %j', async (header, choices, details) => {
+  const { store, getRecords } = await launchWithPet();
+  const text = `Pet,Date,Medication,${header},Empty\nMiso,2020-01-01,Insulin,2,`;
+  const preview = await previewFile(store, text, choices);
+  expect(preview.unmappedHeaders).toEqual([header]);
+  await store.dispatch(saveImport(preview));
+  expect(getRecords().healthEntries).toMatchObject([{ details }]);
+});
+
+it('asks for the species of a file without that column', async () => {
+  const { store } = await launchStore();
+  const preview = await previewFile(store, 'Name,Breed\nRex,Labrador\nBo,Collie');
+  expect(preview.questions).toMatchObject([{ question: 'species' }]);
+  expect(await store.dispatch(previewImport(preview, { species: 'Dog' }))).toMatchObject({
+    questions: [],
+    parsed: { rows: [{ species: 'Dog' }, { species: 'Dog' }] },
+  });
 });
 
 it('saves nothing while a question is open', async () => {

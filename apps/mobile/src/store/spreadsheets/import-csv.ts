@@ -1,4 +1,9 @@
-import { type ColumnMapping, suggestColumnMapping } from '@pet-records/domain/csv/column-mapping';
+import {
+  type ColumnMapping,
+  isNotesHeader,
+  listUnmappedColumns,
+  suggestColumnMapping,
+} from '@pet-records/domain/csv/column-mapping';
 import { assertCsvSize, decodeCsv } from '@pet-records/domain/csv/decode';
 import { type CsvError, CsvInputError } from '@pet-records/domain/csv/errors';
 import type { CsvParseOptions, ParsedCsv } from '@pet-records/domain/csv/import-types';
@@ -6,6 +11,7 @@ import { parseCsvRows } from '@pet-records/domain/csv/parse-rows';
 import { type ImportPlan, planCsvImport } from '@pet-records/domain/csv/plan-import';
 import { type CsvSheet, readCsvSheet } from '@pet-records/domain/csv/read-sheet';
 import { suggestTable } from '@pet-records/domain/csv/suggest-table';
+import { unpivotPetColumns } from '@pet-records/domain/csv/unpivot-sheet';
 
 import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
@@ -36,6 +42,8 @@ export interface ImportPreview {
   encoding: string;
   sheet: CsvSheet;
   mapping: ColumnMapping;
+  unmappedHeaders: string[];
+  keepsOtherColumns: boolean;
   parsed: ParsedCsv;
   counts: Omit<ImportPlan, 'rows' | 'errors'>;
   /** The errors that a choice resolves. Nothing can be saved while there is one. */
@@ -93,15 +101,26 @@ export function previewImport(
       if ('file' in source && source.choices.encoding === choices.encoding) return source;
       const { text, encoding } = decodeCsv(file.bytes, choices.encoding);
       const sheet = await runWithCheckpoints(readCsvSheet(text), 'Reading the file', checkpoint);
-      return { encoding, sheet };
+      const petNames = selectHousehold(getState()).pets.map(({ pet }) => pet.name);
+      return { encoding, sheet: unpivotPetColumns(sheet, petNames) };
     }
 
     const { encoding, sheet } = await readSheet();
     const table = choices.table ?? suggestTable(sheet.headers, file.name);
     const mapping = choices.mapping ?? suggestColumnMapping(sheet.headers, table);
+    const unmappedHeaders = listUnmappedColumns(sheet, mapping).map(({ header }) => header);
+    const keepsOtherColumns = choices.keepsOtherColumns ?? unmappedHeaders.some(isNotesHeader);
     const { locale, timeZone } = getState().environment;
     const pet = choices.petId && selectPet(getState(), choices.petId)?.name;
-    const task = parseCsvRows(sheet, { ...choices, table, mapping, locale, timeZone, pet });
+    const task = parseCsvRows(sheet, {
+      ...choices,
+      table,
+      mapping,
+      keepsOtherColumns,
+      locale,
+      timeZone,
+      pet,
+    });
     const parsed = await runWithCheckpoints(task, 'Checking each row', checkpoint);
     // The rows of this plan are discarded, so they need no ids.
     const {
@@ -114,7 +133,19 @@ export function previewImport(
     const rowErrors = errors
       .filter((error) => !error.question)
       .sort((first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0));
-    return { file, choices, encoding, sheet, mapping, parsed, counts, questions, rowErrors };
+    return {
+      file,
+      choices,
+      encoding,
+      sheet,
+      mapping,
+      unmappedHeaders,
+      keepsOtherColumns,
+      parsed,
+      counts,
+      questions,
+      rowErrors,
+    };
   };
 }
 

@@ -29,12 +29,17 @@ export interface DateTimeCell {
 
 /** Two-digit years below it are in the 2000s, the others in the 1900s. */
 const CENTURY_PIVOT = 50;
+const MIN_YEAR_SPAN_DIFFERENCE = 10;
+const ESTIMATE_PATTERN =
+  /^(~|c\.|ca\.?|circa|about|approx\.?|est\.?) ?|(\?|\((est|approx)[a-z.]*\))$/i;
+/** Groups: month, year. */
+const PARTIAL_DATE_PATTERN = /^(?:(\d\d?|[^\d\s./-]+)[\s./-]{1,2})?(\d{4})$/;
 const ORDER_DEPENDENT_PATTERN =
   /^(?:[a-z]{3,9}day,? |[a-z]{3},? )?(\d\d?)([-/ ])(\d\d?)\2(\d{4}|\d\d)\b/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
-/** Groups: time, UTC offset. */
+/** Groups: time, UTC offset. A zone's abbreviation, such as CST, is ambiguous and is dropped. */
 const TIME_SUFFIX_PATTERN =
-  /(?:T|\s(?:at )?)(\d\d?:\d\d[\d:.]*(?:\s?[ap]\.?m\.?)?|\d\d?\s?[ap]\.?m\.?)\s?(Z|UTC|GMT|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/i;
+  /(?:T|\s(?:at )?)(\d\d?:\d\d[\d:.]*(?:\s?[ap]\.?m\.?)?|\d\d?\s?[ap]\.?m\.?)\s?(?:(Z|UTC|GMT|(?:(?:UTC|GMT)[+-]\d|(?:UTC|GMT)?[+-](?:0\d|1[0-4]))(?::?[0-5]\d)?)|[A-Z]{2,3}T)?$/i;
 
 function buildDate(year: string, month: string, day: string): CalendarDate | null {
   const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
@@ -51,11 +56,29 @@ export function detectDateOrder(cell: string): DateOrder | null {
   return Number(second) > 12 && buildDate(year, first, second) ? 'monthFirst' : null;
 }
 
+/**
+ * Whether dates such as 26/01/05 and 26/02/17 lie far closer together with the year first. Each of
+ * them alone would prove that the day is first.
+ */
+export function isYearFirstLikely(cells: Iterable<string>): boolean {
+  const [firstParts, lastParts] = [new Set<number>(), new Set<number>()];
+  for (const cell of cells) {
+    const [, first, last] = /^\s*(\d\d)[-/]\d\d?[-/](\d+)/.exec(cell) ?? [];
+    if (!first || !last) continue;
+    if (Number(last) > 31) return false;
+    firstParts.add(Number(first));
+    lastParts.add(Number(last));
+  }
+  const getSpan = (parts: Set<number>): number => Math.max(...parts) - Math.min(...parts);
+  return getSpan(lastParts) - getSpan(firstParts) >= MIN_YEAR_SPAN_DIFFERENCE;
+}
+
 function findDate(text: string, context: DateContext): CalendarDate | null {
   const { locale } = context;
   const dateOrder = /\d\./.test(text) ? context.dottedDateOrder : context.dateOrder;
   const parts = text
     .replace(WEEKDAY_PATTERN, '')
+    .replaceAll(' de ', ' ')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/(\d)(?:st|nd|rd|th)(?: of)?\b/i, '$1')
     .match(/\d+|[^\d\s,./'’年月日–-]+/g);
@@ -73,7 +96,7 @@ function findDate(text: string, context: DateContext): CalendarDate | null {
   const monthFirstDate = buildDate(third, first, second);
   if (dateOrder === 'monthFirst' || dayFirstDate === monthFirstDate) return monthFirstDate;
   throw new CsvInputError(
-    `Choose whether the day or the month comes first in dates such as ${quoteText(text)}.`,
+    `Choose whether ${third.length === 4 ? 'the day or the month' : 'the day, the month or the year'} comes first in dates such as ${quoteText(text)}.`,
     'dateOrder',
   );
 }
@@ -99,7 +122,8 @@ export function parseDateTime(text: string, context: DateContext): DateTimeCell 
   if (!context.timeZone) {
     throw new CsvInputError(`${quoteText(text)} has a time zone. Write the local time without it.`);
   }
-  const isoOffset = /\d/.test(offset) ? `${offset.slice(0, 3)}:${offset.slice(-2)}` : 'Z';
+  const [, sign = '+', hours = '0', minutes = '00'] = /([+-])(\d\d?):?(\d\d)?$/.exec(offset) ?? [];
+  const isoOffset = `${sign}${hours.padStart(2, '0')}:${minutes}`;
   const dateTime = toLocalDateTime(Date.parse(`${date}T${time}:00${isoOffset}`), context.timeZone);
   return { date: getDatePart(dateTime), time: getTimePart(dateTime) };
 }
@@ -108,4 +132,18 @@ export function parseDateTime(text: string, context: DateContext): DateTimeCell 
 export function parseDate(text: string, context: DateContext): CalendarDate {
   const { date, time, offset } = splitDateTime(text, context);
   return offset && context.timeZone && time !== '00:00' ? parseDateTime(text, context).date : date;
+}
+
+/** Also reads estimates: "2019" and "March 2019" as their first day, and "~2019-03-15". */
+export function parseBirthDate(
+  text: string,
+  context: DateContext,
+): { date: CalendarDate; isEstimated: boolean } {
+  const dateText = text.replace(ESTIMATE_PATTERN, '').trim();
+  const [, month = '1', year] =
+    PARTIAL_DATE_PATTERN.exec(dateText.replace(/^(\d{4})-(\d\d)$/, '$2-$1')) ?? [];
+  const firstDate = year && findDate(`${year} ${month} 1`, context);
+  return firstDate
+    ? { date: firstDate, isEstimated: true }
+    : { date: parseDate(dateText, context), isEstimated: dateText !== text };
 }

@@ -54,6 +54,10 @@ export function parseCost(text: string, separator: DecimalSeparator | null): num
   return /^free$/i.test(text) ? 0 : parseNumber(stripCurrency(text), separator);
 }
 
+export function parseScore(text: string, separator: DecimalSeparator | null): number {
+  return parseNumber(text.replace(/\s*(%|pts?|points?)$/i, ''), separator);
+}
+
 /** Reads "4", "4/5", "4 stars" and "★★★★☆". */
 export function parseRating(text: string): number {
   if (/^[★⭐]+☆*$/.test(text)) return text.replaceAll('☆', '').length;

@@ -29,5 +29,7 @@ export function parseMicrochip(cell: string): string | null {
       `The spreadsheet shortened this number to ${quoteText(cell)}. Format the column as text and enter it again.`,
     );
   }
-  return parseText(cell);
+  // Programs write a long number as ="985112", 985112.0 or 985,112.
+  const match = /^(?:="(\d+)"|(\d{9,})[.,]0+|(\d{1,3}(?:,\d{3}){2,}))$/.exec(cell.trim());
+  return match ? match.slice(1).join('').replaceAll(',', '') : parseText(cell);
 }

@@ -6,10 +6,16 @@ import { type DecimalSeparator, parseNumber } from './numbers';
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h](\d\d)(?::\d\d(?:[.,]\d+)?)?)?\s*(?:([ap])\.?(?: ?m\.?)?)?$/i;
 
-/** Reads "15:00", "15.00", "1500", "3 PM" and "3:00:00 p.m.". Seconds are dropped. */
+/** Reads "15:00", "15.00", "1500", "15h", "noon", "3 PM" and "3:00:00 p.m.". Seconds are dropped. */
 export function parseTime(text: string): ClockTime {
-  const [, hourText, minute, period] =
-    TIME_PATTERN.exec(text.replace(/^(\d\d)(\d\d)$/, '$1:$2')) ?? [];
+  const plainText = text
+    .replace(/^(12 ?)?(noon|midday)$/i, '12:00')
+    .replace(
+      /^(\d\d?)([:.]\d\d)? ?(?:h|uhr)$/i,
+      (_, hour: string, minute?: string) => hour + (minute ?? ':00'),
+    )
+    .replace(/^(\d\d?)(\d\d)$/, '$1:$2');
+  const [, hourText, minute, period] = TIME_PATTERN.exec(plainText) ?? [];
   const writtenHour = Number(hourText);
   const hour = period ? (writtenHour % 12) + (/p/i.test(period) ? 12 : 0) : writtenHour;
   const time = `${String(hour).padStart(2, '0')}:${minute ?? '00'}`;

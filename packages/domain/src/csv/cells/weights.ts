@@ -34,16 +34,36 @@ export interface WeightCell {
   unit: MassUnit | null;
 }
 
-export function parseWeight(text: string, separator: DecimalSeparator | null): WeightCell {
+export function parseWeight(
+  text: string,
+  separator: DecimalSeparator | null,
+  columnUnit: MassUnit | null = null,
+): WeightCell {
   const [, pounds, ounces] = POUNDS_AND_OUNCES_PATTERN.exec(text) ?? [];
-  if (ounces) {
+  if (ounces)
     return {
       amount: Number(pounds) + parseNumber(ounces, separator) / OUNCES_PER_POUND,
       unit: 'lb',
     };
+  const [, amount = text, unitText] = WEIGHT_PATTERN.exec(text) ?? [];
+  const unit = unitText ? parseMassUnit(unitText) : columnUnit;
+  // No pet weighs thousands of kilograms, so the separator of 4,250 kg is a decimal one.
+  const kilogramSeparator = amount.includes(',') ? ',' : '.';
+  return {
+    amount: parseNumber(amount.trim(), unit === 'kg' ? kilogramSeparator : separator),
+    unit,
+  };
+}
+
+/** The weight in pounds. An ounces column holds the rest (9 and 8) or the whole again (9.5 and 152). */
+export function addOunces(pounds: number, ounces: number): number {
+  if (Number.isInteger(pounds) && (pounds === 0 || ounces < OUNCES_PER_POUND)) {
+    return pounds + ounces / OUNCES_PER_POUND;
   }
-  const [, amount = text, unit] = WEIGHT_PATTERN.exec(text) ?? [];
-  return { amount: parseNumber(amount.trim(), separator), unit: unit ? parseMassUnit(unit) : null };
+  if (ounces === 0 || Math.abs(pounds * OUNCES_PER_POUND - ounces) <= 1) return pounds;
+  throw new CsvInputError(
+    `${pounds} lb and ${ounces} oz don’t make one weight. Use whole pounds and under 16 ounces.`,
+  );
 }
 
 /** Converts to `valueKg`. A `unit` of `null` raises a question. */

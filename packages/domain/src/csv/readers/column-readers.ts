@@ -1,16 +1,18 @@
 import * as v from 'valibot';
 
-import type { DateContext } from './cells/dates';
-import type { DecimalSeparator } from './cells/numbers';
-import { parseText } from './cells/text';
-import { CSV_HEADERS, type CsvField } from './columns';
+import type { DateContext } from '../cells/dates';
+import type { DecimalSeparator } from '../cells/numbers';
+import { parseText } from '../cells/text';
+import { listUnmappedColumns } from '../column-mapping';
+import type { CsvField } from '../columns';
 import {
+  getHeader,
   resolveDateOrder,
   resolveDecimalSeparator,
   resolveDottedDateOrder,
   type SheetContext,
-} from './conventions';
-import { CsvInputError } from './errors';
+} from '../conventions';
+import { CsvInputError } from '../errors';
 
 /** Reads a value from the cells of one row, or throws `CsvInputError`. */
 export type Reader<Value> = (cells: readonly string[]) => Value;
@@ -31,12 +33,12 @@ export function validateValue<Value>(schema: Schema<Value>, value: unknown): Val
 
 /** An unmapped field and a missing cell read as an empty cell. Errors name the column. */
 function createCellReader<Value>(
-  { sheet, mapping }: SheetContext,
+  context: SheetContext,
   field: CsvField,
   parse: (cell: string) => Value,
 ): Reader<Value> {
-  const columnIndex = mapping[field];
-  const header = sheet.headers[columnIndex ?? -1] ?? CSV_HEADERS[field];
+  const columnIndex = context.mapping[field];
+  const header = getHeader(context, field);
   const cache = new Map<string, Value | CsvInputError>();
 
   function tryParse(cell: string): Value | CsvInputError {
@@ -68,6 +70,24 @@ export function createTextReader<Value>(
   parse: (cell: string) => string | null = parseText,
 ): Reader<Value> {
   return createCellReader(context, field, (cell) => validateValue(schema, parse(cell)));
+}
+
+/** With `keepsOtherColumns`, each unmapped cell follows the text on a line such as "Dose: 5 mg". */
+export function createNotesReader(
+  context: SheetContext,
+  field: CsvField,
+  schema: Schema<string | null>,
+): Reader<string | null> {
+  const readText = createTextReader(context, field, schema);
+  if (!context.keepsOtherColumns) return readText;
+  const otherColumns = listUnmappedColumns(context.sheet, context.mapping);
+  return (cells) => {
+    const lines = otherColumns.map(({ header, index }) => {
+      const text = parseText(cells[index] ?? '');
+      return text && `${header}: ${text}`;
+    });
+    return validateValue(schema, [readText(cells), ...lines].filter(Boolean).join('\n') || null);
+  };
 }
 
 /** Passes trimmed text to `parse`. An empty cell or a placeholder reads as `null`. */
@@ -111,10 +131,15 @@ export function createDateReader<Value>(
   return createValueReader(context, field, (text) => parse(text, dateContext));
 }
 
-export function requireValue<Value>(field: CsvField, read: Reader<Value | null>): Reader<Value> {
+export function requireValue<Value>(
+  context: SheetContext,
+  field: CsvField,
+  read: Reader<Value | null>,
+): Reader<Value> {
   return (cells) => {
     const value = read(cells);
-    if (value === null) throw new CsvInputError(`${CSV_HEADERS[field]}: This can’t be empty.`);
+    if (value === null)
+      throw new CsvInputError(`${getHeader(context, field)}: This can’t be empty.`);
     return value;
   };
 }

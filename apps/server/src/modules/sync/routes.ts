@@ -20,6 +20,8 @@ import { pushChanges } from './push';
 const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 /** A response is compressed for one client only, so speed matters more than the last few bytes. */
 const FAST_COMPRESSION = {
+  // A typical page compresses in about 2 ms, and a stream over the thread pool doubles that.
+  syncThreshold: 1024 ** 2,
   zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: zlib.constants.Z_BEST_SPEED },
   brotliOptions: {
     chunkSize: COMPRESSION_CHUNK_BYTES,

@@ -10,13 +10,16 @@ interface CenteredSelection {
 /** Keeps the item with `selectedKey` centered in a horizontal scroll view. */
 export function useCenteredSelection(selectedKey: string): CenteredSelection {
   const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [itemCenters, setItemCenters] = useState<Record<string, number>>({});
   const selectedCenter = itemCenters[selectedKey];
 
   useEffect(() => {
     if (selectedCenter === undefined || viewportWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - viewportWidth / 2) });
+    const x = Math.max(0, selectedCenter - viewportWidth / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: hasScrolledRef.current });
+    hasScrolledRef.current = true;
   }, [selectedCenter, viewportWidth]);
 
   return {

@@ -1,0 +1,21 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createHouseholdRows } from '../support/screen-households';
+import { resolveScreenUrl, SCREEN_PATTERNS } from '../support/screens';
+import { renderApp } from './support/render-app';
+
+const rows = createHouseholdRows();
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each(SCREEN_PATTERNS)('renders %s without a console error', async (pattern) => {
+  const consoleError = jest.spyOn(console, 'error');
+  const url = resolveScreenUrl(pattern, rows);
+  await renderApp({ url, rows });
+
+  expect(screen).toHavePathname(url.split('?')[0]);
+  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+  expect(headings).not.toContain('Something went wrong');
+  expect(headings.includes('Not found')).toBe(pattern === '/+not-found');
+  expect(consoleError).not.toHaveBeenCalled();
+});

@@ -18,6 +18,8 @@ export interface DecodedCsv {
   text: string;
   /** The WHATWG name of the detected or chosen encoding. */
   encoding: string;
+  /** Whether the text has letters from a legacy encoding, which a related one would read otherwise. */
+  isEncodingUncertain: boolean;
 }
 
 /** Throws `CsvInputError` above the size limit. Callable before the file is read into memory. */
@@ -62,5 +64,6 @@ export function decodeCsv(bytes: Uint8Array, chosenEncoding?: string): DecodedCs
   }
   const text = legacyHookDecode(bytes, encoding);
   if (text.includes('\0')) throw new CsvInputError(NOT_TEXT_MESSAGE);
-  return { text, encoding };
+  const isEncodingUncertain = !encoding.startsWith('utf-') && /[\x80-\uFFFF]/.test(text);
+  return { text, encoding, isEncodingUncertain };
 }

@@ -1,3 +1,5 @@
+import { truncateText } from '../formatting/text';
+
 /** The import option that the user must choose, because the file does not determine it. */
 export type CsvQuestion = 'dateOrder' | 'decimalSeparator' | 'unit' | 'mapping' | 'pet' | 'species';
 
@@ -31,5 +33,5 @@ const MAX_QUOTED_LENGTH = 40;
 
 /** Quotes a cell's text for a message, truncated to `MAX_QUOTED_LENGTH`. */
 export function quoteText(text: string): string {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }

@@ -69,6 +69,12 @@ describe('planCsvImport', () => {
     });
   });
 
+  it.each(['REX', 'Ｒｅｘ', 'Rex.'])('finds the pet Rex under the name %s', (name) => {
+    expect(planFile('weights', `Pet,Date,kg\n${name},2020-05-07,4`, petRows).rows).toMatchObject([
+      { row: { petId: petRows[0].row.id } },
+    ]);
+  });
+
   it('asks for the pet of a file without a pet column', () => {
     const text = 'Date,Weight (kg)\n2020-05-07,4.2';
     const petId = petRows[2].row.id;

@@ -83,10 +83,15 @@ function* planPets(
   return plan;
 }
 
+/** Also ignores what keyboards add: full-width letters, no-break spaces and a final period. */
+function getNameKey(name: string): string {
+  return normalizeLabel(name.normalize('NFKC')).replace(/\.$/, '');
+}
+
 function indexPetIds({ pets }: Household): Map<string, string[]> {
   const petIdsByName = new Map<string, string[]>();
   for (const { pet } of pets) {
-    const key = normalizeLabel(pet.name);
+    const key = getNameKey(pet.name);
     petIdsByName.set(key, [...(petIdsByName.get(key) ?? []), pet.id]);
   }
   return petIdsByName;
@@ -115,7 +120,7 @@ function* planRecords(
 
   yield* visitIncrementally(rows, (row, index) => {
     const name = row.pet ?? '';
-    const petIds = chosenPetId ? [chosenPetId] : (petIdsByName.get(normalizeLabel(name)) ?? []);
+    const petIds = chosenPetId ? [chosenPetId] : (petIdsByName.get(getNameKey(name)) ?? []);
     if (petIds.some((petId) => matchDuplicate(row, petId))) {
       plan.duplicateCount += 1;
     } else if (petIds.length === 1) {

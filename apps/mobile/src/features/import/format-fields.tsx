@@ -49,9 +49,8 @@ export function FormatFields({
       (name !== 'unit' || preview.parsed.table === 'weights') &&
       (isExpanded || name in choices || findQuestionText(preview, name)),
   );
-  // The detection of a legacy encoding is a guess, so the user gets to see it.
   const hasEncodingField =
-    isExpanded || !preview.encoding.startsWith('utf-') || 'encoding' in choices;
+    isExpanded || preview.decoding.isEncodingUncertain || 'encoding' in choices;
   if (fields.length === 0 && !hasEncodingField) return null;
   return (
     <FieldRow>
@@ -69,8 +68,8 @@ export function FormatFields({
         <SelectInput<string>
           label="Text encoding"
           options={CSV_ENCODINGS}
-          value={choices.encoding ?? preview.encoding}
-          unlistedValueText={preview.encoding.toUpperCase()}
+          value={choices.encoding ?? preview.decoding.encoding}
+          unlistedValueText={preview.decoding.encoding.toUpperCase()}
           hint="Change it if letters look wrong."
           onChange={(encoding) => changeChoices({ encoding })}
         />

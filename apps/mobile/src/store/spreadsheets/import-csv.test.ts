@@ -96,6 +96,16 @@ it('asks for the species of a file without that column', async () => {
   });
 });
 
+it.each([
+  ['Rex', 'latin1', false],
+  ['Zoé', 'utf8', false],
+  ['Zoé', 'latin1', true],
+])('reports whether the encoding of %s in %s is uncertain', async (name, encoding, expected) => {
+  const { store } = await launchStore();
+  const { decoding } = await previewFile(store, Buffer.from(`Name,Species\n${name},Dog`, encoding));
+  expect(decoding.isEncodingUncertain).toBe(expected);
+});
+
 it('saves nothing while a question is open', async () => {
   const { store, pet, getRecords } = await launchWithPet();
   const text = 'Date,Weight\n2020-01-01,4 kg\n03/04/2020,4.2 kg';

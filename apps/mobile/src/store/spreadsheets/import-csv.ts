@@ -4,7 +4,7 @@ import {
   listUnmappedColumns,
   suggestColumnMapping,
 } from '@pet-records/domain/csv/column-mapping';
-import { assertCsvSize, decodeCsv } from '@pet-records/domain/csv/decode';
+import { assertCsvSize, decodeCsv, type DecodedCsv } from '@pet-records/domain/csv/decode';
 import { type CsvError, CsvInputError } from '@pet-records/domain/csv/errors';
 import type { CsvParseOptions, ParsedCsv } from '@pet-records/domain/csv/import-types';
 import { parseCsvRows } from '@pet-records/domain/csv/parse-rows';
@@ -39,7 +39,7 @@ export interface ImportChoices extends Partial<
 export interface ImportPreview {
   file: CsvFile;
   choices: ImportChoices;
-  encoding: string;
+  decoding: Omit<DecodedCsv, 'text'>;
   sheet: CsvSheet;
   mapping: ColumnMapping;
   unmappedHeaders: string[];
@@ -97,15 +97,15 @@ export function previewImport(
   return async (dispatch, getState) => {
     const file = 'file' in source ? source.file : source;
 
-    async function readSheet(): Promise<Pick<ImportPreview, 'encoding' | 'sheet'>> {
+    async function readSheet(): Promise<Pick<ImportPreview, 'decoding' | 'sheet'>> {
       if ('file' in source && source.choices.encoding === choices.encoding) return source;
-      const { text, encoding } = decodeCsv(file.bytes, choices.encoding);
+      const { text, ...decoding } = decodeCsv(file.bytes, choices.encoding);
       const sheet = await runWithCheckpoints(readCsvSheet(text), 'Reading the file', checkpoint);
       const petNames = selectHousehold(getState()).pets.map(({ pet }) => pet.name);
-      return { encoding, sheet: unpivotPetColumns(sheet, petNames) };
+      return { decoding, sheet: unpivotPetColumns(sheet, petNames) };
     }
 
-    const { encoding, sheet } = await readSheet();
+    const { decoding, sheet } = await readSheet();
     const table = choices.table ?? suggestTable(sheet.headers, file.name);
     const mapping = choices.mapping ?? suggestColumnMapping(sheet.headers, table);
     const unmappedHeaders = listUnmappedColumns(sheet, mapping).map(({ header }) => header);
@@ -136,7 +136,7 @@ export function previewImport(
     return {
       file,
       choices,
-      encoding,
+      decoding,
       sheet,
       mapping,
       unmappedHeaders,

@@ -6,7 +6,10 @@ import { SCIENTIFIC_PATTERN } from './numbers';
  * leading zeros) or that the import would trim. Leading apostrophes are skipped, so that text which
  * only looks escaped is escaped again and `parseText` is an exact inverse.
  */
-const UNSAFE_START_PATTERN = /^'*(?:[\s=+\-@＝＋－＠]|(?:0\d+|\d{12,})$)/;
+const UNSAFE_START_PATTERN = /^'*(?:[\s=+\-@＝＋－＠]|(?:0\d+|\d[\d.,]{10,})$)/;
+
+/** How spreadsheets write a long number: ="985112004", 985112004.0 or 985,112,004. */
+const FORMATTED_INTEGER_PATTERN = /^(="\d+"|\d{9,}([.,]00?)?|\d{1,3}([.,]\d{3}){2,})$/;
 
 function needsEscape(text: string): boolean {
   return UNSAFE_START_PATTERN.test(text) || text.trimEnd() !== text;
@@ -29,7 +32,6 @@ export function parseMicrochip(cell: string): string | null {
       `The spreadsheet shortened this number to ${quoteText(cell)}. Format the column as text and enter it again.`,
     );
   }
-  // Programs write a long number as ="985112", 985112.0 or 985,112.
-  const match = /^(?:="(\d+)"|(\d{9,})[.,]0+|(\d{1,3}(?:,\d{3}){2,}))$/.exec(cell.trim());
-  return match ? match.slice(1).join('').replaceAll(',', '') : parseText(cell);
+  const text = cell.normalize('NFKC').trim();
+  return FORMATTED_INTEGER_PATTERN.test(text) ? text.replace(/[.,]00?$|\D/g, '') : parseText(cell);
 }

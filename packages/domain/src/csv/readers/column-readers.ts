@@ -31,7 +31,7 @@ export function validateValue<Value>(schema: Schema<Value>, value: unknown): Val
   throw new CsvInputError(value === null ? 'This can’t be empty.' : result.issues[0].message);
 }
 
-/** An unmapped field and a missing cell read as an empty cell. Errors name the column. */
+/** An unmapped field and a missing cell read as an empty cell. A row's error names the column. */
 function createCellReader<Value>(
   context: SheetContext,
   field: CsvField,
@@ -46,7 +46,7 @@ function createCellReader<Value>(
       return parse(cell);
     } catch (error) {
       if (!(error instanceof CsvInputError)) throw error;
-      error.message = `${header}: ${error.message}`;
+      if (!error.question) error.message = `${header}: ${error.message}`;
       return error;
     }
   }

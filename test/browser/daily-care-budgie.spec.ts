@@ -16,6 +16,7 @@ test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's s
 }) => {
   await openApp(page);
   await pressControl(page, 'Add pet');
+  await pressControl(page, 'Alerts, vet and care');
   await fillFields(page, {
     Name: 'Bubi',
     'Care instructions': 'Täglich frisches Wasser.',

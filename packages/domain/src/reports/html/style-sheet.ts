@@ -17,6 +17,9 @@ import type { Paper } from '../layout/paper';
 /**
  * Only iOS supports `-webkit-touch-callout`. It takes the paper and its margins from the print job,
  * and would add those of `@page` to them.
+ *
+ * No font feature substitutes a glyph: a ligature or a tabular digit can reach the PDF as a
+ * private-use character, which cannot be searched or copied.
  */
 export function createStyleSheet({ width, height, margin }: Paper): string {
   return `
@@ -27,6 +30,7 @@ export function createStyleSheet({ width, height, margin }: Paper): string {
 * { box-sizing: border-box; margin: 0; }
 body {
   font: ${FONT_SIZE}px/${LINE_HEIGHT}px "Helvetica Neue", Roboto, Arial, sans-serif;
+  font-variant-ligatures: none;
   color: var(--text); background: #fff; overflow-wrap: anywhere; text-rendering: geometricPrecision;
   -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
@@ -52,7 +56,7 @@ dd, .emphasized, .total { font-weight: 600; }
 .alert { padding: ${BOX_PADDING - 1}px; border: 1px solid #b98a2e; border-radius: 6px; background: #fdf4e1; }
 .alert h2 { color: #7f5200; }
 
-table { width: 100%; table-layout: fixed; border-spacing: 0; font-variant-numeric: tabular-nums; }
+table { width: 100%; table-layout: fixed; border-spacing: 0; }
 th, td { padding: ${CELL_PADDING}px ${COLUMN_GAP}px ${CELL_PADDING}px 0; text-align: left; vertical-align: top; }
 th { border-bottom: 1px solid var(--text); vertical-align: bottom; }
 td { border-bottom: 1px solid var(--rule); }

@@ -90,6 +90,7 @@ test("reports: the printer button opens the tab's report, whose dates can be cha
   await expect(getVisibleText(page, '$109.80')).toBeVisible();
   await expect(getVisibleText(page, 'Summer clip')).toBeHidden();
 
+  await page.context().setOffline(true);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     pressControl(page, 'Share page 1 as an image'),

@@ -1,3 +1,5 @@
+import { captureRef } from 'react-native-view-shot';
+
 import type { DocumentPrinter } from '../../services/document-printer';
 import { downloadBlob } from './file-exchange';
 
@@ -23,8 +25,6 @@ export function createDocumentPrinter(): DocumentPrinter {
     },
     sharePdf: null,
     async shareImage(view, fileName) {
-      // Its renderer is too large for the first load.
-      const { captureRef } = await import('react-native-view-shot');
       const response = await fetch(await captureRef(view, { format: 'png', result: 'data-uri' }));
       downloadBlob(fileName, await response.blob());
     },

@@ -108,7 +108,7 @@ it("shares the PDF and a page's image under the report's name", async () => {
   expect(screen.UNSAFE_queryByType(CapturedPage)).toBeNull();
 });
 
-it('adds a weight in the unit of the last one, and shows a tapped point', async () => {
+it('adds a weight in grams, and shows a tapped point', async () => {
   await openUrl(`/pets/${pets.pip.id}?tab=weights`);
   await pressControl('kg', 'radio');
   await pressControl('Add weight');

@@ -46,11 +46,15 @@ it('reopens 26.5 lb as typed, and saves the same valueKg', () => {
   expect(parseAmount(amount, unit)).toBe(valueKg);
 });
 
-it('defaults to the unit of the newest weight, or else to the setting', () => {
-  expect(weightForm.getInitialValues({ ...context, newestRecord: { valueKg: 0.035 } })).toEqual({
+it.each([
+  [undefined, 'lb', 'lb'],
+  [{ valueKg: 4.25 }, 'lb', 'lb'],
+  [{ valueKg: 0.035 }, 'kg', 'g'],
+  [{ valueKg: 0.035 }, 'lb', 'oz'],
+])('after %j, with the setting %s, offers %s', (newestRecord, weightUnit, expectedUnit) => {
+  expect(weightForm.getInitialValues({ ...context, newestRecord, weightUnit })).toEqual({
     amount: '',
-    unit: 'g',
+    unit: expectedUnit,
     date: '2027-01-07',
   });
-  expect(weightForm.getInitialValues({ ...context, weightUnit: 'lb' }).unit).toBe('lb');
 });

@@ -2,6 +2,7 @@ import { formatDecimalInput } from '@pet-records/domain/formatting/decimal';
 import { createFormatter } from '@pet-records/domain/formatting/formatter';
 import { weightFields } from '@pet-records/domain/schemas/table-fields';
 import {
+  chooseDisplayUnit,
   fromKilograms,
   inferInputUnit,
   MASS_UNITS,
@@ -24,13 +25,14 @@ export const weightForm: RecordForm<'weights', WeightValues> = {
   table: 'weights',
   title: 'Weight',
   getInitialValues({ record, newestRecord, today, locale, weightUnit }) {
-    const reference = record ?? newestRecord;
-    const unit = reference ? inferInputUnit(reference.valueKg, weightUnit) : weightUnit;
-    return {
-      amount: record ? formatDecimalInput(fromKilograms(record.valueKg, unit), locale) : '',
-      unit,
-      date: record?.date ?? today,
-    };
+    if (!record) {
+      // The unit in which the list shows the newest weight, whichever it was typed in.
+      const unit = newestRecord ? chooseDisplayUnit(newestRecord.valueKg, weightUnit) : weightUnit;
+      return { amount: '', unit, date: today };
+    }
+    const unit = inferInputUnit(record.valueKg, weightUnit);
+    const amount = formatDecimalInput(fromKilograms(record.valueKg, unit), locale);
+    return { amount, unit, date: record.date };
   },
   createSchema(context) {
     const { locale } = context;

@@ -112,10 +112,10 @@ it('lists a course that began before the range without its cost, with the doses 
     cost: 3,
   });
   expect(readTables('health', JANUARY)).toEqual({
-    'Health entries': ['1 Dec 2026 08:00|Medication|Insulin|Daily, 08:00 and 20:00|'],
+    'Health entries': ['1 Dec 2026 08:00|Medication|Insulin Daily, 08:00 and 20:00'],
     'Dose history': [
-      'Insulin|2 Jan 2027, 20:00|Done at 20:15|£3.00',
-      'Insulin|2 Jan 2027, 08:00|Skipped Not eating|',
+      'Medication: Insulin|2 Jan 2027, 20:00|Done at 20:15|£3.00',
+      'Medication: Insulin|2 Jan 2027, 08:00|Skipped Not eating|',
       'Total|||£3.00',
     ],
   });
@@ -131,11 +131,44 @@ it('gives a vet the current treatments, most urgent first, and the missed doses'
 
   const tables = readTables('vetSummary');
   expect(tables['Current treatments']).toEqual([
-    'Flea|Every 12 weeks From 11 Oct 2026|Not recorded|Overdue since 3 Jan 2027',
-    'Insulin|Daily, 08:00 and 20:00 From 5 Jan 2027|7 Jan 2027, 08:00 3 of 5 doses in the last 14 days|7 Jan 2027, 20:00',
+    'Medication: Flea|Every 12 weeks From 11 Oct 2026|Not recorded|Overdue since 3 Jan 2027',
+    'Medication: Insulin|Daily, 08:00 and 20:00 From 5 Jan 2027|7 Jan 2027, 08:00 3 of 5 doses in the last 14 days|7 Jan 2027, 20:00',
   ]);
   expect(tables['Skipped doses and dose notes']).toEqual([
     '6 Jan 2027|Medication|Insulin: skipped',
+  ]);
+});
+
+it('tells a vet what was given from what was only planned', () => {
+  const addSingleDose = (details, day) => addEntry(details, `2026-12-0${day}T09:00`);
+  builder.addDoseLog(addSingleDose('Late', 1), '2026-12-01T09:00', {
+    completedLocalDateTime: '2026-12-20T10:00',
+  });
+  builder.addDoseLog(addSingleDose('Refused', 2), '2026-12-02T09:00', { status: 'skipped' });
+  addSingleDose('Forgotten', 3);
+  const course = addEntry('Kitten shots', '2026-10-01T09:00', {
+    repeat: 'monthly',
+    end: '2026-12-01',
+  });
+  builder.addDoseLog(course, '2026-12-01T09:00');
+  const typeId = builder.getLookupId('apptType', 'Surgery');
+  addRecord('appointments', { typeId, start: '2027-01-07T15:00', durationMin: 30 });
+
+  const range = { startDate: '2026-12-01', endDate: time.today };
+  expect(readTables('vetSummary', range)['Recent history']).toEqual([
+    '20 Dec 2026|Medication|Late',
+    '3 Dec 2026|Medication|Forgotten · Not marked as done',
+    '2 Dec 2026|Medication|Refused · Skipped',
+    '1 Oct 2026|Medication|Kitten shots · Monthly, until 1 Dec 2026 · Last done 1 Dec 2026',
+  ]);
+});
+
+it('omits the cost column from a table without costs', () => {
+  addEvent('2027-01-01');
+  expect(buildReport('events').pages[0][1].columns).toMatchObject([
+    { label: 'Date', widthPercent: 16 },
+    { label: 'Type', widthPercent: 19 },
+    { label: 'Details', widthPercent: 65 },
   ]);
 });
 
@@ -154,11 +187,11 @@ it('gives a sitter one box per dose, by week, and no open box for a marked dose'
   addEntry('Wormer', '2027-01-01T12:00', { repeat: 'weekly' });
   expect(readTables('sitterSheet', { startDate: '2027-01-07', endDate: '2027-01-15' })).toEqual({
     'Doses for Miso, 7 Jan – 13 Jan': [
-      'Insulin|08:00|[x]|[ ]|[ ]||||',
-      'Wormer|12:00||[ ]|||||',
-      'Insulin|20:00|[ ]|Skip|[ ]||||',
+      'Medication: Insulin|08:00|[x]|[ ]|[ ]||||',
+      'Medication: Wormer|12:00||[ ]|||||',
+      'Medication: Insulin|20:00|[ ]|Skip|[ ]||||',
     ],
-    'Doses for Miso, 14 Jan – 15 Jan': ['Wormer|12:00||[ ]'],
+    'Doses for Miso, 14 Jan – 15 Jan': ['Medication: Wormer|12:00||[ ]'],
   });
 });
 

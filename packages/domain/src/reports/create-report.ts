@@ -1,3 +1,4 @@
+import type { Formatter } from '../formatting/formatter';
 import { formatCount, formatList, joinParts } from '../formatting/text';
 import type { PetRecords } from '../schemas/tables';
 import { paginateBlocks } from './layout/paginate';
@@ -37,6 +38,16 @@ const LONG_SUBJECT_PATTERN = /^(.{24}).{2,}$/u;
 // eslint-disable-next-line no-control-regex -- Control characters are among them.
 const RESERVED_CHARACTERS_PATTERN = /[\u0000-\u0020"#%*./:<>?[\\\]^`{|}]+/g;
 
+/** Puts a no-break space before AM and PM, so that no table cell wraps within a time. */
+function preventTimeBreaks(formatter: Formatter): Formatter {
+  const replaceSpace = (text: string): string => text.replace(/ (?=[AP]M$)/, '\u00a0');
+  return {
+    ...formatter,
+    formatTime: (time) => replaceSpace(formatter.formatTime(time)),
+    formatDateTime: (dateTime) => replaceSpace(formatter.formatDateTime(dateTime)),
+  };
+}
+
 export function createReport(
   section: ReportSection,
   pets: readonly PetRecords[],
@@ -45,7 +56,7 @@ export function createReport(
   const { formatter, time } = context;
   const { title, createBlocks } = SECTIONS[section];
   const blocksByPet = pets.map((records) => {
-    const blocks = createBlocks(records, context);
+    const blocks = createBlocks(records, { ...context, formatter: preventTimeBreaks(formatter) });
     const emptyText = blocks.length === 0 ? 'There are no records for these dates.' : null;
     return [
       createIdentityBlock(records, title, context),

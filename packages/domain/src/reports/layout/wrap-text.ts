@@ -3,7 +3,7 @@ import { FONT_SIZE } from './metrics';
 /** In em, at or slightly above the widths of Helvetica, Arial and Roboto. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[\u0300-\u036f]|\u200d|\ufe0f/u, 0],
-  [/[ !'(),./:;Ifijlt·’]/, 0.3],
+  [/[ \u00a0!'(),./:;Ifijlt·’]/, 0.3],
   [/[r-]/, 0.38],
   [/[%@MWmw—…]/, 0.95],
   [/[&A-ZÀ-ÞΑ-ΩА-Я]/, 0.75],

@@ -12,13 +12,14 @@ import type { NoteBlock, TableBlock, TableCell, TableColumn, TableRow } from '..
 
 export const DATE_COLUMN: TableColumn = { label: 'Date', widthPercent: 16 };
 export const TYPE_COLUMN: TableColumn = { label: 'Type', widthPercent: 19, isEmphasized: true };
+export const DETAILS_COLUMN: TableColumn = { label: 'Details', widthPercent: 51, isStacked: true };
 const COST_COLUMN: TableColumn = { label: 'Cost', widthPercent: 14, align: 'right' };
 
 /** For a list of records without costs. */
 export const RECORD_COLUMNS: TableColumn[] = [
   DATE_COLUMN,
   TYPE_COLUMN,
-  { label: 'Details', widthPercent: 65, isStacked: true },
+  { ...DETAILS_COLUMN, widthPercent: 65 },
 ];
 
 /** The `rows` within `range`, newest first. `getStart` returns a date or a local date-time. */
@@ -62,19 +63,32 @@ export function createTables(
   return rows.length > 0 ? [{ kind: 'table', heading, columns, rows }] : [];
 }
 
-/** Appends the cost column to `columns`, and a total if any item has a cost. */
+function expandWidestColumn(columns: readonly TableColumn[], addedPercent: number): TableColumn[] {
+  const widestColumn = columns.reduce((widest, column) =>
+    column.widthPercent > widest.widthPercent ? column : widest,
+  );
+  return columns.map((column) =>
+    column === widestColumn
+      ? { ...column, widthPercent: column.widthPercent + addedPercent }
+      : column,
+  );
+}
+
+/** Adds the cost column and a total. If no item has a cost, the widest column takes that width. */
 export function createCostTables(
   heading: string,
   columns: TableColumn[],
   items: readonly { cells: TableCell[]; cost: number | null }[],
   { formatCost }: Formatter,
 ): TableBlock[] {
+  if (items.every(({ cost }) => cost === null)) {
+    const rows = items.map(({ cells }) => ({ cells }));
+    return createTables(heading, expandWidestColumn(columns, COST_COLUMN.widthPercent), rows);
+  }
   const rows: TableRow[] = items.map(({ cells, cost }) => ({
     cells: [...cells, cost === null ? '' : formatCost(cost)],
   }));
-  if (items.some(({ cost }) => cost !== null)) {
-    const emptyCells = columns.slice(1).map(() => '');
-    rows.push({ cells: ['Total', ...emptyCells, formatCost(sumCosts(items))], isTotal: true });
-  }
+  const emptyCells = columns.slice(1).map(() => '');
+  rows.push({ cells: ['Total', ...emptyCells, formatCost(sumCosts(items))], isTotal: true });
   return createTables(heading, [...columns, COST_COLUMN], rows);
 }

@@ -4,18 +4,14 @@ import { groupCostsByType } from '../../costs/cost-totals';
 import { RECORD_NOUNS } from '../../records/record-nouns';
 import type { PetRecords } from '../../schemas/tables';
 import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
-import { createCostTables, DATE_COLUMN, TYPE_COLUMN } from './common-blocks';
+import { createCostTables, DATE_COLUMN, DETAILS_COLUMN, TYPE_COLUMN } from './common-blocks';
 
 const BAR_COLUMNS: TableColumn[] = [
   { ...TYPE_COLUMN, widthPercent: 26 },
   { label: 'Share', widthPercent: 60, isStacked: true },
 ];
 
-const ITEM_COLUMNS: TableColumn[] = [
-  DATE_COLUMN,
-  TYPE_COLUMN,
-  { label: 'For', widthPercent: 51, isStacked: true },
-];
+const ITEM_COLUMNS: TableColumn[] = [DATE_COLUMN, TYPE_COLUMN, { ...DETAILS_COLUMN, label: 'For' }];
 
 export function createCostBlocks(
   records: PetRecords,

@@ -9,17 +9,16 @@ import { getLogDateTime } from '../../care/dose-logs';
 import { listDoses } from '../../care/doses';
 import { getEntryStatus } from '../../care/entry-status';
 import type { LocalTime } from '../../care/local-time';
-import { getLookupLabel } from '../../lookups/labels';
 import type { HealthEntry, PetRecords } from '../../schemas/tables';
 import type { ReportContext, TableBlock, TableColumn } from '../report-model';
 import { createTables, joinLines } from './common-blocks';
-import { formatCourse } from './health';
+import { formatCourse, formatTreatment } from './treatments';
 
 const ADHERENCE_DAY_COUNT = 14;
 
 const COLUMNS: TableColumn[] = [
   { label: 'Treatment', widthPercent: 25, isEmphasized: true, isStacked: true },
-  { label: 'Schedule', widthPercent: 25 },
+  { label: 'Schedule', widthPercent: 25, isStacked: true },
   { label: 'Last done', widthPercent: 25 },
   { label: 'Next due', widthPercent: 25 },
 ];
@@ -63,7 +62,7 @@ function describeTreatment(
   return {
     sortKey,
     cells: [
-      entry.details ?? getLookupLabel(lookupIndex, entry.typeId),
+      formatTreatment(entry, lookupIndex),
       schedule || 'Once',
       lastDone ?? 'Not recorded',
       nextDue ?? 'None',

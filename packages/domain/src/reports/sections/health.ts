@@ -1,84 +1,57 @@
-import {
-  type DateRange,
-  getDatePart,
-  isInRange,
-  MAX_DATE,
-  MIN_DATE,
-} from '../../calendar/calendar-date';
+import { getDatePart, isInRange } from '../../calendar/calendar-date';
 import { getLogDateTime } from '../../care/dose-logs';
-import { formatSchedule } from '../../care/schedule-text';
 import { formatLogStatus } from '../../care/status-text';
 import { sumCosts } from '../../costs/cost-totals';
-import type { Formatter } from '../../formatting/formatter';
+import { getFirstLine } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
-import { getRecordTitle } from '../../records/record-mappers';
-import type { HealthEntry, PetRecords } from '../../schemas/tables';
+import type { PetRecords } from '../../schemas/tables';
 import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
 import {
   createCostTables,
   createNotes,
   DATE_COLUMN,
+  DETAILS_COLUMN,
   formatDateTimeLines,
   joinLines,
   listRowsInRange,
   TYPE_COLUMN,
 } from './common-blocks';
+import { formatCourse, formatTreatment, listEntriesInRange } from './treatments';
 
 const ENTRY_COLUMNS: TableColumn[] = [
   { ...DATE_COLUMN, label: 'Start' },
   TYPE_COLUMN,
-  { label: 'Details', widthPercent: 31, isStacked: true },
-  { label: 'Schedule', widthPercent: 20, isStacked: true },
+  DETAILS_COLUMN,
 ];
 
 const DOSE_COLUMNS: TableColumn[] = [
-  { label: 'Treatment', widthPercent: 30, isEmphasized: true, isStacked: true },
+  { label: 'Treatment', widthPercent: 32, isEmphasized: true, isStacked: true },
   { label: 'Due', widthPercent: 26 },
-  { label: 'Status and notes', widthPercent: 30 },
+  { label: 'Status and notes', widthPercent: 28 },
 ];
 
 /** A title repeats on every dose, so a long one is cut. The entry's own row has it in full. */
-const LONG_TITLE_PATTERN = /^(.{60}).{2,}$/u;
-
-export function formatCourse(entry: HealthEntry, formatter: Formatter): string {
-  const isSingleDose = entry.repeat === 'none' && entry.additionalTimes.length === 0;
-  return joinLines(
-    // A no-break space keeps a time with its AM or PM.
-    !isSingleDose && formatSchedule(entry, formatter).replace(/ (?=[AP]M)/g, '\u00a0'),
-    entry.end && `Until ${formatter.formatDate(entry.end)}`,
-  );
-}
-
-function isEndedBefore({ start, end, repeat }: HealthEntry, { startDate }: DateRange): boolean {
-  return (end ?? (repeat === 'none' ? getDatePart(start) : MAX_DATE)) < startDate;
-}
+const LONG_TITLE_PATTERN = /^(.{70}).{2,}$/u;
 
 /** Lists every entry that runs during the range. Its cost counts only if it also starts there. */
 export function createHealthBlocks(
   { healthEntries, healthLogs }: PetRecords,
   { range, lookupIndex, formatter }: ReportContext,
 ): ReportBlock[] {
-  const entryItems = listRowsInRange(
-    healthEntries,
-    { ...range, startDate: MIN_DATE },
-    ({ start }) => start,
-  )
-    .filter((entry) => !isEndedBefore(entry, range))
-    .map((entry) => ({
-      cells: [
-        formatDateTimeLines(entry.start, formatter),
-        getLookupLabel(lookupIndex, entry.typeId),
-        entry.details ?? '',
-        formatCourse(entry, formatter),
-      ],
-      cost: isInRange(getDatePart(entry.start), range) ? entry.cost : null,
-    }));
+  const entryItems = listEntriesInRange(healthEntries, range).map((entry) => ({
+    cells: [
+      formatDateTimeLines(entry.start, formatter),
+      getLookupLabel(lookupIndex, entry.typeId),
+      joinLines(entry.details, formatCourse(entry, formatter)),
+    ],
+    cost: isInRange(getDatePart(entry.start), range) ? entry.cost : null,
+  }));
 
   const titlesByEntryId = new Map(
-    healthEntries.map((entry) => [
-      entry.id,
-      getRecordTitle(entry, lookupIndex).replace(LONG_TITLE_PATTERN, '$1…'),
-    ]),
+    healthEntries.map(({ id, typeId, details }) => {
+      const title = formatTreatment({ typeId, details: getFirstLine(details) }, lookupIndex);
+      return [id, title.replace(LONG_TITLE_PATTERN, '$1…')];
+    }),
   );
   const doseItems = listRowsInRange(healthLogs, range, getLogDateTime).flatMap((log) => {
     const title = titlesByEntryId.get(log.healthEntryId);

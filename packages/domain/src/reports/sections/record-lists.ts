@@ -5,13 +5,12 @@ import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
 import {
   createCostTables,
   DATE_COLUMN,
+  DETAILS_COLUMN,
   formatDateTimeLines,
   joinLines,
   listRowsInRange,
   TYPE_COLUMN,
 } from './common-blocks';
-
-const DETAILS_COLUMN: TableColumn = { label: 'Details', widthPercent: 51, isStacked: true };
 
 export function createEventBlocks(
   { events }: PetRecords,

@@ -11,7 +11,6 @@ import {
 import { type Dose, listDoses } from '../../care/doses';
 import { type Formatter, formatWeekdayName } from '../../formatting/formatter';
 import { groupByKey } from '../../group-by-key';
-import { getLookupLabel } from '../../lookups/labels';
 import type { PetRecords } from '../../schemas/tables';
 import type {
   ReportBlock,
@@ -20,8 +19,9 @@ import type {
   TableCell,
   TableColumn,
 } from '../report-model';
-import { createNotes, createTables, RECORD_COLUMNS } from './common-blocks';
+import { createNotes, createTables, joinLines, RECORD_COLUMNS } from './common-blocks';
 import { listAppointmentItems } from './record-lists';
+import { formatTreatment } from './treatments';
 
 export const MAX_SITTER_DAY_COUNT = 92;
 const DAYS_PER_TABLE = 7;
@@ -30,6 +30,10 @@ function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_value, index) =>
     addDays(startDate, index),
   );
+}
+
+function formatDayLabel(date: CalendarDate): string {
+  return joinLines(formatWeekdayName(date).slice(0, 3), String(getDayOfMonth(date)));
 }
 
 /** A dose that is already marked must not read as one to give. */
@@ -45,7 +49,8 @@ function createDoseTables(
   week: DateRange,
   { lookupIndex, formatter, time }: ReportContext,
 ): TableBlock[] {
-  const dates = listDates(week);
+  // A partial week keeps its empty columns, so that the tables of all weeks align.
+  const dates = listDates({ ...week, endDate: addDays(week.startDate, DAYS_PER_TABLE - 1) });
   const rows = records.healthEntries
     .flatMap((entry) =>
       [
@@ -55,7 +60,7 @@ function createDoseTables(
     .sort((first, second) => compareChronologically(first.clockTime, second.clockTime))
     .map(({ entry, clockTime, doses }) => ({
       cells: [
-        entry.details ?? getLookupLabel(lookupIndex, entry.typeId),
+        formatTreatment(entry, lookupIndex),
         formatter.formatTime(clockTime),
         ...dates.map((date) =>
           createDoseCell(
@@ -66,15 +71,10 @@ function createDoseTables(
       ],
     }));
   const columns: TableColumn[] = [
-    {
-      label: 'Treatment',
-      widthPercent: 87 - dates.length * 7,
-      isEmphasized: true,
-      isStacked: true,
-    },
+    { label: 'Treatment', widthPercent: 38, isEmphasized: true, isStacked: true },
     { label: 'Time', widthPercent: 13 },
     ...dates.map((date) => ({
-      label: `${formatWeekdayName(date).slice(0, 3)}\n${getDayOfMonth(date)}`,
+      label: date <= week.endDate ? formatDayLabel(date) : '',
       widthPercent: 7,
       align: 'center' as const,
     })),

@@ -1,54 +1,114 @@
-import { compareChronologically, isInRange } from '../../calendar/calendar-date';
+import {
+  compareChronologically,
+  getDatePart,
+  isInRange,
+  type LocalDateTime,
+} from '../../calendar/calendar-date';
+import { canBeOverdue } from '../../care/active-records';
+import { findLastDoneLog, getLogDateTime, listEntryHistory } from '../../care/dose-logs';
+import { findDoseLog } from '../../care/doses';
 import { joinParts } from '../../formatting/text';
-import type { RecordSummary } from '../../records/record-mappers';
-import { listRecordSummaries } from '../../records/record-summaries';
-import type { PetRecords } from '../../schemas/tables';
+import { getLookupLabel } from '../../lookups/labels';
+import { getRecordTitle } from '../../records/record-mappers';
+import type { HealthEntry, PetRecords } from '../../schemas/tables';
 import type { ReportBlock, ReportContext, TableBlock } from '../report-model';
-import { createNotes, createTables, RECORD_COLUMNS } from './common-blocks';
+import { createNotes, createTables, listRowsInRange, RECORD_COLUMNS } from './common-blocks';
 import { createTreatmentTables } from './current-treatments';
+import { formatCourse, isSingleDose, listEntriesInRange } from './treatments';
 import { createWeightCharts } from './weights';
 
 /** Each list has its own limit, so that weekly food purchases cannot displace last year's surgery. */
 const MAX_ROW_COUNTS = { history: 20, doses: 10, events: 5 };
 
-/** The doses that were skipped or have a note. */
-function listNotableDoses(records: PetRecords, context: ReportContext): RecordSummary[] {
-  return (['skipped', 'done'] as const).flatMap((status) =>
-    listRecordSummaries(
-      records,
-      'healthLogs',
-      context,
-      (log) => log.status === status && (status === 'skipped' || log.notes !== null),
-    ).map((dose) => ({ ...dose, texts: [`${dose.title}: ${status}`, ...dose.texts] })),
+interface HistoryItem {
+  /** A calendar date for a record without a time. */
+  start: LocalDateTime;
+  typeId: string;
+  text: string;
+}
+
+/** A single dose is dated when it was given. A treatment that was only planned says so. */
+function describeEntry(
+  records: PetRecords,
+  entry: HealthEntry,
+  { formatter, time }: ReportContext,
+): HistoryItem {
+  const createItem = (outcome: string | null, start = entry.start): HistoryItem => ({
+    start,
+    typeId: entry.typeId,
+    text: joinParts(entry.details, formatCourse(entry, formatter), outcome),
+  });
+  const lastDoneLog = findLastDoneLog(records, entry);
+  if (lastDoneLog) {
+    const doneDateTime = getLogDateTime(lastDoneLog);
+    return isSingleDose(entry)
+      ? createItem(null, doneDateTime)
+      : createItem(`Last done ${formatter.formatDate(getDatePart(doneDateTime))}`);
+  }
+  if (findDoseLog(records, entry, entry.start)) return createItem('Skipped');
+  return createItem(canBeOverdue(entry, entry.start, time) ? 'Not marked as done' : null);
+}
+
+/** The past appointments and health entries. */
+function listHistory(records: PetRecords, context: ReportContext): HistoryItem[] {
+  const { range, time } = context;
+  const appointments = listRowsInRange(records.appointments, range, ({ start }) => start).map(
+    ({ start, typeId, details, location }) => ({
+      start,
+      typeId,
+      text: joinParts(details, location),
+    }),
   );
+  const entries = listEntriesInRange(records.healthEntries, range).map((entry) =>
+    describeEntry(records, entry, context),
+  );
+  return [...appointments, ...entries].filter(({ start }) => start <= time.now);
+}
+
+/** The doses that were skipped or have a note. */
+function listNotableDoses(
+  records: PetRecords,
+  { range, lookupIndex }: ReportContext,
+): HistoryItem[] {
+  return records.healthEntries
+    .flatMap((entry) =>
+      listEntryHistory(records, entry)
+        .filter(({ status, notes }) => status === 'skipped' || notes !== null)
+        .map((log) => ({
+          start: getLogDateTime(log),
+          typeId: entry.typeId,
+          text: joinParts(`${getRecordTitle(entry, lookupIndex)}: ${log.status}`, log.notes),
+        })),
+    )
+    .filter(({ start }) => isInRange(getDatePart(start), range));
 }
 
 function createRecentTables(
   heading: string,
-  allSummaries: readonly RecordSummary[],
+  items: readonly HistoryItem[],
   maxRowCount: number,
-  { range, time, formatter }: ReportContext,
+  { lookupIndex, formatter }: ReportContext,
 ): TableBlock[] {
-  const summaries = allSummaries
-    .filter(({ date }) => date <= time.today && isInRange(date, range))
-    .sort((first, second) => compareChronologically(second.date, first.date));
-  const rows = summaries.slice(0, maxRowCount).map(({ date, typeLabel, texts }) => ({
-    cells: [formatter.formatDate(date), typeLabel, joinParts(...texts)],
-  }));
-  const limitText = ` (latest ${rows.length} of ${formatter.formatNumber(summaries.length)})`;
+  const rows = [...items]
+    .sort((first, second) => compareChronologically(second.start, first.start))
+    .slice(0, maxRowCount)
+    .map(({ start, typeId, text }) => ({
+      cells: [formatter.formatDate(getDatePart(start)), getLookupLabel(lookupIndex, typeId), text],
+    }));
+  const limitText = ` (latest ${rows.length} of ${formatter.formatNumber(items.length)})`;
   return createTables(
-    summaries.length > rows.length ? heading + limitText : heading,
+    items.length > rows.length ? heading + limitText : heading,
     RECORD_COLUMNS,
     rows,
   );
 }
 
 export function createVetSummaryBlocks(records: PetRecords, context: ReportContext): ReportBlock[] {
-  const history = (['appointments', 'healthEntries'] as const).flatMap((table) =>
-    listRecordSummaries(records, table, context),
-  );
+  const history = listHistory(records, context);
   const doses = listNotableDoses(records, context);
-  const events = listRecordSummaries(records, 'events', context);
+  const events = listRowsInRange(records.events, context.range, ({ date }) => date)
+    .filter(({ date }) => date <= context.time.today)
+    .map(({ date, typeId, details }) => ({ start: date, typeId, text: details ?? '' }));
   return [
     ...createNotes('Medical alerts', records.pet.medicalAlerts, true),
     ...createTreatmentTables(records, context),

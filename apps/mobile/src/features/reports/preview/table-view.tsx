@@ -74,15 +74,14 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
   const bodyColumns = inlineColumns.slice(bodyIndex);
 
   function renderContent(column: TableColumn): ReactNode {
-    const cell = cells[columns.indexOf(column)];
-    return cell ? (
-      <CellContent key={column.label} cell={cell} column={column} rowKind={rowKind} />
-    ) : null;
+    const index = columns.indexOf(column);
+    const cell = cells[index];
+    return cell ? <CellContent key={index} cell={cell} column={column} rowKind={rowKind} /> : null;
   }
 
   function renderInlineCell(column: TableColumn): ReactNode {
     return (
-      <View key={column.label} style={{ flex: column.widthPercent }}>
+      <View key={columns.indexOf(column)} style={{ flex: column.widthPercent }}>
         {renderContent(column)}
       </View>
     );

@@ -104,11 +104,11 @@ function writeTable(writer: PageWriter, table: TableBlock): void {
     return pageRows;
   }
 
-  function writeRow(row: TableRow, nextRow: TableRow | undefined): void {
+  function writeRow(row: TableRow, trailingHeight: number): void {
     const height = measureRow(row.cells, textWidths);
-    // A total stays on the page of the row before it.
-    const totalHeight = nextRow?.isTotal ? measureRow(nextRow.cells, textWidths) : 0;
-    const rows = reserveRows(Math.min(height, MIN_SPLIT_HEIGHT + ROW_FRAME_HEIGHT) + totalHeight);
+    const rows = reserveRows(
+      Math.min(height, MIN_SPLIT_HEIGHT + ROW_FRAME_HEIGHT) + trailingHeight,
+    );
     if (height <= writer.remainingHeight) {
       rows.push(row);
       writer.remainingHeight -= height;
@@ -117,10 +117,12 @@ function writeTable(writer: PageWriter, table: TableBlock): void {
     const [head, tail] = splitRow(row, textWidths, writer.countRemainingLines(ROW_FRAME_HEIGHT));
     rows.push(head);
     writer.remainingHeight = 0;
-    writeRow(tail, nextRow);
+    writeRow(tail, trailingHeight);
   }
 
-  table.rows.forEach((row, index) => writeRow(row, table.rows[index + 1]));
+  // The last row, which is often a total, stays on the page of the row before it.
+  const lastRowHeight = measureRow(table.rows.at(-1)?.cells ?? [], textWidths);
+  for (const row of table.rows) writeRow(row, row === table.rows.at(-2) ? lastRowHeight : 0);
 }
 
 function writeBlock(writer: PageWriter, block: ReportBlock): void {

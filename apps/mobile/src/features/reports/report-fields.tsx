@@ -9,7 +9,7 @@ import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector } from '../../store/hooks';
 import { FieldRow } from '../../ui/inputs/field-frame';
 import { SelectInput } from '../../ui/inputs/select-input';
-import { resolvePetIds, selectPetOptions } from './pet-options';
+import { resolvePetIds, selectReportPets } from './report-pets';
 import {
   getDefaultDates,
   hasCustomDates,
@@ -24,9 +24,9 @@ export function ReportFields({
   form: ValidatedForm<ReportRequest, ReportRequest>;
 }): ReactNode {
   const today = useAppSelector(selectToday);
-  const petOptions = useAppSelector(selectPetOptions);
+  const pets = useAppSelector(selectReportPets);
   const request = watch();
-  const petIds = resolvePetIds(request, petOptions);
+  const petIds = resolvePetIds(request, pets);
   const isSitterSheet = request.section === 'sitterSheet';
 
   function changeSection(section: ReportSection): void {
@@ -47,7 +47,10 @@ export function ReportFields({
       ) : (
         <SelectInput
           label="Pet"
-          options={petOptions}
+          options={pets.map(({ id, name, archivedOn }) => ({
+            value: id,
+            label: archivedOn === null ? name : `${name} (archived)`,
+          }))}
           value={petIds[0] ?? ''}
           onChange={(id) => setValue('petIds', [id])}
         />

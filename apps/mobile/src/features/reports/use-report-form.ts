@@ -1,6 +1,6 @@
 import { useValidatedForm, type ValidatedForm } from '../../records/forms/use-validated-form';
 import { useAppSelector } from '../../store/hooks';
-import { resolvePetIds, selectPetOptions } from './pet-options';
+import { resolvePetIds, selectReportPets } from './report-pets';
 import { type ReportParameters, type ReportRequest, reportRequestSchema } from './report-request';
 
 /** `onSubmit` receives the route parameters of a valid request. */
@@ -8,12 +8,12 @@ export function useReportForm(
   initialValues: ReportRequest,
   onSubmit: (parameters: ReportParameters) => void,
 ): ValidatedForm<ReportRequest, ReportRequest> {
-  const petOptions = useAppSelector(selectPetOptions);
+  const pets = useAppSelector(selectReportPets);
   return useValidatedForm({
     schema: reportRequestSchema,
     initialValues,
     onSubmit(request) {
-      onSubmit({ ...request, petIds: resolvePetIds(request, petOptions).join(',') });
+      onSubmit({ ...request, petIds: resolvePetIds(request, pets).join(',') });
       return Promise.resolve();
     },
   });

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import {
   CameraPermissionError,
@@ -12,8 +12,7 @@ import {
 import type { NewPhoto } from '../../store/photos/add-photo';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-frame';
-import { VStack } from '../../ui/layout';
+import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { useServices } from '../services-context';
 
 const FAILURE_MESSAGES = {
@@ -72,7 +71,7 @@ export function PhotoSourceButtons({
 
   return (
     <VStack gap="md">
-      <FieldRow>
+      <HStack gap="sm" style={layoutStyles.wrap}>
         <Button
           variant="tonal"
           icon={Images}
@@ -80,6 +79,7 @@ export function PhotoSourceButtons({
           isBusy={activeSource === 'library'}
           isDisabled={isDisabled}
           onPress={() => void pickImages('library')}
+          style={styles.button}
         />
         <Button
           variant="tonal"
@@ -88,8 +88,9 @@ export function PhotoSourceButtons({
           isBusy={activeSource === 'camera'}
           isDisabled={isDisabled}
           onPress={() => void pickImages('camera')}
+          style={styles.button}
         />
-      </FieldRow>
+      </HStack>
       {failure === 'permission' ? (
         <Banner
           tone="error"
@@ -102,3 +103,5 @@ export function PhotoSourceButtons({
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

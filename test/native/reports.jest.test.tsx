@@ -136,3 +136,20 @@ it.each([
   await pressControl(/^Summer clip/);
   expect(screen.getByLabelText('Cost')).toHaveDisplayValue('90.00');
 });
+
+it('keeps the title of a cost type whose last cost is deleted', async () => {
+  await openUrl(`/pets/${pets.pip.id}?tab=costs`);
+  await pressControl(/^Supplies/);
+  await pressControl(/^Flight cage/);
+  await pressControl(/^Delete/);
+  expect(screen.getByRole('heading', { name: 'Supplies' })).toBeVisible();
+  expect(screen.getByText('Nothing recorded yet')).toBeVisible();
+});
+
+it.each(['/costs/detail?typeId=unknown', '/reports/preview?petIds=unknown'])(
+  'shows "not found" at %s',
+  async (url) => {
+    await openUrl(url);
+    expect(screen.getByRole('heading', { name: /not found/i })).toBeVisible();
+  },
+);

@@ -4,7 +4,7 @@ import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { RECORD_NOUNS } from '@pet-records/domain/records/record-nouns';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { goBack } from '../../records/navigation';
 import { NotFoundScreen } from '../../records/not-found-screen';
@@ -47,11 +47,14 @@ export function CostDetailScreen(): ReactNode {
     () => sortCostItems(itemsInRange.filter((item) => !typeId || item.typeKey === type?.key)),
     [itemsInRange, type, typeId],
   );
-  if (petId && !pet) return <NotFoundScreen />;
+  // The screen outlives the deletion of the type's last cost, which can be undone.
+  const [initialLabel] = useState(type?.label);
+  const typeLabel = type?.label ?? initialLabel;
+  if ((petId && !pet) || (typeId && !typeLabel)) return <NotFoundScreen />;
 
   return (
     <Screen>
-      <BackHeader title={type?.label ?? 'Costs'} onBack={goBack} />
+      <BackHeader title={typeLabel ?? 'Costs'} onBack={goBack} />
       <VirtualList
         data={items}
         ListHeaderComponent={

@@ -10,7 +10,10 @@ export function isSingleDose({ repeat, additionalTimes }: HealthEntry): boolean 
 }
 
 /** The entries that run on any date of `range`, latest start first. */
-export function listEntriesInRange(entries: readonly HealthEntry[], range: DateRange): HealthEntry[] {
+export function listEntriesInRange(
+  entries: readonly HealthEntry[],
+  range: DateRange,
+): HealthEntry[] {
   return listRowsInRange(entries, { ...range, startDate: MIN_DATE }, ({ start }) => start).filter(
     ({ start, end, repeat }) =>
       (end ?? (repeat === 'none' ? getDatePart(start) : MAX_DATE)) >= range.startDate,

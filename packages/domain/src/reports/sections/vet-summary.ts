@@ -1,5 +1,6 @@
 import {
   compareChronologically,
+  type DateRange,
   getDatePart,
   isInRange,
   type LocalDateTime,
@@ -12,7 +13,7 @@ import { getLookupLabel } from '../../lookups/labels';
 import { getRecordTitle } from '../../records/record-mappers';
 import type { HealthEntry, PetRecords } from '../../schemas/tables';
 import type { ReportBlock, ReportContext, TableBlock } from '../report-model';
-import { createNotes, createTables, listRowsInRange, RECORD_COLUMNS } from './common-blocks';
+import { createNotes, createTables, RECORD_COLUMNS } from './common-blocks';
 import { createTreatmentTables } from './current-treatments';
 import { formatCourse, isSingleDose, listEntriesInRange } from './treatments';
 import { createWeightCharts } from './weights';
@@ -25,6 +26,10 @@ interface HistoryItem {
   start: LocalDateTime;
   typeId: string;
   text: string;
+}
+
+function filterByRange(items: readonly HistoryItem[], range: DateRange): HistoryItem[] {
+  return items.filter(({ start }) => isInRange(getDatePart(start), range));
 }
 
 /** A single dose is dated when it was given. A treatment that was only planned says so. */
@@ -45,24 +50,25 @@ function describeEntry(
       ? createItem(null, doneDateTime)
       : createItem(`Last done ${formatter.formatDate(getDatePart(doneDateTime))}`);
   }
-  if (findDoseLog(records, entry, entry.start)) return createItem('Skipped');
+  if (isSingleDose(entry) && findDoseLog(records, entry, entry.start)) return createItem('Skipped');
   return createItem(canBeOverdue(entry, entry.start, time) ? 'Not marked as done' : null);
 }
 
-/** The past appointments and health entries. */
+/** Includes a course that began before the range and runs into it. */
 function listHistory(records: PetRecords, context: ReportContext): HistoryItem[] {
-  const { range, time } = context;
-  const appointments = listRowsInRange(records.appointments, range, ({ start }) => start).map(
-    ({ start, typeId, details, location }) => ({
-      start,
-      typeId,
-      text: joinParts(details, location),
-    }),
-  );
-  const entries = listEntriesInRange(records.healthEntries, range).map((entry) =>
-    describeEntry(records, entry, context),
-  );
-  return [...appointments, ...entries].filter(({ start }) => start <= time.now);
+  const { range } = context;
+  const appointments = records.appointments.map(({ start, typeId, details, location }) => ({
+    start,
+    typeId,
+    text: joinParts(details, location),
+  }));
+  const singleDoses = records.healthEntries
+    .filter(isSingleDose)
+    .map((entry) => describeEntry(records, entry, context));
+  const courses = listEntriesInRange(records.healthEntries, range)
+    .filter((entry) => !isSingleDose(entry))
+    .map((entry) => describeEntry(records, entry, context));
+  return [...filterByRange([...appointments, ...singleDoses], range), ...courses];
 }
 
 /** The doses that were skipped or have a note. */
@@ -70,17 +76,16 @@ function listNotableDoses(
   records: PetRecords,
   { range, lookupIndex }: ReportContext,
 ): HistoryItem[] {
-  return records.healthEntries
-    .flatMap((entry) =>
-      listEntryHistory(records, entry)
-        .filter(({ status, notes }) => status === 'skipped' || notes !== null)
-        .map((log) => ({
-          start: getLogDateTime(log),
-          typeId: entry.typeId,
-          text: joinParts(`${getRecordTitle(entry, lookupIndex)}: ${log.status}`, log.notes),
-        })),
-    )
-    .filter(({ start }) => isInRange(getDatePart(start), range));
+  const doses = records.healthEntries.flatMap((entry) =>
+    listEntryHistory(records, entry)
+      .filter(({ status, notes }) => status === 'skipped' || notes !== null)
+      .map((log) => ({
+        start: getLogDateTime(log),
+        typeId: entry.typeId,
+        text: joinParts(`${getRecordTitle(entry, lookupIndex)}: ${log.status}`, log.notes),
+      })),
+  );
+  return filterByRange(doses, range);
 }
 
 function createRecentTables(
@@ -104,11 +109,17 @@ function createRecentTables(
 }
 
 export function createVetSummaryBlocks(records: PetRecords, context: ReportContext): ReportBlock[] {
-  const history = listHistory(records, context);
+  const isPast = ({ start }: HistoryItem): boolean => start <= context.time.now;
+  const history = listHistory(records, context).filter(isPast);
   const doses = listNotableDoses(records, context);
-  const events = listRowsInRange(records.events, context.range, ({ date }) => date)
-    .filter(({ date }) => date <= context.time.today)
-    .map(({ date, typeId, details }) => ({ start: date, typeId, text: details ?? '' }));
+  const events = filterByRange(
+    records.events.map(({ date, typeId, details }) => ({
+      start: date,
+      typeId,
+      text: details ?? '',
+    })),
+    context.range,
+  ).filter(isPast);
   return [
     ...createNotes('Medical alerts', records.pet.medicalAlerts, true),
     ...createTreatmentTables(records, context),

@@ -8,7 +8,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconSource } from '../../ui/icon';
 import { FieldFrame } from '../../ui/inputs/field-frame';
@@ -17,6 +17,10 @@ import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useFontScale } from '../../ui/use-font-scale';
+
+/** The window width at which the longest label fits half a row, at the default text size. */
+const TWO_COLUMN_MIN_WIDTH = 320;
 
 const SECTION_TILES: Record<ReportSection, { label: string; icon: IconSource; hint: string }> = {
   vetSummary: {
@@ -48,6 +52,8 @@ interface SectionPickerProps {
 
 export function SectionPicker({ value, onChange }: SectionPickerProps): ReactNode {
   const styles = useStyles();
+  const isSingleColumn = useWindowDimensions().width / useFontScale() < TWO_COLUMN_MIN_WIDTH;
+  const flexBasis = isSingleColumn ? '100%' : '40%';
   return (
     <FieldFrame label="Report" hint={SECTION_TILES[value].hint}>
       <View role="radiogroup" aria-label="Report" style={styles.grid}>
@@ -59,7 +65,12 @@ export function SectionPicker({ value, onChange }: SectionPickerProps): ReactNod
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(section)}
-              style={[layoutStyles.row, styles.tile, isSelected && styles.selectedTile]}
+              style={[
+                layoutStyles.row,
+                styles.tile,
+                { flexBasis },
+                isSelected && styles.selectedTile,
+              ]}
             >
               <Icon
                 source={SECTION_TILES[section].icon}
@@ -80,12 +91,10 @@ const useStyles = createStylesHook((colors) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.sm,
+    gap: SPACING.sm,
   },
-  // Two per row, unless large text widens a tile.
   tile: {
-    minWidth: '49%',
+    flexGrow: 1,
     justifyContent: 'flex-start',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,

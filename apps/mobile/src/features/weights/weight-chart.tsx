@@ -3,11 +3,12 @@ import { joinParts } from '@pet-records/domain/formatting/text';
 import type { Row } from '@pet-records/domain/schemas/tables';
 import { createWeightSeries } from '@pet-records/domain/weights/weight-series';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { ChartTooltip } from '../../ui/charts/chart-tooltip';
 import { LineChart } from '../../ui/charts/line-chart';
+import { useFontScale } from '../../ui/use-font-scale';
 
 const CHART_HEIGHT = 170;
 const TOOLTIP_HEIGHT = 24;
@@ -18,7 +19,7 @@ const MAX_FONT_SCALE = 1.5;
 /** `weights` are newest first. The newest is selected until the user taps another. */
 export function WeightChart({ weights }: { weights: readonly Row<'weights'>[] }): ReactNode {
   const formatter = useFormatter();
-  const fontSize = LABEL_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = LABEL_FONT_SIZE * Math.min(useFontScale(), MAX_FONT_SCALE);
   const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState({ weights, pointIndex: weights.length - 1 });
   const series = useMemo(() => createWeightSeries(weights, formatter), [weights, formatter]);

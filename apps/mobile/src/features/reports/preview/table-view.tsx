@@ -2,13 +2,14 @@ import type { TableBlock, TableCell, TableColumn } from '@pet-records/domain/rep
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Bar } from '../../../ui/charts/bar';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
+import { useFontScale } from '../../../ui/use-font-scale';
 
 /** Below this width, stacked columns leave the row. */
 const FULL_TABLE_MIN_WIDTH = 560;
@@ -108,7 +109,7 @@ export function TableView({
   table: TableBlock;
   width: number;
 }): ReactNode {
-  const isCompact = width / useWindowDimensions().fontScale < FULL_TABLE_MIN_WIDTH;
+  const isCompact = width / useFontScale() < FULL_TABLE_MIN_WIDTH;
   return (
     <View>
       <RowView
@@ -136,7 +137,7 @@ const useStyles = createStylesHook((colors) => ({
   body: { borderBottomWidth: 1, borderColor: colors.border },
   total: { marginTop: -1, borderTopWidth: 1, borderColor: colors.text },
   inlineCells: { flexDirection: 'row' },
-  paddedCell: { paddingRight: SPACING.xs },
+  paddedCell: { paddingRight: SPACING.sm },
   emphasized: { fontWeight: '600' },
   bar: { paddingVertical: SPACING.xs },
   checkbox: { alignSelf: 'center' },

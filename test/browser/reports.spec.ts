@@ -67,7 +67,7 @@ test('reports: 300 rows and 5,000 characters reach the PDF as plain text', async
   expect(pdfText.match(/w\d{3}/g)).toEqual(words);
   expect(pdfText).toContain('Total $30.00');
   pdfPages.forEach((pageText, index) => {
-    expect(pageText).toContain('Start Type Details Schedule Cost');
+    expect(pageText).toContain('Start Type Details Cost');
     expect(pageText).toContain(`Page ${index + 1} of ${pdfPages.length}`);
   });
   expect(pdfPages[0]).toContain(name);

@@ -43,7 +43,7 @@ export interface TableColumn {
   widthPercent: number;
   align?: 'center' | 'right';
   isEmphasized?: boolean;
-  /** On a narrow screen the cell takes a line of its own: above the row if it is the first. */
+  /** On a narrow screen the cell takes a line of its own: above the row if the first column is stacked. */
   isStacked?: boolean;
 }
 

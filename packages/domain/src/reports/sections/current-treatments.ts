@@ -17,10 +17,10 @@ import { formatCourse, formatTreatment } from './treatments';
 const ADHERENCE_DAY_COUNT = 14;
 
 const COLUMNS: TableColumn[] = [
-  { label: 'Treatment', widthPercent: 25, isEmphasized: true, isStacked: true },
+  { label: 'Treatment', widthPercent: 28, isEmphasized: true, isStacked: true },
   { label: 'Schedule', widthPercent: 25, isStacked: true },
   { label: 'Last done', widthPercent: 25 },
-  { label: 'Next due', widthPercent: 25 },
+  { label: 'Next due', widthPercent: 22 },
 ];
 
 /** `null` unless several doses were due. Unmarked doses from before the entry existed are not counted. */

@@ -72,7 +72,7 @@ function createDoseTables(
     }));
   const columns: TableColumn[] = [
     { label: 'Treatment', widthPercent: 38, isEmphasized: true, isStacked: true },
-    { label: 'Time', widthPercent: 13 },
+    { label: 'Time', widthPercent: 13, isStacked: true },
     ...dates.map((date) => ({
       label: date <= week.endDate ? formatDayLabel(date) : '',
       widthPercent: 7,

@@ -2,7 +2,7 @@ import type { TableBlock, TableCell, TableColumn } from '@pet-records/domain/rep
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Bar } from '../../../ui/charts/bar';
 import { Icon } from '../../../ui/icon';
@@ -13,6 +13,8 @@ import { useFontScale } from '../../../ui/use-font-scale';
 
 /** Below this width, stacked columns leave the row. */
 const FULL_TABLE_MIN_WIDTH = 560;
+/** Below this width, words would break, so the table scrolls sideways. */
+const COMPACT_TABLE_MIN_WIDTH = 270;
 
 type RowKind = 'header' | 'body' | 'total';
 
@@ -20,17 +22,19 @@ function CellContent({
   cell,
   column,
   rowKind,
+  isMuted,
 }: {
   cell: TableCell;
   column: TableColumn;
   rowKind: RowKind;
+  isMuted: boolean;
 }): ReactNode {
   const styles = useStyles();
   if (typeof cell === 'string') {
     return (
       <Text
         variant="caption"
-        color={rowKind === 'header' ? 'textMuted' : 'text'}
+        color={isMuted ? 'textMuted' : 'text'}
         style={[
           column.align ? { textAlign: column.align } : styles.paddedCell,
           (rowKind === 'total' || (rowKind === 'body' && column.isEmphasized)) && styles.emphasized,
@@ -56,6 +60,10 @@ function CellContent({
   );
 }
 
+function sumWidths(columns: readonly TableColumn[]): number {
+  return columns.reduce((sum, { widthPercent }) => sum + widthPercent, 0);
+}
+
 interface RowViewProps {
   columns: readonly TableColumn[];
   cells: readonly TableCell[];
@@ -72,12 +80,19 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
     0,
     inlineColumns.findIndex(({ isEmphasized }) => isEmphasized),
   );
+  const leadingColumns = inlineColumns.slice(0, bodyIndex);
   const bodyColumns = inlineColumns.slice(bodyIndex);
+  // Stacked cells get at least two thirds of the row.
+  const minBodyWidth = stackedColumns.length > 0 ? 2 * sumWidths(leadingColumns) : 0;
 
   function renderContent(column: TableColumn): ReactNode {
     const index = columns.indexOf(column);
     const cell = cells[index];
-    return cell ? <CellContent key={index} cell={cell} column={column} rowKind={rowKind} /> : null;
+    const isMuted =
+      rowKind === 'header' || (stackedColumns.includes(column) && !column.isEmphasized);
+    return cell ? (
+      <CellContent key={index} cell={cell} column={column} rowKind={rowKind} isMuted={isMuted} />
+    ) : null;
   }
 
   function renderInlineCell(column: TableColumn): ReactNode {
@@ -92,8 +107,8 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
   const isStackedFirst = stackedColumns[0] === columns[0];
   return (
     <View style={[styles.inlineCells, styles.row, styles[rowKind]]}>
-      {inlineColumns.slice(0, bodyIndex).map(renderInlineCell)}
-      <View style={{ flex: bodyColumns.reduce((sum, { widthPercent }) => sum + widthPercent, 0) }}>
+      {leadingColumns.map(renderInlineCell)}
+      <View style={{ flex: Math.max(sumWidths(bodyColumns), minBodyWidth) }}>
         {isStackedFirst && stackedCells}
         <View style={styles.inlineCells}>{bodyColumns.map(renderInlineCell)}</View>
         {!isStackedFirst && stackedCells}
@@ -109,9 +124,11 @@ export function TableView({
   table: TableBlock;
   width: number;
 }): ReactNode {
-  const isCompact = width / useFontScale() < FULL_TABLE_MIN_WIDTH;
-  return (
-    <View>
+  const fontScale = useFontScale();
+  const isCompact = width < FULL_TABLE_MIN_WIDTH * fontScale;
+  const tableWidth = Math.max(width, COMPACT_TABLE_MIN_WIDTH * fontScale);
+  const table = (
+    <View style={{ width: tableWidth }}>
       <RowView
         columns={columns}
         cells={columns.map(({ label }) => label)}
@@ -128,6 +145,13 @@ export function TableView({
         />
       ))}
     </View>
+  );
+  return tableWidth > width ? (
+    <ScrollView horizontal tabIndex={0}>
+      {table}
+    </ScrollView>
+  ) : (
+    table
   );
 }
 

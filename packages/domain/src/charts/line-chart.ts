@@ -36,7 +36,7 @@ export interface LineChartGeometry extends ChartSize {
 }
 
 const CHARACTER_WIDTH_EM = 0.6;
-const TIME_TICK_SPACING_EM = 4.6;
+const TIME_TICK_SPACING_EM = 5.4;
 const PLOT_INSET = 10;
 const MIN_MARKER_SPACING = 10;
 

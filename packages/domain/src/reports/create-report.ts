@@ -1,5 +1,5 @@
 import type { Formatter } from '../formatting/formatter';
-import { formatCount, formatList, joinParts } from '../formatting/text';
+import { formatCount, formatList, joinParts, truncateText } from '../formatting/text';
 import type { PetRecords } from '../schemas/tables';
 import { paginateBlocks } from './layout/paginate';
 import { choosePaper } from './layout/paper';
@@ -33,10 +33,18 @@ export type ReportSection = keyof typeof SECTIONS;
 export const REPORT_SECTIONS = Object.keys(SECTIONS) as ReportSection[];
 
 /** Keeps the footer on one line, and a file name under 255 bytes. */
-const LONG_SUBJECT_PATTERN = /^(.{24}).{2,}$/u;
+const MAX_SUBJECT_LENGTH = 25;
 /** Characters that a file system or a file URI reserves. */
 // eslint-disable-next-line no-control-regex -- Control characters are among them.
 const RESERVED_CHARACTERS_PATTERN = /[\u0000-\u0020"#%*./:<>?[\\\]^`{|}]+/g;
+
+/** "Miso", "Miso and Pip" or "6 pets". */
+function formatSubject(pets: readonly PetRecords[]): string {
+  const names = formatList(pets.map(({ pet }) => pet.name));
+  return pets.length > 1 && names.length > MAX_SUBJECT_LENGTH
+    ? formatCount(pets.length, 'pet')
+    : truncateText(names, MAX_SUBJECT_LENGTH);
+}
 
 /** Puts a no-break space before AM and PM, so that no table cell wraps within a time. */
 function preventTimeBreaks(formatter: Formatter): Formatter {
@@ -64,11 +72,7 @@ export function createReport(
       ...createNotes('Nothing recorded', emptyText),
     ];
   });
-  const names = formatList(pets.map(({ pet }) => pet.name));
-  const subject = names.replace(
-    LONG_SUBJECT_PATTERN,
-    pets.length > 1 ? formatCount(pets.length, 'pet') : '$1…',
-  );
+  const subject = formatSubject(pets);
   const paper = choosePaper(formatter.options.locale);
   return {
     title: `${subject} – ${title}`,

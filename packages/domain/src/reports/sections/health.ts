@@ -2,7 +2,7 @@ import { getDatePart, isInRange } from '../../calendar/calendar-date';
 import { getLogDateTime } from '../../care/dose-logs';
 import { formatLogStatus } from '../../care/status-text';
 import { sumCosts } from '../../costs/cost-totals';
-import { getFirstLine } from '../../formatting/text';
+import { getFirstLine, truncateText } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
 import type { PetRecords } from '../../schemas/tables';
 import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
@@ -31,7 +31,7 @@ const DOSE_COLUMNS: TableColumn[] = [
 ];
 
 /** A title repeats on every dose, so a long one is cut. The entry's own row has it in full. */
-const LONG_TITLE_PATTERN = /^(.{70}).{2,}$/u;
+const MAX_TITLE_LENGTH = 70;
 
 /** Lists every entry that runs during the range. Its cost counts only if it also starts there. */
 export function createHealthBlocks(
@@ -50,7 +50,7 @@ export function createHealthBlocks(
   const titlesByEntryId = new Map(
     healthEntries.map(({ id, typeId, details }) => {
       const title = formatTreatment({ typeId, details: getFirstLine(details) }, lookupIndex);
-      return [id, title.replace(LONG_TITLE_PATTERN, '$1…')];
+      return [id, truncateText(title, MAX_TITLE_LENGTH)];
     }),
   );
   const doseItems = listRowsInRange(healthLogs, range, getLogDateTime).flatMap((log) => {

@@ -15,6 +15,8 @@ import { useFontScale } from '../../../ui/use-font-scale';
 const FULL_TABLE_MIN_WIDTH = 560;
 /** Below this width, words would break, so the table scrolls sideways. */
 const COMPACT_TABLE_MIN_WIDTH = 270;
+/** Less than the width of a captured page, whose image would clip a table that scrolls. */
+const MAX_SCROLL_WIDTH = 700;
 
 type RowKind = 'header' | 'body' | 'total';
 
@@ -126,7 +128,10 @@ export function TableView({
 }): ReactNode {
   const fontScale = useFontScale();
   const isCompact = width < FULL_TABLE_MIN_WIDTH * fontScale;
-  const tableWidth = Math.max(width, COMPACT_TABLE_MIN_WIDTH * fontScale);
+  const tableWidth = Math.max(
+    width,
+    Math.min(COMPACT_TABLE_MIN_WIDTH * fontScale, MAX_SCROLL_WIDTH),
+  );
   const table = (
     <View style={{ width: tableWidth }}>
       <RowView

@@ -52,8 +52,10 @@ export function startPhotoCleanup(): AppThunk {
     dispatch(
       addAppListener({
         actionCreator: storeLoaded,
-        effect: () =>
-          dispatch(removeUnusedFiles(listStoredRows(getState(), 'photos').map(({ row }) => row))),
+        effect: () => {
+          const tombstones = listStoredRows(getState(), 'photos').filter(({ row }) => row.deleted);
+          return dispatch(removeUnusedFiles(tombstones.map(({ row }) => row)));
+        },
       }),
     );
     dispatch(

@@ -23,7 +23,7 @@ export function BackupScreen(): ReactNode {
   const lastBackupText = useInstantText(useAppSelector(selectSettings).lastBackupAt);
   return (
     <Screen>
-      <BackHeader title="Backup and restore" onBack={goBack} />
+      <BackHeader title="Backup & Restore" onBack={goBack} />
       <ScrollContent>
         <SectionHeading title="Back up" />
         <Card>

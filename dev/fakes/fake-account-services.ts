@@ -34,9 +34,9 @@ function createFakeNetworkMonitor(): FakeNetworkMonitor {
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
   return {
-    read: () => Promise.resolve(storedToken),
-    write: (token) => Promise.resolve(void (storedToken = token)),
-    clear: () => Promise.resolve(void (storedToken = null)),
+    readToken: () => Promise.resolve(storedToken),
+    writeToken: (token) => Promise.resolve(void (storedToken = token)),
+    clearToken: () => Promise.resolve(void (storedToken = null)),
   };
 }
 

@@ -27,7 +27,7 @@ export function createPickedFile(
       isReleased
         ? Promise.reject(new Error(`${name} was read after its release`))
         : Promise.resolve(new Uint8Array(bytes.subarray(offset, offset + byteCount))),
-    release: () => void (isReleased = true),
+    releaseCopy: () => void (isReleased = true),
   };
 }
 

@@ -24,7 +24,7 @@ export function createFakePhotoPicker(): FakePhotoPicker {
           uri: toDataUri(bytes),
           fileName: `IMG_${index + 1}.jpg`,
           takenAtMs: null,
-          release: () => undefined,
+          releaseCopy: () => undefined,
         })),
       );
     },

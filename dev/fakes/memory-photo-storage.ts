@@ -32,12 +32,12 @@ export function createMemoryPhotoStorage(): MemoryPhotoStorage {
       return Promise.resolve();
     },
     readBytes: (photoId) => Promise.resolve(files.get(photoId) ?? null),
-    open(photoId) {
+    openPhoto(photoId) {
       const bytes = files.get(photoId);
-      return Promise.resolve(bytes ? { uri: toDataUri(bytes), release: () => undefined } : null);
+      return Promise.resolve(bytes ? { uri: toDataUri(bytes), releaseUri: () => undefined } : null);
     },
     listIds: () => Promise.resolve([...files.keys()]),
-    remove(photoId) {
+    removePhoto(photoId) {
       files.delete(photoId);
       return Promise.resolve();
     },

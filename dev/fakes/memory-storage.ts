@@ -10,9 +10,9 @@ export function createMemoryStorage(
   const entries = new Map(initialEntries);
   return {
     entries,
-    open: () => Promise.resolve(),
-    readAll: () => Promise.resolve(new Map(entries)),
-    write(key, value) {
+    openStorage: () => Promise.resolve(),
+    readEntries: () => Promise.resolve(new Map(entries)),
+    writeEntry(key, value) {
       entries.set(key, value);
       return Promise.resolve();
     },

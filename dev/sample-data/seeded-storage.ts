@@ -10,5 +10,5 @@ export function createSeededStorage(rows: readonly TableRow[]): MemoryStorage {
   const storage = createMemoryStorage();
   const store = createStore(createFakeServices({ storage }));
   const seeding = store.dispatch(enqueueWrite(({ writeRows }) => writeRows(rows)));
-  return { ...storage, open: () => seeding };
+  return { ...storage, openStorage: () => seeding };
 }

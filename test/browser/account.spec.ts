@@ -46,7 +46,7 @@ async function openPopup(page, buttonName) {
   return popup;
 }
 
-async function syncNow(page) {
+async function pressSyncNow(page) {
   const pull = page.waitForResponse(/\/sync\/pull/);
   await pressControl(page, 'Sync now');
   await pull;
@@ -92,9 +92,9 @@ test('acceptance check 11: a fifth pet reaches a second device, and stays after 
     await expectText(pageA, 'Remove photo');
     await saveEditor(pageA);
     await pageA.goto('/settings/account');
-    await syncNow(pageA);
+    await pressSyncNow(pageA);
 
-    await syncNow(pageB);
+    await pressSyncNow(pageB);
     await pressControl(pageB, 'Back');
     const photo = pageB.getByRole('button', { name: /Juniper/ }).locator('img');
     await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);

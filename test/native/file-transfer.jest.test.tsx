@@ -90,7 +90,7 @@ it('moves a household to another phone through the share sheet and the picker', 
   expect(selectPets(target.store.getState())).toEqual([]);
 
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  jest.spyOn(target.services.storage, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(target.services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
   await pressControl('Restore');
   expect(screen.getByText(/Couldn’t finish restoring/)).toBeVisible();
   await pressControl('Restore');

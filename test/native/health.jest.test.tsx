@@ -64,7 +64,7 @@ it('keeps the note of a skipped dose when the sheet is closed and when the write
   await enterText('Note', 'Not eating');
   await pressControl('Close');
   await pressControl('Keep editing');
-  jest.spyOn(services.storage, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
   await pressControl('Save dose');
   expect(screen.getByText(/Couldn’t save/)).toBeVisible();
 

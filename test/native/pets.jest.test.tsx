@@ -78,7 +78,7 @@ it('stores a dropped card, and puts it back if the write fails', async () => {
   }
 
   await dropAtTop(pets.pip);
-  jest.spyOn(services.storage, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
   await dropAtTop(pets.clover);
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(listCardNames()).toEqual(['Pip', 'Miso', 'Biscuit', 'Clover']);
@@ -86,7 +86,7 @@ it('stores a dropped card, and puts it back if the write fails', async () => {
 
 it('reports an unreadable shard above the pets', async () => {
   const storage = createSeededStorage(rows);
-  await storage.open();
+  await storage.openStorage();
   storage.entries.set(
     [...storage.entries.keys()].find((key) => key.includes('events')),
     '{"rows":[',

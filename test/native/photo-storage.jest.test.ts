@@ -16,7 +16,7 @@ const CAMERA_IMAGE = { width: 3024, height: 4032, format: 'heic', gps: [51.5, -0
 const storage = createPhotoStorage();
 
 async function readStoredImage(size) {
-  return readImageFile((await storage.open('a', size)).uri);
+  return readImageFile((await storage.openPhoto('a', size)).uri);
 }
 
 function encodeImage(image) {
@@ -52,7 +52,7 @@ it("loads photos after the document directory's path changes", async () => {
   moveDocumentDirectory();
 
   expect(await storage.listIds()).toEqual(['a']);
-  expect((await storage.open('a', 'full')).uri).toContain('updated-container');
+  expect((await storage.openPhoto('a', 'full')).uri).toContain('updated-container');
   expect(await readStoredImage('thumbnail')).toMatchObject({ width: 400 });
 });
 
@@ -91,10 +91,10 @@ it('rejects a file that is no image', async () => {
 
 it('removes both files, and reports a removed photo as absent', async () => {
   await storage.importImage('a', writeImageFile(CAMERA_IMAGE));
-  await storage.remove('a');
-  await storage.remove('a');
+  await storage.removePhoto('a');
+  await storage.removePhoto('a');
 
   expect(listFilePaths(Paths.document)).toEqual([]);
-  expect(await storage.open('a', 'thumbnail')).toBeNull();
+  expect(await storage.openPhoto('a', 'thumbnail')).toBeNull();
   expect(await storage.readBytes('a')).toBeNull();
 });

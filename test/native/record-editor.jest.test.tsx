@@ -32,12 +32,12 @@ async function openPetWithEvent() {
 
 /** Delays the next write until the returned function is called. */
 function blockNextWrite({ storage }) {
-  const { write } = storage;
+  const { writeEntry } = storage;
   let unblock;
   const unblocked = new Promise((resolve) => (unblock = resolve));
   jest
-    .spyOn(storage, 'write')
-    .mockImplementationOnce((...entry) => unblocked.then(() => write(...entry)));
+    .spyOn(storage, 'writeEntry')
+    .mockImplementationOnce((...entry) => unblocked.then(() => writeEntry(...entry)));
   return async () => {
     unblock();
     await advanceTimers();
@@ -68,7 +68,7 @@ it('keeps the input after a failed write, and saves one row on retry', async () 
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { services, listEvents } = await openNewEvent();
   await enterText('Details', 'Summer clip');
-  jest.spyOn(services.storage, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
 
   await pressControl('Save');
   expect(screen.getByText(/Couldn’t save/)).toBeVisible();

@@ -4,7 +4,7 @@ import { createHttpServices } from '../../apps/mobile/src/platform/http/http-ser
 import { signIn } from '../../apps/mobile/src/store/account/sign-in';
 import { selectPendingCount } from '../../apps/mobile/src/store/sync/pending-rows';
 import { cancelSync } from '../../apps/mobile/src/store/sync/sync-runtime';
-import { syncNow } from '../../apps/mobile/src/store/sync/sync-scheduler';
+import { forceSync } from '../../apps/mobile/src/store/sync/sync-scheduler';
 import { selectSyncStatus } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { listStoredRows, selectRow } from '../../apps/mobile/src/store/tables/row-selectors';
 import { createFakeAccountServices } from '../../dev/fakes/fake-account-services';
@@ -81,7 +81,7 @@ export async function startDevice(server, options = {}) {
     },
     /** Runs one cycle and resolves to its failure, or `null`. */
     async trySync() {
-      await device.dispatch(syncNow());
+      await device.dispatch(forceSync());
       return device.getState().sync.failure;
     },
     async sync() {

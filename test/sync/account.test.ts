@@ -68,10 +68,10 @@ it('stays signed out after a wrong code', async () => {
 
 it('signs out after a 401, keeps the queue, and sends it after the next sign-in', async () => {
   const { user, device } = await startWithPendingEdit();
-  await device.services.api.revokeToken(await device.services.tokenStorage.read());
+  await device.services.api.revokeToken(await device.services.tokenStorage.readToken());
   await device.trySync();
   expect(getAccount(device)).toMatchObject({ session: null, expiredEmail: user.email });
-  expect(await device.services.tokenStorage.read()).toBeNull();
+  expect(await device.services.tokenStorage.readToken()).toBeNull();
   expectPendingEdit(device);
 
   await device.signIn(user.email, () => expect.unreachable('The account is unchanged'));
@@ -139,7 +139,7 @@ it.each([
 
 it('aborts a running cycle at sign-out, and revokes the token', async () => {
   const { device } = await startWithPendingEdit();
-  const token = await device.services.tokenStorage.read();
+  const token = await device.services.tokenStorage.readToken();
   device.interceptRequests('GET /sync/pull', async (...request) => {
     await device.dispatch(signOut());
     return waitForAbort(...request);

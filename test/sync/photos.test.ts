@@ -169,7 +169,7 @@ it('asks before an account change, then copies rows and local files', async () =
     missingPhotoCount: 1,
   });
   expect(deviceA.services.storage.entries).toEqual(storedEntries);
-  expect(await deviceA.services.tokenStorage.read()).toBeNull();
+  expect(await deviceA.services.tokenStorage.readToken()).toBeNull();
 
   await deviceA.signIn(otherUser.email);
   const otherDevice = await addDevice(otherUser);

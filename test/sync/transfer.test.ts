@@ -16,11 +16,11 @@ function buildEvents(eventCount, fields) {
 
 /** Rejects the writes for which `shouldFail(key, index)` holds, until the spy is restored. */
 function failWrites({ services: { storage } }, shouldFail) {
-  const { write } = storage;
+  const { writeEntry } = storage;
   let writeCount = 0;
-  return vi.spyOn(storage, 'write').mockImplementation(async (key, value) => {
+  return vi.spyOn(storage, 'writeEntry').mockImplementation(async (key, value) => {
     if (shouldFail(key, writeCount++)) throw new Error('Interrupted');
-    await write(key, value);
+    await writeEntry(key, value);
   });
 }
 
@@ -54,9 +54,11 @@ it('splits a push that exceeds the byte limit', async () => {
 
 it('rewrites no shard when a pull returns only its own pushes', async () => {
   const { deviceA } = await startSyncedPair(buildEvents(50).rows);
-  const write = vi.spyOn(deviceA.services.storage, 'write');
+  const writeEntry = vi.spyOn(deviceA.services.storage, 'writeEntry');
   await deviceA.sync();
-  expect(new Set(write.mock.calls.map(([key]) => key))).toEqual(new Set(['documents/account']));
+  expect(new Set(writeEntry.mock.calls.map(([key]) => key))).toEqual(
+    new Set(['documents/account']),
+  );
 });
 
 it.each([
@@ -83,9 +85,9 @@ it.each([
     entries.clear();
     for (const [key, value] of initialEntries) entries.set(key, value);
     await deviceB.restart();
-    const write = failWrites(deviceB, (_key, index) => shouldFail(index, failingIndex));
+    const writeEntry = failWrites(deviceB, (_key, index) => shouldFail(index, failingIndex));
     failure = await deviceB.trySync();
-    write.mockRestore();
+    writeEntry.mockRestore();
 
     await deviceB.restart();
     await deviceB.trySync();
@@ -101,9 +103,9 @@ it.each([
 it('completes an interrupted cascade after the tombstone of its pet was acknowledged', async () => {
   const { rows, pet, events } = buildEvents(1);
   const { deviceA } = await startSyncedPair(rows);
-  const write = failWrites(deviceA, (key) => key.startsWith('rows/events/'));
+  const writeEntry = failWrites(deviceA, (key) => key.startsWith('rows/events/'));
   await deviceA.dispatch(deletePet(pet.id));
-  write.mockRestore();
+  writeEntry.mockRestore();
   await deviceA.sync();
   await deviceA.restart();
   expect(deviceA.getRowsById()[events[0].id].deleted).toBe(true);

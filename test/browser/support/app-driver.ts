@@ -14,7 +14,7 @@ export async function openApp(page, { path = '/', rows, settings, time = `${NOW}
   if (time !== null) await page.clock.install({ time });
   if (rows || settings) {
     const storage = createSeededStorage(rows ?? []);
-    await storage.open();
+    await storage.openStorage();
     if (settings) storage.entries.set('documents/settings', JSON.stringify(settings));
     await seedStorage(page, storage.entries);
   }

@@ -9,7 +9,7 @@ import type { Task } from './use-task';
 
 /** The progress or the error of `task`, if it has either. */
 export function TaskStatus({
-  task: { progress, errorMessage, cancel },
+  task: { progress, errorMessage, cancelRun },
 }: {
   task: Task;
 }): ReactNode {
@@ -20,7 +20,7 @@ export function TaskStatus({
       <View style={layoutStyles.fill}>
         <ProgressBar {...progress} />
       </View>
-      {cancel && <Button variant="text" label="Cancel" onPress={cancel} />}
+      {cancelRun && <Button variant="text" label="Cancel" onPress={cancelRun} />}
     </HStack>
   );
 }

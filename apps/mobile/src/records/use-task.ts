@@ -14,8 +14,8 @@ interface TaskState {
 
 export interface Task extends TaskState {
   /** Replaces a cancellable run that is in progress. During any other run it does nothing. */
-  start: (work: (checkpoint: Checkpoint) => Promise<void>) => void;
-  cancel?: () => void;
+  startRun: (work: (checkpoint: Checkpoint) => Promise<void>) => void;
+  cancelRun?: () => void;
 }
 
 interface TaskOptions {
@@ -53,7 +53,7 @@ export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
     if (errorMessage && !isMountedRef.current) showToast({ message: errorMessage });
   }
 
-  const start: Task['start'] = (work) => {
+  const startRun: Task['startRun'] = (work) => {
     if (controllerRef.current && !isCancellable) return;
     controllerRef.current?.abort();
     const { signal } = (controllerRef.current = new AbortController());
@@ -64,5 +64,5 @@ export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
     );
   };
 
-  return { ...state, start, cancel: isCancellable ? () => endRun() : undefined };
+  return { ...state, startRun, cancelRun: isCancellable ? () => endRun() : undefined };
 }

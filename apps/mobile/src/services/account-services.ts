@@ -3,9 +3,9 @@ import type { Billing } from './billing';
 
 /** Holds the session token apart from the records, so that no backup contains it. */
 export interface TokenStorage {
-  read: () => Promise<string | null>;
-  write: (token: string) => Promise<void>;
-  clear: () => Promise<void>;
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  clearToken: () => Promise<void>;
 }
 
 export interface NetworkMonitor {

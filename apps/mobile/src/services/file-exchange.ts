@@ -4,7 +4,7 @@ export interface PickedFile {
   /** Returns fewer than `byteCount` bytes only at the end of the file. */
   readRange: (offset: number, byteCount: number) => Promise<Uint8Array<ArrayBuffer>>;
   /** Frees the temporary copy. The file cannot be read afterwards. */
-  release: () => void;
+  releaseCopy: () => void;
 }
 
 export interface OutputFile {

@@ -4,8 +4,8 @@ export interface KeyValueStorage {
    * Resolves once this process is the only writer. Calls `onBlocked` if another process, such as a
    * second browser tab, holds the storage.
    */
-  open: (onBlocked: () => void) => Promise<void>;
+  openStorage: (onBlocked: () => void) => Promise<void>;
   /** Every entry. The value is `null` for a key that exists but cannot be read. */
-  readAll: () => Promise<Map<string, string | null>>;
-  write: (key: string, value: string) => Promise<void>;
+  readEntries: () => Promise<Map<string, string | null>>;
+  writeEntry: (key: string, value: string) => Promise<void>;
 }

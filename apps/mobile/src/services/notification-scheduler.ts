@@ -26,13 +26,13 @@ export interface NotificationScheduler {
   getPermission: () => Promise<NotificationPermission>;
   /** Resolves when the user has answered, which in a browser may be never. */
   requestPermission: () => Promise<void>;
-  listScheduled: () => Promise<PlannedNotification[]>;
+  listScheduledNotifications: () => Promise<PlannedNotification[]>;
   /** Replaces a pending notification that has the same identifier. */
-  schedule: (notification: PlannedNotification) => Promise<void>;
-  cancel: (identifier: string) => Promise<void>;
-  display: (notification: ImmediateNotification) => Promise<void>;
+  scheduleNotification: (notification: PlannedNotification) => Promise<void>;
+  cancelNotification: (identifier: string) => Promise<void>;
+  displayNotification: (notification: ImmediateNotification) => Promise<void>;
   /** Removes matching notifications that are already on display. */
-  dismissDisplayed: (predicate: (data: ReminderData) => boolean) => Promise<void>;
+  dismissNotifications: (predicate: (data: ReminderData) => boolean) => Promise<void>;
   /** Also reports the event that launched the app, once. Returns a function that unsubscribes. */
   addListener: (listener: (event: NotificationEvent) => void) => () => void;
   /** Absent in a browser. */

@@ -1,11 +1,11 @@
 export type PhotoSource = 'camera' | 'library';
 
 export interface PickedImage {
-  /** A temporary copy, readable until `release` is called. */
+  /** A temporary copy, readable until `releaseCopy` is called. */
   uri: string;
   fileName: string | null;
   takenAtMs: number | null;
-  release: () => void;
+  releaseCopy: () => void;
 }
 
 export interface PickRequest {

@@ -1,9 +1,9 @@
 export type PhotoSize = 'full' | 'thumbnail';
 
 export interface PhotoHandle {
-  /** Displayable until `release` is called. Never stored: it changes between launches. */
+  /** Displayable until `releaseUri` is called. Never stored: it changes between launches. */
   uri: string;
-  release: () => void;
+  releaseUri: () => void;
 }
 
 /** The source of `importImage` is no image, is damaged, or has a format that the platform lacks. */
@@ -18,7 +18,7 @@ export interface PhotoStorage {
   /** The full-size file, or `null` if it is not on this device. */
   readBytes: (photoId: string) => Promise<Uint8Array<ArrayBuffer> | null>;
   /** `null` if the photo is not on this device. */
-  open: (photoId: string, size: PhotoSize) => Promise<PhotoHandle | null>;
+  openPhoto: (photoId: string, size: PhotoSize) => Promise<PhotoHandle | null>;
   listIds: () => Promise<string[]>;
-  remove: (photoId: string) => Promise<void>;
+  removePhoto: (photoId: string) => Promise<void>;
 }

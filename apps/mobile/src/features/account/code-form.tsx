@@ -53,7 +53,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
     });
   }
 
-  const { control, formState, reset, setError, submit, submitError } = useValidatedForm({
+  const { control, formState, reset, setError, submitForm, submitError } = useValidatedForm({
     schema: codeFormSchema,
     initialValues: { code: '' },
     async onSubmit({ code }): Promise<void> {
@@ -90,10 +90,10 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label="Sign in" isBusy={formState.isSubmitting} onPress={submit} />
+      <Button label="Sign in" isBusy={formState.isSubmitting} onPress={submitForm} />
       <VStack>
         <Button
           variant="text"

@@ -16,7 +16,7 @@ interface EmailFormProps {
 
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
   const { api } = useServices();
-  const { control, formState, setError, submit, submitError } = useValidatedForm({
+  const { control, formState, setError, submitForm, submitError } = useValidatedForm({
     schema: codeRequestSchema,
     initialValues: { email: initialEmail },
     async onSubmit({ email }): Promise<void> {
@@ -42,10 +42,10 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label="Send code" isBusy={formState.isSubmitting} onPress={submit} />
+      <Button label="Send code" isBusy={formState.isSubmitting} onPress={submitForm} />
     </>
   );
 }

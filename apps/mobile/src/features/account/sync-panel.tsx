@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
-import { syncNow } from '../../store/sync/sync-scheduler';
+import { forceSync } from '../../store/sync/sync-scheduler';
 import { selectCanSync } from '../../store/sync/sync-selectors';
 import type { SyncFailure, SyncProgress } from '../../store/sync/sync-slice';
 import { Banner } from '../../ui/banner';
@@ -75,7 +75,7 @@ export function SyncPanel(): ReactNode {
           icon={RefreshCw}
           label="Sync now"
           isBusy={isRunning}
-          onPress={() => void dispatch(syncNow())}
+          onPress={() => void dispatch(forceSync())}
         />
       )}
       {isRunning && progress && <ProgressView {...progress} />}

@@ -41,7 +41,7 @@ export function BackupButton(): ReactNode {
 
   function startBackup(): void {
     setWarnings([]);
-    task.start(async (checkpoint) => {
+    task.startRun(async (checkpoint) => {
       const omissions = await dispatch(createBackup(checkpoint));
       setWarnings(listWarnings(omissions, unreadableKeys.length > 0));
       showToast({ message: 'Backup made. Keep the file somewhere other than this device.' });

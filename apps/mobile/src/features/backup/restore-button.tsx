@@ -20,13 +20,13 @@ export function RestoreButton(): ReactNode {
   });
 
   function chooseFile(): void {
-    task.start(async (checkpoint) => {
+    task.startRun(async (checkpoint) => {
       const file = await files.pickFile();
       if (!file) return;
       try {
         setSelection({ file, backup: await openBackup(file, checkpoint) });
       } catch (error) {
-        file.release();
+        file.releaseCopy();
         throw error;
       }
     });
@@ -34,7 +34,7 @@ export function RestoreButton(): ReactNode {
 
   function closeSheet(): void {
     setSelection(undefined);
-    selection?.file.release();
+    selection?.file.releaseCopy();
   }
 
   return (

@@ -46,7 +46,7 @@ export function RestoreSheet({
   });
 
   function startRestore(): void {
-    task.start(async (checkpoint) => {
+    task.startRun(async (checkpoint) => {
       await dispatch(restoreBackup(backup, checkpoint));
       onClose();
       showToast({ message: 'Backup restored' });

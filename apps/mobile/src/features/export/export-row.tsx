@@ -22,7 +22,7 @@ export function ExportRow({ title, contents, command }: ExportRowProps): ReactNo
   const dispatch = useAppDispatch();
   const colors = useColors();
   const { foreground, background } = contents ? TONES.info : TONES.neutral;
-  const { start, isRunning, errorMessage } = useTask({
+  const { startRun, isRunning, errorMessage } = useTask({
     failureMessage: 'Couldn’t export. Check that this device has free storage, then try again.',
     isCancellable: false,
   });
@@ -44,7 +44,7 @@ export function ExportRow({ title, contents, command }: ExportRowProps): ReactNo
           )}
         </View>
       }
-      onPress={contents ? () => start(() => dispatch(command)) : undefined}
+      onPress={contents ? () => startRun(() => dispatch(command)) : undefined}
     />
   );
 }

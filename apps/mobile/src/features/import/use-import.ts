@@ -53,7 +53,7 @@ export function useImport(): ImportFlow {
     chooseFile() {
       if (saveTask.isRunning) return;
       setChoices(currentChoices);
-      previewTask.start(async (checkpoint) => {
+      previewTask.startRun(async (checkpoint) => {
         const file = await files.pickFile();
         if (!file) return;
         setResultText(undefined);
@@ -64,13 +64,13 @@ export function useImport(): ImportFlow {
       if (!preview || saveTask.isRunning) return;
       const nextChoices = { ...currentChoices, ...changes };
       setChoices(nextChoices);
-      previewTask.start(async (checkpoint) =>
+      previewTask.startRun(async (checkpoint) =>
         setPreview(await dispatch(previewImport(preview, nextChoices, checkpoint))),
       );
     },
     saveRows() {
       if (!preview) return;
-      saveTask.start(async (checkpoint) => {
+      saveTask.startRun(async (checkpoint) => {
         const addedCount = await dispatch(saveImport(preview, checkpoint));
         setResultText(`Imported ${formatRowCount(preview.parsed.table, addedCount, formatter)}`);
         setPreview(undefined);

@@ -66,7 +66,7 @@ export function PetEditor({ pet }: { pet?: Pet }): ReactNode {
   /** Goes through the form, so that what was typed before is saved too. */
   async function saveArchiveDate(archivedOn: CalendarDate | null): Promise<void> {
     if (await form.trigger()) form.setValue('archivedOn', archivedOn);
-    form.submit();
+    form.submitForm();
   }
 
   return (

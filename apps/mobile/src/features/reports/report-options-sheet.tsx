@@ -22,7 +22,7 @@ export function ReportOptionsSheet({
     <Sheet
       title="Report options"
       onClose={onClose}
-      footer={<Button label="Update preview" onPress={form.submit} />}
+      footer={<Button label="Update preview" onPress={form.submitForm} />}
     >
       <ReportFields form={form} />
     </Sheet>

@@ -25,7 +25,7 @@ function ReportsContent(): ReactNode {
   return (
     <ScrollContent gap="lg">
       <ReportFields form={form} />
-      <Button icon={FileText} label="Preview report" onPress={form.submit} />
+      <Button icon={FileText} label="Preview report" onPress={form.submitForm} />
       <CardRows>
         <ListRow
           leading={<Icon source={ChartBar} color="primary" />}

@@ -19,7 +19,7 @@ interface CurrencySheetProps {
 
 export function CurrencySheet({ currency, onClose }: CurrencySheetProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { control, submit, submitError } = useValidatedForm({
+  const { control, submitForm, submitError } = useValidatedForm({
     schema: currencyFormSchema,
     initialValues: { currency },
     onSubmit: (changes) => dispatch(updateSettings(changes)).then(onClose),
@@ -36,10 +36,10 @@ export function CurrencySheet({ currency, onClose }: CurrencySheetProps): ReactN
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label="Save" onPress={submit} />
+      <Button label="Save" onPress={submitForm} />
     </Sheet>
   );
 }

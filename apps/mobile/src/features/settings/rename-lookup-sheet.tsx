@@ -21,7 +21,7 @@ interface RenameLookupSheetProps {
 
 export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { control, submit, submitError } = useValidatedForm({
+  const { control, submitForm, submitError } = useValidatedForm({
     schema: labelFormSchema,
     initialValues: { label: item.label },
     onSubmit: ({ label }) => dispatch(renameLookupItem(item, label)).then(onClose),
@@ -39,7 +39,7 @@ export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): Re
         autoFocus
         enterKeyHint="done"
         // A merge cannot be undone, so it takes a press of its own button.
-        onSubmitEditing={isMerge ? undefined : submit}
+        onSubmitEditing={isMerge ? undefined : submitForm}
       />
       {isMerge && (
         <Banner
@@ -48,7 +48,7 @@ export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): Re
         />
       )}
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label={isMerge ? 'Combine' : 'Save'} onPress={submit} />
+      <Button label={isMerge ? 'Combine' : 'Save'} onPress={submitForm} />
     </Sheet>
   );
 }

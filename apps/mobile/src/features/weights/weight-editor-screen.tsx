@@ -12,7 +12,7 @@ const UNIT_OPTIONS = MASS_UNITS.map((unit) => ({ value: unit, label: unit }));
 export function WeightEditorScreen(): ReactNode {
   return (
     <RecordEditor recordForm={weightForm}>
-      {({ control, watch, submit }, savedRecord) => (
+      {({ control, watch, submitForm }, savedRecord) => (
         <>
           <TextField
             control={control}
@@ -21,7 +21,7 @@ export function WeightEditorScreen(): ReactNode {
             suffix={watch('unit')}
             inputMode="decimal"
             autoFocus={!savedRecord}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
           <SegmentedField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />
           <DateField control={control} name="date" label="Date" />

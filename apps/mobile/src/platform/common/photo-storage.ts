@@ -21,11 +21,14 @@ interface Dimensions {
 export interface DecodedImage extends Dimensions {
   /** Stores the image as a JPEG file, scaled to `dimensions`. */
   writeFile: (photoId: string, size: PhotoSize, dimensions: Dimensions) => Promise<void>;
-  release?: () => void;
+  releaseBitmap?: () => void;
 }
 
 /** A platform's files and image codec. No write may expose a partial file. */
-interface PhotoBackend extends Pick<PhotoStorage, 'writeBytes' | 'readBytes' | 'open' | 'listIds'> {
+interface PhotoBackend extends Pick<
+  PhotoStorage,
+  'writeBytes' | 'readBytes' | 'openPhoto' | 'listIds'
+> {
   decodeImage: (uri: string) => Promise<DecodedImage>;
   /** Succeeds if the file is absent. */
   removeFile: (photoId: string, size: PhotoSize) => Promise<void> | void;
@@ -55,7 +58,7 @@ export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
     try {
       for (const size of sizes) await image.writeFile(photoId, size, fitDimensions(image, size));
     } finally {
-      image.release?.();
+      image.releaseBitmap?.();
     }
   }
 
@@ -65,7 +68,7 @@ export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
   }
 
   async function createThumbnail(photoId: string): Promise<PhotoHandle | null> {
-    const fullSizeHandle = await backend.open(photoId, 'full');
+    const fullSizeHandle = await backend.openPhoto(photoId, 'full');
     if (!fullSizeHandle) return null;
     try {
       await writeSizes(photoId, fullSizeHandle.uri, ['thumbnail']);
@@ -74,8 +77,8 @@ export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
       console.warn(`Creating the thumbnail of photo ${photoId} failed`, error);
       return fullSizeHandle;
     }
-    fullSizeHandle.release();
-    return backend.open(photoId, 'thumbnail');
+    fullSizeHandle.releaseUri();
+    return backend.openPhoto(photoId, 'thumbnail');
   }
 
   return {
@@ -93,13 +96,15 @@ export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
         await backend.removeFile(photoId, 'thumbnail');
         await backend.writeBytes(photoId, jpegBytes);
       }),
-    async open(photoId, size) {
-      const handle = await backend.open(photoId, size);
+    async openPhoto(photoId, size) {
+      const handle = await backend.openPhoto(photoId, size);
       if (handle || size === 'full') return handle;
-      return enqueue(async () => (await backend.open(photoId, size)) ?? createThumbnail(photoId));
+      return enqueue(
+        async () => (await backend.openPhoto(photoId, size)) ?? createThumbnail(photoId),
+      );
     },
     readBytes: backend.readBytes,
     listIds: backend.listIds,
-    remove: (photoId) => enqueue(removeFiles, photoId),
+    removePhoto: (photoId) => enqueue(removeFiles, photoId),
   };
 }

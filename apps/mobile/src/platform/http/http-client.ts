@@ -68,7 +68,7 @@ export function createHttpClient({
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: HttpClientOptions): SendRequest {
   async function readStoredToken(): Promise<string> {
-    const token = await tokenStorage.read();
+    const token = await tokenStorage.readToken();
     // A phone restored from a system backup has the account's details without its token.
     if (token === null) throw new ApiError('No session token is stored', { status: 401 });
     return token;

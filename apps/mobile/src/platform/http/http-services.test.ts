@@ -6,7 +6,7 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 function createServices({ token = 'token', ...options }) {
-  const tokenStorage = { read: async () => token };
+  const tokenStorage = { readToken: async () => token };
   return createHttpServices({ baseUrl: 'https://api.test/', tokenStorage, ...options });
 }
 

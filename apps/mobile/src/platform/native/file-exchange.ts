@@ -44,7 +44,7 @@ export function createFileExchange(): FileExchange {
         byteCount: file.size,
         readRange: (offset, byteCount) =>
           new Promise((resolve) => resolve(readRange(file, offset, byteCount))),
-        release: () => deleteFileIfPresent(file),
+        releaseCopy: () => deleteFileIfPresent(file),
       };
     },
     async shareFile({ name, mimeType }, writeContent) {

@@ -13,8 +13,8 @@ const IOS_MIN_VALUE_LENGTH = 1025;
 export function createKeyValueStorage(): KeyValueStorage {
   return {
     // A phone runs one process per app, so there is no other writer to wait for.
-    open: () => Promise.resolve(),
-    async readAll() {
+    openStorage: () => Promise.resolve(),
+    async readEntries() {
       const keys = await AsyncStorage.getAllKeys();
       // One unreadable value fails the whole batch; reading each key on its own isolates it.
       const entries = await AsyncStorage.multiGet(keys).catch(() =>
@@ -26,7 +26,7 @@ export function createKeyValueStorage(): KeyValueStorage {
       );
       return new Map(entries);
     },
-    write: (key, value) =>
+    writeEntry: (key, value) =>
       AsyncStorage.setItem(key, Platform.OS === 'ios' ? value.padEnd(IOS_MIN_VALUE_LENGTH) : value),
   };
 }

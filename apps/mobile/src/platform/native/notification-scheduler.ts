@@ -88,21 +88,21 @@ export function createNotificationScheduler(): NotificationScheduler {
       await ensureRegistered();
       await Notifications.requestPermissionsAsync();
     },
-    listScheduled: async () =>
+    listScheduledNotifications: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(fromRequest),
-    async schedule(notification) {
+    async scheduleNotification(notification) {
       await ensureRegistered();
       await Notifications.scheduleNotificationAsync(toRequest(notification));
     },
-    cancel: Notifications.cancelScheduledNotificationAsync,
-    async display(notification) {
+    cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    async displayNotification(notification) {
       await ensureRegistered();
       await Notifications.scheduleNotificationAsync({
         ...toRequest({ ...notification, triggerMs: Date.now() }),
         trigger: { channelId: CHANNEL_ID },
       });
     },
-    async dismissDisplayed(predicate) {
+    async dismissNotifications(predicate) {
       for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
         const { identifier, data } = fromRequest(request);
         if (data && predicate(data)) await Notifications.dismissNotificationAsync(identifier);

@@ -34,7 +34,7 @@ function toPickedImage({ uri, fileName, exif }: ImagePickerAsset): PickedImage {
     uri,
     fileName: fileName ?? null,
     takenAtMs: parseExifTime(exif?.DateTimeOriginal),
-    release: () => deleteFileIfPresent(new File(uri)),
+    releaseCopy: () => deleteFileIfPresent(new File(uri)),
   };
 }
 

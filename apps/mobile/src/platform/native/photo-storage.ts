@@ -50,7 +50,7 @@ async function decodeImage(uri: string): Promise<DecodedImage> {
         .finally(() => scaledImage.release());
       await commitFile(result.uri, photoId, size);
     },
-    release: () => image.release(),
+    releaseBitmap: () => image.release(),
   };
 }
 
@@ -67,7 +67,7 @@ export function createPhotoStorage(): PhotoStorage {
       const file = getFile(photoId, 'full');
       return file.exists ? await file.bytes() : null;
     },
-    open(photoId, size) {
+    openPhoto(photoId, size) {
       const { exists, uri } = getFile(photoId, size);
       return Promise.resolve(exists ? { uri, release: () => undefined } : null);
     },

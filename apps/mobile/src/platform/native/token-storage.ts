@@ -15,12 +15,12 @@ export function createTokenStorage(): TokenStorage {
   // Every request needs the token, and each read of the secure store decrypts it.
   let cachedToken: string | null = null;
   return {
-    read: async () => (cachedToken ??= await getItemAsync(TOKEN_KEY, OPTIONS)),
-    async write(token) {
+    readToken: async () => (cachedToken ??= await getItemAsync(TOKEN_KEY, OPTIONS)),
+    async writeToken(token) {
       await setItemAsync(TOKEN_KEY, token, OPTIONS);
       cachedToken = token;
     },
-    async clear() {
+    async clearToken() {
       await deleteItemAsync(TOKEN_KEY, OPTIONS);
       cachedToken = null;
     },

@@ -13,9 +13,9 @@ const TOKEN_KEY = 'token';
 function createTokenStorage(): TokenStorage {
   const objectStore = createStore('pet-records-session', 'entries');
   return {
-    read: async () => (await get<string>(TOKEN_KEY, objectStore)) ?? null,
-    write: (token) => set(TOKEN_KEY, token, objectStore),
-    clear: () => del(TOKEN_KEY, objectStore),
+    readToken: async () => (await get<string>(TOKEN_KEY, objectStore)) ?? null,
+    writeToken: (token) => set(TOKEN_KEY, token, objectStore),
+    clearToken: () => del(TOKEN_KEY, objectStore),
   };
 }
 

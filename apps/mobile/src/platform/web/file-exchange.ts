@@ -24,7 +24,7 @@ export function createFileExchange(): FileExchange {
         byteCount: file.size,
         readRange: async (offset, byteCount) =>
           new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
-        release: () => URL.revokeObjectURL(asset.uri),
+        releaseCopy: () => URL.revokeObjectURL(asset.uri),
       };
     },
     async shareFile({ name, mimeType }, writeContent) {

@@ -25,12 +25,12 @@ export function createKeyValueStorage(): KeyValueStorage {
   const objectStore = createStore(DATABASE_NAME, 'entries');
   let lockRequest: Promise<void> | undefined;
   return {
-    async open(onBlocked) {
+    async openStorage(onBlocked) {
       await (lockRequest ??= acquireLock(onBlocked));
       // Not awaited: a browser may ask the user, and the app works with either answer.
       void navigator.storage.persist();
     },
-    readAll: async () => new Map(await entries<string, string>(objectStore)),
-    write: (key, value) => set(key, value, objectStore),
+    readEntries: async () => new Map(await entries<string, string>(objectStore)),
+    writeEntry: (key, value) => set(key, value, objectStore),
   };
 }

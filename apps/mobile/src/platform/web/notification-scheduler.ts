@@ -80,22 +80,22 @@ export function createNotificationScheduler(): NotificationScheduler {
       // Without a user gesture, browsers refuse the prompt or count it against the site.
       if (navigator.userActivation.isActive) await Notification.requestPermission();
     },
-    listScheduled: () => Promise.resolve([...pending.values()]),
-    schedule(notification) {
+    listScheduledNotifications: () => Promise.resolve([...pending.values()]),
+    scheduleNotification(notification) {
       pending.set(notification.identifier, notification);
       restartTimer();
       return Promise.resolve();
     },
-    cancel(identifier) {
+    cancelNotification(identifier) {
       pending.delete(identifier);
       restartTimer();
       return Promise.resolve();
     },
-    display(notification) {
+    displayNotification(notification) {
       displayNotification(notification);
       return Promise.resolve();
     },
-    dismissDisplayed(predicate) {
+    dismissNotifications(predicate) {
       for (const [displayed, data] of displayedReminders) if (predicate(data)) displayed.close();
       return Promise.resolve();
     },

@@ -6,7 +6,7 @@ function toPickedImage(file: File): PickedImage {
     uri,
     fileName: file.name,
     takenAtMs: file.lastModified,
-    release: () => URL.revokeObjectURL(uri),
+    releaseCopy: () => URL.revokeObjectURL(uri),
   };
 }
 

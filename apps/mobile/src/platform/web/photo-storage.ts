@@ -55,11 +55,11 @@ export function createPhotoStorage(): PhotoStorage {
       const blob = await readBlob(photoId, 'full');
       return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
     },
-    async open(photoId, size) {
+    async openPhoto(photoId, size) {
       const blob = await readBlob(photoId, size);
       if (!blob) return null;
       const uri = URL.createObjectURL(blob);
-      return { uri, release: () => URL.revokeObjectURL(uri) };
+      return { uri, releaseUri: () => URL.revokeObjectURL(uri) };
     },
     async listIds() {
       const fileKeys = await keys<[PhotoSize, string]>(objectStore);

@@ -43,7 +43,7 @@ export function DoseSheet({ reference, dose, onClose }: DoseSheetProps): ReactNo
   const {
     control,
     formState: { isDirty },
-    submit,
+    submitForm,
     submitError,
   } = useValidatedForm({
     schema: createDoseSchema(time.today, locale),
@@ -77,7 +77,7 @@ export function DoseSheet({ reference, dose, onClose }: DoseSheetProps): ReactNo
       {submitError !== null && <Banner tone="error" message={submitError} />}
       <FieldRow>
         {dose.log && <Button variant="tonal" label="Unmark" onPress={unmarkDose} />}
-        <Button label="Save dose" onPress={submit} />
+        <Button label="Save dose" onPress={submitForm} />
       </FieldRow>
     </>
   );

@@ -22,7 +22,7 @@ interface EditorLayoutProps<Values extends FieldValues, Fields> {
 export function EditorLayout<Values extends FieldValues, Fields>({
   title,
   subtitle,
-  form: { formState, submit, submitError },
+  form: { formState, submitForm, submitError },
   children,
 }: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
   // An invalid field can be scrolled out of view, so the fixed header reports it too.
@@ -52,7 +52,7 @@ export function EditorLayout<Values extends FieldValues, Fields>({
         <HStack gap="sm">
           <Button variant="text" label="Cancel" onPress={goBack} />
           <VStack style={layoutStyles.fill}>{!isStacked && heading}</VStack>
-          <Button label="Save" isDisabled={formState.isSubmitting} onPress={submit} />
+          <Button label="Save" isDisabled={formState.isSubmitting} onPress={submitForm} />
         </HStack>
         {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       </VStack>

@@ -21,7 +21,7 @@ export interface ValidatedForm<Values extends FieldValues, Output> extends UseFo
   Output
 > {
   /** Validates, then calls `onSubmit`. Ignored while an earlier call is running. */
-  submit: () => void;
+  submitForm: () => void;
   /** Set if `onSubmit` rejected. The input is kept. */
   submitError: string | null;
 }
@@ -53,5 +53,5 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     }
   }
 
-  return { ...form, submit: () => void submitOnce(), submitError };
+  return { ...form, submitForm: () => void submitOnce(), submitError };
 }

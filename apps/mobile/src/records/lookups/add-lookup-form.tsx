@@ -23,7 +23,7 @@ interface AddLookupFormProps {
 
 export function AddLookupForm({ kind, autoFocus, onAdded }: AddLookupFormProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { control, submit, submitError } = useValidatedForm({
+  const { control, submitForm, submitError } = useValidatedForm({
     schema: labelFormSchema,
     initialValues: { label: '' },
     onSubmit: async ({ label }) => onAdded(await dispatch(addLookupItem(kind, label)), label),
@@ -36,10 +36,15 @@ export function AddLookupForm({ kind, autoFocus, onAdded }: AddLookupFormProps):
         label={`New ${LOOKUP_NOUNS[kind]}`}
         autoFocus={autoFocus}
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button variant="tonal" icon={Plus} label={`Add ${LOOKUP_NOUNS[kind]}`} onPress={submit} />
+      <Button
+        variant="tonal"
+        icon={Plus}
+        label={`Add ${LOOKUP_NOUNS[kind]}`}
+        onPress={submitForm}
+      />
     </VStack>
   );
 }

@@ -45,7 +45,7 @@ export function PhotoSourceButtons({
   function acceptImages(images: PickedImage[]): void {
     if (images.length === 0) return;
     for (const image of images) pickedImages.add(image);
-    onPick(images.map(({ release, ...image }) => ({ ...image, id: generateId() })));
+    onPick(images.map(({ releaseCopy, ...image }) => ({ ...image, id: generateId() })));
   }
 
   async function pickImages(source: PhotoSource): Promise<void> {
@@ -67,7 +67,7 @@ export function PhotoSourceButtons({
       .takeInterruptedImages(screenPath)
       .then((images) => acceptInterruptedImages(images));
   }, [photoPicker, screenPath]);
-  useEffect(() => () => pickedImages.forEach((image) => image.release()), [pickedImages]);
+  useEffect(() => () => pickedImages.forEach((image) => image.releaseCopy()), [pickedImages]);
 
   return (
     <VStack gap="md">

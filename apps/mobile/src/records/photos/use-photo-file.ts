@@ -37,10 +37,10 @@ export function usePhotoFile(photo: Photo, size: PhotoSize): FileState {
     let isActive = true;
 
     async function openFile(): Promise<PhotoHandle | null> {
-      const handle = await photoStorage.open(photo.id, size);
+      const handle = await photoStorage.openPhoto(photo.id, size);
       if (handle || !isActive) return handle;
       setFile((current) => (current.status === 'opening' ? { status: 'downloading' } : current));
-      return (await downloadFile()) ? photoStorage.open(photo.id, size) : null;
+      return (await downloadFile()) ? photoStorage.openPhoto(photo.id, size) : null;
     }
 
     const opening = openFile().catch((error: unknown) => {
@@ -52,7 +52,7 @@ export function usePhotoFile(photo: Photo, size: PhotoSize): FileState {
     });
     return () => {
       isActive = false;
-      void opening.then((handle) => handle?.release());
+      void opening.then((handle) => handle?.releaseUri());
     };
   }, [photoStorage, photo.id, size, attempt]);
 

@@ -2,7 +2,7 @@ import type { AppThunk } from '../create-store';
 import { selectEntitlement } from '../entitlement/check-entitlement';
 import { enqueueWrite } from '../persistence/write-queue';
 import { getSyncRuntime } from '../sync/sync-runtime';
-import { syncNow } from '../sync/sync-scheduler';
+import { forceSync } from '../sync/sync-scheduler';
 import { selectSyncStatus } from '../sync/sync-selectors';
 import { detachSyncedAccount } from './reset-sync-metadata';
 import { endSession, runAuthenticated } from './session';
@@ -10,7 +10,7 @@ import { endSession, runAuthenticated } from './session';
 /** Resolves to whether this device is known to hold every row of the account. */
 export function syncBeforeAccountDeletion(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    await dispatch(syncNow());
+    await dispatch(forceSync());
     const state = getState();
     // An account that never subscribed holds no rows.
     return selectSyncStatus(state) === 'idle' || selectEntitlement(state).plan === 'none';

@@ -15,7 +15,7 @@ export function updateAccount(changes: Partial<Account>): AppThunk<Promise<void>
 export function clearToken(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { services }) =>
     services.tokenStorage
-      .clear()
+      .clearToken()
       .catch((error: unknown) => console.warn('Clearing the session token failed', error));
 }
 
@@ -64,7 +64,7 @@ export function revokeToken(token: string): AppThunk {
 /** Works offline. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const token = await services.tokenStorage.read().catch(() => null);
+    const token = await services.tokenStorage.readToken().catch(() => null);
     await dispatch(endSession());
     if (token !== null) dispatch(revokeToken(token));
   };

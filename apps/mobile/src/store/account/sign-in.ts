@@ -44,7 +44,7 @@ export function signIn(
     const storeSession = enqueueWrite(async (writer) => {
       await prepareFullMerge(writer);
       if (isAccountChange) await detachSyncedAccount(writer);
-      await tokenStorage.write(token);
+      await tokenStorage.writeToken(token);
       // Last, so that an interruption leaves the user signed out and the next sign-in starts over.
       await writer.writeDocument('account', { session, expiredEmail: null });
     });

@@ -99,15 +99,15 @@ describe('refused files', () => {
     ],
   ])('names the cause for %s, and writes nothing', async (_name, bytes, expectedMessage) => {
     const device = await launchDevice();
-    const write = vi.spyOn(device.services.storage, 'write');
+    const writeEntry = vi.spyOn(device.services.storage, 'writeEntry');
     await expect(restoreBytes(device, bytes)).rejects.toThrow(expectedMessage);
-    expect(write).not.toHaveBeenCalled();
+    expect(writeEntry).not.toHaveBeenCalled();
     expect(device.services.photoStorage.files.size).toBe(0);
   });
 
   it('reports a failed read as such, and not as damage', async () => {
     const file = createPickedFile('backup.zip', backupBytes);
-    file.release();
+    file.releaseCopy();
     await expect(openBackup(file)).rejects.toThrow('Couldn’t read this file');
   });
 

@@ -146,7 +146,7 @@ it('reports an invalid stored row and unreadable photos, and the rest restores',
 it('hands over the backup when its date cannot be stored', async () => {
   const { store, services } = await launchDevice(buildSmallHousehold());
   vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  vi.spyOn(services.storage, 'write').mockRejectedValue(new Error('Disk full'));
+  vi.spyOn(services.storage, 'writeEntry').mockRejectedValue(new Error('Disk full'));
   await store.dispatch(createBackup());
   expect(services.files.sharedFiles).toMatchObject([{ name: 'pet-records-backup-2027-01-07.zip' }]);
 });

@@ -179,9 +179,9 @@ describe('interruption', () => {
       (write) =>
       (...args) =>
         writeCount-- > 0 ? write(...args) : Promise.reject(new Error('Interrupted'));
-    storage.write = limit(storage.write);
+    storage.writeEntry = limit(storage.writeEntry);
     photoStorage.writeBytes = limit(photoStorage.writeBytes);
-    if (!canRemove) photoStorage.remove = limit(photoStorage.remove);
+    if (!canRemove) photoStorage.removePhoto = limit(photoStorage.removePhoto);
     return () =>
       [storage, photoStorage].forEach((service, index) => Object.assign(service, originals[index]));
   }

@@ -73,7 +73,7 @@ async function writeRestore(writer: Writer, backup: Backup, checkpoint: Checkpoi
     const liveRows = listStoredRows(writer.getState(), 'photos').filter(({ row }) => !row.deleted);
     const liveIds = new Set(liveRows.map(({ row }) => row.id));
     const unusedFiles = newFiles.filter(({ id }) => localPhotoIds.has(id) && !liveIds.has(id));
-    await Promise.allSettled(unusedFiles.map(({ id }) => photoStorage.remove(id)));
+    await Promise.allSettled(unusedFiles.map(({ id }) => photoStorage.removePhoto(id)));
     throw error;
   }
 }

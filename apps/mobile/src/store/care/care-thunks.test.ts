@@ -169,7 +169,7 @@ describe('a schedule restarted from a late dose', () => {
 
   it('stays overdue if the log cannot be written', async () => {
     const { services, applyMark, getStatus } = await launchWithEntry();
-    vi.spyOn(services.storage, 'write').mockRejectedValueOnce(new Error('Disk full'));
+    vi.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
     await expect(applyMark(OVERDUE, DONE_WITH_RESTART)).rejects.toThrow('Disk full');
     expect(getStatus().overdueOccurrence).toBe(OVERDUE);
   });

@@ -15,7 +15,7 @@ export function loadStore(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     dispatch(storageUnavailable('loading'));
     try {
-      await services.storage.open(() => dispatch(storageUnavailable('blocked')));
+      await services.storage.openStorage(() => dispatch(storageUnavailable('blocked')));
       const entries = await readMigratedEntries(services.storage);
       const { tables, unreadableKeys } = parseTables(entries);
       const documents = parseDocuments(entries);

@@ -16,10 +16,10 @@ export async function readMigratedEntries(
   migrations = MIGRATIONS,
 ): Promise<Map<string, string | null>> {
   const currentVersion = migrations.length + 1;
-  const entries = await storage.readAll();
+  const entries = await storage.readEntries();
   const versionText = entries.get(FORMAT_VERSION_KEY);
   if (versionText === undefined) {
-    await storage.write(FORMAT_VERSION_KEY, String(currentVersion));
+    await storage.writeEntry(FORMAT_VERSION_KEY, String(currentVersion));
     return entries;
   }
 
@@ -31,6 +31,6 @@ export async function readMigratedEntries(
   const migrate = migrations[storedVersion - 1];
   if (!migrate) throw new Error(`formatVersion must be a positive integer, found ${versionText}`);
   await migrate(storage);
-  await storage.write(FORMAT_VERSION_KEY, String(storedVersion + 1));
+  await storage.writeEntry(FORMAT_VERSION_KEY, String(storedVersion + 1));
   return readMigratedEntries(storage, migrations);
 }

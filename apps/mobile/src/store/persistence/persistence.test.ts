@@ -39,9 +39,9 @@ it('keeps 20,000 rows in bounded shards, and rewrites one of them for an edit', 
   const { store } = await launchStore(services);
   expect(listEvents(store, pet)).toHaveLength(20_000);
 
-  const write = vi.spyOn(services.storage, 'write');
+  const writeEntry = vi.spyOn(services.storage, 'writeEntry');
   await store.dispatch(updateRow('events', events[7000], { cost: 5 }));
-  expect(write).toHaveBeenCalledTimes(1);
+  expect(writeEntry).toHaveBeenCalledTimes(1);
   const byteCounts = [...services.storage.entries.values()].map((value) =>
     Buffer.byteLength(value),
   );
@@ -78,7 +78,7 @@ it('runs migrations in order from the stored version', async () => {
     ['log', ''],
   ]);
   const migrations = ['a', 'b', 'c'].map(
-    (name) => () => storage.write('log', storage.entries.get('log') + name),
+    (name) => () => storage.writeEntry('log', storage.entries.get('log') + name),
   );
   expect(Object.fromEntries(await readMigratedEntries(storage, migrations))).toEqual({
     formatVersion: '4',
@@ -91,10 +91,10 @@ async function runWithFailures({ edits, deletesPet }, shouldFail) {
   const { rows, pet, events, fields } = buildEvents(5, 'x'.repeat(9000));
   const { store, services } = await launchStore({ rows });
   const ids = [...events.map(({ id }) => id), ...events.map(() => services.generateId())];
-  const { write } = services.storage;
+  const { writeEntry } = services.storage;
   let writeCount = 0;
-  services.storage.write = (key, value) =>
-    shouldFail(writeCount++) ? Promise.reject(new Error('Interrupted')) : write(key, value);
+  services.storage.writeEntry = (key, value) =>
+    shouldFail(writeCount++) ? Promise.reject(new Error('Interrupted')) : writeEntry(key, value);
 
   // The acknowledged text of each row, followed by the texts of later saves that were rejected.
   const allowedTexts = ids.map((_id, index) => [events[index]?.details]);
@@ -114,7 +114,7 @@ async function runWithFailures({ edits, deletesPet }, shouldFail) {
       () => false,
     ));
 
-  services.storage.write = write;
+  services.storage.writeEntry = writeEntry;
   const state = (await launchStore(services)).store.getState();
   const storedEvents = listStoredRows(state, 'events').map(({ row }) => row);
   expect(new Set(storedEvents.map(({ id }) => id)).size).toBe(storedEvents.length);

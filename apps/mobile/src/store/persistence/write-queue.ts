@@ -49,7 +49,7 @@ export function enqueueWrite<Result>(
         writeStoredRows: (rowWrites) => dispatch(writeStoredRows(rowWrites)),
         async writeDocument(name, changes) {
           const document = { ...getState().documents[name], ...changes };
-          await services.storage.write(formatDocumentKey(name), JSON.stringify(document));
+          await services.storage.writeEntry(formatDocumentKey(name), JSON.stringify(document));
           dispatch(documentsChanged({ [name]: document }));
         },
       }),

@@ -56,7 +56,10 @@ export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<
       ).map(({ shard, value, isNew }) => ({
         isNew,
         async execute() {
-          await services.storage.write(formatShardKey(table, partitionKey, shard.index), value);
+          await services.storage.writeEntry(
+            formatShardKey(table, partitionKey, shard.index),
+            value,
+          );
           writtenShards.push(shard);
         },
       })),

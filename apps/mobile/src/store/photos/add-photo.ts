@@ -6,7 +6,7 @@ import { selectStoredRow } from '../tables/row-selectors';
 import { createRecords, updateRow } from '../tables/row-thunks';
 
 /** A picked image with the id of its future row, so that a retried save adds no second photo. */
-export interface NewPhoto extends Omit<PickedImage, 'release'> {
+export interface NewPhoto extends Omit<PickedImage, 'releaseCopy'> {
   id: string;
 }
 
@@ -36,7 +36,7 @@ export function addPhoto(
       const fields = { petId, caption, takenAt, remoteKey: null };
       await dispatch(createRecords('photos', [{ id, fields }]));
     } catch (error) {
-      if (!selectStoredRow(getState(), 'photos', { id, petId })) await photoStorage.remove(id);
+      if (!selectStoredRow(getState(), 'photos', { id, petId })) await photoStorage.removePhoto(id);
       throw error;
     }
   };

@@ -42,7 +42,7 @@ afterEach(() => vi.restoreAllMocks());
 describe('adding a photo', () => {
   it.each([
     ['file', (services) => vi.spyOn(services.photoStorage, 'importImage')],
-    ['row', (services) => vi.spyOn(services.storage, 'write')],
+    ['row', (services) => vi.spyOn(services.storage, 'writeEntry')],
   ])('leaves nothing if writing its %s fails', async (_, spyOnWrite) => {
     const { store, services, pet, photo, listFileIds } = await launchWithPhoto();
     spyOnWrite(services).mockRejectedValueOnce(new Error('Disk full'));
@@ -117,12 +117,12 @@ describe('the cleanup', () => {
   ])('%s', async (_, hasUnreadableShard) => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
     const { store, services, photo, listFileIds } = await launchWithPhoto();
-    vi.spyOn(services.photoStorage, 'remove').mockRejectedValueOnce(new Error('Busy'));
+    vi.spyOn(services.photoStorage, 'removePhoto').mockRejectedValueOnce(new Error('Busy'));
     await store.dispatch(deletePhoto(photo));
     expect(await listFileIds()).toEqual([photo.id]);
 
     if (hasUnreadableShard)
-      await services.storage.write(formatShardKey('photos', photo.petId, 12), '{');
+      await services.storage.writeEntry(formatShardKey('photos', photo.petId, 12), '{');
     await launchStore(services);
     expect(await listFileIds()).toEqual(hasUnreadableShard ? [photo.id] : []);
   });

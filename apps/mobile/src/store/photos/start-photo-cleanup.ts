@@ -36,7 +36,7 @@ function removeUnusedFiles(photos: readonly Photo[]): AppThunk<Promise<void>> {
       for (const photo of deletedPhotos.filter(({ id }) => storedIds.has(id))) {
         await dispatch(
           enqueueWrite(async () => {
-            if (selectIsFileUnused(getState(), photo)) await photoStorage.remove(photo.id);
+            if (selectIsFileUnused(getState(), photo)) await photoStorage.removePhoto(photo.id);
           }),
         );
       }

@@ -23,13 +23,14 @@ async function applyChanges(
   // A trigger time can pass during the run. iOS would reject it, and Android would discard it.
   const submitNotification = (item: PlannedNotification): Promise<void> =>
     item.triggerMs > clock.getEpochMs()
-      ? notifications.schedule(item)
-      : notifications.display(item);
+      ? notifications.scheduleNotification(item)
+      : notifications.displayNotification(item);
 
   for (const identifier of identifiersToCancel) {
-    await notifications.cancel(identifier).catch(recordError);
+    await notifications.cancelNotification(identifier).catch(recordError);
   }
-  for (const item of notificationsToDisplay) await notifications.display(item).catch(recordError);
+  for (const item of notificationsToDisplay)
+    await notifications.displayNotification(item).catch(recordError);
   for (const item of notificationsToSchedule) await submitNotification(item).catch(recordError);
   return errors;
 }
@@ -45,7 +46,7 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
     const { notifications, clock } = services;
     try {
       const permission = await notifications.getPermission();
-      const scheduled = await notifications.listScheduled();
+      const scheduled = await notifications.listScheduledNotifications();
       const state = getState();
       const pets = selectAllPetRecords(state);
       const nowMs = clock.getEpochMs();
@@ -72,7 +73,7 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
       dispatch(planApplied({ permission, plan, hasFailed }));
       // A notification that stays on display for a dose already given invites a second dose.
       await notifications
-        .dismissDisplayed((data) => !isOccurrencePending(pets, data))
+        .dismissNotifications((data) => !isOccurrencePending(pets, data))
         .catch((error: unknown) => console.warn('Dismissing notifications failed', error));
     } catch (error) {
       console.warn('Applying the reminder plan failed', error);

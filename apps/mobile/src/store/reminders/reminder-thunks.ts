@@ -30,7 +30,7 @@ export function sendTestNotification(): AppThunk<Promise<boolean>> {
       await dispatch(requestNotificationPermission());
     }
     if (isPermissionMissing(await notifications.getPermission())) return false;
-    await notifications.display({
+    await notifications.displayNotification({
       identifier: 'test',
       title: 'Reminders are working',
       body: 'This is how your pets’ reminders will look.',

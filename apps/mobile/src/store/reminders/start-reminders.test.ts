@@ -74,14 +74,16 @@ describe('changes that reschedule', () => {
 
   it('displays a reminder whose time is skipped by a move to the east, once', async () => {
     const { services, notifications, dispatchAndSettle } = await launchWithReminders();
-    const display = vi.spyOn(notifications, 'display');
+    const displayNotification = vi.spyOn(notifications, 'displayNotification');
     Object.assign(services.clock, {
       epochMs: Date.parse('2027-01-08T03:00Z'),
       timeZone: 'Asia/Tokyo',
     });
     await dispatchAndSettle(refreshEnvironment());
     await dispatchAndSettle(rescheduleRequested());
-    expect(display.mock.calls).toMatchObject([[{ body: 'Today at 8:00 AM · Insulin' }]]);
+    expect(displayNotification.mock.calls).toMatchObject([
+      [{ body: 'Today at 8:00 AM · Insulin' }],
+    ]);
   });
 
   it('replaces the notifications of an entry edited on another device', async () => {
@@ -105,11 +107,11 @@ describe('changes that reschedule', () => {
 
   it('cancels the reminder of a marked dose and resubmits no unchanged one', async () => {
     const { notifications, listPending, dispatchAndSettle } = await launchWithReminders();
-    const schedule = vi.spyOn(notifications, 'schedule');
+    const scheduleNotification = vi.spyOn(notifications, 'scheduleNotification');
     const dose = { petId: pet.id, healthEntryId: entry.id, occurrenceStart: '2027-01-08T08:00' };
     await dispatchAndSettle(markDose(dose, { status: 'skipped' }));
     expect(listPending()[0].data.occurrenceStart).toBe('2027-01-09T08:00');
-    expect(schedule.mock.calls.map(([{ identifier }]) => identifier)).toEqual([
+    expect(scheduleNotification.mock.calls.map(([{ identifier }]) => identifier)).toEqual([
       `${entry.id}@2027-03-08T08:00`,
       'capacity-notice',
     ]);
@@ -135,18 +137,18 @@ describe('runs', () => {
   it('resolves saves while a run is blocked, and follows it with one run', async () => {
     const { notifications, listPending, dispatchAndSettle } = await launchWithReminders();
     let unblockRun;
-    vi.spyOn(notifications, 'schedule').mockImplementationOnce(
+    vi.spyOn(notifications, 'scheduleNotification').mockImplementationOnce(
       () => new Promise((resolve) => (unblockRun = resolve)),
     );
-    const listScheduled = vi.spyOn(notifications, 'listScheduled');
+    const listScheduledNotifications = vi.spyOn(notifications, 'listScheduledNotifications');
     for (const details of ['1 unit', '2 units', '3 units']) {
       await dispatchAndSettle(updateRow('healthEntries', entry, { details }));
     }
-    expect(listScheduled).toHaveBeenCalledTimes(1);
+    expect(listScheduledNotifications).toHaveBeenCalledTimes(1);
 
     unblockRun();
     await vi.runAllTimersAsync();
-    expect(listScheduled).toHaveBeenCalledTimes(2);
+    expect(listScheduledNotifications).toHaveBeenCalledTimes(2);
     expect(listPending()[0].body).toBe('Today at 8:00 AM · 3 units');
   });
 
@@ -154,7 +156,7 @@ describe('runs', () => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
     const { store, notifications, listPending, dispatchAndSettle } = await launchWithReminders();
     notifications.pending.clear();
-    vi.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('Rejected'));
+    vi.spyOn(notifications, 'scheduleNotification').mockRejectedValueOnce(new Error('Rejected'));
     await dispatchAndSettle(rescheduleRequested());
     expect(listPending()).toHaveLength(59);
     expect(store.getState().reminders.hasFailed).toBe(true);
@@ -175,16 +177,18 @@ describe('runs', () => {
 
   it('displays the latest of the reminders that the platform failed to deliver', async () => {
     const { services, notifications } = await launchWithReminders();
-    const display = vi.spyOn(notifications, 'display');
+    const displayNotification = vi.spyOn(notifications, 'displayNotification');
     services.clock.epochMs = Date.parse('2027-01-11T05:00Z');
     await notifications.runBackgroundTask();
-    expect(display.mock.calls).toMatchObject([[{ body: 'Yesterday at 8:00 AM · Insulin' }]]);
+    expect(displayNotification.mock.calls).toMatchObject([
+      [{ body: 'Yesterday at 8:00 AM · Insulin' }],
+    ]);
   });
 
   it('cancels nothing if the store fails to load', async () => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
     const { services, notifications, listPending } = await launchWithReminders();
-    vi.spyOn(services.storage, 'open').mockRejectedValue(new Error('Device locked'));
+    vi.spyOn(services.storage, 'openStorage').mockRejectedValue(new Error('Device locked'));
     await launchStore(services);
     await notifications.runBackgroundTask();
     services.device.emitForeground();

@@ -146,10 +146,10 @@ it('refuses to save for a pet that was deleted after the preview', async () => {
 });
 
 it('refuses a file over 20 MB without reading it', async () => {
-  const file = { byteCount: 20 * 1024 ** 2 + 1, readRange: vi.fn(), release: vi.fn() };
+  const file = { byteCount: 20 * 1024 ** 2 + 1, readRange: vi.fn(), releaseCopy: vi.fn() };
   await expect(readCsvFile(file)).rejects.toThrow(/larger than 20 MB/);
   expect(file.readRange).not.toHaveBeenCalled();
-  expect(file.release).toHaveBeenCalled();
+  expect(file.releaseCopy).toHaveBeenCalled();
 });
 
 it.each(['\n', '\r\n', '\r'])(
@@ -172,10 +172,10 @@ it.each(['\n', '\r\n', '\r'])(
 it('saves each row once when an import is repeated after a failed write', async () => {
   const { store, services, getRecords } = await launchWithPet();
   const preview = await previewFile(store, `Pet,Date,kg\n${'Miso,2020-01-01,4\n'.repeat(5000)}`);
-  const { write } = services.storage;
+  const { writeEntry } = services.storage;
   let writeCount = 0;
-  services.storage.write = (...args) =>
-    (writeCount += 1) === 20 ? Promise.reject(new Error('Disk full')) : write(...args);
+  services.storage.writeEntry = (...args) =>
+    (writeCount += 1) === 20 ? Promise.reject(new Error('Disk full')) : writeEntry(...args);
 
   await expect(store.dispatch(saveImport(preview))).rejects.toThrow('Disk full');
   expect(getRecords().weights.length).toBeLessThan(5000);

@@ -58,7 +58,7 @@ export async function readCsvFile(file: PickedFile): Promise<CsvFile> {
     assertCsvSize(file.byteCount);
     return { name: file.name, bytes: await file.readRange(0, file.byteCount) };
   } finally {
-    file.release();
+    file.releaseCopy();
   }
 }
 

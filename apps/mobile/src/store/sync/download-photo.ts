@@ -44,8 +44,8 @@ function downloadWithRetries(photoId: string): AppThunk<Promise<boolean>> {
 /** Like `ensurePhotoDownloaded`, but rejects if the server or the device's storage fails. */
 function downloadIfMissing({ id, remoteKey }: Photo): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, context) => {
-    const handle = await context.services.photoStorage.open(id, 'full');
-    handle?.release();
+    const handle = await context.services.photoStorage.openPhoto(id, 'full');
+    handle?.releaseUri();
     if (handle || remoteKey === null) return handle !== null;
 
     const { promisesByPhotoId } = getDownloads(context);

@@ -2,7 +2,7 @@ import { addAppListener, type AppThunk } from '../create-store';
 import { startEntitlementChecks } from '../entitlement/start-entitlement-checks';
 import { partitionsWritten } from '../tables/tables-reducer';
 import { countPendingInPartition } from './pending-rows';
-import { requestAutoSync, scheduleSyncAfterEdit, syncNow } from './sync-scheduler';
+import { requestAutoSync, scheduleSyncAfterEdit, forceSync } from './sync-scheduler';
 import { selectCanSync, selectIsAutoSyncEnabled } from './sync-selectors';
 import { connectivityChanged } from './sync-slice';
 import { isForegroundOrReconnect } from './triggers';
@@ -20,7 +20,7 @@ export function startSync(): AppThunk {
       addAppListener({
         predicate: (_action, state, previousState) =>
           selectCanSync(state) && !selectCanSync(previousState) && state.sync.isConnected,
-        effect: () => dispatch(syncNow()),
+        effect: () => dispatch(forceSync()),
       }),
     );
     dispatch(

@@ -12,7 +12,7 @@ import { listStoredRows } from '../tables/row-selectors';
 import { updateRow } from '../tables/row-thunks';
 import { ensurePhotoDownloaded } from './download-photo';
 import { selectPendingCount } from './pending-rows';
-import { syncNow } from './sync-scheduler';
+import { forceSync } from './sync-scheduler';
 
 const advanceTimers = (durationMs) => vi.advanceTimersByTimeAsync(durationMs);
 /** Call it after launch: Redux Toolkit derives listener ids from `Math.random`. */
@@ -83,7 +83,7 @@ it('runs one more cycle for any number of requests during a cycle', async () => 
   const page = { changes: [], hasMore: false };
   pull.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5000, page)));
   for (let count = 0; count < 4; count += 1) {
-    void store.dispatch(syncNow());
+    void store.dispatch(forceSync());
     await advanceTimers(1000);
   }
   expect(pull).toHaveBeenCalledOnce();
@@ -95,7 +95,7 @@ it.each([undefined, 500])('doubles the delay after status %s, despite edits', as
   const { store, pull, editPet } = await launchSubscriber();
   disableJitter();
   pull.mockRejectedValue(new ApiError('Failed', { status }));
-  await store.dispatch(syncNow());
+  await store.dispatch(forceSync());
   for (const delaySeconds of [1, 2, 4, 8, 16, 32, 64, 128, 150, 150]) {
     pull.mockClear();
     await editPet(`After ${Date.now()}`);
@@ -114,7 +114,7 @@ it.each([undefined, 500])('doubles the delay after status %s, despite edits', as
 it('waits for Retry-After', async () => {
   const { store, pull } = await launchSubscriber();
   pull.mockRejectedValueOnce(new ApiError('Limited', { status: 429, retryAfterMs: 60_000 }));
-  await store.dispatch(syncNow());
+  await store.dispatch(forceSync());
   await advanceTimers(59_999);
   expect(pull).toHaveBeenCalledOnce();
   await advanceTimers(1);
@@ -124,7 +124,7 @@ it('waits for Retry-After', async () => {
 it.each([402, 403])('starts no cycle by itself after status %d', async (status) => {
   const { store, services, pull, editPet } = await launchSubscriber();
   pull.mockRejectedValue(new ApiError('Denied', { status }));
-  await store.dispatch(syncNow());
+  await store.dispatch(forceSync());
   await editPet('Queued');
   services.device.emitForeground();
   await advanceTimers(MS_PER_DAY);

@@ -72,7 +72,7 @@ function enqueueCycle(): AppThunk<Promise<void>> {
 }
 
 /** Tries even while offline, switched off or backing off, and sends refused changes again. */
-export function syncNow(): AppThunk<Promise<void>> {
+export function forceSync(): AppThunk<Promise<void>> {
   return (dispatch) => {
     dispatch(refusalsCleared());
     return dispatch(enqueueCycle());

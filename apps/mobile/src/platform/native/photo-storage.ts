@@ -69,7 +69,7 @@ export function createPhotoStorage(): PhotoStorage {
     },
     openPhoto(photoId, size) {
       const { exists, uri } = getFile(photoId, size);
-      return Promise.resolve(exists ? { uri, release: () => undefined } : null);
+      return Promise.resolve(exists ? { uri, releaseUri: () => undefined } : null);
     },
     listIds() {
       const directory = getDirectory('full');

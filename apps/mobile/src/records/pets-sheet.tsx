@@ -6,9 +6,9 @@ import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useAppSelector } from '../store/hooks';
 import { selectLookupIndex, selectLookupLabel } from '../store/lookups/lookup-selectors';
 import { Button } from '../ui/button';
-import { Chip } from '../ui/chip';
+import { Chip, ChipRow } from '../ui/chip';
 import { Checkbox } from '../ui/inputs/checkbox';
-import { HStack, layoutStyles, VStack } from '../ui/layout';
+import { VStack } from '../ui/layout';
 import { Sheet } from '../ui/overlays/sheet';
 import { PetAvatar } from './pet-avatar';
 
@@ -76,7 +76,7 @@ export function PetsSheet({ pets, initialIds, onClose }: PetsSheetProps): ReactN
         />
       }
     >
-      <HStack gap="sm" style={[layoutStyles.wrap, { rowGap: 0 }]}>
+      <ChipRow>
         {petSets.map((petSet) => {
           const isSelected = petSet.pets.every(({ id }) => selectedIds.has(id));
           return (
@@ -89,7 +89,7 @@ export function PetsSheet({ pets, initialIds, onClose }: PetsSheetProps): ReactN
             />
           );
         })}
-      </HStack>
+      </ChipRow>
       <VStack gap="sm">
         {pets.map((pet) => (
           <PetCheckbox

@@ -5,9 +5,9 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
+import { useIsWideLayout } from '../ui/breakpoints';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
-import { useIsWideLayout } from '../ui/theme';
 
 /** Each value is a route name in `app/(tabs)`. */
 const DESTINATIONS = [

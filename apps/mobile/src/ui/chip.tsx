@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { Icon } from './icon';
 import { HStack, layoutStyles } from './layout';
@@ -39,7 +40,13 @@ export function Chip({ role, label, isSelected, onPress }: ChipProps): ReactNode
   );
 }
 
+/** Wraps its chips. Their touch targets already separate the lines. */
+export function ChipRow({ style, ...props }: ViewProps): ReactNode {
+  return <HStack style={[useStyles().row, style]} {...props} />;
+}
+
 const useStyles = createStylesHook((colors) => ({
+  row: { flexWrap: 'wrap', columnGap: SPACING.sm },
   target: { maxWidth: 280 },
   chip: {
     paddingHorizontal: SPACING.lg,

@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsStackedLayout } from './breakpoints';
 import { Icon } from './icon';
 import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
-import { useIsStackedLayout } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './touchable';
 

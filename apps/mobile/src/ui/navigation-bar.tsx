@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWideLayout } from './breakpoints';
 import { Icon, type IconSource } from './icon';
 import type { Option } from './option';
 import { Text } from './text';
-import { createStylesHook, useIsWideLayout } from './theme';
+import { createStylesHook } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
+import { IconCircle } from './icon-circle';
 import { layoutStyles, VStack } from './layout';
 import { Text } from './text';
 import { createStylesHook, useColors } from './theme';
@@ -23,9 +24,9 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <VStack gap="md" style={styles.container}>
-      <View style={styles.iconCircle}>
+      <IconCircle tone="info" padding={20}>
         <Icon source={icon} size={32} color="primary" />
-      </View>
+      </IconCircle>
       <Text variant="heading" headingLevel={2} style={layoutStyles.centeredText}>
         {title}
       </Text>
@@ -78,7 +79,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
-  iconCircle: { padding: 20, borderRadius: RADIUS.pill, backgroundColor: colors.primaryContainer },
   track: {
     height: 8,
     borderRadius: RADIUS.pill,

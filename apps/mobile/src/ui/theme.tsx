@@ -1,16 +1,9 @@
 import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
-import {
-  type Colors,
-  DARK_COLORS,
-  INLINE_LAYOUT_MIN_WIDTH,
-  LIGHT_COLORS,
-  WIDE_LAYOUT_MIN_WIDTH,
-} from './tokens';
-import { useFontScale } from './use-font-scale';
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 const COLORS_BY_THEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
 const ThemeContext = createContext<ThemeName>('light');
@@ -45,13 +38,4 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return getStyles(useThemeName());
   };
-}
-
-export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
-}
-
-/** Whether text is so large for the window that items of one row must stack. */
-export function useIsStackedLayout(): boolean {
-  return useWindowDimensions().width / useFontScale() < INLINE_LAYOUT_MIN_WIDTH;
 }

@@ -2,7 +2,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@pet-records/domain/calendar/calenda
 import { formatCount } from '@pet-records/domain/formatting/text';
 
 import { SubmitError } from '../../records/forms/use-validated-form';
-import { WRITE_ERROR_MESSAGE } from '../../records/use-command';
+import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
 import { ApiError } from '../../services/api-client';
 
 function formatDelay(delayMs: number): string {

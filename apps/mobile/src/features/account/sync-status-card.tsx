@@ -5,7 +5,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { selectAccount } from '../../store/account/account-selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -15,10 +15,10 @@ import { selectPendingCount } from '../../store/sync/pending-rows';
 import { selectSyncSummary, type SyncSummary } from '../../store/sync/sync-summary';
 import { Card } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
+import { IconCircle } from '../../ui/icon-circle';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
-import { RADIUS, SPACING, type Tone, TONES } from '../../ui/tokens';
+import { SPACING, type Tone, TONES } from '../../ui/tokens';
 
 const SUMMARY_ICONS: Record<SyncSummary, { icon: IconSource; tone: Tone }> = {
   'Not signed in': { icon: CloudOff, tone: 'neutral' },
@@ -51,13 +51,12 @@ export function SyncStatusCard(): ReactNode {
   const { icon, tone } = SUMMARY_ICONS[summary];
   const lastSyncText = useAppSelector(selectLastSyncText);
   const pendingText = useAppSelector(selectPendingText);
-  const backgroundColor = useColors()[TONES[tone].background];
   return (
     <Card style={styles.card}>
       <HStack gap="md">
-        <View style={[styles.iconCircle, { backgroundColor }]}>
+        <IconCircle tone={tone} padding={SPACING.md}>
           <Icon source={icon} size={24} color={TONES[tone].foreground} />
-        </View>
+        </IconCircle>
         <Text variant="heading" aria-live="polite" style={layoutStyles.fill}>
           {summary}
         </Text>
@@ -76,5 +75,4 @@ export function SyncStatusCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.lg },
-  iconCircle: { padding: SPACING.md, borderRadius: RADIUS.pill },
 });

@@ -1,7 +1,7 @@
 import { formatCount } from '@pet-records/domain/formatting/text';
 import { useState } from 'react';
 
-import { WRITE_ERROR_MESSAGE } from '../../records/use-command';
+import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
 import { ApiError } from '../../services/api-client';
 import { deleteAccount, syncBeforeAccountDeletion } from '../../store/account/delete-account';
 import { signOut } from '../../store/account/session';

@@ -5,7 +5,7 @@ import { DateField, TimeField } from '../../records/forms/date-time-fields';
 import { CostField, TextField } from '../../records/forms/text-fields';
 import { LookupField } from '../../records/lookups/lookup-field';
 import { ReminderField } from '../../records/reminders/reminder-field';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { appointmentForm, getAppointmentSchedule } from './appointment-form';
 
 export function AppointmentEditorScreen(): ReactNode {

@@ -6,17 +6,16 @@ import { StyleSheet } from 'react-native';
 
 import { goBack, openPet } from '../../records/navigation';
 import { PetAvatar } from '../../records/pet-avatar';
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { type ArchivedPet, selectArchivedPets } from '../../store/pets/pet-list-selectors';
 import { unarchivePet } from '../../store/pets/unarchive-pet';
 import { IconButton } from '../../ui/button';
-import { CardSegment } from '../../ui/card';
+import { CardList } from '../../ui/card-list';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';
-import { VirtualList } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
@@ -59,13 +58,9 @@ export function ArchiveScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title="Archive" onBack={goBack} />
-      <VirtualList
+      <CardList
         data={pets}
-        renderItem={({ item: pet, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === pets.length - 1}>
-            <ArchivedPetRow pet={pet} />
-          </CardSegment>
-        )}
+        renderRow={(pet) => <ArchivedPetRow pet={pet} />}
         ListHeaderComponent={
           pets.length > 0 ? (
             <Text color="textMuted" style={styles.description}>

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
+import { LabeledValue } from '../../ui/labeled-value';
 import { HStack, layoutStyles } from '../../ui/layout';
-import { Text } from '../../ui/text';
 
 export function BackupContents({ tables }: { tables: BackupTables }): ReactNode {
   const { formatNumber } = useFormatter();
@@ -19,10 +19,7 @@ export function BackupContents({ tables }: { tables: BackupTables }): ReactNode 
     <HStack gap="md" style={layoutStyles.wrap}>
       {Object.entries(counts).map(([label, count]) => (
         <View key={label} accessible style={styles.figure}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-          <Text variant="heading">{formatNumber(count)}</Text>
+          <LabeledValue label={label} value={formatNumber(count)} />
         </View>
       ))}
     </HStack>

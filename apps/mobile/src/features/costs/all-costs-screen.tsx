@@ -7,11 +7,9 @@ import { StyleSheet } from 'react-native';
 import { goBack } from '../../records/navigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
-import { CardSegment } from '../../ui/card';
-import { Chip } from '../../ui/chip';
-import { HStack } from '../../ui/layout';
+import { CardList } from '../../ui/card-list';
+import { Chip, ChipRow } from '../../ui/chip';
 import { BackHeader, Screen } from '../../ui/screen';
-import { VirtualList } from '../../ui/scroll-containers';
 import { SPACING } from '../../ui/tokens';
 import { CostBarRow } from './cost-bar-row';
 import { getCostTypeId, openCostDetail, useCostItems } from './cost-filter';
@@ -30,13 +28,13 @@ export function AllCostsScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title="Costs for all pets" onBack={goBack} />
-      <VirtualList
+      <CardList
         data={bars}
         ListHeaderComponent={
           <>
             <CostTotal items={items} range={range} onRangeChange={setRange} />
             {items.length > 0 && (
-              <HStack role="radiogroup" aria-label="Breakdown" gap="sm" style={styles.breakdown}>
+              <ChipRow role="radiogroup" aria-label="Breakdown" style={styles.breakdown}>
                 <Chip
                   role="radio"
                   label="By type"
@@ -49,25 +47,23 @@ export function AllCostsScreen(): ReactNode {
                   isSelected={isByPet}
                   onPress={() => setIsByPet(true)}
                 />
-              </HStack>
+              </ChipRow>
             )}
           </>
         }
-        renderItem={({ item: bar, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === bars.length - 1}>
-            <CostBarRow
-              bar={bar}
-              onPress={() =>
-                openCostDetail(
-                  isByPet ? { range, petId: bar.key } : { range, typeId: getCostTypeId(bar) },
-                )
-              }
-            />
-          </CardSegment>
+        renderRow={(bar) => (
+          <CostBarRow
+            bar={bar}
+            onPress={() =>
+              openCostDetail(
+                isByPet ? { range, petId: bar.key } : { range, typeId: getCostTypeId(bar) },
+              )
+            }
+          />
         )}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ breakdown: { flexWrap: 'wrap', paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ breakdown: { paddingBottom: SPACING.sm } });

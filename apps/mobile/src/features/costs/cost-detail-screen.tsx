@@ -12,9 +12,8 @@ import { RecordRow } from '../../records/record-row';
 import { useRoutePet } from '../../records/use-route-pet';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
-import { CardSegment } from '../../ui/card';
+import { CardList } from '../../ui/card-list';
 import { BackHeader, Screen } from '../../ui/screen';
-import { VirtualList } from '../../ui/scroll-containers';
 import { type CostFilter, getCostTypeId, useCostItems } from './cost-filter';
 import { CostTotal } from './cost-total';
 
@@ -55,7 +54,7 @@ export function CostDetailScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title={typeLabel ?? 'Costs'} onBack={goBack} />
-      <VirtualList
+      <CardList
         data={items}
         ListHeaderComponent={
           <CostTotal
@@ -65,11 +64,7 @@ export function CostDetailScreen(): ReactNode {
             onRangeChange={(value) => router.setParams({ range: value })}
           />
         }
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <CostItemRow item={item} showsPet={!pet} />
-          </CardSegment>
-        )}
+        renderRow={(item) => <CostItemRow item={item} showsPet={!pet} />}
       />
     </Screen>
   );

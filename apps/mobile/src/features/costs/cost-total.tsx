@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyTab } from '../../records/pet-tab';
 import { useFormatter } from '../../store/hooks';
+import { LabeledValue } from '../../ui/labeled-value';
 import { VStack } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { EmptyState } from '../../ui/status-views';
-import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 
 interface CostTotalProps {
@@ -53,10 +53,7 @@ export function CostTotal({
         emptyState
       ) : (
         <View accessible aria-live="polite">
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-          <Text variant="title">{formatCost(sumCosts(items))}</Text>
+          <LabeledValue label={label} value={formatCost(sumCosts(items))} variant="title" />
         </View>
       )}
     </VStack>

@@ -1,15 +1,16 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { useTask } from '../../records/use-task';
 import type { AppThunk } from '../../store/create-store';
 import { useAppDispatch } from '../../store/hooks';
 import { Icon } from '../../ui/icon';
+import { IconCircle } from '../../ui/icon-circle';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { RADIUS, SPACING, TONES } from '../../ui/tokens';
+import { SPACING, TONES } from '../../ui/tokens';
 
 interface ExportRowProps {
   title: string;
@@ -21,7 +22,8 @@ interface ExportRowProps {
 export function ExportRow({ title, contents, command }: ExportRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const colors = useColors();
-  const { foreground, background } = contents ? TONES.info : TONES.neutral;
+  const tone = contents ? 'info' : 'neutral';
+  const { foreground } = TONES[tone];
   const { startRun, isRunning, errorMessage } = useTask({
     failureMessage: 'Couldn’t export. Check that this device has free storage, then try again.',
     isCancellable: false,
@@ -36,17 +38,15 @@ export function ExportRow({ title, contents, command }: ExportRowProps): ReactNo
       title={title}
       subtitle={errorText || contents || 'Nothing to export yet'}
       leading={
-        <View style={[styles.icon, { backgroundColor: colors[background] }]}>
+        <IconCircle tone={tone} padding={SPACING.sm}>
           {isRunning ? (
             <ActivityIndicator aria-hidden color={colors[foreground]} />
           ) : (
             <Icon source={Download} color={foreground} />
           )}
-        </View>
+        </IconCircle>
       }
       onPress={contents ? () => startRun(() => dispatch(command)) : undefined}
     />
   );
 }
-
-const styles = StyleSheet.create({ icon: { padding: SPACING.sm, borderRadius: RADIUS.pill } });

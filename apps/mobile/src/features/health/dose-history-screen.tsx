@@ -15,10 +15,9 @@ import { PetAvatar } from '../../records/pet-avatar';
 import { selectLocalTime } from '../../store/care/care-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
-import { CardSegment } from '../../ui/card';
+import { CardList } from '../../ui/card-list';
 import { ListRow } from '../../ui/list-row';
 import { BackHeader, Screen } from '../../ui/screen';
-import { VirtualList } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
 import { EntryDoseRow } from './entry-dose-row';
 import { useRouteEntry } from './use-route-entry';
@@ -34,17 +33,15 @@ function DoseHistory({ records, entry }: { records: PetRecords; entry: HealthEnt
   const doses = listDoseHistory(records, entry, time.now, maxCount);
   const overdueOccurrence = findOverdueOccurrence(records, entry, time);
   return (
-    <VirtualList
+    <CardList
       data={doses}
       keyExtractor={(dose) => dose.occurrenceStart}
-      renderItem={({ item: dose, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === doses.length - 1}>
-          <EntryDoseRow
-            {...dose}
-            entry={entry}
-            isOverdue={dose.occurrenceStart === overdueOccurrence}
-          />
-        </CardSegment>
+      renderRow={(dose) => (
+        <EntryDoseRow
+          {...dose}
+          entry={entry}
+          isOverdue={dose.occurrenceStart === overdueOccurrence}
+        />
       )}
       onEndReached={() => setMaxCount(doses.length + PAGE_SIZE)}
       ListHeaderComponent={

@@ -7,7 +7,7 @@ import { SegmentedField } from '../../records/forms/choice-fields';
 import { DateField, TimeField } from '../../records/forms/date-time-fields';
 import { TextField } from '../../records/forms/text-fields';
 import type { FormControl } from '../../records/forms/use-field';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import type { Option } from '../../ui/option';
 import { AdditionalTimesField } from './additional-times-field';
 import type { HealthValues } from './health-form';

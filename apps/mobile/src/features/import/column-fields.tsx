@@ -2,7 +2,7 @@ import { CSV_HEADERS, IMPORT_FIELDS, REQUIRED_CSV_FIELDS } from '@pet-records/do
 import { quoteText } from '@pet-records/domain/csv/errors';
 import type { ReactNode } from 'react';
 
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { findQuestionText, type PreviewProps } from './preview-props';
 

@@ -3,7 +3,7 @@ import { MASS_UNITS } from '@pet-records/domain/weights/units';
 import type { ReactNode } from 'react';
 
 import type { ImportChoices } from '../../store/spreadsheets/import-csv';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import type { Option } from '../../ui/option';
 import { findQuestionText, type PreviewProps } from './preview-props';

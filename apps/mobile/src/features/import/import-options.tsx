@@ -8,7 +8,7 @@ import { TABLE_LABELS } from '../../records/table-labels';
 import { useAppSelector } from '../../store/hooks';
 import { selectHousehold } from '../../store/spreadsheets/household';
 import { Button } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { ColumnFields } from './column-fields';
 import { FormatFields } from './format-fields';

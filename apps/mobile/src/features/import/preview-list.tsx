@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
-import { CardRows, CardSegment } from '../../ui/card';
+import { CardRows } from '../../ui/card';
+import { CardList } from '../../ui/card-list';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { VirtualList } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
 import { ImportOptions } from './import-options';
 import { ImportSummary } from './import-summary';
@@ -42,14 +42,10 @@ export function PreviewList({ flow, preview }: PreviewProps): ReactNode {
     </>
   );
   return (
-    <VirtualList
+    <CardList
       data={rowErrors}
       ListHeaderComponent={header}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === rowErrors.length - 1}>
-          <ListRow title={`Line ${item.lineNumber}`} subtitle={item.message} />
-        </CardSegment>
-      )}
+      renderRow={(item) => <ListRow title={`Line ${item.lineNumber}`} subtitle={item.message} />}
     />
   );
 }

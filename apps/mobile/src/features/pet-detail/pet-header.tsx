@@ -6,16 +6,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PetAvatar } from '../../records/pet-avatar';
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { unarchivePet } from '../../store/pets/unarchive-pet';
 import { Banner } from '../../ui/banner';
+import { useIsStackedLayout } from '../../ui/breakpoints';
 import { CardRows } from '../../ui/card';
 import { layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useIsStackedLayout } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { PetSummary } from './pet-summary';
 import { ProfileDetailsRow, useProfileDetails } from './profile-details';

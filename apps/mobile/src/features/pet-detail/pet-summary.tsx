@@ -14,7 +14,7 @@ import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { selectPetRecords, selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
-import { Text } from '../../ui/text';
+import { LabeledValue } from '../../ui/labeled-value';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { costsTab } from '../costs/costs-tab';
@@ -31,12 +31,7 @@ interface StatisticProps {
 function Statistic({ label, value, tabName }: StatisticProps): ReactNode {
   return (
     <Touchable onPress={() => router.setParams({ tab: tabName })} style={styles.statistic}>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="heading" color={value ? 'text' : 'textMuted'}>
-        {value ?? 'None'}
-      </Text>
+      <LabeledValue label={label} value={value ?? 'None'} color={value ? 'text' : 'textMuted'} />
     </Touchable>
   );
 }

@@ -4,12 +4,12 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { deletePet } from '../../store/pets/delete-pet';
 import { selectPetRecords } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
 import { formatDeletionMessage } from './deletion-message';

@@ -10,7 +10,7 @@ import { TextField } from '../../records/forms/text-fields';
 import type { FormControl } from '../../records/forms/use-field';
 import { LookupField } from '../../records/lookups/lookup-field';
 import { Button } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { VStack } from '../../ui/layout';
 import type { PetValues } from './pet-form';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
-import { useIsWideLayout } from '../../ui/theme';
+import { useIsWideLayout } from '../../ui/breakpoints';
 import { SPACING } from '../../ui/tokens';
 
 export const CARD_GAP = SPACING.md;

@@ -5,7 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { movePet } from '../../store/pets/move-pet';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';

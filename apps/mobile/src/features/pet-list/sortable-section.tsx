@@ -5,7 +5,7 @@ import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import { openPet } from '../../records/navigation';
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { movePet } from '../../store/pets/move-pet';
 import { CARD_GAP } from './grid-layout';
 import { createMove, MoveButtons } from './move-buttons';

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { getRecordPath, goBack } from '../../records/navigation';
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { deletePhoto } from '../../store/photos/delete-photo';
 import { updateRow } from '../../store/tables/row-thunks';
 import { IconButton } from '../../ui/button';

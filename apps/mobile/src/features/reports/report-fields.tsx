@@ -7,7 +7,7 @@ import type { ValidatedForm } from '../../records/forms/use-validated-form';
 import { PetsInput } from '../../records/pets-input';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector } from '../../store/hooks';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { resolvePetIds, selectReportPets } from './report-pets';
 import {

@@ -2,7 +2,7 @@ import { WEIGHT_UNITS } from '@pet-records/domain/schemas/settings';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settings/settings';
 import { CardRows } from '../../ui/card';

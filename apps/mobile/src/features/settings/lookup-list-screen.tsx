@@ -8,18 +8,17 @@ import { type ReactNode, useState } from 'react';
 import { AddLookupForm } from '../../records/lookups/add-lookup-form';
 import { goBack } from '../../records/navigation';
 import { NotFoundScreen } from '../../records/not-found-screen';
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { removeLookupItem, restoreLookupItem } from '../../store/lookups/edit-lookup-items';
 import { selectLookupOptions } from '../../store/lookups/lookup-selectors';
 import { FloatingButton, IconButton } from '../../ui/button';
-import { CardSegment } from '../../ui/card';
+import { CardList } from '../../ui/card-list';
 import { HStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/overlays/sheet';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';
-import { VirtualList } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
 import { LOOKUP_LISTS, type LookupList } from './lookup-lists';
 import { RenameLookupSheet } from './rename-lookup-sheet';
@@ -79,14 +78,10 @@ function LookupListEditor({ kind, title, icon }: LookupList): ReactNode {
   return (
     <Screen>
       <BackHeader title={title} onBack={goBack} />
-      <VirtualList
+      <CardList
         data={items}
         initialNumToRender={16}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <LookupRow item={item} onRename={() => setRenamedItem(item)} />
-          </CardSegment>
-        )}
+        renderRow={(item) => <LookupRow item={item} onRename={() => setRenamedItem(item)} />}
         ListEmptyComponent={
           <EmptyState
             icon={icon}

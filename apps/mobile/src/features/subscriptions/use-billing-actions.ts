@@ -2,7 +2,7 @@ import type { Plan } from '@pet-records/domain/api/billing';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { WRITE_ERROR_MESSAGE } from '../../records/use-command';
+import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
 import { ApiError, hasStatus } from '../../services/api-client';
 import { PageBlockedError } from '../../services/billing';
 import { selectSession } from '../../store/account/account-selectors';

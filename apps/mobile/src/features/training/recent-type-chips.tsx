@@ -3,14 +3,11 @@ import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
 import type { TrainingEntry } from '@pet-records/domain/schemas/tables';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { type FormControl, useField } from '../../records/forms/use-field';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
-import { Chip } from '../../ui/chip';
-import { HStack, layoutStyles } from '../../ui/layout';
-import { SPACING } from '../../ui/tokens';
+import { Chip, ChipRow } from '../../ui/chip';
 import type { TrainingValues } from './training-form';
 
 const MAX_TYPE_COUNT = 5;
@@ -34,11 +31,7 @@ export function RecentTypeChips({ control }: { control: FormControl<TrainingValu
   );
   if (types.length === 0) return null;
   return (
-    <HStack
-      role="radiogroup"
-      aria-label="Recently trained"
-      style={[layoutStyles.wrap, styles.chips]}
-    >
+    <ChipRow role="radiogroup" aria-label="Recently trained">
       {types.map((type) => (
         <Chip
           key={type}
@@ -48,8 +41,6 @@ export function RecentTypeChips({ control }: { control: FormControl<TrainingValu
           onPress={() => onChange(type)}
         />
       ))}
-    </HStack>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

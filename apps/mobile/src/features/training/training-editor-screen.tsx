@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { RecordEditor } from '../../records/editor/record-editor';
 import { DateField } from '../../records/forms/date-time-fields';
 import { CostField, TextField } from '../../records/forms/text-fields';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { RatingInput } from '../../ui/inputs/rating-input';
 import { VStack } from '../../ui/layout';
 import { RecentTypeChips } from './recent-type-chips';

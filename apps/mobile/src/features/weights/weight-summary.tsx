@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PetTabProps } from '../../records/pet-tab';
-import { useRunCommand } from '../../records/use-command';
+import { useRunCommand } from '../../records/use-run-command';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';

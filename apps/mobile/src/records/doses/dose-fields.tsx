@@ -11,7 +11,7 @@ import { useWatch } from 'react-hook-form';
 import type { StoredDose } from '../../store/care/care-selectors';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import type { Option } from '../../ui/option';
 import { CheckboxField, SegmentedField } from '../forms/choice-fields';
 import { DateField, TimeField } from '../forms/date-time-fields';

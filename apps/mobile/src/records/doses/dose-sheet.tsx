@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks'
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-frame';
+import { FieldRow } from '../../ui/inputs/field-row';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/text';
 import { useValidatedForm } from '../forms/use-validated-form';

@@ -9,7 +9,7 @@ import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
-import { useRunCommand } from '../use-command';
+import { useRunCommand } from '../use-run-command';
 
 const MAX_TOAST_NAME_LENGTH = 30;
 

@@ -3,12 +3,12 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../ui/banner';
+import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Button } from '../../ui/button';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { Text } from '../../ui/text';
-import { useIsStackedLayout } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { ValidatedForm } from '../forms/use-validated-form';
 import { goBack } from '../navigation';

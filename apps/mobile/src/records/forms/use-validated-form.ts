@@ -2,8 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
-
-import { WRITE_ERROR_MESSAGE } from '../use-command';
+import { WRITE_ERROR_MESSAGE } from '../use-run-command';
 
 /** Thrown by `onSubmit` to show `message`, which is in the user's words, in place of the default. */
 export class SubmitError extends Error {}

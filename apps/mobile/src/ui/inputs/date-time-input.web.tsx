@@ -7,7 +7,8 @@ import { Text } from '../text';
 import { useColors, useThemeName } from '../theme';
 import { SPACING } from '../tokens';
 import { type DateTimeInputProps, ICONS_BY_MODE } from './date-time-props';
-import { FieldFrame, useInputStyles } from './field-frame';
+import { FieldFrame } from './field-frame';
+import { useInputStyles } from './input-styles';
 
 /**
  * The browser's own input formats its value by the browser's locale, so it is visible only while

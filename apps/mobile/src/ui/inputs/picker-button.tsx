@@ -8,7 +8,8 @@ import { layoutStyles } from '../layout';
 import { Text } from '../text';
 import { SPACING } from '../tokens';
 import { Touchable } from '../touchable';
-import { FieldFrame, type FieldFrameProps, useInputStyles } from './field-frame';
+import { FieldFrame, type FieldFrameProps } from './field-frame';
+import { useInputStyles } from './input-styles';
 
 interface PickerButtonProps extends FieldFrameProps {
   valueText: string | undefined;

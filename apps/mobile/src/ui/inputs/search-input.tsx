@@ -7,7 +7,7 @@ import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { textStyles } from '../text-styles';
 import { useColors } from '../theme';
-import { useInputStyles } from './field-frame';
+import { useInputStyles } from './input-styles';
 
 interface SearchInputProps {
   /** Both the placeholder and the accessible name. */
@@ -46,7 +46,7 @@ export function SearchInput({ label, value, onChange, autoFocus }: SearchInputPr
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[textStyles.body, inputStyles.value, styles.input, { color: colors.text }]}
+        style={[textStyles.body, inputStyles.value, inputStyles.textInput, { color: colors.text }]}
       />
       {value !== '' && (
         <IconButton icon={X} label="Clear search" color="textMuted" onPress={clearValue} />
@@ -57,5 +57,4 @@ export function SearchInput({ label, value, onChange, autoFocus }: SearchInputPr
 
 const styles = StyleSheet.create({
   box: { paddingRight: 0 },
-  input: { outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -9,7 +9,8 @@ import {
 import { Text } from '../text';
 import { textStyles } from '../text-styles';
 import { useColors } from '../theme';
-import { FieldFrame, type FieldFrameProps, useInputStyles } from './field-frame';
+import { FieldFrame, type FieldFrameProps } from './field-frame';
+import { useInputStyles } from './input-styles';
 
 export interface TextInputProps
   extends FieldFrameProps, Omit<NativeTextInputProps, 'style' | 'onFocus'> {
@@ -52,7 +53,7 @@ export function TextInput({
           style={[
             textStyles.body,
             inputStyles.value,
-            styles.input,
+            inputStyles.textInput,
             props.multiline && styles.multiline,
             { color: colors.text },
           ]}
@@ -65,7 +66,5 @@ export function TextInput({
 }
 
 const styles = StyleSheet.create({
-  // The surrounding box shows the focus.
-  input: { outlineStyle: 'solid', outlineWidth: 0 },
   multiline: { minHeight: 72, maxHeight: 240, textAlignVertical: 'top' },
 });

@@ -3,10 +3,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWideLayout } from '../breakpoints';
 import { IconButton } from '../button';
 import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';
-import { createStylesHook, useIsWideLayout } from '../theme';
+import { createStylesHook } from '../theme';
 import { SPACING } from '../tokens';
 
 interface SheetProps {

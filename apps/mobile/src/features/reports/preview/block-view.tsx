@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '../../../store/hooks';
 import { LineChart } from '../../../ui/charts/line-chart';
+import { LabeledValue } from '../../../ui/labeled-value';
 import { HStack, layoutStyles, VStack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
@@ -36,10 +37,7 @@ function IdentityView({ block }: { block: IdentityBlock }): ReactNode {
       <View style={styles.facts}>
         {block.facts.map(({ label, value }) => (
           <View key={label} style={styles.fact}>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <Text variant="label">{value}</Text>
+            <LabeledValue label={label} value={value} variant="label" />
           </View>
         ))}
       </View>

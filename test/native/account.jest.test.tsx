@@ -80,6 +80,21 @@ it('explains each way in which signing in fails', async () => {
   expectText(/Sync needs a subscription/);
 });
 
+it('requests one new code for two taps within one render', async () => {
+  const { services } = await renderApp({ url: '/settings/account' });
+  await enterText('Email', 'sam@example.com');
+  await pressControl('Send code');
+  const requestCode = jest.spyOn(services.api, 'requestCode');
+  const button = screen.getByRole('button', { name: 'Send a new code' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(requestCode).toHaveBeenCalledTimes(1);
+});
+
 it('shows the last sync, pending changes, failures and refused rows', async () => {
   const { store, services } = await openAccountAsSubscriber();
   expectText('Up to date');

@@ -1,11 +1,12 @@
 import { signInCodeSchema } from '@pet-records/domain/api/auth';
 import { formatCount } from '@pet-records/domain/formatting/text';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { TextField } from '../../records/forms/text-fields';
 import { useValidatedForm } from '../../records/forms/use-validated-form';
 import { useServices } from '../../records/services-context';
+import { useExclusiveAction } from '../../records/use-exclusive-action';
 import { hasStatus } from '../../services/api-client';
 import { type AccountChange, signIn } from '../../store/account/sign-in';
 import { useAppDispatch } from '../../store/hooks';
@@ -43,7 +44,9 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useShowToast();
-  const [isResending, setIsResending] = useState(false);
+  const { runningAction, runAction } = useExclusiveAction<'resendCode'>((error) =>
+    showToast({ message: describeSignInError(error) }),
+  );
 
   function confirmAccountChange(change: AccountChange): Promise<boolean> {
     return confirm({
@@ -69,15 +72,9 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   });
 
   async function resendCode(): Promise<void> {
-    setIsResending(true);
-    try {
-      await api.requestCode(email);
-      reset();
-      showToast({ message: 'A new code is on its way.' });
-    } catch (error) {
-      showToast({ message: describeSignInError(error) });
-    }
-    setIsResending(false);
+    await api.requestCode(email);
+    reset();
+    showToast({ message: 'A new code is on its way.' });
   }
 
   return (
@@ -98,8 +95,8 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
         <Button
           variant="text"
           label="Send a new code"
-          isBusy={isResending}
-          onPress={() => void resendCode()}
+          isBusy={runningAction !== null}
+          onPress={() => runAction('resendCode', resendCode)}
         />
         <Button variant="text" label="Use another email" onPress={onCancel} />
       </VStack>

@@ -1,6 +1,6 @@
 import { formatCount } from '@pet-records/domain/formatting/text';
-import { useState } from 'react';
 
+import { useExclusiveAction } from '../../records/use-exclusive-action';
 import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
 import { ApiError } from '../../services/api-client';
 import { deleteAccount, syncBeforeAccountDeletion } from '../../store/account/delete-account';
@@ -26,7 +26,11 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useShowToast();
-  const [runningAction, setRunningAction] = useState<ActionName | null>(null);
+  const { runningAction, runAction } = useExclusiveAction<ActionName>((error) => {
+    // Deleting the account is the only action that a server failure rejects.
+    const serverMessage = 'Can’t delete your account right now. Try again later.';
+    showToast({ message: error instanceof ApiError ? serverMessage : WRITE_ERROR_MESSAGE });
+  });
 
   /** Resolves to whether this device has everything, or the user accepts the loss of the rest. */
   async function copyAccountToDevice(): Promise<boolean> {
@@ -74,17 +78,5 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
     },
   };
 
-  function runAction(name: ActionName): void {
-    if (runningAction !== null) return;
-    setRunningAction(name);
-    void actions[name]()
-      .catch((error: unknown) => {
-        // Deleting the account is the only action that a server failure rejects.
-        const serverMessage = 'Can’t delete your account right now. Try again later.';
-        showToast({ message: error instanceof ApiError ? serverMessage : WRITE_ERROR_MESSAGE });
-      })
-      .finally(() => setRunningAction(null));
-  }
-
-  return { runningAction, runAction };
+  return { runningAction, runAction: (name) => runAction(name, actions[name]) };
 }

@@ -20,7 +20,7 @@ import { useRouteReport } from './use-route-report';
 
 function ReportPreview({ report }: { report: Report }): ReactNode {
   const styles = useStyles();
-  const { activeJob, capture, pdfLabel, printReport, exportPdf, sharePageImage } =
+  const { runningAction, capture, pdfLabel, printReport, exportPdf, sharePageImage } =
     useReportOutput(report);
   return (
     <>
@@ -34,14 +34,14 @@ function ReportPreview({ report }: { report: Report }): ReactNode {
             variant="tonal"
             icon={FileDown}
             label={pdfLabel}
-            isBusy={activeJob === 'pdf'}
+            isBusy={runningAction === 'pdf'}
             onPress={exportPdf}
             style={styles.action}
           />
           <Button
             icon={Printer}
             label="Print"
-            isBusy={activeJob === 'print'}
+            isBusy={runningAction === 'print'}
             onPress={printReport}
             style={styles.action}
           />

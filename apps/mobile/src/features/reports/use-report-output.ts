@@ -1,9 +1,10 @@
 import { renderReportHtml } from '@pet-records/domain/reports/html/render-html';
 import type { Report } from '@pet-records/domain/reports/report-model';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { View } from 'react-native';
 
 import { useServices } from '../../records/services-context';
+import { useExclusiveAction } from '../../records/use-exclusive-action';
 import type { PrintableDocument } from '../../services/document-printer';
 import { useFormatter } from '../../store/hooks';
 import { useShowToast } from '../../ui/overlays/toast';
@@ -14,7 +15,7 @@ const ERROR_MESSAGES = {
   image: 'Couldn’t make the image. Please try again.',
 };
 
-type JobKind = keyof typeof ERROR_MESSAGES;
+type ActionName = keyof typeof ERROR_MESSAGES;
 
 /** A page to mount at paper size. `onReady` must receive its view once that is laid out. */
 export interface PageCapture {
@@ -23,7 +24,7 @@ export interface PageCapture {
 }
 
 interface ReportOutput {
-  activeJob: JobKind | null;
+  runningAction: ActionName | null;
   capture: PageCapture | null;
   pdfLabel: string;
   printReport: () => void;
@@ -31,31 +32,16 @@ interface ReportOutput {
   sharePageImage: (pageIndex: number) => void;
 }
 
-/** Prints and shares `report`, one job at a time. A failure shows in a toast. */
+/** Prints and shares `report`, one action at a time. A failure shows in a toast. */
 export function useReportOutput(report: Report): ReportOutput {
   const { printer } = useServices();
   const formatter = useFormatter();
   const showToast = useShowToast();
-  const [activeJob, setActiveJob] = useState<JobKind | null>(null);
   const [capture, setCapture] = useState<PageCapture | null>(null);
-  // A ref, because a second tap can arrive before the render that disables the button.
-  const isRunningRef = useRef(false);
-
-  async function runJob(kind: JobKind, performJob: () => Promise<void>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setActiveJob(kind);
-    try {
-      await performJob();
-    } catch (error) {
-      console.warn(`A report job of kind ${kind} failed`, error);
-      showToast({ message: ERROR_MESSAGES[kind] });
-    } finally {
-      isRunningRef.current = false;
-      setActiveJob(null);
-      setCapture(null);
-    }
-  }
+  const { runningAction, runAction } = useExclusiveAction<ActionName>((error, name) => {
+    console.warn(`The report action ${name} failed`, error);
+    showToast({ message: ERROR_MESSAGES[name] });
+  });
 
   function renderDocument(): PrintableDocument {
     return { html: renderReportHtml(report, formatter), paper: report.paper };
@@ -69,15 +55,16 @@ export function useReportOutput(report: Report): ReportOutput {
 
   async function sharePageImage(pageIndex: number): Promise<void> {
     const view = await new Promise<View>((onReady) => setCapture({ pageIndex, onReady }));
-    await printer.shareImage(view, `${report.fileName} page ${pageIndex + 1}.png`);
+    const fileName = `${report.fileName} page ${pageIndex + 1}.png`;
+    await printer.shareImage(view, fileName).finally(() => setCapture(null));
   }
 
   return {
-    activeJob,
+    runningAction,
     capture,
     pdfLabel: printer.sharePdf ? 'Share PDF' : 'Save PDF',
-    printReport: () => void runJob('print', () => printer.printDocument(renderDocument())),
-    exportPdf: () => void runJob('pdf', exportPdf),
-    sharePageImage: (pageIndex) => void runJob('image', () => sharePageImage(pageIndex)),
+    printReport: () => runAction('print', () => printer.printDocument(renderDocument())),
+    exportPdf: () => runAction('pdf', exportPdf),
+    sharePageImage: (pageIndex) => runAction('image', () => sharePageImage(pageIndex)),
   };
 }

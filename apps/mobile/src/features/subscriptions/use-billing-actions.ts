@@ -1,7 +1,7 @@
 import type { Plan } from '@pet-records/domain/api/billing';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
 
+import { useExclusiveAction } from '../../records/use-exclusive-action';
 import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
 import { ApiError, hasStatus } from '../../services/api-client';
 import { PageBlockedError } from '../../services/billing';
@@ -43,39 +43,29 @@ export function useBillingActions(): BillingActions {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const session = useAppSelector(selectSession);
-  const [runningAction, setRunningAction] = useState<ActionName | null>(null);
-  // A ref, because a second tap can arrive before the render that disables the button.
-  const isRunningRef = useRef(false);
+  const { runningAction, runAction } = useExclusiveAction<ActionName>(reportError);
 
   function reportError(error: unknown): void {
     if (hasStatus(error, 409)) void dispatch(checkEntitlement());
     showToast({ message: describeError(error) });
   }
 
-  /** `execute` resolves to the message to show. */
-  function runAction(name: ActionName, execute: () => Promise<string>): void {
-    if (!session) return router.navigate('/sign-in');
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setRunningAction(name);
-    void execute()
-      .then((message) => showToast({ message }), reportError)
-      .finally(() => {
-        isRunningRef.current = false;
-        setRunningAction(null);
-      });
+  /** `performAction` resolves to the message to show. */
+  function runBillingAction(name: ActionName, performAction: () => Promise<string>): void {
+    if (session) runAction(name, async () => showToast({ message: await performAction() }));
+    else router.navigate('/sign-in');
   }
 
   return {
     runningAction,
     buyPlan: (plan) =>
-      runAction('buy', async () =>
+      runBillingAction('buy', async () =>
         (await dispatch(purchasePlan(plan)))
           ? 'Thank you! Unlimited pets and sync are on.'
           : 'The purchase wasn’t completed, and your plan hasn’t changed.',
       ),
     restorePlan: () =>
-      runAction('restore', async () =>
+      runBillingAction('restore', async () =>
         (await dispatch(restorePurchases()))
           ? 'Your subscription is restored.'
           : 'This account has no active subscription.',

@@ -1,7 +1,8 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
+import { useExclusiveAction } from '../use-exclusive-action';
 import { WRITE_ERROR_MESSAGE } from '../use-run-command';
 
 /** Thrown by `onSubmit` to show `message`, which is in the user's words, in place of the default. */
@@ -35,22 +36,15 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     defaultValues: initialValues as DefaultValues<Values>,
   });
   const [submitError, setSubmitError] = useState<string | null>(null);
-  // A ref, because a second tap can arrive before the render that disables the button.
-  const isSubmittingRef = useRef(false);
+  const { runAction } = useExclusiveAction<'submit'>((error) => {
+    if (!(error instanceof SubmitError)) console.warn('Submitting a form failed', error);
+    setSubmitError(error instanceof SubmitError ? error.message : WRITE_ERROR_MESSAGE);
+  });
 
-  async function submitOnce(): Promise<void> {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
+  function submitValues(): Promise<void> {
     setSubmitError(null);
-    try {
-      await form.handleSubmit((output) => onSubmit(output))();
-    } catch (error) {
-      if (!(error instanceof SubmitError)) console.warn('Submitting a form failed', error);
-      setSubmitError(error instanceof SubmitError ? error.message : WRITE_ERROR_MESSAGE);
-    } finally {
-      isSubmittingRef.current = false;
-    }
+    return form.handleSubmit((output) => onSubmit(output))();
   }
 
-  return { ...form, submitForm: () => void submitOnce(), submitError };
+  return { ...form, submitForm: () => runAction('submit', submitValues), submitError };
 }

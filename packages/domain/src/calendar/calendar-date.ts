@@ -22,6 +22,8 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 export const MINUTES_PER_DAY = 24 * 60;
+export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
@@ -102,6 +104,21 @@ export function getTimePart(dateTime: LocalDateTime): ClockTime {
 
 export function joinDateTime(date: CalendarDate, time: ClockTime): LocalDateTime {
   return `${date}T${time}`;
+}
+
+/** Milliseconds on a clock with no zone offset, for arithmetic that needs no `Intl` call. */
+export function toWallClockMs(dateTime: LocalDateTime): number {
+  return Date.parse(`${dateTime}:00Z`);
+}
+
+/** Truncates to the minute. */
+export function fromWallClockMs(wallClockMs: number): LocalDateTime {
+  return new Date(wallClockMs).toISOString().slice(0, 16);
+}
+
+/** Adds on the wall clock, disregarding daylight saving. */
+export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
+  return fromWallClockMs(toWallClockMs(dateTime) + minuteCount * MS_PER_MINUTE);
 }
 
 /** Ascending comparator for two dates, local date-times or instants. */

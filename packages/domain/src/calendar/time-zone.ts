@@ -1,6 +1,13 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 
-import { type Instant, type LocalDateTime, MS_PER_DAY, MS_PER_MINUTE } from './calendar-date';
+import {
+  fromWallClockMs,
+  type Instant,
+  type LocalDateTime,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toWallClockMs,
+} from './calendar-date';
 
 /**
  * `tzOffset` returns NaN for a zone name that `Intl` rejects, as Hermes does with some valid ones,
@@ -18,7 +25,7 @@ export function toInstant(epochMs: number): Instant {
 
 /** The wall-clock time in the IANA `timeZone` at `epochMs`, truncated to the minute. */
 export function toLocalDateTime(epochMs: number, timeZone: string): LocalDateTime {
-  return toInstant(epochMs + getOffsetMs(epochMs, timeZone)).slice(0, 16);
+  return fromWallClockMs(epochMs + getOffsetMs(epochMs, timeZone));
 }
 
 /**
@@ -26,7 +33,7 @@ export function toLocalDateTime(epochMs: number, timeZone: string): LocalDateTim
  * transition skips moves forward by the gap; a repeated time resolves to its first instant.
  */
 export function toEpochMs(dateTime: LocalDateTime, timeZone: string): number {
-  const wallClockMs = Date.parse(`${dateTime}:00Z`);
+  const wallClockMs = toWallClockMs(dateTime);
   const offsetBeforeMs = getOffsetMs(wallClockMs - MS_PER_DAY, timeZone);
   const candidateMs = wallClockMs - offsetBeforeMs;
   const offsetAfterMs = getOffsetMs(candidateMs, timeZone);

@@ -4,11 +4,12 @@ import {
   countDaysBetween,
   type LocalDateTime,
   MS_PER_HOUR,
+  toWallClockMs,
 } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import { toLocalDateTime } from '../calendar/time-zone';
 import { memoizeWeakly } from '../memoize-weakly';
 import type { Appointment, HealthEntry, PetRecords, TableRow } from '../schemas/tables';
-import { type LocalTime, toWallClockMs } from './local-time';
 
 export type ScheduledRecord = TableRow<'appointments' | 'healthEntries'>;
 export type ActiveRecord = ScheduledRecord & { records: PetRecords };

@@ -1,5 +1,11 @@
-import { type ClockTime, getTimePart, joinDateTime, MS_PER_DAY } from '../calendar/calendar-date';
-import { fromWallClockMs, toWallClockMs } from './local-time';
+import {
+  type ClockTime,
+  fromWallClockMs,
+  getTimePart,
+  joinDateTime,
+  MS_PER_DAY,
+  toWallClockMs,
+} from '../calendar/calendar-date';
 
 /** The midpoint of the longest gap between `times`, across midnight: 20:00 for 08:00 alone. */
 export function suggestAdditionalTime(times: readonly ClockTime[]): ClockTime {

@@ -31,14 +31,22 @@ export function formatDayHeading(
   );
 }
 
+/** "Tomorrow" or "Jan 19". */
+export function formatShortDay(
+  date: CalendarDate,
+  today: CalendarDate,
+  formatter: Formatter,
+): string {
+  return getAdjacentDayName(date, today) ?? formatter.formatShortDate(date, today);
+}
+
 /** "Today, 8:00 AM" or "Jan 3, 9:00 AM". */
 export function formatDayAndTime(
   dateTime: LocalDateTime,
   today: CalendarDate,
   formatter: Formatter,
 ): string {
-  const date = getDatePart(dateTime);
-  const day = getAdjacentDayName(date, today) ?? formatter.formatShortDate(date, today);
+  const day = formatShortDay(getDatePart(dateTime), today, formatter);
   return `${day}, ${formatter.formatTime(getTimePart(dateTime))}`;
 }
 

@@ -4,6 +4,7 @@ import {
   joinDateTime,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import {
   findPreviousOccurrence,
   listNextOccurrences,
@@ -15,7 +16,6 @@ import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { listEntryLogs } from './dose-logs';
 import { type Dose, findDoseLog, matchLogs } from './doses';
 import { findNextOccurrence, findOverdueOccurrence } from './entry-status';
-import type { LocalTime } from './local-time';
 
 const groupLogsByDate = memoizeWeakly((logs: readonly HealthLog[]) =>
   groupByKey(logs, (log) => getDatePart(log.occurrenceStart)),

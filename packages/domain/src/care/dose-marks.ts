@@ -1,10 +1,10 @@
 import type { LocalDateTime } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import { findPreviousOccurrence } from '../calendar/recurrence';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { canBeOverdue } from './active-records';
 import type { Dose } from './doses';
 import { isScheduleAnchor } from './late-doses';
-import type { LocalTime } from './local-time';
 
 /** Everything that the user states about one dose. */
 export interface ResolvedDoseMark extends Pick<

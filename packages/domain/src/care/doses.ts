@@ -3,11 +3,11 @@ import {
   type DateRange,
   getDatePart,
   type LocalDateTime,
+  toWallClockMs,
 } from '../calendar/calendar-date';
 import { listNextOccurrences, listOccurrences } from '../calendar/recurrence';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { getLogLookup } from './dose-logs';
-import { toWallClockMs } from './local-time';
 
 /** An occurrence and the log that marks it, whose `occurrenceStart` differs after a time edit. */
 export interface Dose {

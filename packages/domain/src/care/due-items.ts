@@ -6,6 +6,7 @@ import {
   getDatePart,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import type { Pet, PetRecords } from '../schemas/tables';
 import {
   type ActiveRecord,
@@ -14,7 +15,6 @@ import {
   type ScheduledRecord,
 } from './active-records';
 import { findNextOccurrence, findOverdueOccurrence } from './entry-status';
-import type { LocalTime } from './local-time';
 
 const UPCOMING_DAY_COUNT = 30;
 

@@ -1,10 +1,10 @@
 import type { LocalDateTime } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import { findPreviousOccurrence } from '../calendar/recurrence';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { canBeOverdue } from './active-records';
 import { findLastDoneLog } from './dose-logs';
 import { findDoseLog, iterateUnmarkedOccurrences } from './doses';
-import type { LocalTime } from './local-time';
 
 export interface EntryStatus {
   overdueOccurrence: LocalDateTime | null;

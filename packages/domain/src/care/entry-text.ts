@@ -4,11 +4,11 @@ import {
   getTimePart,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import type { Formatter } from '../formatting/formatter';
 import { joinParts } from '../formatting/text';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { findNextOccurrence } from './entry-status';
-import type { LocalTime } from './local-time';
 import { formatSchedule } from './schedule-text';
 
 /** "Overdue since 8:00 AM" if `occurrence` is today; otherwise "Overdue since Jan 3". */

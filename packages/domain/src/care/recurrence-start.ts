@@ -1,4 +1,5 @@
 import {
+  DAYS_PER_WEEK,
   getDatePart,
   getTimePart,
   joinDateTime,
@@ -6,8 +7,6 @@ import {
 } from '../calendar/calendar-date';
 import { getOriginDate, listNextOccurrences, type Schedule } from '../calendar/recurrence';
 import { type HealthEntry, type HealthLog, isValidEndDate } from '../schemas/tables';
-
-const DAYS_PER_WEEK = 7;
 
 function isWeeklyOrRarer({ repeat, repeatInterval }: Schedule): boolean {
   return repeat === 'daily' ? (repeatInterval ?? 1) >= DAYS_PER_WEEK : repeat !== 'none';

@@ -5,16 +5,21 @@ import {
   getTimePart,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import type { Formatter } from '../formatting/formatter';
 import { joinParts } from '../formatting/text';
 import type { LookupIndex } from '../lookups/labels';
 import { getRecordTitle } from '../records/record-mappers';
 import type { HealthLog } from '../schemas/tables';
-import { formatDayAndTime, formatRelativeDay, getAdjacentDayName } from './day-text';
+import {
+  formatDayAndTime,
+  formatRelativeDay,
+  formatShortDay,
+  getAdjacentDayName,
+} from './day-text';
 import { getLogDateTime } from './dose-logs';
 import type { Dose } from './doses';
 import type { DueItem } from './due-items';
-import type { LocalTime } from './local-time';
 import { formatTimes } from './schedule-text';
 import type { UpcomingItem } from './upcoming';
 
@@ -48,7 +53,7 @@ export function formatNextDue(
 ): string {
   const date = getDatePart(dateTime);
   if (date === today) return formatter.formatTime(getTimePart(dateTime));
-  return getAdjacentDayName(date, today) ?? formatter.formatShortDate(date, today);
+  return formatShortDay(date, today, formatter);
 }
 
 /** "Skipped", "Done at 8:04 AM", or "Done Jan 7 at 8:04 AM" if it was due on another date. */

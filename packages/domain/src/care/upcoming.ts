@@ -6,6 +6,7 @@ import {
   getTimePart,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import { groupByKey } from '../group-by-key';
 import type { HealthLog, PetRecords } from '../schemas/tables';
 import { type ActiveRecord, listActiveRecords } from './active-records';
@@ -13,7 +14,6 @@ import { findLastDoneLog, getLogDateTime } from './dose-logs';
 import { listDoses } from './doses';
 import { compareDueItems, type DueItem, getUpcomingRange } from './due-items';
 import { findOverdueOccurrence } from './entry-status';
-import type { LocalTime } from './local-time';
 
 export type UpcomingItem = DueItem & {
   /** Unique across all sections, and unchanged when the item is marked. */

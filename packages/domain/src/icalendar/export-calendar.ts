@@ -1,7 +1,6 @@
 import ICAL from 'ical.js';
 
-import { type LocalDateTime, MINUTES_PER_DAY, MS_PER_MINUTE } from '../calendar/calendar-date';
-import { toInstant } from '../calendar/time-zone';
+import { addMinutes, type LocalDateTime, MINUTES_PER_DAY } from '../calendar/calendar-date';
 import { getPlainLabel, type Household } from '../csv/household';
 import { getFirstLine, joinParts } from '../formatting/text';
 import type { Appointment, HealthEntry } from '../schemas/tables';
@@ -40,8 +39,7 @@ function listAppointmentProperties({ start, durationMin, location }: Appointment
   const properties = location ? [createTextProperty('location', location)] : [];
   // DTEND must be later than DTSTART. Without it, an event takes no time.
   if (durationMin > 0) {
-    const end = toInstant(Date.parse(`${start}:00Z`) + durationMin * MS_PER_MINUTE).slice(0, 16);
-    properties.push(createFloatingProperty('dtend', end));
+    properties.push(createFloatingProperty('dtend', addMinutes(start, durationMin)));
   }
   return properties;
 }

@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 
-import { getDatePart, getTimePart } from '../calendar/calendar-date';
+import { addMinutes, getDatePart, getTimePart } from '../calendar/calendar-date';
 import { formatDayHeading } from '../care/day-text';
 import type { Formatter } from '../formatting/formatter';
 import { getFirstLine, joinParts, truncateText } from '../formatting/text';
 import { getLookupLabel, type LookupIndex } from '../lookups/labels';
 import { idSchema, localDateTimeSchema } from '../schemas/fields';
-import { subtractOffset } from './reminder-offsets';
 import type { Reminder } from './reminder-queue';
 
 /** Android keeps every pending request in one preferences file, which each change rewrites. */
@@ -50,7 +49,7 @@ export function createReminderNotification(
   const { record, offsetMin, occurrenceStart, triggerMs } = reminder;
   const { table, row, records } = record;
   // The day is worded relative to the date of delivery, so the text is the same in every plan.
-  const triggerDate = getDatePart(subtractOffset(occurrenceStart, offsetMin));
+  const triggerDate = getDatePart(addMinutes(occurrenceStart, -offsetMin));
   const day = formatDayHeading(getDatePart(occurrenceStart), triggerDate, formatter);
   return {
     identifier: getReminderIdentifier(reminder),

@@ -1,5 +1,5 @@
+import { createLocalTime } from '../calendar/local-time';
 import { listActiveRecords } from '../care/active-records';
-import { createLocalTime } from '../care/local-time';
 import type { Formatter } from '../formatting/formatter';
 import type { LookupIndex } from '../lookups/labels';
 import type { PetRecords } from '../schemas/tables';

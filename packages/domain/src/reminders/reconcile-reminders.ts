@@ -1,6 +1,6 @@
 import { getDatePart, MS_PER_HOUR } from '../calendar/calendar-date';
+import { createLocalTime } from '../calendar/local-time';
 import { listDoses } from '../care/doses';
-import { createLocalTime } from '../care/local-time';
 import type { PetRecords } from '../schemas/tables';
 import { prepareLateDelivery } from './late-delivery';
 import type { PlannedNotification, ReminderData } from './notifications';

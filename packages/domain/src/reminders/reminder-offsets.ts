@@ -1,9 +1,13 @@
-import { type LocalDateTime, MINUTES_PER_DAY, MS_PER_MINUTE } from '../calendar/calendar-date';
+import {
+  addMinutes,
+  type LocalDateTime,
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+  MS_PER_MINUTE,
+} from '../calendar/calendar-date';
 import { toEpochMs } from '../calendar/time-zone';
-import { fromWallClockMs, toWallClockMs } from '../care/local-time';
 import { formatCount } from '../formatting/text';
 
-const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 const OFFSET_UNITS = [
   ['week', MINUTES_PER_WEEK],
   ['day', MINUTES_PER_DAY],
@@ -30,11 +34,6 @@ export const REMINDER_OFFSET_OPTIONS: readonly { value: number | null; label: st
   MINUTES_PER_WEEK,
 ].map((value) => ({ value, label: formatReminderOffset(value) }));
 
-/** Subtracts on the wall clock, disregarding daylight saving. */
-export function subtractOffset(occurrenceStart: LocalDateTime, offsetMin: number): LocalDateTime {
-  return fromWallClockMs(toWallClockMs(occurrenceStart) - offsetMin * MS_PER_MINUTE);
-}
-
 /** An offset of whole days is in calendar days; any other is elapsed time. */
 export function getTriggerMs(
   occurrenceStart: LocalDateTime,
@@ -42,6 +41,6 @@ export function getTriggerMs(
   timeZone: string,
 ): number {
   return offsetMin % MINUTES_PER_DAY === 0
-    ? toEpochMs(subtractOffset(occurrenceStart, offsetMin), timeZone)
+    ? toEpochMs(addMinutes(occurrenceStart, -offsetMin), timeZone)
     : toEpochMs(occurrenceStart, timeZone) - offsetMin * MS_PER_MINUTE;
 }

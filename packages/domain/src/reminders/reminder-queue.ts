@@ -1,7 +1,13 @@
-import { type LocalDateTime, MS_PER_HOUR, MS_PER_MINUTE } from '../calendar/calendar-date';
+import {
+  fromWallClockMs,
+  type LocalDateTime,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  toWallClockMs,
+} from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
 import type { ActiveRecord } from '../care/active-records';
 import { iterateUnmarkedOccurrences } from '../care/doses';
-import { fromWallClockMs, type LocalTime, toWallClockMs } from '../care/local-time';
 import { getTriggerMs } from './reminder-offsets';
 
 /** Exceeds the largest daylight saving shift, 2 hours, plus the seconds that `LocalTime` omits. */

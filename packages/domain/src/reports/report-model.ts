@@ -1,5 +1,5 @@
 import type { DateRange } from '../calendar/calendar-date';
-import type { LocalTime } from '../care/local-time';
+import type { LocalTime } from '../calendar/local-time';
 import type { TimeSeries } from '../charts/line-chart';
 import type { Formatter } from '../formatting/formatter';
 import type { LookupIndex } from '../lookups/labels';

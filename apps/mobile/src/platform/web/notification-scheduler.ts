@@ -1,4 +1,4 @@
-import { createLocalTime } from '@pet-records/domain/care/local-time';
+import { createLocalTime } from '@pet-records/domain/calendar/local-time';
 import { prepareLateDelivery } from '@pet-records/domain/reminders/late-delivery';
 import type {
   PlannedNotification,

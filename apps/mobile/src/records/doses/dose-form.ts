@@ -4,8 +4,8 @@ import {
   getTimePart,
   joinDateTime,
 } from '@pet-records/domain/calendar/calendar-date';
+import type { LocalTime } from '@pet-records/domain/calendar/local-time';
 import { resolveDoseMark, type ResolvedDoseMark } from '@pet-records/domain/care/dose-marks';
-import type { LocalTime } from '@pet-records/domain/care/local-time';
 import { calendarDateSchema, clockTimeSchema } from '@pet-records/domain/schemas/fields';
 import { healthLogFields } from '@pet-records/domain/schemas/table-fields';
 import * as v from 'valibot';

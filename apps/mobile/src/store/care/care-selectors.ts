@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
+import { createLocalTime } from '@pet-records/domain/calendar/local-time';
 import { type Dose, findDoseLog } from '@pet-records/domain/care/doses';
-import { createLocalTime } from '@pet-records/domain/care/local-time';
 import type { HealthEntry, HealthLog, PetRecords } from '@pet-records/domain/schemas/tables';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 

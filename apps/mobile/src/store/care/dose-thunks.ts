@@ -1,4 +1,5 @@
 import type { LocalDateTime } from '@pet-records/domain/calendar/calendar-date';
+import { createLocalTime } from '@pet-records/domain/calendar/local-time';
 import { deriveDoseLogId } from '@pet-records/domain/care/dose-logs';
 import { type DoseMark, resolveDoseMark } from '@pet-records/domain/care/dose-marks';
 import {
@@ -6,7 +7,6 @@ import {
   getRecurrenceStartWithoutLog,
   type ScheduleRestart,
 } from '@pet-records/domain/care/late-doses';
-import { createLocalTime } from '@pet-records/domain/care/local-time';
 import { getRecordTitle } from '@pet-records/domain/records/record-mappers';
 import type { HealthEntry } from '@pet-records/domain/schemas/tables';
 import { editRow } from '@pet-records/domain/sync/row-versions';

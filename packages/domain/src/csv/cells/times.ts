@@ -1,4 +1,9 @@
-import { type ClockTime, isClockTime, MINUTES_PER_DAY } from '../../calendar/calendar-date';
+import {
+  type ClockTime,
+  isClockTime,
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+} from '../../calendar/calendar-date';
 import { CsvInputError, quoteText } from '../errors';
 import { type DecimalSeparator, parseNumber } from './numbers';
 
@@ -36,7 +41,7 @@ const MINUTES_BY_UNIT: [RegExp, number][] = [
   [/^(m|mins?|minutes?)$/, 1],
   [/^(h|hrs?|hours?)$/, 60],
   [/^(d|days?)$/, MINUTES_PER_DAY],
-  [/^(w|wks?|weeks?)$/, 7 * MINUTES_PER_DAY],
+  [/^(w|wks?|weeks?)$/, MINUTES_PER_WEEK],
 ];
 
 export function findMinutesPerUnit(word: string): number | null {

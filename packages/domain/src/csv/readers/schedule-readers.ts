@@ -5,7 +5,9 @@ import {
   joinDateTime,
   type LocalDateTime,
   MS_PER_MINUTE,
+  toWallClockMs,
 } from '../../calendar/calendar-date';
+import { suggestAdditionalTime } from '../../care/daily-times';
 import { appointmentFields, healthEntryFields } from '../../schemas/table-fields';
 import { END_DATE_MESSAGE, isValidEndDate } from '../../schemas/tables';
 import { parseDate, parseDateTime } from '../cells/dates';
@@ -77,8 +79,8 @@ function createDurationReader(
     const end = durationMin === null ? readEnd(cells) : null;
     if (!end?.time) return durationMin ?? DEFAULT_DURATION_MIN;
     const start = readStart(cells);
-    const endMs = Date.parse(`${joinDateTime(end.date ?? getDatePart(start), end.time)}:00Z`);
-    const minuteCount = (endMs - Date.parse(`${start}:00Z`)) / MS_PER_MINUTE;
+    const endMs = toWallClockMs(joinDateTime(end.date ?? getDatePart(start), end.time));
+    const minuteCount = (endMs - toWallClockMs(start)) / MS_PER_MINUTE;
     if (minuteCount < 0) throw new CsvInputError('The end time can’t be before the start time.');
     return validateValue(appointmentFields.durationMin, minuteCount);
   };
@@ -109,8 +111,7 @@ function completeDoseTimes(
       `List all ${dailyCount} times of day in a Time column, such as 8:00, 14:00, 20:00.`,
     );
   }
-  const hour = (Number(startTime.slice(0, 2)) + 12) % 24;
-  return [`${String(hour).padStart(2, '0')}${startTime.slice(2)}`];
+  return [suggestAdditionalTime([startTime])];
 }
 
 export function createHealthEntryReader(

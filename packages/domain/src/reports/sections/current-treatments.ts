@@ -4,11 +4,11 @@ import {
   getDatePart,
   type LocalDateTime,
 } from '../../calendar/calendar-date';
+import type { LocalTime } from '../../calendar/local-time';
 import { canBeOverdue } from '../../care/active-records';
 import { getLogDateTime } from '../../care/dose-logs';
 import { listDoses } from '../../care/doses';
 import { getEntryStatus } from '../../care/entry-status';
-import type { LocalTime } from '../../care/local-time';
 import type { HealthEntry, PetRecords } from '../../schemas/tables';
 import type { ReportContext, TableBlock, TableColumn } from '../report-model';
 import { createTables, joinLines } from './common-blocks';

@@ -1,8 +1,9 @@
 import formBody from '@fastify/formbody';
 import { type Plan, PLAN_LABELS } from '@pet-records/domain/api/billing';
+import { html } from '@pet-records/domain/formatting/html';
 import type { Clock } from '@pet-records/server/clock';
 import { parseInput } from '@pet-records/server/http/api-error';
-import { html, sendPage } from '@pet-records/server/http/page';
+import { sendPage } from '@pet-records/server/http/page';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 

@@ -1,24 +1,10 @@
 import { fileURLToPath } from 'node:url';
 
 import fastifyStatic from '@fastify/static';
-import escapeHtml from 'escape-html';
+import { html, type Html } from '@pet-records/domain/formatting/html';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 const ASSET_PATH = '/page-assets';
-
-/** Markup in which all interpolated text is escaped. */
-export interface Html {
-  markup: string;
-}
-
-/** Template tag that escapes strings, nests `Html` and omits `false`. */
-export function html(literals: TemplateStringsArray, ...values: (string | Html | false)[]): Html {
-  const fragments = values.map((value) => {
-    if (value === false) return '';
-    return typeof value === 'string' ? escapeHtml(value) : value.markup;
-  });
-  return { markup: String.raw({ raw: literals }, ...fragments) };
-}
 
 export async function registerPageAssets(server: FastifyInstance): Promise<void> {
   await server.register(fastifyStatic, {

@@ -18,10 +18,6 @@ export function formatPhotoEntryName(photoId: string): string {
   return `photos/${photoId}.jpg`;
 }
 
-export function hasJpegSignature(bytes: Uint8Array): boolean {
-  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
-}
-
 /** Maps the progress of one step to its range within the whole. */
 export function scaleProgress(
   onProgress: ProgressListener,

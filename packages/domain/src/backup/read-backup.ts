@@ -1,10 +1,10 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import { hasJpegSignature } from '../jpeg-signature';
 import { BackupError, createDamageError, createForeignFileError } from './errors';
 import {
   DOCUMENT_ENTRY_NAME,
   formatPhotoEntryName,
-  hasJpegSignature,
   type ProgressListener,
   scaleProgress,
 } from './format';

@@ -1,6 +1,7 @@
 import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import type { Instant } from '../calendar/calendar-date';
+import { hasJpegSignature } from '../jpeg-signature';
 import { TABLE_NAMES } from '../schemas/tables';
 import {
   type BackupTables,
@@ -8,7 +9,6 @@ import {
   FORMAT_NAME,
   FORMAT_VERSION,
   formatPhotoEntryName,
-  hasJpegSignature,
   type ProgressListener,
   ROW_BATCH_SIZE,
   scaleProgress,

@@ -1,4 +1,4 @@
-import { hasJpegSignature } from '@pet-records/domain/backup/format';
+import { hasJpegSignature } from '@pet-records/domain/jpeg-signature';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, it, vi } from 'vitest';

@@ -1,11 +1,12 @@
 import formBody from '@fastify/formbody';
+import { html } from '@pet-records/domain/formatting/html';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
 import { prepareErrorReply } from '../../http/error-handler';
-import { html, sendPage } from '../../http/page';
+import { sendPage } from '../../http/page';
 import { authenticateToken } from '../auth/authentication';
 import {
   CHECKOUT_CANCELLED_PATH,

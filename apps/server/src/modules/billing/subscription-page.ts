@@ -1,6 +1,5 @@
 import { PLAN_LABELS, type SubscriptionStatus } from '@pet-records/domain/api/billing';
-
-import { type Html, html } from '../../http/page';
+import { html, type Html } from '@pet-records/domain/formatting/html';
 
 export const SUBSCRIPTION_ACTIONS = ['cancel', 'resume', 'change-payment-method'] as const;
 

@@ -3,6 +3,7 @@ import {
   PHOTO_CONTENT_TYPE,
   type UploadResponse,
 } from '@pet-records/domain/api/media';
+import { hasJpegSignature } from '@pet-records/domain/jpeg-signature';
 import { idSchema } from '@pet-records/domain/schemas/fields';
 import type { FastifyPluginCallback } from 'fastify';
 import * as v from 'valibot';
@@ -13,13 +14,7 @@ import { createSubscriberRoute, requireSession } from '../auth/authentication';
 import { getRemoteKey } from './media-storage';
 import { savePhotoFile } from './photo-files';
 
-const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-
 const pathParametersSchema = v.object({ photoId: idSchema });
-
-function isJpeg(body: unknown): body is Buffer {
-  return Buffer.isBuffer(body) && JPEG_SIGNATURE.equals(body.subarray(0, JPEG_SIGNATURE.length));
-}
 
 export const registerMediaRoutes: FastifyPluginCallback<ServerContext> = (
   server,
@@ -35,7 +30,7 @@ export const registerMediaRoutes: FastifyPluginCallback<ServerContext> = (
     bodyLimit: MAX_PHOTO_BYTES,
     ...createSubscriberRoute(context, async ({ userId }, request): Promise<UploadResponse> => {
       const { photoId } = parseInput(pathParametersSchema, request.params);
-      if (!isJpeg(request.body)) {
+      if (!Buffer.isBuffer(request.body) || !hasJpegSignature(request.body)) {
         throw new ApiError('unsupported_media_type', 'The body must be a JPEG image.');
       }
       return { remoteKey: await savePhotoFile(context, userId, photoId, request.body) };

@@ -1,29 +1,14 @@
-import escapeHtml from 'escape-html';
-
 import { layoutLineChart, type TimeSeries } from '../../charts/line-chart';
 import type { Formatter } from '../../formatting/formatter';
+import { type Html, html as markup, type HtmlValue } from '../../formatting/html';
 import { formatPageNumber } from '../create-report';
 import { CHART_HEIGHT, getContentSize, SMALL_FONT_SIZE } from '../layout/metrics';
 import type { IdentityBlock, Report, ReportBlock, TableBlock, TableCell } from '../report-model';
 import { createStyleSheet } from './style-sheet';
 
-interface Markup {
-  markup: string;
-}
+// Prettier reformats a template whose tag is named `html`, and cells preserve their whitespace.
 
-type Interpolation = string | number | Markup | Markup[];
-
-function serializeValue(value: Interpolation): string {
-  if (Array.isArray(value)) return value.map(serializeValue).join('');
-  return typeof value === 'object' ? value.markup : escapeHtml(String(value));
-}
-
-/** A template tag that escapes every interpolated string, so that users' text stays text. */
-function markup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
-  return { markup: String.raw({ raw: literals }, ...values.map(serializeValue)) };
-}
-
-function renderIdentity({ title, period, name, description, facts }: IdentityBlock): Markup {
+function renderIdentity({ title, period, name, description, facts }: IdentityBlock): Html {
   return markup`<header>
     <div class="masthead"><strong>${title}</strong> <span class="muted">${period}</span></div>
     <h1>${name}</h1>
@@ -32,14 +17,14 @@ function renderIdentity({ title, period, name, description, facts }: IdentityBlo
   </header>`;
 }
 
-function renderCell(cell: TableCell): Interpolation {
+function renderCell(cell: TableCell): HtmlValue {
   if (typeof cell === 'string') return cell;
   return 'barFraction' in cell
     ? markup`<div class="bar" style="width: ${cell.barFraction * 100}%"></div>`
     : markup`<div class="checkbox">${cell.isChecked ? '✓' : ''}</div>`;
 }
 
-function renderTable({ columns, rows }: TableBlock): Markup {
+function renderTable({ columns, rows }: TableBlock): Html {
   const classNames = columns.map(({ align = '', isEmphasized }) =>
     isEmphasized ? `${align} emphasized` : align,
   );
@@ -56,7 +41,7 @@ function renderTable({ columns, rows }: TableBlock): Markup {
   return markup`<table><thead><tr>${headerCells}</tr></thead><tbody>${bodyRows}</tbody></table>`;
 }
 
-function renderChart(series: TimeSeries, width: number, formatter: Formatter): Markup {
+function renderChart(series: TimeSeries, width: number, formatter: Formatter): Html {
   const size = { width, height: CHART_HEIGHT, fontSize: SMALL_FONT_SIZE };
   const { gridPath, linePath, labels, markers } = layoutLineChart(series, size, formatter);
   return markup`<svg role="img" aria-label="${series.description}"
@@ -68,11 +53,11 @@ function renderChart(series: TimeSeries, width: number, formatter: Formatter): M
   </svg>`;
 }
 
-function renderSection(heading: string, content: Markup, className = ''): Markup {
+function renderSection(heading: string, content: Html, className = ''): Html {
   return markup`<section class="${className}"><h2>${heading}</h2>${content}</section>`;
 }
 
-function renderBlock(block: ReportBlock, width: number, formatter: Formatter): Markup {
+function renderBlock(block: ReportBlock, width: number, formatter: Formatter): Html {
   switch (block.kind) {
     case 'identity':
       return renderIdentity(block);

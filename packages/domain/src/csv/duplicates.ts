@@ -1,8 +1,7 @@
 import { type IncrementalTask, visitIncrementally } from '../incremental-task';
-import { type LookupIndex, normalizeLabel } from '../lookups/labels';
+import { getPlainLabel, type LookupIndex, normalizeLabel } from '../lookups/labels';
 import type { Row } from '../schemas/tables';
 import type { ImportTableName } from './columns';
-import { getPlainLabel } from './household';
 import type { ImportedRow } from './import-types';
 
 /** With the pet and the type, these identify a record. Editing any other field leaves it the same. */

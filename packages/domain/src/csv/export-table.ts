@@ -5,9 +5,10 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import { toLocalDateTime } from '../calendar/time-zone';
-import { listLookupOptions } from '../lookups/labels';
+import type { Household } from '../household';
+import { getPlainLabel, listLookupOptions, LOOKUP_LIST_TITLES } from '../lookups/labels';
 import type { WeightUnit } from '../schemas/settings';
-import { LOOKUP_KINDS, type LookupKind } from '../schemas/table-fields';
+import { LOOKUP_KINDS } from '../schemas/table-fields';
 import type {
   Appointment,
   HealthEntry,
@@ -23,7 +24,6 @@ import {
   WEIGHT_DECIMAL_COUNT,
 } from '../weights/units';
 import { CSV_FIELDS, CSV_HEADERS } from './columns';
-import { getPlainLabel, type Household } from './household';
 import { type CellValue, writeCsv } from './write-csv';
 
 export interface CsvExportOptions {
@@ -45,13 +45,6 @@ const EXPORT_HEADERS = {
   completed: 'Completed',
   caption: 'Caption',
   list: 'List',
-};
-const LIST_NAMES: Record<LookupKind, string> = {
-  species: 'Species',
-  eventType: 'Event types',
-  apptType: 'Appointment types',
-  healthType: 'Health types',
-  group: 'Groups',
 };
 
 type ExportContext = Household & CsvExportOptions;
@@ -89,7 +82,7 @@ function getScheduleColumns(
   return { ...splitDateTime(row.start), type: getPlainLabel(lookupIndex, row.typeId) };
 }
 
-const RECORD_MAPPERS: {
+const EXPORT_ROW_MAPPERS: {
   [Table in RecordTableName]: (
     records: PetRecords,
     context: ExportContext,
@@ -142,7 +135,7 @@ function listRows(table: TableName, context: ExportContext): CellValue[][] {
   const { pets, lookupIndex } = context;
   if (table === 'lookupItems') {
     return LOOKUP_KINDS.flatMap((kind) =>
-      listLookupOptions(lookupIndex, kind).map(({ label }) => [LIST_NAMES[kind], label]),
+      listLookupOptions(lookupIndex, kind).map(({ label }) => [LOOKUP_LIST_TITLES[kind], label]),
     );
   }
   if (table === 'pets') {
@@ -157,7 +150,7 @@ function listRows(table: TableName, context: ExportContext): CellValue[][] {
     });
   }
   return pets.flatMap((records) =>
-    [...RECORD_MAPPERS[table](records, context)]
+    [...EXPORT_ROW_MAPPERS[table](records, context)]
       .sort(
         (first, second) =>
           compareChronologically(first.date, second.date) ||

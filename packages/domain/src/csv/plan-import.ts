@@ -1,5 +1,7 @@
 import type { CalendarDate } from '../calendar/calendar-date';
 import { FREE_PET_LIMIT } from '../entitlement';
+import { groupByKey } from '../group-by-key';
+import type { Household } from '../household';
 import { type IncrementalTask, visitIncrementally } from '../incremental-task';
 import { normalizeLabel } from '../lookups/labels';
 import type { LookupKind } from '../schemas/table-fields';
@@ -9,7 +11,6 @@ import { createRow } from '../sync/row-versions';
 import type { ImportTableName } from './columns';
 import { createDuplicateMatcher } from './duplicates';
 import { type CsvError, quoteText } from './errors';
-import type { Household } from './household';
 import type { ParsedCsv } from './import-types';
 import { createLookupResolver, type LookupResolver } from './lookup-resolver';
 
@@ -88,15 +89,6 @@ function getNameKey(name: string): string {
   return normalizeLabel(name.normalize('NFKC')).replace(/\.$/, '');
 }
 
-function indexPetIds({ pets }: Household): Map<string, string[]> {
-  const petIdsByName = new Map<string, string[]>();
-  for (const { pet } of pets) {
-    const key = getNameKey(pet.name);
-    petIdsByName.set(key, [...(petIdsByName.get(key) ?? []), pet.id]);
-  }
-  return petIdsByName;
-}
-
 function describePetError(name: string, matchCount: number): string {
   return matchCount === 0
     ? `You have no pet named ${quoteText(name)}. Add the pet first, or choose one for this file.`
@@ -113,14 +105,16 @@ function* planRecords(
     const message = 'This file doesn’t name a pet. Choose the pet that it belongs to.';
     return { ...plan, errors: [{ lineNumber: null, message, question: 'pet' }] };
   }
-  const petIdsByName = indexPetIds(context);
+  const petsByName = groupByKey(pets, ({ pet }) => getNameKey(pet.name));
+  const listPetIds = (name: string): string[] =>
+    petsByName.get(getNameKey(name))?.map(({ pet }) => pet.id) ?? [];
   const existingRows = pets.flatMap((records): readonly Row<RecordTable>[] => records[table]);
   const matchDuplicate = yield* createDuplicateMatcher(table, existingRows, lookupIndex);
   const typeKind = TYPE_KINDS[table];
 
   yield* visitIncrementally(rows, (row, index) => {
     const name = row.pet ?? '';
-    const petIds = chosenPetId ? [chosenPetId] : (petIdsByName.get(getNameKey(name)) ?? []);
+    const petIds = chosenPetId ? [chosenPetId] : listPetIds(name);
     if (petIds.some((petId) => matchDuplicate(row, petId))) {
       plan.duplicateCount += 1;
     } else if (petIds.length === 1) {

@@ -9,6 +9,7 @@ import {
   getYear,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import { memoizeByValue } from '../memoize-by-value';
 import type { ClockFormat, DisplaySettings } from '../schemas/settings';
 import {
   chooseDecimalCount,
@@ -62,19 +63,17 @@ export function createFormatter(options: FormatOptions): Formatter {
   const { locale, clock, weightUnit, currency } = options;
   const { isDayFirst, isCurrencyLast } = getLocaleConventions(locale);
   const currencyPrefix = /[a-z.]$/i.test(currency) ? `${currency} ` : currency;
-  const numberFormats = new Map<number | undefined, Intl.NumberFormat>();
-
-  function formatNumber(value: number, decimalCount?: number): string {
-    let numberFormat = numberFormats.get(decimalCount);
-    if (!numberFormat) {
-      numberFormat = new Intl.NumberFormat(locale, {
+  const getNumberFormat = memoizeByValue(
+    (decimalCount: number | undefined) =>
+      new Intl.NumberFormat(locale, {
         numberingSystem: 'latn',
         minimumFractionDigits: decimalCount ?? 0,
         maximumFractionDigits: decimalCount ?? 6,
-      });
-      numberFormats.set(decimalCount, numberFormat);
-    }
-    return numberFormat.format(value);
+      }),
+  );
+
+  function formatNumber(value: number, decimalCount?: number): string {
+    return getNumberFormat(decimalCount).format(value);
   }
 
   function formatMonthAndDay(date: CalendarDate): string {

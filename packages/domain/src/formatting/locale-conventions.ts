@@ -1,11 +1,11 @@
+import { memoizeByValue } from '../memoize-by-value';
+
 export interface LocaleConventions {
   decimalSeparator: string;
   groupSeparator: string;
   isDayFirst: boolean;
   isCurrencyLast: boolean;
 }
-
-const conventionsByLocale = new Map<string, LocaleConventions>();
 
 /** Derived from formatted samples, since Hermes on iOS lacks `NumberFormat.formatToParts`. */
 function deriveConventions(locale: string): LocaleConventions {
@@ -29,11 +29,4 @@ function deriveConventions(locale: string): LocaleConventions {
   };
 }
 
-export function getLocaleConventions(locale: string): LocaleConventions {
-  let conventions = conventionsByLocale.get(locale);
-  if (!conventions) {
-    conventions = deriveConventions(locale);
-    conventionsByLocale.set(locale, conventions);
-  }
-  return conventions;
-}
+export const getLocaleConventions = memoizeByValue(deriveConventions);

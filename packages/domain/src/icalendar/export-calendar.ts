@@ -1,8 +1,9 @@
 import ICAL from 'ical.js';
 
 import { addMinutes, type LocalDateTime, MINUTES_PER_DAY } from '../calendar/calendar-date';
-import { getPlainLabel, type Household } from '../csv/household';
 import { getFirstLine, joinParts } from '../formatting/text';
+import type { Household } from '../household';
+import { getPlainLabel } from '../lookups/labels';
 import type { Appointment, HealthEntry } from '../schemas/tables';
 import { listSeries, type Series } from './series';
 

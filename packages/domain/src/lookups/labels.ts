@@ -5,6 +5,14 @@ import { compareBySortIndex } from '../sort-index';
 /** All lookup items by id, including removed ones, to which records may still refer. */
 export type LookupIndex = ReadonlyMap<string, LookupItem>;
 
+export const LOOKUP_LIST_TITLES: Record<LookupKind, string> = {
+  species: 'Species',
+  eventType: 'Event types',
+  apptType: 'Appointment types',
+  healthType: 'Health types',
+  group: 'Groups',
+};
+
 /** The comparison key of a label. Upper-casing first folds "ß" and "ss" together. */
 export function normalizeLabel(label: string): string {
   return label.trim().toUpperCase().toLowerCase().normalize('NFC');
@@ -15,6 +23,11 @@ export function getLookupLabel(lookupIndex: LookupIndex, id: string): string {
   const item = lookupIndex.get(id);
   if (!item) return 'Unknown';
   return item.deleted ? `${item.label} (removed)` : item.label;
+}
+
+/** The label without the "(removed)" suffix, so that an import finds the same item again. */
+export function getPlainLabel(lookupIndex: LookupIndex, id: string): string {
+  return lookupIndex.get(id)?.label ?? getLookupLabel(lookupIndex, id);
 }
 
 /** The items of `kind`, removed or not, whose label equals `label`. */

@@ -28,6 +28,7 @@ export type Sex = (typeof SEXES)[number];
 export const LOOKUP_KINDS = ['species', 'eventType', 'apptType', 'healthType', 'group'] as const;
 export type LookupKind = (typeof LOOKUP_KINDS)[number];
 
+export const DEFAULT_DURATION_MIN = 30;
 export const MAX_ADDITIONAL_TIMES = 23;
 const MINUTES_PER_YEAR = 365 * MINUTES_PER_DAY;
 

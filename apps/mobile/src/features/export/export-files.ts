@@ -1,5 +1,5 @@
 import { exportCsvTable } from '@pet-records/domain/csv/export-table';
-import type { Household } from '@pet-records/domain/csv/household';
+import type { Household } from '@pet-records/domain/household';
 import { exportCalendar } from '@pet-records/domain/icalendar/export-calendar';
 import type { TableName } from '@pet-records/domain/schemas/tables';
 import { createSelector } from '@reduxjs/toolkit';

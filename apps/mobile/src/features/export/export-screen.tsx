@@ -1,5 +1,5 @@
-import type { Household } from '@pet-records/domain/csv/household';
 import { joinParts } from '@pet-records/domain/formatting/text';
+import type { Household } from '@pet-records/domain/household';
 import { RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/schemas/tables';
 import type { ReactNode } from 'react';
 

@@ -1,10 +1,10 @@
-const monthsByLocale = new Map<string, Map<string, number>>();
+import { memoizeByValue } from '../../memoize-by-value';
 
 function getMonthKey(name: string): string {
   return name.toLowerCase().replace('.', '');
 }
 
-function indexMonthNames(locale: string): Map<string, number> {
+const indexMonthNames = memoizeByValue((locale: string) => {
   const months = new Map([['sept', 9]]);
   for (const language of [locale, 'en-US']) {
     for (const style of ['long', 'short'] as const) {
@@ -15,11 +15,9 @@ function indexMonthNames(locale: string): Map<string, number> {
     }
   }
   return months;
-}
+});
 
 /** The month in [1, 12] that `name` denotes in English or in the language of `locale`. */
 export function findMonth(name: string, locale: string): number | undefined {
-  const months = monthsByLocale.get(locale) ?? indexMonthNames(locale);
-  monthsByLocale.set(locale, months);
-  return months.get(getMonthKey(name));
+  return indexMonthNames(locale).get(getMonthKey(name));
 }

@@ -8,7 +8,11 @@ import {
   toWallClockMs,
 } from '../../calendar/calendar-date';
 import { suggestAdditionalTime } from '../../care/daily-times';
-import { appointmentFields, healthEntryFields } from '../../schemas/table-fields';
+import {
+  appointmentFields,
+  DEFAULT_DURATION_MIN,
+  healthEntryFields,
+} from '../../schemas/table-fields';
 import { END_DATE_MESSAGE, isValidEndDate } from '../../schemas/tables';
 import { parseDate, parseDateTime } from '../cells/dates';
 import { findRepeatUnit, parseRepeat, type RepeatCell } from '../cells/repeats';
@@ -32,7 +36,6 @@ import { createCommonReaders } from './record-readers';
 // The readers of the two tables whose rows have a time and a reminder.
 
 const DEFAULT_TIME = '09:00';
-const DEFAULT_DURATION_MIN = 30;
 const OPEN_END_PATTERN = /^(on-?going|indefinite(ly)?|lifelong|for life|never|current|present)$/i;
 
 function createStartReader(

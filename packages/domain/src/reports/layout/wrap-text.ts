@@ -1,3 +1,4 @@
+import { memoizeByValue } from '../../memoize-by-value';
 import { FONT_SIZE } from './metrics';
 
 /** In em, at or slightly above the widths of Helvetica, Arial and Roboto. */
@@ -13,16 +14,10 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
 ];
 const EMOJI_WIDTH = 1.35;
 
-const widthsByCharacter = new Map<string, number>();
-
-function getCharacterWidth(character: string): number {
-  let width = widthsByCharacter.get(character);
-  if (width === undefined) {
-    width = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? EMOJI_WIDTH;
-    widthsByCharacter.set(character, width);
-  }
-  return width;
-}
+const getCharacterWidth = memoizeByValue(
+  (character: string) =>
+    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? EMOJI_WIDTH,
+);
 
 /** Estimates the offset at which each line of `text` starts when it wraps at `width` pixels. */
 function listLineOffsets(text: string, width: number, fontSize: number): number[] {

@@ -10,7 +10,7 @@ interface FakeNetworkMonitor extends NetworkMonitor {
   setConnected: (isConnected: boolean) => void;
 }
 
-export interface FakeAccountServices extends AccountServices {
+interface FakeAccountServices extends AccountServices {
   billing: FakeBilling;
   network: FakeNetworkMonitor;
 }

@@ -1,7 +1,7 @@
 import type { Clock, Device } from '../../apps/mobile/src/services/device';
 
-/** Stands still until `epochMs` or `timeZone` is assigned. */
-export interface FakeClock extends Clock {
+/** Returns constant values until `epochMs` or `timeZone` is assigned. */
+interface FakeClock extends Clock {
   epochMs: number;
   timeZone: string;
 }
@@ -16,7 +16,7 @@ export function createFakeClock(instant = '2027-01-07T09:00:00Z', timeZone = 'UT
   return clock;
 }
 
-export interface FakeDevice extends Device {
+interface FakeDevice extends Device {
   emitForeground: () => void;
 }
 

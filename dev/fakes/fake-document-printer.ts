@@ -3,7 +3,7 @@ import type {
   PrintableDocument,
 } from '../../apps/mobile/src/services/document-printer';
 
-export interface FakeDocumentPrinter extends DocumentPrinter {
+interface FakeDocumentPrinter extends DocumentPrinter {
   /** Every request, oldest first. */
   jobs: { kind: 'print' | 'pdf' | 'image'; document?: PrintableDocument; fileName?: string }[];
 }

@@ -4,7 +4,7 @@ import type {
   PickedFile,
 } from '../../apps/mobile/src/services/file-exchange';
 
-export interface FakeFileExchange extends FileExchange {
+interface FakeFileExchange extends FileExchange {
   /** The results of the next `pickFile` calls. While it is empty, the user cancels. */
   filesToPick: PickedFile[];
   sharedFiles: (OutputFile & { bytes: Uint8Array<ArrayBuffer> })[];

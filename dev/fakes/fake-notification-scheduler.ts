@@ -6,7 +6,7 @@ import type {
 } from '../../apps/mobile/src/services/notification-scheduler';
 
 /** Holds notifications and never delivers them. */
-export interface FakeNotificationScheduler extends NotificationScheduler {
+interface FakeNotificationScheduler extends NotificationScheduler {
   permission: NotificationPermission;
   pending: Map<string, PlannedNotification>;
   /** The task that the most recently started store registered. */

@@ -4,7 +4,7 @@ import {
 } from '../../apps/mobile/src/services/photo-picker';
 import { toDataUri } from './memory-photo-storage';
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** The contents of the files that the user picks. With none, the user cancels. */
   selection: Uint8Array[];
   hasCameraPermission: boolean;

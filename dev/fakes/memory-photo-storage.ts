@@ -1,6 +1,6 @@
 import type { PhotoStorage } from '../../apps/mobile/src/services/photo-storage';
 
-export interface MemoryPhotoStorage extends PhotoStorage {
+interface MemoryPhotoStorage extends PhotoStorage {
   files: Map<string, Uint8Array<ArrayBuffer>>;
 }
 

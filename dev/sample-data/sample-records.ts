@@ -15,24 +15,24 @@ import type {
 
 import type { HouseholdBuilder } from './household-builder';
 
-/** Adds records to one pet. Each `day` is an offset from today, so the sample never ages. */
+/** Adds records to one pet. Each `dayOffset` is relative to the date of `now`. */
 export interface SampleRecords {
-  addEvent: (day: number, type: string, details: string, cost?: number) => void;
+  addEvent: (dayOffset: number, type: string, details: string, cost?: number) => void;
   addAppointment: (
-    day: number,
+    dayOffset: number,
     time: ClockTime,
     type: string,
     fields?: Partial<Appointment>,
   ) => void;
   addHealthEntry: (
-    day: number,
+    dayOffset: number,
     time: ClockTime,
     type: string,
     fields: Partial<HealthEntry>,
   ) => HealthEntry;
-  /** Marks every past occurrence from `firstDay` to `lastDay` as done. */
-  markDoses: (entry: HealthEntry, firstDay: number, lastDay?: number) => void;
-  addTraining: (day: number, fields: Partial<TrainingEntry>) => void;
+  /** Marks every past occurrence from `firstDayOffset` to `lastDayOffset` as done. */
+  markDoses: (entry: HealthEntry, firstDayOffset: number, lastDayOffset?: number) => void;
+  addTraining: (dayOffset: number, fields: Partial<TrainingEntry>) => void;
   /** Oldest first, `intervalDays` apart, ending 3 days ago. */
   addWeights: (intervalDays: number, valuesKg: number[]) => void;
 }
@@ -42,43 +42,46 @@ export function createSampleRecords(
   { id: petId }: Pet,
   now: LocalDateTime,
 ): SampleRecords {
-  const getDate = (day: number): string => addDays(getDatePart(now), day);
+  const getDate = (dayOffset: number): string => addDays(getDatePart(now), dayOffset);
   return {
-    addEvent: (day, type, details, cost) =>
+    addEvent: (dayOffset, type, details, cost) =>
       addRow('events', {
         petId,
-        date: getDate(day),
+        date: getDate(dayOffset),
         typeId: getLookupId('eventType', type),
         details,
         cost,
       }),
-    addAppointment: (day, time, type, fields) =>
+    addAppointment: (dayOffset, time, type, fields) =>
       addRow('appointments', {
         petId,
-        start: joinDateTime(getDate(day), time),
+        start: joinDateTime(getDate(dayOffset), time),
         typeId: getLookupId('apptType', type),
         durationMin: 30,
         location: 'Riverside Vets',
         ...fields,
       }),
-    addHealthEntry: (day, time, type, fields) =>
+    addHealthEntry: (dayOffset, time, type, fields) =>
       addRow('healthEntries', {
         petId,
-        start: joinDateTime(getDate(day), time),
+        start: joinDateTime(getDate(dayOffset), time),
         typeId: getLookupId('healthType', type),
         repeat: 'none',
         ...fields,
       }),
-    markDoses: (entry, firstDay, lastDay = 0) =>
-      listOccurrences(entry, { startDate: getDate(firstDay), endDate: getDate(lastDay) })
+    markDoses: (entry, firstDayOffset, lastDayOffset = 0) =>
+      listOccurrences(entry, {
+        startDate: getDate(firstDayOffset),
+        endDate: getDate(lastDayOffset),
+      })
         .filter((occurrence) => occurrence <= now)
         .forEach((occurrence) => addDoseLog(entry, occurrence)),
-    addTraining: (day, fields) =>
-      addRow('trainingEntries', { petId, date: getDate(day), ...fields }),
+    addTraining: (dayOffset, fields) =>
+      addRow('trainingEntries', { petId, date: getDate(dayOffset), ...fields }),
     addWeights: (intervalDays, valuesKg) =>
       valuesKg.forEach((valueKg, index) => {
-        const day = -3 - (valuesKg.length - 1 - index) * intervalDays;
-        addRow('weights', { petId, date: getDate(day), valueKg });
+        const dayOffset = -3 - (valuesKg.length - 1 - index) * intervalDays;
+        addRow('weights', { petId, date: getDate(dayOffset), valueKg });
       }),
   };
 }

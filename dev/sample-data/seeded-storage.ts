@@ -9,6 +9,6 @@ import { createMemoryStorage, type MemoryStorage } from '../fakes/memory-storage
 export function createSeededStorage(rows: readonly TableRow[]): MemoryStorage {
   const storage = createMemoryStorage();
   const store = createStore(createFakeServices({ storage }));
-  const seeding = store.dispatch(enqueueWrite(({ writeRows }) => writeRows(rows)));
-  return { ...storage, openStorage: () => seeding };
+  const seedPromise = store.dispatch(enqueueWrite(({ writeRows }) => writeRows(rows)));
+  return { ...storage, openStorage: () => seedPromise };
 }

@@ -8,7 +8,7 @@ import { findChromium } from './find-chromium';
 const ASSET_DIRECTORY = new URL('../../apps/mobile/assets/', import.meta.url);
 
 /** A paw with a medical cross cut out of its pad, centered on the origin of a 100-unit square. */
-const PAW = `
+const PAW_SVG = `
   <ellipse rx="9" ry="12.5" transform="translate(-36 -7) rotate(-26)" />
   <ellipse rx="10" ry="14" transform="translate(-14 -30) rotate(-9)" />
   <ellipse rx="10" ry="14" transform="translate(14 -30) rotate(9)" />
@@ -34,7 +34,7 @@ for (const { name, size, scale, cornerRadius } of ICONS) {
       : `<rect width="100" height="100" rx="${cornerRadius}" fill="${LIGHT_COLORS.primary}" />`;
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`<svg viewBox="0 0 100 100" style="position: fixed; inset: 0">
-    ${background}<g fill="white" transform="translate(50 50) scale(${scale})">${PAW}</g></svg>`);
+    ${background}<g fill="white" transform="translate(50 50) scale(${scale})">${PAW_SVG}</g></svg>`);
   const path = fileURLToPath(new URL(`${name}.png`, ASSET_DIRECTORY));
   await page.screenshot({ path, omitBackground: true });
 }

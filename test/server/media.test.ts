@@ -62,7 +62,7 @@ it('refuses a photoId that is not a UUID', async () => {
   }
 });
 
-it('takes 10 MB per photo', async () => {
+it('accepts 10 MB per photo', async () => {
   expect((await user.uploadPhoto(photo.id, createJpegBytes(10 * 1024 ** 2))).status).toBe(200);
   expectError(
     await user.uploadPhoto(photo.id, createJpegBytes(10 * 1024 ** 2 + 1)),
@@ -71,7 +71,7 @@ it('takes 10 MB per photo', async () => {
   );
 });
 
-it('takes 5 GB per account, counting a repeated upload once and a deleted photo not at all', async () => {
+it('accepts 5 GB per account, counting a repeated upload once and a deleted photo not at all', async () => {
   await query('INSERT INTO media_files VALUES ($1, $2, $3)', [
     user.userId,
     randomUUID(),

@@ -54,12 +54,12 @@ async function expectRetryToApply(changes) {
 }
 
 async function killServerDuring(sendRequest) {
-  const blocker = await blockPhotoWrites();
+  const lockingConnection = await blockPhotoWrites();
   const failure = sendRequest().catch((error) => error);
   await waitForBlockedQuery(storage);
   await server.stop('SIGKILL');
   expect(await failure).toBeInstanceOf(TypeError);
-  await blocker.end();
+  await lockingConnection.end();
   await restartServer();
 }
 
@@ -83,24 +83,24 @@ it('keeps the acknowledged file when killed during an upload', async () => {
   expect((await user.downloadPhoto(photoId)).body).toEqual(nextBytes);
 });
 
-it('answers 503 while its database connections are cut, and recovers without a restart', async () => {
+it('answers 503 while its database connections are terminated, and recovers without a restart', async () => {
   const allowConnections = (isAllowed) =>
     runMaintenanceStatement(
       storage.databaseUrl,
       (name) => `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`,
     );
   const changes = createChanges(90);
-  const blocker = await blockPhotoWrites();
+  const lockingConnection = await blockPhotoWrites();
   const interruptedPush = user.request('POST', '/sync/push', { json: { changes } });
   await waitForBlockedQuery(storage);
   expect((await server.request('GET', '/health')).status).toBe(200);
 
   await allowConnections(false);
-  await blocker.query(
+  await lockingConnection.query(
     `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
      WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
   );
-  await blocker.end();
+  await lockingConnection.end();
   expectError(await interruptedPush, 503, 'service_unavailable');
   expectError(await server.request('GET', '/health'), 503, 'service_unavailable');
   expectError(await user.request('GET', '/auth/session'), 503, 'service_unavailable');
@@ -110,12 +110,12 @@ it('answers 503 while its database connections are cut, and recovers without a r
 });
 
 it('finishes a push in progress on SIGTERM, then exits with code 0', async () => {
-  const blocker = await blockPhotoWrites();
+  const lockingConnection = await blockPhotoWrites();
   const results = user.pushChanges(createChanges(90));
   await waitForBlockedQuery(storage);
   const exitCode = server.stop('SIGTERM');
   await vi.waitFor(() => expect(server.request('GET', '/health')).rejects.toThrow(), 30_000);
-  await blocker.end();
+  await lockingConnection.end();
   expect(await results).toHaveLength(90);
   expect(await exitCode).toBe(0);
   await restartServer();

@@ -171,7 +171,7 @@ it('answers a malformed request with 400', async () => {
   }
 });
 
-it('takes 0 to 1,000 changes per request', async () => {
+it('accepts 0 to 1,000 changes per request', async () => {
   expect(await user.pushChanges([])).toEqual([]);
   expect(await user.pushChanges(createChanges(1000))).toHaveLength(1000);
   const json = { changes: createChanges(1001) };
@@ -179,7 +179,7 @@ it('takes 0 to 1,000 changes per request', async () => {
   expect(await user.pullAllChanges()).toHaveLength(1000);
 });
 
-it('takes 8 MB per request', async () => {
+it('accepts 8 MB per request', async () => {
   const pushBytes = (byteCount) =>
     user.request('POST', '/sync/push', {
       body: '{"changes":[]}'.padEnd(byteCount),

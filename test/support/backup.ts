@@ -30,10 +30,10 @@ export function listTableRows({ store }) {
   );
 }
 
-/** Zips a backup again after `edit` has mutated its parsed document and its other entries. */
-export function editBackup(bytes, edit) {
+/** Zips a backup again after `editContents` has mutated its parsed document and its other entries. */
+export function editBackup(bytes, editContents) {
   const { 'backup.json': documentBytes, ...entries } = unzipSync(bytes);
   const document = JSON.parse(strFromU8(documentBytes));
-  edit(document, entries);
+  editContents(document, entries);
   return zipSync({ 'backup.json': strToU8(JSON.stringify(document)), ...entries });
 }

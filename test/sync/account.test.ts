@@ -14,7 +14,7 @@ import { checkEntitlement } from '../../apps/mobile/src/store/entitlement/check-
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { submitForm } from '../support/server/http-client';
 import {
-  buildHousehold,
+  createSinglePetBuilder,
   dropRequest,
   respondWithError,
   runBeforeRequest,
@@ -22,7 +22,7 @@ import {
 } from './use-sync-server';
 
 const { server, addDevice, startSyncedPair } = await useSyncServer();
-const { rows, pet } = buildHousehold();
+const { rows, pet } = createSinglePetBuilder();
 
 const getAccount = (device) => device.getState().documents.account;
 const getEntitlement = (device) => device.getState().documents.entitlement;
@@ -189,8 +189,8 @@ it('changes the entitlement only after a payment', async () => {
 it('discards a subscription status that arrives after sign-out', async () => {
   const { device } = await startWithPendingEdit();
   device.interceptRequests('POST /auth/signout', dropRequest);
-  const signOutFirst = runBeforeRequest(() => device.dispatch(signOut()));
-  device.interceptRequests('GET /billing/subscription', signOutFirst);
+  const signOutBeforeRequest = runBeforeRequest(() => device.dispatch(signOut()));
+  device.interceptRequests('GET /billing/subscription', signOutBeforeRequest);
   await device.dispatch(checkEntitlement());
   expect(getEntitlement(device).active).toBe(false);
 });

@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 
 import { createBackup } from '../../apps/mobile/src/store/backup/create-backup';
 import { createPhotoBytes } from '../support/backup-household';
-import { buildHousehold, syncInOrder, useSyncServer } from './use-sync-server';
+import { createSinglePetBuilder, syncInOrder, useSyncServer } from './use-sync-server';
 
 const { startSyncedPair } = await useSyncServer();
 
 it('backs up a photo that is only on the server, and reports one that is nowhere', async () => {
-  const { rows, addPhoto } = buildHousehold();
+  const { rows, addPhoto } = createSinglePetBuilder();
   const [uploadedPhoto, missingPhoto] = [addPhoto(), addPhoto()];
   const { deviceA, deviceB } = await startSyncedPair(rows);
   const expectedBytes = createPhotoBytes('Uploaded');

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import { createRecords, updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import {
-  buildHousehold,
+  createSinglePetBuilder,
   dropRequest,
   dropResponse,
   repeatRequest,
@@ -15,7 +15,7 @@ import {
 } from './use-sync-server';
 
 const { server, addDevice, startSyncedPair } = await useSyncServer();
-const { rows, pet, addEvent } = buildHousehold();
+const { rows, pet, addEvent } = createSinglePetBuilder();
 const events = [addEvent(), addEvent()];
 
 const START_MS = Date.parse('2027-01-07T09:00Z');

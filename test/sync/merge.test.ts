@@ -6,7 +6,7 @@ import { selectAllPetRecords } from '../../apps/mobile/src/store/pets/pet-select
 import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
 import { createRecords, updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import {
-  buildHousehold,
+  createSinglePetBuilder,
   dropResponse,
   runBeforeRequest,
   setClock,
@@ -15,7 +15,7 @@ import {
 } from './use-sync-server';
 
 const { server, addDevice, startSyncedPair } = await useSyncServer();
-const { rows, pet, addEvent, addDailyEntry, getLookupId } = buildHousehold();
+const { rows, pet, addEvent, addDailyEntry, getLookupId } = createSinglePetBuilder();
 const event = addEvent({ cost: 20 });
 const entry = addDailyEntry({ end: '2027-01-08' });
 
@@ -109,8 +109,8 @@ it('lets a device whose clock is a day slow overwrite what it has pulled', async
 it('keeps a row pending that is edited while its push is in flight', async () => {
   const { deviceA, deviceB } = await startSyncedPair(rows);
   await editPet(deviceA, { name: 'Sent' });
-  const editAgain = () => editPet(deviceA, { name: 'Edited in flight' });
-  deviceA.interceptRequests('POST /sync/push', runBeforeRequest(editAgain));
+  const editPetAgain = () => editPet(deviceA, { name: 'Edited in flight' });
+  deviceA.interceptRequests('POST /sync/push', runBeforeRequest(editPetAgain));
   await deviceA.sync();
   await deviceA.restart();
   expect(deviceA.getPendingCount()).toBe(1);

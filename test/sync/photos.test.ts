@@ -11,7 +11,7 @@ import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createBackupBytes, restoreBytes } from '../support/backup';
 import {
-  buildHousehold,
+  createSinglePetBuilder,
   dropRequest,
   respondWithError,
   runBeforeRequest,
@@ -29,7 +29,7 @@ const countRequests = (device, prefix) =>
 
 /** Both devices have the rows. Device A has the files, and has not uploaded them. */
 async function startWithPhotos(photoCount) {
-  const { rows, pet, addPhoto, addEvent } = buildHousehold();
+  const { rows, pet, addPhoto, addEvent } = createSinglePetBuilder();
   const event = addEvent();
   const photos = Array.from({ length: photoCount }, addPhoto);
   const pair = await startSyncedPair(rows);
@@ -52,10 +52,10 @@ it('uploads each file once, and downloads it once when it is needed', async () =
     return sendRequest().finally(() => (activeCount -= 1));
   }
   deviceB.interceptRequests('GET /media', countConcurrency, Infinity);
-  const download = (photo) =>
+  const downloadPhoto = (photo) =>
     deviceB.dispatch(ensurePhotoDownloaded(deviceB.getRow('photos', photo)));
-  expect(await Promise.all([...photos, ...photos].map(download))).not.toContain(false);
-  expect(await download(photos[0])).toBe(true);
+  expect(await Promise.all([...photos, ...photos].map(downloadPhoto))).not.toContain(false);
+  expect(await downloadPhoto(photos[0])).toBe(true);
   expect(getFiles(deviceB)).toEqual(getFiles(deviceA));
   expect(countRequests(deviceB, 'GET /media')).toBe(12);
   expect(maxActiveCount).toBe(4);
@@ -141,9 +141,10 @@ it('downloads all missing photos with progress, and counts those that remain', a
   expect(countRequests(deviceB, 'GET /media')).toBe(3);
   stopIntercepting();
 
-  const cancelAfterFirst = (count) => (count > 0 ? Promise.reject(new Error('Cancelled')) : null);
-  await expect(deviceB.dispatch(downloadMissingPhotos(cancelAfterFirst))).rejects.toThrow(
-    'Cancelled',
+  const cancelAfterFirstBatch = (count) =>
+    count > 0 ? Promise.reject(new Error('Canceled')) : null;
+  await expect(deviceB.dispatch(downloadMissingPhotos(cancelAfterFirstBatch))).rejects.toThrow(
+    'Canceled',
   );
   expect(getFiles(deviceB).size).toBe(3);
 

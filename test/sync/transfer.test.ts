@@ -5,12 +5,12 @@ import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
-import { buildHousehold, dropRequest, syncInOrder, useSyncServer } from './use-sync-server';
+import { createSinglePetBuilder, dropRequest, syncInOrder, useSyncServer } from './use-sync-server';
 
 const { server, addDevice, startSyncedPair } = await useSyncServer();
 
 function buildEvents(eventCount, fields) {
-  const { rows, pet, addEvent } = buildHousehold();
+  const { rows, pet, addEvent } = createSinglePetBuilder();
   return { rows, pet, events: Array.from({ length: eventCount }, () => addEvent(fields)) };
 }
 
@@ -136,7 +136,7 @@ it('keeps unknown keys of a pulled row, and pulls an invalid row again', async (
   const device = await addDevice(user);
   device.interceptRequests('GET /sync/pull', async (sendRequest) => {
     const page = await (await sendRequest()).json();
-    page.changes.find(({ id }) => id === pet.id).row.colour = 'Tabby';
+    page.changes.find(({ id }) => id === pet.id).row.color = 'Tabby';
     page.changes.find(({ id }) => id === events[0].id).row.date = 'sometime';
     return Response.json(page);
   });
@@ -145,7 +145,7 @@ it('keeps unknown keys of a pulled row, and pulls an invalid row again', async (
 
   await device.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
   await device.sync();
-  expect(device.getRow('pets', pet)).toMatchObject({ name: 'Renamed', colour: 'Tabby' });
+  expect(device.getRow('pets', pet)).toMatchObject({ name: 'Renamed', color: 'Tabby' });
   expect(device.getRow('events', events[0])).toEqual(events[0]);
 });
 

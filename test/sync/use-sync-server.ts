@@ -5,7 +5,7 @@ import { useTestServer } from '../server/use-test-server';
 import { startDevice } from '../support/device';
 
 /** A builder that holds one pet, with functions that add its records. */
-export function buildHousehold() {
+export function createSinglePetBuilder() {
   const builder = createHouseholdBuilder();
   const pet = builder.addPet('Miso', 'Cat');
   const addRecord = (table, fields) => builder.addRow(table, { petId: pet.id, ...fields });

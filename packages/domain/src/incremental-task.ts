@@ -5,11 +5,13 @@ const ITEMS_PER_STEP = 500;
 
 export function* visitIncrementally<Item>(
   items: readonly Item[],
-  visit: (item: Item, index: number) => void,
+  visitItem: (item: Item, index: number) => void,
 ): IncrementalTask<void> {
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
     yield start / items.length;
-    items.slice(start, start + ITEMS_PER_STEP).forEach((item, index) => visit(item, start + index));
+    items
+      .slice(start, start + ITEMS_PER_STEP)
+      .forEach((item, index) => visitItem(item, start + index));
   }
 }
 

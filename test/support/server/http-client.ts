@@ -30,7 +30,7 @@ async function readBody(response: Response) {
   return contentType.startsWith('application/json') ? response.json() : response.text();
 }
 
-export function getSuccessBody({ status, body }: Awaited<ReturnType<typeof sendRequest>>) {
+function getSuccessBody({ status, body }: Awaited<ReturnType<typeof sendRequest>>) {
   if (status >= 400)
     throw new Error(`Expected success, received ${status}: ${JSON.stringify(body)}`);
   return body;

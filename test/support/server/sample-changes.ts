@@ -73,7 +73,7 @@ const SAMPLE_FIELDS = {
   },
 };
 
-export const SAMPLE_UPDATED_AT = '2027-01-07T09:00:00.123Z';
+const SAMPLE_UPDATED_AT = '2027-01-07T09:00:00.123Z';
 
 /** A valid change for `POST /sync/push`, with a new id unless `fields` has one. */
 export function createChange(table: TableName, fields = {}) {

@@ -11,12 +11,12 @@ type EntryPoint = keyof typeof ENTRY_POINT_PATHS;
 
 /** Inherits only PostgreSQL's variables, so that real SMTP or Stripe settings never reach a test. */
 export function spawnServerProcess(entryPoint: EntryPoint, environment: Record<string, string>) {
-  const inherited = Object.entries(process.env).filter(([name]) =>
+  const inheritedVariables = Object.entries(process.env).filter(([name]) =>
     /^(PG\w+|USER|HOME|TMPDIR)$/.test(name),
   );
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT_PATHS[entryPoint]], {
     cwd: new URL('../../..', import.meta.url),
-    env: { ...Object.fromEntries(inherited), ...environment } as NodeJS.ProcessEnv,
+    env: { ...Object.fromEntries(inheritedVariables), ...environment } as NodeJS.ProcessEnv,
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])

@@ -54,11 +54,13 @@ export function createStripeApi(objects, clock) {
       `/v1/${object.replace('.', '/')}s`,
       ({ query: { customer, status = 'all', starting_after } }) => {
         const matches = objects.list(object, { customer, ...(status !== 'all' && { status }) });
-        const remaining = matches.slice(matches.findIndex(({ id }) => id === starting_after) + 1);
+        const remainingMatches = matches.slice(
+          matches.findIndex(({ id }) => id === starting_after) + 1,
+        );
         return {
           object: 'list',
-          data: remaining.slice(0, PAGE_SIZE),
-          has_more: remaining.length > PAGE_SIZE,
+          data: remainingMatches.slice(0, PAGE_SIZE),
+          has_more: remainingMatches.length > PAGE_SIZE,
         };
       },
     );

@@ -20,7 +20,7 @@ interface TestServerOptions extends Partial<Omit<ServerDependencies, 'configurat
   storage?: TestStorage;
 }
 
-/** A clock that moves only when it is told to. */
+/** Changes only through `setNowMs` and `advanceByMs`. */
 export function createManualClock(start = new Date().toISOString()) {
   let nowMs = Date.parse(start);
   return {

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { ApiError } from '../http/api-error';
 
 /** SQL text, or a named statement, which each connection prepares once. */
-export type Statement = string | { name: string; text: string };
+type Statement = string | { name: string; text: string };
 
 export interface Queryable {
   query<ResultRow extends object>(statement: Statement, values?: unknown[]): Promise<ResultRow[]>;

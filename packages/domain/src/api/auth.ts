@@ -9,7 +9,7 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
 
 /** One bare mailbox: no display name, list or line break. */
-export const emailSchema = v.pipe(
+const emailSchema = v.pipe(
   v.string(EMAIL_MESSAGE),
   v.trim(),
   v.maxLength(MAX_EMAIL_LENGTH, EMAIL_MESSAGE),

@@ -3,10 +3,10 @@ export class BackupError extends Error {
   override name = 'BackupError';
 }
 
-export function createDamageError(cause: string): BackupError {
+export function createCorruptionError(cause: string): BackupError {
   return new BackupError(`This backup is damaged. ${cause}`);
 }
 
-export function createForeignFileError(cause: string): BackupError {
+export function createUnknownFormatError(cause: string): BackupError {
   return new BackupError(`This isn’t a Pet Record Manager backup. ${cause}`);
 }

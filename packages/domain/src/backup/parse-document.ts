@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Instant } from '../calendar/calendar-date';
 import { allowNull, formatIssues, idSchema, instantSchema } from '../schemas/fields';
 import { RECORD_TABLE_NAMES, TABLE_NAMES } from '../schemas/tables';
-import { BackupError, createDamageError, createForeignFileError } from './errors';
+import { BackupError, createCorruptionError, createUnknownFormatError } from './errors';
 import {
   type BackupTables,
   DOCUMENT_ENTRY_NAME,
@@ -50,7 +50,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     // Only a file that was edited by hand has a correct CRC-32 and invalid JSON.
-    throw createDamageError(`“${DOCUMENT_ENTRY_NAME}” isn’t valid JSON. ${String(error)}`);
+    throw createCorruptionError(`“${DOCUMENT_ENTRY_NAME}” isn’t valid JSON. ${String(error)}`);
   }
 }
 
@@ -60,20 +60,20 @@ export async function parseDocument(
   onProgress: ProgressListener,
 ): Promise<BackupDocument> {
   const input = parseJson(text);
-  if (!v.is(identitySchema, input)) throw createForeignFileError('Another app made it.');
+  if (!v.is(identitySchema, input)) throw createUnknownFormatError('Another app made it.');
   if (v.is(newerVersionSchema, input)) {
     throw new BackupError(
       'A newer version of the app made this backup. Update the app to restore it.',
     );
   }
   const document = v.safeParse(documentSchema, input);
-  if (!document.success) throw createDamageError(formatIssues(document.issues));
+  if (!document.success) throw createCorruptionError(formatIssues(document.issues));
 
   const { createdAt, omittedPhotoIds } = document.output;
   const tables = await validateTables(
     document.output.tables,
     ({ table, rowNumber, cause }) => {
-      throw createDamageError(`Row ${rowNumber} of “${table}” is invalid. ${cause}`);
+      throw createCorruptionError(`Row ${rowNumber} of “${table}” is invalid. ${cause}`);
     },
     onProgress,
   );

@@ -1,7 +1,7 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { hasJpegSignature } from '../jpeg-signature';
-import { BackupError, createDamageError, createForeignFileError } from './errors';
+import { BackupError, createCorruptionError, createUnknownFormatError } from './errors';
 import {
   DOCUMENT_ENTRY_NAME,
   formatPhotoEntryName,
@@ -28,7 +28,7 @@ function findDocumentEntry(entries: readonly FileEntry[]): FileEntry {
   const [entry, otherEntry] = entries.filter(({ filename }) =>
     `/${filename}`.endsWith(`/${DOCUMENT_ENTRY_NAME}`),
   );
-  if (!entry) throw createForeignFileError(`It has no “${DOCUMENT_ENTRY_NAME}”.`);
+  if (!entry) throw createUnknownFormatError(`It has no “${DOCUMENT_ENTRY_NAME}”.`);
   if (otherEntry) {
     throw new BackupError('This ZIP file holds several backups. Zip one of them on its own.');
   }
@@ -44,7 +44,7 @@ async function readDocumentText(entry: FileEntry, onProgress: ProgressListener):
     try {
       parts.push(decoder.decode(chunk, { stream: true }));
     } catch {
-      throw createDamageError(`“${entry.filename}” isn’t UTF-8 text.`);
+      throw createCorruptionError(`“${entry.filename}” isn’t UTF-8 text.`);
     }
     byteCount += chunk.length;
     return onProgress(byteCount / entry.uncompressedSize);
@@ -54,7 +54,8 @@ async function readDocumentText(entry: FileEntry, onProgress: ProgressListener):
 
 async function readPhoto(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await readEntryBytes(entry);
-  if (!hasJpegSignature(bytes)) throw createDamageError(`“${entry.filename}” isn’t a JPEG image.`);
+  if (!hasJpegSignature(bytes))
+    throw createCorruptionError(`“${entry.filename}” isn’t a JPEG image.`);
   return bytes;
 }
 
@@ -65,10 +66,10 @@ export async function readBackup(
 ): Promise<Backup> {
   const entries = await listZipEntries(file);
   const documentEntry = findDocumentEntry(entries);
-  const documentShare = Math.max(0.1, documentEntry.compressedSize / file.byteCount);
+  const documentFraction = Math.max(0.1, documentEntry.compressedSize / file.byteCount);
   const { createdAt, tables, omittedPhotoIds } = await parseDocument(
-    await readDocumentText(documentEntry, scaleProgress(onProgress, 0, documentShare / 2)),
-    scaleProgress(onProgress, documentShare / 2, documentShare),
+    await readDocumentText(documentEntry, scaleProgress(onProgress, 0, documentFraction / 2)),
+    scaleProgress(onProgress, documentFraction / 2, documentFraction),
   );
   assertWithinLimit('photoCount', tables.photos.length);
 
@@ -80,12 +81,12 @@ export async function readBackup(
     .map(({ id }) => {
       const name = formatPhotoEntryName(id);
       const entry = entriesByName.get(namePrefix + name);
-      if (!entry) throw createDamageError(`“${name}” is missing.`);
+      if (!entry) throw createCorruptionError(`“${name}” is missing.`);
       assertWithinLimit('photoBytes', entry.uncompressedSize);
       return { id, readBytes: () => readPhoto(entry) };
     });
 
-  const onPhotoProgress = scaleProgress(onProgress, documentShare, 1);
+  const onPhotoProgress = scaleProgress(onProgress, documentFraction, 1);
   for (const [index, { readBytes }] of photoFiles.entries()) {
     await onPhotoProgress(index / photoFiles.length);
     await readBytes();

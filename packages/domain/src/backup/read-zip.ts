@@ -6,7 +6,7 @@ import {
   ZipReader,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { BackupError, createDamageError, createForeignFileError } from './errors';
+import { BackupError, createCorruptionError, createUnknownFormatError } from './errors';
 import { assertWithinLimit } from './limits';
 import { CODEC_OPTIONS } from './zip-options';
 
@@ -40,10 +40,12 @@ class RangeReader extends Reader<RandomAccessFile> {
 }
 
 async function createDirectoryError(file: RandomAccessFile): Promise<BackupError> {
-  if (file.byteCount === 0) return createDamageError('The file is empty.');
+  if (file.byteCount === 0) return createCorruptionError('The file is empty.');
   return String.fromCharCode(...(await file.readRange(0, 2))) === 'PK'
-    ? createDamageError('The end of the file is missing or unreadable. Copy or download it again.')
-    : createForeignFileError('Choose the .zip file. If it was unzipped, zip its folder again.');
+    ? createCorruptionError(
+        'The end of the file is missing or unreadable. Copy or download it again.',
+      )
+    : createUnknownFormatError('Choose the .zip file. If it was unzipped, zip its folder again.');
 }
 
 /** Checks the entry count and the declared unpacked size without reading any entry. */
@@ -87,7 +89,7 @@ function throwEntryError(entry: FileEntry, error: unknown): never {
       'This ZIP file uses compression that the app can’t read. Unzip it, then zip it again with the standard settings.',
     );
   }
-  throw createDamageError(`“${entry.filename}” is corrupted.`);
+  throw createCorruptionError(`“${entry.filename}” is corrupted.`);
 }
 
 /** Rejects with a `BackupError` unless the size and CRC-32 are those of the directory. */

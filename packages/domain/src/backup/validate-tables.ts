@@ -4,7 +4,7 @@ import { formatIssues } from '../schemas/fields';
 import { type Row, rowSchemas, TABLE_NAMES, type TableName } from '../schemas/tables';
 import { type BackupTables, type ProgressListener, ROW_BATCH_SIZE } from './format';
 
-export type UnvalidatedTables = Partial<Record<TableName, readonly unknown[]>>;
+type UnvalidatedTables = Partial<Record<TableName, readonly unknown[]>>;
 
 export interface InvalidRow {
   table: TableName;

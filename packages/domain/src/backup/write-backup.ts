@@ -20,7 +20,7 @@ import { CODEC_OPTIONS } from './zip-options';
 /** For progress, the number of rows that take about as long as one photo. */
 const ROWS_PER_PHOTO = 200;
 
-export interface BackupSource {
+interface BackupSource {
   tables: BackupTables;
   createdAt: Instant;
   /** `null` if the file is not on this device. */
@@ -58,12 +58,12 @@ export async function writeBackup(
   assertWithinLimit('photoCount', source.tables.photos.length);
   const rowCount = countRows(source.tables);
   // Validating the rows and writing them each take this share of the progress.
-  const rowShare = rowCount / (rowCount + source.tables.photos.length * ROWS_PER_PHOTO + 1) / 2;
+  const rowFraction = rowCount / (rowCount + source.tables.photos.length * ROWS_PER_PHOTO + 1) / 2;
   const omissions: BackupOmissions = { omittedPhotoIds: [], invalidRows: [] };
   const tables = await validateTables(
     source.tables,
     (invalidRow) => omissions.invalidRows.push(invalidRow),
-    scaleProgress(onProgress, 0, rowShare),
+    scaleProgress(onProgress, 0, rowFraction),
   );
 
   const zipWriter = new ZipWriter(new WritableStream({ write: writeChunk }), {
@@ -72,7 +72,7 @@ export async function writeBackup(
   });
 
   let photoByteCount = 0;
-  const onPhotoProgress = scaleProgress(onProgress, rowShare, 1 - rowShare);
+  const onPhotoProgress = scaleProgress(onProgress, rowFraction, 1 - rowFraction);
   for (const [index, { id }] of tables.photos.entries()) {
     await onPhotoProgress(index / tables.photos.length);
     const bytes = await readPhoto(id);
@@ -89,7 +89,7 @@ export async function writeBackup(
   // The document is last, because it lists the photos that could not be read.
   const header = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION, createdAt, ...omissions };
   const texts = serializeDocument(header, tables);
-  const onDocumentProgress = scaleProgress(onProgress, 1 - rowShare, 1);
+  const onDocumentProgress = scaleProgress(onProgress, 1 - rowFraction, 1);
   let chunkCount = 0;
   let documentByteCount = 0;
   const document = new ReadableStream<Uint8Array>({

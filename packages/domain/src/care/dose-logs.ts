@@ -54,27 +54,27 @@ export function getLogLookup(
   return getDateLookup(listEntryLogs(records, entry));
 }
 
-function compareNewestFirst(first: HealthLog, second: HealthLog): number {
+function compareLogsNewestFirst(first: HealthLog, second: HealthLog): number {
   return (
     compareChronologically(getLogDateTime(second), getLogDateTime(first)) ||
     compareChronologically(second.occurrenceStart, first.occurrenceStart)
   );
 }
 
-const sortNewestFirst = memoizeWeakly((logs: readonly HealthLog[]) =>
-  [...logs].sort(compareNewestFirst),
+const sortLogsNewestFirst = memoizeWeakly((logs: readonly HealthLog[]) =>
+  [...logs].sort(compareLogsNewestFirst),
 );
 
 /** Every log of `entry`, newest first, including those of occurrences that an edit removed. */
 export function listEntryHistory(records: PetRecords, entry: HealthEntry): readonly HealthLog[] {
-  return sortNewestFirst(listEntryLogs(records, entry));
+  return sortLogsNewestFirst(listEntryLogs(records, entry));
 }
 
 const findNewestDoneLog = memoizeWeakly((logs: readonly HealthLog[]) => {
   let newestLog: HealthLog | null = null;
   for (const log of logs) {
     if (log.status !== 'done') continue;
-    if (!newestLog || compareNewestFirst(log, newestLog) < 0) newestLog = log;
+    if (!newestLog || compareLogsNewestFirst(log, newestLog) < 0) newestLog = log;
   }
   return newestLog;
 });

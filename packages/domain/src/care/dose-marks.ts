@@ -18,7 +18,7 @@ export interface ResolvedDoseMark extends Pick<
 export type DoseMark = Pick<ResolvedDoseMark, 'status'> & Partial<ResolvedDoseMark>;
 
 /** The current time; for a past occurrence that cannot be overdue, the time at which it was due. */
-export function getDefaultCompletionTime(
+function getDefaultCompletionTime(
   entry: HealthEntry,
   occurrenceStart: LocalDateTime,
   time: LocalTime,

@@ -65,14 +65,14 @@ describe('dose logs', () => {
 
   it('keeps the history of a previous schedule, newest first', () => {
     const entry = buildEntry({ start: '2027-02-01T08:00' });
-    const late = buildLog(entry, '2027-01-01T08:00', {
+    const lateLog = buildLog(entry, '2027-01-01T08:00', {
       completedLocalDateTime: '2027-01-03T09:00',
     });
-    const done = buildLog(entry, '2027-01-02T08:00');
-    const skipped = buildLog(entry, '2027-01-04T08:00', { status: 'skipped' });
-    const unrelated = buildLog(buildEntry(), '2027-01-05T08:00');
-    const records = buildPetRecords({ healthLogs: [late, done, skipped, unrelated] });
-    expect(listEntryHistory(records, entry)).toEqual([skipped, late, done]);
-    expect(findLastDoneLog(records, entry)).toBe(late);
+    const doneLog = buildLog(entry, '2027-01-02T08:00');
+    const skippedLog = buildLog(entry, '2027-01-04T08:00', { status: 'skipped' });
+    const unrelatedLog = buildLog(buildEntry(), '2027-01-05T08:00');
+    const records = buildPetRecords({ healthLogs: [lateLog, doneLog, skippedLog, unrelatedLog] });
+    expect(listEntryHistory(records, entry)).toEqual([skippedLog, lateLog, doneLog]);
+    expect(findLastDoneLog(records, entry)).toBe(lateLog);
   });
 });

@@ -45,8 +45,8 @@ describe('getEntryStatus', () => {
   });
 
   it('skips occurrences that were marked in advance', () => {
-    const marked = ['08', '09', '10', '11'].map((day) => `2027-01-${day}T08:00`);
-    expect(getStatus({}, marked).nextOccurrence).toBe('2027-01-12T08:00');
-    expect(getStatus({ end: '2027-01-11' }, marked).nextOccurrence).toBeNull();
+    const markedOccurrences = ['08', '09', '10', '11'].map((day) => `2027-01-${day}T08:00`);
+    expect(getStatus({}, markedOccurrences).nextOccurrence).toBe('2027-01-12T08:00');
+    expect(getStatus({ end: '2027-01-11' }, markedOccurrences).nextOccurrence).toBeNull();
   });
 });

@@ -6,7 +6,7 @@ import { canBeOverdue } from './active-records';
 import { findLastDoneLog } from './dose-logs';
 import { findDoseLog, iterateUnmarkedOccurrences } from './doses';
 
-export interface EntryStatus {
+interface EntryStatus {
   overdueOccurrence: LocalDateTime | null;
   nextOccurrence: LocalDateTime | null;
   lastDoneLog: HealthLog | null;

@@ -8,7 +8,7 @@ import {
 import { getOriginDate, listNextOccurrences, type Schedule } from '../calendar/recurrence';
 import { type HealthEntry, type HealthLog, isValidEndDate } from '../schemas/tables';
 
-function isWeeklyOrRarer({ repeat, repeatInterval }: Schedule): boolean {
+function hasWeeklyOrLongerInterval({ repeat, repeatInterval }: Schedule): boolean {
   return repeat === 'daily' ? (repeatInterval ?? 1) >= DAYS_PER_WEEK : repeat !== 'none';
 }
 
@@ -24,7 +24,7 @@ export function getRecurrenceStartForLateDose(
   const completedDate = getDatePart(log.completedLocalDateTime);
   const isLate =
     completedDate > getDatePart(log.occurrenceStart) && completedDate > getOriginDate(schedule);
-  if (!isLate || !isWeeklyOrRarer(schedule)) return null;
+  if (!isLate || !hasWeeklyOrLongerInterval(schedule)) return null;
 
   const recurrenceStart = joinDateTime(completedDate, getTimePart(schedule.start));
   const nextOccurrences = listNextOccurrences({ ...schedule, recurrenceStart }, recurrenceStart, 1);

@@ -23,7 +23,7 @@ import type { DueItem } from './due-items';
 import { formatTimes } from './schedule-text';
 import type { UpcomingItem } from './upcoming';
 
-export type Urgency = 'overdue' | 'soon' | 'later';
+type Urgency = 'overdue' | 'soon' | 'later';
 
 /** An item is `soon` if it is due today or tomorrow. */
 export function getUrgency(item: DueItem, today: CalendarDate): Urgency {

@@ -82,9 +82,9 @@ describe('listUpcomingSections', () => {
   });
 
   it('omits an archived pet', () => {
-    const archived = { ...records, pet: buildPet({ archivedOn: '2027-01-01' }) };
-    expect(summarizeSections(archived)).toEqual([]);
-    expect(findMostUrgentItem(archived, buildLocalTime())).toBeNull();
+    const archivedRecords = { ...records, pet: buildPet({ archivedOn: '2027-01-01' }) };
+    expect(summarizeSections(archivedRecords)).toEqual([]);
+    expect(findMostUrgentItem(archivedRecords, buildLocalTime())).toBeNull();
   });
 });
 

@@ -31,48 +31,48 @@ export interface UpcomingSection {
 }
 
 function createItem(
-  source: ActiveRecord,
+  record: ActiveRecord,
   occurrenceStart: LocalDateTime,
   log: HealthLog | null,
 ): UpcomingItem {
   // An object spread would keep `table` and `row` correlated, but is slow without a JIT.
   return {
-    table: source.table,
-    row: source.row,
-    pet: source.records.pet,
+    table: record.table,
+    row: record.row,
+    pet: record.records.pet,
     occurrenceStart,
     isOverdue: false,
-    key: `${source.row.id}/${occurrenceStart}`,
+    key: `${record.row.id}/${occurrenceStart}`,
     times: [getTimePart(occurrenceStart)],
     log,
   } as UpcomingItem;
 }
 
-function listSourceItems(source: ActiveRecord, time: LocalTime, range: DateRange): UpcomingItem[] {
-  if (source.table === 'appointments') {
-    const { start } = source.row;
-    return getDatePart(start) <= range.endDate ? [createItem(source, start, null)] : [];
+function listRecordItems(record: ActiveRecord, time: LocalTime, range: DateRange): UpcomingItem[] {
+  if (record.table === 'appointments') {
+    const { start } = record.row;
+    return getDatePart(start) <= range.endDate ? [createItem(record, start, null)] : [];
   }
   const items: UpcomingItem[] = [];
-  const overdueOccurrence = findOverdueOccurrence(source.records, source.row, time);
+  const overdueOccurrence = findOverdueOccurrence(record.records, record.row, time);
   if (overdueOccurrence !== null) {
-    items.push({ ...createItem(source, overdueOccurrence, null), isOverdue: true });
+    items.push({ ...createItem(record, overdueOccurrence, null), isOverdue: true });
   }
   // A dose of an earlier date that was given today moves to today's section.
-  const lastLog = findLastDoneLog(source.records, source.row);
+  const lastLog = findLastDoneLog(record.records, record.row);
   if (lastLog && lastLog.occurrenceStart < time.today && getLogDateTime(lastLog) >= time.today) {
-    items.push(createItem(source, lastLog.occurrenceStart, lastLog));
+    items.push(createItem(record, lastLog.occurrenceStart, lastLog));
   }
   let mergedDate = '';
   let mergedTimes: ClockTime[] = [];
-  listDoses(source.records, source.row, range).forEach(({ occurrenceStart, log }) => {
+  listDoses(record.records, record.row, range).forEach(({ occurrenceStart, log }) => {
     if (occurrenceStart === overdueOccurrence) return;
     const date = getDatePart(occurrenceStart);
     if (!log && date === mergedDate) {
       mergedTimes.push(getTimePart(occurrenceStart));
       return;
     }
-    const item = createItem(source, occurrenceStart, log);
+    const item = createItem(record, occurrenceStart, log);
     items.push(item);
     if (!log && date !== time.today) {
       mergedDate = date;
@@ -88,8 +88,8 @@ export function listUpcomingSections(
   time: LocalTime,
 ): UpcomingSection[] {
   const range = getUpcomingRange(time.today);
-  const items = listActiveRecords(pets, time).flatMap((source) =>
-    listSourceItems(source, time, range),
+  const items = listActiveRecords(pets, time).flatMap((record) =>
+    listRecordItems(record, time, range),
   );
   const overdueItems = items.filter((item) => item.isOverdue).sort(compareDueItems);
   const sections: UpcomingSection[] = [];

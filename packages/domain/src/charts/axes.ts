@@ -9,7 +9,7 @@ import {
 } from '../calendar/calendar-date';
 import { formatMonthName, type Formatter } from '../formatting/formatter';
 
-export interface Tick {
+interface Tick {
   position: number;
   label: string;
 }

@@ -16,14 +16,14 @@ export interface Point {
   y: number;
 }
 
-export interface ChartSize {
+interface ChartSize {
   width: number;
   height: number;
   fontSize: number;
 }
 
 /** Everything that a renderer draws, in pixels from the top left corner. */
-export interface LineChartGeometry extends ChartSize {
+interface LineChartGeometry extends ChartSize {
   /** One per sample, in the same order. */
   points: Point[];
   /** The points to draw as circles. */

@@ -34,17 +34,17 @@ describe('costs', () => {
     const event = buildEvent({ cost: 20 });
     const appointment = buildAppointment({ start: '2027-01-14T10:00', cost: 30 });
     const tables = { events: [event], appointments: [appointment] };
-    const before = editLookupItem(lookupIndex, appointment.typeId, { label: ' grooming' });
-    const after = editLookupItem(before, event.typeId, { deleted: true });
-    expect(groupCostsByType(listItems(tables, 'allTime', before))).toMatchObject([
+    const initialIndex = editLookupItem(lookupIndex, appointment.typeId, { label: ' grooming' });
+    const indexAfterRemoval = editLookupItem(initialIndex, event.typeId, { deleted: true });
+    expect(groupCostsByType(listItems(tables, 'allTime', initialIndex))).toMatchObject([
       { label: 'Grooming', total: 50 },
     ]);
-    expect(groupCostsByType(listItems(tables, 'allTime', after))).toMatchObject([
+    expect(groupCostsByType(listItems(tables, 'allTime', indexAfterRemoval))).toMatchObject([
       { label: 'grooming', total: 50 },
     ]);
   });
 
-  it('merges training entries with a type labelled Training', () => {
+  it('merges training entries with a type labeled Training', () => {
     const event = buildEvent({ cost: 5 });
     const index = editLookupItem(lookupIndex, event.typeId, { label: 'training' });
     const tables = { events: [event], trainingEntries: [buildTrainingEntry({ cost: 40 })] };

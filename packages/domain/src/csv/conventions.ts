@@ -8,7 +8,7 @@ import { CSV_HEADERS, type CsvField } from './columns';
 import type { CsvParseOptions } from './import-types';
 import type { CsvSheet } from './read-sheet';
 
-// Each convention is the user's choice, or else what the file proves. `null` means undetermined.
+// Each convention is the user's choice, or else detected in the file. `null` means undetermined.
 
 export interface SheetContext extends CsvParseOptions {
   sheet: CsvSheet;
@@ -31,16 +31,16 @@ function listDistinctCells({ sheet, mapping }: SheetContext, field: CsvField): s
   return [...new Set(sheet.rows.map((row) => row.cells[columnIndex] ?? ''))];
 }
 
-/** The distinct results of `detect` in the column of `field`; if none, in those of `otherFields`. */
-function collectEvidence<Value>(
+/** The distinct results of `detectValue` in the column of `field`; if none, in those of `otherFields`. */
+function detectInColumns<Value>(
   context: SheetContext,
   field: CsvField,
   otherFields: readonly CsvField[],
-  detect: (cell: string) => Value | null,
+  detectValue: (cell: string) => Value | null,
 ): Value[] {
   function scanColumn(columnField: CsvField): Value[] {
     return listDistinctCells(context, columnField)
-      .map(detect)
+      .map(detectValue)
       .filter((value) => value !== null);
   }
   const values = scanColumn(field);
@@ -69,7 +69,7 @@ export function findHeaderUnit<Unit>(
 
 export function resolveDateOrder(context: SheetContext, field: CsvField): DateOrder | null {
   if (context.dateOrder) return context.dateOrder;
-  const order = getOnlyValue(collectEvidence(context, field, DATE_FIELDS, detectDateOrder));
+  const order = getOnlyValue(detectInColumns(context, field, DATE_FIELDS, detectDateOrder));
   return order === 'dayFirst' && isYearFirstLikely(listDistinctCells(context, field))
     ? null
     : order;
@@ -77,21 +77,21 @@ export function resolveDateOrder(context: SheetContext, field: CsvField): DateOr
 
 /** Dotted dates are day first, unless one of them is a date only with the month first. */
 export function resolveDottedDateOrder(context: SheetContext, field: CsvField): DateOrder | null {
-  const evidence = collectEvidence(context, field, [], (cell) =>
+  const detectedValues = detectInColumns(context, field, [], (cell) =>
     /^\s*\d\d?\./.test(cell) ? detectDateOrder(cell.replaceAll('.', '/')) : null,
   );
-  const isContradicted = evidence.includes('monthFirst') || context.dateOrder === 'yearFirst';
+  const isContradicted = detectedValues.includes('monthFirst') || context.dateOrder === 'yearFirst';
   return isContradicted ? (context.dateOrder ?? null) : 'dayFirst';
 }
 
-/** Without evidence in the numbers, the locale decides unless the delimiter contradicts it. */
+/** If the numbers are ambiguous, the locale decides unless the delimiter contradicts it. */
 export function resolveDecimalSeparator(
   context: SheetContext,
   field: CsvField,
 ): DecimalSeparator | null {
   if (context.decimalSeparator) return context.decimalSeparator;
-  const evidence = collectEvidence(context, field, DECIMAL_FIELDS, detectDecimalSeparator);
-  if (evidence.length > 0) return getOnlyValue(evidence);
+  const detectedValues = detectInColumns(context, field, DECIMAL_FIELDS, detectDecimalSeparator);
+  if (detectedValues.length > 0) return getOnlyValue(detectedValues);
   const separator = getLocaleConventions(context.locale).decimalSeparator === ',' ? ',' : '.';
   const impliedSeparator = SEPARATOR_BY_DELIMITER[context.sheet.delimiter.charAt(0)] ?? separator;
   return impliedSeparator === separator ? separator : null;

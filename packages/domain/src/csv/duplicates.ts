@@ -39,9 +39,9 @@ export function* createDuplicateMatcher(
 
   // The schemas exclude U+0000 from text, so it is a safe separator.
   function getKey(row: ComparableRow, petId = ''): string {
-    const owner = 'name' in row ? normalizeLabel(row.name) : petId;
+    const petKey = 'name' in row ? normalizeLabel(row.name) : petId;
     const values = fields.map((field) => row[field as keyof ComparableRow]).join('\0');
-    return `${owner}\0${normalizeLabel(getTypeLabel(row, lookupIndex))}\0${values.replaceAll('\r', '')}`;
+    return `${petKey}\0${normalizeLabel(getTypeLabel(row, lookupIndex))}\0${values.replaceAll('\r', '')}`;
   }
 
   const unmatchedCounts = new Map<string, number>();

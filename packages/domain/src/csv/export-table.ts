@@ -26,7 +26,7 @@ import {
 import { CSV_FIELDS, CSV_HEADERS } from './columns';
 import { type CellValue, writeCsv } from './write-csv';
 
-export interface CsvExportOptions {
+interface CsvExportOptions {
   locale: string;
   weightUnit: WeightUnit;
   /** The IANA zone in which the times of photos are written. */

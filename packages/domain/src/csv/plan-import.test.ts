@@ -87,7 +87,7 @@ describe('planCsvImport', () => {
     ]);
   });
 
-  it('holds the pet limit, to which duplicates and invalid rows do not count', () => {
+  it('enforces the pet limit, to which duplicates and invalid rows do not count', () => {
     const text = 'Name,Species,Born\nRex,dog,\nSoon,Dog,2027-01-08\nBo,Dog,\nHop,Rabbit,';
     expect(planFile('pets', text, petRows, { availablePetSlots: 1 })).toMatchObject({
       rows: [{ row: { name: 'Bo' } }],

@@ -22,7 +22,7 @@ const TYPE_KINDS: Partial<Record<RecordTable, LookupKind>> = {
   healthEntries: 'healthType',
 };
 
-export interface ImportPlanOptions {
+interface ImportPlanOptions {
   /** The pet that receives every record, whatever the rows' `pet`. */
   petId?: string;
   /** The result of `countAvailablePetSlots`. */

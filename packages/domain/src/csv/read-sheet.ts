@@ -5,7 +5,7 @@ import { isAmount } from './cells/numbers';
 import { CsvInputError } from './errors';
 import {
   findSheetLayout,
-  isFilled,
+  isNonBlank,
   SEPARATOR_LINE_PATTERN,
   type SheetLayout,
 } from './sheet-layout';
@@ -36,7 +36,7 @@ export interface CsvSheet {
 function* visitRows(
   text: string,
   { delimiter, newline }: SheetLayout,
-  visit: (row: SheetRow) => void,
+  visitRow: (row: SheetRow) => void,
 ): IncrementalTask<void> {
   let nextLineNumber = 1;
   let newlineIndex = text.indexOf(newline);
@@ -47,7 +47,7 @@ function* visitRows(
       nextLineNumber += 1;
       newlineIndex = text.indexOf(newline, newlineIndex + 1);
     }
-    if (!cells.some(isFilled)) return;
+    if (!cells.some(isNonBlank)) return;
     // The CR of a CRLF stays in the last cell unless that cell is quoted.
     if (text[cursor - 2] === '\r' && text[cursor - 1] === '\n' && text[cursor - 3] !== '"') {
       cells.push((cells.pop() ?? '').slice(0, -1));
@@ -55,7 +55,7 @@ function* visitRows(
     const syntaxError = hasQuoteError
       ? describeQuoteError(lineNumber, nextLineNumber - Number(text[cursor - 1] === newline))
       : null;
-    visit({ lineNumber, cells, syntaxError });
+    visitRow({ lineNumber, cells, syntaxError });
   }
 
   let cursor = 0;
@@ -91,8 +91,8 @@ function describeQuoteError(firstLineNumber: number, lastLineNumber: number): st
 /** A label such as "Total" with nothing but amounts after it. */
 function isTotalRow(cells: readonly string[]): boolean {
   return (
-    TOTAL_LABEL_PATTERN.test(cells.find(isFilled) ?? '') &&
-    cells.filter(isFilled).slice(1).every(isAmount)
+    TOTAL_LABEL_PATTERN.test(cells.find(isNonBlank) ?? '') &&
+    cells.filter(isNonBlank).slice(1).every(isAmount)
   );
 }
 
@@ -118,7 +118,7 @@ export function* readCsvSheet(fileText: string): IncrementalTask<CsvSheet> {
     // Joined files repeat their header.
     const isHeader = hasHeader && firstCells.every((cell, index) => cell === cells[index]);
     if (rowIndex < firstRowIndex || (!row.syntaxError && (isHeader || isTotalRow(cells)))) return;
-    if (cells.length > firstCells.length && cells.slice(firstCells.length).some(isFilled)) {
+    if (cells.length > firstCells.length && cells.slice(firstCells.length).some(isNonBlank)) {
       row.syntaxError ??= `This row has more values than there are columns. Put quotation marks around a value that contains ${delimiter === '\t' ? 'a tab' : `“${delimiter}”`}.`;
     }
     if (cells.some((cell) => cell.includes(REPLACEMENT_CHARACTER))) {

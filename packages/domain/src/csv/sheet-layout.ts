@@ -23,7 +23,7 @@ interface LayoutCandidate extends SheetLayout {
   alignedRowCount: number;
 }
 
-export function isFilled(cell: string): boolean {
+export function isNonBlank(cell: string): boolean {
   return cell.trim() !== '';
 }
 
@@ -33,7 +33,7 @@ function containsDate(cells: readonly string[]): boolean {
 
 /** The first row that fills more than half of the table's width, which a title does not. */
 function findFirstWideRowIndex(rows: readonly string[][]): number {
-  const widths = rows.map((cells) => cells.filter(isFilled).length);
+  const widths = rows.map((cells) => cells.filter(isNonBlank).length);
   const maxWidth = Math.max(...widths);
   return widths.findIndex((width) => width > maxWidth / 2);
 }

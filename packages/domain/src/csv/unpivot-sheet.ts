@@ -3,7 +3,7 @@ import { findMassUnit } from './cells/weights';
 import { suggestColumnMapping } from './column-mapping';
 import { CSV_HEADERS } from './columns';
 import { assertRowCount, type CsvSheet, type SheetRow } from './read-sheet';
-import { isFilled } from './sheet-layout';
+import { isNonBlank } from './sheet-layout';
 
 /** Groups: name, unit. As in "Miso (kg)" and "Miso kg". */
 const UNIT_SUFFIX_PATTERN = /^(.+?)(?: ?\(| )([a-z]+)\)?$/i;
@@ -40,7 +40,8 @@ export function unpivotPetColumns(sheet: CsvSheet, petNames: readonly string[]):
     for (const { index, name, unit } of row.syntaxError ? [] : petColumns) {
       const cell = row.cells[index] ?? '';
       const value = unit && /\d\s*$/.test(cell) ? `${cell} ${unit}` : cell;
-      if (isFilled(cell)) rows.push({ ...row, cells: [name, value, ...getOtherCells(row.cells)] });
+      if (isNonBlank(cell))
+        rows.push({ ...row, cells: [name, value, ...getOtherCells(row.cells)] });
     }
     assertRowCount(rows.length);
   }

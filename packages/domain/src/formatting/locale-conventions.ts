@@ -1,6 +1,6 @@
 import { memoizeByValue } from '../memoize-by-value';
 
-export interface LocaleConventions {
+interface LocaleConventions {
   decimalSeparator: string;
   groupSeparator: string;
   isDayFirst: boolean;

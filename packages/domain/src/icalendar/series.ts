@@ -33,7 +33,7 @@ interface RulePlan {
 }
 
 /** The distinct months of the year that steps of `monthCount` months reach from `originDate`. */
-function listReachedMonths(originDate: string, monthCount: number): number[] {
+function listOccurrenceMonths(originDate: string, monthCount: number): number[] {
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
     getMonth(addMonths(originDate, (index * monthCount) % MONTHS_PER_YEAR)),
   );
@@ -58,7 +58,7 @@ function planRules(schedule: Schedule): RulePlan {
   }
 
   const monthCount = rule.interval * (repeat === 'yearly' ? MONTHS_PER_YEAR : 1);
-  const months = listReachedMonths(originDate, monthCount);
+  const months = listOccurrenceMonths(originDate, monthCount);
   if (!months.includes(FEBRUARY)) return plainPlan;
   const yearlyRule = { freq: 'YEARLY', interval: (monthCount * months.length) / MONTHS_PER_YEAR };
   return {

@@ -35,8 +35,8 @@ export function sortPets(
   sortMode: PetSortMode,
   lookupIndex: LookupIndex,
 ): Pet[] {
-  const compare = COMPARATORS[sortMode];
+  const comparePets = COMPARATORS[sortMode];
   return [...pets].sort(
-    (first, second) => compare(first, second, lookupIndex) || compareByName(first, second),
+    (first, second) => comparePets(first, second, lookupIndex) || compareByName(first, second),
   );
 }

@@ -2,7 +2,10 @@ import { type CalendarDate, getDatePart } from '../calendar/calendar-date';
 import { formatRelativeDay, getAdjacentDayName } from '../care/day-text';
 import type { PlannedNotification } from './notifications';
 
-function rewordDay(notification: PlannedNotification, today: CalendarDate): PlannedNotification {
+function replaceRelativeDay(
+  notification: PlannedNotification,
+  today: CalendarDate,
+): PlannedNotification {
   if (!notification.data) return notification;
   const date = getDatePart(notification.data.occurrenceStart);
   const day = getAdjacentDayName(date, today) ?? formatRelativeDay(date, today);
@@ -22,5 +25,7 @@ export function prepareLateDelivery(
       .sort((first, second) => first.triggerMs - second.triggerMs)
       .map((notification) => [notification.data?.recordId, notification]),
   );
-  return [...latestByRecordId.values()].map((notification) => rewordDay(notification, today));
+  return [...latestByRecordId.values()].map((notification) =>
+    replaceRelativeDay(notification, today),
+  );
 }

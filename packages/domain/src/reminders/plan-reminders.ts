@@ -13,7 +13,7 @@ import { createReminderQuery } from './reminder-queue';
 
 const PRIORITY_COUNT_PER_RECORD = 10;
 
-export interface PlanOptions {
+interface ReminderPlanOptions {
   nowMs: number;
   timeZone: string;
   /** The number of pending notifications that the platform can hold. */
@@ -29,24 +29,28 @@ export interface PlanOptions {
  */
 export function planReminders(
   pets: readonly PetRecords[],
-  { nowMs, timeZone, capacity, lookupIndex, formatter }: PlanOptions,
+  { nowMs, timeZone, capacity, lookupIndex, formatter }: ReminderPlanOptions,
 ): PlannedNotification[] {
   if (!Number.isInteger(capacity) || capacity < 1) {
     throw new RangeError(`capacity must be a positive integer, received ${capacity}`);
   }
   const time = createLocalTime(nowMs, timeZone);
-  const listSoonest = createReminderQuery(listActiveRecords(pets, time), nowMs, time);
-  const priorityReminders = listSoonest(Math.floor(capacity / 2), PRIORITY_COUNT_PER_RECORD);
+  const listEarliestReminders = createReminderQuery(listActiveRecords(pets, time), nowMs, time);
+  const priorityReminders = listEarliestReminders(
+    Math.floor(capacity / 2),
+    PRIORITY_COUNT_PER_RECORD,
+  );
   const priorityIdentifiers = new Set(priorityReminders.map(getReminderIdentifier));
-  const otherReminders = listSoonest(capacity + 1, Infinity).filter(
+  const otherReminders = listEarliestReminders(capacity + 1, Infinity).filter(
     (reminder) => !priorityIdentifiers.has(getReminderIdentifier(reminder)),
   );
 
   const reminders = [...priorityReminders, ...otherReminders];
-  const [firstOmitted] = reminders.length > capacity ? reminders.splice(capacity - 1) : [];
+  const [firstOmittedReminder] = reminders.length > capacity ? reminders.splice(capacity - 1) : [];
   const notifications = reminders.map((reminder) =>
     createReminderNotification(reminder, lookupIndex, formatter),
   );
-  if (firstOmitted) notifications.push(createCapacityNotice(firstOmitted.triggerMs));
+  if (firstOmittedReminder)
+    notifications.push(createCapacityNotice(firstOmittedReminder.triggerMs));
   return notifications.sort((first, second) => first.triggerMs - second.triggerMs);
 }

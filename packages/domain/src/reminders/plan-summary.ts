@@ -1,8 +1,8 @@
 import type { PlannedNotification, ReminderData } from './notifications';
 
-export type PlannedReminder = PlannedNotification & { data: ReminderData };
+type PlannedReminder = PlannedNotification & { data: ReminderData };
 
-export interface PlanSummary {
+interface PlanSummary {
   /** The plan without its capacity notice. */
   reminders: PlannedReminder[];
   /** True if the platform's capacity left reminders out. */

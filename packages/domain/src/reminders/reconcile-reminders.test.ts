@@ -73,10 +73,10 @@ describe('reconcileReminders', () => {
   });
 
   it('keeps the delayed notification of an appointment unless it is deleted', () => {
-    const original = buildPetRecords({
+    const originalRecords = buildPetRecords({
       appointments: [buildAppointment({ start: entry.start, reminderOffsetMin: 0 })],
     });
-    expect(countChanges(original, '08:30', false, original)).toEqual([0, 0, 0]);
-    expect(countChanges(buildPetRecords(), '08:30', false, original)).toEqual([1, 0, 0]);
+    expect(countChanges(originalRecords, '08:30', false, originalRecords)).toEqual([0, 0, 0]);
+    expect(countChanges(buildPetRecords(), '08:30', false, originalRecords)).toEqual([1, 0, 0]);
   });
 });

@@ -9,7 +9,7 @@ import { getTriggerMs } from './reminder-offsets';
 /** Android can deliver an inexact alarm this long after its trigger time. */
 const MAX_DELIVERY_DELAY_MS = MS_PER_HOUR;
 
-export interface ReconcileOptions {
+interface ReconcileOptions {
   pets: readonly PetRecords[];
   nowMs: number;
   timeZone: string;
@@ -43,21 +43,23 @@ export function isOccurrencePending(pets: readonly PetRecords[], data: ReminderD
   );
 }
 
-/** The changes that turn the platform's `scheduled` list into `plan`. */
+/** The changes that turn the platform's `scheduledNotifications` list into `plan`. */
 export function reconcileReminders(
   plan: readonly PlannedNotification[],
-  scheduled: readonly PlannedNotification[],
+  scheduledNotifications: readonly PlannedNotification[],
   { pets, nowMs, timeZone, reschedulesAll }: ReconcileOptions,
 ): ReminderChanges {
   const plannedIdentifiers = new Set(plan.map(({ identifier }) => identifier));
-  const scheduledByIdentifier = new Map(scheduled.map((item) => [item.identifier, item]));
+  const scheduledByIdentifier = new Map(
+    scheduledNotifications.map((item) => [item.identifier, item]),
+  );
 
   function isAwaitingDelivery({ triggerMs, data }: PlannedNotification): boolean {
     const isRecentlyDue = triggerMs <= nowMs && nowMs - triggerMs <= MAX_DELIVERY_DELAY_MS;
     return isRecentlyDue && data !== null && isOccurrencePending(pets, data);
   }
 
-  /** The platform has lost or deferred the alarm, or a move to the east has skipped its time. */
+  /** The platform has lost or deferred the alarm, or a change to a later time zone has skipped its time. */
   function isMissed({ data }: PlannedNotification): boolean {
     return (
       data !== null &&
@@ -67,17 +69,21 @@ export function reconcileReminders(
   }
 
   function isScheduled({ identifier, triggerMs, title, body }: PlannedNotification): boolean {
-    const current = scheduledByIdentifier.get(identifier);
-    return current?.triggerMs === triggerMs && current.title === title && current.body === body;
+    const scheduledItem = scheduledByIdentifier.get(identifier);
+    return (
+      scheduledItem?.triggerMs === triggerMs &&
+      scheduledItem.title === title &&
+      scheduledItem.body === body
+    );
   }
 
-  const obsolete = scheduled.filter(
+  const obsoleteNotifications = scheduledNotifications.filter(
     (item) => !plannedIdentifiers.has(item.identifier) && !isAwaitingDelivery(item),
   );
   const { today } = createLocalTime(nowMs, timeZone);
   return {
-    identifiersToCancel: obsolete.map(({ identifier }) => identifier),
-    notificationsToDisplay: prepareLateDelivery(obsolete.filter(isMissed), today),
+    identifiersToCancel: obsoleteNotifications.map(({ identifier }) => identifier),
+    notificationsToDisplay: prepareLateDelivery(obsoleteNotifications.filter(isMissed), today),
     notificationsToSchedule: plan.filter((item) => reschedulesAll || !isScheduled(item)),
   };
 }

@@ -76,7 +76,7 @@ export function createReminderQuery(
       : iterateUnmarkedOccurrences(record.records, record.row, earliest);
   }
 
-  function enqueueNext(queue: QueueNode[], cursor: Cursor): void {
+  function enqueueNextOccurrence(queue: QueueNode[], cursor: Cursor): void {
     const occurrenceStart = cursor.occurrences.next().value;
     if (occurrenceStart === undefined) return;
     const triggerMs =
@@ -90,7 +90,12 @@ export function createReminderQuery(
       const offsetMin = record.row.reminderOffsetMin;
       if (offsetMin === null) continue;
       const occurrences = iterateOccurrences(record, offsetMin);
-      enqueueNext(queue, { record, offsetMin, occurrences, remainingCount: maxCountPerRecord });
+      enqueueNextOccurrence(queue, {
+        record,
+        offsetMin,
+        occurrences,
+        remainingCount: maxCountPerRecord,
+      });
     }
 
     const reminders: Reminder[] = [];
@@ -106,7 +111,7 @@ export function createReminderQuery(
         cursor.remainingCount -= 1;
         insertNode(queue, { cursor, occurrenceStart, triggerMs, isExact: true });
       }
-      if (cursor.remainingCount > 0) enqueueNext(queue, cursor);
+      if (cursor.remainingCount > 0) enqueueNextOccurrence(queue, cursor);
     }
     return reminders;
   };

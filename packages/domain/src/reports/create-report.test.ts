@@ -121,7 +121,7 @@ it('lists a course that began before the range without its cost, with the doses 
   });
 });
 
-it('gives a vet the current treatments, most urgent first, and the missed doses', () => {
+it('lists current treatments, most urgent first, and skipped doses in the vet summary', () => {
   const insulin = addInsulin('2027-01-05T08:00');
   for (const start of ['2027-01-05T08:00', '2027-01-05T20:00', '2027-01-07T08:00'])
     builder.addDoseLog(insulin, start);
@@ -139,7 +139,7 @@ it('gives a vet the current treatments, most urgent first, and the missed doses'
   ]);
 });
 
-it('tells a vet what was given from what was only planned', () => {
+it('distinguishes done, skipped and unmarked doses in the vet summary', () => {
   const addSingleDose = (details, day) => addEntry(details, `2026-12-0${day}T09:00`);
   builder.addDoseLog(addSingleDose('Late', 1), '2026-12-01T09:00', {
     completedLocalDateTime: '2026-12-20T10:00',
@@ -180,7 +180,7 @@ it('keeps an old operation in the vet summary after many newer events', () => {
   expect(tables['Recent events (latest 5 of 50)']).toHaveLength(5);
 });
 
-it('gives a sitter one box per dose, by week, and no open box for a marked dose', () => {
+it('has one checkbox per dose in the sitter sheet, and no unchecked one for a marked dose', () => {
   const insulin = addInsulin('2027-01-01T08:00', { end: '2027-01-09' });
   builder.addDoseLog(insulin, '2027-01-07T08:00');
   builder.addDoseLog(insulin, '2027-01-08T20:00', { status: 'skipped' });

@@ -5,8 +5,8 @@ import { roundToDecimals } from '../formatting/decimal';
 
 // Editors show these messages beside the field, so they are in the user's words.
 
-export const MAX_LINE_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_LINE_LENGTH = 200;
+const MAX_NOTES_LENGTH = 10_000;
 const MAX_COST = 999_999_999.99;
 
 const ID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;

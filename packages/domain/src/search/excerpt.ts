@@ -6,7 +6,7 @@ const TRAILING_WORD_COUNT = 7;
 const WORD_PATTERN = /\S{1,40}\s?/g;
 
 /** `word` contains a term. The parts concatenate to one line. */
-export interface Excerpt {
+interface Excerpt {
   prefix: string;
   word: string;
   suffix: string;

@@ -13,12 +13,12 @@ it('versions an edit after the previous one when the clock is slow', () => {
 });
 
 it('keeps concurrent edits of different fields, in a version later than both', () => {
-  const merged = mergeRows(
+  const mergedRow = mergeRows(
     editRow(pet, { notes: 'Shy' }, 2000),
     editRow(pet, { sortIndex: 9 }, 3000),
   );
-  expect(merged).toMatchObject({ notes: 'Shy', sortIndex: 9 });
-  expect(Date.parse(merged.updatedAt)).toBe(3001);
+  expect(mergedRow).toMatchObject({ notes: 'Shy', sortIndex: 9 });
+  expect(Date.parse(mergedRow.updatedAt)).toBe(3001);
 });
 
 it('resolves one field by the later edit, and a tie by the remote row', () => {

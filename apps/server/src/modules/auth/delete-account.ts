@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../dependencies';
-import { endBilling } from '../billing/subscriptions';
+import { terminateBilling } from '../billing/subscriptions';
 
 /**
  * The commit comes last. After a failure at any step the account still exists and the request can be
@@ -7,7 +7,7 @@ import { endBilling } from '../billing/subscriptions';
  */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   await context.database.runLongTransaction(async (transaction) => {
-    await endBilling(context, transaction, userId);
+    await terminateBilling(context, transaction, userId);
     await transaction.query(
       'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
       [userId],

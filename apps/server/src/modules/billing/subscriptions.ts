@@ -50,7 +50,7 @@ function runWithCustomer<Result>(
 }
 
 /** The only write to a paid period: it copies what the provider confirms. */
-async function copyFromProvider(
+async function copyProviderSubscription(
   provider: PaymentProvider,
   transaction: Queryable,
   customerId: string,
@@ -89,7 +89,11 @@ export async function startCheckout(
   const url = await runWithCustomer(context, session.userId, async (customerId, transaction) => {
     // In this order, an earlier checkout is either expired or visible as a subscription.
     await provider.expireCheckouts(customerId);
-    const { expiresAtMs, willRenew } = await copyFromProvider(provider, transaction, customerId);
+    const { expiresAtMs, willRenew } = await copyProviderSubscription(
+      provider,
+      transaction,
+      customerId,
+    );
     if (willRenew) return null;
     return provider.createCheckout({
       customerId,
@@ -110,7 +114,7 @@ export async function refreshSubscription(
 ): Promise<SubscriptionStatus> {
   const provider = requireProvider(context);
   const record = await runWithCustomer(context, userId, (customerId, transaction) =>
-    copyFromProvider(provider, transaction, customerId),
+    copyProviderSubscription(provider, transaction, customerId),
   );
   return toSubscriptionStatus(record ?? NO_SUBSCRIPTION, context.clock.getNowMs());
 }
@@ -133,7 +137,7 @@ export async function setRenewal(
   await runWithCustomer(context, userId, async (customerId, transaction) => {
     await provider.expireCheckouts(customerId);
     await provider.setRenewal(customerId, willRenew);
-    await copyFromProvider(provider, transaction, customerId);
+    await copyProviderSubscription(provider, transaction, customerId);
   });
 }
 
@@ -148,7 +152,7 @@ export function createPaymentMethodLink(
 }
 
 /** Ensures that the provider never charges the user again. */
-export async function endBilling(
+export async function terminateBilling(
   context: ServerContext,
   transaction: Queryable,
   userId: string,

@@ -3,7 +3,7 @@ import { formatIssues, instantSchema } from '@pet-records/domain/schemas/fields'
 import { rowSchemas, TABLE_NAMES } from '@pet-records/domain/schemas/tables';
 import * as v from 'valibot';
 
-export interface InvalidChange {
+interface InvalidChange {
   table: string;
   id: string;
   status: 'invalid';

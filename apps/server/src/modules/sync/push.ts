@@ -35,8 +35,8 @@ const ROW_LIMIT_MESSAGE = `An account holds at most ${MAX_ROWS_PER_ACCOUNT} rows
 function indexLatestChanges(changes: readonly PushChange[]): Map<string, PushChange> {
   const changesById = new Map<string, PushChange>();
   for (const change of changes) {
-    const previous = changesById.get(change.id);
-    if (!previous || change.row.updatedAt > previous.row.updatedAt) {
+    const previousChange = changesById.get(change.id);
+    if (!previousChange || change.row.updatedAt > previousChange.row.updatedAt) {
       changesById.set(change.id, change);
     }
   }

@@ -22,7 +22,7 @@ export interface DateContext {
   timeZone: string | undefined;
 }
 
-export interface DateTimeCell {
+interface DateTimeCell {
   date: CalendarDate;
   time: ClockTime | null;
 }
@@ -47,7 +47,7 @@ function buildDate(year: string, month: string, day: string): CalendarDate | nul
   return isCalendarDate(date) ? date : null;
 }
 
-/** The order that `cell` proves, by being a date in that order only. */
+/** The order in which `cell` is a valid date, if there is only one. */
 export function detectDateOrder(cell: string): DateOrder | null {
   const match = ORDER_DEPENDENT_PATTERN.exec(cell.trim());
   if (!match) return null;
@@ -58,7 +58,7 @@ export function detectDateOrder(cell: string): DateOrder | null {
 
 /**
  * Whether dates such as 26/01/05 and 26/02/17 lie far closer together with the year first. Each of
- * them alone would prove that the day is first.
+ * them alone would be detected as day first.
  */
 export function isYearFirstLikely(cells: Iterable<string>): boolean {
   const [firstParts, lastParts] = [new Set<number>(), new Set<number>()];
@@ -107,10 +107,10 @@ function splitDateTime(text: string, context: DateContext): DateTimeCell & { off
   const date = findDate(text.slice(0, timeMatch?.index), context);
   if (date === null) {
     // A serial number counts from 1900 or from 1904, and the file does not say which.
-    const advice = /^\d{5}([.,]\d+)?$/.test(text)
+    const hint = /^\d{5}([.,]\d+)?$/.test(text)
       ? 'Format the column as dates in your spreadsheet and save it again.'
       : 'Check the day, month and year, or write it like 2020-05-27.';
-    throw new CsvInputError(`${quoteText(text)} isn’t a date. ${advice}`);
+    throw new CsvInputError(`${quoteText(text)} isn’t a date. ${hint}`);
   }
   return { date, time: timeMatch?.[1] ? parseTime(timeMatch[1]) : null, offset: timeMatch?.[2] };
 }

@@ -14,7 +14,7 @@ const SIGNIFICANT_DECIMAL_COUNT = 6;
 const CURRENCY = String.raw`(?:[A-Z]{0,2}[$¢£¥￥円元\u20A0-\u20BF]|[A-Z]{3}|[Ee]uros?|[Kk]r\.?|S?Fr\.?|Rs?\.?|zł|Kč|Ft|lei)`;
 const CURRENCY_PATTERN = new RegExp(`^(-?)${CURRENCY}\\s*|${CURRENCY}$`);
 
-/** The decimal separator that the first number in `cell` proves, if it proves one. */
+/** The decimal separator of the first number in `cell`; `null` if it is absent or ambiguous. */
 export function detectDecimalSeparator(cell: string): DecimalSeparator | null {
   const digits = /\d[\d.,'’\s]*\d/.exec(cell)?.[0] ?? '';
   const index = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));

@@ -29,7 +29,7 @@ export function parseMassUnit(text: string): MassUnit {
   return unit;
 }
 
-export interface WeightCell {
+interface WeightCell {
   amount: number;
   unit: MassUnit | null;
 }

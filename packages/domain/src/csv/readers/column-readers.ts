@@ -35,15 +35,15 @@ export function validateValue<Value>(schema: Schema<Value>, value: unknown): Val
 function createCellReader<Value>(
   context: SheetContext,
   field: CsvField,
-  parse: (cell: string) => Value,
+  parseValue: (cell: string) => Value,
 ): Reader<Value> {
   const columnIndex = context.mapping[field];
   const header = getHeader(context, field);
   const cache = new Map<string, Value | CsvInputError>();
 
-  function tryParse(cell: string): Value | CsvInputError {
+  function tryParseCell(cell: string): Value | CsvInputError {
     try {
-      return parse(cell);
+      return parseValue(cell);
     } catch (error) {
       if (!(error instanceof CsvInputError)) throw error;
       if (!error.question) error.message = `${header}: ${error.message}`;
@@ -55,7 +55,7 @@ function createCellReader<Value>(
     const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
     let result = cache.get(cell);
     if (result === undefined) {
-      result = tryParse(cell);
+      result = tryParseCell(cell);
       if (cache.size < MAX_CACHE_SIZE) cache.set(cell, result);
     }
     if (result instanceof CsvInputError) throw result;
@@ -67,9 +67,9 @@ export function createTextReader<Value>(
   context: SheetContext,
   field: CsvField,
   schema: Schema<Value>,
-  parse: (cell: string) => string | null = parseText,
+  parseValue: (cell: string) => string | null = parseText,
 ): Reader<Value> {
-  return createCellReader(context, field, (cell) => validateValue(schema, parse(cell)));
+  return createCellReader(context, field, (cell) => validateValue(schema, parseValue(cell)));
 }
 
 /** With `keepsOtherColumns`, each unmapped cell follows the text on a line such as "Dose: 5 mg". */
@@ -90,31 +90,31 @@ export function createNotesReader(
   };
 }
 
-/** Passes trimmed text to `parse`. An empty cell or a placeholder reads as `null`. */
+/** Passes trimmed text to `parseValue`. An empty cell or a placeholder reads as `null`. */
 export function createValueReader<Value>(
   context: SheetContext,
   field: CsvField,
-  parse: (text: string) => Value,
+  parseValue: (text: string) => Value,
 ): Reader<Value | null> {
   return createCellReader(context, field, (cell) => {
     const text = cell
       .replace(/^'/, '')
       .replace(FULLWIDTH_PATTERN, (match) => match.normalize('NFKC'))
       .trim();
-    return PLACEHOLDER_PATTERN.test(text) ? null : parse(text);
+    return PLACEHOLDER_PATTERN.test(text) ? null : parseValue(text);
   });
 }
 
 export function createNumberReader<Value>(
   context: SheetContext,
   field: CsvField,
-  parse: (text: string, separator: DecimalSeparator | null) => Value,
+  parseValue: (text: string, separator: DecimalSeparator | null) => Value,
   schema?: Schema<Value | null>,
 ): Reader<Value | null> {
   const separator =
     context.mapping[field] === undefined ? null : resolveDecimalSeparator(context, field);
   return createValueReader(context, field, (text) => {
-    const value = parse(text, separator);
+    const value = parseValue(text, separator);
     return schema ? validateValue(schema, value) : value;
   });
 }
@@ -122,22 +122,22 @@ export function createNumberReader<Value>(
 export function createDateReader<Value>(
   context: SheetContext,
   field: CsvField,
-  parse: (text: string, dateContext: DateContext) => Value,
+  parseValue: (text: string, dateContext: DateContext) => Value,
 ): Reader<Value | null> {
   const { locale, timeZone, mapping } = context;
   const dateOrder = mapping[field] === undefined ? null : resolveDateOrder(context, field);
   const dottedDateOrder = resolveDottedDateOrder(context, field);
   const dateContext = { dateOrder, dottedDateOrder, locale, timeZone };
-  return createValueReader(context, field, (text) => parse(text, dateContext));
+  return createValueReader(context, field, (text) => parseValue(text, dateContext));
 }
 
 export function requireValue<Value>(
   context: SheetContext,
   field: CsvField,
-  read: Reader<Value | null>,
+  readValue: Reader<Value | null>,
 ): Reader<Value> {
   return (cells) => {
-    const value = read(cells);
+    const value = readValue(cells);
     if (value === null)
       throw new CsvInputError(`${getHeader(context, field)}: This can’t be empty.`);
     return value;

@@ -28,7 +28,7 @@ class PageWriter {
   constructor(paper: Paper) {
     const { width, height } = getContentSize(paper);
     this.width = width;
-    // Every block is charged a gap, although the first on a page has none.
+    // Every block's height includes a gap, although the first on a page has none.
     this.pageHeight = height + BLOCK_GAP;
     this.remainingHeight = this.pageHeight;
   }

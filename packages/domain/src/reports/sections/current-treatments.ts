@@ -37,7 +37,7 @@ function formatAdherence(records: PetRecords, entry: HealthEntry, time: LocalTim
 }
 
 /** `null` if the entry is not overdue, not due again and not waiting for its end date. */
-function describeTreatment(
+function createTreatmentRow(
   records: PetRecords,
   entry: HealthEntry,
   { time, lookupIndex, formatter }: ReportContext,
@@ -74,7 +74,7 @@ function describeTreatment(
 export function createTreatmentTables(records: PetRecords, context: ReportContext): TableBlock[] {
   if (records.pet.archivedOn !== null) return [];
   const rows = records.healthEntries
-    .flatMap((entry) => describeTreatment(records, entry, context) ?? [])
+    .flatMap((entry) => createTreatmentRow(records, entry, context) ?? [])
     .sort((first, second) => compareChronologically(first.sortKey, second.sortKey))
     .map(({ cells }) => ({ cells }));
   return createTables('Current treatments', COLUMNS, rows);

@@ -20,7 +20,7 @@ export function listEntriesInRange(
   );
 }
 
-/** "Insulin: 2 units". The details alone may give a dose without naming the treatment. */
+/** "Medication: Insulin". The details alone may give a dose without naming the treatment. */
 export function formatTreatment(
   { typeId, details }: Pick<HealthEntry, 'typeId' | 'details'>,
   lookupIndex: LookupIndex,

@@ -33,7 +33,7 @@ function filterByRange(items: readonly HistoryItem[], range: DateRange): History
 }
 
 /** A single dose is dated when it was given. A treatment that was only planned says so. */
-function describeEntry(
+function createEntryHistoryItem(
   records: PetRecords,
   entry: HealthEntry,
   { formatter, time }: ReportContext,
@@ -64,15 +64,15 @@ function listHistory(records: PetRecords, context: ReportContext): HistoryItem[]
   }));
   const singleDoses = records.healthEntries
     .filter(isSingleDose)
-    .map((entry) => describeEntry(records, entry, context));
+    .map((entry) => createEntryHistoryItem(records, entry, context));
   const courses = listEntriesInRange(records.healthEntries, range)
     .filter((entry) => !isSingleDose(entry))
-    .map((entry) => describeEntry(records, entry, context));
+    .map((entry) => createEntryHistoryItem(records, entry, context));
   return [...filterByRange([...appointments, ...singleDoses], range), ...courses];
 }
 
 /** The doses that were skipped or have a note. */
-function listNotableDoses(
+function listSkippedOrAnnotatedDoses(
   records: PetRecords,
   { range, lookupIndex }: ReportContext,
 ): HistoryItem[] {
@@ -111,7 +111,7 @@ function createRecentTables(
 export function createVetSummaryBlocks(records: PetRecords, context: ReportContext): ReportBlock[] {
   const isPast = ({ start }: HistoryItem): boolean => start <= context.time.now;
   const history = listHistory(records, context).filter(isPast);
-  const doses = listNotableDoses(records, context);
+  const doses = listSkippedOrAnnotatedDoses(records, context);
   const events = filterByRange(
     records.events.map(({ date, typeId, details }) => ({
       start: date,

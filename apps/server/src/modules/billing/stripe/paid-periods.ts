@@ -1,6 +1,6 @@
 import type Stripe from 'stripe';
 
-import { getObjectId, listAll, PAGE_SIZE } from './stripe-objects';
+import { getObjectId, listAllPages, PAGE_SIZE } from './stripe-objects';
 
 interface PaidPeriod {
   subscriptionId: string | undefined;
@@ -13,7 +13,7 @@ interface PaidPeriod {
 /** An invoice stays `paid` after a refund, and a charge refers to it only through InvoicePayments. */
 async function listRefundedInvoiceIds(stripe: Stripe, customer: string): Promise<string[]> {
   const invoiceIds: string[] = [];
-  for (const charge of await listAll(stripe.charges.list({ customer, limit: PAGE_SIZE }))) {
+  for (const charge of await listAllPages(stripe.charges.list({ customer, limit: PAGE_SIZE }))) {
     const paymentIntentId = getObjectId(charge.payment_intent);
     if (!charge.refunded || !paymentIntentId) continue;
     const payments = await stripe.invoicePayments.list({
@@ -27,7 +27,7 @@ async function listRefundedInvoiceIds(stripe: Stripe, customer: string): Promise
 /** Newest first. */
 export async function listPaidPeriods(stripe: Stripe, customer: string): Promise<PaidPeriod[]> {
   const [invoices, refundedInvoiceIds] = await Promise.all([
-    listAll(stripe.invoices.list({ customer, status: 'paid', limit: PAGE_SIZE })),
+    listAllPages(stripe.invoices.list({ customer, status: 'paid', limit: PAGE_SIZE })),
     listRefundedInvoiceIds(stripe, customer),
   ]);
   return invoices.flatMap((invoice) =>

@@ -5,7 +5,7 @@ export const PAGE_SIZE = 100;
 /** The SDK's maximum. */
 const MAX_LIST_LENGTH = 10_000;
 
-export function listAll<Item>(list: Stripe.ApiListPromise<Item>): Promise<Item[]> {
+export function listAllPages<Item>(list: Stripe.ApiListPromise<Item>): Promise<Item[]> {
   return list.autoPagingToArray({ limit: MAX_LIST_LENGTH });
 }
 

@@ -7,7 +7,7 @@ import type { Clock } from '../../../clock';
 import type { StripeConfiguration } from '../../../configuration';
 import { ApiError } from '../../../http/api-error';
 import type { CheckoutOptions, PaymentProvider } from '../payment-provider';
-import { listAll } from './stripe-objects';
+import { listAllPages } from './stripe-objects';
 import {
   cancelRenewal,
   hasRenewingSubscription,
@@ -89,7 +89,9 @@ export function createStripeProvider(
   }
 
   async function expireCheckouts(customer: string): Promise<void> {
-    const sessions = await listAll(stripe.checkout.sessions.list({ customer, status: 'open' }));
+    const sessions = await listAllPages(
+      stripe.checkout.sessions.list({ customer, status: 'open' }),
+    );
     for (const { id } of sessions) await stripe.checkout.sessions.expire(id);
   }
 

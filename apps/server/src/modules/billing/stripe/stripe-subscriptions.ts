@@ -3,7 +3,7 @@ import type Stripe from 'stripe';
 
 import type { ProviderSubscription } from '../payment-provider';
 import { listPaidPeriods } from './paid-periods';
-import { getObjectId, listAll, PAGE_SIZE } from './stripe-objects';
+import { getObjectId, listAllPages, PAGE_SIZE } from './stripe-objects';
 
 /** The statuses in which Stripe still attempts to charge. */
 const BILLABLE_STATUSES: Stripe.Subscription.Status[] = ['active', 'trialing', 'past_due'];
@@ -31,7 +31,7 @@ function isRenewing(subscription: Stripe.Subscription): boolean {
 
 /** Newest first. */
 function listSubscriptions(stripe: Stripe, customer: string): Promise<Stripe.Subscription[]> {
-  return listAll(stripe.subscriptions.list({ customer, status: 'all', limit: PAGE_SIZE }));
+  return listAllPages(stripe.subscriptions.list({ customer, status: 'all', limit: PAGE_SIZE }));
 }
 
 /**
@@ -46,7 +46,7 @@ export async function reconcileSubscription(
   const periods = await listPaidPeriods(stripe, customer);
   const subscriptions = await listSubscriptions(stripe, customer);
 
-  let latestPaid: Omit<ProviderSubscription, 'willRenew'> | null = null;
+  let latestPaidPeriod: Omit<ProviderSubscription, 'willRenew'> | null = null;
   let renewingPlan: Plan | null = null;
   for (const subscription of subscriptions) {
     const plan = getPlan(subscription);
@@ -54,7 +54,8 @@ export async function reconcileSubscription(
     const ownPeriods = periods.filter((period) => period.subscriptionId === subscription.id);
     for (const { startMs, endMs, isRefunded } of ownPeriods) {
       const expiresAtMs = isRefunded ? startMs : endMs;
-      if (!latestPaid || expiresAtMs > latestPaid.expiresAtMs) latestPaid = { plan, expiresAtMs };
+      if (!latestPaidPeriod || expiresAtMs > latestPaidPeriod.expiresAtMs)
+        latestPaidPeriod = { plan, expiresAtMs };
     }
     if (ownPeriods[0]?.isRefunded && isBillable(subscription)) {
       await stripe.subscriptions.cancel(subscription.id);
@@ -62,8 +63,12 @@ export async function reconcileSubscription(
       renewingPlan ??= plan;
     }
   }
-  if (!latestPaid) return null;
-  return { ...latestPaid, plan: renewingPlan ?? latestPaid.plan, willRenew: renewingPlan !== null };
+  if (!latestPaidPeriod) return null;
+  return {
+    ...latestPaidPeriod,
+    plan: renewingPlan ?? latestPaidPeriod.plan,
+    willRenew: renewingPlan !== null,
+  };
 }
 
 export async function hasRenewingSubscription(stripe: Stripe, customer: string): Promise<boolean> {

@@ -1,7 +1,8 @@
 import { afterEach, expect, it, vi } from 'vitest';
 
-import { createFormatter } from '../formatting/formatter';
+import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { formatAge } from './age';
+import { createLocalTime } from './local-time';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -21,9 +22,12 @@ it('gives an estimated age in its largest unit', () => {
   expect(formatAge('2024-09-01', '2027-01-07', true)).toBe('about 2 years');
 });
 
-it.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('keeps the birth date in %s', (timeZone) => {
+it.each([
+  ['Pacific/Pago_Pago', '2027-01-08T10:59:00Z'],
+  ['Pacific/Kiritimati', '2027-01-06T10:00:00Z'],
+])('keeps the birth date and the age in %s at %s', (timeZone, instant) => {
   vi.stubEnv('TZ', timeZone);
-  const formatter = createFormatter({ locale: 'en-US', currency: '$' });
-  expect(formatter.formatDate('2020-05-07')).toBe('May 7, 2020');
-  expect(formatAge('2020-05-07', '2027-01-07')).toBe('6 years 8 months');
+  const { today } = createLocalTime(Date.parse(instant), timeZone);
+  expect(createTestFormatter().formatDate('2020-05-07')).toBe('May 7, 2020');
+  expect(formatAge('2020-05-07', today)).toBe('6 years 8 months');
 });

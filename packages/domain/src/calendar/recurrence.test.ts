@@ -1,15 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { listOccurrences } from '../index';
 import { addDays, fromDayNumber, toDayNumber } from './calendar-date';
-import {
-  findPreviousOccurrence,
-  listNextOccurrences,
-  listOccurrences,
-  REPEATS,
-} from './recurrence';
+import { findPreviousOccurrence, listNextOccurrences, REPEATS } from './recurrence';
 
-function listDates(schedule, startDate, endDate) {
+function listDates(fields, startDate, endDate) {
+  const schedule = { end: null, repeatInterval: 1, additionalTimes: [], ...fields };
   return listOccurrences(schedule, { startDate, endDate }).map((value) => value.slice(0, 10));
 }
 

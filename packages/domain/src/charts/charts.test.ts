@@ -1,20 +1,15 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { addDays } from '../calendar/calendar-date';
-import { createFormatter } from '../formatting/formatter';
 import { createWeightSeries } from '../weights/weight-series';
 import { layoutBars } from './bar-chart';
 import { findNearestPointIndex, layoutLineChart } from './line-chart';
 
 const MIN_LABEL_GAP = 8;
 
-const formatter = createFormatter({
-  locale: 'en-US',
-  clock: '12h',
-  currency: '$',
-  weightUnit: 'kg',
-});
+const formatter = createTestFormatter();
 
 /** `samples` are `[dayOffset, valueKg]`, oldest first. */
 function layoutWeights(samples, width = 320) {

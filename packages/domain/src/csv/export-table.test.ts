@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { buildHousehold } from '../../../../test/fixtures/household-rows';
 import { FIELD_ARBITRARIES, label } from '../../../../test/support/field-arbitraries';
 import { runToCompletion } from '../incremental-task';
+import { parseCsvImport } from '../index';
 import { IMPORT_TABLE_NAMES } from './columns';
 import { decodeCsv } from './decode';
 import { exportCsvTable } from './export-table';
@@ -81,6 +82,19 @@ describe('exportCsvTable', () => {
       fc.assert(property, { seed: 6, numRuns: 150 });
     },
   );
+
+  it('writes markup and a formula as text, and imports them unchanged', () => {
+    const name = '<img src=x onerror=alert(1)>';
+    const household = createHousehold(name, {
+      events: [{ date: '2020-05-07', details: '=1+1', cost: null }],
+    });
+    const file = exportCsvTable('events', household, OPTIONS);
+
+    expect(file.split('\r\n')[1]).toBe(`${name},2020-05-07,${name},'=1+1,`);
+    expect(
+      parseCsvImport(new TextEncoder().encode(file), { table: 'events', locale: 'en-US' }),
+    ).toMatchObject({ rows: [{ pet: name, details: '=1+1' }], errors: [] });
+  });
 
   it.each([
     ['en-US', 'Pet,Date,Weight,Unit\r\nRex,2020-05-07,26.5,lb'],

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { parseCsvImport } from './parse-import';
+import { parseCsvImport } from '../index';
 
 const parseFile = (content, options = {}) =>
   parseCsvImport(new Uint8Array(Buffer.from(content)), {

@@ -1,8 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { runToCompletion } from '../incremental-task';
-import { parseCsvRows } from './parse-rows';
-import { readCsvSheet } from './read-sheet';
+import { parseCsvImport } from '../index';
 
 const REQUIRED_CELLS = {
   pets: { Name: 'Rex', Species: 'Dog' },
@@ -18,8 +16,8 @@ function parseRecords(table, records, { delimiter = '\t', ...options } = {}) {
   const lines = [Object.keys(rows[0]), ...rows.map(Object.values)].map((cells) =>
     cells.join(delimiter),
   );
-  const sheet = runToCompletion(readCsvSheet(lines.join('\n')));
-  return runToCompletion(parseCsvRows(sheet, { table, locale: 'en-US', ...options }));
+  const bytes = new TextEncoder().encode(lines.join('\n'));
+  return parseCsvImport(bytes, { table, locale: 'en-US', ...options });
 }
 
 const parseColumn = (table, header, cells, options) =>
@@ -68,6 +66,7 @@ describe('dates', () => {
   });
 
   it.each([
+    [['03/04/2020']],
     [['03/04/2020', '05/04/2020']],
     [['03/04/2020', '25/04/2020', '04/25/2020']],
     [['03.04.2020', '04.25.2020']],

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { formatDecimalInput, parseDecimal } from './decimal';
+import { parseDecimal } from '../index';
+import { formatDecimalInput } from './decimal';
 
 describe.each(['en-US', 'de-DE', 'fr-FR', 'de-CH', 'es-ES', 'en-IN'])('in %s', (locale) => {
   it.each([

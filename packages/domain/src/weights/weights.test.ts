@@ -1,22 +1,19 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createFormatter } from '../formatting/formatter';
+import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { fromKilograms, inferInputUnit, MASS_UNITS, toKilograms } from './units';
 import { describeWeightChange, formatWeightChange } from './weight-change';
 
-const createUnitFormatter = (weightUnit) =>
-  createFormatter({ locale: 'en-US', clock: '12h', currency: '$', weightUnit });
-
 it('reads a typed amount back unchanged in every unit', () => {
   const property = fc.property(
-    fc.integer({ min: 1, max: 100_000 }),
+    fc.integer({ min: 1, max: 1_000_000 }),
     fc.constantFrom(...MASS_UNITS),
-    (hundredths, unit) => {
-      expect(fromKilograms(toKilograms(hundredths / 100, unit), unit)).toBe(hundredths / 100);
+    (thousandths, unit) => {
+      expect(fromKilograms(toKilograms(thousandths / 1000, unit), unit)).toBe(thousandths / 1000);
     },
   );
-  fc.assert(property, { seed: 1 });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
 it.each([
@@ -44,7 +41,7 @@ it.each([
       { date: '2027-01-07', valueKg },
       { date: '2027-01-02', valueKg: previousKg },
     ];
-    const formatter = createUnitFormatter(weightUnit);
+    const formatter = createTestFormatter({ weightUnit });
     expect(formatWeightChange(...weights, formatter)).toBe(expectedChange);
     expect(describeWeightChange(...weights, '2027-01-07', formatter)).toBe(expectedDescription);
   },

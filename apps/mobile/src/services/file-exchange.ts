@@ -14,7 +14,7 @@ export interface OutputFile {
 }
 
 /** Appends to the output file. Text is encoded as UTF-8. */
-export type WriteChunk = (chunk: Uint8Array<ArrayBuffer> | string) => void;
+type WriteChunk = (chunk: Uint8Array<ArrayBuffer> | string) => void;
 
 /** Moves files in and out of the app without holding one in the JavaScript heap. */
 export interface FileExchange {

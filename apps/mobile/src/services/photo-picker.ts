@@ -8,7 +8,7 @@ export interface PickedImage {
   releaseCopy: () => void;
 }
 
-export interface PickRequest {
+interface PickRequest {
   source: PhotoSource;
   allowsMultiple: boolean;
   /** The route of the requesting screen, to which an interrupted pick is delivered. */

@@ -2,8 +2,8 @@ import { entitlementSchema } from '@pet-records/domain/entitlement';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
+import { accountSchema } from './account/account-schema';
 import { settingsSchema } from './settings/settings-schema';
-import { accountSchema } from './sync/account-schema';
 
 /** Device-only values, each stored whole under one key. Every field has a default. */
 const documentSchemas = {

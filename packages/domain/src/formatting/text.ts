@@ -14,6 +14,12 @@ export function formatList(items: readonly string[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
 }
 
+/** Formats the first `maxCount` items and counts the rest, as in "a, b and 3 more". */
+export function formatTruncatedList(items: readonly string[], maxCount: number): string {
+  if (items.length <= maxCount) return formatList(items);
+  return formatList([...items.slice(0, maxCount), `${items.length - maxCount} more`]);
+}
+
 /** The first non-blank line of `text`, or `null` if there is none. */
 export function getFirstLine(text: string | null): string | null {
   return text?.match(/\S.*/)?.[0].trimEnd() ?? null;

@@ -1,4 +1,3 @@
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { formatCount, formatList } from '@pet-records/domain/formatting/text';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -10,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { selectAccount } from '../../store/account/account-selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
-import { selectFormatter } from '../../store/settings/settings';
+import { selectInstantFormatter } from '../../store/settings/instant-formatter';
 import { selectPendingCount } from '../../store/sync/pending-rows';
 import { selectSyncSummary, type SyncSummary } from '../../store/sync/sync-summary';
 import { Card } from '../../ui/card';
@@ -33,9 +32,7 @@ const SUMMARY_ICONS: Record<SyncSummary, { icon: IconSource; tone: Tone }> = {
 
 function selectLastSyncText(state: RootState): string {
   const { lastSyncedAt } = selectAccount(state);
-  if (lastSyncedAt === null) return 'never';
-  const dateTime = toLocalDateTime(Date.parse(lastSyncedAt), state.environment.timeZone);
-  return selectFormatter(state).formatDateTime(dateTime);
+  return lastSyncedAt ? selectInstantFormatter(state).formatDateTime(lastSyncedAt) : 'never';
 }
 
 function selectPendingText(state: RootState): string {

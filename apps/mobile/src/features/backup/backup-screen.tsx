@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { goBack } from '../../records/navigation';
 import { selectBackupTables } from '../../store/backup/create-backup';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useInstantFormatter } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settings';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -16,11 +16,11 @@ import { Text } from '../../ui/text';
 import { BackupButton } from './backup-button';
 import { BackupContents } from './backup-contents';
 import { RestoreButton } from './restore-button';
-import { useInstantText } from './use-instant-text';
 
 export function BackupScreen(): ReactNode {
   const tables = useAppSelector(selectBackupTables);
-  const lastBackupText = useInstantText(useAppSelector(selectSettings).lastBackupAt);
+  const { lastBackupAt } = useAppSelector(selectSettings);
+  const { formatDateTime } = useInstantFormatter();
   return (
     <Screen>
       <BackHeader title="Backup & Restore" onBack={goBack} />
@@ -29,8 +29,12 @@ export function BackupScreen(): ReactNode {
         <Card>
           <VStack gap="md">
             <BackupContents tables={tables} />
-            {lastBackupText ? (
-              <Badge tone="info" icon={ShieldCheck} message={`Last backup ${lastBackupText}`} />
+            {lastBackupAt ? (
+              <Badge
+                tone="info"
+                icon={ShieldCheck}
+                message={`Last backup ${formatDateTime(lastBackupAt)}`}
+              />
             ) : (
               <Badge tone="warning" icon={ShieldAlert} message="No backup yet" />
             )}

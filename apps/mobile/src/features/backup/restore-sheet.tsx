@@ -1,5 +1,5 @@
 import type { Backup } from '@pet-records/domain/backup/read-backup';
-import { formatCount, formatList } from '@pet-records/domain/formatting/text';
+import { formatCount, formatTruncatedList } from '@pet-records/domain/formatting/text';
 import type { Pet } from '@pet-records/domain/schemas/tables';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { TaskStatus } from '../../records/task-status';
 import { useTask } from '../../records/use-task';
 import { restoreBackup, selectRestoreRefusal } from '../../store/backup/restore-backup';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useInstantFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -16,14 +16,12 @@ import { Sheet } from '../../ui/overlays/sheet';
 import { useShowToast } from '../../ui/overlays/toast';
 import { Text } from '../../ui/text';
 import { BackupContents } from './backup-contents';
-import { useInstantText } from './use-instant-text';
 
 const MAX_NAME_COUNT = 6;
 
 function formatPetNames(pets: readonly Pet[]): string {
-  const names = pets.slice(0, MAX_NAME_COUNT).map((pet) => pet.name);
-  if (pets.length > names.length) names.push(`${pets.length - names.length} more`);
-  return formatList(names) || 'No pets';
+  const names = pets.map((pet) => pet.name);
+  return formatTruncatedList(names, MAX_NAME_COUNT) || 'No pets';
 }
 
 /** Shows what `backup` holds and restores it. It stays open while the restore runs. */
@@ -37,7 +35,7 @@ export function RestoreSheet({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const refusal = useAppSelector((state) => selectRestoreRefusal(state, backup));
-  const createdAtText = useInstantText(backup.createdAt);
+  const { formatDateTime } = useInstantFormatter();
   const omittedPhotoCount = backup.tables.photos.length - backup.photoFiles.length;
   const task = useTask({
     failureMessage:
@@ -78,8 +76,11 @@ export function RestoreSheet({
         <Text variant="medium" numberOfLines={4}>
           {formatPetNames(backup.tables.pets)}
         </Text>
-        {createdAtText !== null && (
-          <Text variant="caption" color="textMuted">{`Backed up ${createdAtText}`}</Text>
+        {backup.createdAt !== null && (
+          <Text
+            variant="caption"
+            color="textMuted"
+          >{`Backed up ${formatDateTime(backup.createdAt)}`}</Text>
         )}
       </VStack>
       <Card>

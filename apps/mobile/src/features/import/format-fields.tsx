@@ -1,7 +1,7 @@
 import { CSV_ENCODINGS } from '@pet-records/domain/csv/encodings';
-import { MASS_UNITS } from '@pet-records/domain/weights/units';
 import type { ReactNode } from 'react';
 
+import { MASS_UNIT_OPTIONS } from '../../records/unit-options';
 import type { ImportChoices } from '../../store/spreadsheets/import-csv';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
@@ -34,7 +34,7 @@ const FORMAT_FIELDS: FormatField[] = [
   {
     name: 'unit',
     label: 'Weight unit',
-    options: MASS_UNITS.map((value) => ({ value, label: value })),
+    options: MASS_UNIT_OPTIONS,
   },
 ];
 

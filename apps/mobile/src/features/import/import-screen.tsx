@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '../../records/navigation';
 import { TaskStatus } from '../../records/task-status';
+import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsSubscriber } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';

@@ -1,5 +1,5 @@
 import { quoteText } from '@pet-records/domain/csv/errors';
-import { formatList } from '@pet-records/domain/formatting/text';
+import { formatTruncatedList } from '@pet-records/domain/formatting/text';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../ui/banner';
@@ -11,8 +11,7 @@ const MAX_HEADER_COUNT = 8;
 export function OtherColumns({ flow, preview }: PreviewProps): ReactNode {
   const { unmappedHeaders: headers } = preview;
   if (headers.length === 0) return null;
-  const names = headers.slice(0, MAX_HEADER_COUNT).map(quoteText);
-  if (headers.length > names.length) names.push(`${headers.length - names.length} more`);
+  const headerList = formatTruncatedList(headers.map(quoteText), MAX_HEADER_COUNT);
 
   const hasNotes = preview.parsed.table !== 'weights';
   const isKept = hasNotes && preview.keepsOtherColumns;
@@ -24,7 +23,7 @@ export function OtherColumns({ flow, preview }: PreviewProps): ReactNode {
   return (
     <Banner
       tone={isKept ? 'info' : 'warning'}
-      message={`${subject} ${isKept ? 'will be kept as notes' : 'won’t be imported'}: ${formatList(names)}.`}
+      message={`${subject} ${isKept ? 'will be kept as notes' : 'won’t be imported'}: ${headerList}.`}
       action={hasNotes ? action : undefined}
     />
   );

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useRunCommand } from '../../records/use-run-command';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { deletePet } from '../../store/pets/delete-pet';
 import { selectPetRecords } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
@@ -22,6 +22,7 @@ interface PetActionsProps {
 
 export function PetActions({ pet, onArchivedChange, onDeleted }: PetActionsProps): ReactNode {
   const confirm = useConfirm();
+  const formatter = useFormatter();
   const runCommand = useRunCommand();
   const showToast = useShowToast();
   const records = useAppSelector((state) => selectPetRecords(state, pet));
@@ -39,7 +40,7 @@ export function PetActions({ pet, onArchivedChange, onDeleted }: PetActionsProps
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete ${pet.name}?`,
-      message: formatDeletionMessage(records),
+      message: formatDeletionMessage(records, formatter),
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });

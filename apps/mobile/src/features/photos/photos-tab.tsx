@@ -8,13 +8,13 @@ import { StyleSheet } from 'react-native';
 
 import { NEW_RECORD_ID, openRecord, PATH_SEGMENTS } from '../../records/navigation';
 import { EmptyTab, type PetTab } from '../../records/pet-tab';
+import { useInstantFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { FloatingButton } from '../../ui/button';
 import { HStack } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { PhotoThumbnail } from './photo-thumbnail';
-import { usePhotoDate } from './use-photo-date';
 
 const COLUMN_COUNT = 3;
 const TILE_PADDING = SPACING.xs / 2;
@@ -33,7 +33,7 @@ const splitIntoRows = memoizeWeakly((photos: readonly Photo[]): GridRow[] =>
 );
 
 const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): ReactNode {
-  const dateText = usePhotoDate(photo);
+  const dateText = useInstantFormatter().formatDate(photo.takenAt);
   return (
     <Touchable
       aria-label={`${getFirstLine(photo.caption) ?? 'Photo'}, ${dateText}`}

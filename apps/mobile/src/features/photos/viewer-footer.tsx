@@ -4,13 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useInstantFormatter } from '../../store/hooks';
 import { Icon, type IconSource } from '../../ui/icon';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { usePhotoDate } from './use-photo-date';
 
 interface StepButtonProps {
   icon: IconSource;
@@ -35,7 +35,7 @@ interface ViewerFooterProps {
 
 export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): ReactNode {
   const styles = useStyles();
-  const dateText = usePhotoDate(photo);
+  const dateText = useInstantFormatter().formatDate(photo.takenAt);
   return (
     <HStack gap="md" style={[layoutStyles.content, styles.footer]}>
       <StepButton icon={ChevronLeft} label="Previous photo" onPress={onPrevious} />

@@ -1,5 +1,3 @@
-import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
@@ -11,8 +9,7 @@ import { OPEN_APP_NOTICE } from '../../records/reminders/reminder-field';
 import { useSystemRequest } from '../../records/reminders/use-system-request';
 import { useServices } from '../../records/services-context';
 import type { NotificationPermission } from '../../services/notification-scheduler';
-import { selectTimeZone } from '../../store/environment/environment-slice';
-import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useInstantFormatter } from '../../store/hooks';
 import {
   openExactAlarmSettings,
   sendTestNotification,
@@ -42,10 +39,9 @@ function ReminderStatus(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const watchRequest = useSystemRequest();
-  const { formatDate, formatDateTime } = useFormatter();
+  const { formatDate, formatDateTime } = useInstantFormatter();
   const { notifications } = useServices();
   const { openSystemSettings, requiresOpenApp } = notifications;
-  const timeZone = useAppSelector(selectTimeZone);
   const { permission, plan, hasFailed } = useAppSelector((state) => state.reminders);
   const { reminders, isTruncated, completeUntilMs } = summarizePlan(plan);
 
@@ -76,10 +72,7 @@ function ReminderStatus(): ReactNode {
         )}
         {!hasFailed && <ListRow title="Scheduled" value={String(reminders.length)} />}
         {!hasFailed && completeUntilMs !== undefined && (
-          <ListRow
-            title="Up to"
-            value={formatDate(getDatePart(toLocalDateTime(completeUntilMs, timeZone)))}
-          />
+          <ListRow title="Up to" value={formatDate(completeUntilMs)} />
         )}
       </CardRows>
       {(isTruncated || plan.length === 0) && (
@@ -104,7 +97,7 @@ function ReminderStatus(): ReactNode {
                 key={identifier}
                 hasChevron
                 title={title}
-                subtitle={formatDateTime(toLocalDateTime(triggerMs, timeZone))}
+                subtitle={formatDateTime(triggerMs)}
                 onPress={() => openReminderRecord(data)}
               />
             ))}

@@ -1,18 +1,17 @@
 import type { ReminderData } from '@pet-records/domain/reminders/notifications';
 import { isOccurrencePending } from '@pet-records/domain/reminders/reconcile-reminders';
 import type { HealthLog } from '@pet-records/domain/schemas/tables';
-import { useStore } from 'react-redux';
 
 import { useMarkDose } from '../../records/doses/use-mark-dose';
 import { selectDose } from '../../store/care/care-selectors';
+import { useAppStore } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
-import type { RootState } from '../../store/root-reducer';
 import { useShowToast } from '../../ui/overlays/toast';
 import { openReminderRecord } from './open-reminder-record';
 
 /** Returns the handler of a notification's Done and Skip buttons. */
 export function useDoseAction(): (data: ReminderData, status: HealthLog['status']) => void {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const markDose = useMarkDose();
   const showToast = useShowToast();
   return (data, status) => {

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { selectLocalTime, selectRecordsByPetId } from '../../store/care/care-selectors';
+import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import {
@@ -18,7 +19,7 @@ import {
 export function useRouteReport(): { request: ReportRequest; report: Report | null } {
   const { petId, petIds, section, period, startDate, endDate } =
     useLocalSearchParams<ReportParameters>();
-  const today = useAppSelector((state) => selectLocalTime(state).today);
+  const today = useAppSelector(selectToday);
   const request = useMemo(
     () => parseReportRequest({ petId, petIds, section, period, startDate, endDate }, today),
     [petId, petIds, section, period, startDate, endDate, today],

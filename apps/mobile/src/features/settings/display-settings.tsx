@@ -1,7 +1,7 @@
-import { WEIGHT_UNITS } from '@pet-records/domain/schemas/settings';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WEIGHT_UNIT_OPTIONS } from '../../records/unit-options';
 import { useRunCommand } from '../../records/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settings/settings';
@@ -18,7 +18,6 @@ const CLOCK_OPTIONS = [
   { value: '12h', label: '12-hour' },
   { value: '24h', label: '24-hour' },
 ] as const;
-const WEIGHT_UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 function SegmentedRow<Value>(props: SelectionProps<Value>): ReactNode {
   return (

@@ -1,5 +1,3 @@
-import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
@@ -11,12 +9,12 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
-import { selectTimeZone } from '../../store/environment/environment-slice';
+import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsSubscriber } from '../../store/pets/pet-selectors';
 import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
-import { selectFormatter, selectSettings } from '../../store/settings/settings';
+import { selectInstantFormatter } from '../../store/settings/instant-formatter';
+import { selectSettings } from '../../store/settings/settings';
 import { selectSyncSummary } from '../../store/sync/sync-summary';
 import { CardRows } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
@@ -46,8 +44,7 @@ function LinkRow({ icon, path, ...rowProps }: LinkRowProps): ReactNode {
 function selectBackupText(state: RootState): string {
   const { lastBackupAt } = selectSettings(state);
   if (lastBackupAt === null) return 'No backup yet';
-  const date = getDatePart(toLocalDateTime(Date.parse(lastBackupAt), selectTimeZone(state)));
-  return `Last backup ${selectFormatter(state).formatDate(date)}`;
+  return `Last backup ${selectInstantFormatter(state).formatDate(lastBackupAt)}`;
 }
 
 function selectRemindersText({ reminders: { permission, plan, hasFailed } }: RootState): string {

@@ -4,8 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 
+import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsSubscriber } from '../../store/pets/pet-selectors';
 import { Badge, Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';

@@ -1,16 +1,16 @@
 import { PLAN_LABELS } from '@pet-records/domain/api/billing';
-import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { selectEntitlement } from '../../store/entitlement/check-entitlement';
+import {
+  selectEntitlement,
+  selectIsSubscriber,
+} from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsSubscriber } from '../../store/pets/pet-selectors';
 import type { RootState } from '../../store/root-reducer';
-import { selectFormatter } from '../../store/settings/settings';
+import { selectInstantFormatter } from '../../store/settings/instant-formatter';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
@@ -22,20 +22,16 @@ interface StatusText {
   detail: string;
 }
 
-function describeStatus(state: RootState): StatusText {
+function selectStatusText(state: RootState): StatusText {
   const { plan, expiresAt, active, willRenew } = selectEntitlement(state);
   if (plan === 'none' || expiresAt === null) {
     return { planName: 'Free', detail: `Up to ${FREE_PET_LIMIT} pets, kept on this device.` };
   }
-  const { nowMs, timeZone } = state.environment;
-  const expiresAtMs = Date.parse(expiresAt);
-  const date = selectFormatter(state).formatDate(
-    getDatePart(toLocalDateTime(expiresAtMs, timeZone)),
-  );
+  const date = selectInstantFormatter(state).formatDate(expiresAt);
   const planName = PLAN_LABELS[plan];
 
   if (selectIsSubscriber(state)) {
-    if (expiresAtMs <= nowMs) {
+    if (Date.parse(expiresAt) <= state.environment.nowMs) {
       return { planName, badge: 'Active', detail: `Paid until ${date}. Checking for a renewal.` };
     }
     return willRenew
@@ -55,7 +51,7 @@ function describeStatus(state: RootState): StatusText {
 }
 
 export function StatusCard(): ReactNode {
-  const { planName, badge, detail } = useAppSelector(describeStatus, shallowEqual);
+  const { planName, badge, detail } = useAppSelector(selectStatusText, shallowEqual);
   return (
     <Card>
       <VStack gap="xs">

@@ -3,7 +3,8 @@ import { addListener, removeListener } from '@reduxjs/toolkit';
 import { type ReactNode, useEffect } from 'react';
 
 import { goBack } from '../../records/navigation';
-import { checkEntitlement, selectEntitlement } from '../../store/entitlement/check-entitlement';
+import { checkEntitlement } from '../../store/entitlement/check-entitlement';
+import { selectEntitlement } from '../../store/entitlement/entitlement-selectors';
 import { appForegrounded } from '../../store/environment/track-environment';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAvailablePetSlots } from '../../store/pets/pet-selectors';

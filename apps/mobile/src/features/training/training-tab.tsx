@@ -1,4 +1,4 @@
-import { joinParts } from '@pet-records/domain/formatting/text';
+import { joinParts, truncateText } from '@pet-records/domain/formatting/text';
 import type { TrainingEntry } from '@pet-records/domain/schemas/tables';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
@@ -7,12 +7,11 @@ import { createRecordTab, EmptyTab } from '../../records/pet-tab';
 import { RecordRow } from '../../records/record-row';
 import { useFormatter } from '../../store/hooks';
 
-const MAX_PREVIEW_LENGTH = 80;
+/** Includes the ellipsis. */
+const MAX_PREVIEW_LENGTH = 81;
 
 function formatPreview(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
-  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
-  return characters.length > MAX_PREVIEW_LENGTH ? `${preview}…` : preview;
+  return truncateText(text.replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH);
 }
 
 function TrainingRow({ entry }: { entry: TrainingEntry }): ReactNode {

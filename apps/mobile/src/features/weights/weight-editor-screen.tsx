@@ -1,13 +1,11 @@
-import { MASS_UNITS } from '@pet-records/domain/weights/units';
 import type { ReactNode } from 'react';
 
 import { RecordEditor } from '../../records/editor/record-editor';
 import { SegmentedField } from '../../records/forms/choice-fields';
 import { DateField } from '../../records/forms/date-time-fields';
 import { TextField } from '../../records/forms/text-fields';
+import { MASS_UNIT_OPTIONS } from '../../records/unit-options';
 import { weightForm } from './weight-form';
-
-const UNIT_OPTIONS = MASS_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 export function WeightEditorScreen(): ReactNode {
   return (
@@ -23,7 +21,7 @@ export function WeightEditorScreen(): ReactNode {
             autoFocus={!savedRecord}
             onSubmitEditing={submitForm}
           />
-          <SegmentedField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />
+          <SegmentedField control={control} name="unit" label="Unit" options={MASS_UNIT_OPTIONS} />
           <DateField control={control} name="date" label="Date" />
         </>
       )}

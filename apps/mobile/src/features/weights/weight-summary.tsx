@@ -1,9 +1,9 @@
-import { WEIGHT_UNITS } from '@pet-records/domain/schemas/settings';
 import { describeWeightChange } from '@pet-records/domain/weights/weight-change';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PetTabProps } from '../../records/pet-tab';
+import { WEIGHT_UNIT_OPTIONS } from '../../records/unit-options';
 import { useRunCommand } from '../../records/use-run-command';
 import { selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -15,8 +15,6 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { WeightChart } from './weight-chart';
-
-const UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 export function WeightSummary({ petId }: PetTabProps): ReactNode {
   const formatter = useFormatter();
@@ -33,7 +31,7 @@ export function WeightSummary({ petId }: PetTabProps): ReactNode {
           <Text variant="title">{formatter.formatWeight(newestWeight.valueKg)}</Text>
           <SegmentedControl
             label="Weight unit"
-            options={UNIT_OPTIONS}
+            options={WEIGHT_UNIT_OPTIONS}
             value={formatter.options.weightUnit}
             onChange={(weightUnit) => runCommand(updateSettings({ weightUnit }))}
           />

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
 import type { DocumentPrinter, PrintableDocument } from '../../services/document-printer';
-import { allocateSharedFile } from './file-exchange';
+import { allocateSharedFile } from './files';
 
 /** iOS rejects with this code when the user closes the print sheet. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';

@@ -1,10 +1,9 @@
-import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '../../services/file-exchange';
-import { deleteFileIfPresent } from './photo-storage';
+import { allocateSharedFile, deleteFileIfPresent } from './files';
 
 function readRange(file: File, offset: number, byteCount: number): Uint8Array<ArrayBuffer> {
   const handle = file.open(FileMode.ReadOnly);
@@ -14,22 +13,6 @@ function readRange(file: File, offset: number, byteCount: number): Uint8Array<Ar
   } finally {
     handle.close();
   }
-}
-
-/**
- * An unused path in the cache for a file to share. An Android app can read a shared file after the
- * share sheet has closed, so earlier files are deleted only once they are a day old.
- */
-export function allocateSharedFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  directory.create({ idempotent: true });
-  for (const entry of directory.list()) {
-    if (entry instanceof File && (entry.lastModified ?? 0) < Date.now() - MS_PER_DAY)
-      entry.delete();
-  }
-  const file = new File(directory, name);
-  deleteFileIfPresent(file);
-  return file;
 }
 
 export function createFileExchange(): FileExchange {

@@ -15,7 +15,7 @@ import {
   type PhotoPicker,
   type PickedImage,
 } from '../../services/photo-picker';
-import { deleteFileIfPresent } from './photo-storage';
+import { deleteFileIfPresent } from './files';
 
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
 

@@ -8,6 +8,7 @@ import {
 
 import type { PhotoSize, PhotoStorage } from '../../services/photo-storage';
 import { composePhotoStorage, type DecodedImage, JPEG_QUALITY } from '../common/photo-storage';
+import { deleteFileIfPresent } from './files';
 
 const EXTENSION = '.jpg';
 
@@ -18,10 +19,6 @@ function getDirectory(size: PhotoSize): Directory {
 
 function getFile(photoId: string, size: PhotoSize): File {
   return new File(getDirectory(size), photoId + EXTENSION);
-}
-
-export function deleteFileIfPresent(file: File): void {
-  if (file.exists) file.delete();
 }
 
 /** Renames a complete file from the cache directory into permanent storage. */

@@ -1,9 +1,8 @@
+import { PHOTO_CONTENT_TYPE } from '@pet-records/domain/api/media';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { PhotoSize, PhotoStorage } from '../../services/photo-storage';
 import { composePhotoStorage, JPEG_QUALITY } from '../common/photo-storage';
-
-const JPEG_TYPE = 'image/jpeg';
 
 /** The element applies the EXIF orientation to its dimensions and pixels. */
 function loadImage(uri: string): Promise<HTMLImageElement> {
@@ -24,7 +23,7 @@ function encodeJpeg(image: HTMLImageElement, width: number, height: number): Pro
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, width, height);
-  return canvas.convertToBlob({ type: JPEG_TYPE, quality: JPEG_QUALITY });
+  return canvas.convertToBlob({ type: PHOTO_CONTENT_TYPE, quality: JPEG_QUALITY });
 }
 
 export function createPhotoStorage(): PhotoStorage {
@@ -50,7 +49,7 @@ export function createPhotoStorage(): PhotoStorage {
       };
     },
     writeBytes: (photoId, jpegBytes) =>
-      writeBlob(photoId, 'full', new Blob([jpegBytes], { type: JPEG_TYPE })),
+      writeBlob(photoId, 'full', new Blob([jpegBytes], { type: PHOTO_CONTENT_TYPE })),
     async readBytes(photoId) {
       const blob = await readBlob(photoId, 'full');
       return blob ? new Uint8Array(await blob.arrayBuffer()) : null;

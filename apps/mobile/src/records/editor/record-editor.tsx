@@ -2,9 +2,9 @@ import type { Pet, Row } from '@pet-records/domain/schemas/tables';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useStore } from 'react-redux';
 
 import { selectNow, selectToday } from '../../store/environment/environment-slice';
+import { useAppStore } from '../../store/hooks';
 import { selectPet, selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import type { RootState } from '../../store/root-reducer';
 import { selectFormatter } from '../../store/settings/settings';
@@ -55,7 +55,7 @@ export function RecordEditor<Table extends RoutedTableName, Values extends Field
 ): ReactNode {
   const { petId, recordId, copyOf } = useLocalSearchParams<RouteParams>();
   const { table } = props.recordForm;
-  const store = useStore<RootState>();
+  const store = useAppStore();
   // Read once, so that a change which sync delivers cannot replace or discard the user's input.
   const snapshot = useMemo(
     () => selectSnapshot(store.getState(), table, { petId, recordId, copyOf }),

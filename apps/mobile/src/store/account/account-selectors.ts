@@ -1,7 +1,7 @@
 import type { SessionResponse } from '@pet-records/domain/api/auth';
 
 import type { RootState } from '../root-reducer';
-import type { Account } from '../sync/account-schema';
+import type { Account } from './account-schema';
 
 export function selectAccount(state: RootState): Account {
   return state.documents.account;

@@ -1,5 +1,5 @@
 import type { AppThunk } from '../create-store';
-import { selectEntitlement } from '../entitlement/check-entitlement';
+import { selectEntitlement } from '../entitlement/entitlement-selectors';
 import { enqueueWrite } from '../persistence/write-queue';
 import { getSyncRuntime } from '../sync/sync-runtime';
 import { forceSync } from '../sync/sync-scheduler';

@@ -3,8 +3,8 @@ import { NO_ENTITLEMENT } from '@pet-records/domain/entitlement';
 import { hasStatus } from '../../services/api-client';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
-import type { Account } from '../sync/account-schema';
 import { cancelSync } from '../sync/sync-runtime';
+import type { Account } from './account-schema';
 import { selectSession } from './account-selectors';
 
 export function updateAccount(changes: Partial<Account>): AppThunk<Promise<void>> {

@@ -6,8 +6,9 @@ import { RECORD_TABLE_NAMES, type TableRow } from '@pet-records/domain/schemas/t
 
 import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
+import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
-import { selectIsSubscriber, selectPets } from '../pets/pet-selectors';
+import { selectPets } from '../pets/pet-selectors';
 import type { RootState } from '../root-reducer';
 import { listStoredRows } from '../tables/row-selectors';
 import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';

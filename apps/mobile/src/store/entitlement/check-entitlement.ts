@@ -1,15 +1,11 @@
-import { type Entitlement, toEntitlement } from '@pet-records/domain/entitlement';
+import { toEntitlement } from '@pet-records/domain/entitlement';
 
 import { ApiError } from '../../services/api-client';
 import { selectSession } from '../account/account-selectors';
 import { runAuthenticated } from '../account/session';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
-import type { RootState } from '../root-reducer';
-
-export function selectEntitlement(state: RootState): Entitlement {
-  return state.documents.entitlement;
-}
+import { selectEntitlement } from './entitlement-selectors';
 
 /**
  * Extends the session and stores the current subscription status. It never rejects: after a failure

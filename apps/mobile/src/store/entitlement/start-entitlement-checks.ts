@@ -8,7 +8,8 @@ import { environmentRefreshed } from '../environment/environment-slice';
 import { storeLoaded } from '../persistence/storage-slice';
 import type { RootState } from '../root-reducer';
 import { isForegroundOrReconnect } from '../sync/triggers';
-import { checkEntitlement, selectEntitlement } from './check-entitlement';
+import { checkEntitlement } from './check-entitlement';
+import { selectEntitlement } from './entitlement-selectors';
 
 function isCheckTrigger(
   action: UnknownAction,

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../services/key-value-storage';
 const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** Must be idempotent: the process can end before the new version is recorded. */
-export type Migration = (storage: KeyValueStorage) => Promise<void>;
+type Migration = (storage: KeyValueStorage) => Promise<void>;
 
 /** The migration at index i upgrades format version i + 1 to i + 2. */
 const MIGRATIONS: readonly Migration[] = [];

@@ -11,7 +11,7 @@ export const MAX_SHARD_BYTES = 64_000;
 /** A split fills shards halfway, so that the next edit does not split them again. */
 const SPLIT_SHARD_BYTES = MAX_SHARD_BYTES / 2;
 
-export interface ShardWrite {
+interface ShardWrite {
   shard: Shard;
   value: string;
   isNew: boolean;

@@ -5,8 +5,12 @@ import { createEmptyTables, type TablesState } from '../tables/tables-reducer';
 
 const SHARD_KEY_PATTERN = new RegExp(`^rows/(${TABLE_NAMES.join('|')})/([^/]+)/(\\d+)$`);
 
+export function formatShardKeyPrefix(table: TableName, partitionKey: string): string {
+  return `rows/${table}/${partitionKey}/`;
+}
+
 export function formatShardKey(table: TableName, partitionKey: string, index: number): string {
-  return `rows/${table}/${partitionKey}/${index}`;
+  return `${formatShardKeyPrefix(table, partitionKey)}${index}`;
 }
 
 export function serializeShard(rows: readonly StoredRow[]): string {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type UnavailableStorageStatus = 'loading' | 'blocked' | 'newerFormat' | 'failed';
+type UnavailableStorageStatus = 'loading' | 'blocked' | 'newerFormat' | 'failed';
 
 interface StorageState {
   status: UnavailableStorageStatus | 'ready';

@@ -9,7 +9,7 @@ import { selectAvailablePetSlots, selectPet, selectPets } from './pet-selectors'
 
 export class PetLimitError extends Error {}
 
-export interface NewPet {
+interface NewPet {
   id: string;
   fields: Omit<RowFields<'pets'>, 'sortIndex'>;
 }

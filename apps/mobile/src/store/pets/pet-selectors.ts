@@ -1,5 +1,5 @@
 import { compareChronologically } from '@pet-records/domain/calendar/calendar-date';
-import { countAvailablePetSlots, isEntitled } from '@pet-records/domain/entitlement';
+import { countAvailablePetSlots } from '@pet-records/domain/entitlement';
 import {
   type Pet,
   type PetRecords,
@@ -9,6 +9,7 @@ import {
 } from '@pet-records/domain/schemas/tables';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import type { RootState } from '../root-reducer';
 import type { Partition } from '../tables/partition';
 import { listLiveRows, selectPartition, selectRow } from '../tables/row-selectors';
@@ -20,10 +21,6 @@ export function selectPets(state: Pick<RootState, 'tables'>): readonly Pet[] {
 
 export function selectPet(state: RootState, petId: string): Pet | undefined {
   return selectRow(state, 'pets', { id: petId });
-}
-
-export function selectIsSubscriber(state: RootState, nowMs = state.environment.nowMs): boolean {
-  return isEntitled(state.documents.entitlement, nowMs);
 }
 
 export function selectAvailablePetSlots(state: RootState, nowMs?: number): number {

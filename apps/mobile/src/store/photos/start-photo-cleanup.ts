@@ -1,7 +1,7 @@
 import type { Photo } from '@pet-records/domain/schemas/tables';
 
 import { addAppListener, type AppThunk } from '../create-store';
-import { formatShardKey } from '../persistence/shard-format';
+import { formatShardKeyPrefix } from '../persistence/shard-format';
 import { storeLoaded } from '../persistence/storage-slice';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
@@ -19,7 +19,7 @@ import { partitionsWritten } from '../tables/tables-reducer';
  */
 function selectIsFileUnused(state: RootState, photo: Photo): boolean {
   if (!selectStoredRow(state, 'photos', photo)?.row.deleted) return false;
-  const albumKeyPrefix = formatShardKey('photos', photo.petId, 0).slice(0, -1);
+  const albumKeyPrefix = formatShardKeyPrefix('photos', photo.petId);
   return !state.storage.unreadableKeys.some((key) => key.startsWith(albumKeyPrefix));
 }
 

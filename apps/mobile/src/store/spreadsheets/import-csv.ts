@@ -23,7 +23,7 @@ import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/ch
 import { writeRowsInOrder } from '../tasks/write-rows-in-order';
 import { selectHousehold } from './household';
 
-export interface CsvFile {
+interface CsvFile {
   name: string;
   bytes: Uint8Array;
 }

@@ -6,7 +6,7 @@ import type { RootState } from '../root-reducer';
 import type { Partition, RowReference, Shard, StoredRow } from '../tables/partition';
 import type { Refusal } from './sync-slice';
 
-export function isPending({ row, serverUpdatedAt }: StoredRow): boolean {
+function isPending({ row, serverUpdatedAt }: StoredRow): boolean {
   return row.updatedAt !== serverUpdatedAt;
 }
 

@@ -1,10 +1,10 @@
 import { selectSession } from '../account/account-selectors';
-import { selectIsSubscriber } from '../pets/pet-selectors';
+import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
 import type { Refusal } from './sync-slice';
 
-export type SyncStatus = 'off' | 'idle' | 'syncing' | 'error';
+type SyncStatus = 'off' | 'idle' | 'syncing' | 'error';
 
 export function selectCanSync(state: RootState): boolean {
   return (

@@ -30,7 +30,7 @@ export function buildUpsert<Table extends TableName>(
   return validateRow(table, existingRow ? editRow(existingRow, changes, nowMs) : newRow);
 }
 
-export interface NewRecord<Table extends RecordTableName> {
+interface NewRecord<Table extends RecordTableName> {
   id: string;
   fields: RowFields<Table>;
 }

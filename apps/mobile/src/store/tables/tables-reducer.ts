@@ -6,7 +6,7 @@ import type { Partition } from './partition';
 /** The state mirrors the stored shards, so loading is parsing and an edit replaces one shard. */
 export type TablesState = Record<TableName, Record<string, Partition>>;
 
-export interface PartitionUpdate {
+interface PartitionUpdate {
   table: TableName;
   partitionKey: string;
   partition: Partition;

@@ -13,6 +13,7 @@ import {
   saveEditor,
 } from './support/app-driver';
 import { test as base, expect, WEB_EXPORT_DIRECTORY } from './support/fixtures';
+import { pickPhotos } from './support/photo-driver';
 
 /** Each test has its own server, with an SMTP listener and a clock that the test can move. */
 const test = base.extend({
@@ -47,9 +48,9 @@ async function openPopup(page, buttonName) {
 }
 
 async function pressSyncNow(page) {
-  const pull = page.waitForResponse(/\/sync\/pull/);
+  const pullResponse = page.waitForResponse(/\/sync\/pull/);
   await pressControl(page, 'Sync now');
-  await pull;
+  await pullResponse;
   await expectText(page, 'Up to date');
 }
 
@@ -86,9 +87,9 @@ test('acceptance check 11: a fifth pet reaches a second device, and stays after 
     await fillFields(pageA, { Name: 'Juniper' });
     await chooseOption(pageA, 'Species', 'Dog');
     const buffer = await pageA.screenshot({ type: 'jpeg' });
-    const fileChooser = pageA.waitForEvent('filechooser');
-    await pressControl(pageA, 'Choose photo');
-    await (await fileChooser).setFiles({ name: 'juniper.jpg', mimeType: 'image/jpeg', buffer });
+    await pickPhotos(pageA, 'Choose photo', [
+      { name: 'juniper.jpg', mimeType: 'image/jpeg', buffer },
+    ]);
     await expectText(pageA, 'Remove photo');
     await saveEditor(pageA);
     await pageA.goto('/settings/account');
@@ -165,7 +166,7 @@ test('account: a wrong code can be corrected without leaving the keyboard', asyn
   await expectText(page, 'Sync needs a subscription');
 });
 
-test('sync: an offline edit is counted as waiting, and is sent on reconnect', async ({
+test('sync: an offline edit is counted as pending, and is sent on reconnect', async ({
   accountServer: server,
   context,
 }) => {

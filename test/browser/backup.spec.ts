@@ -4,6 +4,7 @@ import { indexRowContents } from '../support/backup-household';
 import { getVisibleText, openApp, pressControl } from './support/app-driver';
 import { downloadFile, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
+import { recordNotifications } from './support/notifications';
 
 const FIXTURE_DIRECTORY = new URL('../fixtures/backup/v1/', import.meta.url);
 const fixtureBytes = readFileSync(new URL('backup.zip', FIXTURE_DIRECTORY));
@@ -41,19 +42,10 @@ async function readProfile(page) {
 }
 
 async function openProfile(page) {
-  await page.addInitScript(() => {
-    window.deliveredReminders = [];
-    window.Notification = class extends EventTarget {
-      static permission = 'granted';
-      constructor(title, { body }) {
-        super();
-        window.deliveredReminders.push(`${title} ${body}`);
-      }
-      close() {}
-    };
-  });
+  const listNotifications = await recordNotifications(page);
   await openApp(page, { path });
   await page.context().setOffline(true);
+  return listNotifications;
 }
 
 async function restoreFile(page, bytes) {
@@ -63,10 +55,10 @@ async function restoreFile(page, bytes) {
   await expect(getVisibleText(page, 'Backup restored')).toBeVisible();
 }
 
-async function deliverReminders(page) {
+async function deliverReminders(page, listNotifications) {
   await page.clock.fastForward('29:30:00');
-  await expect.poll(() => page.evaluate(() => window.deliveredReminders)).toHaveLength(2);
-  return page.evaluate(() => window.deliveredReminders);
+  await expect.poll(listNotifications).toHaveLength(2);
+  return listNotifications();
 }
 
 test('backup: offline, a fresh profile gets the same rows, photo bytes and reminders', async ({
@@ -74,20 +66,20 @@ test('backup: offline, a fresh profile gets the same rows, photo bytes and remin
   browser,
 }) => {
   const sourcePage = await browser.newPage();
-  await openProfile(sourcePage);
+  const listSourceNotifications = await openProfile(sourcePage);
   await restoreFile(sourcePage, fixtureBytes);
   await expect(getVisibleText(sourcePage, 'No backup yet')).toBeVisible();
   const { name, bytes } = await downloadFile(sourcePage, 'Back up now');
   expect(name).toBe('pet-records-backup-2027-01-07.zip');
   await expect(getVisibleText(sourcePage, 'Last backup Jan 7, 2027')).toBeVisible();
-  const expectedReminders = await deliverReminders(sourcePage);
+  const expectedReminders = await deliverReminders(sourcePage, listSourceNotifications);
   expect(expectedReminders.join()).toMatch(/Insulin.*Check-up/s);
   await sourcePage.close();
 
-  await openProfile(page);
+  const listNotifications = await openProfile(page);
   await restoreFile(page, bytes);
   expect(await readProfile(page)).toEqual({ ...household, rows: indexRowContents(household.rows) });
-  expect(await deliverReminders(page)).toEqual(expectedReminders);
+  expect(await deliverReminders(page, listNotifications)).toEqual(expectedReminders);
 });
 
 test('backup: a truncated file names the cause and changes nothing', async ({ page }) => {

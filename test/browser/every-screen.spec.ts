@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { deriveId } from '@pet-records/domain/derive-id';
 
 import {
@@ -8,9 +7,10 @@ import {
 } from '../support/screen-households';
 import { resolveScreenUrl, SCREEN_PATTERNS } from '../support/screens';
 import { openApp, pressControl } from './support/app-driver';
+import { listAxeViolations } from './support/axe-violations';
 import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { listLayoutFaults } from './support/layout-faults';
+import { listLayoutViolations } from './support/layout-violations';
 
 const VARIANTS = [
   { name: 'with records', rows: createHouseholdRows(), colorScheme: 'light', width: 390 },
@@ -29,12 +29,6 @@ async function openScreen(page, url) {
   await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
 }
 
-async function listAxeViolations(page) {
-  // Legacy mode spares a blank page per run, and only affects cross-origin frames.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
-
 for (const { name, rows, colorScheme, width, fontSize = 16 } of VARIANTS) {
   test(`every screen: is accessible and unclipped ${name}, ${colorScheme}, ${width} wide`, async ({
     context,
@@ -49,7 +43,7 @@ for (const { name, rows, colorScheme, width, fontSize = 16 } of VARIANTS) {
     for (const pattern of SCREEN_PATTERNS) {
       await openScreen(page, resolveScreenUrl(pattern, rows));
       expect.soft(await listAxeViolations(page), pattern).toEqual([]);
-      expect.soft(await listLayoutFaults(page), pattern).toEqual([]);
+      expect.soft(await listLayoutViolations(page), pattern).toEqual([]);
     }
   });
 }

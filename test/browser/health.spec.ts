@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import {
   chooseOption,
@@ -10,6 +8,7 @@ import {
   pressControl,
   saveEditor,
 } from './support/app-driver';
+import { listAxeViolations } from './support/axe-violations';
 import { expect, test } from './support/fixtures';
 
 /** `path` leads to the editor of the first of `entries`, or of a new entry if there is none. */
@@ -75,12 +74,12 @@ test('daily care: a marked dose stays marked after its time is edited and after 
   await page.reload();
   await pressControl(page, 'Change: Insulin, Miso, Today, 7:30 AM');
   await expect(getField(page, 'Time given')).toHaveValue('09:00');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
   await pressControl(page, 'Unmark');
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
 });
 
-test('daily care: an open editor keeps a moved schedule, and a copy starts afresh', async ({
+test('daily care: an open editor keeps a moved schedule, and a copy resets it', async ({
   page,
 }) => {
   const household = createHousehold(FLEA_TREATMENT);

@@ -33,7 +33,7 @@ async function saveEvent(page) {
   return page.getByRole('button', { name: 'Hay rack Supplies · Dec 24, 2026 $12.50' });
 }
 
-test('editor: a saved event is there after a reload', async ({ page }) => {
+test('editor: a saved event persists after a reload', async ({ page }) => {
   const row = await saveEvent(page);
   await page.reload();
   await expect(row).toBeVisible();
@@ -74,7 +74,7 @@ test('editor: leaving with changes asks first, by Cancel and by the browser', as
   await expect(page.getByText('Nothing recorded yet')).toBeVisible();
 });
 
-test('editor: a type added in place is selected, and a double tap saves one row', async ({
+test('editor: a type added inline is selected, and a double tap saves one row', async ({
   page,
 }) => {
   await pressControl(page, 'Type: Choose');

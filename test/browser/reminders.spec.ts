@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
+
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import {
   chooseOption,
@@ -9,8 +11,7 @@ import {
   saveEditor,
 } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-
-const MS_PER_DAY = 86_400_000;
+import { recordNotifications } from './support/notifications';
 
 const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
 const pet = addPet('Biscuit', 'Dog');
@@ -22,22 +23,6 @@ addRow('healthEntries', {
   repeat: 'daily',
   reminderOffsetMin: 0,
 });
-
-/** Grants the permission and records each notification that the page constructs. */
-async function recordNotifications(page) {
-  await page.context().grantPermissions(['notifications']);
-  await page.addInitScript(() => {
-    window.createdNotifications = [];
-    window.Notification = class extends Notification {
-      constructor(title, options) {
-        super(title, options);
-        window.createdNotifications.push(this);
-      }
-    };
-  });
-  return () =>
-    page.evaluate(() => window.createdNotifications.map(({ title, body }) => [title, body]));
-}
 
 async function openNewAppointment(page) {
   await openApp(page, { path: `/pets/${pet.id}?tab=appointments`, rows: rowsWithoutReminders });

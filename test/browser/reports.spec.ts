@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { addDays } from '@pet-records/domain/calendar/calendar-date';
 
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
@@ -12,6 +10,7 @@ import {
   openApp,
   pressControl,
 } from './support/app-driver';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { printReport, readPdfPages } from './support/printing';
 
@@ -91,12 +90,8 @@ test("reports: the printer button opens the tab's report, whose dates can be cha
   await expect(getVisibleText(page, 'Summer clip')).toBeHidden();
 
   await page.context().setOffline(true);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressControl(page, 'Share page 1 as an image'),
-  ]);
-  expect(download.suggestedFilename()).toBe('Miso Events report 2027-01-07 page 1.png');
-  const png = await readFile(await download.path());
+  const { name, bytes: png } = await downloadFile(page, 'Share page 1 as an image');
+  expect(name).toBe('Miso Events report 2027-01-07 page 1.png');
   const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)];
   expect(width / height).toBeCloseTo(8.5 / 11);
 });

@@ -19,7 +19,7 @@ async function exportLines(page, title) {
   return bytes.toString().trim().split('\r\n');
 }
 
-test('import: asks what the file leaves open, lists unreadable rows and skips duplicates', async ({
+test('import: prompts for ambiguous formats, lists unreadable rows and skips duplicates', async ({
   page,
 }) => {
   const text = 'Date;Weight;Mood\n03/04/2020;4,250;calm\nsoon;4;calm\n05/06/2020;4,300;cross';
@@ -74,7 +74,7 @@ test('import: takes the chosen table, columns and encoding, within the pet limit
   expect(exportedLines[4]).toContain('Niño,Gato,,unknown,No,2020-05-07');
 });
 
-test('import: a workbook is refused with the way to convert it', async ({ page }) => {
+test('import: a workbook is refused with conversion instructions', async ({ page }) => {
   await openPreview(page, 'PK\x03\x04');
   await expect(page.getByRole('alert')).toContainText('save the sheet as CSV');
 });

@@ -53,7 +53,7 @@ it('leads from the pet limit through sign-in to a purchase and its cancellation'
   expectText(/It starts when the time you’ve paid for ends/);
 });
 
-it('explains each way in which signing in fails', async () => {
+it('shows a message for each sign-in failure', async () => {
   const { services } = await renderApp({ url: '/settings/account' });
   const requestCode = jest
     .spyOn(services.api, 'requestCode')

@@ -14,6 +14,7 @@ import { createBackupBytes, launchDevice, listTableRows } from '../support/backu
 import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
 import { listFilePaths, resetFileSystem } from './doubles/file-system';
 import { pressControl, renderApp } from './support/render-app';
+import { failNextWrite } from './support/storage-failure';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -62,13 +63,13 @@ describe('file exchange', () => {
 
   it('replaces a file of the same name, and deletes others after a day', async () => {
     // The in-memory file system dates its files at the epoch.
-    const now = jest.spyOn(Date, 'now').mockReturnValue(3_600_000);
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(3_600_000);
     await files.shareFile(outputFile, (writeChunk) => writeChunk('A longer text'));
     await files.shareFile(outputFile, (writeChunk) => writeChunk('é'));
     expect([...sharedFiles[1].bytes]).toEqual([0xc3, 0xa9]);
     await files.shareFile({ ...outputFile, name: 'b.csv' }, () => {});
     expect(listFilePaths(Paths.cache)).toEqual(['shared/a.csv', 'shared/b.csv']);
-    now.mockReturnValue(25 * 3_600_000);
+    nowSpy.mockReturnValue(25 * 3_600_000);
     await files.shareFile({ ...outputFile, name: 'c.csv' }, () => {});
     expect(listFilePaths(Paths.cache)).toEqual(['shared/c.csv']);
   });
@@ -89,8 +90,7 @@ it('moves a household to another phone through the share sheet and the picker', 
   expect(screen.getByText('Miso')).toBeVisible();
   expect(selectPets(target.store.getState())).toEqual([]);
 
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  jest.spyOn(target.services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
+  failNextWrite(target.services);
   await pressControl('Restore');
   expect(screen.getByText(/Couldn’t finish restoring/)).toBeVisible();
   await pressControl('Restore');
@@ -101,7 +101,7 @@ it('moves a household to another phone through the share sheet and the picker', 
   expect(listFilePaths(Paths.cache)).not.toContain('picked-copy');
 });
 
-it('explains a damaged backup and one past the pet limit', async () => {
+it('reports a corrupt backup and one that exceeds the pet limit', async () => {
   const bytes = await createBackupBytes(await launchDevice(buildSmallHousehold()));
   const { rows, addPet } = createHouseholdBuilder(1);
   for (const name of 'ABCD') addPet(name, 'Dog');

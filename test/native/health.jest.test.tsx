@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { selectRecordsByPetId } from '../../apps/mobile/src/store/care/care-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { enterText, pressControl, renderApp } from './support/render-app';
+import { failNextWrite } from './support/storage-failure';
 
 const INSULIN = { details: 'Insulin', start: '2027-01-05T08:00', repeat: 'daily' };
 
@@ -56,7 +57,6 @@ it('undoes a late dose together with the schedule that it moved', async () => {
 });
 
 it('keeps the note of a skipped dose when the sheet is closed and when the write fails', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { services, getRecords } = await renderHealthTab(INSULIN);
   await openUpcoming();
   await pressControl('Skip or add details: Insulin, Miso, Today, 8:00 AM');
@@ -64,7 +64,7 @@ it('keeps the note of a skipped dose when the sheet is closed and when the write
   await enterText('Note', 'Not eating');
   await pressControl('Close');
   await pressControl('Keep editing');
-  jest.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
+  failNextWrite(services);
   await pressControl('Save dose');
   expect(screen.getByText(/Couldn’t save/)).toBeVisible();
 

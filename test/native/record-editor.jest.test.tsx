@@ -1,10 +1,10 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { pickDateTime } from './support/date-time-picker';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
+import { failNextWrite } from './support/storage-failure';
 
 async function openNewEvent() {
   const { rows, addPet } = createHouseholdBuilder();
@@ -33,13 +33,13 @@ async function openPetWithEvent() {
 /** Delays the next write until the returned function is called. */
 function blockNextWrite({ storage }) {
   const { writeEntry } = storage;
-  let unblock;
-  const unblocked = new Promise((resolve) => (unblock = resolve));
+  let unblockWrite;
+  const writeUnblocked = new Promise((resolve) => (unblockWrite = resolve));
   jest
     .spyOn(storage, 'writeEntry')
-    .mockImplementationOnce((...entry) => unblocked.then(() => writeEntry(...entry)));
+    .mockImplementationOnce((...entry) => writeUnblocked.then(() => writeEntry(...entry)));
   return async () => {
-    unblock();
+    unblockWrite();
     await advanceTimers();
   };
 }
@@ -47,17 +47,9 @@ function blockNextWrite({ storage }) {
 afterEach(() => jest.restoreAllMocks());
 
 it("saves the date chosen in the platform's picker", async () => {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   const { listEvents } = await openNewEvent();
-  await pressControl('Date: Jan 7, 2027');
-
-  const pickerProps =
-    Platform.OS === 'android'
-      ? openDialog.mock.calls[0][0]
-      : screen.UNSAFE_getByType(DateTimePicker).props;
+  const pickerProps = await pickDateTime('Date: Jan 7, 2027', '2026-12-24T12:00Z');
   expect(pickerProps).toMatchObject({ timeZoneName: 'UTC', value: new Date('2027-01-07T12:00Z') });
-  await act(async () => pickerProps.onValueChange({}, new Date('2026-12-24T12:00Z')));
-  if (Platform.OS === 'ios') await pressControl('Done');
   await pressControl('Save');
 
   expect(listEvents()).toMatchObject([{ date: '2026-12-24' }]);
@@ -65,10 +57,9 @@ it("saves the date chosen in the platform's picker", async () => {
 });
 
 it('keeps the input after a failed write, and saves one row on retry', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { services, listEvents } = await openNewEvent();
   await enterText('Details', 'Summer clip');
-  jest.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
+  failNextWrite(services);
 
   await pressControl('Save');
   expect(screen.getByText(/Couldn’t save/)).toBeVisible();
@@ -87,7 +78,7 @@ it('names the pet of a saved record, and checks the option whose label equals it
   expect(screen.getByRole('radio', { name: 'Grooming' })).toBeChecked();
 });
 
-it('tells pets of one name apart, and asks before discarding a choice of pets', async () => {
+it('distinguishes pets with equal names, and asks before discarding a choice of pets', async () => {
   const { listEventCounts } = await openPetWithEvent();
   await pressControl('Bath');
   await pressControl('Duplicate');

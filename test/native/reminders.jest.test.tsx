@@ -1,4 +1,3 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { BackgroundTaskStatus, getStatusAsync, registerTaskAsync } from 'expo-background-task';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { act, screen } from 'expo-router/testing-library';
@@ -15,10 +14,11 @@ import {
   AndroidImportance,
   deliverUntil,
   pressNotification,
-  resetSystem,
+  resetSystemState,
   scheduleNotificationAsync,
-  system,
+  systemState,
 } from './doubles/notifications';
+import { pickDateTime } from './support/date-time-picker';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
 
 jest.mock('expo-notifications', () => jest.requireActual('./doubles/notifications'));
@@ -56,15 +56,6 @@ async function launchApp(options) {
   return app;
 }
 
-async function pickValue(buttonName, instant) {
-  await pressControl(buttonName);
-  const { onValueChange } = isAndroid
-    ? DateTimePickerAndroid.open.mock.lastCall[0]
-    : screen.UNSAFE_getByType(DateTimePicker).props;
-  await act(async () => onValueChange({}, new Date(instant)));
-  if (!isAndroid) await pressControl('Done');
-}
-
 async function emitForeground(services) {
   act(() => services.device.emitForeground());
   await advanceTimers(1000);
@@ -75,7 +66,7 @@ async function launchFromNotification(buttonTitle) {
   const { services } = await launchApp();
   screen.unmount();
   const [request] = deliverUntil('2027-01-07T20:00Z');
-  services.clock.epochMs = system.nowMs;
+  services.clock.epochMs = systemState.nowMs;
   pressNotification(request, buttonTitle);
   const { store } = await launchApp(services);
   await advanceTimers(1000);
@@ -86,20 +77,19 @@ async function launchFromNotification(buttonTitle) {
 }
 
 beforeAll(() => {
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   if (isAndroid) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
 });
 
 beforeEach(() => {
   jest.clearAllMocks();
-  resetSystem();
-  system.permission = 'granted';
+  resetSystemState();
+  systemState.permission = 'granted';
   getStatusAsync.mockResolvedValue(BackgroundTaskStatus.Available);
 });
 
 it('acceptance check 3: a 1-day reminder arrives a day before the appointment, with the app closed', async () => {
-  system.permission = 'undetermined';
+  systemState.permission = 'undetermined';
   const { store } = await launchApp({
     rows: rowsWithoutReminders,
     url: `/pets/${pet.id}?tab=appointments`,
@@ -108,19 +98,19 @@ it('acceptance check 3: a 1-day reminder arrives a day before the appointment, w
   await pressControl('Add appointment');
   await pressControl('Type: Choose');
   await pressControl('Check-up', 'radio');
-  await pickValue(/^Date: /, '2027-01-09T12:00Z');
-  await pickValue(/^Time: /, '2000-01-01T15:00Z');
+  await pickDateTime(/^Date: /, '2027-01-09T12:00Z');
+  await pickDateTime(/^Time: /, '2000-01-01T15:00Z');
   await pressControl(/^Reminder: /);
   await pressControl('1 day before', 'radio');
   await enterText('Location', 'Riverside Vets');
-  expect(system.promptCount).toBe(0);
+  expect(systemState.promptCount).toBe(0);
   await pressControl('Save');
   await advanceTimers(1000);
   screen.unmount();
 
   const [{ id }] = selectRecordsNewestFirst(store.getState(), 'appointments', pet.id);
   const triggerMs = Date.parse('2027-01-08T14:00Z');
-  expect(system.promptCount).toBe(1);
+  expect(systemState.promptCount).toBe(1);
   expect(deliverUntil('2027-01-08T13:59:59Z')).toEqual([]);
   expect(deliverUntil('2027-01-08T14:00Z')).toStrictEqual([
     {
@@ -141,28 +131,28 @@ it('acceptance check 3: a 1-day reminder arrives a day before the appointment, w
       trigger: { type: 'date', date: triggerMs, channelId: 'reminders' },
     },
   ]);
-  expect(system.pendingRequests.size).toBe(0);
+  expect(systemState.pendingRequests.size).toBe(0);
 });
 
 it('shows the count and the last date, and sends a test notification', async () => {
   await launchApp({ url: '/settings' });
   await pressControl(/^Reminders/);
-  expect(system.pendingRequests.size).toBe(CAPACITY);
+  expect(systemState.pendingRequests.size).toBe(CAPACITY);
   expect(screen.getByText(String(CAPACITY - 1))).toBeVisible();
   expect(screen.getByText(isAndroid ? 'Jul 26, 2027' : 'Feb 6, 2027')).toBeVisible();
 
   await pressControl('Send a test notification');
-  expect(system.displayedRequests.get('test').content.title).toBe('Reminders are working');
+  expect(systemState.displayedRequests.get('test').content.title).toBe('Reminders are working');
 });
 
 it('leads to the system settings after a refusal, and clears the banner on return', async () => {
-  Object.assign(system, { permission: 'undetermined', promptAnswer: 'denied' });
+  Object.assign(systemState, { permission: 'undetermined', promptAnswer: 'denied' });
   const { services } = await launchApp({ url: '/settings/reminders' });
   await advanceTimers(1000);
   await pressControl('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
-  system.permission = 'granted';
+  systemState.permission = 'granted';
   await emitForeground(services);
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
   expect(screen.getByText('Allowed')).toBeVisible();
@@ -171,7 +161,7 @@ it('leads to the system settings after a refusal, and clears the banner on retur
 it('opens the entry from a cold start', async () => {
   await launchFromNotification();
   expect(screen).toHavePathname(`/pets/${pet.id}/health/${entry.id}`);
-  expect(system.lastResponse).toBeNull();
+  expect(systemState.lastResponse).toBeNull();
 });
 
 it.each([
@@ -179,7 +169,7 @@ it.each([
   ['Skip', 'skipped', 'Done'],
 ])('marks the dose with the %s button, once', async (buttonTitle, status, otherButtonTitle) => {
   const { request, listLogs } = await launchFromNotification(buttonTitle);
-  expect(system.displayedRequests.size).toBe(0);
+  expect(systemState.displayedRequests.size).toBe(0);
 
   act(() => pressNotification(request, otherButtonTitle));
   await advanceTimers();
@@ -197,29 +187,29 @@ it('marks no other dose from the notification of one that was edited away', asyn
   expect(selectRecordsNewestFirst(store.getState(), 'healthLogs', pet.id)).toEqual([]);
 });
 
-it('tops up from the background task, with no UI mounted', async () => {
+it('extends the schedule from the background task, with no UI mounted', async () => {
   const { services } = await launchStore({ rows, notifications: createNotificationScheduler() });
   const [taskName, runTask] = defineTask.mock.lastCall;
   expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 360 });
   await runTask();
 
   expect(deliverUntil('2027-01-27T09:00Z')).toHaveLength(40);
-  services.clock.epochMs = system.nowMs;
+  services.clock.epochMs = systemState.nowMs;
   await runTask();
-  expect(system.pendingRequests.size).toBe(CAPACITY);
-  expect(system.displayedRequests.size).toBe(40);
+  expect(systemState.pendingRequests.size).toBe(CAPACITY);
+  expect(systemState.displayedRequests.size).toBe(40);
 });
 
 it('schedules without the background task where that is restricted, as in Expo Go', async () => {
   getStatusAsync.mockResolvedValue(BackgroundTaskStatus.Restricted);
   await launchApp();
   expect(registerTaskAsync).not.toHaveBeenCalled();
-  expect(system.pendingRequests.size).toBe(CAPACITY);
+  expect(systemState.pendingRequests.size).toBe(CAPACITY);
 });
 
 if (isAndroid) {
   it('leads to the exact-alarm setting, and reschedules everything on return', async () => {
-    system.permission = 'undetermined';
+    systemState.permission = 'undetermined';
     await launchApp({ url: '/settings/reminders' });
     await advanceTimers(1000);
     expect(screen.getByText(/up to an hour late/)).toBeOnTheScreen();
@@ -236,7 +226,7 @@ if (isAndroid) {
 
   it('reports a channel that the user has turned off', async () => {
     const { services } = await launchApp({ url: '/settings/reminders' });
-    system.channels.get('reminders').importance = AndroidImportance.NONE;
+    systemState.channels.get('reminders').importance = AndroidImportance.NONE;
     await emitForeground(services);
     expect(screen.getByText(/Notifications are off/)).toBeVisible();
   });

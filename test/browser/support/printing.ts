@@ -21,7 +21,7 @@ export async function printReport(page, buttonName = 'Print') {
   return (await page.waitForFunction(() => window.printedHtml)).jsonValue();
 }
 
-export async function renderPdf(page, html) {
+async function renderPdf(page, html) {
   const context = await page.context().browser().newContext({ isMobile: false });
   const printPage = await context.newPage();
   await printPage.setContent(html);

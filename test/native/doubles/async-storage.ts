@@ -22,7 +22,7 @@ export const asyncStorageDouble = {
   getItem: async (key) => readValue(key),
   multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
   setItem: async (key, value) => void values.set(key, value),
-  reset() {
+  resetStorage() {
     values.clear();
     unreadableKeys.clear();
   },

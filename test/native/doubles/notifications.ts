@@ -26,49 +26,50 @@ function createSystemState() {
   };
 }
 
-export const system = createSystemState();
+export const systemState = createSystemState();
 
-export function resetSystem() {
-  Object.assign(system, createSystemState());
+export function resetSystemState() {
+  Object.assign(systemState, createSystemState());
 }
 
 function displayRequest(request) {
-  if (system.permission === 'granted') system.displayedRequests.set(request.identifier, request);
+  if (systemState.permission === 'granted')
+    systemState.displayedRequests.set(request.identifier, request);
 }
 
 /** Delivers what is due at `instant`, as the system does while the app is closed. */
 export function deliverUntil(instant) {
-  system.nowMs = Date.parse(instant);
-  for (const request of system.pendingRequests.values()) {
-    if (request.trigger.date > system.nowMs) continue;
-    system.pendingRequests.delete(request.identifier);
+  systemState.nowMs = Date.parse(instant);
+  for (const request of systemState.pendingRequests.values()) {
+    if (request.trigger.date > systemState.nowMs) continue;
+    systemState.pendingRequests.delete(request.identifier);
     displayRequest(request);
   }
-  return [...system.displayedRequests.values()];
+  return [...systemState.displayedRequests.values()];
 }
 
 /** Presses a displayed notification, or its button `buttonTitle`. */
 export function pressNotification(request, buttonTitle) {
-  const actions = system.categories.get(request.content.categoryIdentifier);
+  const actions = systemState.categories.get(request.content.categoryIdentifier);
   const action = buttonTitle && actions.find((item) => item.buttonTitle === buttonTitle);
-  if (!isAndroid || !buttonTitle) system.displayedRequests.delete(request.identifier);
+  if (!isAndroid || !buttonTitle) systemState.displayedRequests.delete(request.identifier);
   if (buttonTitle && !action.options.opensAppToForeground) return;
   const actionIdentifier = action?.identifier ?? DEFAULT_ACTION_IDENTIFIER;
   const response = { actionIdentifier, notification: { request } };
-  system.lastResponse = response;
-  for (const listener of system.responseListeners) listener(response);
+  systemState.lastResponse = response;
+  for (const listener of systemState.responseListeners) listener(response);
 }
 
 export async function getPermissionsAsync() {
-  const granted = system.permission === 'granted';
-  const status = isAndroid && !granted ? 'denied' : system.permission;
-  return { status, granted, canAskAgain: system.permission !== 'denied' };
+  const granted = systemState.permission === 'granted';
+  const status = isAndroid && !granted ? 'denied' : systemState.permission;
+  return { status, granted, canAskAgain: systemState.permission !== 'denied' };
 }
 
 export async function requestPermissionsAsync() {
-  if (system.permission === 'undetermined' && (!isAndroid || system.channels.size > 0)) {
-    system.promptCount += 1;
-    system.permission = system.promptAnswer;
+  if (systemState.permission === 'undetermined' && (!isAndroid || systemState.channels.size > 0)) {
+    systemState.promptCount += 1;
+    systemState.permission = systemState.promptAnswer;
   }
   return getPermissionsAsync();
 }
@@ -77,16 +78,16 @@ export const scheduleNotificationAsync = jest.fn(async (input) => {
   const request = JSON.parse(JSON.stringify(input));
   const { identifier, trigger } = request;
   if (trigger.type === undefined) {
-    const behavior = await system.foregroundHandler?.handleNotification({ request });
+    const behavior = await systemState.foregroundHandler?.handleNotification({ request });
     if (behavior?.shouldShowBanner) displayRequest(request);
-  } else if (trigger.date <= system.nowMs) {
+  } else if (trigger.date <= systemState.nowMs) {
     if (!isAndroid) throw new Error('time interval must be greater than 0');
-    system.pendingRequests.delete(identifier);
+    systemState.pendingRequests.delete(identifier);
   } else if (
-    system.pendingRequests.has(identifier) ||
-    system.pendingRequests.size < MAX_PENDING_COUNT
+    systemState.pendingRequests.has(identifier) ||
+    systemState.pendingRequests.size < MAX_PENDING_COUNT
   ) {
-    system.pendingRequests.set(identifier, request);
+    systemState.pendingRequests.set(identifier, request);
   } else if (isAndroid) {
     throw new Error(`Maximum limit of concurrent alarms ${MAX_PENDING_COUNT} reached`);
   }
@@ -94,19 +95,23 @@ export const scheduleNotificationAsync = jest.fn(async (input) => {
 });
 
 export function addNotificationResponseReceivedListener(listener) {
-  system.responseListeners.add(listener);
-  return { remove: () => system.responseListeners.delete(listener) };
+  systemState.responseListeners.add(listener);
+  return { remove: () => systemState.responseListeners.delete(listener) };
 }
 
-export const setNotificationHandler = (handler) => (system.foregroundHandler = handler);
-export const setNotificationChannelAsync = async (id, channel) => system.channels.set(id, channel);
-export const getNotificationChannelAsync = async (id) => system.channels.get(id) ?? null;
+export const setNotificationHandler = (handler) => (systemState.foregroundHandler = handler);
+export const setNotificationChannelAsync = async (id, channel) =>
+  systemState.channels.set(id, channel);
+export const getNotificationChannelAsync = async (id) => systemState.channels.get(id) ?? null;
 export const setNotificationCategoryAsync = async (id, actions) =>
-  system.categories.set(id, actions);
-export const getAllScheduledNotificationsAsync = async () => [...system.pendingRequests.values()];
-export const cancelScheduledNotificationAsync = async (id) => system.pendingRequests.delete(id);
+  systemState.categories.set(id, actions);
+export const getAllScheduledNotificationsAsync = async () => [
+  ...systemState.pendingRequests.values(),
+];
+export const cancelScheduledNotificationAsync = async (id) =>
+  systemState.pendingRequests.delete(id);
 export const getPresentedNotificationsAsync = async () =>
-  [...system.displayedRequests.values()].map((request) => ({ request }));
-export const dismissNotificationAsync = async (id) => system.displayedRequests.delete(id);
-export const getLastNotificationResponse = () => system.lastResponse;
-export const clearLastNotificationResponse = () => (system.lastResponse = null);
+  [...systemState.displayedRequests.values()].map((request) => ({ request }));
+export const dismissNotificationAsync = async (id) => systemState.displayedRequests.delete(id);
+export const getLastNotificationResponse = () => systemState.lastResponse;
+export const clearLastNotificationResponse = () => (systemState.lastResponse = null);

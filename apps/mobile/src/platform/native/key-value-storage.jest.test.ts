@@ -14,7 +14,7 @@ jest.mock(
 
 beforeEach(() => {
   jest.useFakeTimers();
-  asyncStorageDouble.reset();
+  asyncStorageDouble.resetStorage();
 });
 
 async function storeWeights(weightCount) {

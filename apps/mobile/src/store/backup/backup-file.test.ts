@@ -105,7 +105,7 @@ describe('refused files', () => {
     expect(device.services.photoStorage.files.size).toBe(0);
   });
 
-  it('reports a failed read as such, and not as damage', async () => {
+  it('reports a failed read as an I/O error, not as corruption', async () => {
     const file = createPickedFile('backup.zip', backupBytes);
     file.releaseCopy();
     await expect(openBackup(file)).rejects.toThrow('Couldn’t read this file');
@@ -167,16 +167,18 @@ describe('a backup that was unzipped and zipped again', () => {
   });
 
   it('stores no file under the name of an entry', async () => {
-    const strayPhoto = createPhotoBytes('Stray');
-    const strayNames = [
+    const unreferencedPhoto = createPhotoBytes('Stray');
+    const unreferencedNames = [
       '../../a.jpg',
       '/a.jpg',
       'photos/../a.jpg',
       `photos/${household.pet.id}.jpg`,
     ];
     const device = await launchDevice();
-    const strayEntries = Object.fromEntries(strayNames.map((name) => [name, strayPhoto]));
-    await restoreBytes(device, zipSync({ ...entries, ...strayEntries }));
+    const unreferencedEntries = Object.fromEntries(
+      unreferencedNames.map((name) => [name, unreferencedPhoto]),
+    );
+    await restoreBytes(device, zipSync({ ...entries, ...unreferencedEntries }));
     expect(device.services.photoStorage.files).toEqual(household.photoFiles);
   });
 });

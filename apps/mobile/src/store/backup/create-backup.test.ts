@@ -118,7 +118,7 @@ it('stops at any checkpoint of a backup or a verification, and the next run succ
   expect(sharedFiles).toHaveLength(1);
 });
 
-it('leaves a deleted pet and its records out of the file', async () => {
+it('omits a deleted pet and its records from the file', async () => {
   const household = buildSmallHousehold();
   const device = await launchDevice(household);
   await device.store.dispatch(deletePet(household.pet.id));
@@ -143,7 +143,7 @@ it('reports an invalid stored row and unreadable photos, and the rest restores',
   expect(listTableRows(target)).toHaveLength(rows.length - 1);
 });
 
-it('hands over the backup when its date cannot be stored', async () => {
+it('shares the backup when lastBackupAt cannot be stored', async () => {
   const { store, services } = await launchDevice(buildSmallHousehold());
   vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
   vi.spyOn(services.storage, 'writeEntry').mockRejectedValue(new Error('Disk full'));

@@ -174,16 +174,18 @@ describe('pet limit', () => {
 describe('interruption', () => {
   /** Rejects every write after the first `writeCount`. Returns a function that undoes this. */
   function limitWrites({ storage, photoStorage }, writeCount, canRemove) {
-    const originals = [{ ...storage }, { ...photoStorage }];
-    const limit =
-      (write) =>
+    const originalServices = [{ ...storage }, { ...photoStorage }];
+    const limitOperation =
+      (runOperation) =>
       (...args) =>
-        writeCount-- > 0 ? write(...args) : Promise.reject(new Error('Interrupted'));
-    storage.writeEntry = limit(storage.writeEntry);
-    photoStorage.writeBytes = limit(photoStorage.writeBytes);
-    if (!canRemove) photoStorage.removePhoto = limit(photoStorage.removePhoto);
+        writeCount-- > 0 ? runOperation(...args) : Promise.reject(new Error('Interrupted'));
+    storage.writeEntry = limitOperation(storage.writeEntry);
+    photoStorage.writeBytes = limitOperation(photoStorage.writeBytes);
+    if (!canRemove) photoStorage.removePhoto = limitOperation(photoStorage.removePhoto);
     return () =>
-      [storage, photoStorage].forEach((service, index) => Object.assign(service, originals[index]));
+      [storage, photoStorage].forEach((service, index) =>
+        Object.assign(service, originalServices[index]),
+      );
   }
 
   function expectNoVisibleOrphan({ store, services }) {
@@ -211,11 +213,11 @@ describe('interruption', () => {
       for (let isComplete = false; !isComplete; writeCount += 1) {
         const device = await launchDevice(wasDeleted ? { rows } : {});
         if (wasDeleted) await device.store.dispatch(deletePet(pet.id));
-        const restoreWrites = limitWrites(device.services, writeCount, false);
+        const removeWriteLimit = limitWrites(device.services, writeCount, false);
         const error = await restoreBytes(device, bytes).catch((reason) => reason);
         isComplete = error === undefined;
         if (!isComplete) expect(error.message).toBe('Interrupted');
-        restoreWrites();
+        removeWriteLimit();
 
         const restartedDevice = await launchStore(device.services);
         expectNoVisibleOrphan(restartedDevice);

@@ -48,7 +48,7 @@ it('keeps 20,000 rows in bounded shards, and rewrites one of them for an edit', 
   expect(Math.max(...byteCounts)).toBeLessThanOrEqual(MAX_SHARD_BYTES);
 });
 
-it.each([0, 2])('loads around truncated shard %d and never overwrites it', async (shardIndex) => {
+it.each([0, 2])('skips truncated shard %d and never overwrites it', async (shardIndex) => {
   const { rows, pet, fields } = buildEvents(9, 'x'.repeat(9000));
   const { services } = await launchStore({ rows });
   const key = `rows/events/${pet.id}/${shardIndex}`;

@@ -22,7 +22,7 @@ async function launchWithPets(petCount, petFields) {
   };
 }
 
-it('admits one of two concurrent pets to the last free slot', async () => {
+it('creates only one of two concurrent pets when one slot remains', async () => {
   const { store, addNewPet } = await launchWithPets(3);
   const [, second] = await Promise.allSettled([addNewPet(), addNewPet()]);
   expect(second.reason).toBeInstanceOf(PetLimitError);

@@ -32,11 +32,11 @@ async function launchWithReminders() {
     store,
     services,
     notifications,
-    listPending: () =>
+    listPendingNotifications: () =>
       [...notifications.pending.values()].sort(
         (first, second) => first.triggerMs - second.triggerMs,
       ),
-    async dispatchAndSettle(action) {
+    async dispatchAndRunTimers(action) {
       await store.dispatch(action);
       await vi.runAllTimersAsync();
     },
@@ -61,35 +61,36 @@ afterEach(() => {
 
 describe('changes that reschedule', () => {
   it('moves daily 08:00 from 07:00Z to 13:00Z when the zone changes to New York', async () => {
-    const { services, listPending, dispatchAndSettle } = await launchWithReminders();
+    const { services, listPendingNotifications, dispatchAndRunTimers } =
+      await launchWithReminders();
     const listUtcHours = () =>
-      new Set(listPending().map(({ triggerMs }) => new Date(triggerMs).getUTCHours()));
+      new Set(listPendingNotifications().map(({ triggerMs }) => new Date(triggerMs).getUTCHours()));
     expect(listUtcHours()).toEqual(new Set([7]));
 
     services.clock.timeZone = 'America/New_York';
-    await dispatchAndSettle(refreshEnvironment());
+    await dispatchAndRunTimers(refreshEnvironment());
     expect(listUtcHours()).toEqual(new Set([13]));
-    expect(listPending()).toHaveLength(60);
+    expect(listPendingNotifications()).toHaveLength(60);
   });
 
-  it('displays a reminder whose time is skipped by a move to the east, once', async () => {
-    const { services, notifications, dispatchAndSettle } = await launchWithReminders();
+  it('displays a reminder whose time is skipped by an eastward zone change, once', async () => {
+    const { services, notifications, dispatchAndRunTimers } = await launchWithReminders();
     const displayNotification = vi.spyOn(notifications, 'displayNotification');
     Object.assign(services.clock, {
       epochMs: Date.parse('2027-01-08T03:00Z'),
       timeZone: 'Asia/Tokyo',
     });
-    await dispatchAndSettle(refreshEnvironment());
-    await dispatchAndSettle(rescheduleRequested());
+    await dispatchAndRunTimers(refreshEnvironment());
+    await dispatchAndRunTimers(rescheduleRequested());
     expect(displayNotification.mock.calls).toMatchObject([
       [{ body: 'Today at 8:00 AM · Insulin' }],
     ]);
   });
 
   it('replaces the notifications of an entry edited on another device', async () => {
-    const { listPending, dispatchAndSettle } = await launchWithReminders();
-    await dispatchAndSettle(writePulledEntry({ start: '2027-01-01T07:30', end: '2027-01-09' }));
-    expect(listPending().map(({ identifier }) => identifier)).toEqual([
+    const { listPendingNotifications, dispatchAndRunTimers } = await launchWithReminders();
+    await dispatchAndRunTimers(writePulledEntry({ start: '2027-01-01T07:30', end: '2027-01-09' }));
+    expect(listPendingNotifications().map(({ identifier }) => identifier)).toEqual([
       `${entry.id}@2027-01-08T07:30`,
       `${entry.id}@2027-01-09T07:30`,
     ]);
@@ -100,79 +101,83 @@ describe('changes that reschedule', () => {
     ['the pet is deleted', updateRow('pets', pet, { deleted: true })],
     ['the pet is archived', updateRow('pets', pet, { archivedOn: '2027-01-07' })],
   ])('cancels every notification when %s', async (_description, action) => {
-    const { listPending, dispatchAndSettle } = await launchWithReminders();
-    await dispatchAndSettle(action);
-    expect(listPending()).toEqual([]);
+    const { listPendingNotifications, dispatchAndRunTimers } = await launchWithReminders();
+    await dispatchAndRunTimers(action);
+    expect(listPendingNotifications()).toEqual([]);
   });
 
   it('cancels the reminder of a marked dose and resubmits no unchanged one', async () => {
-    const { notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    const { notifications, listPendingNotifications, dispatchAndRunTimers } =
+      await launchWithReminders();
     const scheduleNotification = vi.spyOn(notifications, 'scheduleNotification');
     const dose = { petId: pet.id, healthEntryId: entry.id, occurrenceStart: '2027-01-08T08:00' };
-    await dispatchAndSettle(markDose(dose, { status: 'skipped' }));
-    expect(listPending()[0].data.occurrenceStart).toBe('2027-01-09T08:00');
+    await dispatchAndRunTimers(markDose(dose, { status: 'skipped' }));
+    expect(listPendingNotifications()[0].data.occurrenceStart).toBe('2027-01-09T08:00');
     expect(scheduleNotification.mock.calls.map(([{ identifier }]) => identifier)).toEqual([
       `${entry.id}@2027-03-08T08:00`,
       'capacity-notice',
     ]);
   });
 
-  it('rewords the notifications when the clock format changes', async () => {
-    const { listPending, dispatchAndSettle } = await launchWithReminders();
-    await dispatchAndSettle(updateSettings({ clock: '24h' }));
-    expect(listPending()[0].body).toBe('Today at 08:00 · Insulin');
+  it('updates the notification bodies when the clock format changes', async () => {
+    const { listPendingNotifications, dispatchAndRunTimers } = await launchWithReminders();
+    await dispatchAndRunTimers(updateSettings({ clock: '24h' }));
+    expect(listPendingNotifications()[0].body).toBe('Today at 08:00 · Insulin');
   });
 
   it('fills the slot of a delivered reminder while the app stays open', async () => {
-    const { services, notifications, listPending, dispatchAndSettle } = await launchWithReminders();
-    const [delivered] = listPending();
-    notifications.pending.delete(delivered.identifier);
-    services.clock.epochMs = delivered.triggerMs;
-    await dispatchAndSettle(refreshEnvironment());
-    expect(listPending()).toHaveLength(60);
+    const { services, notifications, listPendingNotifications, dispatchAndRunTimers } =
+      await launchWithReminders();
+    const [deliveredNotification] = listPendingNotifications();
+    notifications.pending.delete(deliveredNotification.identifier);
+    services.clock.epochMs = deliveredNotification.triggerMs;
+    await dispatchAndRunTimers(refreshEnvironment());
+    expect(listPendingNotifications()).toHaveLength(60);
   });
 });
 
 describe('runs', () => {
   it('resolves saves while a run is blocked, and follows it with one run', async () => {
-    const { notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    const { notifications, listPendingNotifications, dispatchAndRunTimers } =
+      await launchWithReminders();
     let unblockRun;
     vi.spyOn(notifications, 'scheduleNotification').mockImplementationOnce(
       () => new Promise((resolve) => (unblockRun = resolve)),
     );
     const listScheduledNotifications = vi.spyOn(notifications, 'listScheduledNotifications');
     for (const details of ['1 unit', '2 units', '3 units']) {
-      await dispatchAndSettle(updateRow('healthEntries', entry, { details }));
+      await dispatchAndRunTimers(updateRow('healthEntries', entry, { details }));
     }
     expect(listScheduledNotifications).toHaveBeenCalledTimes(1);
 
     unblockRun();
     await vi.runAllTimersAsync();
     expect(listScheduledNotifications).toHaveBeenCalledTimes(2);
-    expect(listPending()[0].body).toBe('Today at 8:00 AM · 3 units');
+    expect(listPendingNotifications()[0].body).toBe('Today at 8:00 AM · 3 units');
   });
 
   it('reports a rejected request, schedules the others, and recovers on retry', async () => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
-    const { store, notifications, listPending, dispatchAndSettle } = await launchWithReminders();
+    const { store, notifications, listPendingNotifications, dispatchAndRunTimers } =
+      await launchWithReminders();
     notifications.pending.clear();
     vi.spyOn(notifications, 'scheduleNotification').mockRejectedValueOnce(new Error('Rejected'));
-    await dispatchAndSettle(rescheduleRequested());
-    expect(listPending()).toHaveLength(59);
+    await dispatchAndRunTimers(rescheduleRequested());
+    expect(listPendingNotifications()).toHaveLength(59);
     expect(store.getState().reminders.hasFailed).toBe(true);
 
-    await dispatchAndSettle(rescheduleRequested());
-    expect(listPending()).toHaveLength(60);
+    await dispatchAndRunTimers(rescheduleRequested());
+    expect(listPendingNotifications()).toHaveLength(60);
     expect(store.getState().reminders.hasFailed).toBe(false);
   });
 
-  it('tops up from a background task that starts before the store has loaded', async () => {
-    const { services, notifications, listPending } = await launchWithReminders();
+  it('extends the schedule from a background task that starts before the store has loaded', async () => {
+    const { services, notifications, listPendingNotifications } = await launchWithReminders();
     services.clock.epochMs = Date.parse('2027-02-01T12:00Z');
     startStore(services);
     await notifications.runBackgroundTask();
-    expect(listPending()).toHaveLength(60);
-    expect(listPending()[0].data.occurrenceStart).toBe('2027-02-02T08:00');
+    expect(listPendingNotifications()).toHaveLength(60);
+    expect(listPendingNotifications()[0].data.occurrenceStart).toBe('2027-02-02T08:00');
   });
 
   it('displays the latest of the reminders that the platform failed to deliver', async () => {
@@ -187,12 +192,12 @@ describe('runs', () => {
 
   it('cancels nothing if the store fails to load', async () => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
-    const { services, notifications, listPending } = await launchWithReminders();
+    const { services, notifications, listPendingNotifications } = await launchWithReminders();
     vi.spyOn(services.storage, 'openStorage').mockRejectedValue(new Error('Device locked'));
     await launchStore(services);
     await notifications.runBackgroundTask();
     services.device.emitForeground();
     await vi.runAllTimersAsync();
-    expect(listPending()).toHaveLength(60);
+    expect(listPendingNotifications()).toHaveLength(60);
   });
 });

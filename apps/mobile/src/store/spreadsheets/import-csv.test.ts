@@ -47,7 +47,7 @@ it.each([
   ['Date of visit,Reason,Total charge', 'sheet.csv', 'appointments'],
   ['Name,Species,Weight,Vaccinated', 'sheet.csv', 'pets'],
   ['Date,Skill,Notes', 'sheet.csv', 'trainingEntries'],
-])('takes %s in %s for %s', async (header, name, expectedTable) => {
+])('classifies the header %s in %s as %s', async (header, name, expectedTable) => {
   const { store } = await launchStore();
   expect((await previewFile(store, header, {}, name)).parsed.table).toBe(expectedTable);
 });
@@ -126,7 +126,7 @@ it("converts a time with an offset to the device's zone", async () => {
   expect(getRecords().appointments).toMatchObject([{ start: '2027-07-01T14:00' }]);
 });
 
-it('holds the pet limit when pets are added after the preview', async () => {
+it('enforces the pet limit when pets are added after the preview', async () => {
   const { store } = await launchWithPet();
   const previews = [
     await previewFile(store, 'Name,Species\nA,Cat\nB,Cat'),

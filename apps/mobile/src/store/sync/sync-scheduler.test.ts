@@ -36,33 +36,35 @@ async function launchSubscriber(weightCount = 0) {
     store,
     services,
     weights,
-    pull: vi.spyOn(services.api, 'pullChanges'),
-    push: vi.spyOn(services.api, 'pushChanges'),
+    pullChanges: vi.spyOn(services.api, 'pullChanges'),
+    pushChanges: vi.spyOn(services.api, 'pushChanges'),
     getStatus: vi.spyOn(services.billing, 'getStatus'),
     editPet: (notes) => store.dispatch(updateRow('pets', pet, { notes })),
   };
 }
 
 it('sends a burst of edits in one cycle, then leaves no timer', async () => {
-  const { pull, push, editPet } = await launchSubscriber();
+  const { pullChanges, pushChanges, editPet } = await launchSubscriber();
   for (const notes of ['a', 'b', 'c']) {
     await editPet(notes);
     await advanceTimers(900);
   }
-  expect(pull).not.toHaveBeenCalled();
+  expect(pullChanges).not.toHaveBeenCalled();
   await advanceTimers(MS_PER_HOUR);
-  expect(pull).toHaveBeenCalledOnce();
-  expect(push.mock.calls.map(([changes]) => changes)).toMatchObject([[{ row: { notes: 'c' } }]]);
+  expect(pullChanges).toHaveBeenCalledOnce();
+  expect(pushChanges.mock.calls.map(([changes]) => changes)).toMatchObject([
+    [{ row: { notes: 'c' } }],
+  ]);
   expect(vi.getTimerCount()).toBe(0);
 });
 
 it('pauses while offline, and syncs on reconnect, on foreground and at launch', async () => {
-  const { store, services, pull, editPet } = await launchSubscriber();
+  const { store, services, pullChanges, editPet } = await launchSubscriber();
   services.network.setConnected(false);
   await editPet('Offline');
   services.device.emitForeground();
   await advanceTimers(MS_PER_HOUR);
-  expect(pull).not.toHaveBeenCalled();
+  expect(pullChanges).not.toHaveBeenCalled();
   expect(selectPendingCount(store.getState())).toBe(1);
 
   const triggers = [
@@ -70,78 +72,78 @@ it('pauses while offline, and syncs on reconnect, on foreground and at launch', 
     () => services.device.emitForeground(),
     () => launchStore(services),
   ];
-  for (const [index, trigger] of triggers.entries()) {
-    await trigger();
+  for (const [index, emitTrigger] of triggers.entries()) {
+    await emitTrigger();
     await advanceTimers(0);
-    expect(pull).toHaveBeenCalledTimes(index + 1);
+    expect(pullChanges).toHaveBeenCalledTimes(index + 1);
   }
   expect(selectPendingCount(store.getState())).toBe(0);
 });
 
 it('runs one more cycle for any number of requests during a cycle', async () => {
-  const { store, pull } = await launchSubscriber();
+  const { store, pullChanges } = await launchSubscriber();
   const page = { changes: [], hasMore: false };
-  pull.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5000, page)));
+  pullChanges.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5000, page)));
   for (let count = 0; count < 4; count += 1) {
     void store.dispatch(forceSync());
     await advanceTimers(1000);
   }
-  expect(pull).toHaveBeenCalledOnce();
+  expect(pullChanges).toHaveBeenCalledOnce();
   await advanceTimers(MS_PER_HOUR);
-  expect(pull).toHaveBeenCalledTimes(2);
+  expect(pullChanges).toHaveBeenCalledTimes(2);
 });
 
 it.each([undefined, 500])('doubles the delay after status %s, despite edits', async (status) => {
-  const { store, pull, editPet } = await launchSubscriber();
+  const { store, pullChanges, editPet } = await launchSubscriber();
   disableJitter();
-  pull.mockRejectedValue(new ApiError('Failed', { status }));
+  pullChanges.mockRejectedValue(new ApiError('Failed', { status }));
   await store.dispatch(forceSync());
   for (const delaySeconds of [1, 2, 4, 8, 16, 32, 64, 128, 150, 150]) {
-    pull.mockClear();
+    pullChanges.mockClear();
     await editPet(`After ${Date.now()}`);
     await advanceTimers(delaySeconds * 1000 - 1);
-    expect(pull).not.toHaveBeenCalled();
+    expect(pullChanges).not.toHaveBeenCalled();
     await advanceTimers(1);
-    expect(pull).toHaveBeenCalledOnce();
+    expect(pullChanges).toHaveBeenCalledOnce();
   }
 
-  pull.mockRestore();
+  pullChanges.mockRestore();
   await advanceTimers(MS_PER_HOUR);
   expect(store.getState().sync.failure).toBeNull();
   expect(selectPendingCount(store.getState())).toBe(0);
 });
 
 it('waits for Retry-After', async () => {
-  const { store, pull } = await launchSubscriber();
-  pull.mockRejectedValueOnce(new ApiError('Limited', { status: 429, retryAfterMs: 60_000 }));
+  const { store, pullChanges } = await launchSubscriber();
+  pullChanges.mockRejectedValueOnce(new ApiError('Limited', { status: 429, retryAfterMs: 60_000 }));
   await store.dispatch(forceSync());
   await advanceTimers(59_999);
-  expect(pull).toHaveBeenCalledOnce();
+  expect(pullChanges).toHaveBeenCalledOnce();
   await advanceTimers(1);
-  expect(pull).toHaveBeenCalledTimes(2);
+  expect(pullChanges).toHaveBeenCalledTimes(2);
 });
 
 it.each([402, 403])('starts no cycle by itself after status %d', async (status) => {
-  const { store, services, pull, editPet } = await launchSubscriber();
-  pull.mockRejectedValue(new ApiError('Denied', { status }));
+  const { store, services, pullChanges, editPet } = await launchSubscriber();
+  pullChanges.mockRejectedValue(new ApiError('Denied', { status }));
   await store.dispatch(forceSync());
   await editPet('Queued');
   services.device.emitForeground();
   await advanceTimers(MS_PER_DAY);
-  expect(pull).toHaveBeenCalledOnce();
+  expect(pullChanges).toHaveBeenCalledOnce();
 });
 
 it('does not send a refused row again until it changes', async () => {
-  const { services, push, editPet } = await launchSubscriber();
-  push.mockResolvedValue([{ status: 'invalid', message: 'Refused' }]);
+  const { services, pushChanges, editPet } = await launchSubscriber();
+  pushChanges.mockResolvedValue([{ status: 'invalid', message: 'Refused' }]);
   await editPet('First');
   await advanceTimers(MS_PER_HOUR);
   services.device.emitForeground();
   await advanceTimers(MS_PER_HOUR);
-  expect(push).toHaveBeenCalledOnce();
+  expect(pushChanges).toHaveBeenCalledOnce();
   await editPet('Second');
   await advanceTimers(MS_PER_HOUR);
-  expect(push).toHaveBeenCalledTimes(2);
+  expect(pushChanges).toHaveBeenCalledTimes(2);
 });
 
 it('retries a failed download after a delay', async () => {
@@ -200,12 +202,12 @@ it('keeps checking while a renewal is being charged, and ends when it fails', as
 });
 
 it('counts and sends an edit without reading the rows of other shards', async () => {
-  const { store, weights, push } = await launchSubscriber(2000);
+  const { store, weights, pushChanges } = await launchSubscriber(2000);
   const [storedRow] = listStoredRows(store.getState(), 'weights');
   const readRow = vi.spyOn(storedRow, 'row', 'get').mockReturnValue(weights[0]);
   await store.dispatch(updateRow('weights', weights.at(-1), { valueKg: 5 }));
   expect(selectPendingCount(store.getState())).toBe(1);
   await advanceTimers(MS_PER_HOUR);
-  expect(push).toHaveBeenCalledOnce();
+  expect(pushChanges).toHaveBeenCalledOnce();
   expect(readRow).not.toHaveBeenCalled();
 });

@@ -8,6 +8,7 @@ import {
   saveEditor,
 } from './support/app-driver';
 import { expect, test } from './support/fixtures';
+import { addPet } from './support/pet-list-driver';
 import { printReport } from './support/printing';
 
 async function fillNewEntry(page, type, repeat, valuesByLabel) {
@@ -32,10 +33,7 @@ async function markInsulinDone(page, dateTime, dueTime) {
 test('daily care: three days with a diabetic cat end in a vet summary', async ({ page }) => {
   await test.step('add the cat and its treatments', async () => {
     await openApp(page, { time: '2027-01-07T07:00Z' });
-    await pressControl(page, 'Add pet');
-    await fillFields(page, { Name: 'Miso' });
-    await chooseOption(page, 'Species', 'Cat');
-    await saveEditor(page);
+    await addPet(page, 'Miso', 'Cat');
     await pressControl(page, /^Miso/);
     await pressControl(page, 'Health', 'tab');
 

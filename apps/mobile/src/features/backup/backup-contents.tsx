@@ -18,7 +18,7 @@ export function BackupContents({ tables }: { tables: BackupTables }): ReactNode 
   return (
     <HStack gap="md" style={layoutStyles.wrap}>
       {Object.entries(counts).map(([label, count]) => (
-        <View key={label} accessible style={styles.figure}>
+        <View key={label} accessible style={styles.statistic}>
           <LabeledValue label={label} value={formatNumber(count)} />
         </View>
       ))}
@@ -26,4 +26,4 @@ export function BackupContents({ tables }: { tables: BackupTables }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ statistic: { flexGrow: 1 } });

@@ -19,7 +19,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNod
   const formatter = useFormatter();
   const { counts, rowErrors } = preview;
   const { table, rows } = preview.parsed;
-  const figures = [
+  const summaryRows = [
     { title: `New ${TABLE_LABELS[table].plural}`, count: counts.addedCount },
     {
       title: table === 'pets' ? 'New species and groups' : 'New types',
@@ -33,7 +33,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNod
       <SectionHeading title="Summary" />
       <VStack gap="md">
         <CardRows>
-          {figures.map(({ title, count }) => (
+          {summaryRows.map(({ title, count }) => (
             <ListRow key={title} title={title} value={formatter.formatNumber(count)} />
           ))}
         </CardRows>

@@ -82,7 +82,7 @@ function YearlyCost({ records }: { records: PetRecords }): ReactNode {
   );
 }
 
-/** Each figure opens the tab that it comes from. */
+/** Each statistic opens the tab that it comes from. */
 export function PetSummary({ pet }: { pet: Pet }): ReactNode {
   const records = useAppSelector((state) => selectPetRecords(state, pet));
   return (

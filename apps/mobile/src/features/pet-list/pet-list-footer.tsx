@@ -10,7 +10,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/status-views';
 import { SPACING } from '../../ui/tokens';
 
-function getEmptyText(
+function getEmptyStateText(
   listedCount: number,
   archivedCount: number,
 ): { title: string; message: string } {
@@ -37,7 +37,9 @@ export function PetListFooter({ isListEmpty }: { isListEmpty: boolean }): ReactN
   const archivedCount = useAppSelector((state) => selectArchivedPets(state).length);
   return (
     <>
-      {isListEmpty && <EmptyState icon={PawPrint} {...getEmptyText(listedCount, archivedCount)} />}
+      {isListEmpty && (
+        <EmptyState icon={PawPrint} {...getEmptyStateText(listedCount, archivedCount)} />
+      )}
       {archivedCount > 0 && (
         <Button
           variant="text"

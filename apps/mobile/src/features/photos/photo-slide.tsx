@@ -19,10 +19,10 @@ function fitSize({ width, height }: Size, frame: Size): Size {
 export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): ReactNode {
   const { status, uri } = usePhotoFile(photo, 'full');
   const [imageSize, setImageSize] = useState<Size>();
-  const [isDamaged, setIsDamaged] = useState(false);
+  const [isCorrupt, setIsCorrupt] = useState(false);
   const { width, height } = imageSize ? fitSize(imageSize, frame) : frame;
 
-  if (uri !== undefined && !isDamaged) {
+  if (uri !== undefined && !isCorrupt) {
     return (
       <View accessible role="img" aria-label={photo.caption ?? 'Photo'} style={{ width, height }}>
         <PhotoImage
@@ -30,14 +30,14 @@ export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): Rea
           contentFit="contain"
           allowDownscaling={false}
           onLoad={({ source }) => setImageSize(source)}
-          onError={() => setIsDamaged(true)}
+          onError={() => setIsCorrupt(true)}
         />
       </View>
     );
   }
   return (
     <View style={{ width, height }}>
-      {isDamaged && <EmptyState icon={ImageOff} title="This photo’s file is damaged" />}
+      {isCorrupt && <EmptyState icon={ImageOff} title="This photo’s file is damaged" />}
       {status === 'downloading' && <LoadingState label="Downloading photo" />}
       {status === 'missing' && (
         <EmptyState

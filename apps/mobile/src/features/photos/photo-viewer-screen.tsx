@@ -54,7 +54,9 @@ export function PhotoViewerScreen(): ReactNode {
             <Gallery
               items={photos}
               index={index}
-              onIndexChange={(shownIndex) => isFocused && showPhoto(photos[shownIndex] ?? photo)}
+              onIndexChange={(visibleIndex) =>
+                isFocused && showPhoto(photos[visibleIndex] ?? photo)
+              }
               renderItem={(item, frame) => <PhotoSlide key={item.id} photo={item} frame={frame} />}
             />
             <ViewerFooter

@@ -42,7 +42,7 @@ export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): 
       <ScrollView
         key={photo.id}
         tabIndex={0}
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.texts}
       >
         {photo.caption !== null && (
@@ -63,6 +63,6 @@ const useStyles = createStylesHook((colors) => ({
   // Fixed, so that a longer caption scrolls and does not resize the photo after a swipe.
   footer: { height: 120, paddingVertical: SPACING.sm },
   button: { alignItems: 'center', borderRadius: RADIUS.pill, backgroundColor: colors.border },
-  scroller: { flex: 1, alignSelf: 'stretch' },
+  scrollView: { flex: 1, alignSelf: 'stretch' },
   texts: { flexGrow: 1, justifyContent: 'center' },
 }));

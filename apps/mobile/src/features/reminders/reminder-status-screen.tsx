@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { goBack } from '../../records/navigation';
 import { ReminderBanner } from '../../records/reminders/reminder-banner';
 import { OPEN_APP_NOTICE } from '../../records/reminders/reminder-field';
-import { useSystemRequest } from '../../records/reminders/use-system-request';
+import { useReportRequestFailure } from '../../records/reminders/use-report-request-failure';
 import { useServices } from '../../records/services-context';
 import type { NotificationPermission } from '../../services/notification-scheduler';
 import { useAppDispatch, useAppSelector, useInstantFormatter } from '../../store/hooks';
@@ -38,14 +38,14 @@ const PERMISSION_LABELS: Record<NotificationPermission, string> = {
 function ReminderStatus(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const watchRequest = useSystemRequest();
+  const reportRequestFailure = useReportRequestFailure();
   const { formatDate, formatDateTime } = useInstantFormatter();
   const { notifications } = useServices();
   const { openSystemSettings, requiresOpenApp } = notifications;
   const { permission, plan, hasFailed } = useAppSelector((state) => state.reminders);
   const { reminders, isTruncated, completeUntilMs } = summarizePlan(plan);
 
-  async function sendTest(): Promise<void> {
+  async function handleTestPress(): Promise<void> {
     const isSent = await dispatch(sendTestNotification());
     showToast({
       message: isSent ? 'Test notification sent' : 'Not sent. Allow notifications first.',
@@ -60,14 +60,14 @@ function ReminderStatus(): ReactNode {
           title="Notifications"
           value={permission && PERMISSION_LABELS[permission]}
           hasChevron={openSystemSettings !== undefined}
-          onPress={openSystemSettings && (() => watchRequest(openSystemSettings()))}
+          onPress={openSystemSettings && (() => reportRequestFailure(openSystemSettings()))}
         />
         {notifications.openExactAlarmSettings && (
           <ListRow
             hasChevron
             title="Exact times"
             subtitle="Keep “Alarms & reminders” allowed"
-            onPress={() => watchRequest(dispatch(openExactAlarmSettings()))}
+            onPress={() => reportRequestFailure(dispatch(openExactAlarmSettings()))}
           />
         )}
         {!hasFailed && <ListRow title="Scheduled" value={String(reminders.length)} />}
@@ -86,7 +86,7 @@ function ReminderStatus(): ReactNode {
       <Button
         icon={BellRing}
         label="Send a test notification"
-        onPress={() => watchRequest(sendTest())}
+        onPress={() => reportRequestFailure(handleTestPress())}
       />
       {reminders.length > 0 && (
         <View>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useSystemRequest } from '../../records/reminders/use-system-request';
+import { useReportRequestFailure } from '../../records/reminders/use-report-request-failure';
 import { useServices } from '../../records/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -16,7 +16,7 @@ import { useConfirm } from '../../ui/overlays/confirm';
 export function usePermissionPrompt(): void {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const watchRequest = useSystemRequest();
+  const reportRequestFailure = useReportRequestFailure();
   const { notifications } = useServices();
   const isPromptDue = useAppSelector(
     ({ reminders }) => reminders.permission === 'prompt' && reminders.plan.length > 0,
@@ -37,7 +37,7 @@ export function usePermissionPrompt(): void {
     if (isConfirmed) await dispatch(openExactAlarmSettings());
   }
 
-  const startPrompt = useEffectEvent(() => watchRequest(requestPermissions()));
+  const startPrompt = useEffectEvent(() => reportRequestFailure(requestPermissions()));
   useEffect(() => {
     if (!isPromptDue || hasPromptedRef.current) return;
     hasPromptedRef.current = true;

@@ -58,14 +58,14 @@ function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode
 }
 
 export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode {
-  const { offers, reload } = usePlanOffers();
+  const { offers, reloadOffers } = usePlanOffers();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
   const hasPaidPeriod = useAppSelector(selectIsSubscriber);
   if (!offers) return <LoadingState label="Loading plans" />;
 
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   if (!selectedOffer) {
-    const action = { label: 'Try again', onPress: reload };
+    const action = { label: 'Try again', onPress: reloadOffers };
     return <Banner tone="error" message={UNREACHABLE_MESSAGE} action={action} />;
   }
 

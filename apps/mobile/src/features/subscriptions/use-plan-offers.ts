@@ -6,7 +6,7 @@ import { useFormatter } from '../../store/hooks';
 import { listPlanOffers, type PlanOffer } from './plan-offers';
 
 /** `offers` is `null` while loading, and empty if the products cannot be loaded. */
-export function usePlanOffers(): { offers: PlanOffer[] | null; reload: () => void } {
+export function usePlanOffers(): { offers: PlanOffer[] | null; reloadOffers: () => void } {
   const { billing } = useServices();
   const { locale } = useFormatter().options;
   const [products, setProducts] = useState<Product[] | null>(null);
@@ -16,5 +16,5 @@ export function usePlanOffers(): { offers: PlanOffer[] | null; reload: () => voi
   }, [billing, products]);
 
   const offers = useMemo(() => products && listPlanOffers(products, locale), [products, locale]);
-  return { offers, reload: () => setProducts(null) };
+  return { offers, reloadOffers: () => setProducts(null) };
 }

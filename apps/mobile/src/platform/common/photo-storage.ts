@@ -49,7 +49,7 @@ function fitDimensions({ width, height }: Dimensions, size: PhotoSize): Dimensio
 /** A photo exists when its full-size file does. A missing thumbnail is made when first opened. */
 export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
   // Orders writes and removals, and bounds memory: one decoded camera image can take 200 MB.
-  const enqueue = pLimit(1);
+  const enqueueOperation = pLimit(1);
 
   async function writeSizes(photoId: string, uri: string, sizes: PhotoSize[]): Promise<void> {
     const image = await backend.decodeImage(uri).catch((cause: unknown) => {
@@ -83,7 +83,7 @@ export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
 
   return {
     importImage: (photoId, sourceUri) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         try {
           await writeSizes(photoId, sourceUri, ['thumbnail', 'full']);
         } catch (error) {
@@ -92,19 +92,19 @@ export function composePhotoStorage(backend: PhotoBackend): PhotoStorage {
         }
       }),
     writeBytes: (photoId, jpegBytes) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await backend.removeFile(photoId, 'thumbnail');
         await backend.writeBytes(photoId, jpegBytes);
       }),
     async openPhoto(photoId, size) {
       const handle = await backend.openPhoto(photoId, size);
       if (handle || size === 'full') return handle;
-      return enqueue(
+      return enqueueOperation(
         async () => (await backend.openPhoto(photoId, size)) ?? createThumbnail(photoId),
       );
     },
     readBytes: backend.readBytes,
     listIds: backend.listIds,
-    removePhoto: (photoId) => enqueue(removeFiles, photoId),
+    removePhoto: (photoId) => enqueueOperation(removeFiles, photoId),
   };
 }

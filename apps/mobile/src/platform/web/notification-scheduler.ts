@@ -27,7 +27,7 @@ function readPermission(): NotificationPermission {
 
 /** The Notification API cannot schedule, so the page holds the pending list and one timer. */
 export function createNotificationScheduler(): NotificationScheduler {
-  const pending = new Map<string, PlannedNotification>();
+  const pendingNotifications = new Map<string, PlannedNotification>();
   const displayedReminders = new Map<Notification, ReminderData>();
   const listeners = new Set<(event: NotificationEvent) => void>();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -39,14 +39,21 @@ export function createNotificationScheduler(): NotificationScheduler {
   function displayNotification(notification: ImmediateNotification): void {
     const { title, body, data } = notification;
     try {
-      const displayed = new Notification(title, { body, requireInteraction: data !== null });
-      if (data) displayedReminders.set(displayed, data);
-      displayed.addEventListener('close', () => displayedReminders.delete(displayed));
+      const browserNotification = new Notification(title, {
+        body,
+        requireInteraction: data !== null,
+      });
+      if (data) displayedReminders.set(browserNotification, data);
+      browserNotification.addEventListener('close', () =>
+        displayedReminders.delete(browserNotification),
+      );
       // Without permission the constructor succeeds, and this event follows.
-      displayed.addEventListener('error', () => emitEvent({ type: 'displayFailed', notification }));
-      displayed.addEventListener('click', () => {
+      browserNotification.addEventListener('error', () =>
+        emitEvent({ type: 'displayFailed', notification }),
+      );
+      browserNotification.addEventListener('click', () => {
         window.focus();
-        displayed.close();
+        browserNotification.close();
         emitEvent({ type: 'opened', data });
       });
     } catch {
@@ -58,16 +65,20 @@ export function createNotificationScheduler(): NotificationScheduler {
   function deliverDueNotifications(): void {
     const nowMs = Date.now();
     const { today } = createLocalTime(nowMs, systemClock.getTimeZone());
-    const dueNotifications = [...pending.values()].filter(({ triggerMs }) => triggerMs <= nowMs);
-    for (const { identifier } of dueNotifications) pending.delete(identifier);
+    const dueNotifications = [...pendingNotifications.values()].filter(
+      ({ triggerMs }) => triggerMs <= nowMs,
+    );
+    for (const { identifier } of dueNotifications) pendingNotifications.delete(identifier);
     prepareLateDelivery(dueNotifications, today).forEach(displayNotification);
     restartTimer();
   }
 
   function restartTimer(): void {
     clearTimeout(timer);
-    if (pending.size === 0) return;
-    const nextTriggerMs = Math.min(...[...pending.values()].map(({ triggerMs }) => triggerMs));
+    if (pendingNotifications.size === 0) return;
+    const nextTriggerMs = Math.min(
+      ...[...pendingNotifications.values()].map(({ triggerMs }) => triggerMs),
+    );
     const delayMs = Math.min(nextTriggerMs - Date.now(), MAX_TIMER_DELAY_MS);
     timer = setTimeout(deliverDueNotifications, Math.max(delayMs, 0));
   }
@@ -80,14 +91,14 @@ export function createNotificationScheduler(): NotificationScheduler {
       // Without a user gesture, browsers refuse the prompt or count it against the site.
       if (navigator.userActivation.isActive) await Notification.requestPermission();
     },
-    listScheduledNotifications: () => Promise.resolve([...pending.values()]),
+    listScheduledNotifications: () => Promise.resolve([...pendingNotifications.values()]),
     scheduleNotification(notification) {
-      pending.set(notification.identifier, notification);
+      pendingNotifications.set(notification.identifier, notification);
       restartTimer();
       return Promise.resolve();
     },
     cancelNotification(identifier) {
-      pending.delete(identifier);
+      pendingNotifications.delete(identifier);
       restartTimer();
       return Promise.resolve();
     },
@@ -96,7 +107,8 @@ export function createNotificationScheduler(): NotificationScheduler {
       return Promise.resolve();
     },
     dismissNotifications(predicate) {
-      for (const [displayed, data] of displayedReminders) if (predicate(data)) displayed.close();
+      for (const [browserNotification, data] of displayedReminders)
+        if (predicate(data)) browserNotification.close();
       return Promise.resolve();
     },
     addListener(listener) {

@@ -30,8 +30,8 @@ export interface EditorForm<Values extends FieldValues, Fields> extends Validate
   Values,
   Fields
 > {
-  /** Leaves the editor once, without asking about unsaved changes. `navigate` defaults to going back. */
-  closeEditor: (navigate?: () => void) => void;
+  /** Leaves the editor once, without asking about unsaved changes. `leaveScreen` defaults to going back. */
+  closeEditor: (leaveScreen?: () => void) => void;
 }
 
 /** A full-screen form that closes once its write has resolved, and asks before discarding input. */
@@ -46,26 +46,29 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
   const [initialValues] = useState(options.initialValues);
   const isClosingRef = useRef(false);
 
-  function closeEditor(navigate = goBack): void {
+  function closeEditor(leaveScreen = goBack): void {
     // A slow write can resolve while another screen is in front, which must stay open.
     if (isClosingRef.current || !navigation.isFocused()) return;
     isClosingRef.current = true;
-    navigate();
+    leaveScreen();
   }
 
   const form = useValidatedForm({
     schema,
     initialValues,
     async onSubmit(fields) {
-      const initial = v.safeParse(schema, initialValues);
-      await onSave(fields, initial.success ? pickChangedFields(initial.output, fields) : fields);
+      const initialResult = v.safeParse(schema, initialValues);
+      await onSave(
+        fields,
+        initialResult.success ? pickChangedFields(initialResult.output, fields) : fields,
+      );
       closeEditor();
     },
   });
 
   const { isDirty, isSubmitting } = form.formState;
-  useLeaveGuard(isDirty || hasExternalChanges, (resume) => {
-    if (isClosingRef.current) return resume();
+  useLeaveGuard(isDirty || hasExternalChanges, (resumeNavigation) => {
+    if (isClosingRef.current) return resumeNavigation();
     // A running save cannot be discarded. It closes the editor, or fails and keeps the input.
     if (isSubmitting) return;
     void confirm({
@@ -75,7 +78,7 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
       cancelLabel: 'Keep editing',
       isDestructive: true,
     }).then((isConfirmed) => {
-      if (isConfirmed) resume();
+      if (isConfirmed) resumeNavigation();
     });
   });
 

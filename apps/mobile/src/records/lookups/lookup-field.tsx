@@ -16,7 +16,7 @@ interface LookupFieldProps<Values extends FieldValues> extends FieldProps<Values
   nullLabel?: string;
 }
 
-/** Picks an item of a type list, or adds one in place. */
+/** Picks an item of a type list, or adds one inline. */
 export function LookupField<Values extends FieldValues>({
   control,
   name,

@@ -14,7 +14,7 @@ import type { RootState } from '../../store/root-reducer';
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
 import { useServices } from '../services-context';
-import { useSystemRequest } from './use-system-request';
+import { useReportRequestFailure } from './use-report-request-failure';
 
 type ReminderProblem = 'prompt' | 'denied' | 'failed' | 'inexact';
 
@@ -29,7 +29,7 @@ function selectProblem(state: RootState, hasExactAlarmSetting: boolean): Reminde
 
 function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
   const dispatch = useAppDispatch();
-  const watchRequest = useSystemRequest();
+  const reportRequestFailure = useReportRequestFailure();
   const { openSystemSettings } = useServices().notifications;
 
   switch (problem) {
@@ -41,7 +41,7 @@ function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
           message="Reminders can’t reach you until you allow notifications."
           action={{
             label: 'Allow notifications',
-            onPress: () => watchRequest(dispatch(requestNotificationPermission())),
+            onPress: () => reportRequestFailure(dispatch(requestNotificationPermission())),
           }}
         />
       );
@@ -57,7 +57,10 @@ function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
           }
           action={
             openSystemSettings
-              ? { label: 'Open settings', onPress: () => watchRequest(openSystemSettings()) }
+              ? {
+                  label: 'Open settings',
+                  onPress: () => reportRequestFailure(openSystemSettings()),
+                }
               : { label: 'Check again', onPress: () => dispatch(rescheduleRequested()) }
           }
         />
@@ -70,7 +73,7 @@ function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
           message="Reminders can be up to an hour late until you allow “Alarms & reminders”."
           action={{
             label: 'Allow exact times',
-            onPress: () => watchRequest(dispatch(openExactAlarmSettings())),
+            onPress: () => reportRequestFailure(dispatch(openExactAlarmSettings())),
           }}
         />
       );

@@ -22,6 +22,6 @@ export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     await dispatch(runAuthenticated(context.services.api.deleteAccount));
     await dispatch(endSession());
-    await getSyncRuntime(context).queue(() => dispatch(enqueueWrite(detachSyncedAccount)));
+    await getSyncRuntime(context).runExclusively(() => dispatch(enqueueWrite(detachSyncedAccount)));
   };
 }

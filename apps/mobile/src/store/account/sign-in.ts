@@ -48,7 +48,7 @@ export function signIn(
       // Last, so that an interruption leaves the user signed out and the next sign-in starts over.
       await writer.writeDocument('account', { session, expiredEmail: null });
     });
-    await getSyncRuntime(context).queue(() => dispatch(storeSession));
+    await getSyncRuntime(context).runExclusively(() => dispatch(storeSession));
     await dispatch(checkEntitlement());
     return true;
   };

@@ -12,7 +12,7 @@ import { updateSettings } from '../settings/settings';
 import { downloadMissingPhotos } from '../sync/download-photo';
 import { skipCheckpoint } from '../tasks/checkpoint';
 
-/** Deleted pets and records stay out. Removed lookup items stay in, since records refer to them. */
+/** Deleted pets and records are excluded. Removed lookup items are kept: records refer to them. */
 export const selectBackupTables = createSelector(
   [selectAllPetRecords, selectLookupIndex],
   (petRecords, lookupIndex) => {

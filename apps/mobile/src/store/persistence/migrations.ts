@@ -28,9 +28,10 @@ export async function readMigratedEntries(
   if (storedVersion > currentVersion) {
     throw new NewerFormatError(`formatVersion ${storedVersion} is newer than ${currentVersion}`);
   }
-  const migrate = migrations[storedVersion - 1];
-  if (!migrate) throw new Error(`formatVersion must be a positive integer, found ${versionText}`);
-  await migrate(storage);
+  const runMigration = migrations[storedVersion - 1];
+  if (!runMigration)
+    throw new Error(`formatVersion must be a positive integer, received ${versionText}`);
+  await runMigration(storage);
   await storage.writeEntry(FORMAT_VERSION_KEY, String(storedVersion + 1));
   return readMigratedEntries(storage, migrations);
 }

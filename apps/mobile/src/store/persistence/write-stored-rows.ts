@@ -55,7 +55,7 @@ export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<
         state.storage.unreadableKeys.includes(formatShardKey(table, partitionKey, index)),
       ).map(({ shard, value, isNew }) => ({
         isNew,
-        async execute() {
+        async storeShard() {
           await services.storage.writeEntry(
             formatShardKey(table, partitionKey, shard.index),
             value,
@@ -67,7 +67,7 @@ export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<
 
     async function executeWrites(isNew: boolean): Promise<PromiseRejectedResult | undefined> {
       const results = await Promise.allSettled(
-        shardWrites.filter((write) => write.isNew === isNew).map((write) => write.execute()),
+        shardWrites.filter((write) => write.isNew === isNew).map((write) => write.storeShard()),
       );
       return results.find((result) => result.status === 'rejected');
     }

@@ -14,7 +14,7 @@ interface NewPet {
   fields: Omit<RowFields<'pets'>, 'sortIndex'>;
 }
 
-/** The only place that creates pets, so neither a deep link nor an import bypasses the limit. */
+/** The only function that creates pets, so neither a deep link nor an import bypasses the limit. */
 export async function writeNewPets(writer: Writer, newPets: readonly NewPet[]): Promise<void> {
   const state = writer.getState();
   const addedCount = newPets.filter(({ id }) => !selectPet(state, id)).length;

@@ -28,8 +28,8 @@ export function addPhoto(
   return async (dispatch, getState, { services: { clock, photoStorage } }) => {
     const nowMs = clock.getEpochMs();
     // A camera whose clock is wrong must not pin a photo to the top of the album.
-    const isPlausible = takenAtMs !== null && takenAtMs > 0 && takenAtMs < nowMs;
-    const takenAt = toInstant(isPlausible ? takenAtMs : nowMs);
+    const isValidTakenAt = takenAtMs !== null && takenAtMs > 0 && takenAtMs < nowMs;
+    const takenAt = toInstant(isValidTakenAt ? takenAtMs : nowMs);
     await photoStorage.importImage(id, uri);
     try {
       if (beforeRowWrite) await dispatch(beforeRowWrite);
@@ -43,7 +43,7 @@ export function addPhoto(
 }
 
 /**
- * Runs `savePet`, which creates or updates the pet and leaves its `photoId` alone, and applies the
+ * Runs `savePet`, which creates or updates the pet and does not set `photoId`, and applies the
  * value of a `ProfilePhotoField`. Pass `undefined` as `choice` if the field is unchanged. A new
  * profile photo joins the album, and the previous one stays there.
  */

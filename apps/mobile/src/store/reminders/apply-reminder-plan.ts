@@ -46,7 +46,7 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
     const { notifications, clock } = services;
     try {
       const permission = await notifications.getPermission();
-      const scheduled = await notifications.listScheduledNotifications();
+      const scheduledNotifications = await notifications.listScheduledNotifications();
       const state = getState();
       const pets = selectAllPetRecords(state);
       const nowMs = clock.getEpochMs();
@@ -58,13 +58,14 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
         lookupIndex: selectLookupIndex(state),
         formatter: selectFormatter(state),
       });
-      const previous = state.reminders;
-      const changes = reconcileReminders(plan, scheduled, {
+      const previousResult = state.reminders;
+      const changes = reconcileReminders(plan, scheduledNotifications, {
         pets,
         nowMs,
         timeZone,
-        // At launch, `previous.permission` is `null` and so differs.
-        reschedulesAll: reschedulesAll || previous.hasFailed || previous.permission !== permission,
+        // At launch, `previousResult.permission` is `null` and so differs.
+        reschedulesAll:
+          reschedulesAll || previousResult.hasFailed || previousResult.permission !== permission,
       });
       // Also without permission, which the user can grant in the system's settings at any time.
       const errors = await applyChanges(services, changes);

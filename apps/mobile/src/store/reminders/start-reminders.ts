@@ -23,19 +23,23 @@ const PLAN_INPUT_TABLES: readonly TableName[] = [
 
 const isRunRequest = isAnyOf(storeLoaded, appForegrounded, rescheduleRequested);
 
-function isPlanOutdated(action: UnknownAction, state: RootState, previous: RootState): boolean {
+function isPlanOutdated(
+  action: UnknownAction,
+  state: RootState,
+  previousState: RootState,
+): boolean {
   if (state.storage.status !== 'ready') return false;
   const { environment, reminders, tables } = state;
   // A delivery frees a slot, which matters in an app that stays open for days.
   const hasDelivered =
-    environment !== previous.environment &&
+    environment !== previousState.environment &&
     (reminders.plan[0]?.triggerMs ?? Infinity) <= environment.nowMs;
   return (
     isRunRequest(action) ||
     hasDelivered ||
-    environment.timeZone !== previous.environment.timeZone ||
-    selectFormatter(state) !== selectFormatter(previous) ||
-    PLAN_INPUT_TABLES.some((table) => tables[table] !== previous.tables[table])
+    environment.timeZone !== previousState.environment.timeZone ||
+    selectFormatter(state) !== selectFormatter(previousState) ||
+    PLAN_INPUT_TABLES.some((table) => tables[table] !== previousState.tables[table])
   );
 }
 
@@ -56,7 +60,7 @@ function waitUntilLoadSettles(): AppThunk<Promise<void>> {
     });
 }
 
-/** Keeps the platform's notifications in step with the store. Nothing else schedules any. */
+/** Synchronizes the platform's notifications with the store. Nothing else schedules any. */
 export function startReminders(): AppThunk {
   return (dispatch, _getState, { services }) => {
     const runQueue = pLimit(1);

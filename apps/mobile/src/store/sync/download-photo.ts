@@ -15,7 +15,7 @@ const MAX_ATTEMPT_COUNT = 3;
 
 /** Takes the extra argument of a thunk, of which each store has one. */
 const getDownloads = memoizeWeakly(() => ({
-  limit: pLimit(DOWNLOAD_CONCURRENCY),
+  limitConcurrency: pLimit(DOWNLOAD_CONCURRENCY),
   promisesByPhotoId: new Map<string, Promise<boolean>>(),
 }));
 
@@ -24,7 +24,7 @@ function downloadWithRetries(photoId: string): AppThunk<Promise<boolean>> {
     const { api, photoStorage } = context.services;
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await getDownloads(context).limit(async () => {
+        return await getDownloads(context).limitConcurrency(async () => {
           if (!selectSession(getState())) return false;
           const bytes = await dispatch(runAuthenticated(() => api.downloadPhoto(photoId)));
           await photoStorage.writeBytes(photoId, bytes);

@@ -7,7 +7,7 @@ import { syncReset } from './sync-slice';
 /** The part of the engine's state that cannot live in Redux. */
 interface SyncRuntime {
   /** Serializes cycles and account changes, so that no cycle spans two accounts. */
-  queue: LimitFunction;
+  runExclusively: LimitFunction;
   /** The cycle that is queued and has not started. Further requests share it. */
   queuedCycle: Promise<void> | null;
   /** Aborts the running cycle. */
@@ -19,7 +19,7 @@ interface SyncRuntime {
 
 /** Takes the extra argument of a thunk, of which each store has one. */
 export const getSyncRuntime = memoizeWeakly<object, SyncRuntime>(() => ({
-  queue: pLimit(1),
+  runExclusively: pLimit(1),
   queuedCycle: null,
   controller: null,
   failureCount: 0,

@@ -64,7 +64,7 @@ function attemptCycle(): AppThunk<Promise<void>> {
 function enqueueCycle(): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
     const runtime = getSyncRuntime(context);
-    return (runtime.queuedCycle ??= runtime.queue(() => {
+    return (runtime.queuedCycle ??= runtime.runExclusively(() => {
       runtime.queuedCycle = null;
       return dispatch(attemptCycle());
     }));
@@ -89,7 +89,7 @@ function syncUnsentChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     const runtime = getSyncRuntime(context);
     // Waits for the running cycle, which may send the changes or fail and schedule a retry.
-    await runtime.queue(() => undefined);
+    await runtime.runExclusively(() => undefined);
     if (runtime.failureCount > 0) return;
     // If the photos cannot be listed, a cycle reports it.
     const hasUnsentChanges =

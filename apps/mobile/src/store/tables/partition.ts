@@ -51,7 +51,7 @@ function indexShardsByRowId(partition: Partition): Map<string, Shard> {
 /** About the rows per shard: past this many lookups, indexing the partition costs less. */
 const MAX_UNINDEXED_LOOKUPS = 100;
 
-/** A single edit asks each shard in turn; a bulk operation switches to one index of all rows. */
+/** A single edit searches the shards linearly; a bulk operation switches to one index of all rows. */
 const getShardFinder = memoizeWeakly((partition: Partition) => {
   let lookupCount = 0;
   let shardsById: Map<string, Shard> | undefined;
@@ -81,8 +81,8 @@ export function removeDuplicateRows(partition: Partition): Partition {
   const latestVersions = new Map<string, { shardIndex: number; updatedAt: Instant }>();
   for (const { index: shardIndex, rows } of partition) {
     for (const { id, updatedAt } of rows.map(({ row }) => row)) {
-      const latest = latestVersions.get(id);
-      if (!latest || latest.updatedAt <= updatedAt)
+      const latestVersion = latestVersions.get(id);
+      if (!latestVersion || latestVersion.updatedAt <= updatedAt)
         latestVersions.set(id, { shardIndex, updatedAt });
     }
   }

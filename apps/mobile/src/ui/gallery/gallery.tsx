@@ -16,18 +16,18 @@ export function Gallery<Item extends { id: string }>({
 }: GalleryProps<Item>): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const shownIndexRef = useRef(index);
+  const visibleIndexRef = useRef(index);
 
   useEffect(() => {
     // Setting the index that a swipe has just reported would cancel the next swipe.
-    if (index !== shownIndexRef.current) galleryRef.current?.setIndex(index);
-    shownIndexRef.current = index;
+    if (index !== visibleIndexRef.current) galleryRef.current?.setIndex(index);
+    visibleIndexRef.current = index;
   }, [index]);
 
-  function handleIndexChange(shownIndex: number): void {
-    if (shownIndex === shownIndexRef.current) return;
-    shownIndexRef.current = shownIndex;
-    onIndexChange(shownIndex);
+  function handleIndexChange(visibleIndex: number): void {
+    if (visibleIndex === visibleIndexRef.current) return;
+    visibleIndexRef.current = visibleIndex;
+    onIndexChange(visibleIndex);
   }
 
   return (

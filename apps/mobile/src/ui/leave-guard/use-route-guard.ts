@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
-/** Receives a blocked attempt to leave. Calling `resume` lets it go ahead. */
-export type LeaveHandler = (resume: () => void) => void;
+/** Receives a blocked navigation, which `resumeNavigation` completes. */
+export type LeaveHandler = (resumeNavigation: () => void) => void;
 
 /** While `isActive`, intercepts in-app navigation, the back gesture and Android's back button. */
 export function useRouteGuard(isActive: boolean, onLeave: LeaveHandler): void {

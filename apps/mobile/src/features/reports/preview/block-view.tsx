@@ -18,7 +18,7 @@ function IdentityView({ block }: { block: IdentityBlock }): ReactNode {
   const styles = useStyles();
   return (
     <VStack gap="sm">
-      <HStack style={styles.masthead}>
+      <HStack style={styles.header}>
         <Text variant="strong" color="primary" style={layoutStyles.shrink}>
           {block.title}
         </Text>
@@ -67,7 +67,7 @@ export function BlockView({ block, width }: { block: ReportBlock; width: number 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  masthead: {
+  header: {
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,

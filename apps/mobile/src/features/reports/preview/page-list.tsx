@@ -35,7 +35,7 @@ export function PageList({ report, busyPageIndex, onSharePage }: PageListProps):
       contentContainerStyle={styles.content}
       renderItem={({ index }) => (
         <View>
-          <View style={styles.sheet}>
+          <View style={styles.page}>
             <ReportPage
               report={report}
               pageIndex={index}
@@ -61,6 +61,6 @@ const useStyles = createStylesHook((colors) => ({
   // Opaque, to cover the page that is being captured.
   list: { backgroundColor: colors.background },
   content: { paddingHorizontal: SIDE_MARGIN, paddingTop: SPACING.xs, paddingBottom: 0 },
-  sheet: { alignSelf: 'center', boxShadow: '0 1px 4px rgba(0, 0, 0, 0.2)' },
+  page: { alignSelf: 'center', boxShadow: '0 1px 4px rgba(0, 0, 0, 0.2)' },
   shareButton: { marginTop: SPACING.xs, marginBottom: SPACING.md },
 }));

@@ -10,7 +10,10 @@ import { useShowToast } from '../../ui/overlays/toast';
 import { openReminderRecord } from './open-reminder-record';
 
 /** Returns the handler of a notification's Done and Skip buttons. */
-export function useDoseAction(): (data: ReminderData, status: HealthLog['status']) => void {
+export function useDoseResponseHandler(): (
+  data: ReminderData,
+  status: HealthLog['status'],
+) => void {
   const store = useAppStore();
   const markDose = useMarkDose();
   const showToast = useShowToast();

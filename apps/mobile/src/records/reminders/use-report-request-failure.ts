@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useShowToast } from '../../ui/overlays/toast';
 
 /** Returns a function that reports in a toast if a request to the operating system rejects. */
-export function useSystemRequest(): (request: Promise<void>) => void {
+export function useReportRequestFailure(): (request: Promise<void>) => void {
   const showToast = useShowToast();
   return useCallback(
     (request) => {

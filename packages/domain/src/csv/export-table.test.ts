@@ -6,6 +6,7 @@ import { buildHousehold } from '../../../../test/fixtures/household-rows';
 import { FIELD_ARBITRARIES, label } from '../../../../test/support/field-arbitraries';
 import { runToCompletion } from '../incremental-task';
 import { parseCsvImport } from '../index';
+import { countRecords } from '../records/count-records';
 import { IMPORT_TABLE_NAMES } from './columns';
 import { decodeCsv } from './decode';
 import { exportCsvTable } from './export-table';
@@ -82,6 +83,23 @@ describe('exportCsvTable', () => {
       fc.assert(property, { seed: 6, numRuns: 150 });
     },
   );
+
+  it('neither writes nor counts the doses of a deleted entry', () => {
+    const household = createHousehold('Rex', {
+      healthEntries: [{ details: 'Insulin' }],
+      healthLogs: ['healthEntries0', 'deletedEntry'].map((healthEntryId) => ({
+        healthEntryId,
+        occurrenceStart: '2020-05-07T08:00',
+        status: 'skipped',
+        notes: null,
+        cost: 2.5,
+      })),
+    });
+    const [, ...lines] = exportCsvTable('healthLogs', household, OPTIONS).trim().split('\r\n');
+
+    expect(lines).toEqual(['Rex,2020-05-07,08:00,Rex,Insulin,skipped,,,2.5']);
+    expect(countRecords(household.pets[0], 'healthLogs')).toBe(1);
+  });
 
   it('writes markup and a formula as text, and imports them unchanged', () => {
     const name = '<img src=x onerror=alert(1)>';

@@ -5,6 +5,7 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import { toLocalDateTime } from '../calendar/time-zone';
+import { listEntryLogs } from '../care/dose-logs';
 import type { Household } from '../household';
 import { getPlainLabel, listLookupOptions, LOOKUP_LIST_TITLES } from '../lookups/labels';
 import type { WeightUnit } from '../schemas/settings';
@@ -100,19 +101,16 @@ const EXPORT_ROW_MAPPERS: {
       recurrenceStart:
         row.recurrenceStart === row.start ? null : formatDateTime(row.recurrenceStart),
     })),
-  healthLogs({ healthEntries, healthLogs }, { lookupIndex }) {
-    const entriesById = new Map(healthEntries.map((entry) => [entry.id, entry]));
-    return healthLogs.map((row) => {
-      const entry = entriesById.get(row.healthEntryId);
-      return {
+  healthLogs: (records, { lookupIndex }) =>
+    records.healthEntries.flatMap((entry) =>
+      listEntryLogs(records, entry).map((row) => ({
         ...row,
         ...splitDateTime(row.occurrenceStart),
-        type: entry ? getPlainLabel(lookupIndex, entry.typeId) : null,
-        details: entry?.details ?? null,
+        type: getPlainLabel(lookupIndex, entry.typeId),
+        details: entry.details,
         completed: formatDateTime(row.completedLocalDateTime),
-      };
-    });
-  },
+      })),
+    ),
   trainingEntries: ({ trainingEntries }) => trainingEntries,
   weights({ weights }, { weightUnit }) {
     // The numbers that the owner typed, and in one unit for each pet so that they can be charted.

@@ -1,5 +1,6 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import type { Household } from '@pet-records/domain/household';
+import { countRecords } from '@pet-records/domain/records/count-records';
 import { RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/schemas/tables';
 import type { ReactNode } from 'react';
 
@@ -28,7 +29,7 @@ export function ExportScreen(): ReactNode {
     const count =
       table === 'pets'
         ? pets.length
-        : pets.reduce((sum, records) => sum + records[table].length, 0);
+        : pets.reduce((sum, records) => sum + countRecords(records, table), 0);
     return count === 0 ? '' : formatRowCount(table, count, formatter);
   }
 

@@ -37,7 +37,7 @@ function addCatRecords(records: SampleRecords): void {
   addAppointment(-430, '11:00', 'Check-up', { details: 'Senior exam', cost: 85 });
   addAppointment(-62, '09:30', 'Check-up', { details: 'Blood work: diabetes', cost: 215 });
   addAppointment(-30, '09:00', 'Check-up', { details: 'Glucose curve', cost: 125 });
-  addEvent(-1150, 'Milestone', 'Moved house and settled in within a week');
+  addEvent(-1150, 'Milestone', 'Moved to a new home and settled in within a week');
   addEvent(-190, 'Grooming', 'Summer clip', 90);
   for (const dayOffset of [-58, -31, -5])
     addEvent(dayOffset, 'Food', 'Diabetic wet food, 48 pouches', 54.9);
@@ -99,7 +99,7 @@ export function createSampleHousehold(now: LocalDateTime): {
     neutered: true,
     birthDate: addMonths(today, -38),
     groupId: getLookupId('group', 'Garden'),
-    careInstructions: 'Two walks a day. Keep him on the lead near ponds.',
+    careInstructions: 'Two walks a day. Keep him on a leash near ponds.',
     vetContact,
   });
   const pip = addPet('Pip', 'Bird', {

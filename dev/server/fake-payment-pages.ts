@@ -13,7 +13,7 @@ import type { FakePaymentStore } from './fake-payment-store';
 export const CHECKOUT_PATH = '/dev/checkout';
 export const PAYMENT_METHOD_PATH = '/dev/payment-method';
 
-const outcomeFormSchema = v.object({ outcome: v.picklist(['paid', 'declined', 'cancelled']) });
+const outcomeFormSchema = v.object({ outcome: v.picklist(['paid', 'declined', 'canceled']) });
 
 interface FakePaymentPagesOptions {
   store: FakePaymentStore;
@@ -39,7 +39,7 @@ function sendCheckoutPage(reply: FastifyReply, plan: Plan, isDeclined: boolean):
     <form method="post">
       <button name="outcome" value="paid" class="primary">Pay</button>
       <button name="outcome" value="declined">Decline</button>
-      <button name="outcome" value="cancelled" class="destructive">Cancel</button>
+      <button name="outcome" value="canceled" class="destructive">Cancel</button>
     </form>
   `;
   return sendPage(reply, 'Test checkout', content);
@@ -68,7 +68,7 @@ export async function registerFakePaymentPages(
       switch (parseInput(outcomeFormSchema, body).outcome) {
         case 'declined':
           return sendCheckoutPage(reply, checkout.plan, true);
-        case 'cancelled':
+        case 'canceled':
           return reply.redirect(checkout.cancelUrl, 303);
         case 'paid':
           await store.payCheckout(

@@ -138,7 +138,7 @@ test('subscriptions: a cancelled or blocked checkout shows a message and changes
   await signIn(page, server, createEmail());
   const checkout = await openPopup(page, 'Buy');
   await pressControl(checkout, 'Cancel');
-  await expectText(checkout, 'Purchase cancelled');
+  await expectText(checkout, 'Purchase canceled');
   expect(await checkout.evaluate(() => window.opener)).toBeNull();
   await checkout.close();
   await expectText(page, 'The purchase wasn’t completed');

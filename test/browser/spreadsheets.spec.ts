@@ -63,7 +63,7 @@ test('import: takes the chosen table, columns and encoding, within the pet limit
   await chooseOption(page, 'Import as', 'Pets');
   await pressControl(page, 'Change columns and formats');
   await chooseOption(page, 'Species column', 'Especie');
-  await chooseOption(page, 'Birth date column', 'Date');
+  await chooseOption(page, 'Date of birth column', 'Date');
   await chooseOption(page, 'Text encoding', 'Western (Mac)');
   await expect(getVisibleText(page, 'Subscribe to add “D”')).toBeVisible();
   await pressControl(page, 'Import 3 pets');

@@ -138,7 +138,7 @@ it('reads and resumes a cancellation that sets only cancel_at', async () => {
   await expectStatus(FIRST_PERIOD);
 });
 
-it('charges for a new plan only when the cancelled one ends', async () => {
+it('charges for a new plan only when the canceled one ends', async () => {
   await purchasePlan();
   await user.manageSubscription('cancel');
   const { subscription, invoice } = await submitCheckout('yearly');
@@ -237,7 +237,7 @@ it('acknowledges events that concern no user', async () => {
   await deliverEvent('price.updated', { id: 'price_1' });
 });
 
-it('changes nothing during an outage, and deletes an account only after cancelling', async () => {
+it('changes nothing during an outage, and deletes an account only after canceling', async () => {
   const { subscription, invoice } = await purchasePlan();
   stripe.controls.isAvailable = false;
   expectError(await postWebhook(signEvent('invoice.paid', invoice)), 503, 'service_unavailable');

@@ -41,7 +41,7 @@ it('refuses an unknown plan', async () => {
   expectError(await requestCheckout('lifetime'), 400, 'invalid_request');
 });
 
-it.each(['declined', 'cancelled'])('changes nothing after a %s payment', async (outcome) => {
+it.each(['declined', 'canceled'])('changes nothing after a %s payment', async (outcome) => {
   await submitForm((await requestCheckout()).body.url, { outcome });
   expect((await user.request('POST', '/billing/restore')).body).toEqual(NO_PURCHASE);
 });
@@ -111,7 +111,7 @@ it('shows the plan, the paid period and the possible actions on the subscription
   clock.setNowMs(Date.parse(MONTH_END) + MS_PER_DAY);
   expect(await readPage()).toContain('Payment overdue');
   await user.manageSubscription('cancel');
-  expect(await readPage()).toContain('Ended');
+  expect(await readPage()).toContain('Expired');
   expect(await listActions()).toBeNull();
 });
 

@@ -165,7 +165,7 @@ it('changes the entitlement only after a payment', async () => {
   const showPage = vi.fn();
   const device = await addDevice(await server.signIn(), { showPage });
   const initialEntitlement = getEntitlement(device);
-  for (const outcome of ['declined', 'cancelled']) {
+  for (const outcome of ['declined', 'canceled']) {
     showPage.mockImplementation(submitOnPage({ outcome }));
     expect(await device.dispatch(purchasePlan('yearly'))).toBe(false);
   }

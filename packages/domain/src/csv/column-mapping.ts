@@ -12,7 +12,7 @@ const HEADER_ALIASES: Partial<Record<CsvField, string>> = {
   breed: 'primary breed, breeds, race, variety',
   sex: 'gender',
   neutered: 'spayed, spayed neutered, neutered spayed, spayed or neutered, fixed, desexed, altered',
-  birthDate: 'date of birth, dob, birthday, born, birth, hatch date',
+  birthDate: 'dob, birthday, born, birth, hatch date',
   birthDateEstimated: 'estimated',
   microchip: 'microchip number, microchip no, microchip id, chip number, chip no, chip id, chip',
   group: 'category, household',

@@ -122,6 +122,7 @@ describe('values', () => {
     ['pets', { DOB: '2019-03' }, { birthDate: '2019-03-01', birthDateEstimated: true }],
     ['pets', { DOB: '3/15/2019 (est)' }, { birthDate: '2019-03-15', birthDateEstimated: true }],
     ['pets', { DOB: '2019-03-15' }, { birthDateEstimated: false }],
+    ['pets', { 'Birth date': '2019-03-15' }, { birthDate: '2019-03-15' }],
     ['pets', { Chip: '985112004567890.0' }, { microchip: '985112004567890' }],
     ['pets', { Chip: '985,112,004,567,890' }, { microchip: '985112004567890' }],
     ['pets', { Chip: '985.112.004.567.000' }, { microchip: '985112004567000' }],

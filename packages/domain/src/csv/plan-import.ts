@@ -63,7 +63,7 @@ function* planPets(
     if (matchDuplicate(row)) {
       plan.duplicateCount += 1;
     } else if (row.birthDate !== null && row.birthDate > today) {
-      plan.errors.push({ lineNumber, message: 'The birth date can’t be in the future.' });
+      plan.errors.push({ lineNumber, message: 'The date of birth can’t be in the future.' });
     } else if (plan.rows.length >= availablePetSlots) {
       plan.overLimitCount += 1;
       const message = `The free plan holds ${FREE_PET_LIMIT} pets. Subscribe to add ${quoteText(row.name)}.`;

@@ -1,5 +1,5 @@
 export const CHECKOUT_COMPLETE_PATH = '/billing/checkout/complete';
-export const CHECKOUT_CANCELLED_PATH = '/billing/checkout/cancelled';
+export const CHECKOUT_CANCELED_PATH = '/billing/checkout/canceled';
 export const SUBSCRIPTION_PAGE_PATH = '/billing/manage';
 
 export function getSubscriptionPageUrl(publicUrl: string, token: string): string {

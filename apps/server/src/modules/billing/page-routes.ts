@@ -9,7 +9,7 @@ import { prepareErrorReply } from '../../http/error-handler';
 import { sendPage } from '../../http/page';
 import { authenticateToken } from '../auth/authentication';
 import {
-  CHECKOUT_CANCELLED_PATH,
+  CHECKOUT_CANCELED_PATH,
   CHECKOUT_COMPLETE_PATH,
   getSubscriptionPageUrl,
   SUBSCRIPTION_PAGE_PATH,
@@ -54,13 +54,13 @@ export async function registerPageRoutes(
     sendMessagePage(
       reply,
       'Thank you!',
-      'Unlimited pets and sync switch on as soon as your payment is confirmed, usually within seconds.',
+      'Unlimited pets and sync turn on as soon as your payment is confirmed, usually within seconds.',
     ),
   );
-  server.get(CHECKOUT_CANCELLED_PATH, (_request, reply) =>
+  server.get(CHECKOUT_CANCELED_PATH, (_request, reply) =>
     sendMessagePage(
       reply,
-      'Purchase cancelled',
+      'Purchase canceled',
       'You haven’t been charged, and nothing has changed.',
     ),
   );

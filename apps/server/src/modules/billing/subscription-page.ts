@@ -11,14 +11,14 @@ function describeStatus(
 ): { label: string; explanation: string } {
   if (!willRenew && active) {
     return {
-      label: 'Cancelled',
+      label: 'Canceled',
       explanation:
         'You won’t be charged again. Unlimited pets and sync stay on until the paid period ends.',
     };
   }
   if (!willRenew) {
     return {
-      label: 'Ended',
+      label: 'Expired',
       explanation: 'All your pets and records are still in the app, where you can subscribe again.',
     };
   }

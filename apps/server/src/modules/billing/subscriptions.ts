@@ -5,7 +5,7 @@ import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { Session } from '../auth/authentication';
 import { lockUser } from '../auth/users';
-import { CHECKOUT_CANCELLED_PATH, CHECKOUT_COMPLETE_PATH } from './page-paths';
+import { CHECKOUT_CANCELED_PATH, CHECKOUT_COMPLETE_PATH } from './page-paths';
 import type { PaymentProvider } from './payment-provider';
 import {
   NO_SUBSCRIPTION,
@@ -100,7 +100,7 @@ export async function startCheckout(
       plan,
       startsAtMs: (expiresAtMs ?? 0) > context.clock.getNowMs() ? expiresAtMs : null,
       successUrl: PUBLIC_URL + CHECKOUT_COMPLETE_PATH,
-      cancelUrl: PUBLIC_URL + CHECKOUT_CANCELLED_PATH,
+      cancelUrl: PUBLIC_URL + CHECKOUT_CANCELED_PATH,
     });
   });
   if (url === null)

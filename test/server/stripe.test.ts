@@ -1,11 +1,11 @@
 import { afterAll, beforeEach, expect, it, vi } from 'vitest';
 
-import { signEvent, startStripeStandIn } from '../support/server/stripe-stand-in';
+import { signEvent, startFakeStripe } from '../support/server/fake-stripe';
 import { createManualClock } from '../support/server/test-server';
 import { expectError, START_INSTANT, useTestServer, waitForBlockedQuery } from './use-test-server';
 
 const clock = createManualClock(START_INSTANT);
-const stripe = await startStripeStandIn(clock);
+const stripe = await startFakeStripe(clock);
 const server = await useTestServer({ clock, paymentProvider: stripe.provider });
 afterAll(() => stripe.close());
 

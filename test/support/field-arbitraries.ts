@@ -18,7 +18,7 @@ const TEXT_FRAGMENTS = [
 ];
 
 const text = fc.string({ unit: fc.constantFrom(...TEXT_FRAGMENTS), minLength: 1, maxLength: 5 });
-export const label = text.filter((value) => value.trim() !== '');
+export const labelArbitrary = text.filter((value) => value.trim() !== '');
 const notes = fc.option(text);
 const date = fc.nat(40_000).map((dayCount) => addDays('1900-01-01', dayCount));
 const time = fc.constantFrom('00:00', '08:05', '12:00', '23:59');
@@ -37,7 +37,7 @@ const scheduledFields = {
 /** The fields of each importable table, without its references to other rows. */
 export const FIELD_ARBITRARIES = {
   pets: {
-    name: label,
+    name: labelArbitrary,
     breed: notes,
     sex: fc.constantFrom(...SEXES),
     neutered: fc.boolean(),
@@ -63,7 +63,7 @@ export const FIELD_ARBITRARIES = {
   },
   trainingEntries: {
     date,
-    type: label,
+    type: labelArbitrary,
     rating: fc.constantFrom(null, 1, 5),
     score: fc.option(
       fc.oneof(

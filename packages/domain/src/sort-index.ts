@@ -17,7 +17,7 @@ export function compareBySortIndex(first: SortableRow, second: SortableRow): num
 }
 
 /** Relative to another row, so that it applies to a filtered list and repeating it has no effect. */
-export interface Move {
+export interface RowMove {
   movedId: string;
   position: 'before' | 'after';
   targetId: string;
@@ -37,7 +37,7 @@ function findSortIndexBetween(previous?: SortableRow, next?: SortableRow): numbe
  */
 export function planMove<Row extends SortableRow>(
   rows: readonly Row[],
-  { movedId, position, targetId }: Move,
+  { movedId, position, targetId }: RowMove,
 ): { row: Row; sortIndex: number }[] {
   const movedRow = rows.find((row) => row.id === movedId);
   const orderedRows = rows.filter((row) => row !== movedRow).sort(compareBySortIndex);

@@ -6,7 +6,7 @@ import {
   buildEntryRecords,
   buildLocalTime,
   buildPet,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { addDays } from '../calendar/calendar-date';
 import { listOccurrences } from '../calendar/recurrence';
 import { listCurrentDoses, listDoseHistory } from './dose-history';

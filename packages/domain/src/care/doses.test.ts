@@ -6,7 +6,7 @@ import {
   buildEntryRecords,
   buildLog,
   buildPetRecords,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { deriveDoseLogId, findLastDoneLog, listEntryHistory } from './dose-logs';
 import { listDoses } from './doses';
 

@@ -4,7 +4,7 @@ import {
   buildEntry,
   buildEntryRecords,
   buildLocalTime,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { getEntryStatus } from './entry-status';
 
 function getStatus(fields, markedOccurrences = [], time = buildLocalTime()) {

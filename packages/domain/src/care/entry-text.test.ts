@@ -5,7 +5,7 @@ import {
   buildEntryRecords,
   buildLocalTime,
   formatter,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { formatEntryTiming } from './entry-text';
 import { formatNextDates } from './schedule-text';
 

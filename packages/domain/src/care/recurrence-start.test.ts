@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildEntry, buildLog } from '../../../../test/fixtures/care-records';
+import { buildEntry, buildLog } from '../../../../test/support/row-builders';
 import { listNextOccurrences } from '../calendar/recurrence';
 import { getRecurrenceStartAfterEdit, getRecurrenceStartForLateDose } from './recurrence-start';
 

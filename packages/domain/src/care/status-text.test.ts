@@ -7,7 +7,7 @@ import {
   buildLog,
   formatter,
   lookupIndex,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { formatDayHeading, formatRelativeDay } from './day-text';
 import { findMostUrgentItem } from './due-items';
 import { formatSchedule } from './schedule-text';

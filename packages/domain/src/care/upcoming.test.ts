@@ -8,7 +8,7 @@ import {
   buildLog,
   buildPet,
   buildPetRecords,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { findMostUrgentItem, findNextDueItem } from './due-items';
 import { listUpcomingSections } from './upcoming';
 

@@ -9,7 +9,7 @@ import {
   buildPetRecords,
   buildTrainingEntry,
   lookupIndex,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { deriveId } from '../derive-id';
 import { listCostItems, sortCostItems } from './cost-items';
 import { getCostDateRange } from './cost-ranges';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
-import { buildHousehold } from '../../../../test/fixtures/household-rows';
-import { FIELD_ARBITRARIES, label } from '../../../../test/support/field-arbitraries';
+import { FIELD_ARBITRARIES, labelArbitrary } from '../../../../test/support/field-arbitraries';
+import { buildHousehold } from '../../../../test/support/household-rows';
 import { runToCompletion } from '../incremental-task';
 import { parseCsvImport } from '../index';
 import { countRecords } from '../records/count-records';
@@ -46,7 +46,7 @@ describe('exportCsvTable', () => {
       const rowLists = fc.array(fc.record(FIELD_ARBITRARIES[table]), { maxLength: 4 });
       const property = fc.property(
         rowLists,
-        label,
+        labelArbitrary,
         locale,
         locale,
         fc.constantFrom('kg', 'lb'),

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
+import { buildHousehold } from '../../../../test/support/household-rows';
 import { runToCompletion } from '../incremental-task';
 import { createDefaultLookupItems, getDefaultItemId } from '../lookups/default-items';
 import { rowSchemas } from '../schemas/tables';
-import { buildHousehold } from '../../../../test/fixtures/household-rows';
 import { parseCsvRows } from './parse-rows';
 import { planCsvImport } from './plan-import';
 import { readCsvSheet } from './read-sheet';

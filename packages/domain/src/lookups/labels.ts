@@ -54,6 +54,6 @@ export function listLookupOptions(lookupIndex: LookupIndex, kind: LookupKind): L
 }
 
 /** Whether the list of `kind` may lose an entry. Every pet needs a species, so one must remain. */
-export function isRemovable(lookupIndex: LookupIndex, kind: LookupKind): boolean {
+export function canRemoveLookupItem(lookupIndex: LookupIndex, kind: LookupKind): boolean {
   return kind !== 'species' || listLookupOptions(lookupIndex, kind).length > 1;
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createHouseholdBuilder } from '../../../../dev/sample-data/household-builder';
-import { buildHousehold } from '../../../../test/fixtures/household-rows';
+import { buildHousehold } from '../../../../test/support/household-rows';
 import { listGroupSections, listPetGroups } from './pet-groups';
 import { sortPets } from './pet-order';
 import { formatPetAge } from './profile-text';

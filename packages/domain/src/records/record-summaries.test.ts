@@ -11,7 +11,7 @@ import {
   buildWeight,
   formatter,
   lookupIndex,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { listRecordSummaries } from './record-summaries';
 
 const entry = buildEntry({ details: 'Insulin\nWith food', cost: 62 });

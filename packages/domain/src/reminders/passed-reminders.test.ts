@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { getPassedReminders } from './passed-reminders';
+import { classifyPassedReminders } from './passed-reminders';
 
 const NOW_MS = Date.parse('2027-01-07T11:00Z');
 const record = { start: '2027-01-07T14:00', reminderOffsetMin: 1440 };
@@ -15,7 +15,7 @@ it.each([
   [{ repeat: 'daily', end: '2027-01-10', reminderOffsetMin: 10_080 }, 'all'],
 ])('for a new record with %j reports %s as passed', (fields, expected) => {
   const editedRecord = { ...record, ...fields };
-  expect(getPassedReminders(editedRecord, undefined, NOW_MS, 'Europe/Berlin')).toBe(expected);
+  expect(classifyPassedReminders(editedRecord, undefined, NOW_MS, 'Europe/Berlin')).toBe(expected);
 });
 
 it.each([
@@ -25,5 +25,5 @@ it.each([
   [{ reminderOffsetMin: 10_080 }, 'all'],
 ])('after the edit %j of a record whose reminder is past reports %s', (changes, expected) => {
   const editedRecord = { ...record, ...changes };
-  expect(getPassedReminders(editedRecord, record, NOW_MS, 'Europe/Berlin')).toBe(expected);
+  expect(classifyPassedReminders(editedRecord, record, NOW_MS, 'Europe/Berlin')).toBe(expected);
 });

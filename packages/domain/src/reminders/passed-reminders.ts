@@ -16,7 +16,7 @@ function toSchedule(record: RemindedRecord): Schedule {
  * of the `next` occurrence while a later one remains, or `none`. A next reminder that `savedRecord`
  * has too does not count, since the edit does not affect it and it may have been delivered.
  */
-export function getPassedReminders(
+export function classifyPassedReminders(
   editedRecord: RemindedRecord,
   savedRecord: RemindedRecord | undefined,
   nowMs: number,

@@ -9,7 +9,7 @@ import {
   buildPetRecords,
   formatter,
   lookupIndex,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { listNextOccurrences } from '../calendar/recurrence';
 import { parseReminderData } from './notifications';
 import { planReminders } from './plan-reminders';

@@ -8,7 +8,7 @@ import {
   buildPetRecords,
   formatter,
   lookupIndex,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { planReminders } from './plan-reminders';
 import { reconcileReminders } from './reconcile-reminders';
 

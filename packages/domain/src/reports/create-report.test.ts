@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { createHouseholdBuilder } from '../../../../dev/sample-data/household-builder';
-import { buildHousehold } from '../../../../test/fixtures/household-rows';
+import { buildHousehold } from '../../../../test/support/household-rows';
 import { addDays, UNBOUNDED_RANGE } from '../calendar/calendar-date';
 import { createFormatter } from '../formatting/formatter';
 import { createReport, REPORT_SECTIONS } from './create-report';

@@ -11,7 +11,7 @@ import {
   buildTrainingEntry,
   formatter,
   lookupIndex,
-} from '../../../../test/fixtures/care-records';
+} from '../../../../test/support/row-builders';
 import { findExcerpt } from './excerpt';
 import { runToCompletion } from '../incremental-task';
 import { iterateSearchSteps } from './search';

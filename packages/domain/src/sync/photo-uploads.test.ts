@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { isUploadNeeded, markUploaded } from './photo-uploads';
+import { isUploadNeeded, markPhotoUploaded } from './photo-uploads';
 import { createRow, editRow, mergeRows } from './row-versions';
 
 const photo = createRow('photos', 'id', { remoteKey: null, caption: null }, 5000);
@@ -11,20 +11,20 @@ const deleteAndRestore = (row) =>
 
 it('needs an upload until one is marked, and again after a restore', () => {
   expect(isUploadNeeded(photo)).toBe(true);
-  const uploadedPhoto = markUploaded(editRow(photo, { caption: 'Nap' }, 6000), photo, 'key');
+  const uploadedPhoto = markPhotoUploaded(editRow(photo, { caption: 'Nap' }, 6000), photo, 'key');
   expect(uploadedPhoto).toMatchObject({ caption: 'Nap', remoteKey: 'key' });
   expect(isUploadNeeded(uploadedPhoto)).toBe(false);
 
   const restoredPhoto = deleteAndRestore(uploadedPhoto);
   expect(isUploadNeeded(restoredPhoto)).toBe(true);
-  expect(isUploadNeeded(markUploaded(restoredPhoto, restoredPhoto, 'key'))).toBe(false);
+  expect(isUploadNeeded(markPhotoUploaded(restoredPhoto, restoredPhoto, 'key'))).toBe(false);
 });
 
 it('discards an upload that a delete overlapped', () => {
-  expect(markUploaded(deleteAndRestore(photo), photo, 'key')).toBeNull();
+  expect(markPhotoUploaded(deleteAndRestore(photo), photo, 'key')).toBeNull();
 });
 
 it('needs an upload after a concurrent restore on a device with a slow clock', () => {
-  const mergedPhoto = mergeRows(markUploaded(photo, photo, 'key'), deleteAndRestore(photo));
+  const mergedPhoto = mergeRows(markPhotoUploaded(photo, photo, 'key'), deleteAndRestore(photo));
   expect(isUploadNeeded(mergedPhoto)).toBe(true);
 });

@@ -15,7 +15,7 @@ export function isUploadNeeded({ remoteKey, fieldUpdatedAt }: Photo): boolean {
  * The next version of `currentPhoto` after an upload that began at version `uploadedPhoto`, or `null`
  * if the photo was deleted in between.
  */
-export function markUploaded(
+export function markPhotoUploaded(
   currentPhoto: Photo,
   uploadedPhoto: Photo,
   remoteKey: string,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
 
-import { buildEntry } from '../../../../../test/fixtures/care-records';
+import { buildEntry } from '../../../../../test/support/row-builders';
 import { healthForm } from './health-form';
 
 const record = buildEntry({ repeat: 'weekly', recurrenceStart: '2027-01-05T08:00' });

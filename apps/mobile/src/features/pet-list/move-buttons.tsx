@@ -1,5 +1,5 @@
 import type { Pet } from '@pet-records/domain/schemas/tables';
-import type { Move } from '@pet-records/domain/sort-index';
+import type { RowMove } from '@pet-records/domain/sort-index';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
@@ -18,7 +18,11 @@ const DIRECTIONS = [
 ];
 
 /** `null` if the indices are equal or out of range. */
-export function createMove(pets: readonly Pet[], fromIndex: number, toIndex: number): Move | null {
+export function createMove(
+  pets: readonly Pet[],
+  fromIndex: number,
+  toIndex: number,
+): RowMove | null {
   const [movedPet, targetPet] = [pets[fromIndex], pets[toIndex]];
   if (!movedPet || !targetPet || movedPet === targetPet) return null;
   const position = toIndex < fromIndex ? 'before' : 'after';

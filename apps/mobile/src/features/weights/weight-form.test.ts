@@ -27,6 +27,8 @@ it.each([
   ['-3', 'g', 'Enter a weight above 0 and up to 1,000,000 g.'],
   ['', 'kg', 'Enter a weight, such as 4.25.'],
   ['12abc', 'kg', 'Enter a weight, such as 4.25.'],
+  ['1e3', 'kg', 'Enter a weight, such as 4.25.'],
+  ['1,2,3', 'kg', 'Enter a weight, such as 4.25.'],
   ['2,204.62', 'lb', 1000],
   ['0,035', 'kg', 0.035],
   ['16', 'oz', 0.453593],

@@ -1,6 +1,6 @@
 import type { Schedule } from '@pet-records/domain/calendar/recurrence';
 import {
-  getPassedReminders,
+  classifyPassedReminders,
   type RemindedRecord,
 } from '@pet-records/domain/reminders/passed-reminders';
 import {
@@ -46,7 +46,12 @@ export function ReminderField<Values extends FieldValues>({
   const schedule = useWatch({ control, compute: getSchedule });
   const { nowMs, timeZone } = useAppSelector((state) => state.environment);
   const passed = schedule
-    ? getPassedReminders({ ...schedule, reminderOffsetMin: value }, savedRecord, nowMs, timeZone)
+    ? classifyPassedReminders(
+        { ...schedule, reminderOffsetMin: value },
+        savedRecord,
+        nowMs,
+        timeZone,
+      )
     : 'none';
   const hasBrowserHint = requiresOpenApp && value !== null && passed !== 'all';
   return (

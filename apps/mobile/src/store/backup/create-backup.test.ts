@@ -16,15 +16,15 @@ import {
   createPhotoBytes,
   indexRowContents,
 } from '../../../../../test/support/backup-household';
-import { FIELD_ARBITRARIES, label } from '../../../../../test/support/field-arbitraries';
+import { FIELD_ARBITRARIES, labelArbitrary } from '../../../../../test/support/field-arbitraries';
 import { deletePet } from '../pets/delete-pet';
 import { createBackup } from './create-backup';
 import { openBackup } from './restore-backup';
 
 const { pets: petFields, ...recordFields } = FIELD_ARBITRARIES;
 const petArbitrary = fc.record({
-  fields: fc.record({ ...petFields, fieldOfNewerVersion: label }),
-  typeLabel: label,
+  fields: fc.record({ ...petFields, fieldOfNewerVersion: labelArbitrary }),
+  typeLabel: labelArbitrary,
   photos: fc.array(fc.uint8Array({ maxLength: 50 }), { maxLength: 3 }),
   records: fc.record(
     Object.fromEntries(

@@ -1,4 +1,4 @@
-import { isRemovable, listEqualItems } from '@pet-records/domain/lookups/labels';
+import { canRemoveLookupItem, listEqualItems } from '@pet-records/domain/lookups/labels';
 import { type LookupItem, parseRow } from '@pet-records/domain/schemas/tables';
 import { editRow, type RowChanges } from '@pet-records/domain/sync/row-versions';
 
@@ -34,7 +34,7 @@ export function renameLookupItem(
 export function removeLookupItem({ kind, label }: LookupItem): AppThunk<Promise<boolean>> {
   return enqueueWrite(async (writer) => {
     const lookupIndex = selectLookupIndex(writer.getState());
-    if (!isRemovable(lookupIndex, kind)) return false;
+    if (!canRemoveLookupItem(lookupIndex, kind)) return false;
     await writeItemChanges(writer, listEqualItems(lookupIndex, kind, label), { deleted: true });
     return true;
   });

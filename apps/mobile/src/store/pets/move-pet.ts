@@ -1,4 +1,4 @@
-import { type Move, planMove } from '@pet-records/domain/sort-index';
+import { type RowMove, planMove } from '@pet-records/domain/sort-index';
 import { editRow } from '@pet-records/domain/sync/row-versions';
 
 import type { AppThunk } from '../create-store';
@@ -6,7 +6,7 @@ import { enqueueWrite } from '../persistence/write-queue';
 import { selectPets } from './pet-selectors';
 
 /** Changes the custom order. Pets that a filter or the archive hides keep their relative order. */
-export function movePet(move: Move): AppThunk<Promise<void>> {
+export function movePet(move: RowMove): AppThunk<Promise<void>> {
   return enqueueWrite(({ getState, nowMs, writeRows }) =>
     writeRows(
       planMove(selectPets(getState()), move).map(({ row, sortIndex }) => ({

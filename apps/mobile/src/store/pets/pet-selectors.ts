@@ -1,5 +1,5 @@
-import { compareChronologically } from '@pet-records/domain/calendar/calendar-date';
 import { countAvailablePetSlots } from '@pet-records/domain/entitlement';
+import { sortRowsNewestFirst } from '@pet-records/domain/records/sort-rows';
 import {
   type Pet,
   type PetRecords,
@@ -68,11 +68,7 @@ const SORT_KEYS: { [Table in RecordTableName]: (row: Row<Table>) => string } = {
 
 const sortNewestFirst = weakMapMemoize(
   <Table extends RecordTableName>(rows: readonly Row<Table>[], table: Table) =>
-    [...rows].sort(
-      (first, second) =>
-        compareChronologically(SORT_KEYS[table](second), SORT_KEYS[table](first)) ||
-        compareChronologically(second.createdAt, first.createdAt),
-    ),
+    sortRowsNewestFirst(rows, SORT_KEYS[table]),
 );
 
 export function selectRecordsNewestFirst<Table extends RecordTableName>(

@@ -1,5 +1,5 @@
 import type { Photo } from '@pet-records/domain/schemas/tables';
-import { isUploadNeeded, markUploaded } from '@pet-records/domain/sync/photo-uploads';
+import { isUploadNeeded, markPhotoUploaded } from '@pet-records/domain/sync/photo-uploads';
 
 import { hasStatus } from '../../services/api-client';
 import type { AppThunk } from '../create-store';
@@ -28,7 +28,7 @@ export function listPhotosToUpload(): AppThunk<Promise<Photo[]>> {
 function storeRemoteKey(uploadedPhoto: Photo, remoteKey: string): AppThunk<Promise<void>> {
   return enqueueWrite(async ({ getState, writeRows }) => {
     const currentPhoto = selectRow(getState(), 'photos', uploadedPhoto);
-    const row = currentPhoto && markUploaded(currentPhoto, uploadedPhoto, remoteKey);
+    const row = currentPhoto && markPhotoUploaded(currentPhoto, uploadedPhoto, remoteKey);
     if (row) await writeRows([{ table: 'photos', row }]);
   });
 }

@@ -1,5 +1,4 @@
 import {
-  compareChronologically,
   type DateRange,
   getDatePart,
   getTimePart,
@@ -8,6 +7,7 @@ import {
 } from '../../calendar/calendar-date';
 import { sumCosts } from '../../costs/cost-totals';
 import type { Formatter } from '../../formatting/formatter';
+import { sortRowsNewestFirst } from '../../records/sort-rows';
 import type { NoteBlock, TableBlock, TableCell, TableColumn, TableRow } from '../report-model';
 
 export const DATE_COLUMN: TableColumn = { label: 'Date', widthPercent: 16 };
@@ -28,13 +28,8 @@ export function listRowsInRange<Row extends { createdAt: string }>(
   range: DateRange,
   getStart: (row: Row) => string,
 ): Row[] {
-  return rows
-    .filter((row) => isInRange(getDatePart(getStart(row)), range))
-    .sort(
-      (first, second) =>
-        compareChronologically(getStart(second), getStart(first)) ||
-        compareChronologically(second.createdAt, first.createdAt),
-    );
+  const rowsInRange = rows.filter((row) => isInRange(getDatePart(getStart(row)), range));
+  return sortRowsNewestFirst(rowsInRange, getStart);
 }
 
 /** Puts each non-empty part on a line of its own. */

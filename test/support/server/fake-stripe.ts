@@ -20,7 +20,7 @@ export function signEvent(type, object, signatureOptions = {}) {
 }
 
 /** The production provider on a loopback API, with functions that do what Stripe does by itself. */
-export async function startStripeStandIn(clock) {
+export async function startFakeStripe(clock) {
   const objects = createStripeObjects();
   const api = createStripeApi(objects, clock);
   const controls = { isAvailable: true, beforeResponse: async () => {} };

@@ -13,8 +13,9 @@ export function toDataUri(bytes: Uint8Array): string {
 
 /** Decodes the fake picker's data URIs without `fetch`, which the native Jest presets lack. */
 async function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
-  if (!uri.startsWith(DATA_URI_PREFIX))
+  if (!uri.startsWith(DATA_URI_PREFIX)) {
     return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+  }
   const binaryText = atob(uri.slice(DATA_URI_PREFIX.length));
   return Uint8Array.from(binaryText, (character) => character.charCodeAt(0));
 }

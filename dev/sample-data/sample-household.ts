@@ -39,8 +39,9 @@ function addCatRecords(records: SampleRecords): void {
   addAppointment(-30, '09:00', 'Check-up', { details: 'Glucose curve', cost: 125 });
   addEvent(-1150, 'Milestone', 'Moved to a new home and settled in within a week');
   addEvent(-190, 'Grooming', 'Summer clip', 90);
-  for (const dayOffset of [-58, -31, -5])
+  for (const dayOffset of [-58, -31, -5]) {
     addEvent(dayOffset, 'Food', 'Diabetic wet food, 48 pouches', 54.9);
+  }
   records.addWeights(48, [4.9, 4.85, 4.9, 4.8, 4.75, 4.6, 4.3, 4.15, 4.2, 4.25]);
 }
 
@@ -58,8 +59,9 @@ function addDogRecords(records: SampleRecords): void {
   addAppointment(1, '15:00', 'Check-up', { reminderOffsetMin: 60 });
   addEvent(-1095, 'Milestone', 'Came home');
   addEvent(-150, 'Boarding', 'Ten nights at Hilltop Kennels', 380);
-  for (let dayOffset = -910; dayOffset < 0; dayOffset += 90)
+  for (let dayOffset = -910; dayOffset < 0; dayOffset += 90) {
     addEvent(dayOffset, 'Grooming', 'Bath and trim', 55);
+  }
   addTraining(-1020, { type: 'Puppy class', rating: 3, comments: 'Easily distracted', cost: 120 });
   addTraining(-400, { type: 'Recall', rating: 4, comments: 'Came back 9 times out of 10' });
   addTraining(-19, { type: 'Agility trial', rating: 5, score: 93.5, cost: 40 });

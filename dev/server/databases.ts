@@ -39,8 +39,9 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   try {
     await queryOnce(databaseUrl, 'SELECT 1');
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE_SQLSTATE))
+    if (!(error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE_SQLSTATE)) {
       throw error;
+    }
     await runMaintenanceStatement(databaseUrl, (name) => `CREATE DATABASE ${name}`);
   }
 }

@@ -17,8 +17,9 @@ it('deletes expired rows and abandoned uploads at start, and keeps the rest', as
   clock.advanceByMs(90 * MS_PER_DAY);
   const { userId } = await server.signIn();
   const stagingDirectory = path.join(storage.mediaDirectory, '.staging');
-  for (const fileName of ['abandoned', 'in-progress'])
+  for (const fileName of ['abandoned', 'in-progress']) {
     await writeFile(path.join(stagingDirectory, fileName), '');
+  }
   await utimes(path.join(stagingDirectory, 'abandoned'), 0, 0);
 
   await (await startTestServer({ storage, clock })).close();

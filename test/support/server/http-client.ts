@@ -31,8 +31,9 @@ async function readBody(response: Response) {
 }
 
 function getSuccessBody({ status, body }: Awaited<ReturnType<typeof sendRequest>>) {
-  if (status >= 400)
+  if (status >= 400) {
     throw new Error(`Expected success, received ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }
 

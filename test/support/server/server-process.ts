@@ -19,8 +19,9 @@ export function spawnServerProcess(entryPoint: EntryPoint, environment: Record<s
     env: { ...Object.fromEntries(inheritedVariables), ...environment } as NodeJS.ProcessEnv,
   });
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
+  }
   const exitCode = once(child, 'close').then(([code]) => code);
   return { child, exitCode, getOutput: () => output };
 }

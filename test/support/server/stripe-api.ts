@@ -101,8 +101,9 @@ export function createStripeApi(objects, clock) {
     if (subscription.status === 'canceled') return sendError(reply, 400, 'Already canceled');
     if (body.default_payment_method === '') subscription.default_payment_method = null;
     if (body.cancel_at === '') subscription.cancel_at = null;
-    if (body.cancel_at_period_end)
+    if (body.cancel_at_period_end) {
       subscription.cancel_at_period_end = body.cancel_at_period_end === 'true';
+    }
     return subscription;
   });
   api.delete('/v1/subscriptions/:id', ({ params }, reply) => {

@@ -54,8 +54,9 @@ async function readDocumentText(entry: FileEntry, onProgress: ProgressListener):
 
 async function readPhoto(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await readEntryBytes(entry);
-  if (!hasJpegSignature(bytes))
+  if (!hasJpegSignature(bytes)) {
     throw createCorruptionError(`“${entry.filename}” isn’t a JPEG image.`);
+  }
   return bytes;
 }
 

@@ -51,8 +51,9 @@ function* iterateDoseHistory(
     const occurrenceDate = getDatePart(occurrence ?? '');
     const date = logDate > occurrenceDate ? logDate : occurrenceDate;
     if (date === logDate) logDates.pop();
-    if (date === occurrenceDate)
+    if (date === occurrenceDate) {
       occurrence = findPreviousOccurrence(entry, joinDateTime(date, '00:00'));
+    }
     const occurrences = listOccurrences(entry, { startDate: date, endDate: date });
     yield* mergeDoses(occurrences, logsByDate.get(date) ?? []).filter(
       ({ occurrenceStart, log }) => log !== null || occurrenceStart < cutoff,
@@ -107,7 +108,8 @@ export function listCurrentDoses(records: PetRecords, entry: HealthEntry, time: 
     if (log) doses.push({ occurrenceStart, log });
   }
   const nextOccurrence = findNextOccurrence(records, entry, time);
-  if (nextOccurrence && records.pet.archivedOn === null)
+  if (nextOccurrence && records.pet.archivedOn === null) {
     doses.push({ occurrenceStart: nextOccurrence, log: null });
+  }
   return doses;
 }

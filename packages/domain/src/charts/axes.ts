@@ -49,8 +49,9 @@ export function createValueAxis(
 /** Labels by year, month or day, whichever is the coarsest that tells `dates` apart. */
 function formatDateLabels(dates: readonly CalendarDate[], formatter: Formatter): string[] {
   if (dates.length === 1) return dates.map(formatter.formatDate);
-  if (dates.every((date) => date.endsWith('-01-01')))
+  if (dates.every((date) => date.endsWith('-01-01'))) {
     return dates.map((date) => String(getYear(date)));
+  }
   if (!dates.every((date) => date.endsWith('-01'))) {
     return dates.map((date) => formatter.formatShortDate(date, date));
   }

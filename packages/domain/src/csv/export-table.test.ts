@@ -64,8 +64,9 @@ describe('exportCsvTable', () => {
 
           const labels = table === 'pets' ? { species: name, group: name } : { pet: name };
           expect(parsed.errors).toEqual([]);
-          for (const row of rows)
+          for (const row of rows) {
             expect(parsed.rows).toContainEqual(expect.objectContaining({ ...row, ...labels }));
+          }
           expect(runToCompletion(planCsvImport(parsed, household, {}))).toMatchObject({
             rows: [],
             errors: [],

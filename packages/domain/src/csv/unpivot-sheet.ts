@@ -40,8 +40,9 @@ export function unpivotPetColumns(sheet: CsvSheet, petNames: readonly string[]):
     for (const { index, name, unit } of row.syntaxError ? [] : petColumns) {
       const cell = row.cells[index] ?? '';
       const value = unit && /\d\s*$/.test(cell) ? `${cell} ${unit}` : cell;
-      if (isNonBlank(cell))
+      if (isNonBlank(cell)) {
         rows.push({ ...row, cells: [name, value, ...getOtherCells(row.cells)] });
+      }
     }
     assertRowCount(rows.length);
   }

@@ -50,7 +50,8 @@ export function planReminders(
   const notifications = reminders.map((reminder) =>
     createReminderNotification(reminder, lookupIndex, formatter),
   );
-  if (firstOmittedReminder)
+  if (firstOmittedReminder) {
     notifications.push(createCapacityNotice(firstOmittedReminder.triggerMs));
+  }
   return notifications.sort((first, second) => first.triggerMs - second.triggerMs);
 }

@@ -123,8 +123,9 @@ it('lists a course that began before the range without its cost, with the doses 
 
 it('lists current treatments, most urgent first, and skipped doses in the vet summary', () => {
   const insulin = addInsulin('2027-01-05T08:00');
-  for (const start of ['2027-01-05T08:00', '2027-01-05T20:00', '2027-01-07T08:00'])
+  for (const start of ['2027-01-05T08:00', '2027-01-05T20:00', '2027-01-07T08:00']) {
     builder.addDoseLog(insulin, start);
+  }
   builder.addDoseLog(insulin, '2027-01-06T08:00', { status: 'skipped' });
   addEntry('Flea', '2026-10-11T09:00', { repeat: 'weekly', repeatInterval: 12 });
   addEntry('Antibiotic', '2026-05-01T09:00', { repeat: 'daily', end: '2026-05-10' });

@@ -103,8 +103,9 @@ export async function startCheckout(
       cancelUrl: PUBLIC_URL + CHECKOUT_CANCELED_PATH,
     });
   });
-  if (url === null)
+  if (url === null) {
     throw new ApiError('already_subscribed', 'The account has a subscription that renews.');
+  }
   return url;
 }
 

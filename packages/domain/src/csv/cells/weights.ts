@@ -40,11 +40,12 @@ export function parseWeight(
   columnUnit: MassUnit | null = null,
 ): WeightCell {
   const [, pounds, ounces] = POUNDS_AND_OUNCES_PATTERN.exec(text) ?? [];
-  if (ounces)
+  if (ounces) {
     return {
       amount: Number(pounds) + parseNumber(ounces, separator) / OUNCES_PER_POUND,
       unit: 'lb',
     };
+  }
   const [, amount = text, unitText] = WEIGHT_PATTERN.exec(text) ?? [];
   const unit = unitText ? parseMassUnit(unitText) : columnUnit;
   // No pet weighs thousands of kilograms, so the separator of 4,250 kg is a decimal one.

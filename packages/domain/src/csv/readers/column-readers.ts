@@ -138,8 +138,9 @@ export function requireValue<Value>(
 ): Reader<Value> {
   return (cells) => {
     const value = readValue(cells);
-    if (value === null)
+    if (value === null) {
       throw new CsvInputError(`${getHeader(context, field)}: This can’t be empty.`);
+    }
     return value;
   };
 }

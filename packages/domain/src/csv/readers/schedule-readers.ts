@@ -158,8 +158,9 @@ export function createHealthEntryReader(
   });
   return (cells) => {
     const entry = readEntry(cells);
-    if (!isValidEndDate(getDatePart(entry.start), entry.end))
+    if (!isValidEndDate(getDatePart(entry.start), entry.end)) {
       throw new CsvInputError(END_DATE_MESSAGE);
+    }
     return entry;
   };
 }

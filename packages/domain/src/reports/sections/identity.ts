@@ -11,8 +11,9 @@ function formatPeriod({
   formatter: { formatDate },
 }: ReportContext): string {
   const hasEnd = endDate !== UNBOUNDED_RANGE.endDate;
-  if (startDate === UNBOUNDED_RANGE.startDate)
+  if (startDate === UNBOUNDED_RANGE.startDate) {
     return hasEnd ? `Until ${formatDate(endDate)}` : 'All time';
+  }
   if (!hasEnd) return `From ${formatDate(startDate)}`;
   return startDate === endDate
     ? formatDate(startDate)

@@ -54,8 +54,9 @@ export async function reconcileSubscription(
     const ownPeriods = periods.filter((period) => period.subscriptionId === subscription.id);
     for (const { startMs, endMs, isRefunded } of ownPeriods) {
       const expiresAtMs = isRefunded ? startMs : endMs;
-      if (!latestPaidPeriod || expiresAtMs > latestPaidPeriod.expiresAtMs)
+      if (!latestPaidPeriod || expiresAtMs > latestPaidPeriod.expiresAtMs) {
         latestPaidPeriod = { plan, expiresAtMs };
+      }
     }
     if (ownPeriods[0]?.isRefunded && isBillable(subscription)) {
       await stripe.subscriptions.cancel(subscription.id);

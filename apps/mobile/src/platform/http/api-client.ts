@@ -18,7 +18,13 @@ async function readJpegBytes(response: Response): Promise<Uint8Array<ArrayBuffer
   if (contentType !== PHOTO_CONTENT_TYPE) {
     throw new TypeError(`Content-Type must be ${PHOTO_CONTENT_TYPE}, received ${contentType}`);
   }
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, Expo's `fetch` resolves with the partial body if the connection breaks.
+  const expectedByteCount = Number(response.headers.get('content-length'));
+  if (bytes.length < expectedByteCount) {
+    throw new RangeError(`The body must have ${expectedByteCount} bytes, received ${bytes.length}`);
+  }
+  return bytes;
 }
 
 export function createApiClient(sendRequest: SendRequest): ApiClient {

@@ -30,6 +30,15 @@ it.each([
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ status: null }));
 });
 
+it('rejects a photo whose body is shorter than its Content-Length', async () => {
+  const headers = { 'content-type': 'image/jpeg', 'content-length': '4' };
+  const fetch = async () => new Response(Uint8Array.of(0xff, 0xd8, 0xff), { headers });
+  await expect(createServices({ fetch }).api.downloadPhoto('id')).rejects.toMatchObject({
+    status: null,
+    cause: { message: 'The body must have 4 bytes, received 3' },
+  });
+});
+
 it('reads the code and the Retry-After header of an error', async () => {
   const body = { error: { code: 'rate_limited', message: 'Limited' } };
   const init = { status: 429, headers: { 'retry-after': '90' } };

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
@@ -10,6 +11,8 @@ it('validates, saves and lists a training entry, whose rating can be cleared', a
   const { store } = await renderApp({ url: `/pets/${pet.id}?tab=training`, rows });
   const listEntries = () => selectRecordsNewestFirst(store.getState(), 'trainingEntries', pet.id);
   await pressControl('Add training entry');
+  const signedKeyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  expect(screen.getByLabelText('Score')).toHaveProp('keyboardType', signedKeyboardType);
   await enterText('Score', 'high');
   await pressControl('Save');
   expect(screen.getByText('Enter what you trained.')).toBeVisible();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { type KeyboardTypeOptions, Platform } from 'react-native';
 
 import { RecordEditor } from '../../records/editor/record-editor';
 import { DateField } from '../../records/forms/date-time-fields';
@@ -9,6 +10,12 @@ import { RatingInput } from '../../ui/inputs/rating-input';
 import { VStack } from '../../ui/layout';
 import { RecentTypeChips } from './recent-type-chips';
 import { trainingForm } from './training-form';
+
+/** A score can be negative, and the decimal keypad has no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.select<KeyboardTypeOptions>({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+});
 
 export function TrainingEditorScreen(): ReactNode {
   return (
@@ -28,7 +35,12 @@ export function TrainingEditorScreen(): ReactNode {
             )}
           />
           <FieldRow>
-            <TextField control={control} name="score" label="Score" inputMode="decimal" />
+            <TextField
+              control={control}
+              name="score"
+              label="Score"
+              keyboardType={SIGNED_KEYBOARD_TYPE}
+            />
             <CostField control={control} name="cost" />
           </FieldRow>
           <TextField control={control} name="comments" label="Comments" multiline />

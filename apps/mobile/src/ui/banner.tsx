@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
 import { HStack, layoutStyles } from './layout';
@@ -31,6 +31,10 @@ export function Banner({
   action,
 }: NoticeProps & { action?: LabeledAction }): ReactNode {
   const { foreground, background } = TONES[tone];
+  useEffect(() => {
+    // Only a browser announces an element because of its `alert` role.
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <Icon source={icon} color={foreground} />

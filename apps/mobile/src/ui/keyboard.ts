@@ -1,1 +1,6 @@
-export { KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller';
+// React Native's own `KeyboardAvoidingView` observes Android's main window, and not that of a modal.
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';

@@ -1,3 +1,3 @@
 // A browser scrolls the focused input above its on-screen keyboard in any scroll view.
 export { Fragment as KeyboardProvider } from 'react';
-export { ScrollView as KeyboardAwareScrollView } from 'react-native';
+export { KeyboardAvoidingView, ScrollView as KeyboardAwareScrollView } from 'react-native';

@@ -58,6 +58,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
         {label}
       </Text>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

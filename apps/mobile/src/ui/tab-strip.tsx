@@ -8,6 +8,12 @@ import { SPACING } from './tokens';
 import { Touchable } from './touchable';
 import { useCenteredSelection } from './use-centered-selection';
 
+/**
+ * In a sticky row, React Native on Android can measure a tab at its unscrolled position, and would
+ * cancel the press at the first finger movement. Scrolling still cancels it.
+ */
+const PRESS_RETENTION_OFFSET = { top: Infinity, bottom: Infinity };
+
 /** Scrolls horizontally, and keeps the selected tab centered. */
 export function TabStrip<Value extends string>({
   label,
@@ -27,6 +33,7 @@ export function TabStrip<Value extends string>({
               key={option.value}
               role="tab"
               aria-selected={isSelected}
+              pressRetentionOffset={PRESS_RETENTION_OFFSET}
               onPress={() => onChange(option.value)}
               onLayout={(event) => recordItemLayout(option.value, event)}
               style={styles.tab}

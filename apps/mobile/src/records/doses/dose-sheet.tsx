@@ -36,7 +36,7 @@ export function DoseSheet({ reference, dose, onClose }: DoseSheetProps): ReactNo
   const lookupIndex = useAppSelector(selectLookupIndex);
   const applyMark = useMarkDose();
   const reportResult = useReportMarkResult();
-  // Asked within the sheet, because iOS cannot present the shared dialog above it.
+  // Asked within the sheet, because iOS cannot dismiss a dialog and its sheet together.
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const { locale } = formatter.options;

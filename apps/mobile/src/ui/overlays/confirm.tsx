@@ -9,7 +9,7 @@ import {
 
 import { Button } from '../button';
 import { Text } from '../text';
-import { Sheet } from './sheet';
+import { Sheet, SheetStackContext } from './sheet';
 
 interface Confirmation {
   title: string;
@@ -37,29 +37,42 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     [],
   );
 
+  // A notification's button can request a confirmation while any sheet is open.
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, []);
+
   function resolveRequest(answer: boolean): void {
     setRequest(undefined);
     request?.resolve(answer);
   }
 
+  const dialog = request && (
+    <SheetStackContext value={null}>
+      <Sheet title={request.title} onClose={() => resolveRequest(false)}>
+        <Text color="textMuted">{request.message}</Text>
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'destructive' : 'primary'}
+          onPress={() => resolveRequest(true)}
+        />
+        <Button
+          label={request.cancelLabel ?? 'Cancel'}
+          variant="text"
+          onPress={() => resolveRequest(false)}
+        />
+      </Sheet>
+    </SheetStackContext>
+  );
+
   return (
     <ConfirmContext value={confirm}>
-      {children}
-      {request && (
-        <Sheet title={request.title} onClose={() => resolveRequest(false)}>
-          <Text color="textMuted">{request.message}</Text>
-          <Button
-            label={request.confirmLabel}
-            variant={request.isDestructive ? 'destructive' : 'primary'}
-            onPress={() => resolveRequest(true)}
-          />
-          <Button
-            label={request.cancelLabel ?? 'Cancel'}
-            variant="text"
-            onPress={() => resolveRequest(false)}
-          />
-        </Sheet>
-      )}
+      <SheetStackContext value={{ registerSheet, frontSheetId: sheetIds.at(-1), dialog }}>
+        {children}
+      </SheetStackContext>
+      {sheetIds.length === 0 && dialog}
     </ConfirmContext>
   );
 }

@@ -1,14 +1,32 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useId,
+} from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '../breakpoints';
 import { IconButton } from '../button';
+import { KeyboardAvoidingView } from '../keyboard';
 import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';
 import { createStylesHook } from '../theme';
 import { SPACING } from '../tokens';
+
+interface SheetStack {
+  /** Returns the function that unregisters the sheet. */
+  registerSheet: (sheetId: string) => () => void;
+  frontSheetId: string | undefined;
+  /** The front sheet renders it as a child. */
+  dialog: ReactNode;
+}
+
+export const SheetStackContext = createContext<SheetStack | null>(null);
 
 interface SheetProps {
   title: string;
@@ -30,11 +48,15 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const sheetId = useId();
+  const { registerSheet, frontSheetId, dialog } = use(SheetStackContext) ?? {};
+  useEffect(() => registerSheet?.(sheetId), [registerSheet, sheetId]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -64,6 +86,7 @@ export function Sheet({
         {/* After the panel, so that initial focus goes to a visible control. */}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
+      {frontSheetId === sheetId && dialog}
     </Modal>
   );
 }

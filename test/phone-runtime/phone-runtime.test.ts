@@ -1,0 +1,57 @@
+import { expect, it } from 'vitest';
+
+import { useTestServer } from '../server/use-test-server';
+import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
+import { loadScenarios } from './load-scenarios';
+
+const server = await useTestServer();
+const scenarios = await loadScenarios();
+const { rows, photoFiles } = buildSmallHousehold();
+
+// `structuredClone` copies a result into this realm, whose classes the matchers compare.
+
+it('restores a backup', async () => {
+  const contents = structuredClone(await scenarios.transferBackup());
+  expect(contents).toEqual({ rows: indexRowContents(rows), photoFiles });
+});
+
+it('names the damage in a backup', async () => {
+  await expect(scenarios.transferBackup((bytes) => bytes.slice(0, -30))).rejects.toThrow(
+    'The end of the file is missing',
+  );
+  await expect(scenarios.transferBackup((bytes) => bytes.fill(0, -700, -690))).rejects.toThrow(
+    '“backup.json”',
+  );
+});
+
+it('syncs rows and photos between two devices', async () => {
+  const { email } = await server.signInSubscriber();
+  const contents = structuredClone(await scenarios.syncHousehold(server, email));
+  expect(contents.rows).toMatchObject(
+    indexRowContents(rows.filter(({ table }) => table !== 'photos')),
+  );
+  expect(contents.photoFiles).toEqual(photoFiles);
+});
+
+it.each([
+  ['utf8', ''],
+  ['utf16le', '\uFEFF'],
+  ['latin1', ''],
+])('imports a CSV file in %s', (encoding, byteOrderMark) => {
+  const text = `${byteOrderMark}Name;Species;Birth date\r\nZoë;Cat;7 May 2020\r\n`;
+  expect(scenarios.parsePetsCsv(Buffer.from(text, encoding))).toMatchObject({
+    rows: [{ name: 'Zoë', species: 'Cat', birthDate: '2020-05-07' }],
+    errors: [],
+  });
+});
+
+it('exports a CSV file and a calendar', async () => {
+  const [csvText, calendarText] = await scenarios.exportFiles();
+  expect(csvText).toContain('味噌 🐈');
+  expect(calendarText).toContain('DTSTART:20270108T150000');
+});
+
+it('schedules reminders after a cancelled run', async () => {
+  const notifications = await scenarios.launchWithReminders();
+  await expect.poll(() => notifications.pending.size, { timeout: 30_000 }).toBe(2);
+});

@@ -1,0 +1,30 @@
+// The JavaScript polyfills of React Native's Core/setUpXHR.js and Expo's winter/runtime.native.ts.
+import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+import { installAbortSignalPatch } from 'expo/src/winter/AbortSignal';
+import { DOMException } from 'expo/src/winter/DOMException';
+import { TextDecoder } from 'expo/src/winter/TextDecoder';
+
+Object.assign(globalThis, {
+  AbortController,
+  AbortSignal: installAbortSignalPatch(AbortSignal),
+  DOMException,
+  TextDecoder,
+  HermesInternal: {},
+  navigator: { product: 'ReactNative' },
+  process: { env: { NODE_ENV: 'production' } },
+});
+
+// V8 has these built-ins, which Hermes lacks on at least one platform.
+for (const [object, names] of [
+  [globalThis, ['Atomics', 'Iterator', 'SharedArrayBuffer', 'WebAssembly']],
+  [Array, ['fromAsync']],
+  [Array.prototype, ['toSorted']],
+  [ArrayBuffer.prototype, ['transfer']],
+  [
+    Intl,
+    ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+  ],
+  [Intl.NumberFormat.prototype, ['formatToParts']],
+]) {
+  for (const name of names) delete object[name];
+}

@@ -1,0 +1,56 @@
+// Runs inside the context that load-scenarios.ts creates.
+import './polyfills';
+
+import { parseCsvImport } from '@pet-records/domain/csv/parse-import';
+
+import { shareCalendar, shareCsvTable } from '../../apps/mobile/src/features/export/export-files';
+import { ensurePhotoDownloaded } from '../../apps/mobile/src/store/sync/download-photo';
+import { createBackupBytes, launchDevice, listTableRows, restoreBytes } from '../support/backup';
+import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
+import { startDevice } from '../support/device';
+
+function readContents(device) {
+  const { files } = device.services.photoStorage;
+  return { rows: indexRowContents(listTableRows(device)), photoFiles: files };
+}
+
+export async function transferBackup(editBytes = (bytes) => bytes) {
+  const bytes = await createBackupBytes(await launchDevice(buildSmallHousehold()));
+  const target = await launchDevice();
+  await restoreBytes(target, editBytes(bytes));
+  return readContents(target);
+}
+
+export async function syncHousehold(server, email) {
+  const { rows, photoFiles } = buildSmallHousehold();
+  const source = await startDevice(server, { rows });
+  for (const [id, bytes] of photoFiles) await source.services.photoStorage.writeBytes(id, bytes);
+  const target = await startDevice(server);
+  for (const device of [source, target]) {
+    await device.signIn(email);
+    await device.sync();
+    device.stop();
+  }
+  for (const { table, row } of listTableRows(target)) {
+    if (table === 'photos') await target.dispatch(ensurePhotoDownloaded(row));
+  }
+  return readContents(target);
+}
+
+export function parsePetsCsv(bytes) {
+  return parseCsvImport(Uint8Array.from(bytes), { table: 'pets', locale: 'en-US' });
+}
+
+export async function exportFiles() {
+  const { store, services } = await launchDevice(buildSmallHousehold());
+  await store.dispatch(shareCsvTable('pets'));
+  await store.dispatch(shareCalendar());
+  return services.files.sharedFiles.map(({ bytes }) => new TextDecoder().decode(bytes));
+}
+
+export async function launchWithReminders() {
+  const { services } = await launchDevice(buildSmallHousehold());
+  // Cancels the debounced run of the launch through an `AbortController`.
+  services.device.emitForeground();
+  return services.notifications;
+}

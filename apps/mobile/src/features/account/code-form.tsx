@@ -42,14 +42,14 @@ interface CodeFormProps {
 export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   const { api } = useServices();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const { runningAction, runAction } = useExclusiveAction<'resendCode'>((error) =>
     showToast({ message: describeSignInError(error) }),
   );
 
   function confirmAccountChange(change: AccountChange): Promise<boolean> {
-    return confirm({
+    return requestConfirmation({
       title: 'Switch accounts?',
       message: describeAccountChange(change),
       confirmLabel: 'Switch and copy',

@@ -24,7 +24,7 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
   runAction: (name: ActionName) => void;
 } {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const { runningAction, runAction } = useExclusiveAction<ActionName>((error) => {
     // Deleting the account is the only action that a server failure rejects.
@@ -42,7 +42,7 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
         `${formatCount(lostPhotoCount, 'photo')} couldn’t be downloaded to this device and would be lost.`,
     ].filter(Boolean);
     if (warnings.length === 0) return true;
-    return confirm({
+    return requestConfirmation({
       title: 'Delete without a full copy?',
       message: warnings.join('\n\n'),
       confirmLabel: 'Delete anyway',
@@ -58,7 +58,7 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
     },
     async signOut() {
       const photoWarning = `\n\nWhile signed out, you won’t see ${formatCount(missingCount, 'photo')} that this device hasn’t downloaded.`;
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: 'Sign out?',
         message: SIGN_OUT_MESSAGE + (missingCount > 0 ? photoWarning : ''),
         confirmLabel: 'Sign out',
@@ -66,7 +66,7 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
       if (isConfirmed) await dispatch(signOut());
     },
     async deleteAccount() {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: 'Delete your account?',
         message: DELETE_MESSAGE,
         confirmLabel: 'Delete permanently',

@@ -21,14 +21,14 @@ interface PetActionsProps {
 }
 
 export function PetActions({ pet, onArchivedChange, onDeleted }: PetActionsProps): ReactNode {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const formatter = useFormatter();
   const runCommand = useRunCommand();
   const showToast = useShowToast();
   const records = useAppSelector((state) => selectPetRecords(state, pet));
 
   async function confirmArchiving(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Archive ${pet.name}?`,
       message:
         'For a pet who has passed away or found a new home. Every record and photo is kept, and reminders stop. You can visit them in the archive, or bring them back, whenever you like.',
@@ -38,7 +38,7 @@ export function PetActions({ pet, onArchivedChange, onDeleted }: PetActionsProps
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${pet.name}?`,
       message: formatDeletionMessage(records, formatter),
       confirmLabel: 'Delete for good',

@@ -22,7 +22,7 @@ interface ViewerHeaderProps {
 }
 
 export function ViewerHeader({ title, pet, photo, onDeleted }: ViewerHeaderProps): ReactNode {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const runCommand = useRunCommand();
   const showToast = useShowToast();
   const isProfilePhoto = pet.photoId === photo.id;
@@ -36,7 +36,7 @@ export function ViewerHeader({ title, pet, photo, onDeleted }: ViewerHeaderProps
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Delete this photo?',
       message: `The photo and its caption will be removed from ${pet.name}’s ${isProfilePhoto ? 'album and profile' : 'album'}. This can’t be undone.`,
       confirmLabel: 'Delete',

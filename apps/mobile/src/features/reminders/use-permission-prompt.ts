@@ -15,7 +15,7 @@ import { useConfirm } from '../../ui/overlays/confirm';
  */
 export function usePermissionPrompt(): void {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const reportRequestFailure = useReportRequestFailure();
   const { notifications } = useServices();
   const isPromptDue = useAppSelector(
@@ -27,7 +27,7 @@ export function usePermissionPrompt(): void {
     await dispatch(requestNotificationPermission());
     if (!notifications.openExactAlarmSettings) return;
     if ((await notifications.getPermission()) !== 'granted') return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Get reminders on time',
       message:
         'Android can hold a reminder back for up to an hour. To prevent that, allow “Alarms & reminders” on the next screen.',

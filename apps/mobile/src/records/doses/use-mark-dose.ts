@@ -20,7 +20,7 @@ const MAX_TOAST_NAME_LENGTH = 30;
 export function useMarkDose(): (dose: DoseReference, mark: DoseMark | null) => void {
   const runCommand = useRunCommand();
   const reportResult = useReportMarkResult();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { formatShortDate } = useFormatter();
   const today = useAppSelector(selectToday);
 
@@ -30,7 +30,7 @@ export function useMarkDose(): (dose: DoseReference, mark: DoseMark | null) => v
   }: ScheduleRestart): Promise<boolean> {
     const formatDay = (dateTime: LocalDateTime): string =>
       formatShortDate(getDatePart(dateTime), today);
-    return confirm({
+    return requestConfirmation({
       title: 'Move the next dose?',
       message:
         'This dose was late. Counting from the day you gave it keeps the usual gap between doses.',

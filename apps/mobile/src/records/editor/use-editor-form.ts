@@ -41,7 +41,7 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
   hasExternalChanges = false,
   ...options
 }: EditorFormOptions<Values, Fields>): EditorForm<Values, Fields> {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const navigation = useNavigation();
   const [initialValues] = useState(options.initialValues);
   const isClosingRef = useRef(false);
@@ -71,7 +71,7 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     if (isClosingRef.current) return resumeNavigation();
     // A running save cannot be discarded. It closes the editor, or fails and keeps the input.
     if (isSubmitting) return;
-    void confirm({
+    void requestConfirmation({
       title: 'Discard changes?',
       message: 'What you entered here hasn’t been saved.',
       confirmLabel: 'Discard',

@@ -4,6 +4,7 @@ import {
   type ReactNode,
   use,
   useCallback,
+  useEffect,
   useState,
 } from 'react';
 
@@ -19,23 +20,27 @@ interface Confirmation {
   isDestructive?: boolean;
 }
 
-type Confirm = (confirmation: Confirmation) => Promise<boolean>;
+type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmContext = createContext<RequestConfirmation | null>(null);
 
-/** Returns a function that asks the user and resolves to the answer. */
-export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a ConfirmProvider ancestor');
-  return confirm;
+/** Returns a function that opens a dialog and resolves to whether the user confirmed. */
+export function useConfirm(): RequestConfirmation {
+  const requestConfirmation = use(ConfirmContext);
+  if (!requestConfirmation) throw new Error('useConfirm requires a ConfirmProvider ancestor');
+  return requestConfirmation;
 }
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
-  const [request, setRequest] = useState<Confirmation & { resolve: (answer: boolean) => void }>();
-  const confirm = useCallback<Confirm>(
+  const [request, setRequest] = useState<
+    Confirmation & { resolve: (isConfirmed: boolean) => void }
+  >();
+  const requestConfirmation = useCallback<RequestConfirmation>(
     (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
     [],
   );
+  // The caller of a request that a later one replaces would otherwise wait forever.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   // A notification's button can request a confirmation while any sheet is open.
   const [sheetIds, setSheetIds] = useState<string[]>([]);
@@ -44,9 +49,9 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
-  function resolveRequest(answer: boolean): void {
+  function resolveRequest(isConfirmed: boolean): void {
+    request?.resolve(isConfirmed);
     setRequest(undefined);
-    request?.resolve(answer);
   }
 
   const dialog = request && (
@@ -68,7 +73,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   );
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={requestConfirmation}>
       <SheetStackContext value={{ registerSheet, frontSheetId: sheetIds.at(-1), dialog }}>
         {children}
       </SheetStackContext>

@@ -101,7 +101,7 @@ test('acceptance check 11: a fifth pet reaches a second device, and stays after 
     await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
   });
 
-  await test.step('a cancelled subscription stays active', async () => {
+  await test.step('a canceled subscription stays active', async () => {
     await pageA.goto('/subscriptions');
     const management = await openPopup(pageA, 'Manage subscription');
     await pressControl(management, 'Cancel subscription');
@@ -129,7 +129,7 @@ test('acceptance check 11: a fifth pet reaches a second device, and stays after 
   await pageB.context().close();
 });
 
-test('subscriptions: a cancelled or blocked checkout shows a message and changes nothing', async ({
+test('subscriptions: a canceled or blocked checkout shows a message and changes nothing', async ({
   accountServer: server,
   page,
 }) => {

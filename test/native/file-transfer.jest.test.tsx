@@ -47,7 +47,7 @@ function queuePickedFile(name, content) {
 describe('file exchange', () => {
   const outputFile = { name: 'a.csv', mimeType: 'text/csv' };
 
-  it('resolves to null when the picker is cancelled', async () => {
+  it('resolves to null when the picker is canceled', async () => {
     expect(await files.pickFile()).toBeNull();
   });
 

@@ -66,7 +66,7 @@ it('shows urgent items, and moves a pet under a filter without reordering hidden
   expect(listCardNames()).toEqual(['Biscuit', 'Pip', 'Miso', 'Clover']);
 });
 
-it('stores a dropped card, and puts it back if the write fails', async () => {
+it('stores a dropped card, and reverts the order if the write fails', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { services } = await renderApp({ rows });
   await pressControl(/^Sort by/);
@@ -113,7 +113,7 @@ it('summarizes a pet, and shows its care notes outside the editor', async () => 
   expect(screen.getByText('Spayed female')).toBeOnTheScreen();
 });
 
-it('archives a pet together with unsaved notes, and brings it back', async () => {
+it('archives a pet together with unsaved notes, and unarchives it', async () => {
   const { store } = await renderApp({ rows, url: `/pets/${pets.pip.id}/edit` });
   await enterText('Notes', 'Lives with Sam now');
   await pressControl('Archive');
@@ -137,12 +137,12 @@ it('counts the records that a delete removes, then removes them', async () => {
   expect(
     screen.getByText(/the profile, 1 event, 1 appointment, 1 training entry and 5 weights/),
   ).toBeOnTheScreen();
-  await pressControl('Delete for good');
+  await pressControl('Delete permanently');
   expect(listCardNames()).toEqual(['Miso', 'Biscuit', 'Clover']);
   expect(selectPetRecords(store.getState(), pets.pip).weights).toEqual([]);
 });
 
-it('opens a search result, and drops it once it is deleted', async () => {
+it('opens a search result, and removes it once it is deleted', async () => {
   await renderApp({ rows });
   await pressControl('Search');
   await enterText('Search pets and records', 'KENNELS');

@@ -111,7 +111,7 @@ describe('adding photos', () => {
     expect(screen.getByText(/haven’t been added yet/)).toBeVisible();
   });
 
-  it('leaves nothing when cancelled', async () => {
+  it('leaves nothing when canceled', async () => {
     await renderPet('?tab=photos');
     await choosePhotos(undefined);
     await pressControl('Cancel');

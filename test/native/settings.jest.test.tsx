@@ -44,6 +44,6 @@ it('adds, merges, removes and restores list entries', async () => {
 });
 
 it('shows Not found for an unknown list', async () => {
-  await renderApp({ url: '/settings/lists/colours' });
+  await renderApp({ url: '/settings/lists/colors' });
   expect(screen.getByText('There’s nothing here')).toBeVisible();
 });

@@ -13,7 +13,7 @@ interface TaskState {
 }
 
 export interface Task extends TaskState {
-  /** Replaces a cancellable run that is in progress. During any other run it does nothing. */
+  /** Replaces a cancelable run that is in progress. During any other run it does nothing. */
   startRun: (work: (checkpoint: Checkpoint) => Promise<void>) => void;
   cancelRun?: () => void;
 }
@@ -21,8 +21,8 @@ export interface Task extends TaskState {
 interface TaskOptions {
   /** Shown for an error that has no message for the user. */
   failureMessage: string;
-  /** Cancellable work also stops when its component unmounts. Work that writes rows must not. */
-  isCancellable: boolean;
+  /** Cancelable work also stops when its component unmounts. Work that writes rows must not. */
+  isCancelable: boolean;
 }
 
 function describeError(error: unknown, failureMessage: string): string {
@@ -32,7 +32,7 @@ function describeError(error: unknown, failureMessage: string): string {
 }
 
 /** Runs long work on a file and tracks its progress and its error. */
-export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
+export function useTask({ failureMessage, isCancelable }: TaskOptions): Task {
   const showToast = useShowToast();
   const [state, setState] = useState<TaskState>({ isRunning: false });
   const controllerRef = useRef<AbortController>(null);
@@ -42,9 +42,9 @@ export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
     isMountedRef.current = true;
     return () => {
       isMountedRef.current = false;
-      if (isCancellable) controllerRef.current?.abort();
+      if (isCancelable) controllerRef.current?.abort();
     };
-  }, [isCancellable]);
+  }, [isCancelable]);
 
   function endRun(errorMessage?: string): void {
     controllerRef.current?.abort();
@@ -54,7 +54,7 @@ export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
   }
 
   const startRun: Task['startRun'] = (work) => {
-    if (controllerRef.current && !isCancellable) return;
+    if (controllerRef.current && !isCancelable) return;
     controllerRef.current?.abort();
     const { signal } = (controllerRef.current = new AbortController());
     setState({ isRunning: true });
@@ -64,5 +64,5 @@ export function useTask({ failureMessage, isCancellable }: TaskOptions): Task {
     );
   };
 
-  return { ...state, startRun, cancelRun: isCancellable ? () => endRun() : undefined };
+  return { ...state, startRun, cancelRun: isCancelable ? () => endRun() : undefined };
 }

@@ -37,7 +37,7 @@ function describeRefusal({ reason, message }: Refusal): string {
       // A validation message starts with the path of its field, which means nothing to the user.
       return `The server didn’t accept it. ${message.replace(/^[\w.]+: /, '')}`.trim();
     case 'invalidFile':
-      return 'The picture is damaged or too large.';
+      return 'The photo is damaged or too large.';
     case 'quotaExceeded':
       return 'Your account’s photo storage is full.';
   }

@@ -36,7 +36,7 @@ export function BackupButton(): ReactNode {
   const task = useTask({
     failureMessage:
       'Couldn’t make the backup. Check that this device has free storage, then try again.',
-    isCancellable: true,
+    isCancelable: true,
   });
 
   function startBackup(): void {

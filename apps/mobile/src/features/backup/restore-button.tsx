@@ -16,7 +16,7 @@ export function RestoreButton(): ReactNode {
   const [selection, setSelection] = useState<{ file: PickedFile; backup: Backup }>();
   const task = useTask({
     failureMessage: 'Couldn’t read this file. Copy it to this device, then try again.',
-    isCancellable: true,
+    isCancelable: true,
   });
 
   function chooseFile(): void {

@@ -40,7 +40,7 @@ export function RestoreSheet({
   const task = useTask({
     failureMessage:
       'Couldn’t finish restoring. Nothing was lost. Check that this device has free storage, then try again.',
-    isCancellable: false,
+    isCancelable: false,
   });
 
   function startRestore(): void {

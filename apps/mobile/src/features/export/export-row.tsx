@@ -26,7 +26,7 @@ export function ExportRow({ title, contents, command }: ExportRowProps): ReactNo
   const { foreground } = TONES[tone];
   const { startRun, isRunning, errorMessage } = useTask({
     failureMessage: 'Couldn’t export. Check that this device has free storage, then try again.',
-    isCancellable: false,
+    isCancelable: false,
   });
   const errorText = errorMessage && (
     <Text variant="caption" color="error" role="alert">

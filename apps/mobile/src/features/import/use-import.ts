@@ -33,15 +33,15 @@ export function useImport(): ImportFlow {
   const [choices, setChoices] = useState<ImportChoices>({});
   const [resultText, setResultText] = useState<string>();
   const previewTask = useTask({
-    failureMessage: 'Couldn’t open this file. Save it on this device, then try again.',
-    isCancellable: true,
+    failureMessage: 'Couldn’t read this file. Copy it to this device, then try again.',
+    isCancelable: true,
   });
   const saveTask = useTask({
     failureMessage:
       'Couldn’t save every row. Check that this device has free storage, then try again. No row is saved twice.',
-    isCancellable: false,
+    isCancelable: false,
   });
-  // After a cancelled or failed change, the controls return to the choices of the preview.
+  // After a canceled or failed change, the controls return to the choices of the preview.
   const currentChoices = previewTask.isRunning || !preview ? choices : preview.choices;
 
   return {

@@ -41,7 +41,7 @@ export function PetActions({ pet, onArchivedChange, onDeleted }: PetActionsProps
     const isConfirmed = await requestConfirmation({
       title: `Delete ${pet.name}?`,
       message: formatDeletionMessage(records, formatter),
-      confirmLabel: 'Delete for good',
+      confirmLabel: 'Delete permanently',
       isDestructive: true,
     });
     if (!isConfirmed) return;

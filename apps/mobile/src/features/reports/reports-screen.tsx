@@ -52,7 +52,7 @@ export function ReportsScreen(): ReactNode {
           title="No reports yet"
           message="Add a pet, then print or share its records for a vet or a sitter."
         >
-          <Button label="Add a pet" onPress={() => router.navigate('/pets/new')} />
+          <Button label="Add pet" onPress={() => router.navigate('/pets/new')} />
         </EmptyState>
       )}
     </Screen>

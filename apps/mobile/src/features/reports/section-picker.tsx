@@ -31,13 +31,13 @@ const SECTION_TILES: Record<ReportSection, { label: string; icon: IconSource; hi
   sitterSheet: {
     label: 'Sitter sheet',
     icon: ClipboardCheck,
-    hint: 'Care instructions and a tick box for each dose.',
+    hint: 'Care instructions and a checkbox for each dose.',
   },
   events: { label: 'Events', icon: NotebookPen, hint: 'Every event, with its details and cost.' },
   appointments: {
     label: 'Appointments',
     icon: CalendarClock,
-    hint: 'Every appointment, with its place and cost.',
+    hint: 'Every appointment, with its location and cost.',
   },
   health: { label: 'Health', icon: HeartPulse, hint: 'Every health entry, and the dose history.' },
   training: { label: 'Training', icon: GraduationCap, hint: 'Ratings, scores and comments.' },

@@ -10,9 +10,9 @@ import { useFormatter } from '../../store/hooks';
 import { useShowToast } from '../../ui/overlays/toast';
 
 const ERROR_MESSAGES = {
-  print: 'Couldn’t print this report. Please try again.',
+  print: 'Couldn’t print this report. Try again.',
   pdf: 'Couldn’t make the PDF. Check that this device has free storage, then try again.',
-  image: 'Couldn’t make the image. Please try again.',
+  image: 'Couldn’t make the image. Try again.',
 };
 
 type ActionName = keyof typeof ERROR_MESSAGES;

@@ -27,7 +27,7 @@ it('runs nothing synchronously, then 8 ms per task', () => {
   expect(onComplete.mock.calls).toEqual([['result']]);
 });
 
-it('runs no step after it is cancelled', () => {
+it('runs no step after it is canceled', () => {
   const onComplete = vi.fn();
   const cancelRun = runInTimeSlices(iterateSteps(), onComplete);
   vi.runOnlyPendingTimers();

@@ -99,7 +99,7 @@ export function SettingsScreen(): ReactNode {
           />
           <LinkRow icon={FileOutput} title="Export" path="/settings/export" />
           <LinkRow icon={FileInput} title="Import" path="/settings/import" />
-          <LinkRow icon={Archive} title="Archived pets" path="/archive" />
+          <LinkRow icon={Archive} title="Archive" path="/archive" />
         </CardRows>
       </ScrollContent>
     </Screen>

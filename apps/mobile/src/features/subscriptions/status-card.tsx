@@ -18,7 +18,7 @@ import { Text } from '../../ui/text';
 
 interface StatusText {
   planName: string;
-  badge?: 'Active' | 'Cancelled' | 'Payment overdue' | 'Expired';
+  badge?: 'Active' | 'Canceled' | 'Payment overdue' | 'Expired';
   detail: string;
 }
 
@@ -36,7 +36,7 @@ function selectStatusText(state: RootState): StatusText {
     }
     return willRenew
       ? { planName, badge: 'Active', detail: `Renews on ${date}.` }
-      : { planName, badge: 'Cancelled', detail: `Stays active until ${date}.` };
+      : { planName, badge: 'Canceled', detail: `Stays active until ${date}.` };
   }
   if (active) {
     const detail = `Paid until ${date}. If it has renewed, go online and choose Restore.`;

@@ -7,7 +7,7 @@ import type { DocumentPrinter, PrintableDocument } from '../../services/document
 import { allocateSharedFile } from './files';
 
 /** iOS rejects with this code when the user closes the print sheet. */
-const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+const PRINT_CANCELED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 function toPrintOptions({
   html,
@@ -37,7 +37,7 @@ export function createDocumentPrinter(): DocumentPrinter {
       try {
         await printAsync(toPrintOptions(document));
       } catch (error) {
-        if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
+        if ((error as { code?: string }).code !== PRINT_CANCELED_CODE) throw error;
       }
     },
     async sharePdf(document, fileName) {

@@ -45,7 +45,7 @@ export function ReminderField<Values extends FieldValues>({
   const { requiresOpenApp } = useServices().notifications;
   const schedule = useWatch({ control, compute: getSchedule });
   const { nowMs, timeZone } = useAppSelector((state) => state.environment);
-  const passed = schedule
+  const passedReminders = schedule
     ? classifyPassedReminders(
         { ...schedule, reminderOffsetMin: value },
         savedRecord,
@@ -53,7 +53,7 @@ export function ReminderField<Values extends FieldValues>({
         timeZone,
       )
     : 'none';
-  const hasBrowserHint = requiresOpenApp && value !== null && passed !== 'all';
+  const hasBrowserHint = requiresOpenApp && value !== null && passedReminders !== 'all';
   return (
     <VStack gap="sm">
       <SelectInput
@@ -65,8 +65,8 @@ export function ReminderField<Values extends FieldValues>({
         error={error}
         hint={hasBrowserHint ? OPEN_APP_NOTICE : undefined}
       />
-      {passed !== 'none' && (
-        <Banner tone="warning" icon={BellOff} message={PASSED_MESSAGES[passed]} />
+      {passedReminders !== 'none' && (
+        <Banner tone="warning" icon={BellOff} message={PASSED_MESSAGES[passedReminders]} />
       )}
     </VStack>
   );

@@ -27,7 +27,7 @@ export function selectAvailablePetSlots(state: RootState, nowMs?: number): numbe
   return countAvailablePetSlots(selectPets(state).length, selectIsSubscriber(state, nowMs));
 }
 
-/** Each table is a getter, so a caller pays only for the tables that it reads. */
+/** Each table is a getter, so only the tables that a caller reads are computed. */
 const createPetRecords = weakMapMemoize((pet: Pet, ...partitions: Partition[]) => {
   const records = { pet };
   partitions.forEach((partition, index) => {

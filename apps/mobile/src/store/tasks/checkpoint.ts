@@ -9,7 +9,7 @@ export interface Progress {
   fraction: number;
 }
 
-/** Awaited between the steps of long work. It rejects if the work has been cancelled. */
+/** Awaited between the steps of long work. It rejects if the work has been canceled. */
 export type Checkpoint = (label: string, fraction: number) => Promise<void>;
 
 /** For callers without a screen: it reports nothing and never waits. */

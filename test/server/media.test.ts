@@ -24,6 +24,7 @@ it('stores a photo as userId/photoId.jpg and returns its bytes', async () => {
   expect(body).toEqual(photoBytes);
   expect(Object.fromEntries(headers)).toMatchObject({
     'content-type': 'image/jpeg',
+    'content-length': String(photoBytes.length),
     'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
   });

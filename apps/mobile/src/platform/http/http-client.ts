@@ -94,6 +94,8 @@ export function createHttpClient({
         body: body?.content,
         signal: controller.signal,
       });
+      // On Android, Expo's `fetch` never settles a read of a complete body that follows an abort.
+      if (controller.signal.aborted) throw new Error('The request was aborted');
       if (!response.ok) throw await readError(response);
       clearTimeout(timer);
       timer = setTimeout(abortRequest, timeoutMs * BODY_TIMEOUT_FACTOR);

@@ -30,6 +30,16 @@ it.each([
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ status: null }));
 });
 
+it('reads no body of a response that arrives together with the abort', async () => {
+  const controller = new AbortController();
+  async function fetch() {
+    controller.abort();
+    return { ok: true, json: () => new Promise(() => {}) };
+  }
+  const pulling = createServices({ fetch }).api.pullChanges(null, controller.signal);
+  await expect(pulling).rejects.toMatchObject({ status: null });
+});
+
 it('rejects a photo whose body is shorter than its Content-Length', async () => {
   const headers = { 'content-type': 'image/jpeg', 'content-length': '4' };
   const fetch = async () => new Response(Uint8Array.of(0xff, 0xd8, 0xff), { headers });

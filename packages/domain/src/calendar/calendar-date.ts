@@ -1,3 +1,5 @@
+import { memoizeByValue } from '../memoize-by-value';
+
 /** `YYYY-MM-DD` with no time zone. String order is chronological order. */
 export type CalendarDate = string;
 /** `HH:mm` on the 24-hour clock. */
@@ -48,9 +50,10 @@ export function toDayNumber(date: CalendarDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): CalendarDate {
-  return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
-}
+/** Memoized, because `toISOString` is slow and all schedules list the same few dates. */
+export const fromDayNumber = memoizeByValue((dayNumber: number): CalendarDate =>
+  new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10),
+);
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
@@ -81,17 +84,30 @@ export function isInRange(date: CalendarDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
 
-/** Whether `text` is an existing date in [MIN_DATE, MAX_DATE]. */
-export function isCalendarDate(text: string): boolean {
-  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
-  const year = getYear(text);
-  const month = getMonth(text);
-  const isWithinMonth = Date.UTC(year, month - 1, getDayOfMonth(text)) < Date.UTC(year, month, 1);
-  return isWithinMonth && isInRange(text, UNBOUNDED_RANGE);
+/** The years are those of [MIN_DATE, MAX_DATE]. */
+const DATE_SOURCE = /(?:1[89]|2[01])\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
+const TIME_SOURCE = /(?:[01]\d|2[0-3]):[0-5]\d/.source;
+const SECONDS_SOURCE = /[0-5]\d\.\d\d\d/.source;
+const TIME_PATTERN = new RegExp(`^${TIME_SOURCE}$`);
+
+function isWithinMonth(date: CalendarDate): boolean {
+  const year = getYear(date);
+  const month = getMonth(date);
+  return Date.UTC(year, month - 1, getDayOfMonth(date)) < Date.UTC(year, month, 1);
 }
 
+/** The predicate accepts an existing date that is followed by a match of `suffixSource`. */
+function createDatePredicate(suffixSource: string): (text: string) => boolean {
+  const pattern = new RegExp(`^${DATE_SOURCE}${suffixSource}$`);
+  return (text) => pattern.test(text) && (text.slice(8, 10) <= '28' || isWithinMonth(text));
+}
+
+export const isCalendarDate = createDatePredicate('');
+export const isLocalDateTime = createDatePredicate(`T${TIME_SOURCE}`);
+export const isInstant = createDatePredicate(`T${TIME_SOURCE}:${SECONDS_SOURCE}Z`);
+
 export function isClockTime(text: string): boolean {
-  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+  return TIME_PATTERN.test(text);
 }
 
 export function getDatePart(dateTime: LocalDateTime): CalendarDate {

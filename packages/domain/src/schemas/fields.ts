@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { getDatePart, getTimePart, isCalendarDate, isClockTime } from '../calendar/calendar-date';
+import { isCalendarDate, isClockTime, isInstant, isLocalDateTime } from '../calendar/calendar-date';
 import { roundToDecimals } from '../formatting/decimal';
 
 // Editors show these messages beside the field, so they are in the user's words.
@@ -9,8 +9,8 @@ const MAX_LINE_LENGTH = 200;
 const MAX_NOTES_LENGTH = 10_000;
 const MAX_COST = 999_999_999.99;
 
-const ID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
-const INSTANT_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+/** Has no counted quantifier, which would double its time without a JIT. */
+const ID_PATTERN = new RegExp('^xxxxxxxx-xxxx-xxxx-xxxx-xxxxxxxxxxxx$'.replaceAll('x', '[0-9a-f]'));
 
 /** U+0000 and unpaired surrogates, neither of which PostgreSQL stores. */
 // eslint-disable-next-line no-control-regex -- U+0000 is the character to exclude.
@@ -87,12 +87,12 @@ export const clockTimeSchema = createStringFormatSchema(
 );
 
 export const localDateTimeSchema = createStringFormatSchema(
-  (text) => text[10] === 'T' && isCalendarDate(getDatePart(text)) && isClockTime(getTimePart(text)),
+  isLocalDateTime,
   'Expected a local date-time in the form 2027-01-07T15:00.',
 );
 
 export const instantSchema = createStringFormatSchema(
-  (text) => INSTANT_PATTERN.test(text) && isCalendarDate(getDatePart(text)),
+  isInstant,
   'Expected a UTC instant in the form 2027-01-07T15:00:00.000Z.',
 );
 

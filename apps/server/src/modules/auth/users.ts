@@ -6,6 +6,13 @@ interface LockedUser {
   rowCount: number;
 }
 
+const LOCK_USER_STATEMENT = {
+  name: 'lock_user',
+  text: `
+    SELECT sync_cursor::float8 AS "syncCursorMs", row_count AS "rowCount"
+    FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+};
+
 /** Returns the user's id. */
 export async function findOrCreateUser(connection: Queryable, email: string): Promise<string> {
   const { id } = await queryRow<{ id: string }>(
@@ -18,11 +25,7 @@ export async function findOrCreateUser(connection: Queryable, email: string): Pr
 
 /** Serializes all writes to one user's rows and photo files, until `transaction` ends. */
 export async function lockUser(transaction: Queryable, userId: string): Promise<LockedUser> {
-  const [user] = await transaction.query<LockedUser>(
-    `SELECT sync_cursor::float8 AS "syncCursorMs", row_count AS "rowCount"
-     FROM users WHERE id = $1 FOR NO KEY UPDATE`,
-    [userId],
-  );
+  const [user] = await transaction.query<LockedUser>(LOCK_USER_STATEMENT, [userId]);
   if (!user) throw new ApiError('unauthorized', 'The account was deleted.');
   return user;
 }

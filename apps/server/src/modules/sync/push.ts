@@ -11,7 +11,13 @@ import type { ServerContext } from '../../dependencies';
 import { lockUser } from '../auth/users';
 import { deleteTombstonedPhotoFiles } from '../media/photo-files';
 import { parseChange, rejectChange } from './parse-change';
-import { buildDeleteRowsSql, buildSelectRowsSql, buildUpsertSql, buildUpsertValues } from './sql';
+import {
+  buildDeleteRowsSql,
+  buildSelectRowsSql,
+  buildUpsertValues,
+  getUpsertStatement,
+  RECORD_PUSH_STATEMENT,
+} from './sql';
 
 /** The state of one push transaction, which the write to each table updates. */
 interface PushState {
@@ -52,7 +58,7 @@ async function applyChanges(
   const changesById = indexLatestChanges(changes);
   const firstCursorMs = Math.max(state.nowMs, state.syncCursorMs + 1);
   const writtenRows = await transaction.query<WrittenRow>(
-    buildUpsertSql(table),
+    getUpsertStatement(table),
     buildUpsertValues(table, userId, changesById.values(), firstCursorMs),
   );
 
@@ -108,11 +114,7 @@ function commitChanges(
       await applyChanges(state, table, tableChanges);
       await reportStaleChanges(state, table, tableChanges);
     }
-    await transaction.query('UPDATE users SET sync_cursor = $2, row_count = $3 WHERE id = $1', [
-      userId,
-      state.syncCursorMs,
-      state.rowCount,
-    ]);
+    await transaction.query(RECORD_PUSH_STATEMENT, [userId, state.syncCursorMs, state.rowCount]);
     return state.results;
   });
 }

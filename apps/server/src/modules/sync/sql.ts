@@ -1,4 +1,5 @@
 import { MAX_PULL_CHANGE_COUNT, type PushChange } from '@pet-records/domain/api/sync';
+import { memoizeByValue } from '@pet-records/domain/memoize-by-value';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
 
 import { type Column, listColumns, toSqlIdentifier } from './columns';
@@ -22,7 +23,7 @@ function buildRowJsonExpression(table: TableName): string {
   return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
 }
 
-/** The parameters of `buildUpsertSql(table)`. `changes` must have distinct ids. */
+/** The parameters of `getUpsertStatement(table)`. `changes` must have distinct ids. */
 export function buildUpsertValues(
   table: TableName,
   userId: string,
@@ -47,7 +48,7 @@ export function buildUpsertValues(
  * Writes each row that is new, or that is later than the stored one and not based on another version.
  * Returns the `id`, `cursorMs` and `isInserted` of each written row.
  */
-export function buildUpsertSql(table: TableName): string {
+function buildUpsertSql(table: TableName): string {
   const columns = listColumns(table);
   const identifiers = columns.map(({ identifier }) => identifier);
   const fields = columns.map(({ field }) => `"${field}"`);
@@ -65,6 +66,17 @@ export function buildUpsertSql(table: TableName): string {
     )
     RETURNING id, sync_cursor::float8 AS "cursorMs", xmax = 0 AS "isInserted"`;
 }
+
+export const getUpsertStatement = memoizeByValue((table: TableName) => ({
+  name: `upsert_${table}`,
+  text: buildUpsertSql(table),
+}));
+
+/** Sets the cursor $2 and the row count $3 of user $1. */
+export const RECORD_PUSH_STATEMENT = {
+  name: 'record_push',
+  text: 'UPDATE users SET sync_cursor = $2, row_count = $3 WHERE id = $1',
+};
 
 /** Returns the `row` of user $1 for each id in $2. */
 export function buildSelectRowsSql(table: TableName): string {

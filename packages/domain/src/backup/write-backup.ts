@@ -3,6 +3,7 @@ import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.
 import type { Instant } from '../calendar/calendar-date';
 import { hasJpegSignature } from '../jpeg-signature';
 import { TABLE_NAMES } from '../schemas/tables';
+import { splitIntoBatches } from '../split-into-batches';
 import {
   type BackupTables,
   DOCUMENT_ENTRY_NAME,
@@ -39,8 +40,8 @@ function* serializeDocument(header: object, tables: BackupTables): Generator<str
   for (const [tableIndex, table] of TABLE_NAMES.entries()) {
     yield `${tableIndex === 0 ? '' : ','}\n"${table}":[`;
     const rows: readonly object[] = tables[table];
-    for (let index = 0; index < rows.length; index += ROW_BATCH_SIZE) {
-      const lines = rows.slice(index, index + ROW_BATCH_SIZE).map((row) => JSON.stringify(row));
+    for (const [index, batch] of splitIntoBatches(rows, ROW_BATCH_SIZE).entries()) {
+      const lines = batch.map((row) => JSON.stringify(row));
       yield `${index === 0 ? '' : ','}\n${lines.join(',\n')}`;
     }
     yield '\n]';

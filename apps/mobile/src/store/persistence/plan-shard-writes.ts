@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@pet-records/domain/split-into-batches';
+
 import {
   findShard,
   getRowsById,
@@ -19,25 +21,13 @@ interface ShardWrite {
 
 const textEncoder = new TextEncoder();
 
-function countBytes(text: string): number {
-  return textEncoder.encode(text).length;
-}
-
-function splitRows(rows: readonly StoredRow[]): StoredRow[][] {
-  const chunks: StoredRow[][] = [];
-  let chunk: StoredRow[] = [];
-  let chunkBytes = Infinity;
-  for (const storedRow of rows) {
-    const rowBytes = countBytes(JSON.stringify(storedRow));
-    if (chunkBytes + rowBytes > SPLIT_SHARD_BYTES) {
-      chunk = [];
-      chunkBytes = 0;
-      chunks.push(chunk);
-    }
-    chunk.push(storedRow);
-    chunkBytes += rowBytes;
-  }
-  return chunks;
+/** Serializes `rows` as one value, or as several if one would exceed the size limit. */
+function serializeWithinLimit(rows: StoredRow[]): { rows: StoredRow[]; value: string }[] {
+  const value = serializeShard(rows);
+  const byteCount = textEncoder.encode(value).length;
+  if (byteCount <= MAX_SHARD_BYTES || rows.length === 1) return [{ rows, value }];
+  const shardCount = Math.ceil(byteCount / SPLIT_SHARD_BYTES);
+  return splitIntoBatches(rows, Math.ceil(rows.length / shardCount)).flatMap(serializeWithinLimit);
 }
 
 /**
@@ -66,15 +56,11 @@ export function planShardWrites(
     editedShards.set(shard, rowsById.set(storedRow.row.id, storedRow));
   }
 
-  return [...editedShards].flatMap(([{ index }, rowsById]) => {
-    const rows = [...rowsById.values()];
-    const value = serializeShard(rows);
-    if (countBytes(value) <= MAX_SHARD_BYTES)
-      return { shard: { index, rows }, value, isNew: false };
-    return splitRows(rows).map((chunk, chunkIndex) => ({
-      shard: { index: chunkIndex === 0 ? index : allocateIndex(), rows: chunk },
-      value: serializeShard(chunk),
-      isNew: chunkIndex > 0,
-    }));
-  });
+  return [...editedShards].flatMap(([{ index }, rowsById]) =>
+    serializeWithinLimit([...rowsById.values()]).map(({ rows, value }, partIndex) => ({
+      shard: { index: partIndex === 0 ? index : allocateIndex(), rows },
+      value,
+      isNew: partIndex > 0,
+    })),
+  );
 }

@@ -3,6 +3,7 @@ import {
   type PushChange,
   type PushResult,
 } from '@pet-records/domain/api/sync';
+import { splitIntoBatches } from '@pet-records/domain/split-into-batches';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
@@ -54,10 +55,7 @@ function pushInBatches(
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { services }) => {
     const totalCount = changes.length;
-    const batches: PushChange[][] = [];
-    for (let index = 0; index < totalCount; index += MAX_PUSH_CHANGE_COUNT) {
-      batches.push(changes.slice(index, index + MAX_PUSH_CHANGE_COUNT));
-    }
+    const batches = splitIntoBatches(changes, MAX_PUSH_CHANGE_COUNT);
 
     let completedCount = 0;
     let hasStaleChange = false;

@@ -15,7 +15,7 @@ const expectText = (text) => expect(screen.getByText(text)).toBeVisible();
 async function signIn(email = 'sam@example.com') {
   await enterText('Email', email);
   await pressControl('Send code');
-  await enterText('Code', '123 456');
+  await enterText('Code', '123 \u0664\u0665\u0666');
   await pressControl('Sign in');
 }
 

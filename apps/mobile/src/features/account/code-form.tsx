@@ -3,6 +3,7 @@ import { formatCount } from '@pet-records/domain/formatting/text';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
+import { toAsciiDigits } from '../../records/forms/form-schemas';
 import { TextField } from '../../records/forms/text-fields';
 import { useValidatedForm } from '../../records/forms/use-validated-form';
 import { useServices } from '../../records/services-context';
@@ -21,7 +22,7 @@ import { describeSignInError, toSubmitError } from './sign-in-errors';
 const codeFormSchema = v.object({
   code: v.pipe(
     v.string(),
-    v.transform((text) => text.replace(/\s/g, '')),
+    v.transform((text) => toAsciiDigits(text).replace(/\s/g, '')),
     signInCodeSchema,
   ),
 });

@@ -69,7 +69,7 @@ it.each([
   const { deviceA, deviceB } = await startSyncedPair(rows);
   // The longer texts split the shard that also holds the unsent edit of device B.
   for (const event of events) {
-    await deviceA.dispatch(updateRow('events', event, { details: 'x'.repeat(9000) }));
+    await deviceA.dispatch(updateRow('events', event, { details: 'x'.repeat(10_000) }));
   }
   await deviceA.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
   await deviceA.sync();
@@ -92,7 +92,7 @@ it.each([
     await deviceB.restart();
     await deviceB.trySync();
     const { [events[19].id]: editedEvent, ...otherRows } = deviceB.getRowsById();
-    expect(editedEvent).toMatchObject({ cost: 7, details: 'x'.repeat(9000) });
+    expect(editedEvent).toMatchObject({ cost: 7, details: 'x'.repeat(10_000) });
     expect(deviceA.getRowsById()).toMatchObject(otherRows);
     expect(listStoredRows(deviceB.getState(), 'events')).toHaveLength(20);
     expect(deviceB.getPendingCount()).toBe(1);

@@ -90,7 +90,7 @@ it('completes a purchase while the checkout page stays open, then stops polling'
 
 it.each([
   ['succeeds if renewal is on again', true],
-  ['fails if only the cancelled period is active', false],
+  ['fails if only the canceled period is active', false],
 ])('a purchase after a cancellation %s', async (_description, willRenew) => {
   const expiresAt = '2027-02-07T12:00:00.000Z';
   const status = { productId: 'monthly', expiresAt, active: true, willRenew };

@@ -41,6 +41,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   // With a cold cache, the first render transforms React Native.
   testTimeout: 240_000,
 };

@@ -1,6 +1,6 @@
 import type { Row } from '@pet-records/domain/schemas/tables';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactElement, type ReactNode } from 'react';
 
 import { selectRecordsNewestFirst } from '../store/pets/pet-selectors';
 import type { RootState } from '../store/root-reducer';
@@ -31,6 +31,8 @@ export interface PetTab<Item extends { id: string } = { id: string }> {
     selectItems(state: RootState, petId: string): readonly Item[];
     renderItem(item: Item, index: number, items: readonly Item[]): ReactElement;
     emptyState: ReactElement;
+    /** Defaults to the height of a list row. */
+    minRowHeight?: number;
   };
 }
 
@@ -49,6 +51,12 @@ interface RecordTabOptions<Table extends RoutedTableName> extends Pick<
   renderRow: (record: Row<Table>, previousRecord: Row<Table> | undefined) => ReactNode;
 }
 
+interface RecordSegmentProps<Table extends RoutedTableName> {
+  record: Row<Table>;
+  previousRecord: Row<Table> | undefined;
+  isFirst: boolean;
+}
+
 /** A tab that lists a table's records, newest first, with a button that adds one. */
 export function createRecordTab<Table extends RoutedTableName>({
   table,
@@ -57,6 +65,18 @@ export function createRecordTab<Table extends RoutedTableName>({
   renderRow,
   ...tab
 }: RecordTabOptions<Table>): PetTab<Row<Table>> {
+  const RecordSegment = memo(function RecordSegment({
+    record,
+    previousRecord,
+    isFirst,
+  }: RecordSegmentProps<Table>): ReactNode {
+    return (
+      <CardSegment isFirst={isFirst} isLast={!previousRecord}>
+        {renderRow(record, previousRecord)}
+      </CardSegment>
+    );
+  });
+
   return {
     ...tab,
     name: PATH_SEGMENTS[table],
@@ -70,9 +90,7 @@ export function createRecordTab<Table extends RoutedTableName>({
     list: {
       selectItems: (state, petId) => selectRecordsNewestFirst(state, table, petId),
       renderItem: (record, index, records) => (
-        <CardSegment isFirst={index === 0} isLast={index === records.length - 1}>
-          {renderRow(record, records[index + 1])}
-        </CardSegment>
+        <RecordSegment record={record} previousRecord={records[index + 1]} isFirst={index === 0} />
       ),
       emptyState,
     },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from './theme';
@@ -16,7 +16,7 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control or text carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   size = 20,
   color = 'text',
@@ -28,4 +28,4 @@ export function Icon({
       <Source size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});

@@ -4,6 +4,7 @@ import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from './keyboard';
 import { layoutStyles, VStack } from './layout';
 import { SPACING } from './tokens';
+import { useViewportRowCount } from './viewport-rows';
 
 /** Fits a label of two lines at 200% text size. */
 const FLOATING_BUTTON_CLEARANCE = 128;
@@ -31,6 +32,7 @@ export function VirtualList<Item>({
 }: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   return (
     <FlatList
+      initialNumToRender={useViewportRowCount()}
       windowSize={5}
       // Android's default of true detaches sticky rows.
       removeClippedSubviews={false}

@@ -5,6 +5,7 @@ import type { SelectionProps } from './option';
 import { VirtualList } from './scroll-containers';
 import { TabStrip } from './tab-strip';
 import { SPACING } from './tokens';
+import { useViewportRowsFirst } from './viewport-rows';
 
 const LEADING_ROWS = ['header', 'tabs', 'summary'] as const;
 const STICKY_INDICES = [LEADING_ROWS.indexOf('tabs')];
@@ -18,6 +19,7 @@ interface TabbedListProps<Item> {
   /** Between the tab strip and the items. */
   summary: ReactNode;
   items: readonly Item[];
+  minRowHeight?: number;
   renderItem: (item: Item, index: number) => ReactElement | null;
 }
 
@@ -28,11 +30,14 @@ export function TabbedList<Item extends { id: string }>({
   tabs,
   summary,
   items,
+  minRowHeight,
   renderItem,
 }: TabbedListProps<Item>): ReactNode {
   const listRef = useRef<FlatList<LeadingRow | Item>>(null);
   const headerHeightRef = useRef(Infinity);
   const scrollOffsetRef = useRef(0);
+  // A new tab would otherwise mount as many items at once as the previous one had mounted.
+  const listedItems = useViewportRowsFirst(items, tabs.value, minRowHeight);
 
   function changeTab(value: string): void {
     if (scrollOffsetRef.current > headerHeightRef.current) {
@@ -41,34 +46,28 @@ export function TabbedList<Item extends { id: string }>({
     tabs.onChange(value);
   }
 
-  function renderLeadingRow(row: LeadingRow): ReactElement {
-    switch (row) {
-      case 'header':
-        return (
-          <View onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
-            {header}
-          </View>
-        );
-      case 'tabs':
-        return (
-          <View style={styles.tabs}>
-            <TabStrip {...tabs} onChange={changeTab} />
-          </View>
-        );
-      case 'summary':
-        return <View style={styles.summary}>{summary}</View>;
-    }
-  }
+  // Created outside `renderItem`, so that mounting a batch of items does not render them again.
+  const leadingRows: Record<LeadingRow, ReactElement> = {
+    header: (
+      <View onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
+        {header}
+      </View>
+    ),
+    tabs: (
+      <View style={styles.tabs}>
+        <TabStrip {...tabs} onChange={changeTab} />
+      </View>
+    ),
+    summary: <View style={styles.summary}>{summary}</View>,
+  };
 
   return (
     <VirtualList<LeadingRow | Item>
       ref={listRef}
-      data={[...LEADING_ROWS, ...items]}
+      data={[...LEADING_ROWS, ...listedItems]}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={({ item, index }) =>
-        typeof item === 'string'
-          ? renderLeadingRow(item)
-          : renderItem(item, index - LEADING_ROWS.length)
+        typeof item === 'string' ? leadingRows[item] : renderItem(item, index - LEADING_ROWS.length)
       }
       stickyHeaderIndices={STICKY_INDICES}
       scrollEventThrottle={50}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { textStyles } from './text-styles';
-import { useColors } from './theme';
+import { createStylesHook } from './theme';
 import type { ColorName, TextVariant } from './tokens';
 
 interface TextProps extends NativeTextProps {
@@ -19,12 +19,17 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      style={[textStyles[variant], { color: colors[color] }, style]}
+      style={[textStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
 }
+
+// react-native-web compiles a style sheet once, but an inline style on every render.
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -5,6 +5,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import type { PetTab, PetTabProps } from '../../records/pet-tab';
 import { CardRows } from '../../ui/card';
+import { useViewportRowsFirst } from '../../ui/viewport-rows';
 import { CostBarRow } from './cost-bar-row';
 import { getCostTypeId, openCostDetail, useCostItems } from './cost-filter';
 import { CostTotal } from './cost-total';
@@ -13,11 +14,12 @@ function PetCosts({ petId }: PetTabProps): ReactNode {
   const [range, setRange] = useState<CostRange>('allTime');
   const items = useCostItems(range, petId);
   const bars = useMemo(() => layoutBars(groupCostsByType(items)), [items]);
+  const mountedBars = useViewportRowsFirst(bars, range);
   return (
     <>
       <CostTotal items={items} range={range} onRangeChange={setRange} />
       <CardRows>
-        {bars.map((bar) => (
+        {mountedBars.map((bar) => (
           <CostBarRow
             key={bar.key}
             bar={bar}

@@ -68,6 +68,7 @@ function PetDetail({ pet }: { pet: Pet }): ReactNode {
           </>
         }
         items={items}
+        minRowHeight={list?.minRowHeight}
         renderItem={(item, index) => list?.renderItem(item, index, items) ?? null}
       />
       {Action && <Action petId={pet.id} />}

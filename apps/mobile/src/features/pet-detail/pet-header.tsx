@@ -2,7 +2,7 @@ import { joinParts } from '@pet-records/domain/formatting/text';
 import { formatPetAge, SEX_LABELS } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/schemas/tables';
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PetAvatar } from '../../records/pet-avatar';
@@ -55,7 +55,7 @@ function PetIdentity({ pet }: { pet: Pet }): ReactNode {
   );
 }
 
-export function PetHeader({ pet }: { pet: Pet }): ReactNode {
+export const PetHeader = memo(function PetHeader({ pet }: { pet: Pet }): ReactNode {
   const { formatDate } = useFormatter();
   const runCommand = useRunCommand();
   const details = useProfileDetails(pet);
@@ -77,6 +77,6 @@ export function PetHeader({ pet }: { pet: Pet }): ReactNode {
       </CardRows>
     </VStack>
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { paddingBottom: SPACING.xs } });

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { useIsWideLayout } from '../../ui/breakpoints';
 import { SPACING } from '../../ui/tokens';
+import { useViewportRowCount } from '../../ui/viewport-rows';
 
 export const CARD_GAP = SPACING.md;
 export const MIN_CARD_HEIGHT = 98;
@@ -9,19 +10,18 @@ const THREE_COLUMN_MIN_WIDTH = 1240;
 
 interface GridLayout {
   columnCount: number;
-  /** An upper bound of the rows of cards that fit in the window. */
   viewportRowCount: number;
   /** Widens the screen's content column for the grid. */
   contentStyle: ViewStyle | undefined;
 }
 
 export function useGridLayout(): GridLayout {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const wideColumnCount = width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
   return {
     columnCount: isWide ? wideColumnCount : 1,
-    viewportRowCount: Math.ceil(height / (MIN_CARD_HEIGHT + CARD_GAP)),
+    viewportRowCount: useViewportRowCount(MIN_CARD_HEIGHT + CARD_GAP),
     contentStyle: isWide ? styles.wideContent : undefined,
   };
 }

@@ -17,6 +17,8 @@ import { Touchable } from '../../ui/touchable';
 import { PhotoThumbnail } from './photo-thumbnail';
 
 const COLUMN_COUNT = 3;
+/** On a screen that is 320 points wide. */
+const MIN_TILE_SIZE = 97;
 const TILE_PADDING = SPACING.xs / 2;
 
 /** One item of Pet Detail's virtualized list. */
@@ -65,6 +67,7 @@ export const photosTab: PetTab<GridRow> = {
       </HStack>
     ),
     emptyState: <EmptyTab icon={Images} message="Add photos to start an album." />,
+    minRowHeight: MIN_TILE_SIZE,
   },
 };
 

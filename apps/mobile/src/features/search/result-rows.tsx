@@ -5,7 +5,7 @@ import { findExcerpt } from '@pet-records/domain/search/excerpt';
 import type { IndexedRecord } from '@pet-records/domain/search/record-index';
 import { createMicrochipMatcher, listProfileTexts } from '@pet-records/domain/search/search-pets';
 import { foldText, listMissingTerms, parseTerms } from '@pet-records/domain/search/search-terms';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { openPet, openRecord } from '../../records/navigation';
 import { PetAvatar } from '../../records/pet-avatar';
@@ -55,7 +55,13 @@ function ResultRow({ pet, query, title, subtitle, texts, onPress }: ResultRowPro
   );
 }
 
-export function PetResultRow({ pet, query }: { pet: Pet; query: string }): ReactNode {
+export const PetResultRow = memo(function PetResultRow({
+  pet,
+  query,
+}: {
+  pet: Pet;
+  query: string;
+}): ReactNode {
   const labels = useAppSelector((state) =>
     joinParts(
       selectLookupLabel(state, pet.speciesId),
@@ -75,9 +81,9 @@ export function PetResultRow({ pet, query }: { pet: Pet; query: string }): React
       onPress={() => openPet(pet.id)}
     />
   );
-}
+});
 
-export function RecordResultRow({
+export const RecordResultRow = memo(function RecordResultRow({
   record: { table, row },
   query,
 }: {
@@ -109,4 +115,4 @@ export function RecordResultRow({
       }
     />
   );
-}
+});

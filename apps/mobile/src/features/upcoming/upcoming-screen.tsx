@@ -88,7 +88,6 @@ export function UpcomingScreen(): ReactNode {
             data={listItems}
             keyExtractor={getListItemKey}
             renderItem={renderListItem}
-            initialNumToRender={14}
             ListHeaderComponent={ReminderBanner}
             ListEmptyComponent={EmptyUpcoming}
           />

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../ui/banner';
@@ -22,11 +22,12 @@ interface EditorLayoutProps<Values extends FieldValues, Fields> {
 export function EditorLayout<Values extends FieldValues, Fields>({
   title,
   subtitle,
-  form: { formState, submitForm, submitError },
+  form: { control, submitForm, submitError },
   children,
 }: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
+  const { errors, isSubmitting } = useFormState({ control });
   // An invalid field can be scrolled out of view, so the fixed header reports it too.
-  const hasInvalidField = Object.keys(formState.errors).length > 0;
+  const hasInvalidField = Object.keys(errors).length > 0;
   const errorMessage = hasInvalidField ? 'Not saved yet. Check the marked fields.' : submitError;
   const isStacked = useIsStackedLayout();
   const heading = (
@@ -52,7 +53,7 @@ export function EditorLayout<Values extends FieldValues, Fields>({
         <HStack gap="sm">
           <Button variant="text" label="Cancel" onPress={goBack} />
           <VStack style={layoutStyles.fill}>{!isStacked && heading}</VStack>
-          <Button label="Save" isDisabled={formState.isSubmitting} onPress={submitForm} />
+          <Button label="Save" isDisabled={isSubmitting} onPress={submitForm} />
         </HStack>
         {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       </VStack>

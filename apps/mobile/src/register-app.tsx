@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { RouterRoot } from './router-root';
+import { RouterRoot } from './router-entry';
 import type { Services } from './services/services';
 import { AppProviders } from './shell/app-providers';
 import { startStore } from './store/start-store';

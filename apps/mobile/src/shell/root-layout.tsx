@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { InterruptedPickRedirect } from '../features/photos/interrupted-pick-redirect';
 import { ReminderEffects } from '../features/reminders/reminder-effects';
 import { startMinuteTimer } from '../store/environment/track-environment';
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
 import { useColors, useThemeName } from '../ui/theme';
 import { StorageGate } from './storage-gate';
@@ -13,6 +13,7 @@ import { StorageGate } from './storage-gate';
 export function RootLayout(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(startMinuteTimer()), [dispatch]);
+  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
 
   const colors = useColors();
   const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
@@ -25,11 +26,15 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <OverlayProviders>
-        <StorageGate>
-          <Stack screenOptions={{ headerShown: false }} />
-          <ReminderEffects />
-          <InterruptedPickRedirect />
-        </StorageGate>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          // The navigators mount while storage is being read, so only their screens are gated.
+          screenLayout={({ route, children }) =>
+            route.name === '(tabs)' ? children : <StorageGate>{children}</StorageGate>
+          }
+        />
+        {isStoreLoaded && <ReminderEffects />}
+        {isStoreLoaded && <InterruptedPickRedirect />}
       </OverlayProviders>
     </ThemeProvider>
   );

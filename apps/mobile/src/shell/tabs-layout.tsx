@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useIsWideLayout } from '../ui/breakpoints';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
+import { StorageGate } from './storage-gate';
 
 /** Each value is a route name in `app/(tabs)`. */
 const DESTINATIONS = [
@@ -33,6 +34,7 @@ export function TabsLayout(): ReactNode {
     <HasBottomBarContext value={!isWide}>
       <Tabs
         tabBar={renderTabBar}
+        screenLayout={({ children }) => <StorageGate>{children}</StorageGate>}
         screenOptions={({ navigation, route }) => {
           const { routes, index } = navigation.getState();
           return {

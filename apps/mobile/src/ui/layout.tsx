@@ -22,11 +22,15 @@ export const layoutStyles = StyleSheet.create({
   },
 });
 
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
+
 export function VStack({ gap, style, ...props }: LayoutProps): ReactNode {
-  return <View style={[gap && { gap: SPACING[gap] }, style]} {...props} />;
+  return <View style={[gap && gapStyles[gap], style]} {...props} />;
 }
 
 /** Centers its children vertically. */
 export function HStack({ gap, style, ...props }: LayoutProps): ReactNode {
-  return <View style={[layoutStyles.row, gap && { gap: SPACING[gap] }, style]} {...props} />;
+  return <View style={[layoutStyles.row, gap && gapStyles[gap], style]} {...props} />;
 }

@@ -62,7 +62,8 @@ test('settings: records show the new name of a type, then "(removed)"', async ({
   await pressControl(page, 'Appointment types');
   await pressControl(page, 'Rename Dental');
   await fillFields(page, { Name: 'Teeth' });
-  await saveEditor(page);
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressControl(page, 'Remove Teeth');
   await expect(page.getByText('Teeth removed')).toBeVisible();
 

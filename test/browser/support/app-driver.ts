@@ -47,6 +47,9 @@ export async function chooseOption(page, fieldLabel, optionLabel) {
 
 /** Presses Save and waits until the editor has closed. */
 export async function saveEditor(page) {
+  const editorUrl = page.url();
   await pressControl(page, 'Save');
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
+  // The history goes back asynchronously, and a reload before then would reopen the editor.
+  await expect(page).not.toHaveURL(editorUrl);
 }

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { textStyles } from './text-styles';
 import { createStylesHook } from './theme';
-import type { ColorName, TextVariant } from './tokens';
+import { type ColorName, MAX_FONT_SCALES, type TextVariant } from './tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +23,7 @@ export function Text({
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[textStyles[variant], colorStyles[color], style]}
       {...props}
     />

@@ -57,6 +57,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** A title is large already, and beyond this scale a word such as "Upcoming" outgrows a small phone. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5 };
+
 /** The size of `1rem` in a browser with default settings. */
 export const DEFAULT_ROOT_FONT_SIZE = 16;
 

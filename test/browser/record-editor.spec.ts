@@ -74,6 +74,25 @@ test('editor: leaving with changes asks first, by Cancel and by the browser', as
   await expect(page.getByText('Nothing recorded yet')).toBeVisible();
 });
 
+test('editor: the browser’s Back button closes a sheet and keeps the editor', async ({ page }) => {
+  await pressControl(page, 'Type: Choose');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await pressBrowserBack(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getField(page, 'Details')).toBeVisible();
+});
+
+test('editor: a double click on Cancel does not press the Back button beneath it', async ({
+  page,
+}) => {
+  await page.getByRole('button', { name: 'Cancel' }).click({ position: { x: 20, y: 20 } });
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await pressControl(page, 'Add event');
+  await expect(getField(page, 'Details')).toBeVisible();
+});
+
 test('editor: a type added inline is selected, and a double tap saves one row', async ({
   page,
 }) => {

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useGuardedPress } from './double-tap/use-guarded-press';
 import { MIN_TOUCH_SIZE } from './tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -26,10 +27,17 @@ const SPACE_KEY_PROPS = Platform.select({
 });
 
 /** The base of every control: a full-size touch target that shows when it is pressed. */
-export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  const handlePress = useGuardedPress(onPress);
   return (
     <Pressable
       role={role}
+      onPress={handlePress}
       {...(role !== 'button' && SPACE_KEY_PROPS)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
       {...props}

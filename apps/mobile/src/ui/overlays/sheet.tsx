@@ -12,11 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '../breakpoints';
 import { IconButton } from '../button';
+import { useGuardedPress } from '../double-tap/use-guarded-press';
 import { KeyboardAvoidingView } from '../keyboard';
 import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';
 import { createStylesHook } from '../theme';
 import { SPACING } from '../tokens';
+import { useCloseOnHistoryChange } from './use-close-on-history-change';
 
 interface SheetStack {
   /** Returns the function that unregisters the sheet. */
@@ -51,6 +53,8 @@ export function Sheet({
   const sheetId = useId();
   const { registerSheet, frontSheetId, dialog } = use(SheetStackContext) ?? {};
   useEffect(() => registerSheet?.(sheetId), [registerSheet, sheetId]);
+  useCloseOnHistoryChange(onClose);
+  const handleScrimPress = useGuardedPress(onClose);
   return (
     <Modal
       transparent
@@ -84,7 +88,12 @@ export function Sheet({
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
         {/* After the panel, so that initial focus goes to a visible control. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleScrimPress}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardAvoidingView>
       {frontSheetId === sheetId && dialog}
     </Modal>

@@ -1,0 +1,29 @@
+import { useId } from 'react';
+import type { GestureResponderEvent, PressableProps } from 'react-native';
+
+import { isQuickRepeat, type Tap } from './is-quick-repeat';
+
+const MAX_DISTANCE = 24;
+
+let lastPress: { controlId: string; tap: Tap | undefined } | undefined;
+
+function isStrayTap(controlId: string, tap: Tap | undefined): boolean {
+  if (!tap || !lastPress?.tap || controlId === lastPress.controlId) return false;
+  // `NaN` for a press by a screen reader, which has no position.
+  const distance = Math.hypot(tap.pageX - lastPress.tap.pageX, tap.pageY - lastPress.tap.pageY);
+  return distance < MAX_DISTANCE && isQuickRepeat(tap, lastPress.tap);
+}
+
+/**
+ * Wraps `onPress` to ignore the second half of a double tap that began on another control. The first
+ * half can close a screen, open a dialog or remove a row, and so put this control under the finger.
+ */
+export function useGuardedPress(onPress: PressableProps['onPress']): PressableProps['onPress'] {
+  const controlId = useId();
+  return (event) => {
+    const tap = (event as GestureResponderEvent | undefined)?.nativeEvent;
+    if (isStrayTap(controlId, tap)) return;
+    lastPress = { controlId, tap };
+    onPress?.(event);
+  };
+}

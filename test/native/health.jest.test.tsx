@@ -82,3 +82,14 @@ it('marks a missed dose from the history, at the time at which it was due', asyn
   expect(getRecords().healthLogs).toMatchObject([{ completedLocalDateTime: '2027-01-05T08:00' }]);
   expect(screen.getByText('Miso · 1 done')).toBeVisible();
 });
+
+it('promises no doses or reminders in the editor of an archived pet', async () => {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const petId = addPet('Miso', 'Cat', { archivedOn: '2027-01-06' }).id;
+  const typeId = getLookupId('healthType', 'Medication');
+  const entry = addRow('healthEntries', { petId, typeId, ...INSULIN, reminderOffsetMin: 0 });
+  await renderApp({ url: `/pets/${petId}/health/${entry.id}`, rows });
+
+  expect(screen.getByText('Reminders are off while this pet is in your archive.')).toBeVisible();
+  expect(screen.queryByText(/^Next: /)).toBeNull();
+});

@@ -7,12 +7,11 @@ import type { ReactNode } from 'react';
 
 import { createRecordTab, EmptyTab } from '../../records/pet-tab';
 import { RecordRow } from '../../records/record-row';
-import { ReminderBanner } from '../../records/reminders/reminder-banner';
+import { PetReminderBanner } from '../../records/reminders/reminder-banner';
 import { selectNow, selectToday } from '../../store/environment/environment-slice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
 
 function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {
   const { start, typeId, details, location } = appointment;
@@ -45,7 +44,7 @@ export const appointmentsTab = createRecordTab({
   table: 'appointments',
   label: 'Appointments',
   addLabel: 'Add appointment',
-  Summary: () => <ReminderBanner style={{ marginBottom: SPACING.md }} />,
+  Summary: PetReminderBanner,
   emptyState: (
     <EmptyTab
       icon={CalendarDays}

@@ -8,12 +8,11 @@ import type { ReactNode } from 'react';
 
 import { createRecordTab, EmptyTab } from '../../records/pet-tab';
 import { RecordRow } from '../../records/record-row';
-import { ReminderBanner } from '../../records/reminders/reminder-banner';
+import { PetReminderBanner } from '../../records/reminders/reminder-banner';
 import { selectLocalTime, selectRecordsByPetId } from '../../store/care/care-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
 
 function HealthRow({ entry }: { entry: HealthEntry }): ReactNode {
   const formatter = useFormatter();
@@ -48,7 +47,7 @@ export const healthTab = createRecordTab({
   table: 'healthEntries',
   label: 'Health',
   addLabel: 'Add health entry',
-  Summary: () => <ReminderBanner style={{ marginBottom: SPACING.md }} />,
+  Summary: PetReminderBanner,
   emptyState: (
     <EmptyTab icon={HeartPulse} message="Keep track of medication, vaccinations and symptoms." />
   ),

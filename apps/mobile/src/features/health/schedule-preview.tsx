@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { FormControl } from '../../records/forms/use-field';
+import { useRoutePet } from '../../records/use-route-pet';
 import { selectLocalTime } from '../../store/care/care-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
@@ -12,10 +13,11 @@ import { useScheduleParser } from './use-schedule-parser';
 
 export function SchedulePreview({ control }: { control: FormControl<HealthValues> }): ReactNode {
   const { now, today } = useAppSelector(selectLocalTime);
+  const pet = useRoutePet();
   const formatter = useFormatter();
   const parseSchedule = useScheduleParser();
   const schedule = parseSchedule(useWatch({ control }));
-  if (!schedule) return null;
+  if (!schedule || pet?.archivedOn) return null;
   if (schedule.repeat !== 'none') {
     return (
       <Banner tone="info" icon={RepeatIcon} message={formatNextDates(schedule, now, formatter)} />

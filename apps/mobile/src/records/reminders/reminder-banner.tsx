@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPet } from '../../store/pets/pet-selectors';
 import {
   openExactAlarmSettings,
   requestNotificationPermission,
@@ -13,6 +14,8 @@ import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
+import { SPACING } from '../../ui/tokens';
+import type { PetTabProps } from '../pet-tab';
 import { useServices } from '../services-context';
 import { useReportRequestFailure } from './use-report-request-failure';
 
@@ -98,4 +101,10 @@ export function ReminderBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
       <ProblemBanner problem={problem} />
     </View>
   );
+}
+
+/** The banner above the list of a Pet Detail tab. An archived pet has no reminders. */
+export function PetReminderBanner({ petId }: PetTabProps): ReactNode {
+  const archivedOn = useAppSelector((state) => selectPet(state, petId)?.archivedOn);
+  return !archivedOn && <ReminderBanner style={{ marginBottom: SPACING.md }} />;
 }

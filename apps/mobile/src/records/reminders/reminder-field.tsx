@@ -17,8 +17,11 @@ import { SelectInput } from '../../ui/inputs/select-input';
 import { VStack } from '../../ui/layout';
 import { type FieldProps, useField } from '../forms/use-field';
 import { useServices } from '../services-context';
+import { useRoutePet } from '../use-route-pet';
 
 export const OPEN_APP_NOTICE = 'In a browser, reminders arrive only while the app is open.';
+
+const ARCHIVED_NOTICE = 'Reminders are off while this pet is in your archive.';
 
 const PASSED_MESSAGES = {
   all: 'The time for this reminder has already passed, so it won’t be sent.',
@@ -53,7 +56,8 @@ export function ReminderField<Values extends FieldValues>({
         timeZone,
       )
     : 'none';
-  const hasBrowserHint = requiresOpenApp && value !== null && passedReminders !== 'all';
+  const browserHint = requiresOpenApp && passedReminders !== 'all' ? OPEN_APP_NOTICE : undefined;
+  const hint = useRoutePet()?.archivedOn ? ARCHIVED_NOTICE : browserHint;
   return (
     <VStack gap="sm">
       <SelectInput
@@ -63,7 +67,7 @@ export function ReminderField<Values extends FieldValues>({
         unlistedValueText={formatReminderOffset(value)}
         onChange={onChange}
         error={error}
-        hint={hasBrowserHint ? OPEN_APP_NOTICE : undefined}
+        hint={value === null ? undefined : hint}
       />
       {passedReminders !== 'none' && (
         <Banner tone="warning" icon={BellOff} message={PASSED_MESSAGES[passedReminders]} />

@@ -18,5 +18,5 @@ export const TABLE_LABELS: Record<TableName, { title: string; singular: string; 
 /** Formats "1 weight" or "1,200 weights". */
 export function formatRowCount(table: TableName, count: number, formatter: Formatter): string {
   const { singular, plural } = TABLE_LABELS[table];
-  return `${formatter.formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return formatter.formatCount(count, singular, plural);
 }

@@ -7,7 +7,7 @@ import {
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import type { Formatter } from '../formatting/formatter';
-import { joinParts } from '../formatting/text';
+import { isolateDirection, joinParts } from '../formatting/text';
 import type { LookupIndex } from '../lookups/labels';
 import { getRecordTitle } from '../records/record-mappers';
 import type { HealthLog } from '../schemas/tables';
@@ -38,7 +38,7 @@ export function formatUrgentItem(
   lookupIndex: LookupIndex,
   formatter: Formatter,
 ): string {
-  const title = getRecordTitle(item.row, lookupIndex);
+  const title = isolateDirection(getRecordTitle(item.row, lookupIndex));
   if (item.isOverdue) return `${title} overdue`;
   const text = `${title} ${formatRelativeDay(getDatePart(item.occurrenceStart), today)}`;
   if (getUrgency(item, today) === 'later') return text;

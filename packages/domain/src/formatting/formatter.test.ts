@@ -32,3 +32,19 @@ it("follows the locale's separators and field order", () => {
   expect(createTestFormatter().formatCost(1284.5)).toBe('$1,284.50');
   expect(createTestFormatter({ currency: 'CHF' }).formatCost(5)).toBe('CHF 5.00');
 });
+
+it.each([
+  [1, 'en-US', '1 change'],
+  [20_000, 'en-US', '20,000 changes'],
+  [20_000, 'de-DE', '20.000 changes'],
+])('formats a count of %d in %s as %s', (count, locale, expected) => {
+  expect(createTestFormatter({ locale }).formatCount(count, 'change')).toBe(expected);
+});
+
+it.each([
+  [4800, '￥', '￥4,800'],
+  [35_000, '₩', '₩35,000'],
+  [48.5, '¥', '¥48.50'],
+])('formats %d in %s as %s, with decimals only if it has any', (cost, currency, expected) => {
+  expect(createTestFormatter({ currency }).formatCost(cost)).toBe(expected);
+});

@@ -18,9 +18,12 @@ import {
   type MassUnit,
 } from '../weights/units';
 import { getLocaleConventions } from './locale-conventions';
+import { pluralizeNoun } from './text';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+/** Yen, won and dong have no minor unit. */
+const WHOLE_UNIT_CURRENCY_PATTERN = /[¥￥円₩₫]/;
 
 export interface FormatOptions extends DisplaySettings {
   /** BCP 47 tag. It selects separators and field order; words are English. */
@@ -39,6 +42,8 @@ export interface Formatter {
   formatDateTime: (dateTime: LocalDateTime) => string;
   /** Exactly `decimalCount` decimals; without it, as many as `value` has, up to 6. */
   formatNumber: (value: number, decimalCount?: number) => string;
+  /** "1 change" or "20,000 changes". */
+  formatCount: (count: number, singular: string, plural?: string) => string;
   formatCost: (cost: number, decimalCount?: number) => string;
   /** `unit` defaults to the one that suits the magnitude and the chosen weight unit. */
   formatWeight: (valueKg: number, unit?: MassUnit) => string;
@@ -63,6 +68,7 @@ export function createFormatter(options: FormatOptions): Formatter {
   const { locale, clock, weightUnit, currency } = options;
   const { isDayFirst, isCurrencyLast } = getLocaleConventions(locale);
   const currencyPrefix = /[a-z.]$/i.test(currency) ? `${currency} ` : currency;
+  const isWholeUnitCurrency = WHOLE_UNIT_CURRENCY_PATTERN.test(currency);
   const getNumberFormat = memoizeByValue(
     (decimalCount: number | undefined) =>
       new Intl.NumberFormat(locale, {
@@ -94,7 +100,9 @@ export function createFormatter(options: FormatOptions): Formatter {
     formatTime: (time) => formatClockTime(time, clock),
     formatDateTime: (dateTime) =>
       `${formatDate(getDatePart(dateTime))}, ${formatClockTime(getTimePart(dateTime), clock)}`,
-    formatCost(cost, decimalCount = 2) {
+    formatCount: (count, singular, plural) =>
+      `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`,
+    formatCost(cost, decimalCount = isWholeUnitCurrency && Number.isInteger(cost) ? 0 : 2) {
       const amount = formatNumber(cost, decimalCount);
       return isCurrencyLast ? `${amount} ${currency}` : currencyPrefix + amount;
     },

@@ -1,11 +1,25 @@
-/** Formats "1 week" or "2 weeks". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
+/** Formats "1 week" or "2 weeks". A count that can reach 1,000 needs `Formatter.formatCount`. */
+export function formatCount(count: number, singular: string): string {
+  return `${count} ${pluralizeNoun(count, singular)}`;
+}
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
+
+/**
+ * Puts right-to-left `text` in a bidirectional isolate, after a left-to-right mark. It would otherwise
+ * reverse its line and attract adjacent digits, so that "15 Jul 2017" would read "Jul 2017 15".
+ */
+export function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u200E\u2068${text}\u2069` : text;
 }
 
 /** Joins the non-empty parts, as in "Cat · 11 years". */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? isolateDirection(part) : [])).join(' · ');
 }
 
 /** Formats "a", "a and b" or "a, b and c". Hermes has no `Intl.ListFormat`. */

@@ -1,8 +1,8 @@
-import { formatCount } from '@pet-records/domain/formatting/text';
 import ImageDown from 'lucide-react-native/icons/image-down';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
+import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -13,6 +13,7 @@ import { useAccountActions } from './use-account-actions';
 import { useMissingPhotos } from './use-missing-photos';
 
 export function AccountPanel({ email }: { email: string }): ReactNode {
+  const { formatCount } = useFormatter();
   const missingPhotos = useMissingPhotos();
   const { missingCount, downloadedFraction } = missingPhotos;
   const { runningAction, runAction } = useAccountActions(missingPhotos);

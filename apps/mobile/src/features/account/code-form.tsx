@@ -1,5 +1,5 @@
 import { signInCodeSchema } from '@pet-records/domain/api/auth';
-import { formatCount } from '@pet-records/domain/formatting/text';
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
@@ -10,7 +10,7 @@ import { useServices } from '../../records/services-context';
 import { useExclusiveAction } from '../../records/use-exclusive-action';
 import { hasStatus } from '../../services/api-client';
 import { type AccountChange, signIn } from '../../store/account/sign-in';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { VStack } from '../../ui/layout';
@@ -27,7 +27,10 @@ const codeFormSchema = v.object({
   ),
 });
 
-function describeAccountChange({ previousEmail, email, missingPhotoCount }: AccountChange): string {
+function describeAccountChange(
+  { previousEmail, email, missingPhotoCount }: AccountChange,
+  { formatCount }: Formatter,
+): string {
   const photoWarning =
     missingPhotoCount > 0
       ? ` That leaves out ${formatCount(missingPhotoCount, 'photo')} not downloaded to this device. To include them, sign in to the other account and download them first.`
@@ -43,6 +46,7 @@ interface CodeFormProps {
 export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   const { api } = useServices();
   const dispatch = useAppDispatch();
+  const formatter = useFormatter();
   const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const { runningAction, runAction } = useExclusiveAction<'resendCode'>((error) =>
@@ -52,7 +56,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   function confirmAccountChange(change: AccountChange): Promise<boolean> {
     return requestConfirmation({
       title: 'Switch accounts?',
-      message: describeAccountChange(change),
+      message: describeAccountChange(change, formatter),
       confirmLabel: 'Switch and copy',
     });
   }

@@ -1,4 +1,4 @@
-import { formatCount, formatList } from '@pet-records/domain/formatting/text';
+import { formatList } from '@pet-records/domain/formatting/text';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -10,6 +10,7 @@ import { selectAccount } from '../../store/account/account-selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
 import { selectInstantFormatter } from '../../store/settings/instant-formatter';
+import { selectFormatter } from '../../store/settings/settings';
 import { selectPendingCount } from '../../store/sync/pending-rows';
 import { selectSyncSummary, type SyncSummary } from '../../store/sync/sync-summary';
 import { Card } from '../../ui/card';
@@ -39,7 +40,7 @@ function selectPendingText(state: RootState): string {
   const countsByNoun = { change: selectPendingCount(state), photo: state.sync.pendingPhotoCount };
   const parts = Object.entries(countsByNoun)
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun));
+    .map(([noun, count]) => selectFormatter(state).formatCount(count, noun));
   return formatList(parts) || 'nothing';
 }
 

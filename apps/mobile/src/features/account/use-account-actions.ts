@@ -1,11 +1,9 @@
-import { formatCount } from '@pet-records/domain/formatting/text';
-
 import { useExclusiveAction } from '../../records/use-exclusive-action';
 import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
 import { ApiError } from '../../services/api-client';
 import { deleteAccount, syncBeforeAccountDeletion } from '../../store/account/delete-account';
 import { signOut } from '../../store/account/session';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
 import type { MissingPhotos } from './use-missing-photos';
@@ -24,6 +22,7 @@ export function useAccountActions({ missingCount, downloadAll }: MissingPhotos):
   runAction: (name: ActionName) => void;
 } {
   const dispatch = useAppDispatch();
+  const { formatCount } = useFormatter();
   const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const { runningAction, runAction } = useExclusiveAction<ActionName>((error) => {

@@ -1,12 +1,12 @@
 import type { BackupOmissions } from '@pet-records/domain/backup/write-backup';
-import { formatCount } from '@pet-records/domain/formatting/text';
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 
 import { TaskStatus } from '../../records/task-status';
 import { useTask } from '../../records/use-task';
 import { createBackup } from '../../store/backup/create-backup';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { VStack } from '../../ui/layout';
@@ -15,6 +15,7 @@ import { useShowToast } from '../../ui/overlays/toast';
 function listWarnings(
   { omittedPhotoIds, invalidRows }: BackupOmissions,
   hasUnreadableShards: boolean,
+  { formatCount }: Formatter,
 ): string[] {
   const photos = formatCount(omittedPhotoIds.length, 'photo that isn’t', 'photos that aren’t');
   const records = formatCount(invalidRows.length, 'record is', 'records are');
@@ -30,6 +31,7 @@ function listWarnings(
 /** Also shown on the recovery screen, so it must not use the router. */
 export function BackupButton(): ReactNode {
   const dispatch = useAppDispatch();
+  const formatter = useFormatter();
   const showToast = useShowToast();
   const { status, unreadableKeys } = useAppSelector((state) => state.storage);
   const [warnings, setWarnings] = useState<string[]>([]);
@@ -43,7 +45,7 @@ export function BackupButton(): ReactNode {
     setWarnings([]);
     task.startRun(async (checkpoint) => {
       const omissions = await dispatch(createBackup(checkpoint));
-      setWarnings(listWarnings(omissions, unreadableKeys.length > 0));
+      setWarnings(listWarnings(omissions, unreadableKeys.length > 0, formatter));
       showToast({ message: 'Backup made. Keep the file somewhere other than this device.' });
     });
   }

@@ -1,5 +1,5 @@
 import type { Backup } from '@pet-records/domain/backup/read-backup';
-import { formatCount, formatTruncatedList } from '@pet-records/domain/formatting/text';
+import { formatTruncatedList } from '@pet-records/domain/formatting/text';
 import type { Pet } from '@pet-records/domain/schemas/tables';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,7 +7,12 @@ import type { ReactNode } from 'react';
 import { TaskStatus } from '../../records/task-status';
 import { useTask } from '../../records/use-task';
 import { restoreBackup, selectRestoreRefusal } from '../../store/backup/restore-backup';
-import { useAppDispatch, useAppSelector, useInstantFormatter } from '../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatter,
+  useInstantFormatter,
+} from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -35,6 +40,7 @@ export function RestoreSheet({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const refusal = useAppSelector((state) => selectRestoreRefusal(state, backup));
+  const { formatCount } = useFormatter();
   const { formatDateTime } = useInstantFormatter();
   const omittedPhotoCount = backup.tables.photos.length - backup.photoFiles.length;
   const task = useTask({

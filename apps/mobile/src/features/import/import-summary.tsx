@@ -1,5 +1,4 @@
 import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
-import { formatCount } from '@pet-records/domain/formatting/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -40,7 +39,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNod
         {counts.overLimitCount > 0 && (
           <Banner
             tone="warning"
-            message={`The free plan holds ${FREE_PET_LIMIT} pets, so ${formatCount(counts.overLimitCount, 'pet')} will be left out.`}
+            message={`The free plan holds ${FREE_PET_LIMIT} pets, so ${formatter.formatCount(counts.overLimitCount, 'pet')} will be left out.`}
             action={{ label: 'See plans', onPress: () => router.navigate('/subscriptions') }}
           />
         )}

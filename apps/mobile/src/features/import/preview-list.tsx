@@ -15,7 +15,7 @@ import type { PreviewProps } from './preview-props';
 
 /** The options and the outcome, followed by the rows that cannot be imported, however many. */
 export function PreviewList({ flow, preview }: PreviewProps): ReactNode {
-  const { formatNumber } = useFormatter();
+  const { formatCount } = useFormatter();
   const { file, sheet, questions, rowErrors } = preview;
   const header = (
     <>
@@ -23,7 +23,7 @@ export function PreviewList({ flow, preview }: PreviewProps): ReactNode {
         <CardRows>
           <ListRow
             title={file.name}
-            subtitle={`${formatNumber(sheet.rows.length)} ${sheet.rows.length === 1 ? 'row' : 'rows'}`}
+            subtitle={formatCount(sheet.rows.length, 'row')}
             leading={<Icon source={FileSpreadsheet} size={24} color="primary" />}
             trailing={
               <Button

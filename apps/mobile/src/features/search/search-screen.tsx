@@ -12,11 +12,11 @@ import { ResultList } from './result-list';
 import { useSearchResults } from './use-search-results';
 
 export function SearchScreen(): ReactNode {
-  const { formatNumber } = useFormatter();
+  const { formatCount } = useFormatter();
   const [query, setQuery] = useState('');
   const results = useSearchResults(query.trim());
   const resultCount = results.pets.length + results.records.length;
-  const countText = `${formatNumber(resultCount)} ${resultCount === 1 ? 'result' : 'results'}`;
+  const countText = formatCount(resultCount, 'result');
   return (
     <Screen>
       <BackHeader title="Search" onBack={goBack}>

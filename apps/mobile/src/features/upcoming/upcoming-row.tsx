@@ -2,7 +2,7 @@ import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import { formatDayAndTime } from '@pet-records/domain/care/day-text';
 import { formatUpcomingStatus } from '@pet-records/domain/care/status-text';
 import type { UpcomingItem } from '@pet-records/domain/care/upcoming';
-import { joinParts } from '@pet-records/domain/formatting/text';
+import { isolateDirection, joinParts } from '@pet-records/domain/formatting/text';
 import { getRecordTitle } from '@pet-records/domain/records/record-mappers';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo, type ReactNode } from 'react';
@@ -46,7 +46,7 @@ export const UpcomingRow = memo(
       title,
       subtitle: item.isOverdue ? (
         <>
-          {`${pet.name} · `}
+          {`${isolateDirection(pet.name)} · `}
           <Text variant="caption" color="error">
             {statusText}
           </Text>

@@ -4,7 +4,8 @@ import {
   type PushResult,
   type UnvalidatedChange,
 } from '@pet-records/domain/api/sync';
-import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { groupByKey } from '@pet-records/domain/group-by-key';
+import type { Row, TableName } from '@pet-records/domain/schemas/tables';
 
 import type { Queryable } from '../../database/database';
 import type { ServerContext } from '../../dependencies';
@@ -14,7 +15,7 @@ import { parseChange, rejectChange } from './parse-change';
 import {
   buildDeleteRowsSql,
   buildSelectRowsSql,
-  buildUpsertValues,
+  encodeChanges,
   getUpsertStatement,
   RECORD_PUSH_STATEMENT,
 } from './sql';
@@ -27,6 +28,14 @@ interface PushState {
   readonly results: Map<PushChange, PushResult>;
   syncCursorMs: number;
   rowCount: number;
+}
+
+/** The changes of one push to one table. */
+interface TableBatch {
+  table: TableName;
+  changes: readonly PushChange[];
+  latestChangesById: Map<string, PushChange>;
+  encodedChanges: [string, string];
 }
 
 interface WrittenRow {
@@ -49,18 +58,25 @@ function indexLatestChanges(changes: readonly PushChange[]): Map<string, PushCha
   return changesById;
 }
 
+function listTableBatches(allChanges: readonly PushChange[]): TableBatch[] {
+  return [...groupByKey(allChanges, ({ table }) => table)].map(([table, changes]) => {
+    const latestChangesById = indexLatestChanges(changes);
+    const encodedChanges = encodeChanges(table, latestChangesById.values());
+    return { table, changes, latestChangesById, encodedChanges };
+  });
+}
+
 async function applyChanges(
   state: PushState,
-  table: TableName,
-  changes: readonly PushChange[],
+  { table, latestChangesById, encodedChanges }: TableBatch,
 ): Promise<void> {
   const { transaction, userId } = state;
-  const changesById = indexLatestChanges(changes);
   const firstCursorMs = Math.max(state.nowMs, state.syncCursorMs + 1);
-  const writtenRows = await transaction.query<WrittenRow>(
-    getUpsertStatement(table),
-    buildUpsertValues(table, userId, changesById.values(), firstCursorMs),
-  );
+  const writtenRows = await transaction.query<WrittenRow>(getUpsertStatement(table), [
+    userId,
+    firstCursorMs,
+    ...encodedChanges,
+  ]);
 
   // Only the upsert knows which rows are new, so those past the limit are deleted after it.
   const excessIds: string[] = [];
@@ -71,7 +87,7 @@ async function applyChanges(
     }
     if (isInserted) state.rowCount += 1;
     state.syncCursorMs = Math.max(state.syncCursorMs, cursorMs);
-    const change = changesById.get(id);
+    const change = latestChangesById.get(id);
     if (change) state.results.set(change, { table, id, status: 'applied' });
   }
   if (excessIds.length > 0) await transaction.query(buildDeleteRowsSql(table), [userId, excessIds]);
@@ -79,8 +95,7 @@ async function applyChanges(
 
 async function reportStaleChanges(
   { transaction, userId, results }: PushState,
-  table: TableName,
-  changes: readonly PushChange[],
+  { table, changes }: TableBatch,
 ): Promise<void> {
   const unappliedChanges = changes.filter((change) => !results.has(change));
   if (unappliedChanges.length === 0) return;
@@ -104,15 +119,15 @@ function commitChanges(
   userId: string,
   changes: readonly PushChange[],
 ): Promise<Map<PushChange, PushResult>> {
+  // Before the lock, for which the user's other pushes wait.
+  const batches = listTableBatches(changes);
   return database.runTransaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     const nowMs = clock.getNowMs();
     const state: PushState = { ...user, transaction, userId, nowMs, results: new Map() };
-    for (const table of TABLE_NAMES) {
-      const tableChanges = changes.filter((change) => change.table === table);
-      if (tableChanges.length === 0) continue;
-      await applyChanges(state, table, tableChanges);
-      await reportStaleChanges(state, table, tableChanges);
+    for (const batch of batches) {
+      await applyChanges(state, batch);
+      await reportStaleChanges(state, batch);
     }
     await transaction.query(RECORD_PUSH_STATEMENT, [userId, state.syncCursorMs, state.rowCount]);
     return state.results;

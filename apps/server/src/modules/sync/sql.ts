@@ -23,13 +23,8 @@ function buildRowJsonExpression(table: TableName): string {
   return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
 }
 
-/** The parameters of `getUpsertStatement(table)`. `changes` must have distinct ids. */
-export function buildUpsertValues(
-  table: TableName,
-  userId: string,
-  changes: Iterable<PushChange>,
-  firstCursorMs: number,
-): unknown[] {
+/** The rows and their base versions, as parameters of the upsert. `changes` must have distinct ids. */
+export function encodeChanges(table: TableName, changes: Iterable<PushChange>): [string, string] {
   const fields = listColumns(table).map(({ field }) => field as keyof Row);
   const rows: Record<string, unknown>[] = [];
   // V8 would create a hidden class for each id that is added to an ordinary object.
@@ -41,11 +36,12 @@ export function buildUpsertValues(
     rows.push(storedFields);
     if (baseUpdatedAt !== undefined) baseUpdatedAtById[id] = baseUpdatedAt;
   }
-  return [userId, JSON.stringify(rows), firstCursorMs, JSON.stringify(baseUpdatedAtById)];
+  return [JSON.stringify(rows), JSON.stringify(baseUpdatedAtById)];
 }
 
 /**
  * Writes each row that is new, or that is later than the stored one and not based on another version.
+ * Takes the user $1, the first cursor $2, and the result of `encodeChanges` as $3 and $4.
  * Returns the `id`, `cursorMs` and `isInserted` of each written row.
  */
 function buildUpsertSql(table: TableName): string {
@@ -58,8 +54,8 @@ function buildUpsertSql(table: TableName): string {
   );
   return `
     INSERT INTO ${toSqlIdentifier(table)} AS stored (user_id, sync_cursor, ${identifiers.join(', ')})
-    SELECT $1, $3::bigint + ordinality - 1, ${fields.join(', ')}
-    FROM ROWS FROM (json_to_recordset($2) AS (${fieldDefinitions.join(', ')})) WITH ORDINALITY
+    SELECT $1, $2::bigint + ordinality - 1, ${fields.join(', ')}
+    FROM ROWS FROM (json_to_recordset($3) AS (${fieldDefinitions.join(', ')})) WITH ORDINALITY
     ON CONFLICT (user_id, id) DO UPDATE SET ${assignments.join(', ')}
     WHERE excluded.updated_at > stored.updated_at AND (
       NOT $4::jsonb ? stored.id::text OR ($4 ->> stored.id::text)::timestamptz = stored.updated_at

@@ -45,12 +45,11 @@ export function getWeekday(date: CalendarDate): number {
   return new Date(date).getUTCDay();
 }
 
-/** Days since 1970-01-01. `Date` serves as a zone-free day counter: no offset is ever applied. */
-export function toDayNumber(date: CalendarDate): number {
-  return Date.parse(date) / MS_PER_DAY;
-}
+// Both conversions are memoized, because `Date` is slow and all schedules list the same few dates.
 
-/** Memoized, because `toISOString` is slow and all schedules list the same few dates. */
+/** Days since 1970-01-01. `Date` serves as a zone-free day counter: no offset is ever applied. */
+export const toDayNumber = memoizeByValue((date: CalendarDate) => Date.parse(date) / MS_PER_DAY);
+
 export const fromDayNumber = memoizeByValue((dayNumber: number): CalendarDate =>
   new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10),
 );

@@ -91,12 +91,12 @@ function collectOccurrences(
   const occurrences: LocalDateTime[] = [];
   for (let index = startIndex; index <= lastIndex && occurrences.length < maxCount; index += 1) {
     const date = getDate(index);
-    for (const time of times) {
+    times.forEach((time) => {
       const occurrence = joinDateTime(date, time);
-      if (occurrence >= lowerBound && occurrences.length < maxCount) occurrences.push(occurrence);
-    }
+      if (index > startIndex || occurrence >= lowerBound) occurrences.push(occurrence);
+    });
   }
-  return occurrences;
+  return occurrences.slice(0, maxCount);
 }
 
 /** All occurrences within `range`, in ascending order. */

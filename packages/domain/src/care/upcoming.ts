@@ -16,8 +16,6 @@ import { compareDueItems, type DueItem, getUpcomingRange } from './due-items';
 import { findOverdueOccurrence } from './entry-status';
 
 export type UpcomingItem = DueItem & {
-  /** Unique across all sections, and unchanged when the item is marked. */
-  key: string;
   /** The time of `occurrenceStart`; after today, all unmarked times of the entry on that date. */
   times: ClockTime[];
   log: HealthLog | null;
@@ -28,6 +26,11 @@ export interface UpcomingSection {
   /** Today in the overdue section. */
   date: CalendarDate;
   items: UpcomingItem[];
+}
+
+/** Unique across all sections, and unchanged when the item is marked. */
+export function getUpcomingItemKey({ row, occurrenceStart }: UpcomingItem): string {
+  return `${row.id}/${occurrenceStart}`;
 }
 
 function createItem(
@@ -42,7 +45,6 @@ function createItem(
     pet: record.records.pet,
     occurrenceStart,
     isOverdue: false,
-    key: `${record.row.id}/${occurrenceStart}`,
     times: [getTimePart(occurrenceStart)],
     log,
   } as UpcomingItem;

@@ -1,5 +1,5 @@
 import { formatDayHeading } from '@pet-records/domain/care/day-text';
-import type { UpcomingSection } from '@pet-records/domain/care/upcoming';
+import { getUpcomingItemKey, type UpcomingSection } from '@pet-records/domain/care/upcoming';
 import { router, useIsFocused } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -47,7 +47,7 @@ function useUpcomingList(): readonly UpcomingListItem[] | null {
 }
 
 function getListItemKey(listItem: UpcomingListItem): string {
-  return isSection(listItem) ? listItem.kind + listItem.date : listItem.key;
+  return isSection(listItem) ? listItem.kind + listItem.date : getUpcomingItemKey(listItem);
 }
 
 export function UpcomingScreen(): ReactNode {

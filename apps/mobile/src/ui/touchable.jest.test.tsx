@@ -29,3 +29,28 @@ it.each([
 
   expect(pressedLabels).toEqual(expectedLabels);
 });
+
+it('accepts quick taps on successive tabs at one position', () => {
+  const pressedLabels = [];
+  const labels = ['Health', 'Training'];
+  render(
+    <>
+      {labels.map((label) => (
+        <Touchable
+          key={label}
+          role="tab"
+          aria-label={label}
+          onPress={() => pressedLabels.push(label)}
+        />
+      ))}
+    </>,
+  );
+
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label), {
+      nativeEvent: { ...FIRST_TAP, timestamp: 9000 },
+    });
+  }
+
+  expect(pressedLabels).toEqual(labels);
+});

@@ -33,7 +33,8 @@ export function Touchable({
   onPress,
   ...props
 }: TouchableProps): ReactNode {
-  const handlePress = useGuardedPress(onPress);
+  // A tab strip scrolls the next tab under the finger, and a quick tap on it is intended.
+  const handlePress = useGuardedPress(onPress, role === 'tab' ? role : undefined);
   return (
     <Pressable
       role={role}

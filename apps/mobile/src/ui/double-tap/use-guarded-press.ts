@@ -17,9 +17,15 @@ function isStrayTap(controlId: string, tap: Tap | undefined): boolean {
 /**
  * Wraps `onPress` to ignore the second half of a double tap that began on another control. The first
  * half can close a screen, open a dialog or remove a row, and so put this control under the finger.
+ *
+ * @param groupId Controls that share it count as one.
  */
-export function useGuardedPress(onPress: PressableProps['onPress']): PressableProps['onPress'] {
-  const controlId = useId();
+export function useGuardedPress(
+  onPress: PressableProps['onPress'],
+  groupId?: string,
+): PressableProps['onPress'] {
+  const ownId = useId();
+  const controlId = groupId ?? ownId;
   return (event) => {
     const tap = (event as GestureResponderEvent | undefined)?.nativeEvent;
     if (isStrayTap(controlId, tap)) return;

@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../memoize-by-value';
+import { memoizeByValue } from '../memoize';
 
 /** `YYYY-MM-DD` with no time zone. String order is chronological order. */
 export type CalendarDate = string;

@@ -8,7 +8,7 @@ import {
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { toLocalDateTime } from '../calendar/time-zone';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import type { Appointment, HealthEntry, PetRecords, TableRow } from '../schemas/tables';
 
 export type ScheduledRecord = TableRow<'appointments' | 'healthEntries'>;

@@ -11,7 +11,7 @@ import {
   listOccurrences,
 } from '../calendar/recurrence';
 import { groupByKey } from '../group-by-key';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 import { listEntryLogs } from './dose-logs';
 import { type Dose, findDoseLog, matchLogs } from './doses';

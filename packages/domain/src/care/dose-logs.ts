@@ -6,7 +6,7 @@ import {
 } from '../calendar/calendar-date';
 import { deriveId } from '../derive-id';
 import { groupByKey } from '../group-by-key';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
 
 /** Two devices that mark one occurrence derive the same id, and so write one row. */

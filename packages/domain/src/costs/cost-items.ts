@@ -1,6 +1,6 @@
 import { compareChronologically, type DateRange, isInRange } from '../calendar/calendar-date';
 import type { LookupIndex } from '../lookups/labels';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import type { CostTableName, RecordSummary } from '../records/record-mappers';
 import { listRecordSummaries } from '../records/record-summaries';
 import type { PetRecords } from '../schemas/tables';

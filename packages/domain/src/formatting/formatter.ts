@@ -9,7 +9,7 @@ import {
   getYear,
   type LocalDateTime,
 } from '../calendar/calendar-date';
-import { memoizeByValue } from '../memoize-by-value';
+import { memoizeByValue } from '../memoize';
 import type { ClockFormat, DisplaySettings } from '../schemas/settings';
 import {
   chooseDecimalCount,

@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../memoize-by-value';
+import { memoizeByValue } from '../memoize';
 
 interface LocaleConventions {
   decimalSeparator: string;

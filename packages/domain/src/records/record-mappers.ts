@@ -4,7 +4,7 @@ import { getLogDateTime } from '../care/dose-logs';
 import type { Formatter } from '../formatting/formatter';
 import { getFirstLine } from '../formatting/text';
 import { getLookupLabel, type LookupIndex, normalizeLabel } from '../lookups/labels';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import type { HealthEntry, LookupItem, PetRecords, RecordTableName, Row } from '../schemas/tables';
 
 /** The form that all record types share in costs, search and reports. */

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendar/calendar-date';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import { RECORD_MAPPERS, type SummaryContext } from '../records/record-mappers';
 import {
   type PetRecords,

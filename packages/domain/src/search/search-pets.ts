@@ -1,5 +1,5 @@
 import type { LookupIndex } from '../lookups/labels';
-import { memoizeWeakly } from '../memoize-weakly';
+import { memoizeWeakly } from '../memoize';
 import type { Pet } from '../schemas/tables';
 import { foldText, listMissingTerms } from './search-terms';
 

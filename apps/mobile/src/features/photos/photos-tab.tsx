@@ -1,5 +1,5 @@
 import { getFirstLine } from '@pet-records/domain/formatting/text';
-import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import { memoizeWeakly } from '@pet-records/domain/memoize';
 import type { Photo } from '@pet-records/domain/schemas/tables';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,5 +1,5 @@
 import { normalizeLabel } from '@pet-records/domain/lookups/labels';
-import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import { memoizeWeakly } from '@pet-records/domain/memoize';
 import type { TrainingEntry } from '@pet-records/domain/schemas/tables';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import { memoizeWeakly } from '@pet-records/domain/memoize';
 import type { Photo } from '@pet-records/domain/schemas/tables';
 import { getBackoffDelayMs } from '@pet-records/domain/sync/backoff';
 import pLimit from 'p-limit';

@@ -1,5 +1,5 @@
 import type { PushChange } from '@pet-records/domain/api/sync';
-import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import { memoizeWeakly } from '@pet-records/domain/memoize';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
 
 import type { RootState } from '../root-reducer';

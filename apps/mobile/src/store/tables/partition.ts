@@ -1,5 +1,5 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
-import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import { memoizeWeakly } from '@pet-records/domain/memoize';
 import type { Row, TableName } from '@pet-records/domain/schemas/tables';
 
 /** A row with its device-only metadata. They share one stored value, so they change atomically. */

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@pet-records/domain/memoize-weakly';
+import { memoizeWeakly } from '@pet-records/domain/memoize';
 import type { Row, TableName } from '@pet-records/domain/schemas/tables';
 
 import type { RootState } from '../root-reducer';

@@ -1,5 +1,5 @@
 import { MAX_PULL_CHANGE_COUNT, type PushChange } from '@pet-records/domain/api/sync';
-import { memoizeByValue } from '@pet-records/domain/memoize-by-value';
+import { memoizeByValue } from '@pet-records/domain/memoize';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
 
 import { type Column, listColumns, toSqlIdentifier } from './columns';

@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../../memoize-by-value';
+import { memoizeByValue } from '../../memoize';
 
 function getMonthKey(name: string): string {
   return name.toLowerCase().replace('.', '');

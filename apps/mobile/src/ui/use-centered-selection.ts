@@ -10,7 +10,7 @@ interface CenteredSelection {
 /** Keeps the item with `selectedKey` centered in a horizontal scroll view. */
 export function useCenteredSelection(selectedKey: string): CenteredSelection {
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const lastOffsetRef = useRef<number>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [itemCenters, setItemCenters] = useState<Record<string, number>>({});
   const selectedCenter = itemCenters[selectedKey];
@@ -18,8 +18,11 @@ export function useCenteredSelection(selectedKey: string): CenteredSelection {
   useEffect(() => {
     if (selectedCenter === undefined || viewportWidth === 0) return;
     const x = Math.max(0, selectedCenter - viewportWidth / 2);
-    scrollViewRef.current?.scrollTo({ x, animated: hasScrolledRef.current });
-    hasScrolledRef.current = true;
+    const lastOffset = lastOffsetRef.current;
+    lastOffsetRef.current = x;
+    // A layout event that changes nothing must not undo the user's own scrolling.
+    if (x === (lastOffset ?? 0)) return;
+    scrollViewRef.current?.scrollTo({ x, animated: lastOffset !== null });
   }, [selectedCenter, viewportWidth]);
 
   return {

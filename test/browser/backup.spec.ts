@@ -56,6 +56,8 @@ async function restoreFile(page, bytes) {
 }
 
 async function deliverReminders(page, listNotifications) {
+  // Scheduling is debounced, and must run before the clock passes the trigger times.
+  await page.clock.runFor(1000);
   await page.clock.fastForward('29:30:00');
   await expect.poll(listNotifications).toHaveLength(2);
   return listNotifications();

@@ -2,7 +2,7 @@ const APP = '^apps/mobile/src';
 const TEST_FILE = '\\.test\\.tsx?$';
 
 /** Each layer may import only the layers after it. */
-const LAYERS = ['app', 'shell', 'features', 'records', 'store', 'services'];
+const LAYERS = ['app', 'shell', 'features', 'shared', 'store', 'services'];
 
 function forbidImport(name, fromPath, to) {
   return { name, severity: 'error', from: { path: fromPath, pathNot: TEST_FILE }, to };

@@ -72,7 +72,7 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
-    files: ['apps/mobile/src/{features,records}/**/*.tsx'],
+    files: ['apps/mobile/src/{features,shared}/**/*.tsx'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [

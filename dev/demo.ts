@@ -1,7 +1,8 @@
 // Must be first: it installs Fast Refresh and the error overlay in the browser.
 import '@expo/metro-runtime';
 
-import { deriveId } from '@pet-records/domain/derive-id';
+import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
 
 import { createPlatformServices } from '../apps/mobile/src/platform/create-platform-services';
 import { registerApp } from '../apps/mobile/src/register-app';
@@ -15,7 +16,8 @@ import { createSeededStorage } from './sample-data/seeded-storage';
 const EMAIL = 'demo@example.com';
 
 const platformServices = createPlatformServices();
-const { rows } = createSampleHousehold(readEnvironment(platformServices).now);
+const { nowMs, timeZone } = readEnvironment(platformServices);
+const { rows } = createSampleHousehold(toLocalDateTime(nowMs, timeZone));
 const storage = createSeededStorage(rows);
 // Starts signed in, because buying needs an account and the demo sends no sign-in code.
 storage.entries.set(

@@ -1,5 +1,5 @@
-import { deriveId } from '@pet-records/domain/derive-id';
-import { EPOCH } from '@pet-records/domain/sync/row-versions';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
+import { EPOCH } from '@pet-records/domain/schemas/fields';
 
 import { type ApiClient, ApiError } from '../../apps/mobile/src/services/api-client';
 

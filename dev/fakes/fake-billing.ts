@@ -1,7 +1,7 @@
 import type { SubscriptionStatus } from '@pet-records/domain/api/billing';
 import { addMonths, getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
-import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
+import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/billing/entitlement';
 
 import type { Billing } from '../../apps/mobile/src/services/billing';
 import { FAKE_PRODUCTS } from './fake-products';

@@ -24,6 +24,8 @@ export function createFakeDevice(locale = 'en-US'): FakeDevice {
   let foregroundListener: (() => void) | undefined;
   return {
     getLocale: () => locale,
+    listPreferredLocales: () => [locale],
+    getFirstWeekday: () => 1,
     getDisplaySettings: () => ({ clock: '12h', weightUnit: 'kg', currency: '$' }),
     // A restarted store replaces the listener of the store before it.
     addForegroundListener: (listener) => void (foregroundListener = listener),

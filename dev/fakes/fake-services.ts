@@ -1,4 +1,4 @@
-import { deriveId } from '@pet-records/domain/derive-id';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
 
 import type { Services } from '../../apps/mobile/src/services/services';
 import { createFakeAccountServices } from './fake-account-services';

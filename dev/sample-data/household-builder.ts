@@ -1,18 +1,18 @@
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
 import { deriveDoseLogId } from '@pet-records/domain/care/dose-logs';
-import { deriveId } from '@pet-records/domain/derive-id';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { createDefaultLookupItems } from '@pet-records/domain/lookups/default-items';
-import type { LookupKind } from '@pet-records/domain/schemas/table-fields';
-import {
-  type HealthEntry,
-  type HealthLog,
-  parseRow,
-  type Pet,
-  type Row,
-  type TableName,
-  type TableRow,
-} from '@pet-records/domain/schemas/tables';
-import { SORT_INDEX_STEP } from '@pet-records/domain/sort-index';
+import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
+import type {
+  HealthEntry,
+  HealthLog,
+  Pet,
+  Row,
+  TableName,
+  TableRow,
+} from '@pet-records/domain/tables/tables';
+import { parseRow } from '@pet-records/domain/tables/row-schemas';
+import { SORT_INDEX_STEP } from '@pet-records/domain/tables/sort-index';
 
 /** Builds valid rows from the fields that matter, for the demo, tests and benchmarks. */
 export interface HouseholdBuilder {

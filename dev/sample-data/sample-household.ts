@@ -5,7 +5,7 @@ import {
   type LocalDateTime,
   MINUTES_PER_DAY,
 } from '@pet-records/domain/calendar/calendar-date';
-import type { Pet, TableRow } from '@pet-records/domain/schemas/tables';
+import type { Pet, TableRow } from '@pet-records/domain/tables/tables';
 
 import { createHouseholdBuilder } from './household-builder';
 import { createSampleRecords, type SampleRecords } from './sample-records';

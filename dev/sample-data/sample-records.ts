@@ -11,7 +11,7 @@ import type {
   HealthEntry,
   Pet,
   TrainingEntry,
-} from '@pet-records/domain/schemas/tables';
+} from '@pet-records/domain/tables/tables';
 
 import type { HouseholdBuilder } from './household-builder';
 

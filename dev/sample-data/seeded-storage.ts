@@ -1,4 +1,4 @@
-import type { TableRow } from '@pet-records/domain/schemas/tables';
+import type { TableRow } from '@pet-records/domain/tables/tables';
 
 import { createStore } from '../../apps/mobile/src/store/create-store';
 import { enqueueWrite } from '../../apps/mobile/src/store/persistence/write-queue';

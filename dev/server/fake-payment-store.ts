@@ -1,5 +1,5 @@
 import type { Plan } from '@pet-records/domain/api/billing';
-import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
+import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/billing/entitlement';
 import type {
   CheckoutOptions,
   ProviderSubscription,

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { selectRecordsByPetId } from '../../apps/mobile/src/store/care/care-selectors';
+import { selectRecordsByPetId } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { enterText, pressControl, renderApp } from './support/render-app';
 import { failNextWrite } from './support/storage-failure';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
-import { TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { expect, it } from 'vitest';
 
 import { createChanges, createJpegBytes, editChange } from '../support/server/sample-changes';

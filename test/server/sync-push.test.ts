@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { rowSchemas, TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
 import * as v from 'valibot';
 import { beforeEach, expect, it } from 'vitest';
 

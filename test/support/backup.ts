@@ -1,4 +1,4 @@
-import { TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createBackup } from '../../apps/mobile/src/store/backup/create-backup';

@@ -1,4 +1,4 @@
-import { TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 
 import { createHttpServices } from '../../apps/mobile/src/platform/http/http-services';
 import { signIn } from '../../apps/mobile/src/store/account/sign-in';

@@ -1,6 +1,6 @@
 import { addDays } from '@pet-records/domain/calendar/calendar-date';
 import { REPEATS } from '@pet-records/domain/calendar/recurrence';
-import { SEXES } from '@pet-records/domain/schemas/table-fields';
+import { SEXES } from '@pet-records/domain/tables/definitions/pets';
 import fc from 'fast-check';
 
 const TEXT_FRAGMENTS = [

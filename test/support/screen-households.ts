@@ -44,8 +44,8 @@ export function createHouseholdRows(getText = (text) => text, cost = 48.5) {
 
 /** Every text is a 60-character word followed by short ones, and every cost is the greatest. */
 export function createLongTextRows() {
-  const lengthenText = (text) => text.padEnd(60, 'w').padEnd(199, ' and more');
-  return createHouseholdRows(lengthenText, 999_999_999.99);
+  const padText = (text) => text.padEnd(60, 'w').padEnd(199, ' and more');
+  return createHouseholdRows(padText, 999_999_999.99);
 }
 
 export function createRecordlessRows() {

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 const petId = '11111111-1111-4111-8111-111111111111';
 const typeId = '22222222-2222-4222-8222-222222222222';

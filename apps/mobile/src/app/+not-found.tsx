@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../records/not-found-screen';
+export { NotFoundScreen as default } from '../shared/navigation/not-found-screen';

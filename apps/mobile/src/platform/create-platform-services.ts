@@ -1,7 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services/services';
-import { addForegroundListener, getLocale, systemClock } from './common/device';
+import {
+  addForegroundListener,
+  getFirstWeekday,
+  getLocale,
+  listPreferredLocales,
+  systemClock,
+} from './common/device';
 import { createAccountServices } from './native/account-services';
 import { getDisplaySettings } from './native/display-settings';
 import { createDocumentPrinter } from './native/document-printer';
@@ -14,7 +20,13 @@ import { createPhotoStorage } from './native/photo-storage';
 export function createPlatformServices(): Services {
   return {
     clock: systemClock,
-    device: { getLocale, getDisplaySettings, addForegroundListener },
+    device: {
+      getFirstWeekday,
+      getLocale,
+      listPreferredLocales,
+      getDisplaySettings,
+      addForegroundListener,
+    },
     generateId: randomUUID,
     storage: createKeyValueStorage(),
     notifications: createNotificationScheduler(),

@@ -2,7 +2,7 @@ import type {
   PlannedNotification,
   ReminderData,
 } from '@pet-records/domain/reminders/notifications';
-import type { HealthLog } from '@pet-records/domain/schemas/tables';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
 
 /**
  * `prompt`: the app may ask. `denied`: only the system's or browser's settings can grant it.

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { ServicesContext } from '../records/services-context';
+import { ServicesContext } from '../services/services-context';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/create-store';
 import { KeyboardProvider } from '../ui/keyboard';

@@ -1,4 +1,4 @@
-import { entitlementSchema } from '@pet-records/domain/entitlement';
+import { entitlementSchema } from '@pet-records/domain/billing/entitlement';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 

@@ -1,15 +1,19 @@
 import type { Services } from '../services/services';
 import { type AppStore, createStore } from './create-store';
 import { startForegroundTracking } from './environment/track-environment';
+import { startLanguageTracking } from './language/load-language';
 import { loadStore } from './persistence/load-store';
 import { startPhotoCleanup } from './photos/start-photo-cleanup';
 import { startReminders } from './reminders/start-reminders';
 import { startSync } from './sync/start-sync';
+import { startTrackingResets } from './treatments/reset-future-tracking';
 
 /** Creates the store, attaches its listeners and begins loading. It needs no mounted UI. */
 export function startStore(services: Services): { store: AppStore; loading: Promise<void> } {
   const store = createStore(services);
   store.dispatch(startForegroundTracking());
+  store.dispatch(startLanguageTracking());
+  store.dispatch(startTrackingResets());
   store.dispatch(startReminders());
   store.dispatch(startSync());
   store.dispatch(startPhotoCleanup());

@@ -1,5 +1,6 @@
 import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE } from '@pet-records/domain/api/errors';
-import { formatIssues } from '@pet-records/domain/schemas/fields';
+import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
+import { formatIssue, getFirstIssue } from '@pet-records/domain/schemas/issues';
 import * as v from 'valibot';
 
 interface ApiErrorOptions extends ErrorOptions {
@@ -26,6 +27,10 @@ export function parseInput<Output>(
   input: unknown,
 ): Output {
   const result = v.safeParse(schema, input, { abortEarly: true });
-  if (!result.success) throw new ApiError('invalid_request', formatIssues(result.issues));
+  if (!result.success)
+    throw new ApiError(
+      'invalid_request',
+      formatIssue(getFirstIssue(result.issues), formatEnglishMessage),
+    );
   return result.output;
 }

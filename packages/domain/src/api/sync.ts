@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Instant } from '../calendar/calendar-date';
 import { instantSchema } from '../schemas/fields';
-import type { Row, TableName } from '../schemas/tables';
+import type { Row, TableName } from '../tables/tables';
 
 export const MAX_PUSH_CHANGE_COUNT = 1000;
 export const MAX_PUSH_BYTES = 8 * 1024 ** 2;

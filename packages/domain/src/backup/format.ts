@@ -1,4 +1,4 @@
-import type { Row, TableName } from '../schemas/tables';
+import type { Row, TableName } from '../tables/tables';
 
 // docs/backup-format.md describes the format.
 

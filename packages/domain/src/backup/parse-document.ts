@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
 import type { Instant } from '../calendar/calendar-date';
-import { allowNull, formatIssues, idSchema, instantSchema } from '../schemas/fields';
-import { RECORD_TABLE_NAMES, TABLE_NAMES } from '../schemas/tables';
+import { allowNull, idSchema, instantSchema } from '../schemas/fields';
+import { formatEnglishMessage } from '../messages/catalogs';
+import { formatIssue, getFirstIssue } from '../schemas/issues';
+import { RECORD_TABLE_NAMES, TABLE_NAMES } from '../tables/tables';
 import { BackupError, createCorruptionError, createUnknownFormatError } from './errors';
 import {
   type BackupTables,
@@ -67,7 +69,8 @@ export async function parseDocument(
     );
   }
   const document = v.safeParse(documentSchema, input);
-  if (!document.success) throw createCorruptionError(formatIssues(document.issues));
+  if (!document.success)
+    throw createCorruptionError(formatIssue(getFirstIssue(document.issues), formatEnglishMessage));
 
   const { createdAt, omittedPhotoIds } = document.output;
   const tables = await validateTables(

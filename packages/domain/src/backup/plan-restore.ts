@@ -1,6 +1,6 @@
-import { FREE_PET_LIMIT } from '../entitlement';
-import type { Pet, Row } from '../schemas/tables';
-import { mergeRows, overwriteFields } from '../sync/row-versions';
+import { FREE_PET_LIMIT } from '../billing/entitlement';
+import type { Pet, Row } from '../tables/tables';
+import { mergeRows, reviveRow } from '../sync/row-versions';
 
 /** Why a user without a subscription cannot restore `backupPets`, or `null` if they can. */
 export function describePetLimitRefusal(
@@ -31,5 +31,6 @@ export function restoreRow(
   // A record never changes its pet: rows are stored by pet, so it would exist twice.
   if (deviceRow && 'petId' in deviceRow) row = { ...row, petId: deviceRow.petId };
   if (backupRow.deleted) return row;
-  return overwriteFields(row, { deleted: false, ...(hasLocalFile && { remoteKey: null }) }, nowMs);
+  const liveRow = reviveRow(row.deleted ? backupRow : row, deviceRow, nowMs);
+  return hasLocalFile ? { ...liveRow, remoteKey: null } : liveRow;
 }

@@ -1,6 +1,6 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { hasJpegSignature } from '../jpeg-signature';
+import { hasJpegSignature } from '../media/file-signatures';
 import { BackupError, createCorruptionError, createUnknownFormatError } from './errors';
 import {
   DOCUMENT_ENTRY_NAME,

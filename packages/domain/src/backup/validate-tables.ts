@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
-import { formatIssues } from '../schemas/fields';
-import { type Row, rowSchemas, TABLE_NAMES, type TableName } from '../schemas/tables';
+import { formatEnglishMessage } from '../messages/catalogs';
+import { formatIssue, getFirstIssue } from '../schemas/issues';
+import { type Row, TABLE_NAMES, type TableName } from '../tables/tables';
+import { rowSchemas } from '../tables/row-schemas';
 import { type BackupTables, type ProgressListener, ROW_BATCH_SIZE } from './format';
 
 type UnvalidatedTables = Partial<Record<TableName, readonly unknown[]>>;
@@ -31,7 +33,7 @@ export async function validateTables(
 
   function parseRowOrCause(table: TableName, value: unknown, ids: Set<string>): Row | string {
     const result = v.safeParse(rowSchemas[table], value);
-    if (!result.success) return formatIssues(result.issues);
+    if (!result.success) return formatIssue(getFirstIssue(result.issues), formatEnglishMessage);
     const row = result.output;
     if (ids.has(row.id)) return 'An earlier row has the same id.';
     if ('petId' in row && !petIds.has(row.petId)) return 'Its pet isn’t in the backup.';

@@ -1,9 +1,9 @@
 import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import type { Instant } from '../calendar/calendar-date';
-import { hasJpegSignature } from '../jpeg-signature';
-import { TABLE_NAMES } from '../schemas/tables';
-import { splitIntoBatches } from '../split-into-batches';
+import { hasJpegSignature } from '../media/file-signatures';
+import { TABLE_NAMES } from '../tables/tables';
+import { splitIntoBatches } from '../utilities/split-into-batches';
 import {
   type BackupTables,
   DOCUMENT_ENTRY_NAME,

@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../memoize';
+import { memoizeByValue } from '../utilities/memoize';
 
 /** `YYYY-MM-DD` with no time zone. String order is chronological order. */
 export type CalendarDate = string;
@@ -17,6 +17,8 @@ export interface DateRange {
 
 export const MIN_DATE: CalendarDate = '1800-01-01';
 export const MAX_DATE: CalendarDate = '2199-12-31';
+export const MIN_DATE_TIME: LocalDateTime = `${MIN_DATE}T00:00`;
+export const MAX_DATE_TIME: LocalDateTime = `${MAX_DATE}T23:59`;
 /** Contains every date that the schemas accept. */
 export const UNBOUNDED_RANGE: DateRange = { startDate: MIN_DATE, endDate: MAX_DATE };
 
@@ -40,9 +42,9 @@ export function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(8, 10));
 }
 
-/** Returns the weekday in [0, 6], where 0 is Sunday. */
-export function getWeekday(date: CalendarDate): number {
-  return new Date(date).getUTCDay();
+/** Returns the weekday in [1, 7], where 1 is Monday. */
+export function getIsoWeekday(date: CalendarDate): number {
+  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
 }
 
 // Both conversions are memoized, because `Date` is slow and all schedules list the same few dates.
@@ -134,6 +136,19 @@ export function fromWallClockMs(wallClockMs: number): LocalDateTime {
 /** Adds on the wall clock, disregarding daylight saving. */
 export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
   return fromWallClockMs(toWallClockMs(dateTime) + minuteCount * MS_PER_MINUTE);
+}
+
+/** Counts on the wall clock, disregarding daylight saving. Negative if `end` precedes `start`. */
+export function countMinutesBetween(start: LocalDateTime, end: LocalDateTime): number {
+  return (toWallClockMs(end) - toWallClockMs(start)) / MS_PER_MINUTE;
+}
+
+export function pickLater(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
+export function pickEarlier(first: string, second: string): string {
+  return first < second ? first : second;
 }
 
 /** Ascending comparator for two dates, local date-times or instants. */

@@ -3,6 +3,7 @@ import { toLocalDateTime } from './time-zone';
 
 /** The current time on the wall clock of `timeZone`. */
 export interface LocalTime {
+  nowMs: number;
   now: LocalDateTime;
   today: CalendarDate;
   timeZone: string;
@@ -10,5 +11,5 @@ export interface LocalTime {
 
 export function createLocalTime(nowMs: number, timeZone: string): LocalTime {
   const now = toLocalDateTime(nowMs, timeZone);
-  return { now, today: getDatePart(now), timeZone };
+  return { nowMs, now, today: getDatePart(now), timeZone };
 }

@@ -6,14 +6,16 @@ import {
   countDaysBetween,
   countMonthsBetween,
   type DateRange,
+  DAYS_PER_WEEK,
   getDatePart,
+  getIsoWeekday,
   getTimePart,
   joinDateTime,
   type LocalDateTime,
   MAX_DATE,
 } from './calendar-date';
 
-export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const;
+export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly', 'asNeeded'] as const;
 export type Repeat = (typeof REPEATS)[number];
 export const MAX_REPEAT_INTERVAL = 999;
 
@@ -24,6 +26,8 @@ export interface Schedule {
   repeat: Repeat;
   repeatInterval?: number | null;
   additionalTimes?: readonly ClockTime[] | null;
+  /** Read if `repeat` is weekly: 1 is Monday and 7 is Sunday. The week of `start` is the first. */
+  weekdays?: readonly number[] | null;
   /** If its date is later than that of `start`, the first occurrence is one interval after it. */
   recurrenceStart?: LocalDateTime | null;
 }
@@ -32,6 +36,7 @@ const DAY_UNIT = { addUnits: addDays, countUnits: countDaysBetween };
 const MONTH_UNIT = { addUnits: addMonths, countUnits: countMonthsBetween };
 const PERIODS = {
   none: { ...DAY_UNIT, unitCount: 1 },
+  asNeeded: { ...DAY_UNIT, unitCount: 1 },
   daily: { ...DAY_UNIT, unitCount: 1 },
   weekly: { ...DAY_UNIT, unitCount: 7 },
   monthly: { ...MONTH_UNIT, unitCount: 1 },
@@ -46,6 +51,50 @@ interface DateSequence {
   findLastIndex: (date: CalendarDate) => number;
 }
 
+const EMPTY_SEQUENCE: DateSequence = {
+  getDate: () => MAX_DATE,
+  firstIndex: 0,
+  findLastIndex: () => -1,
+};
+
+/** The distinct weekdays of a weekly schedule in ascending order; empty if it lists none. */
+export function listWeekdays({
+  repeat,
+  weekdays,
+}: Pick<Schedule, 'repeat' | 'weekdays'>): number[] {
+  if (repeat !== 'weekly' || !weekdays) return [];
+  if (!weekdays.every((day) => Number.isInteger(day) && day >= 1 && day <= DAYS_PER_WEEK)) {
+    throw new RangeError(`weekdays must be integers in [1, 7], received ${weekdays.join(', ')}`);
+  }
+  return [...new Set(weekdays)].sort();
+}
+
+/** Index 0 is the first of `weekdays` in the week of the origin, which starts on Monday. */
+function createWeekdaySequence(
+  schedule: Schedule,
+  weekdays: readonly number[],
+  stride: number,
+): DateSequence {
+  const originDate = getOriginDate(schedule);
+  const sunday = addDays(originDate, -getIsoWeekday(originDate));
+  const endDate = schedule.end ?? MAX_DATE;
+  function countDatesThrough(date: CalendarDate): number {
+    const dayCount = countDaysBetween(sunday, date);
+    const cycleCount = Math.floor((dayCount - 1) / stride);
+    const weekday = dayCount - cycleCount * stride;
+    return cycleCount * weekdays.length + weekdays.filter((day) => day <= weekday).length;
+  }
+  const isRestarted = originDate !== getDatePart(schedule.start);
+  return {
+    getDate(index) {
+      const cycleCount = Math.floor(index / weekdays.length);
+      return addDays(sunday, cycleCount * stride + (weekdays[index % weekdays.length] ?? 0));
+    },
+    firstIndex: countDatesThrough(isRestarted ? originDate : addDays(originDate, -1)),
+    findLastIndex: (date) => countDatesThrough(date < endDate ? date : endDate) - 1,
+  };
+}
+
 function createDateSequence(schedule: Schedule): DateSequence {
   const interval = schedule.repeatInterval ?? 1;
   if (!Number.isInteger(interval) || interval < 1 || interval > MAX_REPEAT_INTERVAL) {
@@ -55,6 +104,10 @@ function createDateSequence(schedule: Schedule): DateSequence {
   }
   const { addUnits, countUnits, unitCount } = PERIODS[schedule.repeat];
   const stride = unitCount * interval;
+  if (schedule.repeat === 'asNeeded') return EMPTY_SEQUENCE;
+  const weekdays = listWeekdays(schedule);
+  if (weekdays.length > 0) return createWeekdaySequence(schedule, weekdays, stride);
+
   const startDate = getDatePart(schedule.start);
   const originDate = getOriginDate(schedule);
   const endDate = schedule.repeat === 'none' ? startDate : (schedule.end ?? MAX_DATE);
@@ -77,7 +130,8 @@ export function listDailyTimes(schedule: Schedule): ClockTime[] {
   return [...new Set([getTimePart(schedule.start), ...(schedule.additionalTimes ?? [])])].sort();
 }
 
-function collectOccurrences(
+/** At most `maxCount` occurrences from `earliest` through `endDate`, in ascending order. */
+export function collectOccurrences(
   schedule: Schedule,
   earliest: LocalDateTime,
   endDate: CalendarDate,

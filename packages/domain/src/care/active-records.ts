@@ -8,8 +8,8 @@ import {
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { toLocalDateTime } from '../calendar/time-zone';
-import { memoizeWeakly } from '../memoize';
-import type { Appointment, HealthEntry, PetRecords, TableRow } from '../schemas/tables';
+import { memoizeWeakly } from '../utilities/memoize';
+import type { Appointment, HealthEntry, PetRecords, TableRow } from '../tables/tables';
 
 export type ScheduledRecord = TableRow<'appointments' | 'healthEntries'>;
 export type ActiveRecord = ScheduledRecord & { records: PetRecords };

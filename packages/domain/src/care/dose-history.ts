@@ -10,9 +10,10 @@ import {
   listNextOccurrences,
   listOccurrences,
 } from '../calendar/recurrence';
-import { groupByKey } from '../group-by-key';
-import { memoizeWeakly } from '../memoize';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import { groupByKey } from '../utilities/group-by-key';
+import { memoizeWeakly } from '../utilities/memoize';
+import type { HealthEntry, PetRecords } from '../tables/tables';
+import type { HealthLog } from './dose-logs';
 import { listEntryLogs } from './dose-logs';
 import { type Dose, findDoseLog, matchLogs } from './doses';
 import { findNextOccurrence, findOverdueOccurrence } from './entry-status';

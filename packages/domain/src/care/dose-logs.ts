@@ -4,25 +4,26 @@ import {
   getDatePart,
   type LocalDateTime,
 } from '../calendar/calendar-date';
-import { deriveId } from '../derive-id';
-import { groupByKey } from '../group-by-key';
-import { memoizeWeakly } from '../memoize';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import { getLogDateTime } from '../tables/definitions/health-logs';
+import { deriveId } from '../tables/derive-id';
+import { groupByKey } from '../utilities/group-by-key';
+import { memoizeWeakly } from '../utilities/memoize';
+import type { HealthEntry, PetRecords, Row } from '../tables/tables';
 
 /** Two devices that mark one occurrence derive the same id, and so write one row. */
 export function deriveDoseLogId(healthEntryId: string, occurrenceStart: LocalDateTime): string {
   return deriveId(healthEntryId, occurrenceStart);
 }
 
-/** The time at which the dose was given, or else the time at which it was due. */
-export function getLogDateTime(log: HealthLog): LocalDateTime {
-  return log.completedLocalDateTime ?? log.occurrenceStart;
-}
+export type HealthLog = Row<'healthLogs'> & { occurrenceStart: LocalDateTime };
 
 const NO_LOGS: readonly HealthLog[] = [];
 
-const groupLogsByEntryId = memoizeWeakly((logs: readonly HealthLog[]) =>
-  groupByKey(logs, (log) => log.healthEntryId),
+const groupLogsByEntryId = memoizeWeakly((logs: readonly Row<'healthLogs'>[]) =>
+  groupByKey(
+    logs.filter((log): log is HealthLog => log.occurrenceStart !== null),
+    (log) => log.healthEntryId,
+  ),
 );
 
 /** In no particular order. */

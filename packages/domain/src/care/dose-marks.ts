@@ -1,7 +1,7 @@
 import type { LocalDateTime } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { findPreviousOccurrence } from '../calendar/recurrence';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import type { HealthEntry, HealthLog, PetRecords } from '../tables/tables';
 import { canBeOverdue } from './active-records';
 import type { Dose } from './doses';
 import { isScheduleAnchor } from './late-doses';

@@ -6,7 +6,8 @@ import {
   toWallClockMs,
 } from '../calendar/calendar-date';
 import { listNextOccurrences, listOccurrences } from '../calendar/recurrence';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import type { HealthEntry, PetRecords } from '../tables/tables';
+import type { HealthLog } from './dose-logs';
 import { getLogLookup } from './dose-logs';
 
 /** An occurrence and the log that marks it, whose `occurrenceStart` differs after a time edit. */

@@ -7,7 +7,7 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
-import type { Pet, PetRecords } from '../schemas/tables';
+import type { Pet, PetRecords } from '../tables/tables';
 import {
   type ActiveRecord,
   compareByCreation,

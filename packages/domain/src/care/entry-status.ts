@@ -1,7 +1,8 @@
 import type { LocalDateTime } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { findPreviousOccurrence } from '../calendar/recurrence';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import type { HealthEntry, PetRecords } from '../tables/tables';
+import type { HealthLog } from './dose-logs';
 import { canBeOverdue } from './active-records';
 import { findLastDoneLog } from './dose-logs';
 import { findDoseLog, iterateUnmarkedOccurrences } from './doses';

@@ -7,7 +7,7 @@ import {
 import type { LocalTime } from '../calendar/local-time';
 import type { Formatter } from '../formatting/formatter';
 import { joinParts } from '../formatting/text';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
+import type { HealthEntry, HealthLog, PetRecords } from '../tables/tables';
 import { findNextOccurrence } from './entry-status';
 import { formatSchedule } from './schedule-text';
 

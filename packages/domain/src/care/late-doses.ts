@@ -1,7 +1,9 @@
 import { addDays, getDatePart, joinDateTime, type LocalDateTime } from '../calendar/calendar-date';
 import { getOriginDate, listNextOccurrences, listOccurrences } from '../calendar/recurrence';
-import type { HealthEntry, HealthLog, PetRecords } from '../schemas/tables';
-import { getLogDateTime, listEntryHistory, listEntryLogs } from './dose-logs';
+import type { HealthEntry, PetRecords } from '../tables/tables';
+import type { HealthLog } from './dose-logs';
+import { listEntryHistory, listEntryLogs } from './dose-logs';
+import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { Dose } from './doses';
 import { getRecurrenceStartForLateDose } from './recurrence-start';
 
@@ -43,7 +45,7 @@ export function getRecurrenceStartWithoutLog(
   entry: HealthEntry,
   log: HealthLog | null,
 ): LocalDateTime {
-  if (!log || !isScheduleAnchor(records, entry, log)) return entry.recurrenceStart;
+  if (!log || !isScheduleAnchor(records, entry, log)) return entry.recurrenceStart ?? entry.start;
   const dueDate = getDatePart(log.occurrenceStart);
   const originalSchedule = { ...entry, end: null, recurrenceStart: entry.start };
   for (const earlierLog of listEntryHistory(records, entry)) {

@@ -6,7 +6,9 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import { getOriginDate, listNextOccurrences, type Schedule } from '../calendar/recurrence';
-import { type HealthEntry, type HealthLog, isValidEndDate } from '../schemas/tables';
+import type { HealthEntry } from '../tables/tables';
+import type { HealthLog } from './dose-logs';
+import { isValidEndDate } from '../schemas/schedule-fields';
 
 function hasWeeklyOrLongerInterval({ repeat, repeatInterval }: Schedule): boolean {
   return repeat === 'daily' ? (repeatInterval ?? 1) >= DAYS_PER_WEEK : repeat !== 'none';
@@ -37,8 +39,8 @@ export function getRecurrenceStartAfterEdit(
   start: LocalDateTime,
 ): LocalDateTime {
   if (!previousEntry || getDatePart(previousEntry.start) !== getDatePart(start)) return start;
-  if (previousEntry.start === start) return previousEntry.recurrenceStart;
-  return joinDateTime(getDatePart(previousEntry.recurrenceStart), getTimePart(start));
+  if (previousEntry.start === start) return previousEntry.recurrenceStart ?? start;
+  return joinDateTime(getDatePart(previousEntry.recurrenceStart ?? start), getTimePart(start));
 }
 
 type ScheduleBounds = Pick<HealthEntry, 'start' | 'end'>;

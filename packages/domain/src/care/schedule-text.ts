@@ -12,6 +12,7 @@ import { formatList, joinParts } from '../formatting/text';
 const PREVIEW_DATE_COUNT = 3;
 
 const REPEAT_WORDS = {
+  asNeeded: { adverb: 'As needed', unit: 'day' },
   daily: { adverb: 'Daily', unit: 'day' },
   weekly: { adverb: 'Weekly', unit: 'week' },
   monthly: { adverb: 'Monthly', unit: 'month' },

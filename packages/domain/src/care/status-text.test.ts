@@ -8,7 +8,7 @@ import {
   formatter,
   lookupIndex,
 } from '../../../../test/support/row-builders';
-import { formatDayHeading, formatRelativeDay } from './day-text';
+import { formatDayHeading, formatRelativeDay } from '../formatting/relative-time';
 import { findMostUrgentItem } from './due-items';
 import { formatSchedule } from './schedule-text';
 import { formatLogStatus, formatNextDue, formatUrgentItem } from './status-text';

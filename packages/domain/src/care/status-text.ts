@@ -9,15 +9,15 @@ import type { LocalTime } from '../calendar/local-time';
 import type { Formatter } from '../formatting/formatter';
 import { isolateDirection, joinParts } from '../formatting/text';
 import type { LookupIndex } from '../lookups/labels';
-import { getRecordTitle } from '../records/record-mappers';
-import type { HealthLog } from '../schemas/tables';
+import { getRecordTitle } from '../records/record-summaries';
+import type { HealthLog } from './dose-logs';
 import {
   formatDayAndTime,
   formatRelativeDay,
   formatShortDay,
-  getAdjacentDayName,
-} from './day-text';
-import { getLogDateTime } from './dose-logs';
+  formatAdjacentDay,
+} from '../formatting/relative-time';
+import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { Dose } from './doses';
 import type { DueItem } from './due-items';
 import { formatTimes } from './schedule-text';
@@ -40,7 +40,7 @@ export function formatUrgentItem(
 ): string {
   const title = isolateDirection(getRecordTitle(item.row, lookupIndex));
   if (item.isOverdue) return `${title} overdue`;
-  const text = `${title} ${formatRelativeDay(getDatePart(item.occurrenceStart), today)}`;
+  const text = `${title} ${formatRelativeDay(getDatePart(item.occurrenceStart), today, formatter)}`;
   if (getUrgency(item, today) === 'later') return text;
   return `${text}, ${formatter.formatTime(getTimePart(item.occurrenceStart))}`;
 }
@@ -78,7 +78,7 @@ export function formatDoseStatus(
     return joinParts(formatLogStatus(log, formatter), costText, log.notes);
   }
   if (occurrenceStart < time.now) return 'Not marked';
-  return `Due ${formatRelativeDay(getDatePart(occurrenceStart), time.today)}`;
+  return `Due ${formatRelativeDay(getDatePart(occurrenceStart), time.today, formatter)}`;
 }
 
 /** "8:00 AM and 8:00 PM", "Done at 8:04 AM", "Yesterday, 8:00 PM" or "4 days ago". */
@@ -92,12 +92,12 @@ export function formatUpcomingStatus(
     if (log?.status === 'done') return formatLogStatus(log, formatter);
     return joinParts(formatTimes(times, formatter), log && formatLogStatus(log, formatter));
   }
-  const relativeDay = formatRelativeDay(date, today);
+  const relativeDay = formatRelativeDay(date, today, formatter);
   if (log) {
     const completionTime = formatter.formatTime(getTimePart(getLogDateTime(log)));
     return joinParts(`Done at ${completionTime}`, `Was due ${relativeDay}`);
   }
-  return getAdjacentDayName(date, today)
+  return formatAdjacentDay(date, today, formatter)
     ? formatDayAndTime(occurrenceStart, today, formatter)
     : relativeDay;
 }

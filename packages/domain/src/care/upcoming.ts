@@ -7,10 +7,12 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
-import { groupByKey } from '../group-by-key';
-import type { HealthLog, PetRecords } from '../schemas/tables';
+import { groupByKey } from '../utilities/group-by-key';
+import type { PetRecords } from '../tables/tables';
+import type { HealthLog } from './dose-logs';
 import { type ActiveRecord, listActiveRecords } from './active-records';
-import { findLastDoneLog, getLogDateTime } from './dose-logs';
+import { findLastDoneLog } from './dose-logs';
+import { getLogDateTime } from '../tables/definitions/health-logs';
 import { listDoses } from './doses';
 import { compareDueItems, type DueItem, getUpcomingRange } from './due-items';
 import { findOverdueOccurrence } from './entry-status';

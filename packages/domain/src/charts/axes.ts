@@ -7,7 +7,7 @@ import {
   getYear,
   MS_PER_DAY,
 } from '../calendar/calendar-date';
-import { formatMonthName, type Formatter } from '../formatting/formatter';
+import type { Formatter } from '../formatting/formatter';
 
 interface Tick {
   position: number;
@@ -58,7 +58,7 @@ function formatDateLabels(dates: readonly CalendarDate[], formatter: Formatter):
   return dates.map((date, index) => {
     const previousDate = dates[index - 1];
     const isSameYear = previousDate !== undefined && getYear(previousDate) === getYear(date);
-    return isSameYear ? formatMonthName(date) : `${formatMonthName(date)} ${getYear(date)}`;
+    return formatter.formatDateAs(date, isSameYear ? 'month' : 'monthYear');
   });
 }
 

@@ -1,6 +1,6 @@
 import { type CalendarDate, MIN_DATE } from '../calendar/calendar-date';
 import type { Formatter } from '../formatting/formatter';
-import { groupByKey } from '../group-by-key';
+import { groupByKey } from '../utilities/group-by-key';
 import { createTimeAxis, createValueAxis } from './axes';
 
 export interface TimeSeries {

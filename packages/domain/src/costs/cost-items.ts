@@ -1,25 +1,19 @@
 import { compareChronologically, type DateRange, isInRange } from '../calendar/calendar-date';
-import type { LookupIndex } from '../lookups/labels';
-import { memoizeWeakly } from '../memoize';
-import type { CostTableName, RecordSummary } from '../records/record-mappers';
-import { listRecordSummaries } from '../records/record-summaries';
-import type { PetRecords } from '../schemas/tables';
+import {
+  listRecordSummaries,
+  type RecordSummary,
+  type SummaryContext,
+} from '../records/record-summaries';
+import { COST_TABLE_NAMES, type CostTableName, type PetRecords } from '../tables/tables';
+import { memoizeWeakly } from '../utilities/memoize';
 
 export type CostItem = RecordSummary & { table: CostTableName; cost: number };
 
-const COST_TABLE_NAMES: readonly CostTableName[] = [
-  'events',
-  'appointments',
-  'healthEntries',
-  'healthLogs',
-  'trainingEntries',
-];
-
-const getPetItemLookup = memoizeWeakly((lookupIndex: LookupIndex) =>
+const getPetItemLookup = memoizeWeakly((context: SummaryContext) =>
   memoizeWeakly(
     (records: PetRecords) =>
       COST_TABLE_NAMES.flatMap((table) =>
-        listRecordSummaries(records, table, { lookupIndex }, (row) => row.cost !== null),
+        listRecordSummaries(records, table, context, (row) => row.cost !== null),
       ) as CostItem[],
   ),
 );
@@ -30,10 +24,10 @@ const getPetItemLookup = memoizeWeakly((lookupIndex: LookupIndex) =>
  */
 export function listCostItems(
   pets: readonly PetRecords[],
-  lookupIndex: LookupIndex,
+  context: SummaryContext,
   range: DateRange,
 ): CostItem[] {
-  const listPetItems = getPetItemLookup(lookupIndex);
+  const listPetItems = getPetItemLookup(context);
   return pets.flatMap((records) =>
     listPetItems(records).filter((item) => isInRange(item.date, range)),
   );

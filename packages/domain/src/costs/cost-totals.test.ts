@@ -10,7 +10,7 @@ import {
   buildTrainingEntry,
   lookupIndex,
 } from '../../../../test/support/row-builders';
-import { deriveId } from '../derive-id';
+import { deriveId } from '../tables/derive-id';
 import { listCostItems, sortCostItems } from './cost-items';
 import { getCostDateRange } from './cost-ranges';
 import { groupCostsByPet, groupCostsByType, sumCosts } from './cost-totals';

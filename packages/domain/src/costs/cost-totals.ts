@@ -1,5 +1,5 @@
-import { groupByKey } from '../group-by-key';
-import type { PetRecords } from '../schemas/tables';
+import { groupByKey } from '../utilities/group-by-key';
+import type { PetRecords } from '../tables/tables';
 import type { CostItem } from './cost-items';
 
 const MINOR_UNITS_PER_UNIT = 100;

@@ -1,5 +1,5 @@
-import { getLocaleConventions } from '../formatting/locale-conventions';
-import type { MassUnit } from '../weights/units';
+import { getLocaleConventions } from '../numbers/locale-conventions';
+import type { MassUnit } from '../numbers/mass-units';
 import { type DateOrder, detectDateOrder, isYearFirstLikely } from './cells/dates';
 import { type DecimalSeparator, detectDecimalSeparator } from './cells/numbers';
 import { findMassUnit } from './cells/weights';

@@ -1,6 +1,6 @@
-import { type IncrementalTask, visitIncrementally } from '../incremental-task';
+import { type IncrementalTask, visitIncrementally } from '../utilities/incremental-task';
 import { getPlainLabel, type LookupIndex, normalizeLabel } from '../lookups/labels';
-import type { Row } from '../schemas/tables';
+import type { Row } from '../tables/tables';
 import type { ImportTableName } from './columns';
 import type { ImportedRow } from './import-types';
 

@@ -1,21 +1,22 @@
 import { truncateText } from '../formatting/text';
 
 /** The import option that the user must choose, because the file does not determine it. */
-export type CsvQuestion = 'dateOrder' | 'decimalSeparator' | 'unit' | 'mapping' | 'pet' | 'species';
+export type CsvAmbiguity =
+  'dateOrder' | 'decimalSeparator' | 'unit' | 'mapping' | 'pet' | 'species';
 
 export interface CsvError {
   /** The 1-based line on which the row starts; `null` for an error of the whole file. */
   lineNumber: number | null;
   /** The cause in the user's words, without the line number. */
   message: string;
-  question?: CsvQuestion;
+  question?: CsvAmbiguity;
 }
 
 /** Thrown for a file or a cell that cannot be read. `message` is in the user's words. */
 export class CsvInputError extends Error {
-  readonly question: CsvQuestion | undefined;
+  readonly question: CsvAmbiguity | undefined;
 
-  constructor(message: string, question?: CsvQuestion) {
+  constructor(message: string, question?: CsvAmbiguity) {
     super(message);
     this.name = 'CsvInputError';
     this.question = question;

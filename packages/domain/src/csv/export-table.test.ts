@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { FIELD_ARBITRARIES, labelArbitrary } from '../../../../test/support/field-arbitraries';
 import { buildHousehold } from '../../../../test/support/household-rows';
-import { runToCompletion } from '../incremental-task';
+import { runToCompletion } from '../utilities/incremental-task';
 import { parseCsvImport } from '../index';
 import { countRecords } from '../records/count-records';
 import { IMPORT_TABLE_NAMES } from './columns';

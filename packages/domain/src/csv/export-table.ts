@@ -6,24 +6,24 @@ import {
 } from '../calendar/calendar-date';
 import { toLocalDateTime } from '../calendar/time-zone';
 import { listEntryLogs } from '../care/dose-logs';
-import type { Household } from '../household';
-import { getPlainLabel, listLookupOptions, LOOKUP_LIST_TITLES } from '../lookups/labels';
-import type { WeightUnit } from '../schemas/settings';
-import { LOOKUP_KINDS } from '../schemas/table-fields';
+import type { Household } from '../records/household';
+import { getPlainLabel, listLookupOptions } from '../lookups/labels';
+import type { WeightUnit } from '../numbers/mass-units';
+import { LOOKUP_KINDS } from '../tables/definitions/lookup-items';
 import type {
   Appointment,
   HealthEntry,
   PetRecords,
   RecordTableName,
   TableName,
-} from '../schemas/tables';
+} from '../tables/tables';
 import {
   fromKilograms,
   inferInputUnit,
   type MassUnit,
   toKilograms,
   WEIGHT_DECIMAL_COUNT,
-} from '../weights/units';
+} from '../numbers/mass-units';
 import { CSV_FIELDS, CSV_HEADERS } from './columns';
 import { type CellValue, writeCsv } from './write-csv';
 
@@ -38,6 +38,10 @@ const EXPORT_FIELDS = {
   ...CSV_FIELDS,
   healthLogs: ['pet', 'date', 'time', 'type', 'details', 'status', 'completed', 'notes', 'cost'],
   photos: ['pet', 'date', 'time', 'caption'],
+  schedulePhases: ['pet'],
+  observations: ['pet'],
+  attachments: ['pet'],
+  householdSettings: ['name'],
   lookupItems: ['list', 'name'],
 } as const;
 const EXPORT_HEADERS = {
@@ -111,6 +115,9 @@ const EXPORT_ROW_MAPPERS: {
         completed: formatDateTime(row.completedLocalDateTime),
       })),
     ),
+  schedulePhases: () => [],
+  observations: () => [],
+  attachments: () => [],
   trainingEntries: ({ trainingEntries }) => trainingEntries,
   weights({ weights }, { weightUnit }) {
     // The numbers that the owner typed, and in one unit for each pet so that they can be charted.
@@ -133,9 +140,13 @@ function listRows(table: TableName, context: ExportContext): CellValue[][] {
   const { pets, lookupIndex } = context;
   if (table === 'lookupItems') {
     return LOOKUP_KINDS.flatMap((kind) =>
-      listLookupOptions(lookupIndex, kind).map(({ label }) => [LOOKUP_LIST_TITLES[kind], label]),
+      listLookupOptions(lookupIndex, kind).map(({ label }) => [
+        lookupIndex.formatMessage(`lists.titles.${kind}`),
+        label,
+      ]),
     );
   }
+  if (table === 'householdSettings') return [];
   if (table === 'pets') {
     return pets.map(({ pet }) => {
       const species = getPlainLabel(lookupIndex, pet.speciesId);

@@ -1,5 +1,5 @@
-import type { RowFields } from '../schemas/tables';
-import type { MassUnit } from '../weights/units';
+import type { RowFields } from '../tables/tables';
+import type { MassUnit } from '../numbers/mass-units';
 import type { DateOrder } from './cells/dates';
 import type { DecimalSeparator } from './cells/numbers';
 import type { ColumnMapping } from './column-mapping';
@@ -7,12 +7,28 @@ import type { ImportTableName } from './columns';
 import type { CsvError } from './errors';
 
 /** `pet` is `null` if the file has no pet column and none was chosen. */
-type ImportedRecord<Table extends ImportTableName> = Omit<RowFields<Table>, 'petId' | 'typeId'> & {
+type ImportedRecord<Table extends ImportTableName> = Omit<
+  RowFields<Table>,
+  | 'petId'
+  | 'typeId'
+  | 'reimbursedAmount'
+  | 'weekdays'
+  | 'minIntervalHours'
+  | 'doseUnit'
+  | 'doseAmounts'
+  | 'hasFollowUp'
+  | 'trackedFrom'
+  | 'supplyAmount'
+  | 'supplyCountedAt'
+> & {
   pet: string | null;
 };
 
 interface ImportedRowByTable {
-  pets: Omit<RowFields<'pets'>, 'speciesId' | 'groupId' | 'photoId' | 'avatar' | 'sortIndex'> & {
+  pets: Omit<
+    RowFields<'pets'>,
+    'speciesId' | 'groupId' | 'photoId' | 'avatar' | 'sortIndex' | 'archivedTime' | 'weightUnit'
+  > & {
     species: string;
     group: string | null;
   };

@@ -1,8 +1,8 @@
 import { type LookupIndex, normalizeLabel } from '../lookups/labels';
-import type { LookupKind } from '../schemas/table-fields';
-import type { LookupItem } from '../schemas/tables';
-import { compareBySortIndex, getNextSortIndex, SORT_INDEX_STEP } from '../sort-index';
-import { createRow, editRow } from '../sync/row-versions';
+import type { LookupKind } from '../tables/definitions/lookup-items';
+import type { LookupItem } from '../tables/tables';
+import { compareBySortIndex, getNextSortIndex, SORT_INDEX_STEP } from '../tables/sort-index';
+import { createRow, reviveRow } from '../sync/row-versions';
 
 export interface LookupResolver {
   /** The id of the item with `label`, which is created or restored if necessary. */
@@ -32,7 +32,7 @@ export function createLookupResolver(
     if (existingItem && !existingItem.deleted) return existingItem.id;
     const sortIndex = firstSortIndex + changedItems.length * SORT_INDEX_STEP;
     const item = existingItem
-      ? editRow(existingItem, { deleted: false }, nowMs)
+      ? reviveRow(existingItem, undefined, nowMs)
       : createRow('lookupItems', generateId(), { kind, label, sortIndex }, nowMs);
     itemsByKey.set(key, item);
     changedItems.push(item);

@@ -1,4 +1,4 @@
-import { runToCompletion } from '../incremental-task';
+import { runToCompletion } from '../utilities/incremental-task';
 import type { ImportTableName } from './columns';
 import { decodeCsv } from './decode';
 import { toCsvError } from './errors';

@@ -1,8 +1,8 @@
 import { formatList } from '../formatting/text';
-import { type IncrementalTask, visitIncrementally } from '../incremental-task';
+import { type IncrementalTask, visitIncrementally } from '../utilities/incremental-task';
 import { suggestColumnMapping } from './column-mapping';
 import { CSV_HEADERS, type ImportTableName, REQUIRED_CSV_FIELDS } from './columns';
-import { type CsvQuestion, toCsvError } from './errors';
+import { type CsvAmbiguity, toCsvError } from './errors';
 import type { CsvParseOptions, ParsedCsv } from './import-types';
 import type { CsvSheet } from './read-sheet';
 import { ROW_READER_FACTORIES } from './readers/row-readers';
@@ -23,7 +23,7 @@ export function* parseCsvRows<Table extends ImportTableName>(
   }
 
   const readRow = ROW_READER_FACTORIES[table]({ ...options, sheet, mapping });
-  const raisedQuestions = new Set<CsvQuestion | undefined>();
+  const raisedQuestions = new Set<CsvAmbiguity | undefined>();
   yield* visitIncrementally(sheet.rows, ({ lineNumber, cells, syntaxError }) => {
     if (syntaxError) {
       result.errors.push({ lineNumber, message: syntaxError });

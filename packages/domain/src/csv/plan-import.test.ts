@@ -4,9 +4,9 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { buildHousehold } from '../../../../test/support/household-rows';
-import { runToCompletion } from '../incremental-task';
+import { runToCompletion } from '../utilities/incremental-task';
 import { createDefaultLookupItems, getDefaultItemId } from '../lookups/default-items';
-import { rowSchemas } from '../schemas/tables';
+import { rowSchemas } from '../tables/row-schemas';
 import { parseCsvRows } from './parse-rows';
 import { planCsvImport } from './plan-import';
 import { readCsvSheet } from './read-sheet';

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '../calendar/calendar-date';
-import { FREE_PET_LIMIT } from '../entitlement';
-import { groupByKey } from '../group-by-key';
-import type { Household } from '../household';
-import { type IncrementalTask, visitIncrementally } from '../incremental-task';
+import { FREE_PET_LIMIT } from '../billing/entitlement';
+import { groupByKey } from '../utilities/group-by-key';
+import type { Household } from '../records/household';
+import { type IncrementalTask, visitIncrementally } from '../utilities/incremental-task';
 import { normalizeLabel } from '../lookups/labels';
-import type { LookupKind } from '../schemas/table-fields';
-import type { Row, RowFields, TableRow } from '../schemas/tables';
-import { getNextSortIndex, SORT_INDEX_STEP } from '../sort-index';
+import type { LookupKind } from '../tables/definitions/lookup-items';
+import type { Row, NewRowFields, TableRow } from '../tables/tables';
+import { getNextSortIndex, SORT_INDEX_STEP } from '../tables/sort-index';
 import { createRow } from '../sync/row-versions';
 import type { ImportTableName } from './columns';
 import { createDuplicateMatcher } from './duplicates';
@@ -123,7 +123,7 @@ function* planRecords(
         if (field === 'type' && typeKind) fields.typeId = resolveId(typeKind, value as string);
         else if (field !== 'pet') fields[field] = value;
       }
-      const record = createRow(table, generateId(), fields as RowFields<RecordTable>, nowMs);
+      const record = createRow(table, generateId(), fields as NewRowFields<RecordTable>, nowMs);
       plan.rows.push({ table, row: record } as TableRow);
     } else {
       plan.errors.push({

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { IncrementalTask } from '../incremental-task';
+import type { IncrementalTask } from '../utilities/incremental-task';
 import { isAmount } from './cells/numbers';
 import { CsvInputError } from './errors';
 import {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { formatDecimalInput } from '../formatting/decimal';
-import { getLocaleConventions } from '../formatting/locale-conventions';
+import { formatDecimalInput } from '../numbers/decimal';
+import { getLocaleConventions } from '../numbers/locale-conventions';
 import { escapeText } from './cells/text';
 
 export type CellValue = string | number | boolean | null;

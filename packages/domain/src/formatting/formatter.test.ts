@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createTestFormatter } from '../../../../test/support/test-formatter';
-import { toKilograms } from '../weights/units';
+import { toKilograms } from '../numbers/mass-units';
 
 it.each([
   ['00:05', '12h', '12:05 AM'],

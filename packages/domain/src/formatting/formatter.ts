@@ -1,72 +1,48 @@
-import {
-  type CalendarDate,
-  type ClockTime,
-  getDatePart,
-  getDayOfMonth,
-  getMonth,
-  getTimePart,
-  getWeekday,
-  getYear,
-  type LocalDateTime,
-} from '../calendar/calendar-date';
-import { memoizeByValue } from '../memoize';
-import type { ClockFormat, DisplaySettings } from '../schemas/settings';
+import { combineLocale } from '../messages/languages';
+import { createMessageFormatter, type MessageFormatter } from '../messages/message-formatter';
+import type { Catalog } from '../messages/message-types';
+import { getLocaleConventions } from '../numbers/locale-conventions';
 import {
   chooseDecimalCount,
   chooseDisplayUnit,
   fromKilograms,
   type MassUnit,
-} from '../weights/units';
-import { getLocaleConventions } from './locale-conventions';
+} from '../numbers/mass-units';
+import type { DisplaySettings } from '../schemas/settings';
+import { memoizeByValue } from '../utilities/memoize';
+import { createDateFormatter, type DateFormatter } from './date-formatter';
 import { pluralizeNoun } from './text';
 
-const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 /** Yen, won and dong have no minor unit. */
 const WHOLE_UNIT_CURRENCY_PATTERN = /[¥￥円₩₫]/;
 
 export interface FormatOptions extends DisplaySettings {
-  /** BCP 47 tag. It selects separators and field order; words are English. */
+  /** Supplies the words. */
+  catalog: Catalog;
+  /** The device's BCP 47 tag, which selects separators and field order. */
   locale: string;
+  /** The weekday that calendars start with: 1 is Monday and 7 is Sunday. */
+  firstWeekday: number;
 }
 
 /** Formats values for screens, notifications and reports alike. */
-export interface Formatter {
+export interface Formatter extends DateFormatter {
   options: FormatOptions;
-  /** "Jan 7, 2027". */
-  formatDate: (date: CalendarDate) => string;
-  /** "Jan 7", with the year if it differs from that of `today`. */
-  formatShortDate: (date: CalendarDate, today: CalendarDate) => string;
-  formatTime: (time: ClockTime) => string;
-  /** "Jan 7, 2027, 3:00 PM". */
-  formatDateTime: (dateTime: LocalDateTime) => string;
+  formatMessage: MessageFormatter;
+  /** "a, b and c". Items past `maxCount` are counted, as in "a, b and 3 more". */
+  formatList: (items: readonly string[], maxCount?: number) => string;
   /** Exactly `decimalCount` decimals; without it, as many as `value` has, up to 6. */
   formatNumber: (value: number, decimalCount?: number) => string;
-  /** "1 change" or "20,000 changes". */
+  /** @deprecated Use a message with plural forms. */
   formatCount: (count: number, singular: string, plural?: string) => string;
   formatCost: (cost: number, decimalCount?: number) => string;
-  /** `unit` defaults to the one that suits the magnitude and the chosen weight unit. */
-  formatWeight: (valueKg: number, unit?: MassUnit) => string;
-}
-
-export function formatMonthName(date: CalendarDate): string {
-  return MONTH_NAMES[getMonth(date) - 1] ?? '';
-}
-
-export function formatWeekdayName(date: CalendarDate): string {
-  return WEEKDAY_NAMES[getWeekday(date)] ?? '';
-}
-
-/** Uses a fixed pattern, since `Intl` hour formats differ between platforms. */
-function formatClockTime(time: ClockTime, clock: ClockFormat): string {
-  if (clock === '24h') return time;
-  const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+  /** Without a `unit`, such as a pet's, it uses one that suits the magnitude and the device. */
+  formatWeight: (valueKg: number, unit?: MassUnit | null) => string;
 }
 
 export function createFormatter(options: FormatOptions): Formatter {
-  const { locale, clock, weightUnit, currency } = options;
-  const { isDayFirst, isCurrencyLast } = getLocaleConventions(locale);
+  const { catalog, locale, clock, weightUnit, currency } = options;
+  const { isCurrencyLast } = getLocaleConventions(locale);
   const currencyPrefix = /[a-z.]$/i.test(currency) ? `${currency} ` : currency;
   const isWholeUnitCurrency = WHOLE_UNIT_CURRENCY_PATTERN.test(currency);
   const getNumberFormat = memoizeByValue(
@@ -82,31 +58,32 @@ export function createFormatter(options: FormatOptions): Formatter {
     return getNumberFormat(decimalCount).format(value);
   }
 
-  function formatMonthAndDay(date: CalendarDate): string {
-    const day = getDayOfMonth(date);
-    return isDayFirst ? `${day} ${formatMonthName(date)}` : `${formatMonthName(date)} ${day}`;
-  }
+  const formatMessage = createMessageFormatter(catalog, formatNumber);
 
-  function formatDate(date: CalendarDate): string {
-    return `${formatMonthAndDay(date)}${isDayFirst ? '' : ','} ${getYear(date)}`;
+  function formatList(allItems: readonly string[], maxCount = Infinity): string {
+    if (allItems.length < 2) return allItems.join('');
+    const items = allItems
+      .slice(0, Math.min(maxCount, allItems.length - 1))
+      .reduce((text, item) => formatMessage('common.list.middle', { items: text, item }));
+    return allItems.length > maxCount
+      ? formatMessage('common.list.truncated', { items, count: allItems.length - maxCount })
+      : formatMessage('common.list.end', { items, item: allItems.at(-1) ?? '' });
   }
 
   return {
+    ...createDateFormatter(combineLocale(catalog.language, locale), clock, formatMessage),
     options,
-    formatDate,
+    formatMessage,
+    formatList,
     formatNumber,
-    formatShortDate: (date, today) =>
-      getYear(date) === getYear(today) ? formatMonthAndDay(date) : formatDate(date),
-    formatTime: (time) => formatClockTime(time, clock),
-    formatDateTime: (dateTime) =>
-      `${formatDate(getDatePart(dateTime))}, ${formatClockTime(getTimePart(dateTime), clock)}`,
     formatCount: (count, singular, plural) =>
       `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`,
     formatCost(cost, decimalCount = isWholeUnitCurrency && Number.isInteger(cost) ? 0 : 2) {
       const amount = formatNumber(cost, decimalCount);
       return isCurrencyLast ? `${amount} ${currency}` : currencyPrefix + amount;
     },
-    formatWeight(valueKg, unit = chooseDisplayUnit(valueKg, weightUnit)) {
+    formatWeight(valueKg, chosenUnit) {
+      const unit = chosenUnit ?? chooseDisplayUnit(valueKg, weightUnit);
       const decimalCount = chooseDecimalCount(valueKg, unit);
       const roundedValue = fromKilograms(valueKg, unit, decimalCount);
       // Grams omit trailing zeros: a kitchen scale reads 35 g, not 35.0 g.

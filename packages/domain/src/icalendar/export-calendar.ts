@@ -2,9 +2,9 @@ import ICAL from 'ical.js';
 
 import { addMinutes, type LocalDateTime, MINUTES_PER_DAY } from '../calendar/calendar-date';
 import { getFirstLine, joinParts } from '../formatting/text';
-import type { Household } from '../household';
+import type { Household } from '../records/household';
 import { getPlainLabel } from '../lookups/labels';
-import type { Appointment, HealthEntry } from '../schemas/tables';
+import type { Appointment, HealthEntry } from '../tables/tables';
 import { listSeries, type Series } from './series';
 
 // Components and properties are in jCal form (RFC 7265). ical.js escapes and folds them.

@@ -1,17 +1,27 @@
-import type { LookupKind } from '../schemas/table-fields';
-import type { LookupItem } from '../schemas/tables';
-import { compareBySortIndex } from '../sort-index';
+import type { MessageFormatter } from '../messages/message-formatter';
+import type { LookupKind } from '../tables/definitions/lookup-items';
+import type { LookupItem } from '../tables/tables';
+import { compareBySortIndex } from '../tables/sort-index';
+import { findDefaultItemName } from './default-items';
 
-/** All lookup items by id, including removed ones, to which records may still refer. */
-export type LookupIndex = ReadonlyMap<string, LookupItem>;
+/** All lookup items by id, including removed ones, with their labels in the user's language. */
+export type LookupIndex = ReadonlyMap<string, LookupItem> & { formatMessage: MessageFormatter };
 
-export const LOOKUP_LIST_TITLES: Record<LookupKind, string> = {
-  species: 'Species',
-  eventType: 'Event types',
-  apptType: 'Appointment types',
-  healthType: 'Health types',
-  group: 'Groups',
-};
+/** Translates each default item that the user has not renamed. Its items must never be stored. */
+export function createLookupIndex(
+  storedItems: readonly LookupItem[],
+  formatMessage: MessageFormatter,
+): LookupIndex {
+  const entries = storedItems.map((item): [string, LookupItem] => {
+    const name = findDefaultItemName(item.kind, item.id);
+    const isRenamed = name === undefined || name !== item.label;
+    return [
+      item.id,
+      isRenamed ? item : { ...item, label: formatMessage(`lists.defaults.${name}`) },
+    ];
+  });
+  return Object.assign(new Map(entries), { formatMessage });
+}
 
 /** The comparison key of a label. Upper-casing first folds "ß" and "ss" together. */
 export function normalizeLabel(label: string): string {
@@ -21,8 +31,10 @@ export function normalizeLabel(label: string): string {
 /** The label to show for `id`. Sync can deliver a record before the item to which it refers. */
 export function getLookupLabel(lookupIndex: LookupIndex, id: string): string {
   const item = lookupIndex.get(id);
-  if (!item) return 'Unknown';
-  return item.deleted ? `${item.label} (removed)` : item.label;
+  if (!item) return lookupIndex.formatMessage('common.unknown');
+  return item.deleted
+    ? lookupIndex.formatMessage('lists.removedItem', { label: item.label })
+    : item.label;
 }
 
 /** The label without the "(removed)" suffix, so that an import finds the same item again. */

@@ -1,7 +1,7 @@
-import { groupByKey } from '../group-by-key';
+import { groupByKey } from '../utilities/group-by-key';
 import { getLookupLabel, type LookupIndex, normalizeLabel } from '../lookups/labels';
-import type { Pet } from '../schemas/tables';
-import { compareBySortIndex } from '../sort-index';
+import type { Pet } from '../tables/tables';
+import { compareBySortIndex } from '../tables/sort-index';
 
 export const NO_GROUP_LABEL = 'No group';
 

@@ -2,9 +2,9 @@ import { compareChronologically } from '../calendar/calendar-date';
 import { compareText } from '../formatting/text';
 import type { LookupIndex } from '../lookups/labels';
 import type { PetSortMode } from '../schemas/settings';
-import type { Sex } from '../schemas/table-fields';
-import type { Pet } from '../schemas/tables';
-import { compareBySortIndex } from '../sort-index';
+import type { Sex } from '../tables/definitions/pets';
+import type { Pet } from '../tables/tables';
+import { compareBySortIndex } from '../tables/sort-index';
 
 const SEX_RANKS: Record<Sex, number> = { female: 0, male: 1, unknown: 2 };
 

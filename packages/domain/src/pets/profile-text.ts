@@ -1,7 +1,7 @@
-import { formatAge } from '../calendar/age';
+import { formatAge } from './age';
 import type { CalendarDate } from '../calendar/calendar-date';
-import type { Sex } from '../schemas/table-fields';
-import type { Pet } from '../schemas/tables';
+import type { Sex } from '../tables/definitions/pets';
+import type { Pet } from '../tables/tables';
 
 export const SEX_LABELS: Record<Sex, string> = {
   male: 'Male',

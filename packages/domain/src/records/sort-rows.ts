@@ -1,5 +1,5 @@
 import { compareChronologically } from '../calendar/calendar-date';
-import type { RowMetadata } from '../schemas/tables';
+import type { RowMetadata } from '../tables/table-definition';
 
 /** Returns a sorted copy. `getStart` returns a date or a time; ties break on `createdAt`. */
 export function sortRowsNewestFirst<SortedRow extends Pick<RowMetadata, 'createdAt'>>(

@@ -1,5 +1,4 @@
-import { type CalendarDate, getDatePart } from '../calendar/calendar-date';
-import { formatRelativeDay, getAdjacentDayName } from '../care/day-text';
+import { type CalendarDate, countDaysBetween, getDatePart } from '../calendar/calendar-date';
 import type { PlannedNotification } from './notifications';
 
 function replaceRelativeDay(
@@ -8,7 +7,9 @@ function replaceRelativeDay(
 ): PlannedNotification {
   if (!notification.data) return notification;
   const date = getDatePart(notification.data.occurrenceStart);
-  const day = getAdjacentDayName(date, today) ?? formatRelativeDay(date, today);
+  const day =
+    ['Yesterday', 'Today', 'Tomorrow'][countDaysBetween(today, date) + 1] ??
+    `${countDaysBetween(date, today)} days ago`;
   return { ...notification, body: notification.body.replace(/^(Today|Tomorrow)/, day) };
 }
 

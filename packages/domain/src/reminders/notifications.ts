@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { addMinutes, getDatePart, getTimePart } from '../calendar/calendar-date';
-import { formatDayHeading } from '../care/day-text';
+import { formatDayHeading } from '../formatting/relative-time';
 import type { Formatter } from '../formatting/formatter';
 import { getFirstLine, joinParts, truncateText } from '../formatting/text';
 import { getLookupLabel, type LookupIndex } from '../lookups/labels';

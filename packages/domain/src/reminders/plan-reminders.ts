@@ -2,7 +2,7 @@ import { createLocalTime } from '../calendar/local-time';
 import { listActiveRecords } from '../care/active-records';
 import type { Formatter } from '../formatting/formatter';
 import type { LookupIndex } from '../lookups/labels';
-import type { PetRecords } from '../schemas/tables';
+import type { PetRecords } from '../tables/tables';
 import {
   createCapacityNotice,
   createReminderNotification,

@@ -1,7 +1,7 @@
 import { getDatePart, MS_PER_HOUR } from '../calendar/calendar-date';
 import { createLocalTime } from '../calendar/local-time';
 import { listDoses } from '../care/doses';
-import type { PetRecords } from '../schemas/tables';
+import type { PetRecords } from '../tables/tables';
 import { prepareLateDelivery } from './late-delivery';
 import type { PlannedNotification, ReminderData } from './notifications';
 import { getTriggerMs } from './reminder-offsets';

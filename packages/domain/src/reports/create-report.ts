@@ -1,6 +1,6 @@
 import type { Formatter } from '../formatting/formatter';
 import { formatCount, formatList, joinParts, truncateText } from '../formatting/text';
-import type { PetRecords } from '../schemas/tables';
+import type { PetRecords } from '../tables/tables';
 import { paginateBlocks } from './layout/paginate';
 import { choosePaper } from './layout/paper';
 import type { Report, ReportContext } from './report-model';

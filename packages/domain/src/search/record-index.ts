@@ -1,12 +1,13 @@
 import type { CalendarDate } from '../calendar/calendar-date';
-import { memoizeWeakly } from '../memoize';
-import { RECORD_MAPPERS, type SummaryContext } from '../records/record-mappers';
+import { memoizeWeakly } from '../utilities/memoize';
+import { summarizeRecord } from '../records/record-summaries';
+import type { SummaryContext } from '../records/record-summaries';
 import {
   type PetRecords,
   RECORD_TABLE_NAMES,
   type RecordTableName,
   type Row,
-} from '../schemas/tables';
+} from '../tables/tables';
 import { foldText } from './search-terms';
 
 /** Bounds the work of one step of a search. */
@@ -31,9 +32,9 @@ function indexRows<Table extends RecordTableName>(
   rows.forEach((row) => {
     // A dose log without notes would only repeat its entry.
     if ('notes' in row && row.notes === null) return;
-    const content = RECORD_MAPPERS[table](row, context, records);
+    const content = summarizeRecord(records, table, row, context);
     if (!content) return;
-    const label = content.healthEntryId ? content.title : content.type.typeKey;
+    const label = content.parentId ? content.title : content.typeKey;
     const foldedText = foldText(`${label}\n${content.texts.join('\n')}`);
     chunk.push({ table, row, date: content.date, foldedText });
   });

@@ -1,6 +1,6 @@
 import type { LookupIndex } from '../lookups/labels';
-import { memoizeWeakly } from '../memoize';
-import type { Pet } from '../schemas/tables';
+import { memoizeWeakly } from '../utilities/memoize';
+import type { Pet } from '../tables/tables';
 import { foldText, listMissingTerms } from './search-terms';
 
 /** Lower ranks come first. */

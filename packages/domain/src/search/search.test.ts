@@ -13,7 +13,7 @@ import {
   lookupIndex,
 } from '../../../../test/support/row-builders';
 import { findExcerpt } from './excerpt';
-import { runToCompletion } from '../incremental-task';
+import { runToCompletion } from '../utilities/incremental-task';
 import { iterateSearchSteps } from './search';
 
 const context = { lookupIndex, formatter, timeZone: 'UTC' };

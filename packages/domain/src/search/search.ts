@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendar/calendar-date';
 import { compareByName } from '../pets/pet-order';
-import type { SummaryContext } from '../records/record-mappers';
-import type { Pet, PetRecords } from '../schemas/tables';
+import type { SummaryContext } from '../records/record-summaries';
+import type { Pet, PetRecords } from '../tables/tables';
 import { type IndexedRecord, iterateChunks } from './record-index';
 import { createMicrochipMatcher, getFoldedProfile, rankPet } from './search-pets';
 import { listMissingTerms, parseTerms } from './search-terms';

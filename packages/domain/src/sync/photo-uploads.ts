@@ -1,5 +1,6 @@
-import type { Photo } from '../schemas/tables';
-import { EPOCH, overwriteFields } from './row-versions';
+import type { Photo } from '../tables/tables';
+import { overwriteFields } from './row-versions';
+import { EPOCH } from '../schemas/fields';
 
 /**
  * Whether the server may lack the file of a live photo. A tombstone deletes the file, so a
@@ -23,5 +24,5 @@ export function markPhotoUploaded(
   if (currentPhoto.fieldUpdatedAt?.deleted !== uploadedPhoto.fieldUpdatedAt?.deleted) return null;
   // A `nowMs` of 0 gives the earliest possible version. A concurrent restore on another device is
   // then later than `remoteKey` even if this device's clock is fast.
-  return overwriteFields(currentPhoto, { remoteKey }, 0);
+  return overwriteFields('photos', currentPhoto, { remoteKey }, 0);
 }

@@ -1,8 +1,13 @@
 import type { CalendarDate } from '../calendar/calendar-date';
-import { roundToDecimals } from '../formatting/decimal';
+import { roundToDecimals } from '../numbers/decimal';
 import type { Formatter } from '../formatting/formatter';
-import type { Row } from '../schemas/tables';
-import { chooseDecimalCount, chooseDisplayUnit, fromKilograms, type MassUnit } from './units';
+import type { Row } from '../tables/tables';
+import {
+  chooseDecimalCount,
+  chooseDisplayUnit,
+  fromKilograms,
+  type MassUnit,
+} from '../numbers/mass-units';
 
 export type WeightSample = Pick<Row<'weights'>, 'date' | 'valueKg'>;
 

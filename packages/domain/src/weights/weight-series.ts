@@ -1,6 +1,6 @@
 import type { TimeSeries } from '../charts/line-chart';
 import type { Formatter } from '../formatting/formatter';
-import { chooseDisplayUnit, fromKilograms } from './units';
+import { chooseDisplayUnit, fromKilograms } from '../numbers/mass-units';
 import type { WeightSample } from './weight-change';
 
 /** The chart data of `weights`, which are newest first. `null` if there are none. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { createTestFormatter } from '../../../../test/support/test-formatter';
-import { fromKilograms, inferInputUnit, MASS_UNITS, toKilograms } from './units';
+import { fromKilograms, inferInputUnit, MASS_UNITS, toKilograms } from '../numbers/mass-units';
 import { describeWeightChange, formatWeightChange } from './weight-change';
 
 it('reads a typed amount back unchanged in every unit', () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { goBack } from '../../records/navigation';
+import { goBack } from '../../shared/navigation/routes';
 import { selectSession } from '../../store/account/account-selectors';
 import { useAppSelector } from '../../store/hooks';
 import { BackHeader, Screen } from '../../ui/screen';

@@ -3,11 +3,11 @@ import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { toAsciiDigits } from '../../records/forms/form-schemas';
-import { TextField } from '../../records/forms/text-fields';
-import { useValidatedForm } from '../../records/forms/use-validated-form';
-import { useServices } from '../../records/services-context';
-import { useExclusiveAction } from '../../records/use-exclusive-action';
+import { toAsciiDigits } from '../../shared/forms/form-schemas';
+import { TextField } from '../../shared/forms/text-fields';
+import { useValidatedForm } from '../../shared/forms/use-validated-form';
+import { useServices } from '../../services/services-context';
+import { useExclusiveAction } from '../../shared/actions/use-exclusive-action';
 import { hasStatus } from '../../services/api-client';
 import { type AccountChange, signIn } from '../../store/account/sign-in';
 import { useAppDispatch, useFormatter } from '../../store/hooks';

@@ -1,9 +1,9 @@
 import { codeRequestSchema } from '@pet-records/domain/api/auth';
 import type { ReactNode } from 'react';
 
-import { TextField } from '../../records/forms/text-fields';
-import { useValidatedForm } from '../../records/forms/use-validated-form';
-import { useServices } from '../../records/services-context';
+import { TextField } from '../../shared/forms/text-fields';
+import { useValidatedForm } from '../../shared/forms/use-validated-form';
+import { useServices } from '../../services/services-context';
 import { hasStatus } from '../../services/api-client';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';

@@ -1,12 +1,12 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import type { TableName } from '@pet-records/domain/schemas/tables';
+import { isRecordTable } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { getRecordPath } from '../../records/navigation';
-import { useAppSelector } from '../../store/hooks';
+import { getRecordPath } from '../../shared/navigation/routes';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
 import { listRefusals } from '../../store/sync/sync-selectors';
 import type { Refusal } from '../../store/sync/sync-slice';
@@ -18,18 +18,6 @@ import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 
 const MAX_VISIBLE_COUNT = 10;
-
-const ROW_NOUNS: Record<TableName, string> = {
-  lookupItems: 'List item',
-  pets: 'Profile',
-  events: 'Event',
-  appointments: 'Appointment',
-  healthEntries: 'Health entry',
-  healthLogs: 'Dose',
-  trainingEntries: 'Training entry',
-  weights: 'Weight',
-  photos: 'Photo',
-};
 
 function describeRefusal({ reason, message }: Refusal): string {
   switch (reason) {
@@ -44,16 +32,17 @@ function describeRefusal({ reason, message }: Refusal): string {
 }
 
 function getEditorPath({ table, id }: Refusal, petId: string): string {
-  if (table === 'pets' || table === 'lookupItems') return `/pets/${petId}/edit`;
+  if (!isRecordTable(table)) return `/pets/${petId}/edit`;
   return table === 'healthLogs' ? `/pets/${petId}?tab=health` : getRecordPath(table, { id, petId });
 }
 
 function RefusalRow({ refusal }: { refusal: Refusal }): ReactNode {
+  const { formatMessage } = useFormatter();
   const pet = useAppSelector((state) => selectPet(state, refusal.petId ?? refusal.id));
   return (
     <ListRow
       leading={<Icon source={CircleAlert} color="error" />}
-      title={joinParts(pet?.name, ROW_NOUNS[refusal.table])}
+      title={joinParts(pet?.name, formatMessage(`tables.${refusal.table}.noun`))}
       subtitle={describeRefusal(refusal)}
       hasChevron={pet !== undefined}
       onPress={pet && (() => router.navigate(getEditorPath(refusal, pet.id)))}

@@ -1,8 +1,8 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import { formatCount } from '@pet-records/domain/formatting/text';
 
-import { SubmitError } from '../../records/forms/use-validated-form';
-import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
+import { SubmitError } from '../../shared/forms/use-validated-form';
+import { WRITE_ERROR_MESSAGE } from '../../shared/actions/use-run-command';
 import { ApiError } from '../../services/api-client';
 
 function formatDelay(delayMs: number): string {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
-import { goBack } from '../../records/navigation';
+import { goBack } from '../../shared/navigation/routes';
 import { selectSession } from '../../store/account/account-selectors';
 import { useAppSelector } from '../../store/hooks';
 import { useShowToast } from '../../ui/overlays/toast';

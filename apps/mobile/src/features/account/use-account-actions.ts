@@ -1,5 +1,5 @@
-import { useExclusiveAction } from '../../records/use-exclusive-action';
-import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
+import { useExclusiveAction } from '../../shared/actions/use-exclusive-action';
+import { WRITE_ERROR_MESSAGE } from '../../shared/actions/use-run-command';
 import { ApiError } from '../../services/api-client';
 import { deleteAccount, syncBeforeAccountDeletion } from '../../store/account/delete-account';
 import { signOut } from '../../store/account/session';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { RecordEditor } from '../../records/editor/record-editor';
-import { DateField, TimeField } from '../../records/forms/date-time-fields';
-import { CostField, TextField } from '../../records/forms/text-fields';
-import { LookupField } from '../../records/lookups/lookup-field';
-import { ReminderField } from '../../records/reminders/reminder-field';
+import { RecordEditor } from '../../shared/records/record-editor';
+import { DateField, TimeField } from '../../shared/forms/date-time-fields';
+import { CostField, TextField } from '../../shared/forms/text-fields';
+import { LookupField } from '../../shared/lookups/lookup-field';
+import { ReminderField } from '../../shared/reminders/reminder-field';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { appointmentForm, getAppointmentSchedule } from './appointment-form';
 

@@ -6,11 +6,14 @@ import {
 } from '@pet-records/domain/calendar/calendar-date';
 import type { Schedule } from '@pet-records/domain/calendar/recurrence';
 import { calendarDateSchema, clockTimeSchema } from '@pet-records/domain/schemas/fields';
-import { appointmentFields, DEFAULT_DURATION_MIN } from '@pet-records/domain/schemas/table-fields';
+import {
+  appointmentFields,
+  DEFAULT_DURATION_MIN,
+} from '@pet-records/domain/tables/definitions/appointments';
 import * as v from 'valibot';
 
-import type { RecordForm } from '../../records/editor/record-form';
-import { fromDecimalText, fromOptionalText, toCostText } from '../../records/forms/form-schemas';
+import type { RecordForm } from '../../shared/records/record-form';
+import { fromDecimalText, fromOptionalText, toCostText } from '../../shared/forms/form-schemas';
 
 const DEFAULT_REMINDER_OFFSET_MIN = 60;
 

@@ -1,24 +1,27 @@
 import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { formatRelativeDay } from '@pet-records/domain/care/day-text';
+import { formatRelativeDay } from '@pet-records/domain/formatting/relative-time';
 import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
-import type { Appointment } from '@pet-records/domain/schemas/tables';
+import type { Appointment } from '@pet-records/domain/tables/tables';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
-import { createRecordTab, EmptyTab } from '../../records/pet-tab';
-import { RecordRow } from '../../records/record-row';
-import { PetReminderBanner } from '../../records/reminders/reminder-banner';
-import { selectNow, selectToday } from '../../store/environment/environment-slice';
+import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
+import { RecordRow } from '../../shared/records/record-row';
+import { PetReminderBanner } from '../../shared/reminders/reminder-banner';
+import { selectNow, selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Text } from '../../ui/text';
 
 function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {
   const { start, typeId, details, location } = appointment;
-  const { formatDateTime } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDateTime } = formatter;
   const typeLabel = useAppSelector((state) => selectLookupLabel(state, typeId));
   const relativeDay = useAppSelector((state) =>
-    start >= selectNow(state) ? formatRelativeDay(getDatePart(start), selectToday(state)) : null,
+    start >= selectNow(state)
+      ? formatRelativeDay(getDatePart(start), selectToday(state), formatter)
+      : null,
   );
   const firstLine = getFirstLine(details);
   const typeAndLocation = joinParts(firstLine && typeLabel, location);

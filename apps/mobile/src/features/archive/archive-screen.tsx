@@ -4,13 +4,13 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { goBack, openPet } from '../../records/navigation';
-import { PetAvatar } from '../../records/pet-avatar';
-import { useRunCommand } from '../../records/use-run-command';
+import { goBack, openPet } from '../../shared/navigation/routes';
+import { PetAvatar } from '../../shared/pets/pet-avatar';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { type ArchivedPet, selectArchivedPets } from '../../store/pets/pet-list-selectors';
-import { unarchivePet } from '../../store/pets/unarchive-pet';
+import { unarchivePet } from '../../store/treatments/archive-pet';
 import { IconButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
 import { ListRow } from '../../ui/list-row';

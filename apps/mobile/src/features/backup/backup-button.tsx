@@ -3,8 +3,8 @@ import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 
-import { TaskStatus } from '../../records/task-status';
-import { useTask } from '../../records/use-task';
+import { TaskStatus } from '../../shared/actions/task-status';
+import { useTask } from '../../shared/actions/use-task';
 import { createBackup } from '../../store/backup/create-backup';
 import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
@@ -43,8 +43,8 @@ export function BackupButton(): ReactNode {
 
   function startBackup(): void {
     setWarnings([]);
-    task.startRun(async (checkpoint) => {
-      const omissions = await dispatch(createBackup(checkpoint));
+    task.startRun(async (reportProgressAndYield) => {
+      const omissions = await dispatch(createBackup(reportProgressAndYield));
       setWarnings(listWarnings(omissions, unreadableKeys.length > 0, formatter));
       showToast({ message: 'Backup made. Keep the file somewhere other than this device.' });
     });

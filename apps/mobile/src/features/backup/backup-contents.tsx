@@ -1,5 +1,5 @@
 import type { BackupTables } from '@pet-records/domain/backup/format';
-import { RECORD_TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { RECORD_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { goBack } from '../../records/navigation';
+import { goBack } from '../../shared/navigation/routes';
 import { selectBackupTables } from '../../store/backup/create-backup';
 import { useAppSelector, useInstantFormatter } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settings';

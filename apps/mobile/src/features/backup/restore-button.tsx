@@ -2,9 +2,9 @@ import type { Backup } from '@pet-records/domain/backup/read-backup';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactNode, useState } from 'react';
 
-import { useServices } from '../../records/services-context';
-import { TaskStatus } from '../../records/task-status';
-import { useTask } from '../../records/use-task';
+import { useServices } from '../../services/services-context';
+import { TaskStatus } from '../../shared/actions/task-status';
+import { useTask } from '../../shared/actions/use-task';
 import type { PickedFile } from '../../services/file-exchange';
 import { openBackup } from '../../store/backup/restore-backup';
 import { Button } from '../../ui/button';
@@ -20,11 +20,11 @@ export function RestoreButton(): ReactNode {
   });
 
   function chooseFile(): void {
-    task.startRun(async (checkpoint) => {
+    task.startRun(async (reportProgressAndYield) => {
       const file = await files.pickFile();
       if (!file) return;
       try {
-        setSelection({ file, backup: await openBackup(file, checkpoint) });
+        setSelection({ file, backup: await openBackup(file, reportProgressAndYield) });
       } catch (error) {
         file.releaseCopy();
         throw error;

@@ -1,11 +1,11 @@
 import type { Backup } from '@pet-records/domain/backup/read-backup';
 import { formatTruncatedList } from '@pet-records/domain/formatting/text';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TaskStatus } from '../../records/task-status';
-import { useTask } from '../../records/use-task';
+import { TaskStatus } from '../../shared/actions/task-status';
+import { useTask } from '../../shared/actions/use-task';
 import { restoreBackup, selectRestoreRefusal } from '../../store/backup/restore-backup';
 import {
   useAppDispatch,
@@ -50,8 +50,8 @@ export function RestoreSheet({
   });
 
   function startRestore(): void {
-    task.startRun(async (checkpoint) => {
-      await dispatch(restoreBackup(backup, checkpoint));
+    task.startRun(async (reportProgressAndYield) => {
+      await dispatch(restoreBackup(backup, reportProgressAndYield));
       onClose();
       showToast({ message: 'Backup restored' });
     });

@@ -4,7 +4,7 @@ import { groupCostsByPet, groupCostsByType } from '@pet-records/domain/costs/cos
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { goBack } from '../../records/navigation';
+import { goBack } from '../../shared/navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { CardList } from '../../ui/card-list';

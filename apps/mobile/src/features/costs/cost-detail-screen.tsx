@@ -2,14 +2,13 @@ import { type CostItem, sortCostItems } from '@pet-records/domain/costs/cost-ite
 import { COST_RANGE_OPTIONS } from '@pet-records/domain/costs/cost-ranges';
 import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
 import { joinParts } from '@pet-records/domain/formatting/text';
-import { RECORD_NOUNS } from '@pet-records/domain/records/record-nouns';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { goBack } from '../../records/navigation';
-import { NotFoundScreen } from '../../records/not-found-screen';
-import { RecordRow } from '../../records/record-row';
-import { useRoutePet } from '../../records/use-route-pet';
+import { goBack } from '../../shared/navigation/routes';
+import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
+import { RecordRow } from '../../shared/records/record-row';
+import { useRoutePet } from '../../shared/navigation/use-route-pet';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
 import { CardList } from '../../ui/card-list';
@@ -18,14 +17,18 @@ import { type CostFilter, getCostTypeId, useCostItems } from './cost-filter';
 import { CostTotal } from './cost-total';
 
 function CostItemRow({ item, showsPet }: { item: CostItem; showsPet: boolean }): ReactNode {
-  const { formatDate } = useFormatter();
+  const { formatDate, formatMessage } = useFormatter();
   const petName = useAppSelector((state) => selectPet(state, item.petId)?.name);
   return (
     <RecordRow
       table={item.table === 'healthLogs' ? 'healthEntries' : item.table}
-      record={{ ...item, id: item.healthEntryId ?? item.id }}
+      record={{ ...item, id: item.parentId ?? item.id }}
       title={item.title}
-      subtitle={joinParts(showsPet && petName, RECORD_NOUNS[item.table], formatDate(item.date))}
+      subtitle={joinParts(
+        showsPet && petName,
+        formatMessage(`tables.${item.table}.noun`),
+        formatDate(item.date),
+      )}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { type CostItem, listCostItems } from '@pet-records/domain/costs/cost-items';
 import { type CostRange, getCostDateRange } from '@pet-records/domain/costs/cost-ranges';
 import type { CostGroup } from '@pet-records/domain/costs/cost-totals';
-import { deriveId } from '@pet-records/domain/derive-id';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { selectToday } from '../../store/environment/environment-slice';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector } from '../../store/hooks';
-import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import { selectSummaryContext } from '../../store/records/summary-context';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 
 /** The parameters of the detail route. An absent id matches every pet or every type. */
@@ -25,10 +25,10 @@ export function openCostDetail(filter: CostFilter): void {
 /** The costs within `range` of one pet or, without `petId`, of all. */
 export function useCostItems(range: CostRange, petId?: string): CostItem[] {
   const allPets = useAppSelector(selectAllPetRecords);
-  const lookupIndex = useAppSelector(selectLookupIndex);
+  const context = useAppSelector(selectSummaryContext);
   const today = useAppSelector(selectToday);
   return useMemo(() => {
     const pets = petId ? allPets.filter(({ pet }) => pet.id === petId) : allPets;
-    return listCostItems(pets, lookupIndex, getCostDateRange(range, today));
-  }, [allPets, lookupIndex, petId, range, today]);
+    return listCostItems(pets, context, getCostDateRange(range, today));
+  }, [allPets, context, petId, range, today]);
 }

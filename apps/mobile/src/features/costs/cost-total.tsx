@@ -5,7 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyTab } from '../../records/pet-tab';
+import { EmptyTab } from '../../shared/records/pet-tab';
 import { useFormatter } from '../../store/hooks';
 import { LabeledValue } from '../../ui/labeled-value';
 import { VStack } from '../../ui/layout';

@@ -3,7 +3,7 @@ import type { CostRange } from '@pet-records/domain/costs/cost-ranges';
 import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import type { PetTab, PetTabProps } from '../../records/pet-tab';
+import type { PetTab, PetTabProps } from '../../shared/records/pet-tab';
 import { CardRows } from '../../ui/card';
 import { useViewportRowsFirst } from '../../ui/viewport-rows';
 import { CostBarRow } from './cost-bar-row';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { RecordEditor } from '../../records/editor/record-editor';
-import { DateField } from '../../records/forms/date-time-fields';
-import { CostField, TextField } from '../../records/forms/text-fields';
-import { LookupField } from '../../records/lookups/lookup-field';
+import { RecordEditor } from '../../shared/records/record-editor';
+import { DateField } from '../../shared/forms/date-time-fields';
+import { CostField, TextField } from '../../shared/forms/text-fields';
+import { LookupField } from '../../shared/lookups/lookup-field';
 import { eventForm } from './event-form';
 
 export function EventEditorScreen(): ReactNode {

@@ -1,8 +1,8 @@
-import { eventFields } from '@pet-records/domain/schemas/table-fields';
+import { eventFields } from '@pet-records/domain/tables/definitions/events';
 import * as v from 'valibot';
 
-import type { RecordForm } from '../../records/editor/record-form';
-import { fromDecimalText, fromOptionalText, toCostText } from '../../records/forms/form-schemas';
+import type { RecordForm } from '../../shared/records/record-form';
+import { fromDecimalText, fromOptionalText, toCostText } from '../../shared/forms/form-schemas';
 
 interface EventValues {
   typeId: string;

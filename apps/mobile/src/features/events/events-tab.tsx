@@ -1,10 +1,10 @@
 import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
-import type { PetEvent } from '@pet-records/domain/schemas/tables';
+import type { PetEvent } from '@pet-records/domain/tables/tables';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 
-import { createRecordTab, EmptyTab } from '../../records/pet-tab';
-import { RecordRow } from '../../records/record-row';
+import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
+import { RecordRow } from '../../shared/records/record-row';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 

@@ -1,13 +1,12 @@
 import { exportCsvTable } from '@pet-records/domain/csv/export-table';
-import type { Household } from '@pet-records/domain/household';
+import type { Household } from '@pet-records/domain/records/household';
 import { exportCalendar } from '@pet-records/domain/icalendar/export-calendar';
-import type { TableName } from '@pet-records/domain/schemas/tables';
+import type { TableName } from '@pet-records/domain/tables/tables';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { TABLE_LABELS } from '../../records/table-labels';
 import type { AppThunk } from '../../store/create-store';
-import { selectToday } from '../../store/environment/environment-slice';
-import { selectSettings } from '../../store/settings/settings';
+import { selectToday } from '../../store/household/household-time';
+import { selectFormatter, selectSettings } from '../../store/settings/settings';
 import { selectHousehold } from '../../store/spreadsheets/household';
 
 export const selectCalendarHousehold = createSelector(
@@ -23,7 +22,10 @@ export function shareCsvTable(table: TableName): AppThunk<Promise<void>> {
     const state = getState();
     const { locale, timeZone } = state.environment;
     const { weightUnit } = selectSettings(state);
-    const baseName = TABLE_LABELS[table].title.toLowerCase().replaceAll(' ', '-');
+    const baseName = selectFormatter(state)
+      .formatMessage(`tables.${table}.title`)
+      .toLowerCase()
+      .replaceAll(' ', '-');
     await services.files.shareFile(
       { name: `${baseName}-${selectToday(state)}.csv`, mimeType: 'text/csv' },
       (writeChunk) =>

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useTask } from '../../records/use-task';
+import { useTask } from '../../shared/actions/use-task';
 import type { AppThunk } from '../../store/create-store';
 import { useAppDispatch } from '../../store/hooks';
 import { Icon } from '../../ui/icon';

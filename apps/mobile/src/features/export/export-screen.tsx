@@ -1,11 +1,10 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import type { Household } from '@pet-records/domain/household';
+import type { Household } from '@pet-records/domain/records/household';
 import { countRecords } from '@pet-records/domain/records/count-records';
-import { RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/schemas/tables';
+import { RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 
-import { goBack } from '../../records/navigation';
-import { formatRowCount, TABLE_LABELS } from '../../records/table-labels';
+import { goBack } from '../../shared/navigation/routes';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectHousehold } from '../../store/spreadsheets/household';
 import { CardRows } from '../../ui/card';
@@ -30,7 +29,7 @@ export function ExportScreen(): ReactNode {
       table === 'pets'
         ? pets.length
         : pets.reduce((sum, records) => sum + countRecords(records, table), 0);
-    return count === 0 ? '' : formatRowCount(table, count, formatter);
+    return count === 0 ? '' : formatter.formatMessage(`tables.${table}.count`, { count: count });
   }
 
   return (
@@ -58,13 +57,13 @@ export function ExportScreen(): ReactNode {
           {COUNTED_TABLES.map((table) => (
             <ExportRow
               key={table}
-              title={TABLE_LABELS[table].title}
+              title={formatter.formatMessage(`tables.${table}.title`)}
               contents={describeRows(household, table)}
               command={shareCsvTable(table)}
             />
           ))}
           <ExportRow
-            title={TABLE_LABELS.lookupItems.title}
+            title={formatter.formatMessage('tables.lookupItems.title')}
             contents="Species, types and groups"
             command={shareCsvTable('lookupItems')}
           />

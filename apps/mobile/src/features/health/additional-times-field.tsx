@@ -1,14 +1,14 @@
 import { isClockTime } from '@pet-records/domain/calendar/calendar-date';
-import { suggestAdditionalTime } from '@pet-records/domain/care/daily-times';
-import { MAX_ADDITIONAL_TIMES } from '@pet-records/domain/schemas/table-fields';
+import { suggestAdditionalTime } from '@pet-records/domain/treatments/daily-times';
+import { MAX_ADDITIONAL_TIMES } from '@pet-records/domain/schemas/schedule-fields';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { TimeField } from '../../records/forms/date-time-fields';
-import type { FormControl } from '../../records/forms/use-field';
+import { TimeField } from '../../shared/forms/date-time-fields';
+import type { FormControl } from '../../shared/forms/use-field';
 import { Button, IconButton } from '../../ui/button';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';

@@ -5,9 +5,9 @@ import { formatLogCounts } from '@pet-records/domain/care/entry-text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DoseActionsProvider } from '../../records/doses/dose-actions';
-import { getRecordPath } from '../../records/navigation';
-import { selectLocalTime } from '../../store/care/care-selectors';
+import { DoseActionsProvider } from '../../shared/doses/dose-actions';
+import { getRecordPath } from '../../shared/navigation/routes';
+import { selectLocalTime } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { CardRows } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';

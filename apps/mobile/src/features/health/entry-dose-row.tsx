@@ -1,12 +1,12 @@
 import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { formatDayAndTime } from '@pet-records/domain/care/day-text';
+import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
 import type { Dose } from '@pet-records/domain/care/doses';
 import { formatDoseStatus } from '@pet-records/domain/care/status-text';
-import type { HealthEntry } from '@pet-records/domain/schemas/tables';
+import type { HealthEntry } from '@pet-records/domain/tables/tables';
 import { memo, type ReactNode } from 'react';
 
-import { DoseRow } from '../../records/doses/dose-row';
-import { selectLocalTime } from '../../store/care/care-selectors';
+import { DoseRow } from '../../shared/doses/dose-row';
+import { selectLocalTime } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Text } from '../../ui/text';
 

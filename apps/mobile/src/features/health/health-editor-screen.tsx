@@ -1,12 +1,12 @@
-import type { HealthEntry } from '@pet-records/domain/schemas/tables';
+import type { HealthEntry } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { RecordEditor } from '../../records/editor/record-editor';
-import { CostField, TextField } from '../../records/forms/text-fields';
-import type { FormControl } from '../../records/forms/use-field';
-import { LookupField } from '../../records/lookups/lookup-field';
-import { ReminderField } from '../../records/reminders/reminder-field';
+import { RecordEditor } from '../../shared/records/record-editor';
+import { CostField, TextField } from '../../shared/forms/text-fields';
+import type { FormControl } from '../../shared/forms/use-field';
+import { LookupField } from '../../shared/lookups/lookup-field';
+import { ReminderField } from '../../shared/reminders/reminder-field';
 import { CurrentDoses } from './current-doses';
 import { healthForm, type HealthValues } from './health-form';
 import { ScheduleFields } from './schedule-fields';

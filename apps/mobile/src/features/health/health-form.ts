@@ -5,17 +5,18 @@ import {
   REPEATS,
   type Schedule,
 } from '@pet-records/domain/calendar/recurrence';
-import { calendarDateSchema, clockTimeSchema } from '@pet-records/domain/schemas/fields';
-import { healthEntryFields } from '@pet-records/domain/schemas/table-fields';
 import {
-  END_DATE_MESSAGE,
-  type HealthEntry,
-  isValidEndDate,
-} from '@pet-records/domain/schemas/tables';
+  calendarDateSchema,
+  clockTimeSchema,
+  createIntegerSchema,
+} from '@pet-records/domain/schemas/fields';
+import { healthEntryFields } from '@pet-records/domain/tables/definitions/health-entries';
+import type { HealthEntry } from '@pet-records/domain/tables/tables';
+import { END_DATE_RULE, isValidEndDate } from '@pet-records/domain/schemas/schedule-fields';
 import * as v from 'valibot';
 
-import type { RecordForm } from '../../records/editor/record-form';
-import { fromDecimalText, fromOptionalText, toCostText } from '../../records/forms/form-schemas';
+import type { RecordForm } from '../../shared/records/record-form';
+import { fromDecimalText, fromOptionalText, toCostText } from '../../shared/forms/form-schemas';
 import { updateHealthEntry } from '../../store/care/update-health-entry';
 
 interface ScheduleValues {
@@ -38,7 +39,7 @@ export interface HealthValues extends ScheduleValues {
 /** Separate from the other fields, so that the preview works while those are incomplete. */
 export function createScheduleSchema(
   locale: string,
-): v.GenericSchema<ScheduleValues, Pick<HealthEntry, keyof Schedule>> {
+): v.GenericSchema<ScheduleValues, Pick<HealthEntry, Exclude<keyof Schedule, 'weekdays'>>> {
   const dateTimeEntries = {
     startDate: calendarDateSchema,
     time: clockTimeSchema,
@@ -59,14 +60,14 @@ export function createScheduleSchema(
       v.object({
         ...dateTimeEntries,
         repeat: v.picklist(REPEATS.filter((repeat) => repeat !== 'none')),
-        repeatInterval: fromDecimalText(v.unwrap(healthEntryFields.repeatInterval), locale),
+        repeatInterval: fromDecimalText(createIntegerSchema(1, 999), locale),
       }),
     ]),
     v.forward(
       v.partialCheck(
         [['startDate'], ['end']],
         ({ startDate, end }) => isValidEndDate(startDate, end),
-        END_DATE_MESSAGE,
+        END_DATE_RULE.message,
       ),
       ['end'],
     ),

@@ -3,10 +3,10 @@ import { formatRepeatUnit } from '@pet-records/domain/care/schedule-text';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SegmentedField } from '../../records/forms/choice-fields';
-import { DateField, TimeField } from '../../records/forms/date-time-fields';
-import { TextField } from '../../records/forms/text-fields';
-import type { FormControl } from '../../records/forms/use-field';
+import { SegmentedField } from '../../shared/forms/choice-fields';
+import { DateField, TimeField } from '../../shared/forms/date-time-fields';
+import { TextField } from '../../shared/forms/text-fields';
+import type { FormControl } from '../../shared/forms/use-field';
 import { FieldRow } from '../../ui/inputs/field-row';
 import type { Option } from '../../ui/option';
 import { AdditionalTimesField } from './additional-times-field';

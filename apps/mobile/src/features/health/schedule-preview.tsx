@@ -3,9 +3,9 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { FormControl } from '../../records/forms/use-field';
-import { useRoutePet } from '../../records/use-route-pet';
-import { selectLocalTime } from '../../store/care/care-selectors';
+import type { FormControl } from '../../shared/forms/use-field';
+import { useRoutePet } from '../../shared/navigation/use-route-pet';
+import { selectLocalTime } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import type { HealthValues } from './health-form';

@@ -1,7 +1,7 @@
-import type { HealthEntry, PetRecords } from '@pet-records/domain/schemas/tables';
+import type { HealthEntry, PetRecords } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 
-import { selectRecordsByPetId } from '../../store/care/care-selectors';
+import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectRow } from '../../store/tables/row-selectors';
 

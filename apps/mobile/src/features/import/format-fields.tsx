@@ -1,7 +1,7 @@
 import { CSV_ENCODINGS } from '@pet-records/domain/csv/encodings';
 import type { ReactNode } from 'react';
 
-import { MASS_UNIT_OPTIONS } from '../../records/unit-options';
+import { MASS_UNIT_OPTIONS } from '../../shared/forms/unit-options';
 import type { ImportChoices } from '../../store/spreadsheets/import-csv';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';

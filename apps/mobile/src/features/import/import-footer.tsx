@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatRowCount } from '../../records/table-labels';
-import { TaskStatus } from '../../records/task-status';
+import { TaskStatus } from '../../shared/actions/task-status';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { layoutStyles, VStack } from '../../ui/layout';
@@ -23,7 +22,7 @@ export function ImportFooter({ flow, preview }: PreviewProps): ReactNode {
         <Button
           label={
             canSave
-              ? `Import ${formatRowCount(preview.parsed.table, addedCount, formatter)}`
+              ? `Import ${formatter.formatMessage(`tables.${preview.parsed.table}.count`, { count: addedCount })}`
               : 'Import'
           }
           isDisabled={!canSave || previewTask.isRunning}

@@ -4,8 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 
-import { TABLE_LABELS } from '../../records/table-labels';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectHousehold } from '../../store/spreadsheets/household';
 import { Button } from '../../ui/button';
 import { FieldRow } from '../../ui/inputs/field-row';
@@ -14,11 +13,6 @@ import { ColumnFields } from './column-fields';
 import { FormatFields } from './format-fields';
 import { OtherColumns } from './other-columns';
 import { findQuestionText, type PreviewProps } from './preview-props';
-
-const TABLE_OPTIONS = IMPORT_TABLE_NAMES.map((value) => ({
-  value,
-  label: TABLE_LABELS[value].title,
-}));
 
 const FROM_FILE_OPTION = { value: undefined, label: 'As in the file' };
 
@@ -61,6 +55,7 @@ function SpeciesField({ flow, preview }: PreviewProps): ReactNode {
 
 /** Columns and formats are collapsed, except those about which the file raises a question. */
 export function ImportOptions({ flow, preview }: PreviewProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const { table } = preview.parsed;
   return (
@@ -68,7 +63,10 @@ export function ImportOptions({ flow, preview }: PreviewProps): ReactNode {
       <FieldRow>
         <SelectInput
           label="Import as"
-          options={TABLE_OPTIONS}
+          options={IMPORT_TABLE_NAMES.map((value) => ({
+            value,
+            label: formatMessage(`tables.${value}.title`),
+          }))}
           value={flow.choices.table ?? table}
           onChange={(nextTable) => flow.changeChoices({ table: nextTable, mapping: undefined })}
         />

@@ -3,8 +3,8 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { goBack } from '../../records/navigation';
-import { TaskStatus } from '../../records/task-status';
+import { goBack } from '../../shared/navigation/routes';
+import { TaskStatus } from '../../shared/actions/task-status';
 import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector } from '../../store/hooks';
 import { Button } from '../../ui/button';

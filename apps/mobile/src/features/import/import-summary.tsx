@@ -1,8 +1,7 @@
-import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
+import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TABLE_LABELS } from '../../records/table-labels';
 import { useFormatter } from '../../store/hooks';
 import type { ImportPreview } from '../../store/spreadsheets/import-csv';
 import { Banner } from '../../ui/banner';
@@ -19,7 +18,10 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNod
   const { counts, rowErrors } = preview;
   const { table, rows } = preview.parsed;
   const summaryRows = [
-    { title: `New ${TABLE_LABELS[table].plural}`, count: counts.addedCount },
+    {
+      title: `New ${useFormatter().formatMessage(`tables.${table}.title`).toLowerCase()}`,
+      count: counts.addedCount,
+    },
     {
       title: table === 'pets' ? 'New species and groups' : 'New types',
       count: counts.createdTypeCount,

@@ -1,4 +1,4 @@
-import type { CsvQuestion } from '@pet-records/domain/csv/errors';
+import type { CsvAmbiguity } from '@pet-records/domain/csv/errors';
 
 import type { ImportPreview } from '../../store/spreadsheets/import-csv';
 import type { ImportFlow } from './use-import';
@@ -10,7 +10,7 @@ export interface PreviewProps {
 
 export function findQuestionText(
   preview: ImportPreview,
-  question: CsvQuestion,
+  question: CsvAmbiguity,
 ): string | undefined {
   return preview.questions.find((error) => error.question === question)?.message;
 }

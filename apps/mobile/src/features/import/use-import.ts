@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { useServices } from '../../records/services-context';
-import { formatRowCount } from '../../records/table-labels';
-import { type Task, useTask } from '../../records/use-task';
+import { useServices } from '../../services/services-context';
+import { type Task, useTask } from '../../shared/actions/use-task';
 import { useAppDispatch, useFormatter } from '../../store/hooks';
 import {
   type ImportChoices,
@@ -53,26 +52,30 @@ export function useImport(): ImportFlow {
     chooseFile() {
       if (saveTask.isRunning) return;
       setChoices(currentChoices);
-      previewTask.startRun(async (checkpoint) => {
+      previewTask.startRun(async (reportProgressAndYield) => {
         const file = await files.pickFile();
         if (!file) return;
         setResultText(undefined);
-        setPreview(await dispatch(previewImport(await readCsvFile(file), {}, checkpoint)));
+        setPreview(
+          await dispatch(previewImport(await readCsvFile(file), {}, reportProgressAndYield)),
+        );
       });
     },
     changeChoices(changes) {
       if (!preview || saveTask.isRunning) return;
       const nextChoices = { ...currentChoices, ...changes };
       setChoices(nextChoices);
-      previewTask.startRun(async (checkpoint) =>
-        setPreview(await dispatch(previewImport(preview, nextChoices, checkpoint))),
+      previewTask.startRun(async (reportProgressAndYield) =>
+        setPreview(await dispatch(previewImport(preview, nextChoices, reportProgressAndYield))),
       );
     },
     saveRows() {
       if (!preview) return;
-      saveTask.startRun(async (checkpoint) => {
-        const addedCount = await dispatch(saveImport(preview, checkpoint));
-        setResultText(`Imported ${formatRowCount(preview.parsed.table, addedCount, formatter)}`);
+      saveTask.startRun(async (reportProgressAndYield) => {
+        const addedCount = await dispatch(saveImport(preview, reportProgressAndYield));
+        setResultText(
+          `Imported ${formatter.formatMessage(`tables.${preview.parsed.table}.count`, { count: addedCount })}`,
+        );
         setPreview(undefined);
       });
     },

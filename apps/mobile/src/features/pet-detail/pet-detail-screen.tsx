@@ -1,13 +1,13 @@
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 
-import { goBack } from '../../records/navigation';
-import { NotFoundScreen } from '../../records/not-found-screen';
-import type { PetTab } from '../../records/pet-tab';
-import { useRoutePet } from '../../records/use-route-pet';
+import { goBack } from '../../shared/navigation/routes';
+import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
+import type { PetTab } from '../../shared/records/pet-tab';
+import { useRoutePet } from '../../shared/navigation/use-route-pet';
 import { useAppSelector } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
 import { BackHeader, Screen } from '../../ui/screen';

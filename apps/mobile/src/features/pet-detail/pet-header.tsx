@@ -1,16 +1,16 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { formatPetAge, SEX_LABELS } from '@pet-records/domain/pets/profile-text';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import Archive from 'lucide-react-native/icons/archive';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PetAvatar } from '../../records/pet-avatar';
-import { useRunCommand } from '../../records/use-run-command';
-import { selectToday } from '../../store/environment/environment-slice';
+import { PetAvatar } from '../../shared/pets/pet-avatar';
+import { useRunCommand } from '../../shared/actions/use-run-command';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
-import { unarchivePet } from '../../store/pets/unarchive-pet';
+import { unarchivePet } from '../../store/treatments/archive-pet';
 import { Banner } from '../../ui/banner';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { CardRows } from '../../ui/card';

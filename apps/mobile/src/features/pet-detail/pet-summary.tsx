@@ -3,16 +3,16 @@ import { formatNextDue } from '@pet-records/domain/care/status-text';
 import { listCostItems } from '@pet-records/domain/costs/cost-items';
 import { getCostDateRange } from '@pet-records/domain/costs/cost-ranges';
 import { sumCosts } from '@pet-records/domain/costs/cost-totals';
-import type { Pet, PetRecords } from '@pet-records/domain/schemas/tables';
+import type { Pet, PetRecords } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PATH_SEGMENTS } from '../../records/navigation';
-import { selectLocalTime } from '../../store/care/care-selectors';
-import { selectToday } from '../../store/environment/environment-slice';
+import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
+import { selectLocalTime } from '../../store/household/household-time';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import { selectSummaryContext } from '../../store/records/summary-context';
 import { selectPetRecords, selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { LabeledValue } from '../../ui/labeled-value';
 import { SPACING } from '../../ui/tokens';
@@ -43,7 +43,7 @@ function LatestWeight({ petId }: { petId: string }): ReactNode {
     <Statistic
       label="Weight"
       value={weight && formatWeight(weight.valueKg)}
-      tabName={PATH_SEGMENTS.weights}
+      tabName={TABLE_PRESENTATIONS.weights.segment}
     />
   );
 }
@@ -63,7 +63,7 @@ function NextDue({ records }: { records: PetRecords }): ReactNode {
           ? 'Overdue'
           : item && formatNextDue(item.occurrenceStart, time.today, formatter)
       }
-      tabName={PATH_SEGMENTS[item?.table ?? 'healthEntries']}
+      tabName={TABLE_PRESENTATIONS[item?.table ?? 'healthEntries'].segment}
     />
   );
 }
@@ -71,10 +71,10 @@ function NextDue({ records }: { records: PetRecords }): ReactNode {
 function YearlyCost({ records }: { records: PetRecords }): ReactNode {
   const { formatCost } = useFormatter();
   const today = useAppSelector(selectToday);
-  const lookupIndex = useAppSelector(selectLookupIndex);
+  const context = useAppSelector(selectSummaryContext);
   const total = useMemo(
-    () => sumCosts(listCostItems([records], lookupIndex, getCostDateRange('twelveMonths', today))),
-    [records, lookupIndex, today],
+    () => sumCosts(listCostItems([records], context, getCostDateRange('twelveMonths', today))),
+    [records, context, today],
   );
   const decimalCount = total >= MIN_ROUNDED_COST || Number.isInteger(total) ? 0 : 2;
   return (

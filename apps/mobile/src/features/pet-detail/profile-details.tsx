@@ -1,6 +1,6 @@
 import { getLookupLabel } from '@pet-records/domain/lookups/labels';
 import { formatPetSex } from '@pet-records/domain/pets/profile-text';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { type ReactNode, useState } from 'react';

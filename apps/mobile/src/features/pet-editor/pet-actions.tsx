@@ -1,10 +1,10 @@
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { useRunCommand } from '../../records/use-run-command';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { deletePet } from '../../store/pets/delete-pet';
 import { selectPetRecords } from '../../store/pets/pet-selectors';

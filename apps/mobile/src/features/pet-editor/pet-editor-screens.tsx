@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { NotFoundScreen } from '../../records/not-found-screen';
+import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
 import { useAppStore } from '../../store/hooks';
 import { selectAvailablePetSlots, selectPet } from '../../store/pets/pet-selectors';
 import { PetEditor } from './pet-editor';

@@ -1,14 +1,14 @@
 import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
-import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { EditorLayout } from '../../records/editor/editor-layout';
-import { type EditorForm, useEditorForm } from '../../records/editor/use-editor-form';
-import { SubmitError } from '../../records/forms/use-validated-form';
-import { useServices } from '../../records/services-context';
-import { selectToday } from '../../store/environment/environment-slice';
+import { EditorLayout } from '../../shared/forms/editor-layout';
+import { type EditorForm, useEditorForm } from '../../shared/forms/use-editor-form';
+import { SubmitError } from '../../shared/forms/use-validated-form';
+import { useServices } from '../../services/services-context';
+import { selectToday } from '../../store/household/household-time';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { savePetWithPhoto } from '../../store/photos/add-photo';
 import { createPet, PetLimitError } from '../../store/pets/create-pets';
@@ -54,7 +54,7 @@ export function PetEditor({ pet }: { pet?: Pet }): ReactNode {
     initialValues: getPetValues(pet, filterGroup?.isRemoved === false ? filterGroup.id : null),
     async onSave(fields, { photo, ...changedFields }) {
       if (!pet) return addPet(fields);
-      const savePet = updateRow('pets', pet, { ...changedFields, deleted: false });
+      const savePet = updateRow('pets', pet, changedFields);
       await dispatch(savePetWithPhoto(pet.id, photo, savePet));
       if (changedFields.archivedOn) {
         form.closeEditor(returnToPetList);

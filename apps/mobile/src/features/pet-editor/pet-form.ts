@@ -1,16 +1,19 @@
 import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
-import { petFields } from '@pet-records/domain/schemas/table-fields';
-import type { Pet, RowFields } from '@pet-records/domain/schemas/tables';
+import { petFields } from '@pet-records/domain/tables/definitions/pets';
+import type { Pet, RowFields } from '@pet-records/domain/tables/tables';
 import * as v from 'valibot';
 
-import { fromOptionalText, fromRequiredText } from '../../records/forms/form-schemas';
-import { profilePhotoSchema } from '../../records/photos/profile-photo-field';
+import { fromOptionalText, fromRequiredText } from '../../shared/forms/form-schemas';
+import { profilePhotoSchema } from '../../shared/media/profile-photo-field';
 import type { ProfilePhotoChoice } from '../../store/photos/add-photo';
 
 type OptionalTextName =
   'breed' | 'microchip' | 'notes' | 'medicalAlerts' | 'vetContact' | 'careInstructions';
 
-export type PetProfile = Omit<RowFields<'pets'>, 'sortIndex' | 'photoId'> & {
+export type PetProfile = Omit<
+  RowFields<'pets'>,
+  'sortIndex' | 'photoId' | 'archivedTime' | 'weightUnit'
+> & {
   photo: ProfilePhotoChoice;
 };
 export type PetValues = Omit<PetProfile, OptionalTextName> & Record<OptionalTextName, string>;
@@ -40,7 +43,7 @@ export function createPetSchema(
   pet: Pet | undefined,
   today: CalendarDate,
 ): v.GenericSchema<PetValues, PetProfile> {
-  const { sortIndex, photoId, ...profileFields } = petFields;
+  const { sortIndex, photoId, archivedTime, weightUnit, ...profileFields } = petFields;
   return v.object({
     ...profileFields,
     photo: profilePhotoSchema,

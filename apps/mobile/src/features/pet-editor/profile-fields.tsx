@@ -1,14 +1,14 @@
 import { NO_GROUP_LABEL } from '@pet-records/domain/pets/pet-groups';
 import { SEX_LABELS } from '@pet-records/domain/pets/profile-text';
-import { SEXES } from '@pet-records/domain/schemas/table-fields';
+import { SEXES } from '@pet-records/domain/tables/definitions/pets';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { CheckboxField, SegmentedField } from '../../records/forms/choice-fields';
-import { DateField } from '../../records/forms/date-time-fields';
-import { TextField } from '../../records/forms/text-fields';
-import type { FormControl } from '../../records/forms/use-field';
-import { LookupField } from '../../records/lookups/lookup-field';
+import { CheckboxField, SegmentedField } from '../../shared/forms/choice-fields';
+import { DateField } from '../../shared/forms/date-time-fields';
+import { TextField } from '../../shared/forms/text-fields';
+import type { FormControl } from '../../shared/forms/use-field';
+import { LookupField } from '../../shared/lookups/lookup-field';
 import { Button } from '../../ui/button';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { VStack } from '../../ui/layout';

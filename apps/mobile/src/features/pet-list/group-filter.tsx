@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useRunCommand } from '../../records/use-run-command';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { selectFilterGroup, selectPetGroups } from '../../store/pets/pet-list-selectors';
 import { updateSettings } from '../../store/settings/settings';

@@ -1,11 +1,11 @@
-import type { Pet } from '@pet-records/domain/schemas/tables';
-import type { RowMove } from '@pet-records/domain/sort-index';
+import type { Pet } from '@pet-records/domain/tables/tables';
+import type { RowMove } from '@pet-records/domain/tables/sort-index';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { useRunCommand } from '../../records/use-run-command';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { movePet } from '../../store/pets/move-pet';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';

@@ -2,7 +2,7 @@ import type { PetSection } from '@pet-records/domain/pets/pet-groups';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openPet } from '../../records/navigation';
+import { openPet } from '../../shared/navigation/routes';
 import { layoutStyles } from '../../ui/layout';
 import { VirtualList } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';

@@ -3,7 +3,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useState } from 'react';
 
-import { useRunCommand } from '../../records/use-run-command';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settings/settings';
 import { IconButton } from '../../ui/button';

@@ -1,11 +1,11 @@
-import type { Pet } from '@pet-records/domain/schemas/tables';
-import { compareBySortIndex } from '@pet-records/domain/sort-index';
+import type { Pet } from '@pet-records/domain/tables/tables';
+import { compareBySortIndex } from '@pet-records/domain/tables/sort-index';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
-import { openPet } from '../../records/navigation';
-import { useRunCommand } from '../../records/use-run-command';
+import { openPet } from '../../shared/navigation/routes';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { movePet } from '../../store/pets/move-pet';
 import { CARD_GAP } from './grid-layout';
 import { createMove, MoveButtons } from './move-buttons';

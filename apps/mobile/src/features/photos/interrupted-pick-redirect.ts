@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useServices } from '../../records/services-context';
+import { useServices } from '../../services/services-context';
 
 /** At launch, reopens the screen whose photo pick the system interrupted. It takes the images. */
 export function InterruptedPickRedirect(): null {

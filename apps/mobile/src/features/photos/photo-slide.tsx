@@ -1,11 +1,11 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { PhotoImage } from '../../records/photos/photo-image';
-import { usePhotoFile } from '../../records/photos/use-photo-file';
+import { PhotoImage } from '../../shared/media/photo-image';
+import { usePhotoFile } from '../../shared/media/use-photo-file';
 import type { Size } from '../../ui/gallery/gallery-props';
 import { EmptyState, LoadingState } from '../../ui/status-views';
 

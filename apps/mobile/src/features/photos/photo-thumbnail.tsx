@@ -1,11 +1,11 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PhotoImage } from '../../records/photos/photo-image';
-import { usePhotoFile } from '../../records/photos/use-photo-file';
+import { PhotoImage } from '../../shared/media/photo-image';
+import { usePhotoFile } from '../../shared/media/use-photo-file';
 import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';

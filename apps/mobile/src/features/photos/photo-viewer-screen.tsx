@@ -1,11 +1,11 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import { router, Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 
-import { goBack } from '../../records/navigation';
-import { NotFoundScreen } from '../../records/not-found-screen';
-import { useRoutePet } from '../../records/use-route-pet';
+import { goBack } from '../../shared/navigation/routes';
+import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
+import { useRoutePet } from '../../shared/navigation/use-route-pet';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { Gallery } from '../../ui/gallery/gallery';

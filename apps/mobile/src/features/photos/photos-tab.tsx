@@ -1,13 +1,14 @@
 import { getFirstLine } from '@pet-records/domain/formatting/text';
-import { memoizeWeakly } from '@pet-records/domain/memoize';
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NEW_RECORD_ID, openRecord, PATH_SEGMENTS } from '../../records/navigation';
-import { EmptyTab, type PetTab } from '../../records/pet-tab';
+import { NEW_RECORD_ID, openRecord } from '../../shared/navigation/routes';
+import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
+import { EmptyTab, type PetTab } from '../../shared/records/pet-tab';
 import { useInstantFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { FloatingButton } from '../../ui/button';
@@ -48,7 +49,7 @@ const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): ReactNod
 });
 
 export const photosTab: PetTab<GridRow> = {
-  name: PATH_SEGMENTS.photos,
+  name: TABLE_PRESENTATIONS.photos.segment,
   label: 'Photos',
   Action: ({ petId }) => (
     <FloatingButton

@@ -1,4 +1,4 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

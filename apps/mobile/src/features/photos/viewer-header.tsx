@@ -1,12 +1,12 @@
-import type { Pet, Photo } from '@pet-records/domain/schemas/tables';
+import type { Pet, Photo } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { getRecordPath, goBack } from '../../records/navigation';
-import { useRunCommand } from '../../records/use-run-command';
+import { getRecordPath, goBack } from '../../shared/navigation/routes';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { deletePhoto } from '../../store/photos/delete-photo';
 import { updateRow } from '../../store/tables/row-thunks';
 import { IconButton } from '../../ui/button';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-import { useServices } from '../../records/services-context';
+import { useServices } from '../../services/services-context';
 import type {
   ImmediateNotification,
   NotificationEvent,

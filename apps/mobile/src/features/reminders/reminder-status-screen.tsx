@@ -3,11 +3,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { goBack } from '../../records/navigation';
-import { ReminderBanner } from '../../records/reminders/reminder-banner';
-import { OPEN_APP_NOTICE } from '../../records/reminders/reminder-field';
-import { useReportRequestFailure } from '../../records/reminders/use-report-request-failure';
-import { useServices } from '../../records/services-context';
+import { goBack } from '../../shared/navigation/routes';
+import { ReminderBanner } from '../../shared/reminders/reminder-banner';
+import { OPEN_APP_NOTICE } from '../../shared/reminders/reminder-field';
+import { useReportRequestFailure } from '../../shared/reminders/use-report-request-failure';
+import { useServices } from '../../services/services-context';
 import type { NotificationPermission } from '../../services/notification-scheduler';
 import { useAppDispatch, useAppSelector, useInstantFormatter } from '../../store/hooks';
 import {

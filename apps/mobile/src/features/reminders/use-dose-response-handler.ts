@@ -1,8 +1,8 @@
 import type { ReminderData } from '@pet-records/domain/reminders/notifications';
 import { isOccurrencePending } from '@pet-records/domain/reminders/reconcile-reminders';
-import type { HealthLog } from '@pet-records/domain/schemas/tables';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
 
-import { useMarkDose } from '../../records/doses/use-mark-dose';
+import { useMarkDose } from '../../shared/doses/use-mark-dose';
 import { selectDose } from '../../store/care/care-selectors';
 import { useAppStore } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';

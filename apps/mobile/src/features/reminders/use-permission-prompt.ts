@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useReportRequestFailure } from '../../records/reminders/use-report-request-failure';
-import { useServices } from '../../records/services-context';
+import { useReportRequestFailure } from '../../shared/reminders/use-report-request-failure';
+import { useServices } from '../../services/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   openExactAlarmSettings,

@@ -1,11 +1,11 @@
 import type { ReportSection } from '@pet-records/domain/reports/create-report';
 import type { ReactNode } from 'react';
 
-import { SegmentedField } from '../../records/forms/choice-fields';
-import { DateField } from '../../records/forms/date-time-fields';
-import type { ValidatedForm } from '../../records/forms/use-validated-form';
-import { PetsInput } from '../../records/pets-input';
-import { selectToday } from '../../store/environment/environment-slice';
+import { SegmentedField } from '../../shared/forms/choice-fields';
+import { DateField } from '../../shared/forms/date-time-fields';
+import type { ValidatedForm } from '../../shared/forms/use-validated-form';
+import { PetsInput } from '../../shared/pets/pets-input';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector } from '../../store/hooks';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';

@@ -1,5 +1,5 @@
 import { compareByName } from '@pet-records/domain/pets/pet-order';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectPets } from '../../store/pets/pet-selectors';

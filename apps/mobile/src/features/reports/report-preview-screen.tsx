@@ -5,8 +5,8 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { goBack } from '../../records/navigation';
-import { NotFoundScreen } from '../../records/not-found-screen';
+import { goBack } from '../../shared/navigation/routes';
+import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
 import { Button, IconButton } from '../../ui/button';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { BackHeader, Screen } from '../../ui/screen';

@@ -3,7 +3,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
-import { selectToday } from '../../store/environment/environment-slice';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector } from '../../store/hooks';
 import { selectPets } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';

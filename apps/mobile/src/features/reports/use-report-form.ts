@@ -1,4 +1,4 @@
-import { useValidatedForm, type ValidatedForm } from '../../records/forms/use-validated-form';
+import { useValidatedForm, type ValidatedForm } from '../../shared/forms/use-validated-form';
 import { useAppSelector } from '../../store/hooks';
 import { resolvePetIds, selectReportPets } from './report-pets';
 import { type ReportParameters, type ReportRequest, reportRequestSchema } from './report-request';

@@ -3,8 +3,8 @@ import type { Report } from '@pet-records/domain/reports/report-model';
 import { useState } from 'react';
 import type { View } from 'react-native';
 
-import { useServices } from '../../records/services-context';
-import { useExclusiveAction } from '../../records/use-exclusive-action';
+import { useServices } from '../../services/services-context';
+import { useExclusiveAction } from '../../shared/actions/use-exclusive-action';
 import type { PrintableDocument } from '../../services/document-printer';
 import { useFormatter } from '../../store/hooks';
 import { useShowToast } from '../../ui/overlays/toast';

@@ -4,8 +4,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { selectLocalTime, selectRecordsByPetId } from '../../store/care/care-selectors';
-import { selectToday } from '../../store/environment/environment-slice';
+import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
+import { selectLocalTime } from '../../store/household/household-time';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import {

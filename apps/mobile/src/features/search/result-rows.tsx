@@ -1,20 +1,20 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { summarizeRecord } from '@pet-records/domain/records/record-summaries';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { findExcerpt } from '@pet-records/domain/search/excerpt';
 import type { IndexedRecord } from '@pet-records/domain/search/record-index';
 import { createMicrochipMatcher, listProfileTexts } from '@pet-records/domain/search/search-pets';
 import { foldText, listMissingTerms, parseTerms } from '@pet-records/domain/search/search-terms';
 import { memo, type ReactNode } from 'react';
 
-import { openPet, openRecord } from '../../records/navigation';
-import { PetAvatar } from '../../records/pet-avatar';
+import { openPet, openRecord } from '../../shared/navigation/routes';
+import { PetAvatar } from '../../shared/pets/pet-avatar';
 import { useAppSelector } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { selectPet, selectPetRecords } from '../../store/pets/pet-selectors';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { selectSummaryContext } from './summary-context';
+import { selectSummaryContext } from '../../store/records/summary-context';
 
 /** The start of a title that a row shows on the narrowest screen. */
 const VISIBLE_TITLE_LENGTH = 60;
@@ -109,7 +109,7 @@ export const RecordResultRow = memo(function RecordResultRow({
       texts={summary.texts}
       onPress={() =>
         openRecord(table === 'healthLogs' ? 'healthEntries' : table, {
-          id: summary.healthEntryId ?? row.id,
+          id: summary.parentId ?? row.id,
           petId: pet.id,
         })
       }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { goBack } from '../../records/navigation';
+import { goBack } from '../../shared/navigation/routes';
 import { useFormatter } from '../../store/hooks';
 import { SearchInput } from '../../ui/inputs/search-input';
 import { layoutStyles, VStack } from '../../ui/layout';

@@ -5,7 +5,7 @@ import { startTransition, useCallback, useState } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { runInTimeSlices } from './run-in-time-slices';
-import { selectSummaryContext } from './summary-context';
+import { selectSummaryContext } from '../../store/records/summary-context';
 
 /** The results of the latest completed search, which can be for an earlier `query`. */
 export function useSearchResults(query: string): SearchResults {

@@ -2,10 +2,10 @@ import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { TextField } from '../../records/forms/text-fields';
-import { useValidatedForm } from '../../records/forms/use-validated-form';
+import { TextField } from '../../shared/forms/text-fields';
+import { useValidatedForm } from '../../shared/forms/use-validated-form';
 import { useAppDispatch } from '../../store/hooks';
-import { updateSettings } from '../../store/settings/settings';
+import { updateHouseholdSettings } from '../../store/household/household-settings';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/overlays/sheet';
@@ -22,7 +22,7 @@ export function CurrencySheet({ currency, onClose }: CurrencySheetProps): ReactN
   const { control, submitForm, submitError } = useValidatedForm({
     schema: currencyFormSchema,
     initialValues: { currency },
-    onSubmit: (changes) => dispatch(updateSettings(changes)).then(onClose),
+    onSubmit: (changes) => dispatch(updateHouseholdSettings(changes)).then(onClose),
   });
   return (
     <Sheet title="Currency symbol" onClose={onClose}>

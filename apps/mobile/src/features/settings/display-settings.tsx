@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WEIGHT_UNIT_OPTIONS } from '../../records/unit-options';
-import { useRunCommand } from '../../records/use-run-command';
-import { useAppSelector } from '../../store/hooks';
+import { WEIGHT_UNIT_OPTIONS } from '../../shared/forms/unit-options';
+import { useRunCommand } from '../../shared/actions/use-run-command';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settings/settings';
 import { CardRows } from '../../ui/card';
 import { HStack } from '../../ui/layout';
@@ -33,6 +33,7 @@ function SegmentedRow<Value>(props: SelectionProps<Value>): ReactNode {
 export function DisplaySettings(): ReactNode {
   const runCommand = useRunCommand();
   const settings = useAppSelector(selectSettings);
+  const { currency } = useFormatter().options;
   const [isCurrencyOpen, setIsCurrencyOpen] = useState(false);
   return (
     <>
@@ -52,12 +53,12 @@ export function DisplaySettings(): ReactNode {
         <ListRow
           hasChevron
           title="Currency symbol"
-          value={settings.currency}
+          value={currency}
           onPress={() => setIsCurrencyOpen(true)}
         />
       </CardRows>
       {isCurrencyOpen && (
-        <CurrencySheet currency={settings.currency} onClose={() => setIsCurrencyOpen(false)} />
+        <CurrencySheet currency={currency} onClose={() => setIsCurrencyOpen(false)} />
       )}
     </>
   );

@@ -1,14 +1,14 @@
-import type { LookupItem } from '@pet-records/domain/schemas/tables';
+import type { LookupItem } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { AddLookupForm } from '../../records/lookups/add-lookup-form';
-import { goBack } from '../../records/navigation';
-import { NotFoundScreen } from '../../records/not-found-screen';
-import { useRunCommand } from '../../records/use-run-command';
+import { AddLookupForm } from '../../shared/lookups/add-lookup-form';
+import { goBack } from '../../shared/navigation/routes';
+import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
+import { useRunCommand } from '../../shared/actions/use-run-command';
 import { useAppSelector } from '../../store/hooks';
 import { removeLookupItem, restoreLookupItem } from '../../store/lookups/edit-lookup-items';
 import { selectLookupOptions } from '../../store/lookups/lookup-selectors';

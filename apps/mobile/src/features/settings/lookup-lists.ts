@@ -1,5 +1,4 @@
-import { LOOKUP_LIST_TITLES } from '@pet-records/domain/lookups/labels';
-import type { LookupKind } from '@pet-records/domain/schemas/table-fields';
+import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Layers from 'lucide-react-native/icons/layers';
@@ -15,9 +14,9 @@ export interface LookupList {
 }
 
 export const LOOKUP_LISTS: readonly LookupList[] = [
-  { kind: 'species', title: LOOKUP_LIST_TITLES.species, icon: PawPrint },
-  { kind: 'group', title: LOOKUP_LIST_TITLES.group, icon: Layers },
-  { kind: 'eventType', title: LOOKUP_LIST_TITLES.eventType, icon: NotebookPen },
-  { kind: 'apptType', title: LOOKUP_LIST_TITLES.apptType, icon: CalendarDays },
-  { kind: 'healthType', title: LOOKUP_LIST_TITLES.healthType, icon: HeartPulse },
+  { kind: 'species', title: 'Species', icon: PawPrint },
+  { kind: 'group', title: 'Groups', icon: Layers },
+  { kind: 'eventType', title: 'Event types', icon: NotebookPen },
+  { kind: 'apptType', title: 'Appointment types', icon: CalendarDays },
+  { kind: 'healthType', title: 'Health types', icon: HeartPulse },
 ];

@@ -1,12 +1,12 @@
 import { listEqualItems } from '@pet-records/domain/lookups/labels';
-import type { LookupItem } from '@pet-records/domain/schemas/tables';
+import type { LookupItem } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { TextField } from '../../records/forms/text-fields';
-import { useValidatedForm } from '../../records/forms/use-validated-form';
-import { labelFormSchema } from '../../records/lookups/add-lookup-form';
-import { LOOKUP_NOUNS } from '../../records/lookups/lookup-nouns';
+import { TextField } from '../../shared/forms/text-fields';
+import { useValidatedForm } from '../../shared/forms/use-validated-form';
+import { labelFormSchema } from '../../shared/lookups/add-lookup-form';
+import { LOOKUP_NOUNS } from '../../shared/lookups/lookup-nouns';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { renameLookupItem } from '../../store/lookups/edit-lookup-items';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';

@@ -1,5 +1,5 @@
 import { type Plan, PLAN_LABELS, PLANS, type Product } from '@pet-records/domain/api/billing';
-import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/entitlement';
+import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/billing/entitlement';
 
 const BILLING_PERIODS: Record<Plan, string> = {
   monthly: 'every month',

@@ -1,5 +1,5 @@
 import { PLAN_LABELS } from '@pet-records/domain/api/billing';
-import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
+import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';

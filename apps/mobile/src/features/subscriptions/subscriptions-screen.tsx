@@ -1,8 +1,8 @@
-import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
+import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
 import { addListener, removeListener } from '@reduxjs/toolkit';
 import { type ReactNode, useEffect } from 'react';
 
-import { goBack } from '../../records/navigation';
+import { goBack } from '../../shared/navigation/routes';
 import { checkEntitlement } from '../../store/entitlement/check-entitlement';
 import { selectEntitlement } from '../../store/entitlement/entitlement-selectors';
 import { appForegrounded } from '../../store/environment/track-environment';

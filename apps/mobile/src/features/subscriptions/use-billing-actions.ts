@@ -1,8 +1,8 @@
 import type { Plan } from '@pet-records/domain/api/billing';
 import { router } from 'expo-router';
 
-import { useExclusiveAction } from '../../records/use-exclusive-action';
-import { WRITE_ERROR_MESSAGE } from '../../records/use-run-command';
+import { useExclusiveAction } from '../../shared/actions/use-exclusive-action';
+import { WRITE_ERROR_MESSAGE } from '../../shared/actions/use-run-command';
 import { ApiError, hasStatus } from '../../services/api-client';
 import { PageBlockedError } from '../../services/billing';
 import { selectSession } from '../../store/account/account-selectors';

@@ -1,7 +1,7 @@
 import type { Product } from '@pet-records/domain/api/billing';
 import { useEffect, useMemo, useState } from 'react';
 
-import { useServices } from '../../records/services-context';
+import { useServices } from '../../services/services-context';
 import { useFormatter } from '../../store/hooks';
 import { listPlanOffers, type PlanOffer } from './plan-offers';
 

@@ -1,10 +1,10 @@
 import { normalizeLabel } from '@pet-records/domain/lookups/labels';
-import { memoizeWeakly } from '@pet-records/domain/memoize';
-import type { TrainingEntry } from '@pet-records/domain/schemas/tables';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import type { TrainingEntry } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { type FormControl, useField } from '../../records/forms/use-field';
+import { type FormControl, useField } from '../../shared/forms/use-field';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { Chip, ChipRow } from '../../ui/chip';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { type KeyboardTypeOptions, Platform } from 'react-native';
 
-import { RecordEditor } from '../../records/editor/record-editor';
-import { DateField } from '../../records/forms/date-time-fields';
-import { CostField, TextField } from '../../records/forms/text-fields';
+import { RecordEditor } from '../../shared/records/record-editor';
+import { DateField } from '../../shared/forms/date-time-fields';
+import { CostField, TextField } from '../../shared/forms/text-fields';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { RatingInput } from '../../ui/inputs/rating-input';
 import { VStack } from '../../ui/layout';

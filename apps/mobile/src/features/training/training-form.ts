@@ -1,14 +1,14 @@
-import { formatDecimalInput } from '@pet-records/domain/formatting/decimal';
-import { trainingEntryFields } from '@pet-records/domain/schemas/table-fields';
+import { formatDecimalInput } from '@pet-records/domain/numbers/decimal';
+import { trainingEntryFields } from '@pet-records/domain/tables/definitions/training-entries';
 import * as v from 'valibot';
 
-import type { RecordForm } from '../../records/editor/record-form';
+import type { RecordForm } from '../../shared/records/record-form';
 import {
   fromDecimalText,
   fromOptionalText,
   fromRequiredText,
   toCostText,
-} from '../../records/forms/form-schemas';
+} from '../../shared/forms/form-schemas';
 
 export interface TrainingValues {
   type: string;

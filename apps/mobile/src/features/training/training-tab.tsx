@@ -1,10 +1,10 @@
 import { joinParts, truncateText } from '@pet-records/domain/formatting/text';
-import type { TrainingEntry } from '@pet-records/domain/schemas/tables';
+import type { TrainingEntry } from '@pet-records/domain/tables/tables';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 
-import { createRecordTab, EmptyTab } from '../../records/pet-tab';
-import { RecordRow } from '../../records/record-row';
+import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
+import { RecordRow } from '../../shared/records/record-row';
 import { useFormatter } from '../../store/hooks';
 
 /** Includes the ellipsis. */

@@ -1,18 +1,18 @@
 import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { formatDayAndTime } from '@pet-records/domain/care/day-text';
+import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
 import { formatUpcomingStatus } from '@pet-records/domain/care/status-text';
 import type { UpcomingItem } from '@pet-records/domain/care/upcoming';
 import { isolateDirection, joinParts } from '@pet-records/domain/formatting/text';
-import { getRecordTitle } from '@pet-records/domain/records/record-mappers';
+import { getRecordTitle } from '@pet-records/domain/records/record-summaries';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { DoseRow } from '../../records/doses/dose-row';
-import { openRecord } from '../../records/navigation';
-import { PetAvatar } from '../../records/pet-avatar';
-import { selectToday } from '../../store/environment/environment-slice';
+import { DoseRow } from '../../shared/doses/dose-row';
+import { openRecord } from '../../shared/navigation/routes';
+import { PetAvatar } from '../../shared/pets/pet-avatar';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Icon } from '../../ui/icon';

@@ -1,13 +1,13 @@
-import { formatDayHeading } from '@pet-records/domain/care/day-text';
+import { formatDayHeading } from '@pet-records/domain/formatting/relative-time';
 import { getUpcomingItemKey, type UpcomingSection } from '@pet-records/domain/care/upcoming';
 import { router, useIsFocused } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement, ReactNode } from 'react';
 
-import { DoseActionsProvider } from '../../records/doses/dose-actions';
-import { ReminderBanner } from '../../records/reminders/reminder-banner';
-import { selectToday } from '../../store/environment/environment-slice';
+import { DoseActionsProvider } from '../../shared/doses/dose-actions';
+import { ReminderBanner } from '../../shared/reminders/reminder-banner';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Button, IconButton } from '../../ui/button';
 import { CardSegment } from '../../ui/card';

@@ -5,7 +5,7 @@ import {
 } from '@pet-records/domain/care/upcoming';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectLocalTime } from '../../store/care/care-selectors';
+import { selectLocalTime } from '../../store/household/household-time';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 
 /** A section stands for its heading, and precedes its items. */

@@ -1,6 +1,6 @@
 import { findNearestPointIndex, layoutLineChart } from '@pet-records/domain/charts/line-chart';
 import { joinParts } from '@pet-records/domain/formatting/text';
-import type { Row } from '@pet-records/domain/schemas/tables';
+import type { Row } from '@pet-records/domain/tables/tables';
 import { createWeightSeries } from '@pet-records/domain/weights/weight-series';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { RecordEditor } from '../../records/editor/record-editor';
-import { SegmentedField } from '../../records/forms/choice-fields';
-import { DateField } from '../../records/forms/date-time-fields';
-import { TextField } from '../../records/forms/text-fields';
-import { MASS_UNIT_OPTIONS } from '../../records/unit-options';
+import { RecordEditor } from '../../shared/records/record-editor';
+import { SegmentedField } from '../../shared/forms/choice-fields';
+import { DateField } from '../../shared/forms/date-time-fields';
+import { TextField } from '../../shared/forms/text-fields';
+import { MASS_UNIT_OPTIONS } from '../../shared/forms/unit-options';
 import { weightForm } from './weight-form';
 
 export function WeightEditorScreen(): ReactNode {

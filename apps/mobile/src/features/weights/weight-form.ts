@@ -1,6 +1,6 @@
-import { formatDecimalInput } from '@pet-records/domain/formatting/decimal';
+import { formatDecimalInput } from '@pet-records/domain/numbers/decimal';
 import { createFormatter } from '@pet-records/domain/formatting/formatter';
-import { weightFields } from '@pet-records/domain/schemas/table-fields';
+import { weightFields } from '@pet-records/domain/tables/definitions/weights';
 import {
   chooseDisplayUnit,
   fromKilograms,
@@ -9,11 +9,11 @@ import {
   type MassUnit,
   MAX_WEIGHT_KG,
   toKilograms,
-} from '@pet-records/domain/weights/units';
+} from '@pet-records/domain/numbers/mass-units';
 import * as v from 'valibot';
 
-import type { RecordForm } from '../../records/editor/record-form';
-import { fromDecimalText } from '../../records/forms/form-schemas';
+import type { RecordForm } from '../../shared/records/record-form';
+import { fromDecimalText } from '../../shared/forms/form-schemas';
 
 interface WeightValues {
   amount: string;

@@ -2,10 +2,10 @@ import { describeWeightChange } from '@pet-records/domain/weights/weight-change'
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PetTabProps } from '../../records/pet-tab';
-import { WEIGHT_UNIT_OPTIONS } from '../../records/unit-options';
-import { useRunCommand } from '../../records/use-run-command';
-import { selectToday } from '../../store/environment/environment-slice';
+import type { PetTabProps } from '../../shared/records/pet-tab';
+import { WEIGHT_UNIT_OPTIONS } from '../../shared/forms/unit-options';
+import { useRunCommand } from '../../shared/actions/use-run-command';
+import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { updateSettings } from '../../store/settings/settings';

@@ -1,10 +1,10 @@
-import type { Row } from '@pet-records/domain/schemas/tables';
+import type { Row } from '@pet-records/domain/tables/tables';
 import { formatWeightChange } from '@pet-records/domain/weights/weight-change';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 
-import { openRecord } from '../../records/navigation';
-import { createRecordTab, EmptyTab } from '../../records/pet-tab';
+import { openRecord } from '../../shared/navigation/routes';
+import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { useFormatter } from '../../store/hooks';
 import { ListRow } from '../../ui/list-row';
 import { WeightSummary } from './weight-summary';

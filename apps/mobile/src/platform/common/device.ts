@@ -20,3 +20,13 @@ export function addForegroundListener(listener: () => void): void {
     if (status === 'active') listener();
   });
 }
+
+export function listPreferredLocales(): string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
+}
+
+/** expo-localization counts from Sunday. */
+export function getFirstWeekday(): number {
+  const { firstWeekday } = getCalendars()[0];
+  return firstWeekday === null ? 1 : firstWeekday - 1 || 7;
+}

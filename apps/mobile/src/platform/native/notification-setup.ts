@@ -1,4 +1,4 @@
-import type { HealthLog } from '@pet-records/domain/schemas/tables';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { editRow } from '@pet-records/domain/sync/row-versions';
 
 import type { Writer } from '../persistence/write-queue';
@@ -27,7 +27,7 @@ export async function detachSyncedAccount(writer: Writer): Promise<void> {
       .filter(({ row }) => row.remoteKey !== null && localIds.has(row.id))
       .map(({ row }) => ({
         table: 'photos',
-        row: editRow(row, { remoteKey: null }, writer.nowMs),
+        row: editRow('photos', row, { remoteKey: null }, writer.nowMs),
       })),
   );
   await writer.writeDocument('account', { syncedUser: null, lastSyncedAt: null });

@@ -1,4 +1,4 @@
-import { NO_ENTITLEMENT } from '@pet-records/domain/entitlement';
+import { NO_ENTITLEMENT } from '@pet-records/domain/billing/entitlement';
 
 import { hasStatus } from '../../services/api-client';
 import type { AppThunk } from '../create-store';

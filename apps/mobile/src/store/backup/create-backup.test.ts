@@ -1,4 +1,4 @@
-import { hasJpegSignature } from '@pet-records/domain/jpeg-signature';
+import { hasJpegSignature } from '@pet-records/domain/media/file-signatures';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, it, vi } from 'vitest';
@@ -96,21 +96,23 @@ it('writes each photo before it reads the next', async () => {
   expect(operations).toEqual(['read', 'write', 'read', 'write']);
 });
 
-it('stops at any checkpoint of a backup or a verification, and the next run succeeds', async () => {
+it('stops at any reportProgressAndYield of a backup or a verification, and the next run succeeds', async () => {
   const device = await launchDevice(buildSmallHousehold());
   const { sharedFiles } = device.services.files;
   const cancellation = new Error('Canceled');
   const tasks = [
-    (checkpoint) => device.store.dispatch(createBackup(checkpoint)),
-    (checkpoint) => openBackup(createPickedFile('backup.zip', sharedFiles[0].bytes), checkpoint),
+    (reportProgressAndYield) => device.store.dispatch(createBackup(reportProgressAndYield)),
+    (reportProgressAndYield) =>
+      openBackup(createPickedFile('backup.zip', sharedFiles[0].bytes), reportProgressAndYield),
   ];
   for (const runTask of tasks) {
     let result = cancellation;
     let runCount = 0;
     while (result === cancellation) {
       let remainingCount = runCount++;
-      const checkpoint = async () => (remainingCount-- > 0 ? null : Promise.reject(cancellation));
-      result = await runTask(checkpoint).catch((error) => error);
+      const reportProgressAndYield = async () =>
+        remainingCount-- > 0 ? null : Promise.reject(cancellation);
+      result = await runTask(reportProgressAndYield).catch((error) => error);
     }
     expect(result).not.toBeInstanceOf(Error);
     expect(runCount).toBeGreaterThan(3);

@@ -1,16 +1,16 @@
 import type { BackupTables } from '@pet-records/domain/backup/format';
 import { type BackupOmissions, writeBackup } from '@pet-records/domain/backup/write-backup';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
-import { RECORD_TABLE_NAMES, type Row } from '@pet-records/domain/schemas/tables';
+import { RECORD_TABLE_NAMES, type Row } from '@pet-records/domain/tables/tables';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { AppThunk } from '../create-store';
-import { selectToday } from '../environment/environment-slice';
+import { selectToday } from '../household/household-time';
 import { selectLookupIndex } from '../lookups/lookup-selectors';
 import { selectAllPetRecords } from '../pets/pet-selectors';
 import { updateSettings } from '../settings/settings';
 import { downloadMissingPhotos } from '../sync/download-photo';
-import { skipCheckpoint } from '../tasks/checkpoint';
+import { ignoreProgress } from '../tasks/time-slicer';
 
 /** Deleted pets and records are excluded. Removed lookup items are kept: records refer to them. */
 export const selectBackupTables = createSelector(
@@ -29,11 +29,13 @@ export const selectBackupTables = createSelector(
 );
 
 /** Writes a backup, hands it to the share sheet and resolves to what it lacks. */
-export function createBackup(checkpoint = skipCheckpoint): AppThunk<Promise<BackupOmissions>> {
+export function createBackup(
+  reportProgressAndYield = ignoreProgress,
+): AppThunk<Promise<BackupOmissions>> {
   return async (dispatch, getState, { services: { clock, files, photoStorage } }) => {
     await dispatch(
       downloadMissingPhotos((completedCount, totalCount) =>
-        checkpoint('Downloading photos', completedCount / totalCount),
+        reportProgressAndYield('backup.progress.downloading', completedCount / totalCount),
       ),
     );
 
@@ -45,7 +47,7 @@ export function createBackup(checkpoint = skipCheckpoint): AppThunk<Promise<Back
       omissions = await writeBackup(
         { tables, createdAt, readPhoto: photoStorage.readBytes },
         writeChunk,
-        (fraction) => checkpoint('Making your backup', fraction),
+        (fraction) => reportProgressAndYield('backup.progress.writing', fraction),
       );
     });
 

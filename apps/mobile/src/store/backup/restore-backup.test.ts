@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
-import { RECORD_TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { RECORD_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 

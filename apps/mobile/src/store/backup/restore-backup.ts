@@ -1,8 +1,11 @@
 import { BackupError } from '@pet-records/domain/backup/errors';
 import { describePetLimitRefusal, restoreRow } from '@pet-records/domain/backup/plan-restore';
 import { type Backup, readBackup } from '@pet-records/domain/backup/read-backup';
-import { type IncrementalTask, visitIncrementally } from '@pet-records/domain/incremental-task';
-import { RECORD_TABLE_NAMES, type TableRow } from '@pet-records/domain/schemas/tables';
+import {
+  type IncrementalTask,
+  visitIncrementally,
+} from '@pet-records/domain/utilities/incremental-task';
+import { RECORD_TABLE_NAMES, type TableRow } from '@pet-records/domain/tables/tables';
 
 import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
@@ -11,7 +14,7 @@ import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import { selectPets } from '../pets/pet-selectors';
 import type { RootState } from '../root-reducer';
 import { listStoredRows } from '../tables/row-selectors';
-import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';
+import { type TimeSlicer, runIncrementalTask, ignoreProgress } from '../tasks/time-slicer';
 import { writeRowsInOrder } from '../tasks/write-rows-in-order';
 
 /**
@@ -21,8 +24,13 @@ import { writeRowsInOrder } from '../tasks/write-rows-in-order';
 const WRITE_ORDER = ['lookupItems', ...RECORD_TABLE_NAMES, 'pets'] as const;
 
 /** Verifies the whole file and changes nothing. `file` must stay readable until the restore ends. */
-export function openBackup(file: PickedFile, checkpoint = skipCheckpoint): Promise<Backup> {
-  return readBackup(file, (fraction) => checkpoint('Checking the backup', fraction));
+export function openBackup(
+  file: PickedFile,
+  reportProgressAndYield = ignoreProgress,
+): Promise<Backup> {
+  return readBackup(file, (fraction) =>
+    reportProgressAndYield('backup.progress.checking', fraction),
+  );
 }
 
 /** The reason, in the user's words, why the pet limit refuses `backup`, or `null`. */
@@ -53,7 +61,11 @@ function* mergeTables(
   return mergedRows;
 }
 
-async function writeRestore(writer: Writer, backup: Backup, checkpoint: Checkpoint): Promise<void> {
+async function writeRestore(
+  writer: Writer,
+  backup: Backup,
+  reportProgressAndYield: TimeSlicer,
+): Promise<void> {
   const refusal = selectRestoreRefusal(writer.getState(), backup, writer.nowMs);
   if (refusal) throw new BackupError(refusal);
 
@@ -62,13 +74,22 @@ async function writeRestore(writer: Writer, backup: Backup, checkpoint: Checkpoi
   const newFiles = backup.photoFiles.filter(({ id }) => !localPhotoIds.has(id));
   try {
     for (const [index, { id, readBytes }] of newFiles.entries()) {
-      await checkpoint('Restoring photos', index / newFiles.length);
+      await reportProgressAndYield('backup.progress.restoringFiles', index / newFiles.length);
       await photoStorage.writeBytes(id, await readBytes());
       localPhotoIds.add(id);
     }
     const task = mergeTables(writer, backup, localPhotoIds);
-    const rows = await runWithCheckpoints(task, 'Comparing records', checkpoint);
-    await writeRowsInOrder(writer, rows, 'Restoring records', checkpoint);
+    const rows = await runIncrementalTask(
+      task,
+      'backup.progress.comparing',
+      reportProgressAndYield,
+    );
+    await writeRowsInOrder(
+      writer,
+      rows,
+      'backup.progress.restoringRecords',
+      reportProgressAndYield,
+    );
   } catch (error) {
     // The usual cause is a full disk, on which files without a row would keep their space.
     const liveRows = listStoredRows(writer.getState(), 'photos').filter(({ row }) => !row.deleted);
@@ -82,7 +103,7 @@ async function writeRestore(writer: Writer, backup: Backup, checkpoint: Checkpoi
 /** Merges `backup` into the store. Running it again completes an interrupted run. */
 export function restoreBackup(
   backup: Backup,
-  checkpoint = skipCheckpoint,
+  reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<void>> {
-  return enqueueWrite((writer) => writeRestore(writer, backup, checkpoint));
+  return enqueueWrite((writer) => writeRestore(writer, backup, reportProgressAndYield));
 }

@@ -1,31 +1,10 @@
-import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
-import { createLocalTime } from '@pet-records/domain/calendar/local-time';
 import { type Dose, findDoseLog } from '@pet-records/domain/care/doses';
-import type { HealthEntry, HealthLog, PetRecords } from '@pet-records/domain/schemas/tables';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { HealthEntry, PetRecords } from '@pet-records/domain/tables/tables';
+import type { HealthLog } from '@pet-records/domain/care/dose-logs';
 
-import { selectTimeZone } from '../environment/environment-slice';
-import { selectPet, selectPetRecords } from '../pets/pet-selectors';
+import { selectRecordsByPetId } from '../pets/pet-selectors';
 import type { RootState } from '../root-reducer';
 import { selectRow } from '../tables/row-selectors';
-
-function selectMinuteStartMs({ environment: { nowMs } }: RootState): number {
-  return nowMs - (nowMs % MS_PER_MINUTE);
-}
-
-/** Keeps its identity until the minute or the time zone changes. */
-export const selectLocalTime = createSelector(
-  [selectMinuteStartMs, selectTimeZone],
-  createLocalTime,
-  // The default memoizer would retain one result for every elapsed minute.
-  { memoize: lruMemoize },
-);
-
-/** `undefined` if the pet is absent or deleted. */
-export function selectRecordsByPetId(state: RootState, petId: string): PetRecords | undefined {
-  const pet = selectPet(state, petId);
-  return pet && selectPetRecords(state, pet);
-}
 
 /** Identifies one occurrence of a health entry. */
 export type DoseReference = Pick<HealthLog, 'petId' | 'healthEntryId' | 'occurrenceStart'>;

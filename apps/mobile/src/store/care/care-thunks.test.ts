@@ -6,7 +6,8 @@ import { createHouseholdBuilder } from '../../../../../dev/sample-data/household
 import { launchStore } from '../../../../../test/support/store';
 import { refreshEnvironment } from '../environment/track-environment';
 import { updateRow } from '../tables/row-thunks';
-import { selectLocalTime, selectRecordsByPetId } from './care-selectors';
+import { selectRecordsByPetId } from '../pets/pet-selectors';
+import { selectLocalTime } from '../household/household-time';
 import { markDose } from './dose-thunks';
 import { updateHealthEntry } from './update-health-entry';
 

@@ -7,9 +7,9 @@ import {
   getRecurrenceStartWithoutLog,
   type ScheduleRestart,
 } from '@pet-records/domain/care/late-doses';
-import { getRecordTitle } from '@pet-records/domain/records/record-mappers';
-import type { HealthEntry } from '@pet-records/domain/schemas/tables';
-import { editRow } from '@pet-records/domain/sync/row-versions';
+import { getRecordTitle } from '@pet-records/domain/records/record-summaries';
+import type { HealthEntry } from '@pet-records/domain/tables/tables';
+import { deleteRow, editRow } from '@pet-records/domain/sync/row-versions';
 
 import type { AppThunk } from '../create-store';
 import { selectLookupIndex } from '../lookups/lookup-selectors';
@@ -31,7 +31,7 @@ async function writeRecurrenceStart(
   entry: HealthEntry,
   recurrenceStart: LocalDateTime,
 ): Promise<void> {
-  const row = editRow(entry, { recurrenceStart }, nowMs);
+  const row = editRow('healthEntries', entry, { recurrenceStart }, nowMs);
   if (row !== entry) await writeRows([{ table: 'healthEntries', row }]);
 }
 
@@ -59,7 +59,7 @@ export function markDose(
     if (mark === null) {
       await writeRecurrenceStart(writer, entry, plannedRecurrenceStart);
       if (log) {
-        const row = editRow(log, { deleted: true }, writer.nowMs);
+        const row = deleteRow('healthLogs', log, writer.nowMs);
         await writer.writeRows([{ table: 'healthLogs', row }]);
       }
       return { ...result, restart: null };

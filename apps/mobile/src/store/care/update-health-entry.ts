@@ -1,5 +1,5 @@
 import { mergeScheduleEdit } from '@pet-records/domain/care/recurrence-start';
-import type { RowFields } from '@pet-records/domain/schemas/tables';
+import type { NewRowFields } from '@pet-records/domain/tables/tables';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
@@ -7,7 +7,7 @@ import type { RowReference } from '../tables/partition';
 import { selectStoredRow } from '../tables/row-selectors';
 import { buildUpsert } from '../tables/row-thunks';
 
-type EntryFields = Omit<RowFields<'healthEntries'>, 'petId'>;
+type EntryFields = Omit<NewRowFields<'healthEntries'>, 'petId'>;
 
 /**
  * Saves an editor's `changedFields`, restoring the entry if it is deleted. `start`, `end` and
@@ -24,7 +24,7 @@ export function updateHealthEntry(
     const upsert = buildUpsert(writer, 'healthEntries', entry.id, {
       ...entry,
       ...changedFields,
-      ...mergeScheduleEdit(entry, fields, changedFields),
+      ...mergeScheduleEdit(entry, { end: null, ...fields }, changedFields),
     });
     if (upsert.row.updatedAt !== entry.updatedAt) await writer.writeRows([upsert]);
   });

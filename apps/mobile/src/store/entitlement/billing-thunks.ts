@@ -1,5 +1,5 @@
 import type { Plan, SubscriptionStatus } from '@pet-records/domain/api/billing';
-import { toEntitlement } from '@pet-records/domain/entitlement';
+import { toEntitlement } from '@pet-records/domain/billing/entitlement';
 
 import type { Billing } from '../../services/billing';
 import { selectSession } from '../account/account-selectors';

@@ -1,4 +1,4 @@
-import { toEntitlement } from '@pet-records/domain/entitlement';
+import { toEntitlement } from '@pet-records/domain/billing/entitlement';
 
 import { ApiError } from '../../services/api-client';
 import { selectSession } from '../account/account-selectors';

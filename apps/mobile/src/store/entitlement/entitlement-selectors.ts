@@ -1,4 +1,4 @@
-import { type Entitlement, isEntitled } from '@pet-records/domain/entitlement';
+import { type Entitlement, isEntitled } from '@pet-records/domain/billing/entitlement';
 
 import type { RootState } from '../root-reducer';
 

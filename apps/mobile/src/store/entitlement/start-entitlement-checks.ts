@@ -1,4 +1,4 @@
-import { isEntitlementCheckDue, isInGracePeriod } from '@pet-records/domain/entitlement';
+import { isEntitlementCheckDue, isInGracePeriod } from '@pet-records/domain/billing/entitlement';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { selectSession } from '../account/account-selectors';

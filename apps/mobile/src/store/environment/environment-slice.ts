@@ -1,9 +1,4 @@
-import {
-  type CalendarDate,
-  getDatePart,
-  type LocalDateTime,
-} from '@pet-records/domain/calendar/calendar-date';
-import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
+import { type Language, negotiateLanguage } from '@pet-records/domain/messages/languages';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Services } from '../../services/services';
@@ -11,22 +6,30 @@ import type { Services } from '../../services/services';
 /** A snapshot of the device's clock and locale, so that selectors stay pure. */
 interface Environment {
   nowMs: number;
-  now: LocalDateTime;
+  /** The device's zone. Records are in the household's. */
   timeZone: string;
   locale: string;
+  /** The first of the device's languages that the app has. */
+  language: Language;
+  firstWeekday: number;
 }
 
 export function readEnvironment({ clock, device }: Services): Environment {
-  const nowMs = clock.getEpochMs();
-  const timeZone = clock.getTimeZone();
-  return { nowMs, now: toLocalDateTime(nowMs, timeZone), timeZone, locale: device.getLocale() };
+  return {
+    nowMs: clock.getEpochMs(),
+    timeZone: clock.getTimeZone(),
+    locale: device.getLocale(),
+    language: negotiateLanguage(device.listPreferredLocales()),
+    firstWeekday: device.getFirstWeekday(),
+  };
 }
 
 const initialState: Environment = {
   nowMs: 0,
-  now: '1970-01-01T00:00',
   timeZone: 'UTC',
   locale: 'en',
+  language: 'en',
+  firstWeekday: 1,
 };
 
 export const environmentSlice = createSlice({
@@ -35,12 +38,6 @@ export const environmentSlice = createSlice({
   reducers: {
     environmentRefreshed: (_state, action: PayloadAction<Environment>) => action.payload,
   },
-  selectors: {
-    selectNow: (state): LocalDateTime => state.now,
-    selectToday: (state): CalendarDate => getDatePart(state.now),
-    selectTimeZone: (state): string => state.timeZone,
-  },
 });
 
 export const { environmentRefreshed } = environmentSlice.actions;
-export const { selectNow, selectToday, selectTimeZone } = environmentSlice.selectors;

@@ -1,6 +1,6 @@
 import { listEqualItems } from '@pet-records/domain/lookups/labels';
-import type { LookupKind } from '@pet-records/domain/schemas/table-fields';
-import { getNextSortIndex } from '@pet-records/domain/sort-index';
+import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
+import { getNextSortIndex } from '@pet-records/domain/tables/sort-index';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';

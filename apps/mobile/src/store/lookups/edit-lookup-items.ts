@@ -1,19 +1,23 @@
 import { canRemoveLookupItem, listEqualItems } from '@pet-records/domain/lookups/labels';
-import { type LookupItem, parseRow } from '@pet-records/domain/schemas/tables';
+import type { LookupItem } from '@pet-records/domain/tables/tables';
+import { parseRow } from '@pet-records/domain/tables/row-schemas';
 import { editRow, type RowChanges } from '@pet-records/domain/sync/row-versions';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
-import { selectLookupIndex } from './lookup-selectors';
+import { selectLookupIndex, selectStoredLookupItems } from './lookup-selectors';
 
 // Two devices can each add the same label. Those items are one list entry, so they change together.
 
+/** `items` come from the index, whose labels are translated, so their stored rows are edited. */
 export function writeItemChanges(
-  { nowMs, writeRows }: Writer,
+  { getState, nowMs, writeRows }: Writer,
   items: readonly LookupItem[],
-  changes: RowChanges<LookupItem>,
+  changes: RowChanges<LookupItem> & { deleted: boolean },
 ): Promise<void> {
-  const rows = items.map((item) => parseRow('lookupItems', editRow(item, changes, nowMs)));
+  const rows = selectStoredLookupItems(getState())
+    .filter((row) => items.some(({ id }) => id === row.id))
+    .map((row) => parseRow('lookupItems', editRow('lookupItems', row, changes, nowMs)));
   return writeRows(rows.map((row) => ({ table: 'lookupItems', row })));
 }
 

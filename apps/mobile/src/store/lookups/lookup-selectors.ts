@@ -1,18 +1,24 @@
 import {
   getLookupLabel,
   listLookupOptions,
-  type LookupIndex,
+  createLookupIndex,
 } from '@pet-records/domain/lookups/labels';
-import type { LookupKind } from '@pet-records/domain/schemas/table-fields';
+import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../root-reducer';
+import { selectFormatter } from '../settings/settings';
 import { selectPartition } from '../tables/row-selectors';
 
-export const selectLookupIndex = createSelector(
+/** The items as they are stored, including removed ones. */
+export const selectStoredLookupItems = createSelector(
   [(state: RootState) => selectPartition(state, 'lookupItems')],
-  (partition): LookupIndex =>
-    new Map(partition.flatMap((shard) => shard.rows.map(({ row }) => [row.id, row] as const))),
+  (partition) => partition.flatMap((shard) => shard.rows.map(({ row }) => row)),
+);
+
+export const selectLookupIndex = createSelector(
+  [selectStoredLookupItems, (state: RootState) => selectFormatter(state).formatMessage],
+  createLookupIndex,
 );
 
 export const selectLookupOptions = createSelector(

@@ -1,20 +1,22 @@
-import type { KeyValueStorage } from '../../services/key-value-storage';
+import type { Services } from '../../services/services';
+import { migrateToVersion2 } from './migrate-to-version-2';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** Must be idempotent: the process can end before the new version is recorded. */
-type Migration = (storage: KeyValueStorage) => Promise<void>;
+type Migration = (services: Services, entries: ReadonlyMap<string, string | null>) => Promise<void>;
 
 /** The migration at index i upgrades format version i + 1 to i + 2. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [migrateToVersion2];
 
 export class NewerFormatError extends Error {}
 
 /** Upgrades `storage` to the current format and returns its entries. */
 export async function readMigratedEntries(
-  storage: KeyValueStorage,
+  services: Services,
   migrations = MIGRATIONS,
 ): Promise<Map<string, string | null>> {
+  const { storage } = services;
   const currentVersion = migrations.length + 1;
   const entries = await storage.readEntries();
   const versionText = entries.get(FORMAT_VERSION_KEY);
@@ -31,7 +33,7 @@ export async function readMigratedEntries(
   const runMigration = migrations[storedVersion - 1];
   if (!runMigration)
     throw new Error(`formatVersion must be a positive integer, received ${versionText}`);
-  await runMigration(storage);
+  await runMigration(services, entries);
   await storage.writeEntry(FORMAT_VERSION_KEY, String(storedVersion + 1));
-  return readMigratedEntries(storage, migrations);
+  return readMigratedEntries(services, migrations);
 }

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '@pet-records/domain/split-into-batches';
+import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import {
   findShard,

@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import { removeDuplicateRows, type Shard, type StoredRow } from '../tables/partition';
 import { createEmptyTables, type TablesState } from '../tables/tables-reducer';
@@ -13,12 +13,20 @@ export function formatShardKey(table: TableName, partitionKey: string, index: nu
   return `${formatShardKeyPrefix(table, partitionKey)}${index}`;
 }
 
+/** `null` if `key` is not that of a shard. */
+export function parseShardKey(
+  key: string,
+): { table: TableName; partitionKey: string; index: number } | null {
+  const match = SHARD_KEY_PATTERN.exec(key) as [string, TableName, string, string] | null;
+  return match && { table: match[1], partitionKey: match[2], index: Number(match[3]) };
+}
+
 export function serializeShard(rows: readonly StoredRow[]): string {
   return JSON.stringify({ rows });
 }
 
 /** Checks the envelope only: rows were validated on entering the store. */
-function parseShard(value: string | null): StoredRow[] | null {
+export function parseShard(value: string | null): StoredRow[] | null {
   try {
     const { rows } = JSON.parse(value ?? '') as { rows: unknown };
     return Array.isArray(rows) ? (rows as StoredRow[]) : null;
@@ -34,12 +42,11 @@ export function parseTables(entries: ReadonlyMap<string, string | null>): {
   const tables = createEmptyTables();
   const unreadableKeys: string[] = [];
   entries.forEach((value, key) => {
-    const match = SHARD_KEY_PATTERN.exec(key) as [string, TableName, string, string] | null;
-    if (!match) return;
-    const [, table, partitionKey, index] = match;
+    const location = parseShardKey(key);
+    if (!location) return;
+    const { table, partitionKey, index } = location;
     const rows = parseShard(value);
-    if (rows)
-      ((tables[table][partitionKey] ??= []) as Shard[]).push({ index: Number(index), rows });
+    if (rows) ((tables[table][partitionKey] ??= []) as Shard[]).push({ index, rows });
     else unreadableKeys.push(key);
   });
 

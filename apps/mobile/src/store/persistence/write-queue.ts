@@ -1,4 +1,4 @@
-import type { TableRow } from '@pet-records/domain/schemas/tables';
+import type { TableRow } from '@pet-records/domain/tables/tables';
 
 import type { Services } from '../../services/services';
 import type { AppThunk } from '../create-store';

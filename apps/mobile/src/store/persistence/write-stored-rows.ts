@@ -1,4 +1,4 @@
-import type { TableName } from '@pet-records/domain/schemas/tables';
+import type { TableName } from '@pet-records/domain/tables/tables';
 
 import type { AppThunk } from '../create-store';
 import {

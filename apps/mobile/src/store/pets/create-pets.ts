@@ -1,6 +1,6 @@
-import { FREE_PET_LIMIT } from '@pet-records/domain/entitlement';
-import type { RowFields } from '@pet-records/domain/schemas/tables';
-import { getNextSortIndex, SORT_INDEX_STEP } from '@pet-records/domain/sort-index';
+import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
+import type { NewRowFields } from '@pet-records/domain/tables/tables';
+import { getNextSortIndex, SORT_INDEX_STEP } from '@pet-records/domain/tables/sort-index';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
@@ -11,7 +11,7 @@ export class PetLimitError extends Error {}
 
 interface NewPet {
   id: string;
-  fields: Omit<RowFields<'pets'>, 'sortIndex'>;
+  fields: Omit<NewRowFields<'pets'>, 'sortIndex'>;
 }
 
 /** The only function that creates pets, so neither a deep link nor an import bypasses the limit. */

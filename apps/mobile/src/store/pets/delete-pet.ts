@@ -1,5 +1,5 @@
-import { RECORD_TABLE_NAMES, type TableRow } from '@pet-records/domain/schemas/tables';
-import { editRow } from '@pet-records/domain/sync/row-versions';
+import { RECORD_TABLE_NAMES, type TableRow } from '@pet-records/domain/tables/tables';
+import { deleteRow } from '@pet-records/domain/sync/row-versions';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
@@ -22,7 +22,7 @@ export async function completePendingCascades(writer: Writer): Promise<void> {
     for (const { cascadePending, ...storedPet } of flaggedPets) {
       const tombstones = RECORD_TABLE_NAMES.flatMap((table) =>
         listLiveRows(selectPartition(writer.getState(), table, storedPet.row.id)).map(
-          (row) => ({ table, row: editRow(row, { deleted: true }, writer.nowMs) }) as TableRow,
+          (row) => ({ table, row: deleteRow(table, row, writer.nowMs) }) as TableRow,
         ),
       );
       await writer.writeRows(tombstones);
@@ -37,7 +37,7 @@ export function deletePet(petId: string): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer) => {
     const storedPet = selectStoredRow(writer.getState(), 'pets', { id: petId });
     if (!storedPet) throw new Error(`pets has no row with id ${petId}`);
-    const row = editRow(storedPet.row, { deleted: true }, writer.nowMs);
+    const row = deleteRow('pets', storedPet.row, writer.nowMs);
     await writer.writeStoredRows([
       { table: 'pets', storedRow: { ...storedPet, row, cascadePending: true } },
     ]);

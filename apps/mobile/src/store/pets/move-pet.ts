@@ -1,4 +1,4 @@
-import { type RowMove, planMove } from '@pet-records/domain/sort-index';
+import { type RowMove, planMove } from '@pet-records/domain/tables/sort-index';
 import { editRow } from '@pet-records/domain/sync/row-versions';
 
 import type { AppThunk } from '../create-store';
@@ -11,7 +11,7 @@ export function movePet(move: RowMove): AppThunk<Promise<void>> {
     writeRows(
       planMove(selectPets(getState()), move).map(({ row, sortIndex }) => ({
         table: 'pets',
-        row: editRow(row, { sortIndex }, nowMs),
+        row: editRow('pets', row, { sortIndex }, nowMs),
       })),
     ),
   );

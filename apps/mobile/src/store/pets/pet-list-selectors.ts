@@ -4,7 +4,7 @@ import {
 } from '@pet-records/domain/calendar/calendar-date';
 import { listPetGroups, type PetGroup } from '@pet-records/domain/pets/pet-groups';
 import { compareByName, sortPets } from '@pet-records/domain/pets/pet-order';
-import type { Pet } from '@pet-records/domain/schemas/tables';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectLookupIndex } from '../lookups/lookup-selectors';

@@ -1,18 +1,19 @@
-import { countAvailablePetSlots } from '@pet-records/domain/entitlement';
+import { countAvailablePetSlots } from '@pet-records/domain/billing/entitlement';
 import { sortRowsNewestFirst } from '@pet-records/domain/records/sort-rows';
 import {
+  getTableDefinition,
   type Pet,
   type PetRecords,
   RECORD_TABLE_NAMES,
   type RecordTableName,
   type Row,
-} from '@pet-records/domain/schemas/tables';
+} from '@pet-records/domain/tables/tables';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import type { RootState } from '../root-reducer';
 import type { Partition } from '../tables/partition';
-import { listLiveRows, selectPartition, selectRow } from '../tables/row-selectors';
+import { listLiveChunks, listLiveRows, selectPartition, selectRow } from '../tables/row-selectors';
 
 /** All pets that are not deleted, archived ones included, in no particular order. */
 export function selectPets(state: Pick<RootState, 'tables'>): readonly Pet[] {
@@ -29,7 +30,11 @@ export function selectAvailablePetSlots(state: RootState, nowMs?: number): numbe
 
 /** Each table is a getter, so only the tables that a caller reads are computed. */
 const createPetRecords = weakMapMemoize((pet: Pet, ...partitions: Partition[]) => {
-  const records = { pet };
+  const records = {
+    pet,
+    listChunks: (table: RecordTableName) =>
+      listLiveChunks(partitions[RECORD_TABLE_NAMES.indexOf(table)] ?? []),
+  };
   partitions.forEach((partition, index) => {
     Object.defineProperty(records, RECORD_TABLE_NAMES[index] as string, {
       enumerable: true,
@@ -47,6 +52,12 @@ export function selectPetRecords(state: Pick<RootState, 'tables'>, pet: Pet): Pe
   );
 }
 
+/** `undefined` if the pet is absent or deleted. */
+export function selectRecordsByPetId(state: RootState, petId: string): PetRecords | undefined {
+  const pet = selectPet(state, petId);
+  return pet && selectPetRecords(state, pet);
+}
+
 const listAllPetRecords = weakMapMemoize((tables: RootState['tables']) =>
   selectPets({ tables }).map((pet) => selectPetRecords({ tables }, pet)),
 );
@@ -56,19 +67,9 @@ export function selectAllPetRecords(state: RootState): readonly PetRecords[] {
   return listAllPetRecords(state.tables);
 }
 
-const SORT_KEYS: { [Table in RecordTableName]: (row: Row<Table>) => string } = {
-  events: (row) => row.date,
-  appointments: (row) => row.start,
-  healthEntries: (row) => row.start,
-  healthLogs: (row) => row.occurrenceStart,
-  trainingEntries: (row) => row.date,
-  weights: (row) => row.date,
-  photos: (row) => row.takenAt,
-};
-
 const sortNewestFirst = weakMapMemoize(
   <Table extends RecordTableName>(rows: readonly Row<Table>[], table: Table) =>
-    sortRowsNewestFirst(rows, SORT_KEYS[table]),
+    sortRowsNewestFirst(rows, (row) => getTableDefinition(table).getTime(row)),
 );
 
 export function selectRecordsNewestFirst<Table extends RecordTableName>(

@@ -1,4 +1,4 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 
 import { addAppListener, type AppThunk } from '../create-store';
 import { formatShardKeyPrefix } from '../persistence/shard-format';

@@ -1,4 +1,4 @@
-import type { TableName } from '@pet-records/domain/schemas/tables';
+import type { TableName } from '@pet-records/domain/tables/tables';
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 

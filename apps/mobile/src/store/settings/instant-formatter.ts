@@ -6,7 +6,7 @@ import {
 import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectTimeZone } from '../environment/environment-slice';
+import type { RootState } from '../root-reducer';
 import { selectFormatter } from './settings';
 
 /** Formats an instant, or epoch milliseconds, in the device's time zone. */
@@ -16,7 +16,7 @@ export interface InstantFormatter {
 }
 
 export const selectInstantFormatter = createSelector(
-  [selectFormatter, selectTimeZone],
+  [selectFormatter, (state: RootState) => state.environment.timeZone],
   (formatter, timeZone): InstantFormatter => {
     const toDateTime = (instant: Instant | number): LocalDateTime =>
       toLocalDateTime(new Date(instant).getTime(), timeZone);

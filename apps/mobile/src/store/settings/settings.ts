@@ -2,6 +2,7 @@ import { createFormatter } from '@pet-records/domain/formatting/formatter';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { AppThunk } from '../create-store';
+import { selectCurrency } from '../household/household-settings';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
 import type { Settings } from './settings-schema';
@@ -15,9 +16,12 @@ export const selectFormatter = createSelector(
     (state: RootState) => state.environment.locale,
     (state: RootState) => selectSettings(state).clock,
     (state: RootState) => selectSettings(state).weightUnit,
-    (state: RootState) => selectSettings(state).currency,
+    selectCurrency,
+    (state: RootState) => state.catalog,
+    (state: RootState) => state.environment.firstWeekday,
   ],
-  (locale, clock, weightUnit, currency) => createFormatter({ locale, clock, weightUnit, currency }),
+  (locale, clock, weightUnit, currency, catalog, firstWeekday) =>
+    createFormatter({ locale, clock, weightUnit, currency, catalog, firstWeekday }),
 );
 
 export function updateSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {

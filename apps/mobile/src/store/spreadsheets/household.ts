@@ -1,5 +1,5 @@
 import { compareText } from '@pet-records/domain/formatting/text';
-import type { Household } from '@pet-records/domain/household';
+import type { Household } from '@pet-records/domain/records/household';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectLookupIndex } from '../lookups/lookup-selectors';

@@ -15,11 +15,11 @@ import { unpivotPetColumns } from '@pet-records/domain/csv/unpivot-sheet';
 
 import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
-import { selectToday } from '../environment/environment-slice';
+import { selectToday } from '../household/household-time';
 import { enqueueWrite } from '../persistence/write-queue';
 import { writeNewPets } from '../pets/create-pets';
 import { selectAvailablePetSlots, selectPet } from '../pets/pet-selectors';
-import { type Checkpoint, runWithCheckpoints, skipCheckpoint } from '../tasks/checkpoint';
+import { type TimeSlicer, runIncrementalTask, ignoreProgress } from '../tasks/time-slicer';
 import { writeRowsInOrder } from '../tasks/write-rows-in-order';
 import { selectHousehold } from './household';
 
@@ -65,7 +65,7 @@ export async function readCsvFile(file: PickedFile): Promise<CsvFile> {
 function planImport(
   { parsed, choices: { petId } }: Pick<ImportPreview, 'parsed' | 'choices'>,
   generateId: () => string,
-  checkpoint: Checkpoint,
+  reportProgressAndYield: TimeSlicer,
 ): AppThunk<Promise<ImportPlan>> {
   return (_dispatch, getState, { services }) => {
     const state = getState();
@@ -80,7 +80,7 @@ function planImport(
       today: selectToday(state),
       availablePetSlots: selectAvailablePetSlots(state, nowMs),
     });
-    return runWithCheckpoints(task, 'Looking for duplicates', checkpoint);
+    return runIncrementalTask(task, 'spreadsheets.progress.comparing', reportProgressAndYield);
   };
 }
 
@@ -92,7 +92,7 @@ function planImport(
 export function previewImport(
   source: CsvFile | ImportPreview,
   choices: ImportChoices,
-  checkpoint = skipCheckpoint,
+  reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<ImportPreview>> {
   return async (dispatch, getState) => {
     const file = 'file' in source ? source.file : source;
@@ -100,7 +100,11 @@ export function previewImport(
     async function readSheet(): Promise<Pick<ImportPreview, 'decoding' | 'sheet'>> {
       if ('file' in source && source.choices.encoding === choices.encoding) return source;
       const { text, ...decoding } = decodeCsv(file.bytes, choices.encoding);
-      const sheet = await runWithCheckpoints(readCsvSheet(text), 'Reading the file', checkpoint);
+      const sheet = await runIncrementalTask(
+        readCsvSheet(text),
+        'spreadsheets.progress.reading',
+        reportProgressAndYield,
+      );
       const petNames = selectHousehold(getState()).pets.map(({ pet }) => pet.name);
       return { decoding, sheet: unpivotPetColumns(sheet, petNames) };
     }
@@ -121,13 +125,17 @@ export function previewImport(
       timeZone,
       pet,
     });
-    const parsed = await runWithCheckpoints(task, 'Checking each row', checkpoint);
+    const parsed = await runIncrementalTask(
+      task,
+      'spreadsheets.progress.checking',
+      reportProgressAndYield,
+    );
     // The rows of this plan are discarded, so they need no ids.
     const {
       rows,
       errors: planErrors,
       ...counts
-    } = await dispatch(planImport({ parsed, choices }, () => '', checkpoint));
+    } = await dispatch(planImport({ parsed, choices }, () => '', reportProgressAndYield));
     const errors = [...parsed.errors, ...planErrors];
     const questions = errors.filter((error) => error.question);
     const rowErrors = errors
@@ -152,7 +160,7 @@ export function previewImport(
 /** Saves the readable rows of `preview` and resolves to their number, less the duplicates. */
 export function saveImport(
   preview: ImportPreview,
-  checkpoint = skipCheckpoint,
+  reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<number>> {
   return (dispatch) =>
     dispatch(
@@ -160,9 +168,16 @@ export function saveImport(
         const [openQuestion] = preview.questions;
         if (openQuestion) throw new CsvInputError(openQuestion.message);
         // A sync or another import may have changed the store since the preview.
-        const plan = await dispatch(planImport(preview, writer.services.generateId, checkpoint));
+        const plan = await dispatch(
+          planImport(preview, writer.services.generateId, reportProgressAndYield),
+        );
         const otherRows = plan.rows.filter(({ table }) => table !== 'pets');
-        await writeRowsInOrder(writer, otherRows, 'Saving', checkpoint);
+        await writeRowsInOrder(
+          writer,
+          otherRows,
+          'spreadsheets.progress.saving',
+          reportProgressAndYield,
+        );
         const newPets = plan.rows.flatMap(({ table, row }) =>
           table === 'pets' ? { id: row.id, fields: row } : [],
         );

@@ -1,5 +1,5 @@
-import { memoizeWeakly } from '@pet-records/domain/memoize';
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import { getBackoffDelayMs } from '@pet-records/domain/sync/backoff';
 import pLimit from 'p-limit';
 

@@ -1,4 +1,4 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 
 import { selectPets } from '../pets/pet-selectors';
 import type { RootState } from '../root-reducer';

@@ -1,6 +1,6 @@
 import type { PushChange } from '@pet-records/domain/api/sync';
-import { memoizeWeakly } from '@pet-records/domain/memoize';
-import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import type { RootState } from '../root-reducer';
 import type { Partition, RowReference, Shard, StoredRow } from '../tables/partition';

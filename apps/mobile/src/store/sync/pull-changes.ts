@@ -1,6 +1,6 @@
 import type { PullResponse } from '@pet-records/domain/api/sync';
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
-import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';

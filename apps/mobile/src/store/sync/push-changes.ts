@@ -3,7 +3,7 @@ import {
   type PushChange,
   type PushResult,
 } from '@pet-records/domain/api/sync';
-import { splitIntoBatches } from '@pet-records/domain/split-into-batches';
+import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';

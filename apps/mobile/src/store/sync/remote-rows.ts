@@ -1,4 +1,5 @@
-import { type Row, rowSchemas, type TableName } from '@pet-records/domain/schemas/tables';
+import type { Row, TableName } from '@pet-records/domain/tables/tables';
+import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
 import { mergeRows } from '@pet-records/domain/sync/row-versions';
 import * as v from 'valibot';
 

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@pet-records/domain/memoize';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { AppThunk } from '../create-store';

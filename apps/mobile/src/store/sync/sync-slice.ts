@@ -1,5 +1,5 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
-import type { TableName } from '@pet-records/domain/schemas/tables';
+import type { TableName } from '@pet-records/domain/tables/tables';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RowReference } from '../tables/partition';

@@ -1,4 +1,4 @@
-import type { Photo } from '@pet-records/domain/schemas/tables';
+import type { Photo } from '@pet-records/domain/tables/tables';
 import { isUploadNeeded, markPhotoUploaded } from '@pet-records/domain/sync/photo-uploads';
 
 import { hasStatus } from '../../services/api-client';

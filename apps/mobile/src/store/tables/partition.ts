@@ -1,6 +1,6 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
-import { memoizeWeakly } from '@pet-records/domain/memoize';
-import type { Row, TableName } from '@pet-records/domain/schemas/tables';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import { isRecordTable, type Row, type TableName } from '@pet-records/domain/tables/tables';
 
 /** A row with its device-only metadata. They share one stored value, so they change atomically. */
 export interface StoredRow<Table extends TableName = TableName> {
@@ -30,7 +30,7 @@ export interface RowReference {
 export const SHARED_PARTITION_KEY = 'all';
 
 export function getPartitionKey(table: TableName, { id, petId }: RowReference): string {
-  if (table === 'pets' || table === 'lookupItems') return SHARED_PARTITION_KEY;
+  if (!isRecordTable(table)) return SHARED_PARTITION_KEY;
   if (petId === undefined) throw new TypeError(`petId is required for row ${id} of ${table}`);
   return petId;
 }

@@ -1,5 +1,5 @@
-import { memoizeWeakly } from '@pet-records/domain/memoize';
-import type { Row, TableName } from '@pet-records/domain/schemas/tables';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import type { Row, TableName } from '@pet-records/domain/tables/tables';
 
 import type { RootState } from '../root-reducer';
 import {
@@ -8,6 +8,7 @@ import {
   getRowsById,
   type Partition,
   type RowReference,
+  type Shard,
   SHARED_PARTITION_KEY,
   type StoredRow,
 } from './partition';
@@ -54,7 +55,16 @@ export function listStoredRows<Table extends TableName>(
     .flatMap((shard) => shard.rows);
 }
 
+const listShardRows = memoizeWeakly((shard: Shard) =>
+  shard.rows.map(({ row }) => row).filter((row) => !row.deleted),
+);
+
+/** The rows that are not tombstones, by shard. A chunk keeps its identity until its shard changes. */
+export const listLiveChunks = memoizeWeakly((partition: Partition) =>
+  partition.map(listShardRows),
+) as <Table extends TableName>(partition: Partition<Table>) => readonly (readonly Row<Table>[])[];
+
 /** The rows that are not tombstones. The array keeps its identity until the partition changes. */
 export const listLiveRows = memoizeWeakly((partition: Partition) =>
-  partition.flatMap((shard) => shard.rows.map(({ row }) => row).filter((row) => !row.deleted)),
+  partition.flatMap(listShardRows),
 ) as <Table extends TableName>(partition: Partition<Table>) => readonly Row<Table>[];

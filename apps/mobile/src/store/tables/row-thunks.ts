@@ -1,20 +1,29 @@
+import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import {
-  parseRow,
-  type RecordTableName,
-  type Row,
-  type RowFields,
-  type TableName,
-  type TableRow,
-} from '@pet-records/domain/schemas/tables';
-import { createRow, editRow, type RowChanges } from '@pet-records/domain/sync/row-versions';
+  createRow,
+  editRow,
+  reviveRow,
+  type RowChanges,
+} from '@pet-records/domain/sync/row-versions';
+import { parseRow } from '@pet-records/domain/tables/row-schemas';
+import type {
+  NewRowFields,
+  RecordTableName,
+  Row,
+  TableName,
+  TableRow,
+} from '@pet-records/domain/tables/tables';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import type { RowReference } from './partition';
-import { selectStoredRow } from './row-selectors';
+import { selectRow, selectStoredRow } from './row-selectors';
 
-function validateRow<Table extends TableName>(table: Table, row: Row<Table>): TableRow {
-  return { table, row: parseRow(table, row) } as TableRow;
+/** The row, or its pet, has been deleted, as by another device while an editor was open. */
+export class DeletedRowError extends UserFacingError {
+  constructor(table: TableName) {
+    super(createMessage(table === 'pets' ? 'common.petDeleted' : 'common.recordDeleted'));
+  }
 }
 
 /** Builds a new row, or a new version if `id` exists, so that repeating a save adds no row. */
@@ -22,38 +31,56 @@ export function buildUpsert<Table extends TableName>(
   { getState, nowMs }: Writer,
   table: Table,
   id: string,
-  fields: RowFields<Table>,
+  fields: NewRowFields<Table>,
 ): TableRow {
   const newRow = createRow(table, id, fields, nowMs);
-  const existingRow = selectStoredRow(getState(), table, newRow)?.row;
-  const changes = { ...fields, deleted: false } as RowChanges<Row<Table>>;
-  return validateRow(table, existingRow ? editRow(existingRow, changes, nowMs) : newRow);
+  const storedRow = selectStoredRow(getState(), table, newRow)?.row;
+  if (!storedRow) return { table, row: newRow } as TableRow;
+  const row = storedRow.deleted
+    ? reviveRow(newRow, storedRow, nowMs)
+    : parseRow(table, editRow(table, storedRow, fields as RowChanges<Row<Table>>, nowMs));
+  return { table, row } as TableRow;
+}
+
+/** The row's next version, or nothing if `changes` equal its values. Throws `DeletedRowError`. */
+export function buildUpdate<Table extends TableName>(
+  { getState, nowMs }: Writer,
+  table: Table,
+  reference: RowReference,
+  changes: RowChanges<Row<Table>>,
+): TableRow[] {
+  const row = selectRow(getState(), table, reference);
+  if (!row) throw new DeletedRowError(table);
+  const editedRow = editRow(table, row, changes, nowMs);
+  return editedRow === row ? [] : [{ table, row: parseRow(table, editedRow) } as TableRow];
 }
 
 interface NewRecord<Table extends RecordTableName> {
   id: string;
-  fields: RowFields<Table>;
+  fields: NewRowFields<Table> & { petId: string };
+}
+
+export function assertPetExists({ getState }: Writer, petId: string): void {
+  if (!selectRow(getState(), 'pets', { id: petId })) throw new DeletedRowError('pets');
 }
 
 export function createRecords<Table extends RecordTableName>(
   table: Table,
   records: readonly NewRecord<Table>[],
 ): AppThunk<Promise<void>> {
-  return enqueueWrite((writer) =>
-    writer.writeRows(records.map(({ id, fields }) => buildUpsert(writer, table, id, fields))),
-  );
+  return enqueueWrite((writer) => {
+    for (const { fields } of records) assertPetExists(writer, fields.petId);
+    return writer.writeRows(
+      records.map(({ id, fields }) => buildUpsert(writer, table, id, fields)),
+    );
+  });
 }
 
-/** Applies `changes` to the row's current version. Setting `deleted` deletes or restores it. */
+/** Applies `changes` to the row's current version. */
 export function updateRow<Table extends TableName>(
   table: Table,
   reference: RowReference,
-  changes: RowChanges<Row<Table>> | { deleted: boolean },
+  changes: RowChanges<Row<Table>>,
 ): AppThunk<Promise<void>> {
-  return enqueueWrite(async ({ getState, nowMs, writeRows }) => {
-    const row = selectStoredRow(getState(), table, reference)?.row;
-    if (!row) throw new Error(`${table} has no row with id ${reference.id}`);
-    const editedRow = editRow(row, changes as RowChanges<Row<Table>>, nowMs);
-    if (editedRow !== row) await writeRows([validateRow(table, editedRow)]);
-  });
+  return enqueueWrite((writer) => writer.writeRows(buildUpdate(writer, table, reference, changes)));
 }

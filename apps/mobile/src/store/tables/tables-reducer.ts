@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Partition } from './partition';

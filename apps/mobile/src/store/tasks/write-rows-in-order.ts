@@ -1,8 +1,9 @@
-import { groupByKey } from '@pet-records/domain/group-by-key';
-import type { TableRow } from '@pet-records/domain/schemas/tables';
+import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
+import type { TableRow } from '@pet-records/domain/tables/tables';
 
 import type { Writer } from '../persistence/write-queue';
-import type { Checkpoint } from './checkpoint';
+import type { TimeSlicer } from './time-slicer';
 
 const ROWS_PER_WRITE = 2000;
 
@@ -10,8 +11,8 @@ const ROWS_PER_WRITE = 2000;
 export async function writeRowsInOrder(
   writer: Writer,
   rows: readonly TableRow[],
-  label: string,
-  checkpoint: Checkpoint,
+  labelKey: PlainMessageKey,
+  reportProgressAndYield: TimeSlicer,
 ): Promise<void> {
   let writtenCount = 0;
   for (const tableRows of groupByKey(rows, ({ table }) => table).values()) {
@@ -19,7 +20,7 @@ export async function writeRowsInOrder(
     const petGroups = groupByKey(tableRows, ({ row }) => 'petId' in row && row.petId);
     const orderedRows = [...petGroups.values()].flat();
     for (let index = 0; index < orderedRows.length; index += ROWS_PER_WRITE) {
-      await checkpoint(label, writtenCount / rows.length);
+      await reportProgressAndYield(labelKey, writtenCount / rows.length);
       const batch = orderedRows.slice(index, index + ROWS_PER_WRITE);
       await writer.writeRows(batch);
       writtenCount += batch.length;

@@ -1,17 +1,17 @@
 import { useId } from 'react';
 import type { GestureResponderEvent, PressableProps } from 'react-native';
 
-import { isQuickRepeat, type Tap } from './is-quick-repeat';
+import { isDoubleTap, type Tap } from './is-double-tap';
 
 const MAX_DISTANCE = 24;
 
 let lastPress: { controlId: string; tap: Tap | undefined } | undefined;
 
-function isStrayTap(controlId: string, tap: Tap | undefined): boolean {
+function isClickThrough(controlId: string, tap: Tap | undefined): boolean {
   if (!tap || !lastPress?.tap || controlId === lastPress.controlId) return false;
   // `NaN` for a press by a screen reader, which has no position.
   const distance = Math.hypot(tap.pageX - lastPress.tap.pageX, tap.pageY - lastPress.tap.pageY);
-  return distance < MAX_DISTANCE && isQuickRepeat(tap, lastPress.tap);
+  return distance < MAX_DISTANCE && isDoubleTap(tap, lastPress.tap);
 }
 
 /**
@@ -28,7 +28,7 @@ export function useGuardedPress(
   const controlId = groupId ?? ownId;
   return (event) => {
     const tap = (event as GestureResponderEvent | undefined)?.nativeEvent;
-    if (isStrayTap(controlId, tap)) return;
+    if (isClickThrough(controlId, tap)) return;
     lastPress = { controlId, tap };
     onPress?.(event);
   };

@@ -74,7 +74,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      <SheetStackContext value={{ registerSheet, frontSheetId: sheetIds.at(-1), dialog }}>
+      <SheetStackContext value={{ registerSheet, topSheetId: sheetIds.at(-1), dialog }}>
         {children}
       </SheetStackContext>
       {sheetIds.length === 0 && dialog}

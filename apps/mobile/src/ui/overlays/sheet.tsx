@@ -23,7 +23,7 @@ import { useCloseOnHistoryChange } from './use-close-on-history-change';
 interface SheetStack {
   /** Returns the function that unregisters the sheet. */
   registerSheet: (sheetId: string) => () => void;
-  frontSheetId: string | undefined;
+  topSheetId: string | undefined;
   /** The front sheet renders it as a child. */
   dialog: ReactNode;
 }
@@ -51,7 +51,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const sheetId = useId();
-  const { registerSheet, frontSheetId, dialog } = use(SheetStackContext) ?? {};
+  const { registerSheet, topSheetId, dialog } = use(SheetStackContext) ?? {};
   useEffect(() => registerSheet?.(sheetId), [registerSheet, sheetId]);
   useCloseOnHistoryChange(onClose);
   const handleScrimPress = useGuardedPress(onClose);
@@ -95,7 +95,7 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>
-      {frontSheetId === sheetId && dialog}
+      {topSheetId === sheetId && dialog}
     </Modal>
   );
 }

@@ -3,7 +3,7 @@ import {
   PHOTO_CONTENT_TYPE,
   type UploadResponse,
 } from '@pet-records/domain/api/media';
-import { hasJpegSignature } from '@pet-records/domain/jpeg-signature';
+import { hasJpegSignature } from '@pet-records/domain/media/file-signatures';
 import { idSchema } from '@pet-records/domain/schemas/fields';
 import type { FastifyPluginCallback } from 'fastify';
 import * as v from 'valibot';

@@ -1,6 +1,9 @@
 import type { PushChange, UnvalidatedChange } from '@pet-records/domain/api/sync';
-import { formatIssues, instantSchema } from '@pet-records/domain/schemas/fields';
-import { rowSchemas, TABLE_NAMES } from '@pet-records/domain/schemas/tables';
+import { instantSchema } from '@pet-records/domain/schemas/fields';
+import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
+import { formatIssue, getFirstIssue } from '@pet-records/domain/schemas/issues';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
 import * as v from 'valibot';
 
 interface InvalidChange {
@@ -26,7 +29,8 @@ export function parseChange(change: UnvalidatedChange): PushChange | InvalidChan
     return rejectChange(change, 'baseUpdatedAt must be null or a UTC instant with milliseconds.');
   }
   const result = v.safeParse(rowSchemas[table], change.row, { abortEarly: true });
-  if (!result.success) return rejectChange(change, formatIssues(result.issues));
+  if (!result.success)
+    return rejectChange(change, formatIssue(getFirstIssue(result.issues), formatEnglishMessage));
   if (result.output.id !== id) return rejectChange(change, 'id must equal row.id.');
   return { table, id, row: result.output, baseUpdatedAt };
 }

@@ -4,8 +4,8 @@ import {
   type PushResult,
   type UnvalidatedChange,
 } from '@pet-records/domain/api/sync';
-import { groupByKey } from '@pet-records/domain/group-by-key';
-import type { Row, TableName } from '@pet-records/domain/schemas/tables';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
+import type { Row, TableName } from '@pet-records/domain/tables/tables';
 
 import type { Queryable } from '../../database/database';
 import type { ServerContext } from '../../dependencies';

@@ -7,7 +7,7 @@ import {
   type PushResponse,
 } from '@pet-records/domain/api/sync';
 import { getDatePart, isCalendarDate } from '@pet-records/domain/calendar/calendar-date';
-import { EPOCH } from '@pet-records/domain/sync/row-versions';
+import { EPOCH } from '@pet-records/domain/schemas/fields';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 

@@ -1,6 +1,6 @@
 import { MAX_PULL_CHANGE_COUNT, type PushChange } from '@pet-records/domain/api/sync';
-import { memoizeByValue } from '@pet-records/domain/memoize';
-import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/schemas/tables';
+import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
+import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import { type Column, listColumns, toSqlIdentifier } from './columns';
 

@@ -1,4 +1,4 @@
-import type { Sex } from '../../schemas/table-fields';
+import type { Sex } from '../../tables/definitions/pets';
 import { CsvInputError, quoteText } from '../errors';
 
 const NEUTERED_PATTERN =

@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../../memoize';
+import { memoizeByValue } from '../../utilities/memoize';
 
 function getMonthKey(name: string): string {
   return name.toLowerCase().replace('.', '');

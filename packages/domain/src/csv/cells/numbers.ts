@@ -1,4 +1,4 @@
-import { parseDecimal, roundToDecimals } from '../../formatting/decimal';
+import { parseDecimal, roundToDecimals } from '../../numbers/decimal';
 import { CsvInputError, quoteText } from '../errors';
 
 export type DecimalSeparator = '.' | ',';

@@ -25,8 +25,8 @@ export function parseTime(text: string): ClockTime {
   const hour = period ? (writtenHour % 12) + (/p/i.test(period) ? 12 : 0) : writtenHour;
   const time = `${String(hour).padStart(2, '0')}:${minute ?? '00'}`;
   // "3" could be morning or afternoon, and "0.25" is a spreadsheet's unformatted 06:00.
-  const isDefinite = period ? writtenHour <= 12 : minute !== undefined && !text.startsWith('0.');
-  if (!isDefinite || !isClockTime(time)) {
+  const isUnambiguous = period ? writtenHour <= 12 : minute !== undefined && !text.startsWith('0.');
+  if (!isUnambiguous || !isClockTime(time)) {
     throw new CsvInputError(`${quoteText(text)} isn’t a time. Write it like 8:30 AM or 20:30.`);
   }
   return time;

@@ -4,7 +4,7 @@ import {
   type MassUnit,
   MAX_WEIGHT_KG,
   toKilograms,
-} from '../../weights/units';
+} from '../../numbers/mass-units';
 import { CsvInputError, quoteText } from '../errors';
 import { type DecimalSeparator, parseNumber } from './numbers';
 

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { formatEnglishMessage } from '../../messages/catalogs';
+import { getFirstIssue } from '../../schemas/issues';
 import type { DateContext } from '../cells/dates';
 import type { DecimalSeparator } from '../cells/numbers';
 import { parseText } from '../cells/text';
@@ -28,7 +30,11 @@ const MAX_CACHE_SIZE = 20_000;
 export function validateValue<Value>(schema: Schema<Value>, value: unknown): Value {
   const result = v.safeParse(schema, value);
   if (result.success) return result.output;
-  throw new CsvInputError(value === null ? 'This can’t be empty.' : result.issues[0].message);
+  throw new CsvInputError(
+    value === null
+      ? 'This can’t be empty.'
+      : formatEnglishMessage(getFirstIssue(result.issues).reason),
+  );
 }
 
 /** An unmapped field and a missing cell read as an empty cell. A row's error names the column. */

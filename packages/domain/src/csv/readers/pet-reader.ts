@@ -1,5 +1,6 @@
 import { allowNull } from '../../schemas/fields';
-import { lookupItemFields, petFields } from '../../schemas/table-fields';
+import { lookupItemFields } from '../../tables/definitions/lookup-items';
+import { petFields } from '../../tables/definitions/pets';
 import { parseBirthDate, parseDate } from '../cells/dates';
 import { parseBoolean, parseSex } from '../cells/keywords';
 import { parseMicrochip } from '../cells/text';

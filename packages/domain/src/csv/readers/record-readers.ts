@@ -1,5 +1,7 @@
 import type { CalendarDate } from '../../calendar/calendar-date';
-import { eventFields, lookupItemFields, petFields } from '../../schemas/table-fields';
+import { eventFields } from '../../tables/definitions/events';
+import { lookupItemFields } from '../../tables/definitions/lookup-items';
+import { petFields } from '../../tables/definitions/pets';
 import { parseDate } from '../cells/dates';
 import { parseCost } from '../cells/numbers';
 import { parseText } from '../cells/text';

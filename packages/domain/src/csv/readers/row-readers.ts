@@ -1,4 +1,4 @@
-import { trainingEntryFields } from '../../schemas/table-fields';
+import { trainingEntryFields } from '../../tables/definitions/training-entries';
 import { parseCost, parseRating, parseScore } from '../cells/numbers';
 import type { ImportTableName } from '../columns';
 import type { SheetContext } from '../conventions';

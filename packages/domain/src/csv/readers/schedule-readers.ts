@@ -7,13 +7,10 @@ import {
   MS_PER_MINUTE,
   toWallClockMs,
 } from '../../calendar/calendar-date';
-import { suggestAdditionalTime } from '../../care/daily-times';
-import {
-  appointmentFields,
-  DEFAULT_DURATION_MIN,
-  healthEntryFields,
-} from '../../schemas/table-fields';
-import { END_DATE_MESSAGE, isValidEndDate } from '../../schemas/tables';
+import { suggestAdditionalTime } from '../../treatments/daily-times';
+import { healthEntryFields } from '../../tables/definitions/health-entries';
+import { appointmentFields, DEFAULT_DURATION_MIN } from '../../tables/definitions/appointments';
+import { isValidEndDate } from '../../schemas/schedule-fields';
 import { parseDate, parseDateTime } from '../cells/dates';
 import { findRepeatUnit, parseRepeat, type RepeatCell } from '../cells/repeats';
 import { parseNumber } from '../cells/numbers';
@@ -159,7 +156,7 @@ export function createHealthEntryReader(
   return (cells) => {
     const entry = readEntry(cells);
     if (!isValidEndDate(getDatePart(entry.start), entry.end)) {
-      throw new CsvInputError(END_DATE_MESSAGE);
+      throw new CsvInputError('The end date can’t be before the start date.');
     }
     return entry;
   };

@@ -1,4 +1,4 @@
-import { memoizeByValue } from '../../memoize';
+import { memoizeByValue } from '../../utilities/memoize';
 import { FONT_SIZE } from './metrics';
 
 /** In em, at or slightly above the widths of Helvetica, Arial and Roboto. */

@@ -1,8 +1,7 @@
 import { layoutBars } from '../../charts/bar-chart';
 import { listCostItems, sortCostItems } from '../../costs/cost-items';
 import { groupCostsByType } from '../../costs/cost-totals';
-import { RECORD_NOUNS } from '../../records/record-nouns';
-import type { PetRecords } from '../../schemas/tables';
+import type { PetRecords } from '../../tables/tables';
 import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
 import { createCostTables, DATE_COLUMN, DETAILS_COLUMN, TYPE_COLUMN } from './common-blocks';
 
@@ -15,9 +14,11 @@ const ITEM_COLUMNS: TableColumn[] = [DATE_COLUMN, TYPE_COLUMN, { ...DETAILS_COLU
 
 export function createCostBlocks(
   records: PetRecords,
-  { range, lookupIndex, formatter }: ReportContext,
+  { range, lookupIndex, formatter, time }: ReportContext,
 ): ReportBlock[] {
-  const costItems = sortCostItems(listCostItems([records], lookupIndex, range));
+  const costItems = sortCostItems(
+    listCostItems([records], { lookupIndex, formatter, timeZone: time.timeZone }, range),
+  );
   const bars = layoutBars(groupCostsByType(costItems)).map(({ label, fraction, total }) => ({
     cells: [label, { barFraction: fraction }],
     cost: total,
@@ -26,7 +27,7 @@ export function createCostBlocks(
     cells: [
       formatter.formatDate(date),
       typeLabel,
-      title === typeLabel ? RECORD_NOUNS[table] : title,
+      title === typeLabel ? formatter.formatMessage(`tables.${table}.noun`) : title,
     ],
     cost,
   }));

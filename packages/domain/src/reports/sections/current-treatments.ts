@@ -6,10 +6,10 @@ import {
 } from '../../calendar/calendar-date';
 import type { LocalTime } from '../../calendar/local-time';
 import { canBeOverdue } from '../../care/active-records';
-import { getLogDateTime } from '../../care/dose-logs';
+import { getLogDateTime } from '../../tables/definitions/health-logs';
 import { listDoses } from '../../care/doses';
 import { getEntryStatus } from '../../care/entry-status';
-import type { HealthEntry, PetRecords } from '../../schemas/tables';
+import type { HealthEntry, PetRecords } from '../../tables/tables';
 import type { ReportContext, TableBlock, TableColumn } from '../report-model';
 import { createTables, joinLines } from './common-blocks';
 import { formatCourse, formatTreatment } from './treatments';

@@ -1,10 +1,10 @@
 import { getDatePart, isInRange } from '../../calendar/calendar-date';
-import { getLogDateTime } from '../../care/dose-logs';
+import { getLogDateTime } from '../../tables/definitions/health-logs';
 import { formatLogStatus } from '../../care/status-text';
 import { sumCosts } from '../../costs/cost-totals';
 import { getFirstLine, truncateText } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
-import type { PetRecords } from '../../schemas/tables';
+import type { PetRecords } from '../../tables/tables';
 import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
 import {
   createCostTables,
@@ -56,9 +56,15 @@ export function createHealthBlocks(
   const doseItems = listRowsInRange(healthLogs, range, getLogDateTime).flatMap((log) => {
     const title = titlesByEntryId.get(log.healthEntryId);
     if (title === undefined) return [];
-    const status = joinLines(formatLogStatus(log, formatter), log.notes);
+    const status = joinLines(
+      formatLogStatus(
+        { ...log, occurrenceStart: log.occurrenceStart ?? getLogDateTime(log) },
+        formatter,
+      ),
+      log.notes,
+    );
     return {
-      cells: [title, formatter.formatDateTime(log.occurrenceStart), status],
+      cells: [title, formatter.formatDateTime(log.occurrenceStart ?? getLogDateTime(log)), status],
       cost: log.cost,
     };
   });

@@ -2,7 +2,7 @@ import { UNBOUNDED_RANGE } from '../../calendar/calendar-date';
 import { joinParts } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
 import { formatPetAge, formatPetSex } from '../../pets/profile-text';
-import type { PetRecords } from '../../schemas/tables';
+import type { PetRecords } from '../../tables/tables';
 import type { IdentityBlock, ReportContext } from '../report-model';
 import { listRowsInRange } from './common-blocks';
 

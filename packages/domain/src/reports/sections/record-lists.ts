@@ -1,6 +1,6 @@
 import { joinParts } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
-import type { PetRecords } from '../../schemas/tables';
+import type { PetRecords } from '../../tables/tables';
 import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
 import {
   createCostTables,

@@ -9,9 +9,9 @@ import {
   getTimePart,
 } from '../../calendar/calendar-date';
 import { type Dose, listDoses } from '../../care/doses';
-import { type Formatter, formatWeekdayName } from '../../formatting/formatter';
-import { groupByKey } from '../../group-by-key';
-import type { PetRecords } from '../../schemas/tables';
+import type { Formatter } from '../../formatting/formatter';
+import { groupByKey } from '../../utilities/group-by-key';
+import type { PetRecords } from '../../tables/tables';
 import type {
   ReportBlock,
   ReportContext,
@@ -32,8 +32,8 @@ function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
   );
 }
 
-function formatDayLabel(date: CalendarDate): string {
-  return joinLines(formatWeekdayName(date).slice(0, 3), String(getDayOfMonth(date)));
+function formatDayLabel(date: CalendarDate, formatter: Formatter): string {
+  return joinLines(formatter.formatDateAs(date, 'shortWeekday'), String(getDayOfMonth(date)));
 }
 
 /** A dose that is already marked must not read as one to give. */
@@ -74,7 +74,7 @@ function createDoseTables(
     { label: 'Treatment', widthPercent: 38, isEmphasized: true, isStacked: true },
     { label: 'Time', widthPercent: 13, isStacked: true },
     ...dates.map((date) => ({
-      label: date <= week.endDate ? formatDayLabel(date) : '',
+      label: date <= week.endDate ? formatDayLabel(date, formatter) : '',
       widthPercent: 7,
       align: 'center' as const,
     })),

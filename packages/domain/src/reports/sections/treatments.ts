@@ -2,7 +2,7 @@ import { type DateRange, getDatePart, MAX_DATE, MIN_DATE } from '../../calendar/
 import { formatSchedule } from '../../care/schedule-text';
 import type { Formatter } from '../../formatting/formatter';
 import { getLookupLabel, type LookupIndex } from '../../lookups/labels';
-import type { HealthEntry } from '../../schemas/tables';
+import type { HealthEntry } from '../../tables/tables';
 import { listRowsInRange } from './common-blocks';
 
 export function isSingleDose({ repeat, additionalTimes }: HealthEntry): boolean {

@@ -6,12 +6,13 @@ import {
   type LocalDateTime,
 } from '../../calendar/calendar-date';
 import { canBeOverdue } from '../../care/active-records';
-import { findLastDoneLog, getLogDateTime, listEntryHistory } from '../../care/dose-logs';
+import { findLastDoneLog, listEntryHistory } from '../../care/dose-logs';
+import { getLogDateTime } from '../../tables/definitions/health-logs';
 import { findDoseLog } from '../../care/doses';
 import { joinParts } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
-import { getRecordTitle } from '../../records/record-mappers';
-import type { HealthEntry, PetRecords } from '../../schemas/tables';
+import { getRecordTitle } from '../../records/record-summaries';
+import type { HealthEntry, PetRecords } from '../../tables/tables';
 import type { ReportBlock, ReportContext, TableBlock } from '../report-model';
 import { createNotes, createTables, RECORD_COLUMNS } from './common-blocks';
 import { createTreatmentTables } from './current-treatments';

@@ -1,4 +1,4 @@
-import type { PetRecords } from '../../schemas/tables';
+import type { PetRecords } from '../../tables/tables';
 import { formatWeightChange } from '../../weights/weight-change';
 import { createWeightSeries } from '../../weights/weight-series';
 import type { ChartBlock, ReportBlock, ReportContext, TableColumn } from '../report-model';

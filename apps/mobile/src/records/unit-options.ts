@@ -1,5 +1,0 @@
-import { WEIGHT_UNITS } from '@pet-records/domain/schemas/settings';
-import { MASS_UNITS } from '@pet-records/domain/weights/units';
-
-export const WEIGHT_UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
-export const MASS_UNIT_OPTIONS = MASS_UNITS.map((unit) => ({ value: unit, label: unit }));

@@ -1,0 +1,102 @@
+import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
+import { useEffect, useRef, useState } from 'react';
+
+import type { AppDispatch } from '../../store/create-store';
+import { useAppDispatch, useFormatter } from '../../store/hooks';
+import { createTimeSlicer, type Progress, type TimeSlicer } from '../../store/tasks/time-slicer';
+import { useShowToast } from '../../ui/overlays/toast';
+
+/** Quicker work shows no progress bar, and longer work renders one this often. */
+const PROGRESS_INTERVAL_MS = 100;
+
+interface ActionContext {
+  dispatch: AppDispatch;
+  reportProgressAndYield: TimeSlicer;
+}
+
+interface ActionState {
+  isRunning: boolean;
+  progress?: Progress;
+  /** Set only with `showsErrorInline`. */
+  errorMessage?: string;
+}
+
+export interface Action extends ActionState {
+  /**
+   * Calls `work` synchronously, so within the user's gesture. While a run is in progress, a
+   * cancelable action replaces it and any other ignores the call.
+   */
+  runAction: (work: (context: ActionContext) => Promise<unknown>) => void;
+  cancelAction?: () => void;
+}
+
+interface ActionOptions {
+  /** The message for an error other than a `UserFacingError`. The default is that of a failed save. */
+  describeError?: (error: unknown) => Message | undefined;
+  /** Whether the component shows `errorMessage`. Otherwise, or once it unmounts, a toast does. */
+  showsErrorInline?: boolean;
+  /** Cancelable work also stops when its component unmounts. Work that writes rows must not. */
+  isCancelable?: boolean;
+}
+
+/** Runs a component's asynchronous work one run at a time, and reports its progress and failure. */
+export function useAction({
+  describeError,
+  showsErrorInline,
+  isCancelable,
+}: ActionOptions = {}): Action {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const { formatMessage } = useFormatter();
+  const [state, setState] = useState<ActionState>({ isRunning: false });
+  // A ref, because a second tap can arrive before the render that disables the button.
+  const controllerRef = useRef<AbortController>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      if (isCancelable) controllerRef.current?.abort();
+    };
+  }, [isCancelable]);
+
+  function endRun(errorMessage?: string): void {
+    controllerRef.current?.abort();
+    controllerRef.current = null;
+    const isInline = showsErrorInline && isMountedRef.current;
+    setState({ isRunning: false, errorMessage: isInline ? errorMessage : undefined });
+    if (errorMessage && !isInline) showToast({ message: errorMessage });
+  }
+
+  function formatError(error: unknown): string {
+    if (error instanceof UserFacingError) return formatMessage(error.reason);
+    console.warn('An action failed', error);
+    return formatMessage(describeError?.(error) ?? createMessage('common.saveFailed'));
+  }
+
+  async function performWork(work: Parameters<Action['runAction']>[0]): Promise<void> {
+    if (controllerRef.current && !isCancelable) return;
+    controllerRef.current?.abort();
+    const { signal } = (controllerRef.current = new AbortController());
+    let renderedAtMs = performance.now();
+    const reportProgressAndYield = createTimeSlicer(signal, (progress) => {
+      if (performance.now() - renderedAtMs < PROGRESS_INTERVAL_MS) return;
+      renderedAtMs = performance.now();
+      setState({ isRunning: true, progress });
+    });
+    setState({ isRunning: true });
+    try {
+      await work({ dispatch, reportProgressAndYield });
+      if (!signal.aborted) endRun();
+    } catch (error) {
+      if (!signal.aborted) endRun(formatError(error));
+    }
+  }
+
+  return {
+    ...state,
+    runAction: (work) => void performWork(work),
+    cancelAction: isCancelable ? () => endRun() : undefined,
+  };
+}

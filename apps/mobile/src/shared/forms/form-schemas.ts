@@ -1,0 +1,44 @@
+import { formatDecimalInput, parseDecimal } from '@pet-records/domain/numbers/decimal';
+import * as v from 'valibot';
+
+// Adapters from the text of an input to the domain schema of its field.
+
+/** Trims the text. Blank text becomes `null`. */
+export function fromOptionalText<Output>(
+  schema: v.GenericSchema<string | null | undefined, Output>,
+): v.GenericSchema<string, Output> {
+  return v.pipe(
+    v.string(),
+    v.transform((text): string | null | undefined => text.trim() || null),
+    schema,
+  );
+}
+
+export function fromRequiredText(schema: v.GenericSchema<string>): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.trim(), schema);
+}
+
+/** In some regions, a phone's keypad types Arabic-Indic or Persian digits and their separator. */
+export function toAsciiDigits(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066B', '.');
+}
+
+/** Blank text becomes `null`, and text that is no number NaN, so `schema` supplies the message. */
+export function fromDecimalText<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  locale: string,
+): v.GenericSchema<string, Output> {
+  return v.pipe(
+    v.string(),
+    v.transform((text): unknown =>
+      text.trim() === '' ? null : (parseDecimal(toAsciiDigits(text), locale) ?? NaN),
+    ),
+    schema,
+  );
+}
+
+export function toCostText(cost: number | null | undefined, locale: string): string {
+  return typeof cost === 'number' ? formatDecimalInput(cost, locale, 2) : '';
+}

@@ -1,0 +1,29 @@
+import type { RecordTableName } from '@pet-records/domain/tables/tables';
+import { router } from 'expo-router';
+
+import { TABLE_PRESENTATIONS } from './table-presentations';
+
+/** In place of a record id, opens an editor for a new record. */
+export const NEW_RECORD_ID = 'new';
+
+// `navigate` ignores the second of two quick taps, which `push` would stack.
+
+export function openPet(petId: string): void {
+  router.navigate(`/pets/${petId}`);
+}
+
+export function getRecordPath(
+  table: RecordTableName,
+  record: { id: string; petId: string },
+): string {
+  return `/pets/${record.petId}/${TABLE_PRESENTATIONS[table].segment}/${record.id}`;
+}
+
+export function openRecord(table: RecordTableName, record: { id: string; petId: string }): void {
+  router.navigate(getRecordPath(table, record));
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

@@ -1,4 +1,0 @@
-/** A browser counts consecutive clicks and taps, by the system's double-click timeout. */
-export function isQuickRepeat(tap: UIEvent): boolean {
-  return tap.detail > 1;
-}

@@ -1,8 +1,0 @@
-import type { LookupIndex } from './lookups/labels';
-import type { PetRecords } from './schemas/tables';
-
-/** The data that an export reads and that an import is compared with. */
-export interface Household {
-  pets: readonly PetRecords[];
-  lookupIndex: LookupIndex;
-}

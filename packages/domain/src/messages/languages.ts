@@ -1,0 +1,23 @@
+export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pl', 'pt', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const DEFAULT_LANGUAGE: Language = 'en';
+
+/** The primary subtag of the BCP 47 tag `locale`, in lower case. */
+function getLanguageSubtag(locale: string): string {
+  return locale.replace(/[-_].*/, '').toLowerCase();
+}
+
+/** The first supported language of `preferredLocales`, which are BCP 47 tags. */
+export function negotiateLanguage(preferredLocales: readonly string[]): Language {
+  const [language = DEFAULT_LANGUAGE] = preferredLocales.flatMap((locale) =>
+    LANGUAGES.filter((candidate) => candidate === getLanguageSubtag(locale)),
+  );
+  return language;
+}
+
+/** A tag with the words of `language` and the region of `locale`, as in `en-DE`. */
+export function combineLocale(language: Language, locale: string): string {
+  const region = /-([A-Z]{2}|\d{3})\b/.exec(locale)?.[1];
+  return region ? `${language}-${region}` : language;
+}

@@ -1,0 +1,58 @@
+import { roundToDecimals } from './decimal';
+
+export const WEIGHT_UNITS = ['kg', 'lb'] as const;
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+
+export const MASS_UNITS = ['kg', 'g', 'lb', 'oz'] as const;
+export type MassUnit = (typeof MASS_UNITS)[number];
+
+export const MAX_WEIGHT_KG = 1000;
+export const WEIGHT_DECIMAL_COUNT = 6;
+
+const POUNDS_PER_KILOGRAM = 2.20462;
+
+/** `decimalCount` is the precision that survives a round trip through `valueKg`. */
+const CONVERSIONS: Record<MassUnit, { unitsPerKilogram: number; decimalCount: number }> = {
+  kg: { unitsPerKilogram: 1, decimalCount: WEIGHT_DECIMAL_COUNT },
+  g: { unitsPerKilogram: 1000, decimalCount: 3 },
+  lb: { unitsPerKilogram: POUNDS_PER_KILOGRAM, decimalCount: 4 },
+  oz: { unitsPerKilogram: POUNDS_PER_KILOGRAM * 16, decimalCount: 3 },
+};
+
+export function toKilograms(value: number, unit: MassUnit): number {
+  return roundToDecimals(value / CONVERSIONS[unit].unitsPerKilogram, WEIGHT_DECIMAL_COUNT);
+}
+
+export function fromKilograms(
+  valueKg: number,
+  unit: MassUnit,
+  decimalCount = CONVERSIONS[unit].decimalCount,
+): number {
+  return roundToDecimals(valueKg * CONVERSIONS[unit].unitsPerKilogram, decimalCount);
+}
+
+/** Grams under 1 kg and ounces under 1 lb; otherwise `weightUnit`. */
+export function chooseDisplayUnit(valueKg: number, weightUnit: WeightUnit): MassUnit {
+  if (fromKilograms(valueKg, weightUnit) >= 1) return weightUnit;
+  return weightUnit === 'kg' ? 'g' : 'oz';
+}
+
+/** The decimals with which a weight is shown: 1 from 10 up, and 2 below. */
+export function chooseDecimalCount(valueKg: number, unit: MassUnit): number {
+  return fromKilograms(valueKg, unit, 2) >= 10 ? 1 : 2;
+}
+
+/**
+ * The unit in which `valueKg` was typed, which no row stores: the one that gives it exactly with
+ * the fewest decimals. A tie goes to `weightUnit`.
+ */
+export function inferInputUnit(valueKg: number, weightUnit: WeightUnit): MassUnit {
+  const preferredUnit = chooseDisplayUnit(valueKg, weightUnit);
+  const otherUnit = chooseDisplayUnit(valueKg, weightUnit === 'kg' ? 'lb' : 'kg');
+  function countDecimals(unit: MassUnit): number {
+    const value = fromKilograms(valueKg, unit);
+    if (toKilograms(value, unit) !== valueKg) return Infinity;
+    return String(value).split('.')[1]?.length ?? 0;
+  }
+  return countDecimals(otherUnit) < countDecimals(preferredUnit) ? otherUnit : preferredUnit;
+}

@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import { encodeMessage } from '../../messages/message';
+import { MAX_WEIGHT_KG, WEIGHT_DECIMAL_COUNT } from '../../numbers/mass-units';
+import { calendarDateSchema, defineField, idSchema, limitDecimals } from '../../schemas/fields';
+import type { RecordTableDefinition } from '../table-definition';
+
+const RANGE_MESSAGE = encodeMessage('validation.weightRange', { max: MAX_WEIGHT_KG, unit: 'kg' });
+
+export const weightFields = {
+  petId: idSchema,
+  date: calendarDateSchema,
+  valueKg: defineField(
+    'decimal',
+    1,
+    v.pipe(
+      v.number(encodeMessage('validation.weightRequired')),
+      v.gtValue(0, RANGE_MESSAGE),
+      v.maxValue(MAX_WEIGHT_KG, RANGE_MESSAGE),
+      limitDecimals(WEIGHT_DECIMAL_COUNT),
+    ),
+  ),
+};
+
+export const weights: RecordTableDefinition<typeof weightFields> = {
+  scope: 'pet',
+  fields: weightFields,
+  getTime: (row) => row.date,
+  formatValue: (row, { formatWeight }, pet) => formatWeight(row.valueKg, pet.weightUnit),
+  textFields: [],
+};

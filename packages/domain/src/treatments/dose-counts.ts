@@ -1,0 +1,24 @@
+import type { LocalDateTime } from '../calendar/calendar-date';
+import type { Dose } from './doses';
+
+export interface DoseCounts {
+  /** Scheduled doses that were due or given: the sum of the next three. */
+  dueCount: number;
+  givenCount: number;
+  skippedCount: number;
+  /** Includes the overdue dose. */
+  unmarkedCount: number;
+  /** As-needed and extra doses that were given. */
+  unscheduledCount: number;
+}
+
+/** An untracked dose is not counted, nor is one that is skipped ahead of its time. */
+export function countDoses(doses: Iterable<Dose>, now: LocalDateTime): DoseCounts {
+  const counts = { givenCount: 0, skippedCount: 0, unmarkedCount: 0, unscheduledCount: 0 };
+  for (const { state, start, isScheduled } of doses) {
+    if (state === 'done') counts[isScheduled ? 'givenCount' : 'unscheduledCount'] += 1;
+    else if (state === 'skipped' && isScheduled && start <= now) counts.skippedCount += 1;
+    else if (state === 'overdue' || state === 'unmarked') counts.unmarkedCount += 1;
+  }
+  return { ...counts, dueCount: counts.givenCount + counts.skippedCount + counts.unmarkedCount };
+}

@@ -1,0 +1,123 @@
+import {
+  addDays,
+  addMinutes,
+  countDaysBetween,
+  getDatePart,
+  type LocalDateTime,
+  MINUTES_PER_DAY,
+  pickLater,
+} from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
+import type { Prescription } from '../schemas/schedule-fields';
+import { findPhaseAt, type Phase } from './phases';
+import { createPhasePlan, type PhasePlan } from './plan-change';
+import type { Treatment } from './treatment';
+import { getEditTime } from './treatment-status';
+
+/** The phases that a treatment's current pause, stop or archiving holds back. */
+export interface Suspension {
+  /** The phase that was in effect when the suspension began. */
+  interruptedPhase: Phase;
+  since: LocalDateTime;
+  resumeTime: LocalDateTime;
+  /** The whole days by which shifting postpones the rest of the course. */
+  dayCount: number;
+  suspendedPhases: Phase[];
+}
+
+export interface ResumePlan {
+  resumePhase: PhasePlan;
+  /** Replacements for the stored steps with these ids. */
+  shiftedSteps: { id: string; plan: PhasePlan }[];
+}
+
+export function planSuspension(
+  treatment: Treatment,
+  kind: 'pause' | 'stop',
+  time: LocalTime,
+): PhasePlan {
+  const editTime = getEditTime(treatment, time);
+  return createPhasePlan(kind, findPhaseAt(treatment.phases, editTime).prescription, editTime);
+}
+
+/** `null` unless the treatment is suspended now. */
+export function findSuspension(treatment: Treatment, time: LocalTime): Suspension | null {
+  const { phases } = treatment;
+  const resumeTime = getEditTime(treatment, time);
+  const index = phases.findLastIndex(
+    (phase) => phase.effectiveFrom <= resumeTime && !phase.suspendedBy,
+  );
+  const interruptedPhase = phases[index] ?? phases[0];
+  const since = interruptedPhase.effectiveUntil;
+  if (since > resumeTime) return null;
+  const dayCount = countDaysBetween(getDatePart(since), getDatePart(resumeTime));
+  return {
+    interruptedPhase,
+    since,
+    resumeTime,
+    dayCount,
+    suspendedPhases: phases.slice(index + 1),
+  };
+}
+
+/** Whether the course has a later step or an end, so that the user must choose whether they move. */
+export function canShiftCourse({
+  interruptedPhase,
+  since,
+  dayCount,
+  suspendedPhases,
+}: Suspension): boolean {
+  const { end } = interruptedPhase.prescription;
+  const hasEndAhead = end !== null && end >= getDatePart(since);
+  return dayCount > 0 && (hasEndAhead || suspendedPhases.some(({ kind }) => kind === 'step'));
+}
+
+function shiftPhase(
+  kind: PhasePlan['kind'],
+  phase: Phase,
+  dayCount: number,
+  effectiveFrom: LocalDateTime,
+): PhasePlan {
+  const shiftTime = (dateTime: LocalDateTime): LocalDateTime =>
+    addMinutes(dateTime, dayCount * MINUTES_PER_DAY);
+  const { start, recurrenceStart, end } = phase.prescription;
+  const prescription: Prescription = {
+    ...phase.prescription,
+    start: shiftTime(start),
+    recurrenceStart: recurrenceStart && shiftTime(recurrenceStart),
+    end: end && addDays(end, dayCount),
+  };
+  return createPhasePlan(
+    kind,
+    prescription,
+    effectiveFrom,
+    pickLater(effectiveFrom, shiftTime(phase.firstDose)),
+  );
+}
+
+/**
+ * With `shiftsCourse`, the course continues where it was interrupted, and its end and its steps are
+ * postponed. Without, it continues with whichever step the calendar has reached.
+ */
+export function planResume(suspension: Suspension, shiftsCourse: boolean): ResumePlan {
+  const { interruptedPhase, resumeTime, suspendedPhases } = suspension;
+  const dayCount = shiftsCourse && canShiftCourse(suspension) ? suspension.dayCount : 0;
+  const laterPhase = suspendedPhases.findLast(
+    ({ kind, effectiveFrom }) =>
+      effectiveFrom <= resumeTime && (kind === 'change' || (kind === 'step' && dayCount === 0)),
+  );
+  const steps = dayCount === 0 ? [] : suspendedPhases.filter(({ kind }) => kind === 'step');
+  return {
+    resumePhase: shiftPhase(
+      'resume',
+      laterPhase ?? interruptedPhase,
+      laterPhase ? 0 : dayCount,
+      resumeTime,
+    ),
+    shiftedSteps: steps.map((step) => {
+      const shiftedTime = addMinutes(step.effectiveFrom, dayCount * MINUTES_PER_DAY);
+      const effectiveFrom = pickLater(shiftedTime, addMinutes(resumeTime, 1));
+      return { id: step.id, plan: shiftPhase('step', step, dayCount, effectiveFrom) };
+    }),
+  };
+}

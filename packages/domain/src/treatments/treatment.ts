@@ -1,0 +1,72 @@
+import {
+  addMinutes,
+  type LocalDateTime,
+  MS_PER_HOUR,
+  toWallClockMs,
+} from '../calendar/calendar-date';
+import { toLocalDateTime } from '../calendar/time-zone';
+import { getDefaultItemId } from '../lookups/default-items';
+import type { HealthEntry, HealthLog, Pet, PetRecords } from '../tables/tables';
+import { memoizeWeakly } from '../utilities/memoize';
+import { findLatestLog, indexLogGroups, type LogGroup } from './dose-logs';
+import { listPhases, type Phases } from './phases';
+
+/** A health entry with its phases and its logs. */
+export interface Treatment {
+  pet: Pet;
+  entry: HealthEntry;
+  phases: Phases;
+  logGroups: readonly LogGroup[];
+}
+
+const MAX_ZONE_OFFSET_MS = 14 * MS_PER_HOUR;
+
+const getTreatmentLookup = memoizeWeakly((records: PetRecords) =>
+  memoizeWeakly((entry: HealthEntry): Treatment => ({
+    pet: records.pet,
+    entry,
+    phases: listPhases(records, entry),
+    logGroups: indexLogGroups(records).get(entry.id) ?? [],
+  })),
+);
+
+/** Keeps its identity for as long as `records` does. */
+export function getTreatment(records: PetRecords, entry: HealthEntry): Treatment {
+  return getTreatmentLookup(records)(entry);
+}
+
+export function isSymptom({ typeId }: Pick<HealthEntry, 'typeId'>): boolean {
+  return typeId === getDefaultItemId('healthType', 'Symptom');
+}
+
+/** Whether `occurrence` precedes the time from which the doses of `entry` count as given or missed. */
+export function isBeforeTracking(
+  entry: HealthEntry,
+  occurrence: LocalDateTime,
+  timeZone: string,
+): boolean {
+  if (entry.trackedFrom !== null) return occurrence < entry.trackedFrom;
+  const createdAtMs = Date.parse(entry.createdAt);
+  const differenceMs = toWallClockMs(occurrence) - createdAtMs;
+  // The zone conversion is slow, and cannot change the sign of a larger difference.
+  if (Math.abs(differenceMs) > MAX_ZONE_OFFSET_MS) return differenceMs < 0;
+  return occurrence <= toLocalDateTime(createdAtMs, timeZone);
+}
+
+/** Whether `entry` does not repeat and was saved for a time that had come. */
+export function isPastOneOff(entry: HealthEntry, timeZone: string): boolean {
+  if (entry.repeat !== 'none') return false;
+  // The minute of `trackedFrom` has begun, so a start in it has passed.
+  const start = entry.trackedFrom === null ? entry.start : addMinutes(entry.start, -1);
+  return isBeforeTracking(entry, start, timeZone);
+}
+
+/** Whether the entry only records something that happened, and so has no dose. */
+export function isHistoryOnly({ entry, phases }: Treatment, timeZone: string): boolean {
+  const hasLaterPhase = phases.some(({ kind }) => kind !== 'first' && kind !== 'archive');
+  return isSymptom(entry) || (!hasLaterPhase && isPastOneOff(entry, timeZone));
+}
+
+export const findLastGivenLog = memoizeWeakly(({ logGroups }: Treatment): HealthLog | null =>
+  findLatestLog(logGroups, (log) => log.status === 'done'),
+);

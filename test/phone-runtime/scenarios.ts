@@ -4,7 +4,7 @@ import './polyfills';
 import { parseCsvImport } from '@pet-records/domain/csv/parse-import';
 
 import { shareCalendar, shareCsvTable } from '../../apps/mobile/src/features/export/export-files';
-import { ensurePhotoDownloaded } from '../../apps/mobile/src/store/sync/download-photo';
+import { ensurePhotoDownloaded } from '../../apps/mobile/src/store/media/download-media';
 import { createBackupBytes, launchDevice, listTableRows, restoreBytes } from '../support/backup';
 import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
 import { startDevice } from '../support/device';

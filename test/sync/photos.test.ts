@@ -6,7 +6,7 @@ import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import {
   downloadMissingPhotos,
   ensurePhotoDownloaded,
-} from '../../apps/mobile/src/store/sync/download-photo';
+} from '../../apps/mobile/src/store/media/download-media';
 import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createBackupBytes, restoreBytes } from '../support/backup';

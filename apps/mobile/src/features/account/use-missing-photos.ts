@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { selectAccount } from '../../store/account/account-selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { downloadMissingPhotos, listMissingPhotos } from '../../store/sync/download-photo';
+import { downloadMissingPhotos, listMissingPhotos } from '../../store/media/download-media';
 
 export interface MissingPhotos {
   missingCount: number;

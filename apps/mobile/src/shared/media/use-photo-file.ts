@@ -6,7 +6,7 @@ import { selectSession } from '../../store/account/account-selectors';
 import { selectNow } from '../../store/household/household-time';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
-import { ensurePhotoDownloaded } from '../../store/sync/download-photo';
+import { ensurePhotoDownloaded } from '../../store/media/download-media';
 import { useServices } from '../../services/services-context';
 
 interface FileState {

@@ -1,7 +1,7 @@
 import type { AppThunk } from '../create-store';
 import { checkEntitlement } from '../entitlement/check-entitlement';
 import { enqueueWrite } from '../persistence/write-queue';
-import { listMissingPhotos } from '../sync/download-photo';
+import { listMissingPhotos } from '../media/download-media';
 import { getSyncRuntime } from '../sync/sync-runtime';
 import { selectAccount } from './account-selectors';
 import { detachSyncedAccount, prepareFullMerge } from './reset-sync-metadata';

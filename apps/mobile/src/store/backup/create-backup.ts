@@ -9,7 +9,7 @@ import { selectToday } from '../household/household-time';
 import { selectLookupIndex } from '../lookups/lookup-selectors';
 import { selectAllPetRecords } from '../pets/pet-selectors';
 import { updateSettings } from '../settings/settings';
-import { downloadMissingPhotos } from '../sync/download-photo';
+import { downloadMissingPhotos } from '../media/download-media';
 import { ignoreProgress } from '../tasks/time-slicer';
 
 /** Deleted pets and records are excluded. Removed lookup items are kept: records refer to them. */

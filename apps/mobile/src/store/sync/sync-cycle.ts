@@ -5,7 +5,7 @@ import { updateAccount } from '../account/session';
 import type { AppThunk } from '../create-store';
 import { pullChanges } from './pull-changes';
 import { pushChanges } from './push-changes';
-import { uploadPhotos } from './upload-photos';
+import { uploadPhotos } from '../media/upload-media';
 
 /** Pulls, pushes and uploads photos. Resolves to whether every pulled row was valid. */
 export function runSyncCycle(signal: AbortSignal): AppThunk<Promise<boolean>> {

@@ -10,7 +10,7 @@ import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import { refreshEnvironment } from '../environment/track-environment';
 import { listStoredRows } from '../tables/row-selectors';
 import { updateRow } from '../tables/row-thunks';
-import { ensurePhotoDownloaded } from './download-photo';
+import { ensurePhotoDownloaded } from '../media/download-media';
 import { selectPendingCount } from './pending-rows';
 import { forceSync } from './sync-scheduler';
 

@@ -9,7 +9,7 @@ import { runSyncCycle } from './sync-cycle';
 import { getSyncRuntime } from './sync-runtime';
 import { selectCanSync, selectIsAutoSyncEnabled } from './sync-selectors';
 import { cycleEnded, cycleStarted, refusalsCleared, type SyncFailure } from './sync-slice';
-import { listPhotosToUpload } from './upload-photos';
+import { listPhotosToUpload } from '../media/upload-media';
 
 const DEBOUNCE_DELAY_MS = 1000;
 

@@ -1,14 +1,14 @@
 import type { Photo } from '@pet-records/domain/tables/tables';
-import { isUploadNeeded, markPhotoUploaded } from '@pet-records/domain/sync/photo-uploads';
+import { isUploadNeeded, markPhotoUploaded } from '@pet-records/domain/media/media-uploads';
 
 import { hasStatus } from '../../services/api-client';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import { selectRow } from '../tables/row-selectors';
-import { listLivePhotos } from './live-photos';
-import { createRefusal, isRefused } from './pending-rows';
-import { runConcurrently } from './run-concurrently';
-import { changesRefused, cycleProgressed, pendingPhotosCounted } from './sync-slice';
+import { listLivePhotos } from './media-selectors';
+import { createRefusal, isRefused } from '../sync/pending-rows';
+import { runConcurrently } from '../sync/run-concurrently';
+import { changesRefused, cycleProgressed, pendingPhotosCounted } from '../sync/sync-slice';
 
 const UPLOAD_CONCURRENCY = 2;
 const UPLOAD_BATCH_SIZE = 8;

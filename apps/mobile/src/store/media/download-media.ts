@@ -7,8 +7,8 @@ import { hasStatus, isTransientError } from '../../services/api-client';
 import { selectSession } from '../account/account-selectors';
 import { runAuthenticated } from '../account/session';
 import type { AppThunk } from '../create-store';
-import { listLivePhotos } from './live-photos';
-import { runConcurrently } from './run-concurrently';
+import { listLivePhotos } from './media-selectors';
+import { runConcurrently } from '../sync/run-concurrently';
 
 const DOWNLOAD_CONCURRENCY = 4;
 const MAX_ATTEMPT_COUNT = 3;

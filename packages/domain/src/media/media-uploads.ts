@@ -1,5 +1,5 @@
 import type { Photo } from '../tables/tables';
-import { overwriteFields } from './row-versions';
+import { overwriteFields } from '../sync/row-versions';
 import { EPOCH } from '../schemas/fields';
 
 /**

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { isUploadNeeded, markPhotoUploaded } from './photo-uploads';
-import { createRow, editRow, mergeRows } from './row-versions';
+import { isUploadNeeded, markPhotoUploaded } from './media-uploads';
+import { createRow, editRow, mergeRows } from '../sync/row-versions';
 
 const photo = createRow('photos', 'id', { remoteKey: null, caption: null }, 5000);
 

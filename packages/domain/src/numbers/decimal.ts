@@ -1,6 +1,10 @@
 import { getLocaleConventions } from './locale-conventions';
 
-const UNGROUPED_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** Longer text is no number that a double holds, and would make the patterns slow. */
+const MAX_NUMBER_LENGTH = 400;
+/** Arabic-Indic, Persian and full-width. Each run of ten starts at a multiple of 16. */
+const NON_ASCII_DIGIT_PATTERN = /[٠-٩۰-۹０-９]/g;
+const UNGROUPED_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
 /** Groups: integer part, group separator, decimal separator, fraction. */
 const THOUSANDS_PATTERN = /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
 const INDIAN_GROUPING_PATTERN = /^([1-9]\d?(,)(?:\d{2},)+\d{3})(?:(\.)(\d*))?$/;
@@ -18,12 +22,23 @@ function parseUnsignedDecimal(text: string, locale: string): number | null {
   return Number(`${integerPart.replace(/\D/g, '')}.${fraction}`);
 }
 
+export function toAsciiDigits(text: string): string {
+  return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /** Parses a number typed with either decimal separator. Returns `null` for any other text. */
 export function parseDecimal(text: string, locale: string): number | null {
   const trimmedText = text.trim();
-  const magnitude = parseUnsignedDecimal(trimmedText.replace(/^[-−+]/, ''), locale);
+  if (trimmedText.length > MAX_NUMBER_LENGTH) return null;
+  const asciiText = toAsciiDigits(trimmedText)
+    .replace(/[＋，－．]/g, (sign) => sign.normalize('NFKC'))
+    .replaceAll('٬', ' ')
+    .replace('٫', '.');
+  // The Arabic decimal separator never groups digits, whatever the locale.
+  const separatorLocale = trimmedText.includes('٫') ? 'en-US' : locale;
+  const magnitude = parseUnsignedDecimal(asciiText.replace(/^[-−+]/, ''), separatorLocale);
   if (magnitude === null || !Number.isFinite(magnitude)) return null;
-  return magnitude > 0 && /^[-−]/.test(trimmedText) ? -magnitude : magnitude;
+  return magnitude > 0 && /^[-−]/.test(asciiText) ? -magnitude : magnitude;
 }
 
 /** Formats `value` for a text input, such that `parseDecimal` returns it. */

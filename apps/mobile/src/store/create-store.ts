@@ -12,10 +12,13 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services/services';
 import { readEnvironment } from './environment/environment-slice';
 import { rootReducer, type RootState } from './root-reducer';
+import { createSyncRuntime, type SyncRuntime } from './sync/sync-runtime';
 
+/** The services, and the mutable state that cannot live in Redux. Each store has one. */
 interface StoreContext {
   services: Services;
   writeQueue: LimitFunction;
+  syncRuntime: SyncRuntime;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreContext, UnknownAction>;
@@ -25,7 +28,11 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export const addAppListener = addListener.withTypes<RootState, AppDispatch, StoreContext>();
 
 export function createStore(services: Services): AppStore {
-  const context: StoreContext = { services, writeQueue: pLimit(1) };
+  const context: StoreContext = {
+    services,
+    writeQueue: pLimit(1),
+    syncRuntime: createSyncRuntime(),
+  };
   return configureStore({
     reducer: rootReducer,
     preloadedState: { environment: readEnvironment(services) },

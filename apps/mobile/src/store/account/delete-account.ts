@@ -1,7 +1,6 @@
 import type { AppThunk } from '../create-store';
 import { selectEntitlement } from '../entitlement/entitlement-selectors';
 import { enqueueWrite } from '../persistence/write-queue';
-import { getSyncRuntime } from '../sync/sync-runtime';
 import { forceSync } from '../sync/sync-scheduler';
 import { selectSyncStatus } from '../sync/sync-selectors';
 import { detachSyncedAccount } from './reset-sync-metadata';
@@ -22,6 +21,6 @@ export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     await dispatch(runAuthenticated(context.services.api.deleteAccount));
     await dispatch(endSession());
-    await getSyncRuntime(context).runExclusively(() => dispatch(enqueueWrite(detachSyncedAccount)));
+    await context.syncRuntime.runExclusively(() => dispatch(enqueueWrite(detachSyncedAccount)));
   };
 }

@@ -2,7 +2,6 @@ import type { AppThunk } from '../create-store';
 import { checkEntitlement } from '../entitlement/check-entitlement';
 import { enqueueWrite } from '../persistence/write-queue';
 import { listMissingPhotos } from '../media/download-media';
-import { getSyncRuntime } from '../sync/sync-runtime';
 import { selectAccount } from './account-selectors';
 import { detachSyncedAccount, prepareFullMerge } from './reset-sync-metadata';
 import { revokeToken } from './session';
@@ -48,7 +47,7 @@ export function signIn(
       // Last, so that an interruption leaves the user signed out and the next sign-in starts over.
       await writer.writeDocument('account', { session, expiredEmail: null });
     });
-    await getSyncRuntime(context).runExclusively(() => dispatch(storeSession));
+    await context.syncRuntime.runExclusively(() => dispatch(storeSession));
     await dispatch(checkEntitlement());
     return true;
   };

@@ -6,9 +6,11 @@ interface StorageState {
   status: UnavailableStorageStatus | 'ready';
   /** Keys of shards that could not be read. They are never written. */
   unreadableKeys: string[];
+  /** In [0, 1] while loading upgrades the format or completes a deletion, and otherwise `null`. */
+  loadingFraction: number | null;
 }
 
-const initialState: StorageState = { status: 'loading', unreadableKeys: [] };
+const initialState: StorageState = { status: 'loading', unreadableKeys: [], loadingFraction: null };
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -20,10 +22,15 @@ export const storageSlice = createSlice({
     unreadableShardsFound(state, action: PayloadAction<string[]>) {
       state.unreadableKeys = action.payload;
     },
+    loadingProgressed(state, action: PayloadAction<number>) {
+      state.loadingFraction = action.payload;
+    },
     storeLoaded(state) {
+      state.loadingFraction = null;
       state.status = 'ready';
     },
   },
 });
 
-export const { storageUnavailable, unreadableShardsFound, storeLoaded } = storageSlice.actions;
+export const { loadingProgressed, storageUnavailable, unreadableShardsFound, storeLoaded } =
+  storageSlice.actions;

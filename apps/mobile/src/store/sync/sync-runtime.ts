@@ -1,11 +1,10 @@
-import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { AppThunk } from '../create-store';
 import { syncReset } from './sync-slice';
 
 /** The part of the engine's state that cannot live in Redux. */
-interface SyncRuntime {
+export interface SyncRuntime {
   /** Serializes cycles and account changes, so that no cycle spans two accounts. */
   runExclusively: LimitFunction;
   /** The cycle that is queued and has not started. Further requests share it. */
@@ -17,18 +16,19 @@ interface SyncRuntime {
   failureCount: number;
 }
 
-/** Takes the extra argument of a thunk, of which each store has one. */
-export const getSyncRuntime = memoizeWeakly<object, SyncRuntime>(() => ({
-  runExclusively: pLimit(1),
-  queuedCycle: null,
-  controller: null,
-  failureCount: 0,
-}));
+export function createSyncRuntime(): SyncRuntime {
+  return {
+    runExclusively: pLimit(1),
+    queuedCycle: null,
+    controller: null,
+    failureCount: 0,
+  };
+}
 
 /** Aborts the running cycle and cancels the scheduled one. Pending rows stay pending. */
 export function cancelSync(): AppThunk {
   return (dispatch, _getState, context) => {
-    const runtime = getSyncRuntime(context);
+    const runtime = context.syncRuntime;
     runtime.controller?.abort();
     clearTimeout(runtime.timer);
     runtime.failureCount = 0;

@@ -6,7 +6,6 @@ import type { AppThunk } from '../create-store';
 import { checkEntitlement } from '../entitlement/check-entitlement';
 import { listPushChanges } from './pending-rows';
 import { runSyncCycle } from './sync-cycle';
-import { getSyncRuntime } from './sync-runtime';
 import { selectCanSync, selectIsAutoSyncEnabled } from './sync-selectors';
 import { cycleEnded, cycleStarted, refusalsCleared, type SyncFailure } from './sync-slice';
 import { listPhotosToUpload } from '../media/upload-media';
@@ -21,7 +20,7 @@ function classifyFailure(error: unknown): SyncFailure {
 
 function handleFailure(error: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
-    const runtime = getSyncRuntime(context);
+    const runtime = context.syncRuntime;
     const failure = classifyFailure(error);
     if (failure === 'storage') console.warn('A sync cycle failed', error);
     dispatch(cycleEnded(failure));
@@ -41,7 +40,7 @@ function handleFailure(error: unknown): AppThunk<Promise<void>> {
 function attemptCycle(): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     if (!selectCanSync(getState())) return;
-    const runtime = getSyncRuntime(context);
+    const runtime = context.syncRuntime;
     clearTimeout(runtime.timer);
     const { signal } = (runtime.controller = new AbortController());
     dispatch(cycleStarted());
@@ -63,7 +62,7 @@ function attemptCycle(): AppThunk<Promise<void>> {
 /** Resolves after a cycle that starts later than this call. Cycles run one at a time. */
 function enqueueCycle(): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
-    const runtime = getSyncRuntime(context);
+    const runtime = context.syncRuntime;
     return (runtime.queuedCycle ??= runtime.runExclusively(() => {
       runtime.queuedCycle = null;
       return dispatch(attemptCycle());
@@ -87,7 +86,7 @@ export function requestAutoSync(): AppThunk {
 
 function syncUnsentChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
-    const runtime = getSyncRuntime(context);
+    const runtime = context.syncRuntime;
     // Waits for the running cycle, which may send the changes or fail and schedule a retry.
     await runtime.runExclusively(() => undefined);
     if (runtime.failureCount > 0) return;
@@ -105,7 +104,7 @@ function syncUnsentChanges(): AppThunk<Promise<void>> {
 /** Debounced. While a retry is scheduled, the edit waits for it. */
 export function scheduleSyncAfterEdit(): AppThunk {
   return (dispatch, _getState, context) => {
-    const runtime = getSyncRuntime(context);
+    const runtime = context.syncRuntime;
     if (runtime.failureCount > 0) return;
     clearTimeout(runtime.timer);
     runtime.timer = setTimeout(() => void dispatch(syncUnsentChanges()), DEBOUNCE_DELAY_MS);

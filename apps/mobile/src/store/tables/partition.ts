@@ -1,4 +1,5 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
+import type { TextConflict } from '@pet-records/domain/sync/text-conflicts';
 import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import { isRecordTable, type Row, type TableName } from '@pet-records/domain/tables/tables';
 
@@ -9,6 +10,8 @@ export interface StoredRow<Table extends TableName = TableName> {
   serverUpdatedAt?: Instant;
   /** Set on a locally deleted pet until the tombstones of its records are written. */
   cascadePending?: true;
+  /** The texts that lost a merge on this device, until the user keeps or discards them. */
+  textConflicts?: readonly TextConflict[];
 }
 
 /** The rows under one storage key. */

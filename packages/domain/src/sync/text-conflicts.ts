@@ -1,0 +1,64 @@
+import type { Instant } from '../calendar/calendar-date';
+import { EPOCH } from '../schemas/fields';
+import { getFieldValue, getTableDefinition, type Row, type TableName } from '../tables/tables';
+import { memoizeByValue } from '../utilities/memoize';
+import { getFieldTimestamps } from './row-versions';
+
+/** A multi-line text that lost a merge in which both sides had changed its field. */
+export interface TextConflict {
+  field: string;
+  text: string;
+}
+
+/** For each multi-line field with an unsent edit, the timestamp of the server's text that it replaces. */
+export type TextBases = Record<string, Instant>;
+
+const listMultilineFields = memoizeByValue((table: TableName) =>
+  Object.entries(getTableDefinition(table).fields)
+    .filter(([, { fieldKind }]) => fieldKind === 'multilineText')
+    .map(([name]) => name),
+);
+
+function getTimestamp(row: Row, field: string): Instant {
+  return getFieldTimestamps(row)[field] ?? EPOCH;
+}
+
+export function getFieldText(row: Row, field: string): string {
+  return (getFieldValue(row, field) as string | null) ?? '';
+}
+
+/** The bases of the texts of `row` whose version is not that of `baseRow`; `undefined` if none. */
+export function getTextBases(
+  table: TableName,
+  row: Row,
+  baseRow: Row,
+  fields: readonly string[] = listMultilineFields(table),
+): TextBases | undefined {
+  const entries = fields
+    .map((field) => [field, getTimestamp(baseRow, field)] as const)
+    .filter(([field, baseTimestamp]) => getTimestamp(row, field) !== baseTimestamp);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+/** The texts that `mergedRow` lacks, of the fields that both rows have changed since `textBases`. */
+export function findTextConflicts(
+  textBases: TextBases,
+  { localRow, remoteRow, mergedRow }: Record<'localRow' | 'remoteRow' | 'mergedRow', Row>,
+): TextConflict[] {
+  return Object.entries(textBases)
+    .filter(([field, baseTimestamp]) => getTimestamp(remoteRow, field) > baseTimestamp)
+    .flatMap(([field]) =>
+      [localRow, remoteRow].map((row) => ({ field, text: getFieldText(row, field) })),
+    )
+    .filter((conflict) => isTextMissing(mergedRow, conflict));
+}
+
+/** Compares whole lines, since "2 units" is a substring of "12 units". */
+export function isTextMissing(row: Row, { field, text }: TextConflict): boolean {
+  return text !== '' && !`\n${getFieldText(row, field)}\n`.includes(`\n${text}\n`);
+}
+
+/** The value of a field after the user keeps `keptText` as well. */
+export function appendKeptText(currentText: string | null, keptText: string): string {
+  return currentText ? `${currentText}\n${keptText}` : keptText;
+}

@@ -1,5 +1,6 @@
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { EPOCH } from '@pet-records/domain/schemas/fields';
+import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 
 import { type ApiClient, ApiError } from '../../apps/mobile/src/services/api-client';
 
@@ -13,7 +14,13 @@ export function createFakeApiClient(): ApiClient {
     refreshSession: () => Promise.resolve(),
     revokeToken: () => Promise.resolve(),
     deleteAccount: () => Promise.resolve(photoFiles.clear()),
-    pullChanges: () => Promise.resolve({ changes: [], nextCursor: EPOCH, hasMore: false }),
+    pullChanges: () =>
+      Promise.resolve({
+        changes: [],
+        nextCursor: EPOCH,
+        hasMore: false,
+        schemaVersion: SCHEMA_VERSION,
+      }),
     pushChanges: (changes) =>
       Promise.resolve(changes.map(({ table, id }) => ({ table, id, status: 'applied' }))),
     uploadPhoto(photoId, jpegBytes) {

@@ -19,6 +19,11 @@ export async function registerSecurityHeaders(
         connectSrc: localSources,
         imgSrc: localSources,
         fontSrc: localSources,
+        // The HEIC decoder starts its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
+        // A PDF opens as a blob, whose tab inherits this policy for the browser's viewer.
+        objectSrc: ['blob:'],
+        frameSrc: ["'self'", 'blob:'],
         // react-native-web inserts its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         // A form on the subscription page redirects to the payment provider.

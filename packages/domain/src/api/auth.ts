@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 
+import { encodeMessage } from '../messages/message';
 import { idSchema } from '../schemas/fields';
+import { schemaVersionSchema } from './sync';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 const MAX_EMAIL_LENGTH = 254;
-const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
+const EMAIL_MESSAGE = encodeMessage('server.validation.email');
 
 /** One bare mailbox: no display name, list or line break. */
 const emailSchema = v.pipe(
@@ -18,7 +20,7 @@ const emailSchema = v.pipe(
   v.toLowerCase(),
 );
 
-const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from the email.`;
+const CODE_MESSAGE = encodeMessage('server.validation.code', { length: SIGN_IN_CODE_LENGTH });
 
 export const signInCodeSchema = v.pipe(
   v.string(CODE_MESSAGE),
@@ -31,11 +33,14 @@ export const codeRequestSchema = v.object({ email: emailSchema });
 
 export const verifyRequestSchema = v.object({ email: emailSchema, code: signInCodeSchema });
 
-export const sessionResponseSchema = v.object({ userId: idSchema, email: v.string() });
-export type SessionResponse = v.InferOutput<typeof sessionResponseSchema>;
+export const userSchema = v.object({ userId: idSchema, email: v.string() });
+export type User = v.InferOutput<typeof userSchema>;
 
-export const verifyResponseSchema = v.object({
-  ...sessionResponseSchema.entries,
-  token: v.string(),
+export const sessionResponseSchema = v.object({
+  ...userSchema.entries,
+  schemaVersion: schemaVersionSchema,
 });
+export type SessionResponse = v.InferInput<typeof sessionResponseSchema>;
+
+export const verifyResponseSchema = v.object({ ...userSchema.entries, token: v.string() });
 export type VerifyResponse = v.InferOutput<typeof verifyResponseSchema>;

@@ -3,6 +3,7 @@ import {
   type SessionResponse,
   verifyRequestSchema,
 } from '@pet-records/domain/api/auth';
+import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServerContext } from '../../dependencies';
@@ -29,7 +30,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
   server.get('/auth/session', async (request): Promise<SessionResponse> => {
     const { userId, email, tokenHash } = await requireSession(context, request);
     await extendSessionToken(database, tokenHash, clock.getNowMs());
-    return { userId, email };
+    return { userId, email, schemaVersion: SCHEMA_VERSION };
   });
 
   server.post('/auth/signout', async (request, reply) => {

@@ -1,5 +1,5 @@
 import {
-  MAX_PHOTO_BYTES,
+  MAX_BYTES_BY_MEDIA_TYPE,
   PHOTO_CONTENT_TYPE,
   type UploadResponse,
 } from '@pet-records/domain/api/media';
@@ -27,7 +27,7 @@ export const registerMediaRoutes: FastifyPluginCallback<ServerContext> = (
   );
 
   server.put('/media/:photoId', {
-    bodyLimit: MAX_PHOTO_BYTES,
+    bodyLimit: MAX_BYTES_BY_MEDIA_TYPE[PHOTO_CONTENT_TYPE],
     ...createSubscriberRoute(context, async ({ userId }, request): Promise<UploadResponse> => {
       const { photoId } = parseInput(pathParametersSchema, request.params);
       if (!Buffer.isBuffer(request.body) || !hasJpegSignature(request.body)) {

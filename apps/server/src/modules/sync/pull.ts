@@ -1,4 +1,5 @@
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
+import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 
 import type { Queryable } from '../../database/database';
 import type { Session } from '../auth/authentication';
@@ -39,6 +40,8 @@ export async function pullChanges(
   return Buffer.concat([
     Buffer.from('{"changes":['),
     ...changes,
-    Buffer.from(`],"nextCursor":"${toInstant(nextCursorMs)}","hasMore":${hasMore}}`),
+    Buffer.from(
+      `],"nextCursor":"${toInstant(nextCursorMs)}","hasMore":${hasMore},"schemaVersion":${SCHEMA_VERSION}}`,
+    ),
   ]);
 }

@@ -3,18 +3,25 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { createUiTexts } from '../../apps/mobile/src/shell/create-ui-texts';
 import { Banner } from '../../apps/mobile/src/ui/banner';
 import { ConfirmProvider, useConfirm } from '../../apps/mobile/src/ui/overlays/confirm';
 import { Sheet } from '../../apps/mobile/src/ui/overlays/sheet';
 import { ProgressBar } from '../../apps/mobile/src/ui/status-views';
 import { TabStrip } from '../../apps/mobile/src/ui/tab-strip';
 import { ThemeProvider } from '../../apps/mobile/src/ui/theme';
+import { UiTextsContext } from '../../apps/mobile/src/ui/ui-texts';
+import { createTestFormatter } from '../support/test-formatter';
+
+const uiTexts = createUiTexts(createTestFormatter());
 
 function Providers({ children }) {
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <ThemeProvider>
-        <ConfirmProvider>{children}</ConfirmProvider>
+        <UiTextsContext value={uiTexts}>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </UiTextsContext>
       </ThemeProvider>
     </SafeAreaInsetsContext>
   );

@@ -1,11 +1,20 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ServicesContext } from '../services/services-context';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/create-store';
+import { useFormatter } from '../store/hooks';
 import { KeyboardProvider } from '../ui/keyboard';
 import { ThemeProvider } from '../ui/theme';
+import { UiTextsContext } from '../ui/ui-texts';
+import { createUiTexts } from './create-ui-texts';
+
+function LanguageProvider({ children }: PropsWithChildren): ReactNode {
+  const formatter = useFormatter();
+  const uiTexts = useMemo(() => createUiTexts(formatter), [formatter]);
+  return <UiTextsContext value={uiTexts}>{children}</UiTextsContext>;
+}
 
 /** Above the router, so that the recovery screen still reaches the store after a render error. */
 export function AppProviders({
@@ -17,7 +26,9 @@ export function AppProviders({
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <ThemeProvider>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <LanguageProvider>
+            <KeyboardProvider>{children}</KeyboardProvider>
+          </LanguageProvider>
         </ThemeProvider>
       </StoreProvider>
     </ServicesContext>

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 
 import { BackupButton } from '../features/backup/backup-button';
+import { useFormatter } from '../store/hooks';
 import { Button } from '../ui/button';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
 import { LargeHeader, Screen } from '../ui/screen';
@@ -13,21 +14,26 @@ import { Text } from '../ui/text';
 
 /** Replaces the whole layout after a render error. */
 export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { formatMessage } = useFormatter();
   useEffect(() => hideSplashScreen(), []);
   return (
     <OverlayProviders>
       <Screen>
-        <LargeHeader title="Something went wrong" />
+        <LargeHeader title={formatMessage('shell.recovery.header')} />
         <ScrollContent gap="md">
           <EmptyState
             icon={TriangleAlert}
-            title="Your saved records are safe"
-            message="This screen couldn’t be shown. Try again, and make a backup if it keeps happening."
+            title={formatMessage('shell.recovery.title')}
+            message={formatMessage('shell.recovery.message')}
           />
-          <Button variant="tonal" label="Try again" onPress={() => void retry()} />
+          <Button
+            variant="tonal"
+            label={formatMessage('common.tryAgain')}
+            onPress={() => void retry()}
+          />
           <BackupButton />
           <Text variant="caption" color="textMuted" selectable>
-            {`Technical details: ${error.message}`}
+            {formatMessage('shell.recovery.details', { details: error.message })}
           </Text>
         </ScrollContent>
       </Screen>

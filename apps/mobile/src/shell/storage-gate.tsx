@@ -4,33 +4,17 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector, useFormatter } from '../store/hooks';
 import { loadStore } from '../store/persistence/load-store';
 import { Button } from '../ui/button';
 import { LargeHeader, Screen } from '../ui/screen';
 import { EmptyState, LoadingState } from '../ui/status-views';
 
-const EXPLANATIONS = {
-  blocked: {
-    icon: AppWindow,
-    title: 'Already open in another tab',
-    message: 'Your records open in one tab at a time. Close the other tab to continue here.',
-  },
-  newerFormat: {
-    icon: CircleArrowUp,
-    title: 'Update the app',
-    message:
-      'Your records were saved by a newer version. They are safe, and will open after you update.',
-  },
-  failed: {
-    icon: TriangleAlert,
-    title: 'Couldn’t open your records',
-    message: 'Nothing has been deleted. Check that this device has free storage, then try again.',
-  },
-};
+const ICONS_BY_STATUS = { blocked: AppWindow, newerFormat: CircleArrowUp, failed: TriangleAlert };
 
 /** Renders `children` once the store has loaded, and until then the reason why it has not. */
 export function StorageGate({ children }: PropsWithChildren): ReactNode {
+  const { formatMessage } = useFormatter();
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.storage.status);
 
@@ -48,10 +32,17 @@ export function StorageGate({ children }: PropsWithChildren): ReactNode {
   }
   return (
     <Screen>
-      <LargeHeader title="Pet Record Manager" />
-      <EmptyState {...EXPLANATIONS[status]}>
+      <LargeHeader title={formatMessage('common.appName')} />
+      <EmptyState
+        icon={ICONS_BY_STATUS[status]}
+        title={formatMessage(`shell.storage.${status}.title`)}
+        message={formatMessage(`shell.storage.${status}.message`)}
+      >
         {status === 'failed' && (
-          <Button label="Try again" onPress={() => void dispatch(loadStore())} />
+          <Button
+            label={formatMessage('common.tryAgain')}
+            onPress={() => void dispatch(loadStore())}
+          />
         )}
       </EmptyState>
     </Screen>

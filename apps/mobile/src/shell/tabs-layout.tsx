@@ -5,6 +5,7 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
+import { useFormatter } from '../store/hooks';
 import { useIsWideLayout } from '../ui/breakpoints';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
@@ -12,16 +13,20 @@ import { StorageGate } from './storage-gate';
 
 /** Each value is a route name in `app/(tabs)`. */
 const DESTINATIONS = [
-  { value: 'index', label: 'Pets', icon: PawPrint },
-  { value: 'upcoming', label: 'Upcoming', icon: CalendarClock },
-  { value: 'reports', label: 'Reports', icon: FileText },
-  { value: 'settings', label: 'Settings', icon: Settings },
-];
+  { value: 'index', icon: PawPrint },
+  { value: 'upcoming', icon: CalendarClock },
+  { value: 'reports', icon: FileText },
+  { value: 'settings', icon: Settings },
+] as const;
 
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { formatMessage } = useFormatter();
   return (
     <NavigationBar
-      destinations={DESTINATIONS}
+      destinations={DESTINATIONS.map((destination) => ({
+        ...destination,
+        label: formatMessage(`shell.tabs.${destination.value}`),
+      }))}
       value={state.routes[state.index]?.name}
       onChange={(routeName) => navigation.navigate(routeName)}
     />
@@ -33,7 +38,7 @@ export function TabsLayout(): ReactNode {
   return (
     <HasBottomBarContext value={!isWide}>
       <Tabs
-        tabBar={renderTabBar}
+        tabBar={(props) => <TabBar {...props} />}
         screenLayout={({ children }) => <StorageGate>{children}</StorageGate>}
         screenOptions={({ navigation, route }) => {
           const { routes, index } = navigation.getState();

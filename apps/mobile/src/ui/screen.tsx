@@ -8,6 +8,7 @@ import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { SPACING } from './tokens';
+import { useUiTexts } from './ui-texts';
 
 /** True above a bottom tab bar, which covers the bottom inset itself. */
 export const HasBottomBarContext = createContext(false);
@@ -49,10 +50,11 @@ export function BackHeader({
   onBack,
   children,
 }: PropsWithChildren<HeaderProps & { onBack: () => void }>): ReactNode {
+  const texts = useUiTexts();
   const styles = useStyles();
   return (
     <HStack style={[layoutStyles.content, styles.backHeader, style]}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+      <IconButton icon={ChevronLeft} label={texts.back} onPress={onBack} />
       <View style={layoutStyles.fill}>
         {title !== '' && (
           <Text variant="heading" headingLevel={1} numberOfLines={2}>

@@ -7,6 +7,7 @@ import { layoutStyles, VStack } from './layout';
 import { Text } from './text';
 import { createStylesHook, useColors } from './theme';
 import { RADIUS, SPACING } from './tokens';
+import { useUiTexts } from './ui-texts';
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -40,10 +41,15 @@ export function EmptyState({
   );
 }
 
-export function LoadingState({ label = 'Loading' }: { label?: string }): ReactNode {
+export function LoadingState({ label }: { label?: string }): ReactNode {
+  const texts = useUiTexts();
   return (
     <View style={useStyles().container}>
-      <ActivityIndicator aria-label={label} size="large" color={useColors().primary} />
+      <ActivityIndicator
+        aria-label={label ?? texts.loading}
+        size="large"
+        color={useColors().primary}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { combineLocale } from '../messages/languages';
 import { createMessageFormatter, type MessageFormatter } from '../messages/message-formatter';
 import type { Catalog } from '../messages/message-types';
+import { chooseAmountDecimalCount, getCurrencyDecimalCount } from '../numbers/currency-decimals';
 import { getLocaleConventions } from '../numbers/locale-conventions';
 import {
   chooseDecimalCount,
@@ -12,9 +13,6 @@ import type { DisplaySettings } from '../schemas/settings';
 import { memoizeByValue } from '../utilities/memoize';
 import { createDateFormatter, type DateFormatter } from './date-formatter';
 import { pluralizeNoun } from './text';
-
-/** Yen, won and dong have no minor unit. */
-const WHOLE_UNIT_CURRENCY_PATTERN = /[¥￥円₩₫]/;
 
 export interface FormatOptions extends DisplaySettings {
   /** Supplies the words. */
@@ -44,7 +42,7 @@ export function createFormatter(options: FormatOptions): Formatter {
   const { catalog, locale, clock, weightUnit, currency } = options;
   const { isCurrencyLast } = getLocaleConventions(locale);
   const currencyPrefix = /[a-z.]$/i.test(currency) ? `${currency} ` : currency;
-  const isWholeUnitCurrency = WHOLE_UNIT_CURRENCY_PATTERN.test(currency);
+  const currencyDecimalCount = getCurrencyDecimalCount(currency, locale);
   const getNumberFormat = memoizeByValue(
     (decimalCount: number | undefined) =>
       new Intl.NumberFormat(locale, {
@@ -78,7 +76,7 @@ export function createFormatter(options: FormatOptions): Formatter {
     formatNumber,
     formatCount: (count, singular, plural) =>
       `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`,
-    formatCost(cost, decimalCount = isWholeUnitCurrency && Number.isInteger(cost) ? 0 : 2) {
+    formatCost(cost, decimalCount = chooseAmountDecimalCount(cost, currencyDecimalCount)) {
       const amount = formatNumber(cost, decimalCount);
       return isCurrencyLast ? `${amount} ${currency}` : currencyPrefix + amount;
     },

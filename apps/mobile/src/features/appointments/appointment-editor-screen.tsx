@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { RecordEditor } from '../../shared/records/record-editor';
+import { CostFields } from '../../shared/forms/cost-fields';
 import { DateField, TimeField } from '../../shared/forms/date-time-fields';
-import { CostField, TextField } from '../../shared/forms/text-fields';
+import { TextField } from '../../shared/forms/text-fields';
 import { LookupField } from '../../shared/lookups/lookup-field';
+import { RecordEditor } from '../../shared/records/record-editor';
 import { ReminderField } from '../../shared/reminders/reminder-field';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { appointmentForm, getAppointmentSchedule } from './appointment-form';
@@ -26,16 +27,15 @@ export function AppointmentEditorScreen(): ReactNode {
           />
           <TextField control={control} name="location" label="Location" autoCapitalize="words" />
           <TextField control={control} name="details" label="Details" multiline />
-          <FieldRow>
-            <TextField
-              control={control}
-              name="durationMin"
-              label="Duration"
-              suffix="minutes"
-              inputMode="numeric"
-            />
-            <CostField control={control} name="cost" />
-          </FieldRow>
+
+          <TextField
+            control={control}
+            name="durationMin"
+            label="Duration"
+            suffix="minutes"
+            inputMode="numeric"
+          />
+          <CostFields control={control} />
         </>
       )}
     </RecordEditor>

@@ -12,12 +12,13 @@ import {
 } from '@pet-records/domain/tables/definitions/appointments';
 import * as v from 'valibot';
 
+import { type CostValues, createCostEntries, getCostValues } from '../../shared/forms/cost-form';
+import { fromDecimalText, fromOptionalText } from '../../shared/forms/form-schemas';
 import type { RecordForm } from '../../shared/records/record-form';
-import { fromDecimalText, fromOptionalText, toCostText } from '../../shared/forms/form-schemas';
 
 const DEFAULT_REMINDER_OFFSET_MIN = 60;
 
-interface AppointmentValues {
+interface AppointmentValues extends CostValues {
   typeId: string;
   date: string;
   time: string;
@@ -25,7 +26,6 @@ interface AppointmentValues {
   reminderOffsetMin: number | null;
   location: string;
   details: string;
-  cost: string;
 }
 
 /** The first full hour of today whose default reminder is still ahead, or else 23:00. */
@@ -41,22 +41,21 @@ export function getAppointmentSchedule({ date, time }: AppointmentValues): Sched
 
 export const appointmentForm: RecordForm<'appointments', AppointmentValues> = {
   table: 'appointments',
-  title: 'Appointment',
   allowsMultiplePets: true,
-  getInitialValues({ record, now, locale }) {
+  getInitialValues({ record, now, locale, currency, presetTypeId }) {
     const start = record?.start ?? getDefaultStart(now);
     return {
-      typeId: record?.typeId ?? '',
+      typeId: record?.typeId ?? presetTypeId ?? '',
       date: getDatePart(start),
       time: getTimePart(start),
       durationMin: String(record?.durationMin ?? DEFAULT_DURATION_MIN),
       reminderOffsetMin: record ? record.reminderOffsetMin : DEFAULT_REMINDER_OFFSET_MIN,
       location: record?.location ?? '',
       details: record?.details ?? '',
-      cost: toCostText(record?.cost, locale),
+      ...getCostValues({ record, locale, currency }),
     };
   },
-  createSchema: ({ locale }) =>
+  createSchema: ({ record, locale, currency }) =>
     v.pipe(
       v.object({
         typeId: appointmentFields.typeId,
@@ -66,7 +65,7 @@ export const appointmentForm: RecordForm<'appointments', AppointmentValues> = {
         reminderOffsetMin: v.nullable(appointmentFields.reminderOffsetMin.wrapped),
         location: fromOptionalText(appointmentFields.location),
         details: fromOptionalText(appointmentFields.details),
-        cost: fromDecimalText(appointmentFields.cost, locale),
+        ...createCostEntries({ record, locale, currency }),
       }),
       v.transform(({ date, time, ...fields }) => ({ ...fields, start: joinDateTime(date, time) })),
     ),

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { RecordEditor } from '../../shared/records/record-editor';
+import { CostFields } from '../../shared/forms/cost-fields';
 import { DateField } from '../../shared/forms/date-time-fields';
-import { CostField, TextField } from '../../shared/forms/text-fields';
+import { TextField } from '../../shared/forms/text-fields';
 import { LookupField } from '../../shared/lookups/lookup-field';
+import { RecordEditor } from '../../shared/records/record-editor';
 import { eventForm } from './event-form';
 
 export function EventEditorScreen(): ReactNode {
@@ -14,7 +15,7 @@ export function EventEditorScreen(): ReactNode {
           <LookupField control={control} name="typeId" label="Type" kind="eventType" />
           <DateField control={control} name="date" label="Date" />
           <TextField control={control} name="details" label="Details" multiline />
-          <CostField control={control} name="cost" />
+          <CostFields control={control} />
         </>
       )}
     </RecordEditor>

@@ -1,31 +1,30 @@
 import { eventFields } from '@pet-records/domain/tables/definitions/events';
 import * as v from 'valibot';
 
+import { type CostValues, createCostEntries, getCostValues } from '../../shared/forms/cost-form';
+import { fromDecimalText, fromOptionalText } from '../../shared/forms/form-schemas';
 import type { RecordForm } from '../../shared/records/record-form';
-import { fromDecimalText, fromOptionalText, toCostText } from '../../shared/forms/form-schemas';
 
-interface EventValues {
+interface EventValues extends CostValues {
   typeId: string;
   date: string;
   details: string;
-  cost: string;
 }
 
 export const eventForm: RecordForm<'events', EventValues> = {
   table: 'events',
-  title: 'Event',
   allowsMultiplePets: true,
-  getInitialValues: ({ record, today, locale }) => ({
-    typeId: record?.typeId ?? '',
+  getInitialValues: ({ record, today, locale, currency, presetTypeId }) => ({
+    typeId: record?.typeId ?? presetTypeId ?? '',
     date: record?.date ?? today,
     details: record?.details ?? '',
-    cost: toCostText(record?.cost, locale),
+    ...getCostValues({ record, locale, currency }),
   }),
-  createSchema: ({ locale }) =>
+  createSchema: ({ record, locale, currency }) =>
     v.object({
       typeId: eventFields.typeId,
       date: eventFields.date,
       details: fromOptionalText(eventFields.details),
-      cost: fromDecimalText(eventFields.cost, locale),
+      ...createCostEntries({ record, locale, currency }),
     }),
 };

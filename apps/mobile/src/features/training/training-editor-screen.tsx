@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { type KeyboardTypeOptions, Platform } from 'react-native';
 
-import { RecordEditor } from '../../shared/records/record-editor';
+import { CostFields } from '../../shared/forms/cost-fields';
 import { DateField } from '../../shared/forms/date-time-fields';
-import { CostField, TextField } from '../../shared/forms/text-fields';
+import { TextField } from '../../shared/forms/text-fields';
+import { RecordEditor } from '../../shared/records/record-editor';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { RatingInput } from '../../ui/inputs/rating-input';
 import { VStack } from '../../ui/layout';
@@ -34,15 +35,14 @@ export function TrainingEditorScreen(): ReactNode {
               <RatingInput label="Rating" value={field.value} onChange={field.onChange} />
             )}
           />
-          <FieldRow>
-            <TextField
-              control={control}
-              name="score"
-              label="Score"
-              keyboardType={SIGNED_KEYBOARD_TYPE}
-            />
-            <CostField control={control} name="cost" />
-          </FieldRow>
+
+          <TextField
+            control={control}
+            name="score"
+            label="Score"
+            keyboardType={SIGNED_KEYBOARD_TYPE}
+          />
+          <CostFields control={control} />
           <TextField control={control} name="comments" label="Comments" multiline />
         </>
       )}

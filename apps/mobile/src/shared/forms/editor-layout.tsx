@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../ui/banner';
+import { useFormatter } from '../../store/hooks';
+import { Banner, type LabeledAction } from '../../ui/banner';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Button } from '../../ui/button';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
@@ -10,25 +11,29 @@ import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import type { ValidatedForm } from './use-validated-form';
 import { goBack } from '../navigation/routes';
+import type { ValidatedForm } from './use-validated-form';
 
 interface EditorLayoutProps<Values extends FieldValues, Fields> {
   title: string;
   subtitle?: string;
   form: ValidatedForm<Values, Fields>;
+  /** Shown with the form's `submitError`, as the way to resolve it. */
+  errorAction?: LabeledAction;
 }
 
 export function EditorLayout<Values extends FieldValues, Fields>({
   title,
   subtitle,
   form: { control, submitForm, submitError },
+  errorAction,
   children,
 }: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
+  const { formatMessage } = useFormatter();
   const { errors, isSubmitting } = useFormState({ control });
   // An invalid field can be scrolled out of view, so the fixed header reports it too.
   const hasInvalidField = Object.keys(errors).length > 0;
-  const errorMessage = hasInvalidField ? 'Not saved yet. Check the marked fields.' : submitError;
+  const errorMessage = hasInvalidField ? formatMessage('editor.invalidFields') : submitError;
   const isStacked = useIsStackedLayout();
   const heading = (
     <>
@@ -51,11 +56,21 @@ export function EditorLayout<Values extends FieldValues, Fields>({
     <Screen>
       <VStack gap="sm" style={[layoutStyles.content, styles.header]}>
         <HStack gap="sm">
-          <Button variant="text" label="Cancel" onPress={goBack} />
+          <Button variant="text" label={formatMessage('common.cancel')} onPress={goBack} />
           <VStack style={layoutStyles.fill}>{!isStacked && heading}</VStack>
-          <Button label="Save" isDisabled={isSubmitting} onPress={submitForm} />
+          <Button
+            label={formatMessage('common.save')}
+            isDisabled={isSubmitting}
+            onPress={submitForm}
+          />
         </HStack>
-        {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+        {errorMessage !== null && (
+          <Banner
+            tone="error"
+            message={errorMessage}
+            action={hasInvalidField ? undefined : errorAction}
+          />
+        )}
       </VStack>
       <ScrollContent gap="lg">
         {isStacked && <VStack>{heading}</VStack>}

@@ -1,4 +1,7 @@
+import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import { formatDecimalInput, parseDecimal } from '@pet-records/domain/numbers/decimal';
+import { calendarDateSchema } from '@pet-records/domain/schemas/fields';
 import * as v from 'valibot';
 
 // Adapters from the text of an input to the domain schema of its field.
@@ -39,6 +42,18 @@ export function fromDecimalText<Output>(
   );
 }
 
+/** A stored date stays valid: it may have been entered in a time zone further east. */
+export function createPastDateSchema(
+  today: CalendarDate,
+  storedDate?: CalendarDate | null,
+): v.GenericSchema<string> {
+  return v.pipe(
+    calendarDateSchema,
+    v.check((date) => date <= today || date === storedDate, encodeMessage('editor.futureDate')),
+  );
+}
+
+/** @deprecated Use `getCostValues`. */
 export function toCostText(cost: number | null | undefined, locale: string): string {
   return typeof cost === 'number' ? formatDecimalInput(cost, locale, 2) : '';
 }

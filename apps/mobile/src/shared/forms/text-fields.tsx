@@ -24,6 +24,7 @@ export function TextField<Values extends FieldValues>({
   );
 }
 
+/** @deprecated Use `CostFields`. */
 export function CostField<Values extends FieldValues>(
   props: Omit<FieldProps<Values, string>, 'label'>,
 ): ReactNode {

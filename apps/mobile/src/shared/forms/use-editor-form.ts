@@ -5,13 +5,14 @@ import type { FieldValues } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { useLeaveGuard } from '../../ui/leave-guard/use-leave-guard';
-import { useConfirm } from '../../ui/overlays/confirm';
+import { type Confirmation, useConfirm } from '../../ui/overlays/confirm';
+import { goBack } from '../navigation/routes';
+import { useConfirmDiscard } from './use-confirm-discard';
 import {
   useValidatedForm,
   type ValidatedForm,
   type ValidatedFormOptions,
 } from './use-validated-form';
-import { goBack } from '../navigation/routes';
 
 interface EditorFormOptions<Values extends FieldValues, Fields> extends Omit<
   ValidatedFormOptions<Values, Fields>,
@@ -22,6 +23,8 @@ interface EditorFormOptions<Values extends FieldValues, Fields> extends Omit<
    * the editor was open survives.
    */
   onSave: (fields: Fields, changedFields: Partial<Fields>) => Promise<void>;
+  /** A question to ask before `onSave`. If the user declines, the editor stays open. */
+  getConfirmation?: (fields: Fields) => Confirmation | null | undefined;
   /** Whether the user has changed input that the form's values do not hold. */
   hasExternalChanges?: boolean;
 }
@@ -32,16 +35,20 @@ export interface EditorForm<Values extends FieldValues, Fields> extends Validate
 > {
   /** Leaves the editor once, without asking about unsaved changes. `leaveScreen` defaults to going back. */
   closeEditor: (leaveScreen?: () => void) => void;
+  /** Saves valid `fields` and stays open, for an action that must not lose typed input. */
+  saveFields: (fields: Fields) => Promise<void>;
 }
 
 /** A full-screen form that closes once its write has resolved, and asks before discarding input. */
 export function useEditorForm<Values extends FieldValues, Fields extends object>({
   schema,
   onSave,
+  getConfirmation,
   hasExternalChanges = false,
   ...options
 }: EditorFormOptions<Values, Fields>): EditorForm<Values, Fields> {
   const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const [initialValues] = useState(options.initialValues);
   const isClosingRef = useRef(false);
@@ -53,15 +60,18 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     leaveScreen();
   }
 
+  function saveFields(fields: Fields): Promise<void> {
+    const { success, output } = v.safeParse(schema, initialValues);
+    return onSave(fields, success ? pickChangedFields(output, fields) : fields);
+  }
+
   const form = useValidatedForm({
     schema,
     initialValues,
     async onSubmit(fields) {
-      const initialResult = v.safeParse(schema, initialValues);
-      await onSave(
-        fields,
-        initialResult.success ? pickChangedFields(initialResult.output, fields) : fields,
-      );
+      const confirmation = getConfirmation?.(fields);
+      if (confirmation && !(await requestConfirmation(confirmation))) return;
+      await saveFields(fields);
       closeEditor();
     },
   });
@@ -71,16 +81,10 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     if (isClosingRef.current) return resumeNavigation();
     // A running save cannot be discarded. It closes the editor, or fails and keeps the input.
     if (isSubmitting) return;
-    void requestConfirmation({
-      title: 'Discard changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    }).then((isConfirmed) => {
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) resumeNavigation();
     });
   });
 
-  return { ...form, closeEditor };
+  return { ...form, closeEditor, saveFields };
 }

@@ -1,17 +1,22 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState } from 'react';
+import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
-import { useExclusiveAction } from '../actions/use-exclusive-action';
-import { WRITE_ERROR_MESSAGE } from '../actions/use-run-command';
 
-/** Thrown by `onSubmit` to show `message`, which is in the user's words, in place of the default. */
-export class SubmitError extends Error {}
+import { useAction } from '../actions/use-action';
+
+/** @deprecated Throw a `UserFacingError`. */
+export class SubmitError extends UserFacingError {
+  constructor(text: string, options?: ErrorOptions) {
+    super(createMessage('editor.text', { text }), options);
+  }
+}
 
 export interface ValidatedFormOptions<Values extends FieldValues, Output> {
   schema: v.GenericSchema<Values, Output>;
   /** Read on the first render only. */
   initialValues: Values;
+  /** A `UserFacingError` that it throws replaces the default `submitError`. */
   onSubmit: (output: Output) => Promise<void>;
 }
 
@@ -35,16 +40,7 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     resolver: valibotResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  const [submitError, setSubmitError] = useState<string | null>(null);
-  const { runAction } = useExclusiveAction<'submit'>((error) => {
-    if (!(error instanceof SubmitError)) console.warn('Submitting a form failed', error);
-    setSubmitError(error instanceof SubmitError ? error.message : WRITE_ERROR_MESSAGE);
-  });
-
-  function submitValues(): Promise<void> {
-    setSubmitError(null);
-    return form.handleSubmit((output) => onSubmit(output))();
-  }
-
-  return { ...form, submitForm: () => runAction('submit', submitValues), submitError };
+  const { runAction, errorMessage } = useAction({ showsErrorInline: true });
+  const submitValues = (): Promise<void> => form.handleSubmit((output) => onSubmit(output))();
+  return { ...form, submitForm: () => runAction(submitValues), submitError: errorMessage ?? null };
 }

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { addLookupItem } from '../../store/lookups/add-lookup-item';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -14,7 +14,6 @@ import { VStack } from '../../ui/layout';
 import { fromRequiredText } from '../forms/form-schemas';
 import { TextField } from '../forms/text-fields';
 import { useValidatedForm } from '../forms/use-validated-form';
-import { LOOKUP_NOUNS } from './lookup-nouns';
 
 export const labelFormSchema = v.object({ label: fromRequiredText(lookupItemFields.label) });
 
@@ -25,6 +24,7 @@ interface AddLookupFormProps {
 }
 
 export function AddLookupForm({ kind, autoFocus, onAdded }: AddLookupFormProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const dispatch = useAppDispatch();
   const { control, submitForm, submitError } = useValidatedForm({
     schema: labelFormSchema,
@@ -36,7 +36,7 @@ export function AddLookupForm({ kind, autoFocus, onAdded }: AddLookupFormProps):
       <TextField
         control={control}
         name="label"
-        label={`New ${LOOKUP_NOUNS[kind]}`}
+        label={formatMessage(`lists.newItem.${kind}`)}
         autoFocus={autoFocus}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
@@ -45,7 +45,7 @@ export function AddLookupForm({ kind, autoFocus, onAdded }: AddLookupFormProps):
       <Button
         variant="tonal"
         icon={Plus}
-        label={`Add ${LOOKUP_NOUNS[kind]}`}
+        label={formatMessage(`lists.addItem.${kind}`)}
         onPress={submitForm}
       />
     </VStack>

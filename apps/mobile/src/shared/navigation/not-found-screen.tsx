@@ -2,21 +2,26 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { BackHeader, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/status-views';
 import { goBack } from './routes';
 
 export function NotFoundScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   return (
     <Screen>
-      <BackHeader title="Not found" onBack={goBack} />
+      <BackHeader title={formatMessage('shell.notFound.header')} onBack={goBack} />
       <EmptyState
         icon={SearchX}
-        title="There’s nothing here"
-        message="It may have been deleted, or the link may be wrong."
+        title={formatMessage('shell.notFound.title')}
+        message={formatMessage('shell.notFound.message')}
       >
-        <Button label="Go to your pets" onPress={() => router.dismissTo('/')} />
+        <Button
+          label={formatMessage('shell.notFound.action')}
+          onPress={() => router.dismissTo('/')}
+        />
       </EmptyState>
     </Screen>
   );

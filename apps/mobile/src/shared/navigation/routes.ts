@@ -23,6 +23,26 @@ export function openRecord(table: RecordTableName, record: { id: string; petId: 
   router.navigate(getRecordPath(table, record));
 }
 
+/** `typeId` presets the type, and `copyOf` is the id of a record to copy. */
+type NewRecordParameters = { typeId: string } | { copyOf: string };
+
+export function getNewRecordPath(
+  table: RecordTableName,
+  petId: string,
+  parameters?: NewRecordParameters,
+): string {
+  const query = parameters ? `?${new URLSearchParams(parameters).toString()}` : '';
+  return getRecordPath(table, { id: NEW_RECORD_ID + query, petId });
+}
+
+export function openNewRecord(
+  table: RecordTableName,
+  petId: string,
+  parameters?: NewRecordParameters,
+): void {
+  router.navigate(getNewRecordPath(table, petId, parameters));
+}
+
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

@@ -1,9 +1,8 @@
-import { formatCount, formatList } from '@pet-records/domain/formatting/text';
 import { compareByName } from '@pet-records/domain/pets/pet-order';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPets } from '../../store/pets/pet-selectors';
 import { PickerButton } from '../../ui/inputs/picker-button';
 import { PetsSheet } from './pets-sheet';
@@ -19,6 +18,7 @@ interface PetsInputProps {
 
 /** Chooses pets one by one or by group. Renders nothing if there is only one to choose. */
 export function PetsInput({ label, petIds, onChange }: PetsInputProps): ReactNode {
+  const { formatList, formatMessage } = useFormatter();
   const allPets = useAppSelector(selectPets);
   const sortedPets = useMemo(() => [...allPets].sort(compareByName), [allPets]);
   const pets = sortedPets.filter((pet) => pet.archivedOn === null || petIds.includes(pet.id));
@@ -31,9 +31,11 @@ export function PetsInput({ label, petIds, onChange }: PetsInputProps): ReactNod
       <PickerButton
         label={label}
         valueText={
-          names.length > MAX_NAME_COUNT ? formatCount(names.length, 'pet') : formatList(names)
+          names.length > MAX_NAME_COUNT
+            ? formatMessage('tables.pets.count', { count: names.length })
+            : formatList(names)
         }
-        placeholder="Choose"
+        placeholder={formatMessage('common.choose')}
         icon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />

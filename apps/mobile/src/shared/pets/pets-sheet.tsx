@@ -1,9 +1,9 @@
-import { formatCount, joinParts } from '@pet-records/domain/formatting/text';
+import { joinParts } from '@pet-records/domain/formatting/text';
 import { listPetGroups } from '@pet-records/domain/pets/pet-groups';
 import type { Pet } from '@pet-records/domain/tables/tables';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex, selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Button } from '../../ui/button';
 import { Chip, ChipRow } from '../../ui/chip';
@@ -45,9 +45,10 @@ interface PetsSheetProps {
 }
 
 export function PetsSheet({ pets, initialIds, onClose }: PetsSheetProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const groups = listPetGroups(pets, useAppSelector(selectLookupIndex));
   const petSets = [
-    { id: 'all', label: 'All pets', pets },
+    { id: 'all', label: formatMessage('pets.picker.all'), pets },
     ...groups.filter((group) => group.pets.length > 0),
   ];
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set(initialIds));
@@ -66,11 +67,11 @@ export function PetsSheet({ pets, initialIds, onClose }: PetsSheetProps): ReactN
 
   return (
     <Sheet
-      title="Choose pets"
+      title={formatMessage('pets.picker.title')}
       onClose={closeSheet}
       footer={
         <Button
-          label={`Choose ${formatCount(selectedIds.size, 'pet')}`}
+          label={formatMessage('pets.picker.confirm', { count: selectedIds.size })}
           isDisabled={selectedIds.size === 0}
           onPress={closeSheet}
         />

@@ -1,118 +1,98 @@
 import type { RowChanges } from '@pet-records/domain/sync/row-versions';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
-import type { NewRowFields, Pet, Row } from '@pet-records/domain/tables/tables';
-import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
+import type { RecordTableName, Row } from '@pet-records/domain/tables/tables';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { useAppDispatch } from '../../store/hooks';
-import { deleteRecords, restoreRecords } from '../../store/tables/delete-records';
-import { createRecords, updateRow } from '../../store/tables/row-thunks';
-import { Button } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-row';
-import { useShowToast } from '../../ui/overlays/toast';
-import { getRecordPath, NEW_RECORD_ID } from '../navigation/routes';
-import type { RecordTableName } from '@pet-records/domain/tables/tables';
-import { PetsInput } from '../pets/pets-input';
 import { useServices } from '../../services/services-context';
-import { useRunCommand } from '../actions/use-run-command';
+import { useAppDispatch, useFormatter } from '../../store/hooks';
+import { createRecords, updateRow } from '../../store/tables/row-thunks';
+import { useShowToast } from '../../ui/overlays/toast';
 import { EditorLayout } from '../forms/editor-layout';
-import type { EditableFields, RecordForm, RecordFormContext } from './record-form';
 import { type EditorForm, useEditorForm } from '../forms/use-editor-form';
+import { PetsInput } from '../pets/pets-input';
+import { RecordActions } from './record-actions';
+import type { EditableFields, NewRecord, RecordForm, RecordFormContext } from './record-form';
 
-export interface RecordEditorProps<Table extends RecordTableName, Values extends FieldValues> {
-  recordForm: RecordForm<Table, Values>;
+export interface RecordEditorProps<
+  Table extends RecordTableName,
+  Values extends FieldValues,
+  Fields extends EditableFields<Table>,
+> {
+  recordForm: RecordForm<Table, Values, Fields>;
+  /** Leaves the screen after a delete. The default goes back. */
+  onDeleted?: () => void;
   /** Renders the fields. `savedRecord` is `undefined` for a new record. */
   children: (
-    form: EditorForm<Values, EditableFields<Table>>,
+    form: EditorForm<Values, Fields>,
     savedRecord: Row<Table> | undefined,
+    context: RecordFormContext<Table>,
   ) => ReactNode;
 }
 
-interface RecordEditorFormProps<
+export function RecordEditorForm<
   Table extends RecordTableName,
   Values extends FieldValues,
-> extends RecordEditorProps<Table, Values> {
-  pet: Pet;
-  context: RecordFormContext<Table>;
-  savedRecord: Row<Table> | undefined;
-}
-
-export function RecordEditorForm<Table extends RecordTableName, Values extends FieldValues>({
-  recordForm: { table, title, getInitialValues, createSchema, updateRecord, allowsMultiplePets },
-  pet,
+  Fields extends EditableFields<Table>,
+>({
+  recordForm,
   context,
-  savedRecord,
+  onDeleted,
   children: renderFields,
-}: RecordEditorFormProps<Table, Values>): ReactNode {
+}: RecordEditorProps<Table, Values, Fields> & { context: RecordFormContext<Table> }): ReactNode {
+  const { table } = recordForm;
+  const { pet, savedRecord } = context;
   const dispatch = useAppDispatch();
-  const runCommand = useRunCommand();
+  const { formatMessage } = useFormatter();
   const showToast = useShowToast();
   // New ids derive from this one, so that a retried save updates the rows of the first attempt.
   const [draftId] = useState(useServices().generateId);
   const [petIds, setPetIds] = useState([pet.id]);
+  const [initialValues] = useState(() => recordForm.getInitialValues(context));
+
+  async function addRecords(fields: Fields): Promise<void> {
+    const records = petIds.map((petId) => ({
+      id: deriveId(draftId, petId),
+      fields: { ...fields, petId } as Fields & NewRecord<Table>['fields'],
+    }));
+    await dispatch(recordForm.createRecords?.(records, fields) ?? createRecords(table, records));
+    if (records.length > 1) {
+      showToast({ message: formatMessage('editor.savedForPets', { count: records.length }) });
+    }
+  }
 
   const form = useEditorForm({
-    schema: createSchema(context),
-    initialValues: getInitialValues(context),
+    schema: recordForm.createSchema(context),
+    initialValues,
     hasExternalChanges: petIds.some((id) => id !== pet.id),
+    getConfirmation: (fields) => recordForm.getConfirmation?.(fields, context),
     async onSave(fields, changedFields) {
-      if (savedRecord) {
-        return dispatch(
-          updateRecord?.(savedRecord, fields, changedFields) ??
-            updateRow(table, savedRecord, changedFields as RowChanges<Row<Table>>),
-        );
-      }
-      const records = petIds.map((id) => ({
-        id: deriveId(draftId, id),
-        fields: { ...fields, petId: id } as NewRowFields<Table> & typeof fields & { petId: string },
-      }));
-      await dispatch(createRecords(table, records));
-      if (records.length > 1) showToast({ message: `Saved for ${records.length} pets` });
+      if (!savedRecord) return addRecords(fields);
+      await dispatch(
+        recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
+          updateRow(table, savedRecord, changedFields as RowChanges<Row<Table>>),
+      );
     },
   });
 
-  function deleteRecord(record: Row<Table>): void {
-    runCommand(deleteRecords([{ table, id: record.id, petId: pet.id }]), (deletedRecords) => {
-      const restoreRecord = (): void => runCommand(restoreRecords(deletedRecords));
-      form.closeEditor();
-      showToast({ message: `${title} deleted`, action: { label: 'Undo', onPress: restoreRecord } });
-    });
-  }
-
-  function duplicateRecord(record: Row<Table>): void {
-    router.replace(
-      `${getRecordPath(table, { id: NEW_RECORD_ID, petId: pet.id })}?copyOf=${record.id}`,
-    );
-  }
-
-  const hasPetsInput = allowsMultiplePets && !savedRecord;
+  const hasPetsInput = recordForm.allowsMultiplePets && !savedRecord;
   const isCopy = context.record && !savedRecord;
+  const title = formatMessage(`tables.${table as RecordTableName}.noun`);
   return (
     <EditorLayout
-      title={isCopy ? `${title} (copy)` : title}
-      subtitle={hasPetsInput ? undefined : `For ${pet.name}`}
+      title={isCopy ? formatMessage('editor.copyTitle', { title }) : title}
+      subtitle={hasPetsInput ? undefined : formatMessage('editor.forPet', { name: pet.name })}
       form={form}
     >
-      {hasPetsInput && <PetsInput label="For" petIds={petIds} onChange={setPetIds} />}
-      {renderFields(form, savedRecord)}
+      {hasPetsInput && (
+        <PetsInput label={formatMessage('editor.forPets')} petIds={petIds} onChange={setPetIds} />
+      )}
+      {renderFields(form, savedRecord, context)}
       {savedRecord && (
-        <FieldRow>
-          <Button
-            variant="tonal"
-            icon={Copy}
-            label="Duplicate"
-            onPress={() => duplicateRecord(savedRecord)}
-          />
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete"
-            onPress={() => deleteRecord(savedRecord)}
-          />
-        </FieldRow>
+        <RecordActions
+          record={{ table, id: savedRecord.id, petId: pet.id }}
+          onDeleted={() => form.closeEditor(onDeleted)}
+        />
       )}
     </EditorLayout>
   );

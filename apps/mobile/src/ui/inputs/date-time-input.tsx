@@ -5,6 +5,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../button';
 import { Sheet } from '../overlays/sheet';
 import { useColors, useThemeName } from '../theme';
+import { useUiTexts } from '../ui-texts';
 import { type DateTimeInputProps, ICONS_BY_MODE } from './date-time-props';
 import { PickerButton } from './picker-button';
 
@@ -30,6 +31,7 @@ export function DateTimeInput({
   is24Hour,
   ...buttonProps
 }: DateTimeInputProps): ReactNode {
+  const texts = useUiTexts();
   const colors = useColors();
   const themeName = useThemeName();
   const [draftDate, setDraftDate] = useState<Date | null>(null);
@@ -58,7 +60,7 @@ export function DateTimeInput({
     <>
       <PickerButton
         {...buttonProps}
-        placeholder="None"
+        placeholder={texts.none}
         icon={ICONS_BY_MODE[mode]}
         onPress={openPicker}
         onClear={isClearable && value !== null ? () => onChange(null) : undefined}
@@ -76,7 +78,7 @@ export function DateTimeInput({
             onValueChange={(_event, date) => setDraftDate(date)}
             style={styles.picker}
           />
-          <Button label="Done" onPress={() => commitDate(draftDate)} />
+          <Button label={texts.done} onPress={() => commitDate(draftDate)} />
         </Sheet>
       )}
     </>

@@ -6,6 +6,7 @@ import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';
 import { useColors, useThemeName } from '../theme';
 import { SPACING } from '../tokens';
+import { useUiTexts } from '../ui-texts';
 import { type DateTimeInputProps, ICONS_BY_MODE } from './date-time-props';
 import { FieldFrame } from './field-frame';
 import { useInputStyles } from './input-styles';
@@ -23,6 +24,7 @@ export function DateTimeInput({
   error,
   hint,
 }: DateTimeInputProps): ReactNode {
+  const texts = useUiTexts();
   const colors = useColors();
   const colorScheme = useThemeName();
   const styles = useInputStyles();
@@ -42,7 +44,7 @@ export function DateTimeInput({
       >
         <HStack aria-hidden style={[layoutStyles.fill, { opacity: isInputVisible ? 0 : 1 }]}>
           <Text color={value === null ? 'textMuted' : 'text'} style={styles.value}>
-            {valueText ?? 'None'}
+            {valueText ?? texts.none}
           </Text>
           <Icon source={ICONS_BY_MODE[mode]} color="textMuted" />
         </HStack>

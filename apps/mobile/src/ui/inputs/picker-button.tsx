@@ -8,6 +8,7 @@ import { layoutStyles } from '../layout';
 import { Text } from '../text';
 import { SPACING } from '../tokens';
 import { Touchable } from '../touchable';
+import { useUiTexts } from '../ui-texts';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { useInputStyles } from './input-styles';
 
@@ -32,6 +33,7 @@ export function PickerButton({
   onClear,
   ...frameProps
 }: PickerButtonProps): ReactNode {
+  const texts = useUiTexts();
   const styles = useInputStyles();
   const { label, error } = frameProps;
   return (
@@ -54,7 +56,12 @@ export function PickerButton({
           {!onClear && <Icon source={icon} color="textMuted" />}
         </Touchable>
         {onClear && (
-          <IconButton icon={X} label={`Clear ${label}`} color="textMuted" onPress={onClear} />
+          <IconButton
+            icon={X}
+            label={texts.formatClearField(label)}
+            color="textMuted"
+            onPress={onClear}
+          />
         )}
       </View>
     </FieldFrame>

@@ -5,6 +5,7 @@ import { Button } from '../button';
 import { Icon } from '../icon';
 import { HStack, layoutStyles } from '../layout';
 import { Touchable } from '../touchable';
+import { useUiTexts } from '../ui-texts';
 import { FieldFrame } from './field-frame';
 
 const RATINGS = [1, 2, 3, 4, 5];
@@ -16,6 +17,7 @@ interface RatingInputProps {
 }
 
 export function RatingInput({ label, value, onChange }: RatingInputProps): ReactNode {
+  const texts = useUiTexts();
   return (
     <FieldFrame label={label}>
       <HStack gap="sm" style={layoutStyles.wrap}>
@@ -26,7 +28,7 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
               <Touchable
                 key={rating}
                 role="radio"
-                aria-label={rating === 1 ? '1 star' : `${rating} stars`}
+                aria-label={texts.formatStarCount(rating)}
                 aria-checked={rating === value}
                 onPress={() => onChange(rating)}
               >
@@ -43,8 +45,8 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
         {value !== null && (
           <Button
             variant="text"
-            label="Clear"
-            accessibilityLabel={`Clear ${label.toLowerCase()}`}
+            label={texts.clear}
+            accessibilityLabel={texts.formatClearField(label)}
             onPress={() => onChange(null)}
           />
         )}

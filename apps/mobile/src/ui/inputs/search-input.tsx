@@ -7,6 +7,7 @@ import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { textStyles } from '../text-styles';
 import { useColors } from '../theme';
+import { useUiTexts } from '../ui-texts';
 import { useInputStyles } from './input-styles';
 
 interface SearchInputProps {
@@ -18,6 +19,7 @@ interface SearchInputProps {
 }
 
 export function SearchInput({ label, value, onChange, autoFocus }: SearchInputProps): ReactNode {
+  const texts = useUiTexts();
   const colors = useColors();
   const inputStyles = useInputStyles();
   const inputRef = useRef<TextInput>(null);
@@ -49,7 +51,7 @@ export function SearchInput({ label, value, onChange, autoFocus }: SearchInputPr
         style={[textStyles.body, inputStyles.value, inputStyles.textInput, { color: colors.text }]}
       />
       {value !== '' && (
-        <IconButton icon={X} label="Clear search" color="textMuted" onPress={clearValue} />
+        <IconButton icon={X} label={texts.clearSearch} color="textMuted" onPress={clearValue} />
       )}
     </View>
   );

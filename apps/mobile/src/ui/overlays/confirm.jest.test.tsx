@@ -1,12 +1,15 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { UiTextsContext } from '../ui-texts';
 import { ConfirmProvider, useConfirm } from './confirm';
 
 function Providers({ children }) {
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <ConfirmProvider>{children}</ConfirmProvider>
+      <UiTextsContext value={{ cancel: 'Cancel', close: 'Close' }}>
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </UiTextsContext>
     </SafeAreaInsetsContext>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  type ComponentProps,
   createContext,
   type PropsWithChildren,
   type ReactNode,
@@ -10,37 +11,60 @@ import {
 
 import { Button } from '../button';
 import { Text } from '../text';
+import { useUiTexts } from '../ui-texts';
 import { Sheet, SheetStackContext } from './sheet';
 
-interface Confirmation {
+interface DialogTexts {
   title: string;
   message: string;
-  confirmLabel: string;
   cancelLabel?: string;
+}
+
+export interface Confirmation extends DialogTexts {
+  confirmLabel: string;
   isDestructive?: boolean;
 }
 
-type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
+interface ChoiceRequest<Value> extends DialogTexts {
+  choices: ({ value: Value } & Pick<ComponentProps<typeof Button>, 'label' | 'variant'>)[];
+}
 
-const ConfirmContext = createContext<RequestConfirmation | null>(null);
+type RequestChoice = <Value>(request: ChoiceRequest<Value>) => Promise<Value | undefined>;
+
+const ChoiceContext = createContext<RequestChoice | null>(null);
+
+/** Returns a function that opens a dialog and resolves to the choice, or `undefined` if canceled. */
+export function useChoice(): RequestChoice {
+  const requestChoice = use(ChoiceContext);
+  if (!requestChoice) throw new Error('useChoice requires a ConfirmProvider ancestor');
+  return requestChoice;
+}
 
 /** Returns a function that opens a dialog and resolves to whether the user confirmed. */
-export function useConfirm(): RequestConfirmation {
-  const requestConfirmation = use(ConfirmContext);
-  if (!requestConfirmation) throw new Error('useConfirm requires a ConfirmProvider ancestor');
-  return requestConfirmation;
+export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+  const requestChoice = useChoice();
+  return useCallback(
+    async ({ confirmLabel: label, isDestructive, ...texts }) => {
+      const variant = isDestructive ? 'destructive' : 'primary';
+      return (
+        (await requestChoice({ ...texts, choices: [{ value: true, label, variant }] })) ?? false
+      );
+    },
+    [requestChoice],
+  );
 }
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
+  const texts = useUiTexts();
   const [request, setRequest] = useState<
-    Confirmation & { resolve: (isConfirmed: boolean) => void }
+    ChoiceRequest<unknown> & { resolve: (choiceIndex: number) => void }
   >();
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
-    [],
-  );
+  const requestChoice = useCallback<RequestChoice>(async (newRequest) => {
+    const index = await new Promise<number>((resolve) => setRequest({ ...newRequest, resolve }));
+    return newRequest.choices[index]?.value;
+  }, []);
   // The caller of a request that a later one replaces would otherwise wait forever.
-  useEffect(() => () => request?.resolve(false), [request]);
+  useEffect(() => () => request?.resolve(-1), [request]);
 
   // A notification's button can request a confirmation while any sheet is open.
   const [sheetIds, setSheetIds] = useState<string[]>([]);
@@ -49,35 +73,39 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
-  function resolveRequest(isConfirmed: boolean): void {
-    request?.resolve(isConfirmed);
+  function resolveRequest(choiceIndex: number): void {
+    request?.resolve(choiceIndex);
     setRequest(undefined);
   }
 
+  const cancelRequest = (): void => resolveRequest(-1);
   const dialog = request && (
     <SheetStackContext value={null}>
-      <Sheet title={request.title} onClose={() => resolveRequest(false)}>
+      <Sheet title={request.title} onClose={cancelRequest}>
         <Text color="textMuted">{request.message}</Text>
+        {request.choices.map(({ label, variant }, index) => (
+          <Button
+            key={label}
+            label={label}
+            variant={variant}
+            onPress={() => resolveRequest(index)}
+          />
+        ))}
         <Button
-          label={request.confirmLabel}
-          variant={request.isDestructive ? 'destructive' : 'primary'}
-          onPress={() => resolveRequest(true)}
-        />
-        <Button
-          label={request.cancelLabel ?? 'Cancel'}
+          label={request.cancelLabel ?? texts.cancel}
           variant="text"
-          onPress={() => resolveRequest(false)}
+          onPress={cancelRequest}
         />
       </Sheet>
     </SheetStackContext>
   );
 
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ChoiceContext value={requestChoice}>
       <SheetStackContext value={{ registerSheet, topSheetId: sheetIds.at(-1), dialog }}>
         {children}
       </SheetStackContext>
       {sheetIds.length === 0 && dialog}
-    </ConfirmContext>
+    </ChoiceContext>
   );
 }

@@ -18,6 +18,7 @@ import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';
 import { createStylesHook } from '../theme';
 import { SPACING } from '../tokens';
+import { useUiTexts } from '../ui-texts';
 import { useCloseOnHistoryChange } from './use-close-on-history-change';
 
 interface SheetStack {
@@ -47,6 +48,7 @@ export function Sheet({
   footer,
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
+  const texts = useUiTexts();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -80,7 +82,7 @@ export function Sheet({
             <Text variant="heading" headingLevel={2} numberOfLines={4} style={layoutStyles.fill}>
               {title}
             </Text>
-            <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />
+            <IconButton icon={X} label={texts.close} color="textMuted" onPress={onClose} />
           </HStack>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

@@ -8,6 +8,22 @@ export default {
     observationType: 'Observation types',
     species: 'Species',
   },
+  newItem: {
+    apptType: 'New appointment type',
+    eventType: 'New event type',
+    group: 'New group',
+    healthType: 'New health type',
+    observationType: 'New observation type',
+    species: 'New species',
+  },
+  addItem: {
+    apptType: 'Add appointment type',
+    eventType: 'Add event type',
+    group: 'Add group',
+    healthType: 'Add health type',
+    observationType: 'Add observation type',
+    species: 'Add species',
+  },
   // Each key is the stored label of a default item.
   defaults: {
     Bird: 'Bird',

@@ -28,7 +28,10 @@ export function fromKilograms(
   unit: MassUnit,
   decimalCount = CONVERSIONS[unit].decimalCount,
 ): number {
-  return roundToDecimals(valueKg * CONVERSIONS[unit].unitsPerKilogram, decimalCount);
+  const { unitsPerKilogram, decimalCount: exactCount } = CONVERSIONS[unit];
+  // The typed number is recovered first, as an integer, so that every half rounds up.
+  const scaledValue = Math.round(valueKg * unitsPerKilogram * 10 ** exactCount);
+  return Math.round(scaledValue / 10 ** (exactCount - decimalCount)) / 10 ** decimalCount;
 }
 
 /** Grams under 1 kg and ounces under 1 lb; otherwise `weightUnit`. */
@@ -44,15 +47,22 @@ export function chooseDecimalCount(valueKg: number, unit: MassUnit): number {
 
 /**
  * The unit in which `valueKg` was typed, which no row stores: the one that gives it exactly with
- * the fewest decimals. A tie goes to `weightUnit`.
+ * the fewest decimals. A tie goes to `petUnit`, and then to `weightUnit`.
  */
-export function inferInputUnit(valueKg: number, weightUnit: WeightUnit): MassUnit {
-  const preferredUnit = chooseDisplayUnit(valueKg, weightUnit);
-  const otherUnit = chooseDisplayUnit(valueKg, weightUnit === 'kg' ? 'lb' : 'kg');
+export function inferInputUnit(
+  valueKg: number,
+  weightUnit: WeightUnit,
+  petUnit?: MassUnit | null,
+): MassUnit {
+  const shownUnit = petUnit ?? chooseDisplayUnit(valueKg, weightUnit);
+  const otherUnit = chooseDisplayUnit(
+    valueKg,
+    shownUnit === 'kg' || shownUnit === 'g' ? 'lb' : 'kg',
+  );
   function countDecimals(unit: MassUnit): number {
     const value = fromKilograms(valueKg, unit);
     if (toKilograms(value, unit) !== valueKg) return Infinity;
     return String(value).split('.')[1]?.length ?? 0;
   }
-  return countDecimals(otherUnit) < countDecimals(preferredUnit) ? otherUnit : preferredUnit;
+  return countDecimals(otherUnit) < countDecimals(shownUnit) ? otherUnit : shownUnit;
 }

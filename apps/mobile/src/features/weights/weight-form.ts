@@ -1,8 +1,7 @@
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import { formatDecimalInput } from '@pet-records/domain/numbers/decimal';
-import { createFormatter } from '@pet-records/domain/formatting/formatter';
-import { weightFields } from '@pet-records/domain/tables/definitions/weights';
 import {
-  chooseDisplayUnit,
   fromKilograms,
   inferInputUnit,
   MASS_UNITS,
@@ -10,10 +9,15 @@ import {
   MAX_WEIGHT_KG,
   toKilograms,
 } from '@pet-records/domain/numbers/mass-units';
+import { weightFields } from '@pet-records/domain/tables/definitions/weights';
+import { getPetWeightUnit } from '@pet-records/domain/weights/weight-checks';
 import * as v from 'valibot';
 
+import { createPastDateSchema, fromDecimalText } from '../../shared/forms/form-schemas';
 import type { RecordForm } from '../../shared/records/record-form';
-import { fromDecimalText } from '../../shared/forms/form-schemas';
+import { addWeights } from '../../store/pets/add-weights';
+import { updateRow } from '../../store/tables/row-thunks';
+import { getWeightConfirmation, type TypedWeight } from './weight-confirmation';
 
 interface WeightValues {
   amount: string;
@@ -21,41 +25,48 @@ interface WeightValues {
   date: string;
 }
 
-export const weightForm: RecordForm<'weights', WeightValues> = {
+interface Amount {
+  amount: number | null;
+  unit: MassUnit;
+}
+
+export function createAmountSchema({ options }: Formatter): v.GenericSchema<number> {
+  const example = formatDecimalInput(4.25, options.locale);
+  return v.number(encodeMessage('weights.amountRequired', { example }));
+}
+
+export function isInRange({ amount, unit }: Amount): boolean {
+  return amount === null || v.is(weightFields.valueKg, toKilograms(amount, unit));
+}
+
+export function encodeRangeMessage({ input: { unit } }: { input: Amount }): string {
+  return encodeMessage('validation.weightRange', { max: fromKilograms(MAX_WEIGHT_KG, unit), unit });
+}
+
+export const weightForm: RecordForm<'weights', WeightValues, TypedWeight> = {
   table: 'weights',
-  title: 'Weight',
-  getInitialValues({ record, newestRecord, today, locale, weightUnit }) {
-    if (!record) {
-      // The unit in which the list shows the newest weight, whichever it was typed in.
-      const unit = newestRecord ? chooseDisplayUnit(newestRecord.valueKg, weightUnit) : weightUnit;
-      return { amount: '', unit, date: today };
-    }
-    const unit = inferInputUnit(record.valueKg, weightUnit);
+  getInitialValues({ record, records, today, locale, weightUnit }) {
+    if (!record) return { amount: '', unit: getPetWeightUnit(records, weightUnit), date: today };
+    const unit = inferInputUnit(record.valueKg, weightUnit, records.pet.weightUnit);
     const amount = formatDecimalInput(fromKilograms(record.valueKg, unit), locale);
     return { amount, unit, date: record.date };
   },
-  createSchema(context) {
-    const { locale } = context;
-    const amountSchema = v.number(`Enter a weight, such as ${formatDecimalInput(4.25, locale)}.`);
-    function formatRangeMessage(unit: MassUnit): string {
-      const maxAmount = createFormatter(context).formatNumber(fromKilograms(MAX_WEIGHT_KG, unit));
-      return `Enter a weight above 0 and up to ${maxAmount} ${unit}.`;
-    }
-    return v.pipe(
+  createSchema: ({ formatter, locale, today, savedRecord }) =>
+    v.pipe(
       v.object({
-        amount: fromDecimalText(amountSchema, locale),
+        amount: fromDecimalText(createAmountSchema(formatter), locale),
         unit: v.picklist(MASS_UNITS),
-        date: weightFields.date,
+        date: createPastDateSchema(today, savedRecord?.date),
       }),
-      v.forward(
-        v.partialCheck(
-          [['amount'], ['unit']],
-          ({ amount, unit }) => v.is(weightFields.valueKg, toKilograms(amount, unit)),
-          ({ input }) => formatRangeMessage(input.unit),
-        ),
-        ['amount'],
-      ),
-      v.transform(({ amount, unit, date }) => ({ date, valueKg: toKilograms(amount, unit) })),
-    );
+      v.forward(v.partialCheck([['amount'], ['unit']], isInRange, encodeRangeMessage), ['amount']),
+      v.transform(({ amount, unit, date }) => ({ date, unit, valueKg: toKilograms(amount, unit) })),
+    ),
+  getConfirmation(weight, { pet, records, savedRecord, formatter }) {
+    if (weight.valueKg === savedRecord?.valueKg) return null;
+    const weights = records.weights.filter(({ id }) => id !== savedRecord?.id);
+    return getWeightConfirmation([{ ...weight, records: { pet, weights } }], formatter);
   },
+  createRecords: (records, { unit }) =>
+    addWeights(records.map(({ id, fields }) => ({ ...fields, id, unit }))),
+  updateRecord: (record, _fields, { unit, ...changes }) => updateRow('weights', record, changes),
 };

@@ -70,7 +70,7 @@ export function RecordEditorForm<
       if (!savedRecord) return addRecords(fields);
       await dispatch(
         recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
-          updateRow(table, savedRecord, changedFields as RowChanges<Row<Table>>),
+          updateRow(table, savedRecord, changedFields as Partial<Fields> & RowChanges<Row<Table>>),
       );
     },
   });

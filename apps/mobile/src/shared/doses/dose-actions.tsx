@@ -1,42 +1,19 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  use,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import { shallowEqual } from 'react-redux';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 
-import { type DoseReference, selectDose } from '../../store/care/care-selectors';
-import { useAppSelector } from '../../store/hooks';
+import { DoseActionsContext, type DoseTarget } from './dose-actions-context';
 import { DoseSheet } from './dose-sheet';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-interface DoseActions {
-  openSheet: (reference: DoseReference) => void;
-  /** Marking moves rows, so the second tap of a double tap would otherwise mark another dose. */
-  isThrottled: boolean;
-  startThrottle: () => void;
-}
-
-const DoseActionsContext = createContext<DoseActions | null>(null);
-
-export function useDoseActions(): DoseActions {
-  const actions = use(DoseActionsContext);
-  if (!actions) throw new Error('useDoseActions requires a DoseActionsProvider ancestor');
-  return actions;
-}
-
-/** Holds the state that the rows of a list share, and that must survive the unmounting of a row. */
+/**
+ * Holds the state that the dose rows of a list share, and that must survive the unmounting of a row.
+ * Rows in a sheet need a provider within that sheet, since iOS cannot present sibling modals.
+ */
 export function DoseActionsProvider({ children }: PropsWithChildren): ReactNode {
-  const [reference, setReference] = useState<DoseReference>();
+  const [target, setTarget] = useState<DoseTarget>();
   const [isThrottled, setIsThrottled] = useState(false);
-  const dose = useAppSelector((state) => reference && selectDose(state, reference), shallowEqual);
   const actions = useMemo(
-    () => ({ openSheet: setReference, isThrottled, startThrottle: () => setIsThrottled(true) }),
+    () => ({ openSheet: setTarget, isThrottled, startThrottle: () => setIsThrottled(true) }),
     [isThrottled],
   );
 
@@ -49,8 +26,12 @@ export function DoseActionsProvider({ children }: PropsWithChildren): ReactNode 
   return (
     <DoseActionsContext value={actions}>
       {children}
-      {reference && dose && (
-        <DoseSheet reference={reference} dose={dose} onClose={() => setReference(undefined)} />
+      {target && (
+        <DoseSheet
+          key={JSON.stringify(target)}
+          target={target}
+          onClose={() => setTarget(undefined)}
+        />
       )}
     </DoseActionsContext>
   );

@@ -1,64 +1,86 @@
-import {
-  getDatePart,
-  isCalendarDate,
-  joinDateTime,
-  type LocalDateTime,
-} from '@pet-records/domain/calendar/calendar-date';
-import { findScheduleRestart } from '@pet-records/domain/care/late-doses';
+import { formatDoseUnit } from '@pet-records/domain/treatments/dose-amounts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { StoredDose } from '../../store/care/care-selectors';
-import { selectToday } from '../../store/household/household-time';
-import { useAppSelector, useFormatter } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
 import { FieldRow } from '../../ui/inputs/field-row';
-import type { Option } from '../../ui/option';
 import { CheckboxField, SegmentedField } from '../forms/choice-fields';
 import { DateField, TimeField } from '../forms/date-time-fields';
 import { CostField, TextField } from '../forms/text-fields';
 import type { FormControl } from '../forms/use-field';
+import type { DoseTarget } from './dose-actions-context';
 import type { DoseValues } from './dose-form';
+import type { ResolvedDose } from './resolve-dose';
 
-const STATUS_OPTIONS: readonly Option<DoseValues['status']>[] = [
-  { value: 'done', label: 'Done' },
-  { value: 'skipped', label: 'Skipped' },
-];
+const STATUSES = ['done', 'skipped'] as const;
 
 interface DoseFieldsProps {
   control: FormControl<DoseValues>;
-  dose: StoredDose;
+  target: DoseTarget;
+  resolvedDose: ResolvedDose;
 }
 
-function RestartField({ control, dose }: DoseFieldsProps): ReactNode {
-  const { formatShortDate } = useFormatter();
-  const today = useAppSelector(selectToday);
-  const date = useWatch({ control, name: 'date' });
-  const restart =
-    isCalendarDate(date) &&
-    findScheduleRestart(dose.records, dose.entry, dose, joinDateTime(date, '00:00'));
-  if (!restart) return null;
-
-  const formatDay = (dateTime: LocalDateTime): string =>
-    formatShortDate(getDatePart(dateTime), today);
-  const label = `Count the next dose from this day: ${formatDay(restart.nextOccurrence)} instead of ${formatDay(restart.plannedOccurrence)}`;
-  return <CheckboxField control={control} name="restartsSchedule" label={label} />;
-}
-
-export function DoseFields({ control, dose }: DoseFieldsProps): ReactNode {
-  const isDone = useWatch({ control, name: 'status' }) === 'done';
+export function DoseFields({ control, target, resolvedDose }: DoseFieldsProps): ReactNode {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  const [status, isTimeUnknown] = useWatch({ control, name: ['status', 'isTimeUnknown'] });
+  // A dose without an occurrence exists only by being given, and has no date without its time.
+  const hasOccurrence = (target.log ?? target).occurrenceStart !== null;
+  const { doseUnit, doseAmounts } = resolvedDose.phase.prescription;
+  const unit = target.log?.doseUnit ?? doseUnit;
   return (
     <>
-      <SegmentedField control={control} name="status" label="Status" options={STATUS_OPTIONS} />
-      {isDone && (
+      {hasOccurrence && (
+        <SegmentedField
+          control={control}
+          name="status"
+          label={formatMessage('doses.sheet.status')}
+          options={STATUSES.map((value) => ({
+            value,
+            label: formatMessage(`schedule.state.${value}`),
+          }))}
+        />
+      )}
+      {status === 'done' && (
         <>
-          <FieldRow>
-            <DateField control={control} name="date" label="Date given" />
-            <TimeField control={control} name="time" label="Time given" />
-          </FieldRow>
-          <RestartField control={control} dose={dose} />
+          {!isTimeUnknown && (
+            <FieldRow>
+              <DateField
+                control={control}
+                name="date"
+                label={formatMessage('doses.sheet.dateGiven')}
+              />
+              <TimeField
+                control={control}
+                name="time"
+                label={formatMessage('doses.sheet.timeGiven')}
+              />
+            </FieldRow>
+          )}
+          {hasOccurrence && (
+            <CheckboxField
+              control={control}
+              name="isTimeUnknown"
+              label={formatMessage('doses.sheet.timeNotRecorded')}
+            />
+          )}
+          {(unit !== null || doseAmounts !== null) && (
+            <TextField
+              control={control}
+              name="amount"
+              label={formatMessage('doses.sheet.amount')}
+              suffix={unit ? formatDoseUnit(unit, formatter) : undefined}
+              keyboardType="numbers-and-punctuation"
+            />
+          )}
         </>
       )}
-      <TextField control={control} name="notes" label="Note" multiline />
+      <TextField
+        control={control}
+        name="notes"
+        label={formatMessage('doses.sheet.note')}
+        multiline
+      />
       <CostField control={control} name="cost" />
     </>
   );

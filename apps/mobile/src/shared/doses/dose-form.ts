@@ -1,69 +1,114 @@
-import {
-  type CalendarDate,
-  getDatePart,
-  getTimePart,
-  joinDateTime,
-} from '@pet-records/domain/calendar/calendar-date';
+import { getDatePart, getTimePart, joinDateTime } from '@pet-records/domain/calendar/calendar-date';
 import type { LocalTime } from '@pet-records/domain/calendar/local-time';
-import { resolveDoseMark, type ResolvedDoseMark } from '@pet-records/domain/care/dose-marks';
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import { calendarDateSchema, clockTimeSchema } from '@pet-records/domain/schemas/fields';
 import { healthLogFields } from '@pet-records/domain/tables/definitions/health-logs';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
+import { formatDoseValue, parseDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
+import { isOvertaken } from '@pet-records/domain/treatments/dose-warnings';
+import { getScheduledAmount } from '@pet-records/domain/treatments/prescriptions';
 import * as v from 'valibot';
 
-import type { StoredDose } from '../../store/care/care-selectors';
+import type { DoseStatement } from '../../store/treatments/mark-doses';
 import { fromDecimalText, fromOptionalText, toCostText } from '../forms/form-schemas';
+import type { ResolvedDose } from './resolve-dose';
 
-export interface DoseValues extends Pick<ResolvedDoseMark, 'status' | 'restartsSchedule'> {
-  date: string;
-  time: string;
+export interface DoseValues {
+  status: HealthLog['status'];
+  isTimeUnknown: boolean;
+  date: string | null;
+  time: string | null;
+  amount: string;
   notes: string;
   cost: string;
+  reimbursedAmount: string;
 }
 
+/** The time is the log's, or the current one. It is empty where the current time would be a guess. */
 export function getInitialDoseValues(
-  dose: StoredDose,
+  { dose, phase }: ResolvedDose,
+  log: HealthLog | undefined,
   time: LocalTime,
-  locale: string,
+  formatter: Formatter,
 ): DoseValues {
-  const mark = resolveDoseMark(dose.records, dose.entry, dose, { status: 'done' }, time);
-  const completionTime = mark.completedLocalDateTime ?? time.now;
+  const { locale } = formatter.options;
+  const { prescription } = phase;
+  const defaultTime = dose && isOvertaken(dose, time) ? null : time.now;
+  const givenAt = log?.status === 'done' ? log.completedLocalDateTime : defaultTime;
+  const scheduledAmount = getScheduledAmount(
+    prescription,
+    dose ? getTimePart(dose.start) : undefined,
+  );
+  const amount = log?.amount ?? scheduledAmount;
   return {
-    status: dose.log?.status ?? 'done',
-    date: getDatePart(completionTime),
-    time: getTimePart(completionTime),
-    restartsSchedule: mark.restartsSchedule,
-    notes: mark.notes ?? '',
-    cost: toCostText(mark.cost, locale),
+    status: log?.status ?? 'done',
+    isTimeUnknown: log?.status === 'done' && givenAt === null,
+    date: getDatePart(givenAt ?? dose?.start ?? time.now),
+    time: givenAt && getTimePart(givenAt),
+    amount:
+      amount === null
+        ? ''
+        : formatDoseValue(amount, log?.doseUnit ?? prescription.doseUnit, formatter),
+    notes: log?.notes ?? '',
+    cost: toCostText(log?.cost, locale),
+    reimbursedAmount: toCostText(log?.reimbursedAmount, locale),
   };
 }
 
 export function createDoseSchema(
-  today: CalendarDate,
+  { now, today }: LocalTime,
   locale: string,
-): v.GenericSchema<DoseValues, ResolvedDoseMark> {
-  const commonEntries = {
-    restartsSchedule: v.boolean(),
+): v.GenericSchema<DoseValues, Required<DoseStatement>> {
+  const futureMessage = encodeMessage('schedule.futureTime');
+  const detailEntries = {
+    status: healthLogFields.status,
+    amount: v.pipe(
+      v.string(),
+      v.transform((text): number | null | undefined =>
+        text.trim() === '' ? null : (parseDoseAmount(text, locale) ?? NaN),
+      ),
+      healthLogFields.amount,
+    ),
     notes: fromOptionalText(healthLogFields.notes),
     cost: fromDecimalText(healthLogFields.cost, locale),
+    reimbursedAmount: fromDecimalText(healthLogFields.reimbursedAmount, locale),
   };
-  return v.pipe(
-    v.variant('status', [
-      v.object({
-        ...commonEntries,
-        status: v.literal('done'),
-        date: v.pipe(calendarDateSchema, v.maxValue(today, 'Choose today or an earlier date.')),
-        time: clockTimeSchema,
-      }),
-      // The date and time inputs are hidden, so their values must not fail validation.
-      v.object({ ...commonEntries, status: v.literal('skipped'), date: v.any(), time: v.any() }),
-    ]),
-    v.transform((values) => ({
-      status: values.status,
-      completedLocalDateTime:
-        values.status === 'done' ? joinDateTime(values.date, values.time) : null,
-      restartsSchedule: values.restartsSchedule,
-      notes: values.notes,
-      cost: values.cost,
+  const timedSchema = v.pipe(
+    v.object({
+      ...detailEntries,
+      date: v.pipe(calendarDateSchema, v.maxValue(today, futureMessage)),
+      time: clockTimeSchema,
+    }),
+    v.forward(
+      v.partialCheck(
+        [['date'], ['time']],
+        ({ date, time }) => date !== today || time <= getTimePart(now),
+        futureMessage,
+      ),
+      ['time'],
+    ),
+    v.transform(({ date, time, ...details }) => ({
+      ...details,
+      givenAt: joinDateTime(date, time),
     })),
   );
+  const untimedSchema = v.pipe(
+    v.object(detailEntries),
+    v.transform((details) => ({ ...details, givenAt: null })),
+  );
+  const skippedSchema = v.pipe(
+    v.omit(v.object(detailEntries), ['amount']),
+    v.transform((details) => ({ ...details, amount: null, givenAt: null })),
+  );
+
+  // A hidden input must not fail validation.
+  return v.lazy((input) => {
+    const { status, isTimeUnknown } = input as DoseValues;
+    if (status === 'skipped') return skippedSchema;
+    return isTimeUnknown ? untimedSchema : timedSchema;
+  }) as v.GenericSchema<unknown, Required<DoseStatement>> as v.GenericSchema<
+    DoseValues,
+    Required<DoseStatement>
+  >;
 }

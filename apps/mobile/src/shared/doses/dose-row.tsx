@@ -1,118 +1,120 @@
-import type { HealthLog } from '@pet-records/domain/tables/tables';
-import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
+import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
+import { joinParts, truncateText } from '@pet-records/domain/formatting/text';
+import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
+import { type Dose, getDoseAmount } from '@pet-records/domain/treatments/doses';
+import { getTreatmentName } from '@pet-records/domain/treatments/prescription-text';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { DoseReference } from '../../store/care/care-selectors';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectToday } from '../../store/household/household-time';
+import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Icon } from '../../ui/icon';
+import { IconCircle } from '../../ui/icon-circle';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
-import { Text } from '../../ui/text';
-import { createStylesHook } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useDoseActions } from './dose-actions';
-import { useMarkDose } from './use-mark-dose';
+import { getTypeIcon } from '../lookups/type-icons';
+import { PetAvatar } from '../pets/pet-avatar';
+import { getDoseReference, useDoseActions } from './dose-actions-context';
+import { DoseMark, DoseRing } from './dose-ring';
+import { DoseSubtitle, type DoseSubtitleProps } from './dose-subtitle';
 
-interface DoseProps {
-  reference: DoseReference;
-  /** Names the dose in the labels of its controls. */
-  description: string;
-}
+export const DOSE_AVATAR_SIZE = 40;
+/** A longer name would push the amount out of the title's lines. */
+const MAX_NAME_LENGTH = 36;
 
-function DoneButton({ reference, description }: DoseProps): ReactNode {
-  const styles = useStyles();
-  const markDose = useMarkDose();
-  const { isThrottled, startThrottle } = useDoseActions();
+export interface DoseRowProps
+  extends DoseSubtitleProps, Partial<Pick<ListRowProps, 'title' | 'leading' | 'onPress'>> {}
 
-  function handlePress(): void {
-    startThrottle();
-    markDose(reference, { status: 'done' });
-  }
-
-  return (
-    <Touchable
-      aria-label={`Done: ${description}`}
-      onPress={handlePress}
-      style={isThrottled && styles.throttled}
-    >
-      <HStack gap="xs" style={styles.doneButton}>
-        <Icon source={Check} size={16} color="primary" />
-        <Text variant="label" color="primary">
-          Done
-        </Text>
-      </HStack>
-    </Touchable>
-  );
-}
-
-function DetailsButton({
-  reference,
-  description,
-  log,
-}: DoseProps & { log: HealthLog | null }): ReactNode {
-  const styles = useStyles();
-  const { openSheet } = useDoseActions();
-  return (
-    <Touchable
-      aria-label={`${log ? 'Change' : 'Skip or add details'}: ${description}`}
-      onPress={() => openSheet(reference)}
-      style={[layoutStyles.row, styles.detailsButton]}
-    >
-      {log?.status === 'done' && <Icon source={CircleCheck} size={24} color="primary" />}
-      {log?.status === 'skipped' && <Icon source={CircleSlash} size={24} color="textMuted" />}
-      <Icon source={EllipsisVertical} color="textMuted" />
-    </Touchable>
-  );
-}
-
-interface DoseRowProps extends DoseProps, Omit<ListRowProps, 'trailing'> {
-  log: HealthLog | null;
-  /** Whether to offer Done in one tap while the dose is unmarked. */
-  isDue: boolean;
-}
-
-/** A list row with the controls that mark a dose. Requires a `DoseActionsProvider` ancestor. */
-export function DoseRow({
-  reference,
-  description,
-  log,
-  isDue,
+/** A list row whose `children`, its controls, wrap below it on a narrow screen or with large text. */
+export function ControlledRow({
+  children,
   ...rowProps
-}: DoseRowProps): ReactNode {
-  const styles = useStyles();
-  // On a narrow screen or with large text, the controls wrap below the content.
-  const flexBasis = rowProps.leading ? '58%' : '50%';
+}: ListRowProps & { children: ReactNode }): ReactNode {
   return (
     <HStack style={layoutStyles.wrap}>
-      <View style={[styles.content, { flexBasis }]}>
+      <View style={styles.content}>
         <ListRow {...rowProps} />
       </View>
-      <HStack style={styles.controls}>
-        {!log && isDue && <DoneButton reference={reference} description={description} />}
-        <DetailsButton reference={reference} description={description} log={log} />
-      </HStack>
+      <HStack style={styles.controls}>{children}</HStack>
     </HStack>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  content: { flexGrow: 1, flexShrink: 1 },
-  controls: {
-    marginLeft: 'auto',
-    marginRight: -SPACING.lg,
-    paddingLeft: SPACING.xs,
-    paddingVertical: SPACING.xs,
-  },
-  throttled: { pointerEvents: 'none' },
-  detailsButton: { justifyContent: 'flex-end', gap: SPACING.sm, paddingRight: SPACING.md },
-  doneButton: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.primaryContainer,
-  },
-}));
+/** "Insulin · 3 units", with a long name shortened. */
+export function useDoseTitle(dose: Dose): string {
+  const formatter = useFormatter();
+  const name = getTreatmentName(dose.treatment, dose.phase, useAppSelector(selectLookupIndex));
+  const amount = getDoseAmount(dose);
+  return joinParts(
+    truncateText(name, MAX_NAME_LENGTH),
+    amount && formatDoseAmount(amount, formatter),
+  );
+}
+
+/**
+ * A dose with the controls that mark it. By default it has the dose's name and amount, the icon of
+ * its type or with `showsPet` the pet, and opens the dose's sheet. Requires a `DoseActionsProvider`.
+ */
+function CurrentDoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps): ReactNode {
+  const formatter = useFormatter();
+  const today = useAppSelector(selectToday);
+  const { openSheet } = useDoseActions();
+  const title = useDoseTitle(dose);
+  const { pet, entry } = dose.treatment;
+  const [log] = dose.logs;
+  const description = `${title}, ${pet.name}, ${formatDayAndTime(dose.start, today, formatter)}`;
+  const openDetails = (): void => openSheet({ ...getDoseReference(dose), log });
+
+  return (
+    <ControlledRow
+      title={title}
+      subtitle={<DoseSubtitle dose={dose} showsPet={showsPet} dueText={dueText} />}
+      leading={
+        showsPet ? (
+          <PetAvatar pet={pet} size={DOSE_AVATAR_SIZE} />
+        ) : (
+          <IconCircle tone="info" padding={10}>
+            <Icon source={getTypeIcon('healthType', entry.typeId)} color="primary" />
+          </IconCircle>
+        )
+      }
+      onPress={openDetails}
+      {...rowProps}
+    >
+      {!log && getDatePart(dose.start) <= today && (
+        <DoseRing doses={[dose]} description={description} />
+      )}
+      <Touchable
+        aria-label={formatter.formatMessage(log ? 'doses.changeDetails' : 'doses.addDetails', {
+          dose: description,
+        })}
+        onPress={openDetails}
+        style={layoutStyles.row}
+      >
+        {log && <DoseMark isGiven={log.status === 'done'} />}
+        <View style={styles.menuIcon}>
+          <Icon source={EllipsisVertical} color="textMuted" />
+        </View>
+      </Touchable>
+    </ControlledRow>
+  );
+}
+
+/** @deprecated The second form of the props goes with the old Health screens. */
+export function DoseRow(
+  props:
+    DoseRowProps | (ListRowProps & Record<'reference' | 'description' | 'log' | 'isDue', unknown>),
+): ReactNode {
+  return 'dose' in props ? <CurrentDoseRow {...props} /> : <ListRow {...props} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  controls: { marginLeft: 'auto', marginRight: -SPACING.lg, paddingVertical: SPACING.xs },
+  menuIcon: { paddingHorizontal: SPACING.md },
+});

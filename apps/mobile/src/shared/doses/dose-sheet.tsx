@@ -1,97 +1,140 @@
 import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
-import type { DoseMark } from '@pet-records/domain/care/dose-marks';
 import { joinParts } from '@pet-records/domain/formatting/text';
-import { getRecordTitle } from '@pet-records/domain/records/record-summaries';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
+import { formatLogStatus } from '@pet-records/domain/treatments/dose-text';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import type { DoseReference, StoredDose } from '../../store/care/care-selectors';
+import { useAppSelector, useAppStore, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
-import { markDose } from '../../store/care/dose-thunks';
-import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
-import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { FieldRow } from '../../ui/inputs/field-row';
+import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/text';
+import { useAction } from '../actions/use-action';
 import { useValidatedForm } from '../forms/use-validated-form';
+import type { DoseTarget } from './dose-actions-context';
 import { DoseFields } from './dose-fields';
 import { createDoseSchema, getInitialDoseValues } from './dose-form';
-import { useMarkDose, useReportMarkResult } from './use-mark-dose';
+import { LastGivenText } from './last-given-text';
+import { type ResolvedDose, resolveDose } from './resolve-dose';
+import { useDoseCommands } from './use-dose-commands';
+import { useZoneSuffix } from './use-zone-suffix';
 
 interface DoseSheetProps {
-  reference: DoseReference;
-  dose: StoredDose;
+  target: DoseTarget;
   onClose: () => void;
 }
 
-/** Marks a dose with its details, changes them, or unmarks it. */
-export function DoseSheet({ reference, dose, onClose }: DoseSheetProps): ReactNode {
-  const dispatch = useAppDispatch();
+function ResolvedDoseSheet({
+  target,
+  resolvedDose,
+  onClose,
+}: DoseSheetProps & { resolvedDose: ResolvedDose }): ReactNode {
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const time = useAppSelector(selectLocalTime);
-  const lookupIndex = useAppSelector(selectLookupIndex);
-  const applyMark = useMarkDose();
-  const reportResult = useReportMarkResult();
+  const appendZone = useZoneSuffix();
+  const { recordDoses, correctLog, removeLog } = useDoseCommands();
+  const removal = useAction({ showsErrorInline: true });
   // Asked within the sheet, because iOS cannot dismiss a dialog and its sheet together.
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { log } = target;
+  const { treatment, dose, name, petName } = resolvedDose;
 
-  const { locale } = formatter.options;
   const {
     control,
     formState: { isDirty },
     submitForm,
     submitError,
   } = useValidatedForm({
-    schema: createDoseSchema(time.today, locale),
-    initialValues: getInitialDoseValues(dose, time, locale),
-    async onSubmit(mark: DoseMark) {
-      const result = await dispatch(markDose(reference, mark));
-      onClose();
-      reportResult(reference, mark, result);
+    schema: createDoseSchema(time, formatter.options.locale),
+    initialValues: getInitialDoseValues(resolvedDose, log, time, formatter),
+    async onSubmit(statement) {
+      if (await (log ? correctLog(log, statement) : recordDoses([{ ...target, ...statement }])))
+        onClose();
     },
   });
-
-  function unmarkDose(): void {
-    onClose();
-    applyMark(reference, null);
-  }
+  const errorMessage = submitError ?? removal.errorMessage;
+  const unmarkDose = (removedLog: HealthLog): void =>
+    removal.runAction(() => removeLog(removedLog).then(onClose));
 
   const footer = isConfirmingDiscard ? (
     <>
-      <Banner tone="error" message="What you entered here hasn’t been saved. Discard it?" />
+      <Banner tone="error" message={formatMessage('doses.sheet.discardQuestion')} />
       <FieldRow>
-        <Button variant="destructive" label="Discard" onPress={onClose} />
+        <Button
+          variant="destructive"
+          label={formatMessage('doses.sheet.discard')}
+          onPress={onClose}
+        />
         <Button
           variant="tonal"
-          label="Keep editing"
+          label={formatMessage('doses.sheet.keepEditing')}
           onPress={() => setIsConfirmingDiscard(false)}
         />
       </FieldRow>
     </>
   ) : (
     <>
-      {submitError !== null && <Banner tone="error" message={submitError} />}
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
       <FieldRow>
-        {dose.log && <Button variant="tonal" label="Unmark" onPress={unmarkDose} />}
-        <Button label="Save dose" onPress={submitForm} />
+        {log && (
+          <Button
+            variant="tonal"
+            label={formatMessage('doses.sheet.unmark')}
+            onPress={() => unmarkDose(log)}
+          />
+        )}
+        <Button label={formatMessage('doses.sheet.save')} onPress={submitForm} />
       </FieldRow>
     </>
   );
 
   return (
     <Sheet
-      title={getRecordTitle(dose.entry, lookupIndex)}
+      title={name}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       footer={footer}
     >
       <Text color="textMuted">
         {joinParts(
-          dose.records.pet.name,
-          formatDayAndTime(dose.occurrenceStart, time.today, formatter),
+          petName,
+          dose && appendZone(formatDayAndTime(dose.start, time.today, formatter)),
+          log?.caregiverName,
         )}
+        {!log && <LastGivenText treatment={treatment} dose={dose} />}
       </Text>
-      <DoseFields control={control} dose={dose} />
+      {dose?.logs
+        .filter(({ id }) => id !== log?.id)
+        .map((otherLog) => {
+          const statement = formatLogStatus(otherLog, formatter);
+          return (
+            <ListRow
+              key={otherLog.id}
+              title={formatMessage('doses.sheet.otherMarks')}
+              subtitle={joinParts(statement, otherLog.notes)}
+              trailing={
+                <IconButton
+                  icon={Trash}
+                  label={formatMessage('doses.sheet.removeMark', { statement })}
+                  onPress={() => unmarkDose(otherLog)}
+                />
+              }
+            />
+          );
+        })}
+      <DoseFields control={control} target={target} resolvedDose={resolvedDose} />
     </Sheet>
   );
+}
+
+/** Marks a dose with its details, corrects them, or unmarks it. */
+export function DoseSheet(props: DoseSheetProps): ReactNode {
+  const store = useAppStore();
+  // Read once, so that sync cannot discard the input. Saving checks the dose as it is by then.
+  const [resolvedDose] = useState(() => resolveDose(store.getState(), props.target));
+  return resolvedDose && <ResolvedDoseSheet {...props} resolvedDose={resolvedDose} />;
 }

@@ -4,6 +4,7 @@ import {
   MS_PER_MINUTE,
 } from '@pet-records/domain/calendar/calendar-date';
 import { createLocalTime, type LocalTime } from '@pet-records/domain/calendar/local-time';
+import { toLocalDateTime } from '@pet-records/domain/calendar/time-zone';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Writer } from '../persistence/write-queue';
@@ -19,6 +20,14 @@ export const selectLocalTime = createSelector(
   [selectMinuteStartMs, selectTimeZone],
   createLocalTime,
   // The default memoizer would retain one result for every elapsed minute.
+  { memoize: lruMemoize },
+);
+
+/** The household's zone while the device's clock shows another time, and otherwise `null`. */
+export const selectForeignTimeZone = createSelector(
+  [selectLocalTime, (state: RootState) => state.environment.timeZone],
+  ({ nowMs, now, timeZone }, deviceZone) =>
+    deviceZone === timeZone || toLocalDateTime(nowMs, deviceZone) === now ? null : timeZone,
   { memoize: lruMemoize },
 );
 

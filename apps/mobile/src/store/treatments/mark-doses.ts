@@ -19,7 +19,9 @@ import { getWriteTime } from '../household/household-time';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import { selectSettings } from '../settings/settings';
 import { type DeletedRecords, deleteRecords, type RecordReference } from '../tables/delete-records';
-import { buildUpdate, buildUpsert } from '../tables/row-thunks';
+import type { RowReference } from '../tables/partition';
+import { selectRow } from '../tables/row-selectors';
+import { buildUpdate, buildUpsert, DeletedRowError } from '../tables/row-thunks';
 import { requireTreatment, type TreatmentReference } from './treatment-selectors';
 
 /** `occurrenceStart` is `null` for an as-needed or extra dose. */
@@ -90,10 +92,12 @@ export function markDoses(
 
 /** Corrects a log. Its instant stays unless the stated time changes. */
 export function correctDoseLog(
-  log: HealthLog,
+  reference: RowReference,
   statement: Required<DoseStatement>,
 ): AppThunk<Promise<void>> {
   return enqueueWrite((writer) => {
+    const log = selectRow(writer.getState(), 'healthLogs', reference);
+    if (!log) throw new DeletedRowError('healthLogs');
     const { givenAt, amount, ...fields } = statement;
     const time = getWriteTime(writer);
     const treatment = requireTreatment(writer, log);

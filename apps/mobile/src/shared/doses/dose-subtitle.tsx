@@ -1,0 +1,71 @@
+import { getDatePart, getTimePart } from '@pet-records/domain/calendar/calendar-date';
+import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
+import { getFirstLine, isolateDirection, joinParts } from '@pet-records/domain/formatting/text';
+import { formatDoseState, formatOverdueSince } from '@pet-records/domain/treatments/dose-text';
+import type { Dose } from '@pet-records/domain/treatments/doses';
+import { isWeeklyOrRarer } from '@pet-records/domain/treatments/prescriptions';
+import { findOverdueSince } from '@pet-records/domain/treatments/treatment-status';
+import type { ReactNode } from 'react';
+
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLocalTime } from '../../store/household/household-time';
+import { Text } from '../../ui/text';
+import { LastGivenText } from './last-given-text';
+import { useZoneSuffix } from './use-zone-suffix';
+
+export interface DoseSubtitleProps {
+  dose: Dose;
+  showsPet?: boolean;
+  /** Replaces the due time, where a title or heading says part of it. `null` omits it. */
+  dueText?: string | null;
+}
+
+/** When the dose is due, its state, and for one that is due by today, when the last was given. */
+export function DoseSubtitle({ dose, showsPet, dueText }: DoseSubtitleProps): ReactNode {
+  const formatter = useFormatter();
+  const { formatMessage, formatTime, formatCost } = formatter;
+  const time = useAppSelector(selectLocalTime);
+  const appendZone = useZoneSuffix();
+  const { treatment, start, state, logs, phase, isScheduled } = dose;
+  const [log, otherLog] = logs;
+  const date = getDatePart(start);
+
+  const defaultDueText =
+    date === time.today
+      ? formatTime(getTimePart(start))
+      : formatDayAndTime(start, time.today, formatter);
+  const isDueTimeShown = dueText !== null && (isScheduled || date !== time.today);
+  const due = isDueTimeShown && appendZone(dueText ?? defaultDueText);
+
+  function describeOverdue(): string {
+    const since = findOverdueSince(dose, time);
+    const text = formatOverdueSince(since, time.today, formatter);
+    if (since === start && date === time.today) return appendZone(text);
+    return joinParts(!isWeeklyOrRarer(phase.prescription) && due, text);
+  }
+
+  return (
+    <>
+      {showsPet && `${isolateDirection(treatment.pet.name)} · `}
+      {state === 'overdue' ? (
+        <Text variant="caption" color="error">
+          {describeOverdue()}
+        </Text>
+      ) : (
+        joinParts(
+          log?.occurrenceStart === null &&
+            phase.prescription.repeat !== 'asNeeded' &&
+            formatMessage('doses.extra'),
+          due,
+          (state !== 'upcoming' || !due) && formatDoseState(dose, formatter),
+          log && log.cost !== null && formatCost(log.cost),
+          log && getFirstLine(log.notes),
+        )
+      )}
+      {otherLog?.status === 'done' && (
+        <Text variant="label" color="warning">{`\n${formatMessage('doses.markedTwice')}`}</Text>
+      )}
+      {!log && date <= time.today && <LastGivenText treatment={treatment} dose={dose} />}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { getTimePart } from '@pet-records/domain/calendar/calendar-date';
+import { joinParts } from '@pet-records/domain/formatting/text';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
+import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
+import { formatLogStatus } from '@pet-records/domain/treatments/dose-text';
+
+import type { AppThunk } from '../../store/create-store';
+import { useAppStore, useFormatter } from '../../store/hooks';
+import { restoreRecords } from '../../store/tables/delete-records';
+import {
+  correctDoseLog,
+  type DoseReference,
+  type DoseStatement,
+  markDoses,
+  removeDoseLogs,
+  restartSchedule,
+} from '../../store/treatments/mark-doses';
+import { useShowToast } from '../../ui/overlays/toast';
+import { useAction } from '../actions/use-action';
+import { resolveDose } from './resolve-dose';
+import { useDoseQuestions } from './use-dose-questions';
+
+/** Each asks what must be asked, writes, and offers Undo. `false` means that the user canceled. */
+interface DoseCommands {
+  recordDoses: (marks: readonly (DoseReference & DoseStatement)[]) => Promise<boolean>;
+  correctLog: (log: HealthLog, statement: Required<DoseStatement>) => Promise<boolean>;
+  removeLog: (log: HealthLog) => Promise<void>;
+}
+
+export function useDoseCommands(): DoseCommands {
+  const store = useAppStore();
+  const showToast = useShowToast();
+  const { runAction } = useAction();
+  const { confirmWarnings, confirmRestart } = useDoseQuestions();
+  const formatter = useFormatter();
+  const { formatMessage, formatTime } = formatter;
+
+  function offerUndo(message: string, undoCommand: AppThunk<Promise<unknown>>): void {
+    const onPress = (): void => runAction(({ dispatch }) => dispatch(undoCommand));
+    showToast({ message, action: { label: formatMessage('common.undo'), onPress } });
+  }
+
+  function describeLogs(log: HealthLog, count: number): string {
+    const resolvedDose = count === 1 && resolveDose(store.getState(), { ...log, log });
+    if (resolvedDose) {
+      const amount =
+        log.amount !== null &&
+        formatDoseAmount({ value: log.amount, unit: log.doseUnit }, formatter);
+      return formatMessage('doses.toast.marked', {
+        dose: joinParts(resolvedDose.name, amount),
+        pet: resolvedDose.petName,
+        statement: formatLogStatus({ ...log, caregiverName: null }, formatter),
+      });
+    }
+    return log.completedLocalDateTime === null
+      ? formatMessage(`doses.toast.${log.status}`, { count })
+      : formatMessage('doses.toast.doneAt', {
+          count,
+          time: formatTime(getTimePart(log.completedLocalDateTime)),
+        });
+  }
+
+  return {
+    async recordDoses(marks) {
+      if (!(await confirmWarnings(marks))) return false;
+      const logs = await store.dispatch(markDoses(marks));
+      const [firstLog] = logs;
+      if (!firstLog) return true;
+      // One answer serves the doses that several pets were due together.
+      if (await confirmRestart(firstLog)) {
+        const lateLogs = logs.filter((log) => log.occurrenceStart === firstLog.occurrenceStart);
+        for (const log of lateLogs) await store.dispatch(restartSchedule(log));
+      }
+      offerUndo(describeLogs(firstLog, logs.length), removeDoseLogs(logs));
+      return true;
+    },
+    async correctLog(log, statement) {
+      if (!(await confirmWarnings([{ ...log, ...statement, log }]))) return false;
+      await store.dispatch(correctDoseLog(log, statement));
+      const {
+        status,
+        amount,
+        notes,
+        cost,
+        reimbursedAmount,
+        completedLocalDateTime: givenAt,
+      } = log;
+      offerUndo(
+        formatMessage('doses.toast.corrected'),
+        correctDoseLog(log, { status, amount, notes, cost, reimbursedAmount, givenAt }),
+      );
+      return true;
+    },
+    async removeLog(log) {
+      const deletedRecords = await store.dispatch(removeDoseLogs([log]));
+      offerUndo(formatMessage('doses.toast.unmarked'), restoreRecords(deletedRecords));
+    },
+  };
+}

@@ -1,6 +1,6 @@
 import type { DateRange } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
-import type { TimeSeries } from '../charts/line-chart';
+import type { TimeSeries } from '../charts/chart-model';
 import type { Formatter } from '../formatting/formatter';
 import type { LookupIndex } from '../lookups/labels';
 import type { Paper } from './layout/paper';

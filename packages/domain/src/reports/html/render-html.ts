@@ -1,4 +1,5 @@
-import { layoutLineChart, type TimeSeries } from '../../charts/line-chart';
+import type { TimeSeries } from '../../charts/chart-model';
+import { layoutLineChart } from '../../charts/line-chart';
 import type { Formatter } from '../../formatting/formatter';
 import { type Html, html as markup, type HtmlValue } from '../../formatting/html';
 import { formatPageNumber } from '../create-report';

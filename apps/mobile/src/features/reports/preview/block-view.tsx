@@ -1,10 +1,11 @@
-import { layoutLineChart, type TimeSeries } from '@pet-records/domain/charts/line-chart';
+import type { TimeSeries } from '@pet-records/domain/charts/chart-model';
+import { layoutLineChart } from '@pet-records/domain/charts/line-chart';
 import type { IdentityBlock, ReportBlock } from '@pet-records/domain/reports/report-model';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../../store/hooks';
-import { LineChart } from '../../../ui/charts/line-chart';
+import { Chart } from '../../../ui/charts/chart';
 import { LabeledValue } from '../../../ui/labeled-value';
 import { HStack, layoutStyles, VStack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -47,7 +48,7 @@ function IdentityView({ block }: { block: IdentityBlock }): ReactNode {
 
 function ChartView({ series, width }: { series: TimeSeries; width: number }): ReactNode {
   const geometry = layoutLineChart(series, { ...CHART_SIZE, width }, useFormatter());
-  return <LineChart description={series.description} geometry={geometry} />;
+  return <Chart description={series.description} geometry={geometry} />;
 }
 
 export function BlockView({ block, width }: { block: ReportBlock; width: number }): ReactNode {

@@ -1,22 +1,18 @@
-import {
-  listUpcomingSections,
-  type UpcomingItem,
-  type UpcomingSection,
-} from '@pet-records/domain/care/upcoming';
+import { arrangeSections } from '@pet-records/domain/upcoming/sections';
+import { listUpcoming } from '@pet-records/domain/upcoming/upcoming';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectLocalTime } from '../../store/household/household-time';
+import { selectLocalTime, selectToday } from '../../store/household/household-time';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 
-/** A section stands for its heading, and precedes its items. */
-export type UpcomingListItem = UpcomingSection | UpcomingItem;
+export const selectUpcoming = createSelector([selectAllPetRecords, selectLocalTime], listUpcoming);
 
-export function isSection(listItem: UpcomingListItem): listItem is UpcomingSection {
-  return 'items' in listItem;
-}
-
-export const selectUpcomingList = createSelector(
-  [selectAllPetRecords, selectLocalTime],
-  (pets, time): readonly UpcomingListItem[] =>
-    listUpcomingSections(pets, time).flatMap((section) => [section, ...section.items]),
+export const selectUpcomingSections = createSelector(
+  [selectUpcoming, selectToday],
+  (upcoming, today) => ({
+    sections: arrangeSections(upcoming, today),
+    unmarkedDoses: upcoming.unmarkedDoses,
+  }),
 );
+
+export type UpcomingSections = ReturnType<typeof selectUpcomingSections>;

@@ -17,6 +17,10 @@ export default {
   dailyDoses_other: '{{count}} daily doses',
   // How many of the pets have had a dose that all of them are due.
   groupProgress: '{{done}} of {{total}} done',
+  // `pets` are the names of those that had their last dose only shortly before.
+  groupTooSoon: 'Check before giving. Recently given to {{pets}}',
+  // For screen readers: the control that lists a shared dose pet by pet.
+  eachPet: 'Each pet: {{dose}}',
   reminderSet: 'Reminder set',
   // The supply of the medicine `name` is used up.
   runsOut: '{{name}} runs out',
@@ -36,7 +40,7 @@ export default {
     title: 'Switch to {{newCity}} time?',
     explanation:
       'Your pets’ schedules run on {{city}} time. If you switch, doses and appointments keep their clock times and follow {{newCity}} time, on all your devices.',
-    gap: 'On {{city}} time: {{duration}} after the last dose',
+    gap: '{{city}} time: next dose {{duration}} after the last',
     move: 'Switch to {{city}} time',
     stay: 'Keep {{city}} time',
     notice: 'Times are in {{city}} time, where it is now {{time}}.',

@@ -6,14 +6,14 @@ import { type ApiClient, ApiError } from '../../apps/mobile/src/services/api-cli
 
 /** An account with one device: any code signs in, every push is applied, and no pull has changes. */
 export function createFakeApiClient(): ApiClient {
-  const photoFiles = new Map<string, Uint8Array<ArrayBuffer>>();
+  const mediaFiles = new Map<string, Uint8Array<ArrayBuffer>>();
   return {
     requestCode: () => Promise.resolve(),
     verifyCode: (email) =>
       Promise.resolve({ userId: deriveId('user', email), email, token: 'fake-token' }),
     refreshSession: () => Promise.resolve(),
     revokeToken: () => Promise.resolve(),
-    deleteAccount: () => Promise.resolve(photoFiles.clear()),
+    deleteAccount: () => Promise.resolve(mediaFiles.clear()),
     pullChanges: () =>
       Promise.resolve({
         changes: [],
@@ -23,12 +23,22 @@ export function createFakeApiClient(): ApiClient {
       }),
     pushChanges: (changes) =>
       Promise.resolve(changes.map(({ table, id }) => ({ table, id, status: 'applied' }))),
+    uploadMedia(rowId, bytes) {
+      mediaFiles.set(rowId, bytes);
+      return Promise.resolve(`fake/${rowId}`);
+    },
+    downloadMedia(rowId) {
+      const bytes = mediaFiles.get(rowId);
+      if (bytes) return Promise.resolve(bytes);
+      return Promise.reject(new ApiError(`No file for rowId ${rowId}`, { status: 404 }));
+    },
+    listMediaIds: () => Promise.resolve([...mediaFiles.keys()]),
     uploadPhoto(photoId, jpegBytes) {
-      photoFiles.set(photoId, jpegBytes);
+      mediaFiles.set(photoId, jpegBytes);
       return Promise.resolve(`fake/${photoId}.jpg`);
     },
     downloadPhoto(photoId) {
-      const bytes = photoFiles.get(photoId);
+      const bytes = mediaFiles.get(photoId);
       if (bytes) return Promise.resolve(bytes);
       return Promise.reject(new ApiError(`No file for photoId ${photoId}`, { status: 404 }));
     },

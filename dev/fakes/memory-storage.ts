@@ -12,6 +12,7 @@ export function createMemoryStorage(
     entries,
     openStorage: () => Promise.resolve(),
     readEntries: () => Promise.resolve(new Map(entries)),
+    removeEntries: (keys) => Promise.resolve(keys.forEach((key) => entries.delete(key))),
     writeEntry(key, value) {
       entries.set(key, value);
       return Promise.resolve();

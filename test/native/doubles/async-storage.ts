@@ -22,6 +22,7 @@ export const asyncStorageDouble = {
   getItem: async (key) => readValue(key),
   multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
   setItem: async (key, value) => void values.set(key, value),
+  multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
   resetStorage() {
     values.clear();
     unreadableKeys.clear();

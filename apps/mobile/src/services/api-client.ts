@@ -1,6 +1,7 @@
 import type { VerifyResponse } from '@pet-records/domain/api/auth';
 import type { PullResponse, PushChange, PushResult } from '@pet-records/domain/api/sync';
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
+import type { MediaType } from '@pet-records/domain/media/media-types';
 
 interface ApiErrorOptions extends ErrorOptions {
   status?: number;
@@ -51,4 +52,14 @@ export interface ApiClient {
     signal: AbortSignal,
   ) => Promise<string>;
   downloadPhoto: (photoId: string) => Promise<Uint8Array<ArrayBuffer>>;
+  /** Resolves to the row's `remoteKey`. */
+  uploadMedia: (
+    rowId: string,
+    bytes: Uint8Array<ArrayBuffer>,
+    mediaType: MediaType,
+    signal: AbortSignal,
+  ) => Promise<string>;
+  downloadMedia: (rowId: string) => Promise<Uint8Array<ArrayBuffer>>;
+  /** The ids of the rows whose file the server holds. */
+  listMediaIds: (signal: AbortSignal) => Promise<string[]>;
 }

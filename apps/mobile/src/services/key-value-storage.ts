@@ -8,4 +8,6 @@ export interface KeyValueStorage {
   /** Every entry. The value is `null` for a key that exists but cannot be read. */
   readEntries: () => Promise<Map<string, string | null>>;
   writeEntry: (key: string, value: string) => Promise<void>;
+  /** Ignores absent keys. */
+  removeEntries: (keys: string[]) => Promise<void>;
 }

@@ -1,10 +1,11 @@
 import { sessionResponseSchema, verifyResponseSchema } from '@pet-records/domain/api/auth';
-import { PHOTO_CONTENT_TYPE, uploadResponseSchema } from '@pet-records/domain/api/media';
+import { mediaListResponseSchema, uploadResponseSchema } from '@pet-records/domain/api/media';
 import {
   MAX_PUSH_BYTES,
   pullResponseSchema,
   pushResponseSchema,
 } from '@pet-records/domain/api/sync';
+import { MEDIA_TYPES } from '@pet-records/domain/media/media-types';
 
 import type { ApiClient } from '../../services/api-client';
 import { createJsonReader, ignoreResponse, type SendRequest, toJsonBody } from './http-client';
@@ -12,11 +13,13 @@ import { createJsonReader, ignoreResponse, type SendRequest, toJsonBody } from '
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8. */
 const MAX_PUSH_BODY_LENGTH = MAX_PUSH_BYTES / 3;
 
-/** A captive portal answers 200 with a page, which must not be stored as the photo. */
-async function readJpegBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+/** A captive portal answers 200 with a page, which must not be stored as the file. */
+async function readMediaBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
   const contentType = response.headers.get('content-type');
-  if (contentType !== PHOTO_CONTENT_TYPE) {
-    throw new TypeError(`Content-Type must be ${PHOTO_CONTENT_TYPE}, received ${contentType}`);
+  if (!MEDIA_TYPES.some((mediaType) => mediaType === contentType)) {
+    throw new TypeError(
+      `Content-Type must be ${MEDIA_TYPES.join(' or ')}, received ${contentType}`,
+    );
   }
   const bytes = new Uint8Array(await response.arrayBuffer());
   // On Android, Expo's `fetch` resolves with the partial body if the connection breaks.
@@ -77,13 +80,29 @@ export function createApiClient(sendRequest: SendRequest): ApiClient {
       const { remoteKey } = await sendRequest({
         method: 'PUT',
         path: `/media/${photoId}`,
-        body: { contentType: PHOTO_CONTENT_TYPE, content: jpegBytes },
+        body: { contentType: 'image/jpeg', content: jpegBytes },
         signal,
         readResponse: createJsonReader(uploadResponseSchema),
       });
       return remoteKey;
     },
+    async uploadMedia(rowId, bytes, mediaType, signal) {
+      const { remoteKey } = await sendRequest({
+        method: 'PUT',
+        path: `/media/${rowId}`,
+        body: { contentType: mediaType, content: bytes },
+        signal,
+        readResponse: createJsonReader(uploadResponseSchema),
+      });
+      return remoteKey;
+    },
+    downloadMedia: (rowId) =>
+      sendRequest({ method: 'GET', path: `/media/${rowId}`, readResponse: readMediaBytes }),
+    async listMediaIds(signal) {
+      const readResponse = createJsonReader(mediaListResponseSchema);
+      return (await sendRequest({ method: 'GET', path: '/media', signal, readResponse })).ids;
+    },
     downloadPhoto: (photoId) =>
-      sendRequest({ method: 'GET', path: `/media/${photoId}`, readResponse: readJpegBytes }),
+      sendRequest({ method: 'GET', path: `/media/${photoId}`, readResponse: readMediaBytes }),
   };
 }

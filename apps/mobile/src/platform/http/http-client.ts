@@ -5,9 +5,9 @@ import type { TokenStorage } from '../../services/account-services';
 import { ApiError } from '../../services/api-client';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-/** The slowest upload that completes without a timeout: 10 kB/s. */
-const MIN_UPLOAD_BYTES_PER_MS = 10;
-/** A response body can be a 10 MB photo, so it gets this multiple of the timeout. */
+/** The slowest transfer that completes without a timeout: 10 kB/s. */
+const MIN_BYTES_PER_MS = 10;
+/** A compressed page of rows has no Content-Length, so a body gets this multiple of the timeout. */
 const BODY_TIMEOUT_FACTOR = 10;
 
 export interface HttpClientOptions {
@@ -82,7 +82,7 @@ export function createHttpClient({
     const abortRequest = (): void => controller.abort();
     if (signal?.aborted) abortRequest();
     signal?.addEventListener('abort', abortRequest);
-    const uploadTimeMs = (body?.content.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS;
+    const uploadTimeMs = (body?.content.length ?? 0) / MIN_BYTES_PER_MS;
     let timer = setTimeout(abortRequest, timeoutMs + uploadTimeMs);
     try {
       const response = await fetch(baseUrl.replace(/\/$/, '') + path, {
@@ -98,7 +98,8 @@ export function createHttpClient({
       if (controller.signal.aborted) throw new Error('The request was aborted');
       if (!response.ok) throw await readError(response);
       clearTimeout(timer);
-      timer = setTimeout(abortRequest, timeoutMs * BODY_TIMEOUT_FACTOR);
+      const downloadTimeMs = Number(response.headers.get('content-length')) / MIN_BYTES_PER_MS;
+      timer = setTimeout(abortRequest, Math.max(timeoutMs * BODY_TIMEOUT_FACTOR, downloadTimeMs));
       return await readResponse(response);
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;

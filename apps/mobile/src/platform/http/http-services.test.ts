@@ -15,7 +15,11 @@ function rejectOnAbort(signal) {
 }
 
 const stallHeaders = (_url, { signal }) => rejectOnAbort(signal);
-const stallBody = async (_url, { signal }) => ({ ok: true, json: () => rejectOnAbort(signal) });
+const stallBody = async (_url, { signal }) => ({
+  ok: true,
+  headers: new Headers(),
+  json: () => rejectOnAbort(signal),
+});
 
 it.each([
   ['without headers', 20_000, stallHeaders, (api) => api.pullChanges(null)],

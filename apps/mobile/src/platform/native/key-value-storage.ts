@@ -28,5 +28,6 @@ export function createKeyValueStorage(): KeyValueStorage {
     },
     writeEntry: (key, value) =>
       AsyncStorage.setItem(key, Platform.OS === 'ios' ? value.padEnd(IOS_MIN_VALUE_LENGTH) : value),
+    removeEntries: (keys) => AsyncStorage.multiRemove(keys),
   };
 }

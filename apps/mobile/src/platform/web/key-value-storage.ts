@@ -1,4 +1,4 @@
-import { createStore, entries, set } from 'idb-keyval';
+import { createStore, delMany, entries, set } from 'idb-keyval';
 
 import type { KeyValueStorage } from '../../services/key-value-storage';
 
@@ -32,5 +32,6 @@ export function createKeyValueStorage(): KeyValueStorage {
     },
     readEntries: async () => new Map(await entries<string, string>(objectStore)),
     writeEntry: (key, value) => set(key, value, objectStore),
+    removeEntries: (keys) => delMany(keys, objectStore),
   };
 }

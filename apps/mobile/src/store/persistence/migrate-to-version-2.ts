@@ -31,11 +31,12 @@ export async function migrateToVersion2(
 ): Promise<void> {
   const { storage } = services;
   for (const [key, value] of entries) {
-    const table = parseShardKey(key)?.table;
-    const storedRows = table && parseShard(value);
+    const location = parseShardKey(key);
+    const storedRows = location && parseShard(location, value);
     if (!storedRows) continue;
+    const { table } = location;
     const rows = storedRows.map((stored) => ({ ...stored, row: upgradeRow(table, stored.row) }));
-    await storage.writeEntry(key, serializeShard(rows));
+    await storage.writeEntry(key, serializeShard(table, rows));
   }
 
   // A currency that differs from the region's was chosen, and outranks another device's default.
@@ -44,6 +45,6 @@ export async function migrateToVersion2(
   const row = editRow('householdSettings', createHouseholdSettings(services), changes, 0);
   await storage.writeEntry(
     formatShardKey('householdSettings', SHARED_PARTITION_KEY, 0),
-    serializeShard([{ row }]),
+    serializeShard('householdSettings', [{ row }]),
   );
 }

@@ -1,3 +1,4 @@
+import type { TableName } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import {
@@ -22,12 +23,17 @@ interface ShardWrite {
 const textEncoder = new TextEncoder();
 
 /** Serializes `rows` as one value, or as several if one would exceed the size limit. */
-function serializeWithinLimit(rows: StoredRow[]): { rows: StoredRow[]; value: string }[] {
-  const value = serializeShard(rows);
+function serializeWithinLimit(
+  table: TableName,
+  rows: StoredRow[],
+): { rows: StoredRow[]; value: string }[] {
+  const value = serializeShard(table, rows);
   const byteCount = textEncoder.encode(value).length;
   if (byteCount <= MAX_SHARD_BYTES || rows.length === 1) return [{ rows, value }];
   const shardCount = Math.ceil(byteCount / SPLIT_SHARD_BYTES);
-  return splitIntoBatches(rows, Math.ceil(rows.length / shardCount)).flatMap(serializeWithinLimit);
+  return splitIntoBatches(rows, Math.ceil(rows.length / shardCount)).flatMap((part) =>
+    serializeWithinLimit(table, part),
+  );
 }
 
 /**
@@ -37,6 +43,7 @@ function serializeWithinLimit(rows: StoredRow[]): { rows: StoredRow[]; value: st
  * @param isIndexReserved Whether an index belongs to an unreadable shard, which must stay untouched.
  */
 export function planShardWrites(
+  table: TableName,
   partition: Partition,
   storedRows: readonly StoredRow[],
   isIndexReserved: (index: number) => boolean,
@@ -57,7 +64,7 @@ export function planShardWrites(
   }
 
   return [...editedShards].flatMap(([{ index }, rowsById]) =>
-    serializeWithinLimit([...rowsById.values()]).map(({ rows, value }, partIndex) => ({
+    serializeWithinLimit(table, [...rowsById.values()]).map(({ rows, value }, partIndex) => ({
       shard: { index: partIndex === 0 ? index : allocateIndex(), rows },
       value,
       isNew: partIndex > 0,

@@ -1,7 +1,8 @@
-import { TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
+import { isRecordTable, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import { removeDuplicateRows, type Shard, type StoredRow } from '../tables/partition';
 import { createEmptyTables, type TablesState } from '../tables/tables-reducer';
+import { type CompactRow, compactTombstones, expandTombstones } from './compact-tombstones';
 
 const SHARD_KEY_PATTERN = new RegExp(`^rows/(${TABLE_NAMES.join('|')})/([^/]+)/(\\d+)$`);
 
@@ -13,23 +14,33 @@ export function formatShardKey(table: TableName, partitionKey: string, index: nu
   return `${formatShardKeyPrefix(table, partitionKey)}${index}`;
 }
 
+interface ShardLocation {
+  table: TableName;
+  partitionKey: string;
+  index: number;
+}
+
 /** `null` if `key` is not that of a shard. */
-export function parseShardKey(
-  key: string,
-): { table: TableName; partitionKey: string; index: number } | null {
+export function parseShardKey(key: string): ShardLocation | null {
   const match = SHARD_KEY_PATTERN.exec(key) as [string, TableName, string, string] | null;
   return match && { table: match[1], partitionKey: match[2], index: Number(match[3]) };
 }
 
-export function serializeShard(rows: readonly StoredRow[]): string {
-  return JSON.stringify({ rows });
+export function serializeShard(table: TableName, rows: readonly StoredRow[]): string {
+  return JSON.stringify({ rows: isRecordTable(table) ? compactTombstones(table, rows) : rows });
 }
 
 /** Checks the envelope only: rows were validated on entering the store. */
-export function parseShard(value: string | null): StoredRow[] | null {
+export function parseShard(
+  { table, partitionKey }: ShardLocation,
+  value: string | null,
+): StoredRow[] | null {
   try {
     const { rows } = JSON.parse(value ?? '') as { rows: unknown };
-    return Array.isArray(rows) ? (rows as StoredRow[]) : null;
+    if (!Array.isArray(rows)) return null;
+    return isRecordTable(table)
+      ? expandTombstones(table, partitionKey, rows as CompactRow[])
+      : (rows as StoredRow[]);
   } catch {
     return null;
   }
@@ -45,7 +56,7 @@ export function parseTables(entries: ReadonlyMap<string, string | null>): {
     const location = parseShardKey(key);
     if (!location) return;
     const { table, partitionKey, index } = location;
-    const rows = parseShard(value);
+    const rows = parseShard(location, value);
     if (rows) ((tables[table][partitionKey] ??= []) as Shard[]).push({ index, rows });
     else unreadableKeys.push(key);
   });

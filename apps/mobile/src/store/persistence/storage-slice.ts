@@ -8,9 +8,16 @@ interface StorageState {
   unreadableKeys: string[];
   /** In [0, 1] while loading upgrades the format or completes a deletion, and otherwise `null`. */
   loadingFraction: number | null;
+  /** In [0, 1] while a deletion erases many child rows, and otherwise `null`. */
+  deletionFraction: number | null;
 }
 
-const initialState: StorageState = { status: 'loading', unreadableKeys: [], loadingFraction: null };
+const initialState: StorageState = {
+  status: 'loading',
+  unreadableKeys: [],
+  loadingFraction: null,
+  deletionFraction: null,
+};
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -25,6 +32,9 @@ export const storageSlice = createSlice({
     loadingProgressed(state, action: PayloadAction<number>) {
       state.loadingFraction = action.payload;
     },
+    deletionProgressed(state, action: PayloadAction<number | null>) {
+      state.deletionFraction = action.payload;
+    },
     storeLoaded(state) {
       state.loadingFraction = null;
       state.status = 'ready';
@@ -32,5 +42,10 @@ export const storageSlice = createSlice({
   },
 });
 
-export const { loadingProgressed, storageUnavailable, unreadableShardsFound, storeLoaded } =
-  storageSlice.actions;
+export const {
+  deletionProgressed,
+  loadingProgressed,
+  storageUnavailable,
+  unreadableShardsFound,
+  storeLoaded,
+} = storageSlice.actions;

@@ -1,10 +1,11 @@
 import type { TableRow } from '@pet-records/domain/tables/tables';
 
 import type { Services } from '../../services/services';
-import type { AppThunk } from '../create-store';
+import type { AppDispatch, AppThunk } from '../create-store';
 import { type Documents, documentsChanged, formatDocumentKey } from '../documents-slice';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
+import { applyLocalEdit } from '../tables/stored-row-versions';
 import { type StoredRowWrite, writeStoredRows } from './write-stored-rows';
 
 /**
@@ -13,6 +14,7 @@ import { type StoredRowWrite, writeStoredRows } from './write-stored-rows';
  * crash, make separate calls.
  */
 export interface Writer {
+  dispatch: AppDispatch;
   getState: () => RootState;
   services: Services;
   /** The time at which the task started. */
@@ -36,12 +38,13 @@ export function enqueueWrite<Result>(
 ): AppThunk<Promise<Result>> {
   return (dispatch, getState, { services, writeQueue }) => {
     function toRowWrite({ table, row }: TableRow): StoredRowWrite {
-      const serverUpdatedAt = selectStoredRow(getState(), table, row)?.serverUpdatedAt;
-      return { table, storedRow: { row, serverUpdatedAt } };
+      const previous = selectStoredRow(getState(), table, row);
+      return { table, storedRow: previous ? applyLocalEdit(table, previous, row) : { row } };
     }
 
     return writeQueue(() =>
       task({
+        dispatch,
         getState,
         services,
         nowMs: services.clock.getEpochMs(),

@@ -3,8 +3,8 @@ import type { TableName } from '@pet-records/domain/tables/tables';
 import type { AppThunk } from '../create-store';
 import {
   getPartitionKey,
-  type Partition,
   removeDuplicateRows,
+  replaceShards,
   type Shard,
   type StoredRow,
 } from '../tables/partition';
@@ -37,11 +37,6 @@ function groupByPartition(rowWrites: readonly StoredRowWrite[]): PartitionBatch[
   return [...batches.values()];
 }
 
-function replaceShards(partition: Partition, shards: readonly Shard[]): Partition {
-  const shardsByIndex = new Map([...partition, ...shards].map((shard) => [shard.index, shard]));
-  return [...shardsByIndex.values()].sort((first, second) => first.index - second.index);
-}
-
 /**
  * Writes the affected shards, then updates the state. After a failure the state holds exactly what
  * a restart would load. Only the write queue may call this.
@@ -51,7 +46,7 @@ export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<
     const state = getState();
     const batches = groupByPartition(rowWrites);
     const shardWrites = batches.flatMap(({ table, partitionKey, storedRows, writtenShards }) =>
-      planShardWrites(selectPartition(state, table, partitionKey), storedRows, (index) =>
+      planShardWrites(table, selectPartition(state, table, partitionKey), storedRows, (index) =>
         state.storage.unreadableKeys.includes(formatShardKey(table, partitionKey, index)),
       ).map(({ shard, value, isNew }) => ({
         isNew,

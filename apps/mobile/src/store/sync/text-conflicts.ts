@@ -11,22 +11,16 @@ import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
-import type { Partition, RowReference, Shard } from '../tables/partition';
-import { selectRow, selectStoredRow } from '../tables/row-selectors';
+import type { RowReference } from '../tables/partition';
+import { createRowFilter, selectRow, selectStoredRow } from '../tables/row-selectors';
 import { buildUpdate, DeletedRowError } from '../tables/row-thunks';
 import type { TablesState } from '../tables/tables-reducer';
 
-const listShardConflicts = memoizeWeakly((shard: Shard) =>
-  shard.rows.filter(({ textConflicts }) => textConflicts !== undefined),
-);
-
-const listTableConflicts = memoizeWeakly((partitions: Record<string, Partition>) =>
-  Object.values(partitions).flat().flatMap(listShardConflicts),
-);
+const selectRowsWithConflicts = createRowFilter(({ textConflicts }) => textConflicts !== undefined);
 
 const listConflictedRows = memoizeWeakly((tables: TablesState) =>
   TABLE_NAMES.flatMap((table) =>
-    listTableConflicts(tables[table]).map(({ row }) => ({ table, row }) as TableRow),
+    selectRowsWithConflicts({ tables }, table).map(({ row }) => ({ table, row }) as TableRow),
   ),
 );
 

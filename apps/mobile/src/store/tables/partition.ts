@@ -1,5 +1,5 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
-import type { TextConflict } from '@pet-records/domain/sync/text-conflicts';
+import type { TextBases, TextConflict } from '@pet-records/domain/sync/text-conflicts';
 import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import { isRecordTable, type Row, type TableName } from '@pet-records/domain/tables/tables';
 
@@ -8,10 +8,15 @@ export interface StoredRow<Table extends TableName = TableName> {
   row: Row<Table>;
   /** `updatedAt` of the last server version seen. The row is pending while its own differs. */
   serverUpdatedAt?: Instant;
-  /** Set on a locally deleted pet until the tombstones of its records are written. */
+  /** Set on a locally deleted row until the tombstones of its child rows are written. */
   cascadePending?: true;
+  textBases?: TextBases;
   /** The texts that lost a merge on this device, until the user keeps or discards them. */
   textConflicts?: readonly TextConflict[];
+}
+
+export function isPending({ row, serverUpdatedAt }: StoredRow): boolean {
+  return row.updatedAt !== serverUpdatedAt;
 }
 
 /** The rows under one storage key. */
@@ -38,38 +43,47 @@ export function getPartitionKey(table: TableName, { id, petId }: RowReference): 
   return petId;
 }
 
-/** Built on first use, so that loading indexes nothing. */
 export const getRowsById = memoizeWeakly((shard: Shard): ReadonlyMap<string, StoredRow> => {
   const rowsById = new Map<string, StoredRow>();
   shard.rows.forEach((storedRow) => rowsById.set(storedRow.row.id, storedRow));
   return rowsById;
 });
 
-function indexShardsByRowId(partition: Partition): Map<string, Shard> {
-  const shardsById = new Map<string, Shard>();
-  for (const shard of partition) shard.rows.forEach(({ row }) => shardsById.set(row.id, shard));
-  return shardsById;
+type ShardsByRowId = Map<string, Shard>;
+
+const rowIndexCache = new WeakMap<Partition, ShardsByRowId>();
+
+function addToRowIndex(rowIndex: ShardsByRowId, shards: readonly Shard[]): ShardsByRowId {
+  for (const shard of shards) shard.rows.forEach(({ row }) => rowIndex.set(row.id, shard));
+  return rowIndex;
 }
 
-/** About the rows per shard: past this many lookups, indexing the partition costs less. */
-const MAX_UNINDEXED_LOOKUPS = 100;
-
-/** A single edit searches the shards linearly; a bulk operation switches to one index of all rows. */
-const getShardFinder = memoizeWeakly((partition: Partition) => {
-  let lookupCount = 0;
-  let shardsById: Map<string, Shard> | undefined;
-  return (id: string): Shard | undefined => {
-    lookupCount += 1;
-    if (lookupCount <= MAX_UNINDEXED_LOOKUPS) {
-      return partition.findLast((shard) => getRowsById(shard).has(id));
-    }
-    shardsById ??= indexShardsByRowId(partition);
-    return shardsById.get(id);
-  };
-});
+function getRowIndex(partition: Partition): ShardsByRowId {
+  let rowIndex = rowIndexCache.get(partition);
+  if (!rowIndex) {
+    rowIndex = addToRowIndex(new Map(), partition);
+    rowIndexCache.set(partition, rowIndex);
+  }
+  return rowIndex;
+}
 
 export function findShard(partition: Partition, id: string): Shard | undefined {
-  return getShardFinder(partition)(id);
+  return getRowIndex(partition).get(id);
+}
+
+/**
+ * `partition` with `shards`, which must drop none of its rows. The result takes over the row index,
+ * so a write costs as much as its shards and not as much as the partition.
+ */
+export function replaceShards(partition: Partition, shards: readonly Shard[]): Partition {
+  const shardsByIndex = new Map([...partition, ...shards].map((shard) => [shard.index, shard]));
+  const nextPartition = [...shardsByIndex.values()].sort(
+    (first, second) => first.index - second.index,
+  );
+  const rowIndex = rowIndexCache.get(partition);
+  rowIndexCache.delete(partition);
+  if (rowIndex) rowIndexCache.set(nextPartition, addToRowIndex(rowIndex, shards));
+  return nextPartition;
 }
 
 /**
@@ -79,7 +93,7 @@ export function findShard(partition: Partition, id: string): Shard | undefined {
 export function removeDuplicateRows(partition: Partition): Partition {
   if (partition.length < 2) return partition;
   const rowCount = partition.reduce((count, { rows }) => count + rows.length, 0);
-  if (indexShardsByRowId(partition).size === rowCount) return partition;
+  if (getRowIndex(partition).size === rowCount) return partition;
 
   const latestVersions = new Map<string, { shardIndex: number; updatedAt: Instant }>();
   for (const { index: shardIndex, rows } of partition) {

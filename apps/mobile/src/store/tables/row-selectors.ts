@@ -68,3 +68,18 @@ export const listLiveChunks = memoizeWeakly((partition: Partition) =>
 export const listLiveRows = memoizeWeakly((partition: Partition) =>
   partition.flatMap(listShardRows),
 ) as <Table extends TableName>(partition: Partition<Table>) => readonly Row<Table>[];
+
+/**
+ * Creates a selector of the rows of a table that satisfy `predicate`. After a write, it reads only
+ * the rows of the written shards.
+ */
+export function createRowFilter(
+  predicate: (storedRow: StoredRow) => boolean,
+): (state: Pick<RootState, 'tables'>, table: TableName) => readonly StoredRow[] {
+  const filterShard = memoizeWeakly((shard: Shard) => shard.rows.filter(predicate));
+  const filterPartition = memoizeWeakly((partition: Partition) => partition.flatMap(filterShard));
+  const filterTable = memoizeWeakly((partitions: Record<string, Partition>) =>
+    Object.values(partitions).flatMap(filterPartition),
+  );
+  return (state, table) => filterTable(state.tables[table]);
+}

@@ -1,0 +1,71 @@
+import { mergeRows } from '@pet-records/domain/sync/row-versions';
+import {
+  findTextConflicts,
+  getTextBases,
+  isTextMissing,
+  type TextBases,
+  type TextConflict,
+} from '@pet-records/domain/sync/text-conflicts';
+import type { Row, TableName } from '@pet-records/domain/tables/tables';
+
+import type { StoredRow } from './partition';
+
+// The three ways in which a stored row gets a new version, and what each does to its metadata.
+
+function listOpenConflicts(
+  row: Row,
+  conflicts: readonly TextConflict[] = [],
+): TextConflict[] | undefined {
+  const openConflicts = conflicts.filter(
+    (conflict, index) =>
+      isTextMissing(row, conflict) &&
+      index ===
+        conflicts.findIndex(
+          ({ field, text }) => field === conflict.field && text === conflict.text,
+        ),
+  );
+  return openConflicts.length > 0 && !row.deleted ? openConflicts : undefined;
+}
+
+function rebaseTexts(
+  table: TableName,
+  { row, textBases }: StoredRow,
+  serverRow: Row,
+): TextBases | undefined {
+  return textBases && getTextBases(table, row, serverRow, Object.keys(textBases));
+}
+
+export function applyLocalEdit(table: TableName, previous: StoredRow, row: Row): StoredRow {
+  const editedBases =
+    row.deleted || previous.row.deleted ? undefined : getTextBases(table, row, previous.row);
+  return {
+    row,
+    serverUpdatedAt: previous.serverUpdatedAt,
+    textBases: editedBases ? { ...editedBases, ...previous.textBases } : previous.textBases,
+    textConflicts: listOpenConflicts(row, previous.textConflicts),
+  };
+}
+
+/** Records that the server has stored `pushedRow`. A row that was edited since stays pending. */
+export function applyAcknowledgment(
+  table: TableName,
+  storedRow: StoredRow,
+  pushedRow: Row,
+): StoredRow {
+  const textBases = rebaseTexts(table, storedRow, pushedRow);
+  return { ...storedRow, serverUpdatedAt: pushedRow.updatedAt, textBases };
+}
+
+/** The result is pending if a local field wins. */
+export function applyRemoteRow(table: TableName, storedRow: StoredRow, remoteRow: Row): StoredRow {
+  const { row: localRow, textBases = {}, textConflicts = [] } = storedRow;
+  const mergedRow = mergeRows(localRow, remoteRow);
+  const newConflicts = findTextConflicts(textBases, { localRow, remoteRow, mergedRow });
+  return {
+    row: mergedRow,
+    serverUpdatedAt: remoteRow.updatedAt,
+    cascadePending: mergedRow.deleted ? storedRow.cascadePending : undefined,
+    textBases: rebaseTexts(table, { ...storedRow, row: mergedRow }, remoteRow),
+    textConflicts: listOpenConflicts(mergedRow, [...textConflicts, ...newConflicts]),
+  };
+}

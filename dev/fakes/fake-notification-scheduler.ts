@@ -1,4 +1,5 @@
-import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
+import { MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
+import type { PlannedNotification } from '@pet-records/domain/reminders/reminder-data';
 
 import type {
   NotificationPermission,
@@ -17,17 +18,20 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
   const pending = new Map<string, PlannedNotification>();
   const scheduler: FakeNotificationScheduler = {
     capacity: 60,
+    maxDeliveryDelayMs: MS_PER_HOUR,
     requiresOpenApp: false,
     permission: 'granted',
     pending,
+    registerLabels: () => Promise.resolve(),
     getPermission: () => Promise.resolve(scheduler.permission),
     requestPermission: () => Promise.resolve(void (scheduler.permission = 'granted')),
     listScheduledNotifications: () => Promise.resolve([...pending.values()]),
     scheduleNotification: (item) => Promise.resolve(void pending.set(item.identifier, item)),
     cancelNotification: (identifier) => Promise.resolve(void pending.delete(identifier)),
+    listDisplayedNotifications: () => Promise.resolve([]),
     displayNotification: () => Promise.resolve(),
-    dismissNotifications: () => Promise.resolve(),
-    addListener: () => () => undefined,
+    dismissNotification: () => Promise.resolve(),
+    setListener: () => () => undefined,
     registerBackgroundTask: (task) => Promise.resolve(void (scheduler.runBackgroundTask = task)),
   };
   return scheduler;

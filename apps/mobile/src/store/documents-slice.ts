@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { accountSchema } from './account/account-schema';
+import { remindersSchema } from './reminders/reminders-schema';
 import { settingsSchema } from './settings/settings-schema';
 
 /** Device-only values, each stored whole under one key. Every field has a default. */
@@ -10,6 +11,7 @@ const documentSchemas = {
   settings: settingsSchema,
   entitlement: entitlementSchema,
   account: accountSchema,
+  reminders: remindersSchema,
 };
 
 export type Documents = {
@@ -33,7 +35,12 @@ export function parseDocuments(entries: ReadonlyMap<string, string | null>): Par
 export const documentsSlice = createSlice({
   name: 'documents',
   initialState: (): Documents =>
-    v.parse(v.object(documentSchemas), { settings: {}, entitlement: {}, account: {} }),
+    v.parse(v.object(documentSchemas), {
+      settings: {},
+      entitlement: {},
+      account: {},
+      reminders: {},
+    }),
   reducers: {
     documentsChanged(state, action: PayloadAction<Partial<Documents>>) {
       Object.assign(state, action.payload);

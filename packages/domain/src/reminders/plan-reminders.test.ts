@@ -10,17 +10,25 @@ import {
   formatter,
   lookupIndex,
 } from '../../../../test/support/row-builders';
+import { MS_PER_DAY } from '../calendar/calendar-date';
 import { listNextOccurrences } from '../calendar/recurrence';
-import { parseReminderData } from './notifications';
+import { formatReminderOffset, REMINDER_OFFSETS } from './offset-options';
 import { planReminders } from './plan-reminders';
-import { getTriggerMs, REMINDER_OFFSET_OPTIONS } from './reminder-offsets';
+import { getLongestIdleMs, summarizePlan } from './plan-summary';
+import { parseReminderPayload } from './reminder-data';
+import { getTriggerMs } from './reminder-offsets';
 
 const NOW = '2027-01-07T11:00Z';
 const BERLIN = 'Europe/Berlin';
 
-function createPlan(tables, { now = NOW, timeZone = BERLIN, capacity = 60 } = {}) {
-  const options = { nowMs: Date.parse(now), timeZone, capacity, lookupIndex, formatter };
-  return planReminders([buildPetRecords(tables)], options);
+function createPlan(tables, { now = NOW, timeZone = BERLIN, ...options } = {}) {
+  const defaults = { capacity: 60, deviceTimeZone: timeZone, snoozes: [], lookupIndex, formatter };
+  return planReminders([buildPetRecords(tables)], {
+    ...defaults,
+    ...options,
+    nowMs: Date.parse(now),
+    timeZone,
+  });
 }
 
 function listTriggers(tables, options) {
@@ -30,7 +38,7 @@ function listTriggers(tables, options) {
 }
 
 function createEntry(fields) {
-  return buildEntry({ reminderOffsetMin: 0, ...fields });
+  return buildEntry({ reminderOffsetMin: 0, hasFollowUp: false, ...fields });
 }
 
 describe('planReminders', () => {
@@ -42,7 +50,8 @@ describe('planReminders', () => {
       location: 'Riverside',
     });
     const data = {
-      table: 'appointments',
+      subjectType: 'appointment',
+      kind: 'initial',
       petId: row.petId,
       recordId: row.id,
       occurrenceStart: row.start,
@@ -54,11 +63,13 @@ describe('planReminders', () => {
         triggerMs: Date.parse('2027-03-27T09:00Z'),
         title: 'Miso: Check-up',
         body: 'Tomorrow at 10:00 AM · Teeth · Riverside',
-        data,
+        reminders: [data],
       },
     ]);
-    expect(parseReminderData({ ...data, triggerMs: 1 })).toEqual(data);
-    expect(parseReminderData({ ...data, table: 'pets' })).toBeNull();
+    const { subjectType, kind, ...occurrence } = data;
+    expect(parseReminderPayload({ reminders: [data], triggerMs: 1 })).toEqual([data]);
+    expect(parseReminderPayload({ ...occurrence, table: 'appointments' })).toEqual([data]);
+    expect(parseReminderPayload({ ...occurrence, table: 'pets' })).toEqual([]);
   });
 
   it.each([
@@ -99,7 +110,10 @@ describe('planReminders', () => {
       createEntry({ start: `2027-01-01T0${hour}:00` }),
     );
     expect(
-      createPlan({ healthEntries }).map(({ triggerMs, data }) => [triggerMs, data === null]),
+      createPlan({ healthEntries }).map(({ triggerMs, reminders }) => [
+        triggerMs,
+        reminders.length === 0,
+      ]),
     ).toEqual(
       Array.from({ length: 60 }, (_, index) => [
         Date.UTC(2027, 0, 8 + Math.floor(index / 7), index % 7),
@@ -113,19 +127,56 @@ describe('planReminders', () => {
       { healthEntries: [createEntry({ end: '2027-01-11' })] },
       { capacity: 4 },
     );
-    expect(plan.filter(({ data }) => data)).toHaveLength(4);
+    expect(plan.filter(({ reminders }) => reminders.length > 0)).toHaveLength(4);
   });
 
-  it('keeps 14 days of twice-daily insulin beside 5 yearly vaccines', () => {
-    const insulin = createEntry({ additionalTimes: ['20:00'] });
+  it('keeps 14 days of twice-daily insulin with follow-ups beside 5 yearly vaccines', () => {
+    const insulin = createEntry({ additionalTimes: ['20:00'], hasFollowUp: true });
     const vaccines = [3, 4, 5, 6, 7].map((month) =>
-      createEntry({ start: `2027-0${month}-01T09:00`, repeat: 'yearly' }),
+      createEntry({ start: `2027-0${month}-01T09:00`, repeat: 'yearly', hasFollowUp: true }),
     );
-    const recordIds = createPlan({ healthEntries: [insulin, ...vaccines] }).map(
-      ({ data }) => data?.recordId,
+    const plan = createPlan({ healthEntries: [insulin, ...vaccines] });
+    const reminders = plan.flatMap((notification) => notification.reminders);
+    expect(plan).toHaveLength(60);
+    expect(summarizePlan(plan).completeUntilMs).toBeGreaterThan(Date.parse('2027-01-21T11:00Z'));
+    expect(
+      reminders.filter(({ recordId, kind }) => recordId === insulin.id && kind === 'initial')
+        .length,
+    ).toBeGreaterThanOrEqual(28);
+    expect(reminders.filter(({ kind }) => kind === 'followUp')).toHaveLength(4);
+    expect(reminders.map(({ recordId }) => recordId)).toEqual(
+      expect.arrayContaining(vaccines.map(({ id }) => id)),
     );
-    expect(recordIds.filter((id) => id === insulin.id).length).toBeGreaterThanOrEqual(28);
-    expect(recordIds).toEqual(expect.arrayContaining(vaccines.map(({ id }) => id)));
+  });
+
+  it('ends the plan with the notice where 30 doses share each notification', () => {
+    const plan = createPlan({ healthEntries: Array.from({ length: 30 }, () => createEntry()) });
+    expect(plan.map(({ reminders }) => reminders.length)).toEqual([...Array(20).fill(30), 0]);
+    expect(plan[20].triggerMs).toBe(Date.parse('2027-01-28T07:00Z'));
+  });
+
+  it('reads only the latest chunk of logs again after a mark', () => {
+    const entry = createEntry({ start: '2020-01-01T08:00', hasFollowUp: true });
+    let readCount = 0;
+    const oldChunk = [
+      new Proxy(buildLog(entry, entry.start), { get: (log, key) => ((readCount += 1), log[key]) }),
+    ];
+    const planAfterMark = (start) =>
+      createPlan({
+        healthEntries: [entry],
+        listChunks: () => [oldChunk, [buildLog(entry, start)]],
+      });
+    planAfterMark('2027-01-06T08:00');
+    readCount = 0;
+    expect(planAfterMark('2027-01-07T08:00')).toHaveLength(60);
+    expect(readCount).toBe(0);
+  });
+
+  it('measures the longest time without a notification', () => {
+    const appointments = ['2027-01-08T12:00', '2027-03-09T12:00'].map((start) =>
+      buildAppointment({ start, reminderOffsetMin: 0 }),
+    );
+    expect(getLongestIdleMs(createPlan({ appointments }), Date.parse(NOW))).toBe(60 * MS_PER_DAY);
   });
 
   it('omits no reminder before the notice, around daylight saving transitions', () => {
@@ -170,10 +221,37 @@ describe('planReminders', () => {
   });
 });
 
+describe('follow-ups', () => {
+  function listFollowUps(fieldsList, now = '2027-01-07T08:10Z') {
+    const healthEntries = fieldsList.map((fields) => createEntry({ hasFollowUp: true, ...fields }));
+    return createPlan({ healthEntries }, { now, timeZone: 'UTC' })
+      .filter(({ reminders }) => reminders[0]?.kind === 'followUp')
+      .map(({ triggerMs }) => new Date(triggerMs).toISOString().slice(8, 16));
+  }
+
+  it.each([
+    [{}, ['07T08:30', '08T08:30']],
+    [{ reminderOffsetMin: 60 }, ['07T08:30', '08T08:30']],
+    [{ additionalTimes: ['08:20'] }, ['07T08:50', '08T08:50']],
+    [{ trackedFrom: '2027-01-07T08:05' }, ['08T08:30']],
+    [{ hasFollowUp: false }, []],
+    [{ reminderOffsetMin: null }, []],
+  ])('of a daily 08:00 entry with %j are at %j', (fields, expectedTimes) => {
+    expect(listFollowUps([fields])).toEqual(expectedTimes);
+  });
+
+  it('take a quarter of the capacity at most', () => {
+    const fieldsList = Array.from({ length: 12 }, (_, index) => ({
+      start: `2027-01-01T${10 + index}:00`,
+    }));
+    expect(listFollowUps(fieldsList)).toHaveLength(15);
+  });
+});
+
 describe('reminder offsets', () => {
   it('labels the options', () => {
-    expect(REMINDER_OFFSET_OPTIONS.map(({ label }) => label).join()).toBe(
-      'None,At time,15 minutes before,1 hour before,1 day before,1 week before',
-    );
+    expect(
+      REMINDER_OFFSETS.map((offsetMin) => formatReminderOffset(offsetMin, formatter)).join(),
+    ).toBe('None,At time,15 minutes before,1 hour before,1 day before,1 week before');
   });
 });

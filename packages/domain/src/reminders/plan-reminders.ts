@@ -1,57 +1,115 @@
+import { compareChronologically } from '../calendar/calendar-date';
 import { createLocalTime } from '../calendar/local-time';
-import { listActiveRecords } from '../care/active-records';
-import type { Formatter } from '../formatting/formatter';
-import type { LookupIndex } from '../lookups/labels';
 import type { PetRecords } from '../tables/tables';
+import type { Treatment } from '../treatments/treatment';
+import { listActiveTreatments } from '../upcoming/active-treatments';
+import { groupByKey } from '../utilities/group-by-key';
 import {
   createCapacityNotice,
   createReminderNotification,
-  getReminderIdentifier,
-  type PlannedNotification,
+  type NotificationContext,
 } from './notifications';
-import { createReminderQuery } from './reminder-queue';
+import { getGroupKey, type Reminder, type ReminderGroup } from './reminder';
+import type { PlannedNotification, Snooze } from './reminder-data';
+import { iterateReminderGroups } from './reminder-queue';
+import {
+  listAppointmentSeries,
+  listFollowUps,
+  listSnoozedReminders,
+  listTreatmentSeries,
+} from './reminder-sources';
 
 const PRIORITY_COUNT_PER_RECORD = 10;
+/** Bounds the planning time and the stored payloads where many doses share each notification. */
+const MAX_REMINDER_COUNT = 600;
 
-interface ReminderPlanOptions {
+interface ReminderPlanOptions extends NotificationContext {
   nowMs: number;
-  timeZone: string;
   /** The number of pending notifications that the platform can hold. */
   capacity: number;
-  lookupIndex: LookupIndex;
-  formatter: Formatter;
+  snoozes: readonly Snooze[];
+}
+
+function compareByTrigger(first: { triggerMs: number }, second: { triggerMs: number }): number {
+  return first.triggerMs - second.triggerMs;
+}
+
+function compareByCreation({ entry: first }: Treatment, { entry: second }: Treatment): number {
+  return compareChronologically(first.createdAt + first.id, second.createdAt + second.id);
+}
+
+/** The first `maxGroupCount` groups, and the one that follows them, if any. */
+function takeGroups(
+  allGroups: Iterable<ReminderGroup>,
+  maxGroupCount: number,
+): { groups: ReminderGroup[]; nextGroup?: ReminderGroup } {
+  const groups: ReminderGroup[] = [];
+  let reminderCount = 0;
+  for (const nextGroup of allGroups) {
+    if (groups.length === maxGroupCount || reminderCount >= MAX_REMINDER_COUNT) {
+      return { groups, nextGroup };
+    }
+    groups.push(nextGroup);
+    reminderCount += nextGroup.length;
+  }
+  return { groups };
+}
+
+function takeSoonestReminders(reminders: Reminder[], maxGroupCount: number): Reminder[] {
+  const allGroups = groupByKey(reminders.sort(compareByTrigger), getGroupKey).values();
+  return takeGroups(allGroups, maxGroupCount).groups.flat();
+}
+
+function excludeGroups(groups: ReminderGroup[], excludedGroups: ReminderGroup[]): ReminderGroup[] {
+  const excludedKeys = new Set(excludedGroups.map(([reminder]) => getGroupKey(reminder)));
+  return groups.filter(([reminder]) => !excludedKeys.has(getGroupKey(reminder)));
 }
 
 /**
  * The notifications that should be pending, in ascending order of `triggerMs`. Up to half of
- * `capacity` goes to the next 10 reminders of each record, and the rest to the soonest others. If
- * any is omitted, one slot holds a notice at the first omitted trigger time.
+ * `capacity` goes to the next 10 reminders of each record, and the rest to the soonest others.
+ * Follow-ups take a quarter at most. If a reminder is omitted, one slot holds a notice at its time.
  */
 export function planReminders(
-  pets: readonly PetRecords[],
-  { nowMs, timeZone, capacity, lookupIndex, formatter }: ReminderPlanOptions,
+  allPets: readonly PetRecords[],
+  options: ReminderPlanOptions,
 ): PlannedNotification[] {
+  const { nowMs, timeZone, capacity, snoozes, formatter } = options;
   if (!Number.isInteger(capacity) || capacity < 1) {
     throw new RangeError(`capacity must be a positive integer, received ${capacity}`);
   }
   const time = createLocalTime(nowMs, timeZone);
-  const listEarliestReminders = createReminderQuery(listActiveRecords(pets, time), nowMs, time);
-  const priorityReminders = listEarliestReminders(
-    Math.floor(capacity / 2),
-    PRIORITY_COUNT_PER_RECORD,
-  );
-  const priorityIdentifiers = new Set(priorityReminders.map(getReminderIdentifier));
-  const otherReminders = listEarliestReminders(capacity + 1, Infinity).filter(
-    (reminder) => !priorityIdentifiers.has(getReminderIdentifier(reminder)),
-  );
+  const pets = allPets.filter(({ pet }) => pet.archivedOn === null);
+  const treatments = pets
+    .flatMap((records) => listActiveTreatments(records, time))
+    .sort(compareByCreation);
+  const seriesList = [
+    ...pets.flatMap((records) => listAppointmentSeries(records, time)),
+    ...treatments.flatMap((treatment) => listTreatmentSeries(treatment, time)),
+  ];
+  const followUps = treatments.flatMap((treatment) => listFollowUps(treatment, snoozes, time));
+  const fixedReminders = [
+    ...takeSoonestReminders(followUps, Math.floor(capacity / 4)),
+    ...listSnoozedReminders(pets, snoozes, time),
+  ];
 
-  const reminders = [...priorityReminders, ...otherReminders];
-  const [firstOmittedReminder] = reminders.length > capacity ? reminders.splice(capacity - 1) : [];
-  const notifications = reminders.map((reminder) =>
-    createReminderNotification(reminder, lookupIndex, formatter),
+  const priorityGroups = takeGroups(
+    iterateReminderGroups(seriesList, fixedReminders, PRIORITY_COUNT_PER_RECORD, time),
+    Math.floor(capacity / 2),
+  ).groups;
+  const { groups: soonestGroups, nextGroup } = takeGroups(
+    iterateReminderGroups(seriesList, fixedReminders, Infinity, time),
+    capacity,
   );
-  if (firstOmittedReminder) {
-    notifications.push(createCapacityNotice(firstOmittedReminder.triggerMs));
-  }
-  return notifications.sort((first, second) => first.triggerMs - second.triggerMs);
+  const groups = [...soonestGroups, ...excludeGroups(priorityGroups, soonestGroups)];
+  const excessCount = nextGroup ? groups.length + 1 - capacity : 0;
+  const evictedGroups =
+    excessCount > 0 ? excludeGroups(soonestGroups, priorityGroups).slice(-excessCount) : [];
+  const [firstOmittedGroup = nextGroup] = evictedGroups;
+
+  const plan = excludeGroups(groups, evictedGroups).map((group) =>
+    createReminderNotification(group, group[0].triggerMs, options),
+  );
+  if (firstOmittedGroup) plan.push(createCapacityNotice(firstOmittedGroup[0].triggerMs, formatter));
+  return plan.sort(compareByTrigger);
 }

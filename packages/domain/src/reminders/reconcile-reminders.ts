@@ -1,89 +1,156 @@
-import { getDatePart, MS_PER_HOUR } from '../calendar/calendar-date';
-import { createLocalTime } from '../calendar/local-time';
-import { listDoses } from '../care/doses';
+import { createLocalTime, type LocalTime } from '../calendar/local-time';
 import type { PetRecords } from '../tables/tables';
-import { prepareLateDelivery } from './late-delivery';
-import type { PlannedNotification, ReminderData } from './notifications';
+import { groupByKey } from '../utilities/group-by-key';
+import { createReminderNotification, type NotificationContext } from './notifications';
+import {
+  findPendingSubject,
+  getGroupKey,
+  getSubjectRecord,
+  getSubjectStart,
+  type Reminder,
+  toReminderData,
+} from './reminder';
+import { getReminderKey, getSubjectKey, type PlannedNotification } from './reminder-data';
 import { getTriggerMs } from './reminder-offsets';
 
-/** Android can deliver an inexact alarm this long after its trigger time. */
-const MAX_DELIVERY_DELAY_MS = MS_PER_HOUR;
+/** Android drops an app's notifications while 50 are displayed. This leaves room for 25 more. */
+const MAX_DISPLAYED_COUNT = 25;
 
-interface ReconcileOptions {
+interface ReconcileOptions extends NotificationContext {
   pets: readonly PetRecords[];
   nowMs: number;
-  timeZone: string;
+  /** How long after its trigger time the platform can still deliver a notification. */
+  maxDeliveryDelayMs: number;
   /** Schedules unchanged notifications too: Android can list one whose alarm no longer exists. */
   reschedulesAll: boolean;
 }
 
 /** Cancel first, so that the pending count stays within the platform's limit. */
-export interface ReminderChanges {
+export interface ScheduleChanges {
   identifiersToCancel: string[];
   /** Reminders whose time has passed without a delivery. */
   notificationsToDisplay: PlannedNotification[];
   notificationsToSchedule: PlannedNotification[];
 }
 
-/** False once the occurrence is marked, moved or deleted, or its pet is archived. */
-export function isOccurrencePending(pets: readonly PetRecords[], data: ReminderData): boolean {
-  const { table, petId, recordId, occurrenceStart } = data;
-  const records = pets.find(({ pet }) => pet.id === petId && pet.archivedOn === null);
-  if (!records) return false;
-  if (table === 'appointments') {
-    return records.appointments.some(
-      ({ id, start }) => id === recordId && start === occurrenceStart,
-    );
-  }
-  const entry = records.healthEntries.find(({ id }) => id === recordId);
-  if (!entry) return false;
-  const date = getDatePart(occurrenceStart);
-  return listDoses(records, entry, { startDate: date, endDate: date }).some(
-    (dose) => dose.occurrenceStart === occurrenceStart && !dose.log,
+export interface DisplayChanges {
+  identifiersToDismiss: string[];
+  /** Each replaces the displayed notification that has its identifier. */
+  notificationsToUpdate: PlannedNotification[];
+}
+
+function listPendingReminders(
+  { reminders, triggerMs }: Pick<PlannedNotification, 'reminders' | 'triggerMs'>,
+  pets: readonly PetRecords[],
+  time: LocalTime,
+): Reminder[] {
+  return reminders.flatMap((data) => {
+    const subject = findPendingSubject(pets, data, time);
+    return subject ? { subject, kind: data.kind, offsetMin: data.offsetMin, triggerMs } : [];
+  });
+}
+
+/** Whether the notification names exactly `pendingReminders`, with their current amounts. */
+function isAccurate({ reminders }: PlannedNotification, pendingReminders: Reminder[]): boolean {
+  return (
+    pendingReminders.length === reminders.length &&
+    pendingReminders.every(
+      (reminder, index) =>
+        toReminderData(reminder).doseSignature === reminders[index]?.doseSignature,
+    )
   );
 }
 
+function serializeContent({ triggerMs, title, body, reminders }: PlannedNotification): string {
+  const keys = reminders.map((data) => [getReminderKey(data), data.doseSignature]);
+  return JSON.stringify([triggerMs, title, body, keys]);
+}
+
 /** The changes that turn the platform's `scheduledNotifications` list into `plan`. */
-export function reconcileReminders(
+export function reconcileSchedule(
   plan: readonly PlannedNotification[],
   scheduledNotifications: readonly PlannedNotification[],
-  { pets, nowMs, timeZone, reschedulesAll }: ReconcileOptions,
-): ReminderChanges {
+  options: ReconcileOptions,
+): ScheduleChanges {
+  const { pets, nowMs, timeZone, maxDeliveryDelayMs, reschedulesAll } = options;
+  const time = createLocalTime(nowMs, timeZone);
   const plannedIdentifiers = new Set(plan.map(({ identifier }) => identifier));
-  const scheduledByIdentifier = new Map(
-    scheduledNotifications.map((item) => [item.identifier, item]),
+  const plannedKeys = new Set(plan.flatMap(({ reminders }) => reminders.map(getReminderKey)));
+  const scheduledContents = new Set(
+    reschedulesAll ? [] : scheduledNotifications.map(serializeContent),
   );
 
-  function isAwaitingDelivery({ triggerMs, data }: PlannedNotification): boolean {
-    const isRecentlyDue = triggerMs <= nowMs && nowMs - triggerMs <= MAX_DELIVERY_DELAY_MS;
-    return isRecentlyDue && data !== null && isOccurrencePending(pets, data);
+  function isAwaitingDelivery(item: PlannedNotification): boolean {
+    const delayMs = nowMs - item.triggerMs;
+    if (delayMs < 0 || delayMs > maxDeliveryDelayMs || item.reminders.length === 0) return false;
+    return isAccurate(item, listPendingReminders(item, pets, time));
   }
 
-  /** The platform has lost or deferred the alarm, or a change to a later time zone has skipped its time. */
-  function isMissed({ data }: PlannedNotification): boolean {
-    return (
-      data !== null &&
-      isOccurrencePending(pets, data) &&
-      getTriggerMs(data.occurrenceStart, data.offsetMin, timeZone) <= nowMs
-    );
+  /** The platform has lost the alarm, or a later zone or an earlier run-out has skipped its time. */
+  function hasPassed({ subject, kind, offsetMin, triggerMs }: Reminder): boolean {
+    if (kind === 'snooze') return triggerMs <= nowMs;
+    return getTriggerMs(getSubjectStart(subject), offsetMin, timeZone) <= nowMs;
   }
 
-  function isScheduled({ identifier, triggerMs, title, body }: PlannedNotification): boolean {
-    const scheduledItem = scheduledByIdentifier.get(identifier);
-    return (
-      scheduledItem?.triggerMs === triggerMs &&
-      scheduledItem.title === title &&
-      scheduledItem.body === body
-    );
-  }
-
-  const obsoleteNotifications = scheduledNotifications.filter(
-    (item) => !plannedIdentifiers.has(item.identifier) && !isAwaitingDelivery(item),
+  const replaceableNotifications = scheduledNotifications.filter(
+    (item) => !isAwaitingDelivery(item),
   );
-  const { today } = createLocalTime(nowMs, timeZone);
+  const missedReminders = replaceableNotifications
+    .sort((first, second) => first.triggerMs - second.triggerMs)
+    .flatMap(({ triggerMs, ...item }) => {
+      const reminders = item.reminders.filter((data) => !plannedKeys.has(getReminderKey(data)));
+      return listPendingReminders({ reminders, triggerMs }, pets, time);
+    })
+    .filter(hasPassed);
+  const latestReminderByRecord = new Map(
+    missedReminders.map((item) => [item.subject.type + getSubjectRecord(item.subject).id, item]),
+  );
+  const missedGroups = groupByKey([...latestReminderByRecord.values()], getGroupKey).values();
   return {
-    identifiersToCancel: obsoleteNotifications.map(({ identifier }) => identifier),
-    notificationsToDisplay: prepareLateDelivery(obsoleteNotifications.filter(isMissed), today),
-    notificationsToSchedule: plan.filter((item) => reschedulesAll || !isScheduled(item)),
+    identifiersToCancel: replaceableNotifications
+      .map(({ identifier }) => identifier)
+      .filter((identifier) => !plannedIdentifiers.has(identifier)),
+    notificationsToDisplay: [...missedGroups].map((group) =>
+      createReminderNotification(group, nowMs, options),
+    ),
+    notificationsToSchedule: plan.filter((item) => !scheduledContents.has(serializeContent(item))),
   };
+}
+
+/**
+ * The changes after which `displayedNotifications` name each pending subject once, as it is now.
+ * One that still names a given dose, or an earlier amount, invites a wrong dose.
+ */
+export function reconcileDisplay(
+  plan: readonly PlannedNotification[],
+  displayedNotifications: readonly PlannedNotification[],
+  options: ReconcileOptions,
+): DisplayChanges {
+  const { pets, nowMs, timeZone } = options;
+  const time = createLocalTime(nowMs, timeZone);
+  const changes: DisplayChanges = { identifiersToDismiss: [], notificationsToUpdate: [] };
+  const snoozes = plan.flatMap(({ reminders }) =>
+    reminders.filter(({ kind }) => kind === 'snooze'),
+  );
+  const coveredKeys = new Set(snoozes.map(getSubjectKey));
+  let displayedCount = 0;
+
+  const newestFirst = displayedNotifications
+    .filter(({ reminders }) => reminders.length > 0)
+    .sort((first, second) => second.triggerMs - first.triggerMs);
+  for (const item of newestFirst) {
+    const { identifier, triggerMs } = item;
+    const reminders = item.reminders.filter((data) => !coveredKeys.has(getSubjectKey(data)));
+    for (const data of reminders) coveredKeys.add(getSubjectKey(data));
+    const [first, ...others] = listPendingReminders({ reminders, triggerMs }, pets, time);
+    if (!first || displayedCount === MAX_DISPLAYED_COUNT) {
+      changes.identifiersToDismiss.push(identifier);
+      continue;
+    }
+    displayedCount += 1;
+    if (isAccurate(item, [first, ...others])) continue;
+    const notification = createReminderNotification([first, ...others], nowMs, options);
+    changes.notificationsToUpdate.push({ ...notification, identifier });
+  }
+  return changes;
 }

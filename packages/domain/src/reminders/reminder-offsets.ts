@@ -8,6 +8,9 @@ import {
 import { toEpochMs } from '../calendar/time-zone';
 import { formatCount } from '../formatting/text';
 
+/** Exceeds the largest daylight saving shift, 2 hours, plus the seconds that `LocalTime` omits. */
+export const MAX_CLOCK_SHIFT_MINUTES = 121;
+
 const OFFSET_UNITS = [
   ['week', MINUTES_PER_WEEK],
   ['day', MINUTES_PER_DAY],

@@ -1,39 +1,18 @@
-import {
-  fromWallClockMs,
-  type LocalDateTime,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-  toWallClockMs,
-} from '../calendar/calendar-date';
+import { addMinutes, MS_PER_MINUTE, toWallClockMs } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
-import type { ActiveRecord } from '../care/active-records';
-import { iterateUnmarkedOccurrences } from '../care/doses';
-import { getTriggerMs } from './reminder-offsets';
-
-/** Exceeds the largest daylight saving shift, 2 hours, plus the seconds that `LocalTime` omits. */
-const OFFSET_MARGIN_MS = 2 * MS_PER_HOUR + MS_PER_MINUTE;
-
-export interface Reminder {
-  record: ActiveRecord;
-  offsetMin: number;
-  occurrenceStart: LocalDateTime;
-  triggerMs: number;
-}
+import { groupByKey } from '../utilities/group-by-key';
+import { getGroupKey, getSubjectStart, type Reminder, type ReminderGroup } from './reminder';
+import { getTriggerMs, MAX_CLOCK_SHIFT_MINUTES } from './reminder-offsets';
+import type { ReminderSeries } from './reminder-sources';
 
 interface Cursor {
-  record: ActiveRecord;
   offsetMin: number;
-  occurrences: Iterator<LocalDateTime, undefined>;
+  subjects: ReturnType<ReminderSeries['iterateSubjects']>;
   remainingCount: number;
 }
 
-interface QueueNode {
-  cursor: Cursor;
-  occurrenceStart: LocalDateTime;
-  /** A lower bound unless `isExact`. */
-  triggerMs: number;
-  isExact: boolean;
-}
+/** While it has a `cursor`, its `triggerMs` is only a lower bound. */
+type QueueNode = Reminder & { cursor?: Cursor };
 
 /** Keeps `queue` in descending order of `triggerMs`, such that equal nodes pop first in, first out. */
 function insertNode(queue: QueueNode[], node: QueueNode): void {
@@ -48,71 +27,49 @@ function insertNode(queue: QueueNode[], node: QueueNode): void {
 }
 
 /**
- * Returns a function that lists the soonest future reminders of `records` in ascending order.
- * It merges the records' occurrences through a priority queue. A node is converted to an instant,
- * which calls `Intl`, only once its lower bound reaches the head of the queue.
+ * Yields `fixedReminders` and the future reminders of `seriesList`, by notification and in ascending
+ * order. It merges them through a priority queue. A node is converted to an instant, which calls
+ * `Intl`, only once its lower bound reaches the head of the queue.
  */
-export function createReminderQuery(
-  records: readonly ActiveRecord[],
-  nowMs: number,
-  time: LocalTime,
-): (maxCount: number, maxCountPerRecord: number) => Reminder[] {
-  const maxZoneOffsetMs = toWallClockMs(time.now) - nowMs + OFFSET_MARGIN_MS;
-  const earliestTriggerWallClockMs = toWallClockMs(time.now) - OFFSET_MARGIN_MS;
-  const triggerCache = new Map<string, number>();
+export function* iterateReminderGroups(
+  seriesList: readonly ReminderSeries[],
+  fixedReminders: readonly Reminder[],
+  maxCountPerSeries: number,
+  { now, nowMs, timeZone }: LocalTime,
+): Generator<ReminderGroup, undefined> {
+  const maxZoneOffsetMs = toWallClockMs(addMinutes(now, MAX_CLOCK_SHIFT_MINUTES)) - nowMs;
+  const queue: QueueNode[] = [];
 
-  function resolveTriggerMs({ occurrenceStart, cursor: { offsetMin } }: QueueNode): number {
-    const key = `${occurrenceStart}/${offsetMin}`;
+  function enqueueNextSubject(cursor: Cursor): void {
+    const subject = cursor.subjects.next().value;
+    if (subject === undefined) return;
+    const { offsetMin } = cursor;
     const triggerMs =
-      triggerCache.get(key) ?? getTriggerMs(occurrenceStart, offsetMin, time.timeZone);
-    triggerCache.set(key, triggerMs);
-    return triggerMs;
+      toWallClockMs(getSubjectStart(subject)) - offsetMin * MS_PER_MINUTE - maxZoneOffsetMs;
+    insertNode(queue, { subject, kind: 'initial', offsetMin, triggerMs, cursor });
   }
 
-  function iterateOccurrences(record: ActiveRecord, offsetMin: number): Cursor['occurrences'] {
-    const earliest = fromWallClockMs(earliestTriggerWallClockMs + offsetMin * MS_PER_MINUTE);
-    return record.table === 'appointments'
-      ? [record.row.start].values()
-      : iterateUnmarkedOccurrences(record.records, record.row, earliest);
+  for (const reminder of fixedReminders) insertNode(queue, reminder);
+  for (const { offsetMin, iterateSubjects } of seriesList) {
+    const subjects = iterateSubjects(addMinutes(now, offsetMin - MAX_CLOCK_SHIFT_MINUTES));
+    enqueueNextSubject({ offsetMin, subjects, remainingCount: maxCountPerSeries });
   }
 
-  function enqueueNextOccurrence(queue: QueueNode[], cursor: Cursor): void {
-    const occurrenceStart = cursor.occurrences.next().value;
-    if (occurrenceStart === undefined) return;
-    const triggerMs =
-      toWallClockMs(occurrenceStart) - cursor.offsetMin * MS_PER_MINUTE - maxZoneOffsetMs;
-    insertNode(queue, { cursor, occurrenceStart, triggerMs, isExact: false });
-  }
-
-  return (maxCount, maxCountPerRecord) => {
-    const queue: QueueNode[] = [];
-    for (const record of records) {
-      const offsetMin = record.row.reminderOffsetMin;
-      if (offsetMin === null) continue;
-      const occurrences = iterateOccurrences(record, offsetMin);
-      enqueueNextOccurrence(queue, {
-        record,
-        offsetMin,
-        occurrences,
-        remainingCount: maxCountPerRecord,
-      });
-    }
-
-    const reminders: Reminder[] = [];
-    for (let node = queue.pop(); node && reminders.length < maxCount; node = queue.pop()) {
-      const { cursor, occurrenceStart } = node;
-      if (node.isExact) {
-        const { record, offsetMin } = cursor;
-        reminders.push({ record, offsetMin, occurrenceStart, triggerMs: node.triggerMs });
-        continue;
-      }
-      const triggerMs = resolveTriggerMs(node);
+  const simultaneousReminders: Reminder[] = [];
+  for (let node = queue.pop(); node; node = queue.pop()) {
+    const { subject, kind, offsetMin, cursor } = node;
+    if (cursor) {
+      const triggerMs = getTriggerMs(getSubjectStart(subject), offsetMin, timeZone);
       if (triggerMs > nowMs) {
         cursor.remainingCount -= 1;
-        insertNode(queue, { cursor, occurrenceStart, triggerMs, isExact: true });
+        insertNode(queue, { subject, kind, offsetMin, triggerMs });
       }
-      if (cursor.remainingCount > 0) enqueueNextOccurrence(queue, cursor);
+      if (cursor.remainingCount > 0) enqueueNextSubject(cursor);
+    } else simultaneousReminders.push(node);
+
+    const [firstReminder] = simultaneousReminders;
+    if (firstReminder && firstReminder.triggerMs < (queue.at(-1)?.triggerMs ?? Infinity)) {
+      yield* groupByKey(simultaneousReminders.splice(0), getGroupKey).values();
     }
-    return reminders;
-  };
+  }
 }

@@ -1,42 +1,50 @@
-import type { ReminderData } from '@pet-records/domain/reminders/notifications';
+import type {
+  PlannedNotification,
+  ReminderData,
+} from '@pet-records/domain/reminders/reminder-data';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
-import type { ImmediateNotification } from '../../services/notification-scheduler';
+import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/overlays/sheet';
-import { openReminderRecord } from './open-reminder-record';
+import { openReminders } from './open-reminders';
 
 interface InAppRemindersProps {
-  notifications: readonly ImmediateNotification[];
+  notifications: readonly PlannedNotification[];
   onClose: () => void;
 }
 
 /** Displays notifications that the browser refused. Unlike a toast, it stays until it is seen. */
 export function InAppReminders({ notifications, onClose }: InAppRemindersProps): ReactNode {
-  function openReminder(data: ReminderData): void {
+  const { formatMessage } = useFormatter();
+
+  function handlePress(reminders: ReminderData[]): void {
     onClose();
-    openReminderRecord(data);
+    openReminders(reminders);
   }
 
   return (
-    <Sheet title={notifications.length === 1 ? 'Reminder' : 'Reminders'} onClose={onClose}>
+    <Sheet
+      title={formatMessage('reminders.inApp.title', { count: notifications.length })}
+      onClose={onClose}
+    >
       <VStack>
-        {notifications.map(({ title, body, data }, index) => (
+        {notifications.map(({ identifier, title, body, reminders }) => (
           <ListRow
-            key={index}
+            key={identifier}
             leading={<Icon source={Bell} color="primary" />}
             title={title}
             subtitle={body}
-            hasChevron={data !== null}
-            onPress={data ? () => openReminder(data) : undefined}
+            hasChevron={reminders.length > 0}
+            onPress={reminders.length > 0 ? () => handlePress(reminders) : undefined}
           />
         ))}
       </VStack>
-      <Button label="OK" onPress={onClose} />
+      <Button label={formatMessage('reminders.inApp.close')} onPress={onClose} />
     </Sheet>
   );
 }

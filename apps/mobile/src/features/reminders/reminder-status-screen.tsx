@@ -1,19 +1,19 @@
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { DELIVERY_SETTINGS } from '../../services/notification-scheduler';
+import { useServices } from '../../services/services-context';
 import { goBack } from '../../shared/navigation/routes';
 import { ReminderBanner } from '../../shared/reminders/reminder-banner';
-import { OPEN_APP_NOTICE } from '../../shared/reminders/reminder-field';
-import { useReportRequestFailure } from '../../shared/reminders/use-report-request-failure';
-import { useServices } from '../../services/services-context';
-import type { NotificationPermission } from '../../services/notification-scheduler';
-import { useAppDispatch, useAppSelector, useInstantFormatter } from '../../store/hooks';
+import { useSystemRequest } from '../../shared/reminders/use-system-request';
 import {
-  openExactAlarmSettings,
-  sendTestNotification,
-} from '../../store/reminders/reminder-thunks';
+  useAppDispatch,
+  useAppSelector,
+  useFormatter,
+  useInstantFormatter,
+} from '../../store/hooks';
+import { openDeliverySetting, sendTestNotification } from '../../store/reminders/reminder-thunks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
@@ -21,34 +21,24 @@ import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
-import { SectionHeading } from '../../ui/section-heading';
 import { LoadingState } from '../../ui/status-views';
 import { Text } from '../../ui/text';
-import { openReminderRecord } from './open-reminder-record';
-
-const PREVIEW_COUNT = 5;
-
-const PERMISSION_LABELS: Record<NotificationPermission, string> = {
-  granted: 'Allowed',
-  prompt: 'Not allowed yet',
-  denied: 'Off',
-  unsupported: 'Inside the app',
-};
+import { NextReminders } from './next-reminders';
 
 function ReminderStatus(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const reportRequestFailure = useReportRequestFailure();
-  const { formatDate, formatDateTime } = useInstantFormatter();
-  const { notifications } = useServices();
-  const { openSystemSettings, requiresOpenApp } = notifications;
+  const runRequest = useSystemRequest();
+  const { formatMessage } = useFormatter();
+  const { formatDate } = useInstantFormatter();
+  const { openSystemSettings, deliverySettings, requiresOpenApp } = useServices().notifications;
   const { permission, plan, hasFailed } = useAppSelector((state) => state.reminders);
   const { reminders, isTruncated, completeUntilMs } = summarizePlan(plan);
 
   async function handleTestPress(): Promise<void> {
     const isSent = await dispatch(sendTestNotification());
     showToast({
-      message: isSent ? 'Test notification sent' : 'Not sent. Allow notifications first.',
+      message: formatMessage(isSent ? 'reminders.status.testSent' : 'reminders.status.testNotSent'),
     });
   }
 
@@ -57,64 +47,58 @@ function ReminderStatus(): ReactNode {
       <ReminderBanner />
       <CardRows>
         <ListRow
-          title="Notifications"
-          value={permission && PERMISSION_LABELS[permission]}
+          title={formatMessage('reminders.status.notifications')}
+          value={permission && formatMessage(`reminders.status.permission.${permission}`)}
           hasChevron={openSystemSettings !== undefined}
-          onPress={openSystemSettings && (() => reportRequestFailure(openSystemSettings()))}
+          onPress={openSystemSettings && (() => runRequest(openSystemSettings))}
         />
-        {notifications.openExactAlarmSettings && (
+        {deliverySettings &&
+          DELIVERY_SETTINGS.map((setting) => (
+            <ListRow
+              key={setting}
+              hasChevron
+              title={formatMessage(`reminders.status.setting.${setting}`)}
+              subtitle={formatMessage(`reminders.status.settingHint.${setting}`)}
+              onPress={() => runRequest(() => dispatch(openDeliverySetting(setting)))}
+            />
+          ))}
+        {!hasFailed && (
           <ListRow
-            hasChevron
-            title="Exact times"
-            subtitle="Keep “Alarms & reminders” allowed"
-            onPress={() => reportRequestFailure(dispatch(openExactAlarmSettings()))}
+            title={formatMessage('reminders.status.scheduled')}
+            value={String(reminders.length)}
           />
         )}
-        {!hasFailed && <ListRow title="Scheduled" value={String(reminders.length)} />}
         {!hasFailed && completeUntilMs !== undefined && (
-          <ListRow title="Up to" value={formatDate(completeUntilMs)} />
+          <ListRow
+            title={formatMessage('reminders.status.upTo')}
+            value={formatDate(completeUntilMs)}
+          />
         )}
       </CardRows>
       {(isTruncated || plan.length === 0) && (
         <Text variant="caption" color="textMuted">
-          {isTruncated
-            ? 'Later reminders are added each time you open the app. You’ll get a notification if they run out.'
-            : 'Choose a reminder in an appointment or a health entry, and it appears here.'}
+          {formatMessage(isTruncated ? 'reminders.status.truncated' : 'reminders.status.empty')}
         </Text>
       )}
-      {requiresOpenApp && <Banner tone="info" message={OPEN_APP_NOTICE} />}
+      {requiresOpenApp && <Banner tone="info" message={formatMessage('reminders.openAppNotice')} />}
       <Button
         icon={BellRing}
-        label="Send a test notification"
-        onPress={() => reportRequestFailure(handleTestPress())}
+        label={formatMessage('reminders.status.sendTest')}
+        onPress={() => runRequest(handleTestPress)}
       />
-      {reminders.length > 0 && (
-        <View>
-          <SectionHeading title="Next reminders" />
-          <CardRows>
-            {reminders.slice(0, PREVIEW_COUNT).map(({ identifier, title, triggerMs, data }) => (
-              <ListRow
-                key={identifier}
-                hasChevron
-                title={title}
-                subtitle={formatDateTime(triggerMs)}
-                onPress={() => openReminderRecord(data)}
-              />
-            ))}
-          </CardRows>
-        </View>
-      )}
+      {reminders.length > 0 && <NextReminders notifications={reminders} />}
     </ScrollContent>
   );
 }
 
 export function ReminderStatusScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   const isLoading = useAppSelector(
     ({ reminders }) => reminders.permission === null && !reminders.hasFailed,
   );
   return (
     <Screen>
-      <BackHeader title="Reminders" onBack={goBack} />
+      <BackHeader title={formatMessage('reminders.title')} onBack={goBack} />
       {isLoading ? <LoadingState /> : <ReminderStatus />}
     </Screen>
   );

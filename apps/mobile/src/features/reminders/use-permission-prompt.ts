@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useReportRequestFailure } from '../../shared/reminders/use-report-request-failure';
 import { useServices } from '../../services/services-context';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useSystemRequest } from '../../shared/reminders/use-system-request';
+import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import {
-  openExactAlarmSettings,
+  openDeliverySetting,
   requestNotificationPermission,
 } from '../../store/reminders/reminder-thunks';
 import { useConfirm } from '../../ui/overlays/confirm';
@@ -16,7 +16,8 @@ import { useConfirm } from '../../ui/overlays/confirm';
 export function usePermissionPrompt(): void {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
-  const reportRequestFailure = useReportRequestFailure();
+  const { formatMessage } = useFormatter();
+  const runRequest = useSystemRequest();
   const { notifications } = useServices();
   const isPromptDue = useAppSelector(
     ({ reminders }) => reminders.permission === 'prompt' && reminders.plan.length > 0,
@@ -25,19 +26,18 @@ export function usePermissionPrompt(): void {
 
   async function requestPermissions(): Promise<void> {
     await dispatch(requestNotificationPermission());
-    if (!notifications.openExactAlarmSettings) return;
+    if (!(await notifications.deliverySettings?.listRisks())?.includes('inexact')) return;
     if ((await notifications.getPermission()) !== 'granted') return;
     const isConfirmed = await requestConfirmation({
-      title: 'Get reminders on time',
-      message:
-        'Android can hold a reminder back for up to an hour. To prevent that, allow “Alarms & reminders” on the next screen.',
-      confirmLabel: 'Continue',
-      cancelLabel: 'Not now',
+      title: formatMessage('reminders.prompt.title'),
+      message: formatMessage('reminders.prompt.message'),
+      confirmLabel: formatMessage('reminders.prompt.confirm'),
+      cancelLabel: formatMessage('common.notNow'),
     });
-    if (isConfirmed) await dispatch(openExactAlarmSettings());
+    if (isConfirmed) await dispatch(openDeliverySetting('exactAlarms'));
   }
 
-  const startPrompt = useEffectEvent(() => reportRequestFailure(requestPermissions()));
+  const startPrompt = useEffectEvent(() => runRequest(requestPermissions));
   useEffect(() => {
     if (!isPromptDue || hasPromptedRef.current) return;
     hasPromptedRef.current = true;

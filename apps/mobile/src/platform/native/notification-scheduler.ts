@@ -1,116 +1,89 @@
-import {
-  parseReminderData,
-  type PlannedNotification,
-} from '@pet-records/domain/reminders/notifications';
-import { applicationId } from 'expo-application';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
+import { findNotificationAction } from '@pet-records/domain/reminders/notification-actions';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { NotificationScheduler } from '../../services/notification-scheduler';
+import type { Clock } from '../../services/device';
+import type {
+  NotificationEvent,
+  NotificationScheduler,
+} from '../../services/notification-scheduler';
+import { systemClock } from '../common/device';
+import { createEventBuffer } from '../common/event-buffer';
 import { registerBackgroundTask } from './notification-background-task';
+import { createDeliverySettings } from './notification-delivery-settings';
+import { fromRequest, toContent } from './notification-requests';
 import { addResponseListener } from './notification-responses';
 import {
   CHANNEL_ID,
-  DOSE_CATEGORY_ID,
   readPermission,
-  registerChannelAndCategory,
+  registerChannelAndCategories,
+  registerForegroundHandler,
 } from './notification-setup';
 
 /** Below the systems' limits of 64 and 500, which also count requests that await delivery. */
 const IOS_CAPACITY = 60;
 const ANDROID_CAPACITY = 400;
-/** From Android 14, a new install may not set exact alarms until the user allows it. */
-const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
 
-function toRequest(notification: PlannedNotification): Notifications.NotificationRequestInput {
-  const { identifier, triggerMs, title, body, data } = notification;
-  return {
-    identifier,
-    content: {
-      title,
-      body,
-      sound: true,
-      // iOS does not return the time of a date trigger.
-      data: { ...data, triggerMs },
-      ...(data?.table === 'healthEntries' && { categoryIdentifier: DOSE_CATEGORY_ID }),
-    },
-    trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: triggerMs,
-      channelId: CHANNEL_ID,
-    },
-  };
-}
+export function createNotificationScheduler(clock: Clock = systemClock): NotificationScheduler {
+  const deliverySettings = createDeliverySettings(clock);
+  const { emitEvent, setListener } = createEventBuffer<NotificationEvent>();
 
-function fromRequest(request: Notifications.NotificationRequest): PlannedNotification {
-  const { title, body, data } = request.content;
-  return {
-    identifier: request.identifier,
-    triggerMs: Number(data?.triggerMs),
-    title: title ?? '',
-    body: body ?? '',
-    data: parseReminderData(data),
-  };
-}
-
-async function openExactAlarmSettings(): Promise<void> {
-  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-    data: `package:${applicationId}`,
-  });
-}
-
-export function createNotificationScheduler(): NotificationScheduler {
-  // Without a handler, a notification that is due while the app is in the foreground is discarded.
-  Notifications.setNotificationHandler({
-    handleNotification: () =>
-      Promise.resolve({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
-  });
-
-  let isRegistered = false;
-  async function ensureRegistered(): Promise<void> {
-    if (!isRegistered) await registerChannelAndCategory();
-    isRegistered = true;
+  async function recordDelivery(notification: Notifications.Notification): Promise<void> {
+    await deliverySettings
+      ?.recordDelivery(notification)
+      .catch((error: unknown) => console.warn('Recording a late delivery failed', error));
   }
 
-  const needsExactAlarmOptIn =
-    Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL;
+  registerForegroundHandler();
+  addResponseListener(({ notification, actionIdentifier }) => {
+    void recordDelivery(notification);
+    emitEvent({
+      type: 'response',
+      reminders: fromRequest(notification.request).reminders,
+      action: findNotificationAction(actionIdentifier),
+      pressedAtMs: clock.getEpochMs(),
+    });
+  });
+
   return {
     capacity: Platform.OS === 'android' ? ANDROID_CAPACITY : IOS_CAPACITY,
+    // The window of an inexact alarm on Android.
+    maxDeliveryDelayMs: MS_PER_HOUR,
     requiresOpenApp: false,
+    registerLabels: registerChannelAndCategories,
     getPermission: readPermission,
-    async requestPermission() {
-      await ensureRegistered();
-      await Notifications.requestPermissionsAsync();
-    },
+    requestPermission: async () => void (await Notifications.requestPermissionsAsync()),
     listScheduledNotifications: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(fromRequest),
     async scheduleNotification(notification) {
-      await ensureRegistered();
-      await Notifications.scheduleNotificationAsync(toRequest(notification));
+      await Notifications.scheduleNotificationAsync({
+        identifier: notification.identifier,
+        content: toContent(notification),
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: notification.triggerMs,
+          channelId: CHANNEL_ID,
+        },
+      });
     },
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
-    async displayNotification(notification) {
-      await ensureRegistered();
+    async listDisplayedNotifications() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      for (const notification of notifications) await recordDelivery(notification);
+      return notifications.map(({ request }) => fromRequest(request));
+    },
+    async displayNotification(notification, options) {
       await Notifications.scheduleNotificationAsync({
-        ...toRequest({ ...notification, triggerMs: Date.now() }),
+        identifier: notification.identifier,
+        content: toContent(notification, options?.isSilent),
         trigger: { channelId: CHANNEL_ID },
       });
     },
-    async dismissNotifications(predicate) {
-      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-        const { identifier, data } = fromRequest(request);
-        if (data && predicate(data)) await Notifications.dismissNotificationAsync(identifier);
-      }
-    },
-    addListener: addResponseListener,
+    dismissNotification: Notifications.dismissNotificationAsync,
+    setListener,
     openSystemSettings: () => Linking.openSettings(),
-    openExactAlarmSettings: needsExactAlarmOptIn ? openExactAlarmSettings : undefined,
+    deliverySettings,
     registerBackgroundTask,
   };
 }

@@ -1,35 +1,43 @@
-import type { HealthLog } from '@pet-records/domain/tables/tables';
+import type { MessageFormatter } from '@pet-records/domain/messages/message-formatter';
+import { ACTIONS_BY_CATEGORY } from '@pet-records/domain/reminders/notification-actions';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationPermission } from '../../services/notification-scheduler';
 
 export const CHANNEL_ID = 'reminders';
-export const DOSE_CATEGORY_ID = 'dose';
-export const DOSE_ACTIONS: readonly { identifier: HealthLog['status']; buttonTitle: string }[] = [
-  { identifier: 'done', buttonTitle: 'Done' },
-  { identifier: 'skipped', buttonTitle: 'Skip' },
-];
 
-/** Idempotent. Android 13 shows no permission prompt until a channel exists. */
-export async function registerChannelAndCategory(): Promise<void> {
-  if (Platform.OS === 'android') {
+/** Expo Go rejects the channel calls. A request for an unknown channel uses the library's own. */
+function hasOwnChannel(): boolean {
+  return Platform.OS === 'android' && !isRunningInExpoGo();
+}
+
+/** A repeated call only renames. Android 13 shows no permission prompt until a channel exists. */
+export async function registerChannelAndCategories(formatMessage: MessageFormatter): Promise<void> {
+  if (hasOwnChannel()) {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Reminders',
-      description: 'Appointments, medication and other care that is due',
+      name: formatMessage('reminders.title'),
+      description: formatMessage('reminders.channelDescription'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  await Notifications.setNotificationCategoryAsync(
-    DOSE_CATEGORY_ID,
-    // If the app is not running, an action that does not open it reaches no listener.
-    DOSE_ACTIONS.map((action) => ({ ...action, options: { opensAppToForeground: true } })),
-  );
+  for (const [category, actions] of Object.entries(ACTIONS_BY_CATEGORY)) {
+    await Notifications.setNotificationCategoryAsync(
+      category,
+      actions.map((identifier) => ({
+        identifier,
+        buttonTitle: formatMessage(`reminders.action.${identifier}`),
+        // If the app is not running, an action that does not open it reaches no listener.
+        options: { opensAppToForeground: true },
+      })),
+    );
+  }
 }
 
 /** Android lets the user turn off one channel while the app's permission stays granted. */
 async function isChannelBlocked(): Promise<boolean> {
-  if (Platform.OS !== 'android') return false;
+  if (!hasOwnChannel()) return false;
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }
@@ -41,4 +49,19 @@ export async function readPermission(): Promise<NotificationPermission> {
   }
   // Android reports `status` as denied before the first prompt too.
   return canAskAgain && !granted ? 'prompt' : 'denied';
+}
+
+/** Without a handler, a notification that is due while the app is in the foreground is discarded. */
+export function registerForegroundHandler(): void {
+  Notifications.setNotificationHandler({
+    handleNotification({ request }) {
+      const isAudible = !request.content.data?.isSilent;
+      return Promise.resolve({
+        shouldShowBanner: isAudible,
+        shouldShowList: true,
+        shouldPlaySound: isAudible,
+        shouldSetBadge: false,
+      });
+    },
+  });
 }

@@ -1,17 +1,11 @@
-import { createLocalTime } from '@pet-records/domain/calendar/local-time';
-import { prepareLateDelivery } from '@pet-records/domain/reminders/late-delivery';
-import type {
-  PlannedNotification,
-  ReminderData,
-} from '@pet-records/domain/reminders/notifications';
+import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
+import type { PlannedNotification } from '@pet-records/domain/reminders/reminder-data';
 
 import type {
-  ImmediateNotification,
-  NotificationEvent,
   NotificationPermission,
   NotificationScheduler,
 } from '../../services/notification-scheduler';
-import { systemClock } from '../common/device';
+import { createNotificationDisplay } from './notification-display';
 
 const CAPACITY = 60;
 /**
@@ -19,6 +13,8 @@ const CAPACITY = 60;
  * sleeps, and a delay above 2^31 - 1 ms (24.8 days) overflows and fires immediately.
  */
 const MAX_TIMER_DELAY_MS = 30_000;
+/** A hidden tab's timers run once a minute. After a longer delay, the store words the text again. */
+const MAX_DELIVERY_DELAY_MS = 2 * MS_PER_MINUTE;
 
 function readPermission(): NotificationPermission {
   if (typeof Notification === 'undefined') return 'unsupported';
@@ -27,64 +23,28 @@ function readPermission(): NotificationPermission {
 
 /** The Notification API cannot schedule, so the page holds the pending list and one timer. */
 export function createNotificationScheduler(): NotificationScheduler {
+  const display = createNotificationDisplay();
   const pendingNotifications = new Map<string, PlannedNotification>();
-  const displayedReminders = new Map<Notification, ReminderData>();
-  const listeners = new Set<(event: NotificationEvent) => void>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function emitEvent(event: NotificationEvent): void {
-    for (const listener of listeners) listener(event);
-  }
-
-  function displayNotification(notification: ImmediateNotification): void {
-    const { title, body, data } = notification;
-    try {
-      const browserNotification = new Notification(title, {
-        body,
-        requireInteraction: data !== null,
-      });
-      if (data) displayedReminders.set(browserNotification, data);
-      browserNotification.addEventListener('close', () =>
-        displayedReminders.delete(browserNotification),
-      );
-      // Without permission the constructor succeeds, and this event follows.
-      browserNotification.addEventListener('error', () =>
-        emitEvent({ type: 'displayFailed', notification }),
-      );
-      browserNotification.addEventListener('click', () => {
-        window.focus();
-        browserNotification.close();
-        emitEvent({ type: 'opened', data });
-      });
-    } catch {
-      // The constructor is missing in Safari on iOS, and throws in Chrome on Android.
-      emitEvent({ type: 'displayFailed', notification });
-    }
-  }
-
   function deliverDueNotifications(): void {
-    const nowMs = Date.now();
-    const { today } = createLocalTime(nowMs, systemClock.getTimeZone());
-    const dueNotifications = [...pendingNotifications.values()].filter(
-      ({ triggerMs }) => triggerMs <= nowMs,
-    );
-    for (const { identifier } of dueNotifications) pendingNotifications.delete(identifier);
-    prepareLateDelivery(dueNotifications, today).forEach(displayNotification);
-    restartTimer();
-  }
-
-  function restartTimer(): void {
+    let timerDelayMs = MAX_TIMER_DELAY_MS;
+    for (const notification of pendingNotifications.values()) {
+      const remainingMs = notification.triggerMs - Date.now();
+      if (remainingMs > 0) timerDelayMs = Math.min(timerDelayMs, remainingMs);
+      else if (-remainingMs <= MAX_DELIVERY_DELAY_MS) {
+        pendingNotifications.delete(notification.identifier);
+        void display.displayNotification(notification);
+      }
+    }
     clearTimeout(timer);
-    if (pendingNotifications.size === 0) return;
-    const nextTriggerMs = Math.min(
-      ...[...pendingNotifications.values()].map(({ triggerMs }) => triggerMs),
-    );
-    const delayMs = Math.min(nextTriggerMs - Date.now(), MAX_TIMER_DELAY_MS);
-    timer = setTimeout(deliverDueNotifications, Math.max(delayMs, 0));
+    if (pendingNotifications.size > 0) timer = setTimeout(deliverDueNotifications, timerDelayMs);
   }
 
   return {
+    ...display,
     capacity: CAPACITY,
+    maxDeliveryDelayMs: MAX_DELIVERY_DELAY_MS,
     requiresOpenApp: true,
     getPermission: () => Promise.resolve(readPermission()),
     async requestPermission() {
@@ -94,26 +54,10 @@ export function createNotificationScheduler(): NotificationScheduler {
     listScheduledNotifications: () => Promise.resolve([...pendingNotifications.values()]),
     scheduleNotification(notification) {
       pendingNotifications.set(notification.identifier, notification);
-      restartTimer();
+      deliverDueNotifications();
       return Promise.resolve();
     },
-    cancelNotification(identifier) {
-      pendingNotifications.delete(identifier);
-      restartTimer();
-      return Promise.resolve();
-    },
-    displayNotification(notification) {
-      displayNotification(notification);
-      return Promise.resolve();
-    },
-    dismissNotifications(predicate) {
-      for (const [browserNotification, data] of displayedReminders)
-        if (predicate(data)) browserNotification.close();
-      return Promise.resolve();
-    },
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    cancelNotification: (identifier) =>
+      Promise.resolve(void pendingNotifications.delete(identifier)),
   };
 }

@@ -1,101 +1,77 @@
+import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
+import { getLongestIdleMs } from '@pet-records/domain/reminders/plan-summary';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { DeliveryRisk } from '../../services/notification-scheduler';
+import { useServices } from '../../services/services-context';
+import type { AppDispatch } from '../../store/create-store';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
 import {
-  openExactAlarmSettings,
+  openDeliverySetting,
   requestNotificationPermission,
   rescheduleRequested,
 } from '../../store/reminders/reminder-thunks';
-import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
-import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
 import { SPACING } from '../../ui/tokens';
 import type { PetTabProps } from '../records/pet-tab';
-import { useServices } from '../../services/services-context';
-import { useReportRequestFailure } from './use-report-request-failure';
+import { useSystemRequest } from './use-system-request';
 
-type ReminderProblem = 'prompt' | 'denied' | 'failed' | 'inexact';
+/** Android hibernates an app after about 90 days without use. */
+const HIBERNATION_WARNING_MS = 60 * MS_PER_DAY;
 
-function selectProblem(state: RootState, hasExactAlarmSetting: boolean): ReminderProblem | null {
-  const { permission, plan, hasFailed } = state.reminders;
+/** `blocked` is a denial in a browser, whose settings the app cannot open. */
+type ReminderProblem = 'prompt' | 'denied' | 'blocked' | 'failed' | DeliveryRisk;
+
+function selectProblem(state: RootState, canOpenSettings: boolean): ReminderProblem | undefined {
+  const { permission, plan, hasFailed, deliveryRisks } = state.reminders;
   if (hasFailed) return 'failed';
-  if (plan.length === 0) return null;
-  if (isPermissionMissing(permission)) return permission;
-  const { hasOpenedExactAlarmSettings } = selectSettings(state);
-  return hasExactAlarmSetting && !hasOpenedExactAlarmSettings ? 'inexact' : null;
+  if (plan.length === 0) return undefined;
+  if (permission === 'prompt') return 'prompt';
+  if (permission === 'denied') return canOpenSettings ? 'denied' : 'blocked';
+  return deliveryRisks.find(
+    (risk) =>
+      risk !== 'hibernation' ||
+      getLongestIdleMs(plan, state.environment.nowMs) > HIBERNATION_WARNING_MS,
+  );
 }
 
 function ProblemBanner({ problem }: { problem: ReminderProblem }): ReactNode {
-  const dispatch = useAppDispatch();
-  const reportRequestFailure = useReportRequestFailure();
+  const { formatMessage } = useFormatter();
+  const runRequest = useSystemRequest();
   const { openSystemSettings } = useServices().notifications;
+  const isAboutTiming = problem === 'inexact' || problem === 'late';
 
-  switch (problem) {
-    case 'prompt':
-      return (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          message="Reminders can’t reach you until you allow notifications."
-          action={{
-            label: 'Allow notifications',
-            onPress: () => reportRequestFailure(dispatch(requestNotificationPermission())),
-          }}
-        />
-      );
-    case 'denied':
-      return (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          message={
-            openSystemSettings
-              ? 'Notifications are off, so reminders can’t reach you.'
-              : 'Notifications are blocked. To get reminders, allow them in your browser’s site settings.'
-          }
-          action={
-            openSystemSettings
-              ? {
-                  label: 'Open settings',
-                  onPress: () => reportRequestFailure(openSystemSettings()),
-                }
-              : { label: 'Check again', onPress: () => dispatch(rescheduleRequested()) }
-          }
-        />
-      );
-    case 'inexact':
-      return (
-        <Banner
-          tone="warning"
-          icon={AlarmClock}
-          message="Reminders can be up to an hour late until you allow “Alarms & reminders”."
-          action={{
-            label: 'Allow exact times',
-            onPress: () => reportRequestFailure(dispatch(openExactAlarmSettings())),
-          }}
-        />
-      );
-    case 'failed':
-      return (
-        <Banner
-          tone="error"
-          message="Some reminders couldn’t be scheduled."
-          action={{ label: 'Try again', onPress: () => dispatch(rescheduleRequested()) }}
-        />
-      );
+  async function applyRemedy(dispatch: AppDispatch): Promise<void> {
+    if (problem === 'prompt') await dispatch(requestNotificationPermission());
+    else if (problem === 'denied') await openSystemSettings?.();
+    else if (problem === 'hibernation') await dispatch(openDeliverySetting('hibernation'));
+    else if (isAboutTiming) await dispatch(openDeliverySetting('exactAlarms'));
+    else dispatch(rescheduleRequested());
   }
+
+  return (
+    <Banner
+      tone={problem === 'failed' ? 'error' : 'warning'}
+      icon={isAboutTiming ? AlarmClock : BellOff}
+      message={formatMessage(`reminders.problem.${problem}`)}
+      action={{
+        label: formatMessage(`reminders.remedy.${problem}`),
+        onPress: () => runRequest(({ dispatch }) => applyRemedy(dispatch)),
+      }}
+    />
+  );
 }
 
 /** Names what keeps reminders from arriving on time, if anything, with the action that fixes it. */
 export function ReminderBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
-  const hasExactAlarmSetting = useServices().notifications.openExactAlarmSettings !== undefined;
-  const problem = useAppSelector((state) => selectProblem(state, hasExactAlarmSetting));
-  if (problem === null) return null;
+  const canOpenSettings = useServices().notifications.openSystemSettings !== undefined;
+  const problem = useAppSelector((state) => selectProblem(state, canOpenSettings));
+  if (!problem) return null;
   return (
     <View style={style}>
       <ProblemBanner problem={problem} />

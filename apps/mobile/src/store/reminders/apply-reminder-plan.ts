@@ -1,13 +1,14 @@
-import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
 import { planReminders } from '@pet-records/domain/reminders/plan-reminders';
 import {
-  isOccurrencePending,
-  reconcileReminders,
-  type ReminderChanges,
+  type DisplayChanges,
+  reconcileDisplay,
+  reconcileSchedule,
+  type ScheduleChanges,
 } from '@pet-records/domain/reminders/reconcile-reminders';
 
 import type { Services } from '../../services/services';
 import type { AppThunk } from '../create-store';
+import { selectTimeZone } from '../household/household-settings';
 import { selectLookupIndex } from '../lookups/lookup-selectors';
 import { selectAllPetRecords } from '../pets/pet-selectors';
 import { selectFormatter } from '../settings/settings';
@@ -16,28 +17,34 @@ import { planApplied, schedulingFailed } from './reminders-slice';
 /** Attempts every change, soonest first, and resolves to the errors. */
 async function applyChanges(
   { notifications, clock }: Services,
-  { identifiersToCancel, notificationsToDisplay, notificationsToSchedule }: ReminderChanges,
+  changes: DisplayChanges & ScheduleChanges,
 ): Promise<unknown[]> {
   const errors: unknown[] = [];
-  const recordError = (error: unknown): void => void errors.push(error);
+  async function submitEach<Item>(
+    items: Item[],
+    submit: (item: Item) => Promise<void>,
+  ): Promise<void> {
+    for (const item of items) await submit(item).catch((error: unknown) => errors.push(error));
+  }
+
+  await submitEach(changes.identifiersToCancel, notifications.cancelNotification);
+  await submitEach(changes.identifiersToDismiss, notifications.dismissNotification);
+  await submitEach(changes.notificationsToUpdate, (item) =>
+    notifications.displayNotification(item, { isSilent: true }),
+  );
+  await submitEach(changes.notificationsToDisplay, notifications.displayNotification);
   // A trigger time can pass during the run. iOS would reject it, and Android would discard it.
-  const submitNotification = (item: PlannedNotification): Promise<void> =>
+  await submitEach(changes.notificationsToSchedule, (item) =>
     item.triggerMs > clock.getEpochMs()
       ? notifications.scheduleNotification(item)
-      : notifications.displayNotification(item);
-
-  for (const identifier of identifiersToCancel) {
-    await notifications.cancelNotification(identifier).catch(recordError);
-  }
-  for (const item of notificationsToDisplay)
-    await notifications.displayNotification(item).catch(recordError);
-  for (const item of notificationsToSchedule) await submitNotification(item).catch(recordError);
+      : notifications.displayNotification(item),
+  );
   return errors;
 }
 
 /**
- * Makes the platform's pending notifications match the state. It reports its outcome through
- * `state.reminders` and never rejects. Calls must not overlap.
+ * Makes the platform's pending and displayed notifications match the state. It reports its outcome
+ * through `state.reminders` and never rejects. Calls must not overlap.
  */
 export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -45,37 +52,35 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
     if (getState().storage.status !== 'ready') return;
     const { notifications, clock } = services;
     try {
+      await notifications.registerLabels(selectFormatter(getState()).formatMessage);
       const permission = await notifications.getPermission();
+      const displayedNotifications = await notifications.listDisplayedNotifications();
       const scheduledNotifications = await notifications.listScheduledNotifications();
       const state = getState();
-      const pets = selectAllPetRecords(state);
-      const nowMs = clock.getEpochMs();
-      const timeZone = clock.getTimeZone();
-      const plan = planReminders(pets, {
-        nowMs,
-        timeZone,
-        capacity: notifications.capacity,
+      const options = {
+        pets: selectAllPetRecords(state),
+        snoozes: state.documents.reminders.snoozes,
+        nowMs: clock.getEpochMs(),
+        timeZone: selectTimeZone(state),
+        deviceTimeZone: clock.getTimeZone(),
         lookupIndex: selectLookupIndex(state),
         formatter: selectFormatter(state),
-      });
-      const previousResult = state.reminders;
-      const changes = reconcileReminders(plan, scheduledNotifications, {
-        pets,
-        nowMs,
-        timeZone,
-        // At launch, `previousResult.permission` is `null` and so differs.
+        capacity: notifications.capacity,
+        maxDeliveryDelayMs: notifications.maxDeliveryDelayMs,
+        // At launch, the previous `permission` is `null` and so differs.
         reschedulesAll:
-          reschedulesAll || previousResult.hasFailed || previousResult.permission !== permission,
-      });
+          reschedulesAll || state.reminders.hasFailed || state.reminders.permission !== permission,
+      };
+      const plan = planReminders(options.pets, options);
       // Also without permission, which the user can grant in the system's settings at any time.
-      const errors = await applyChanges(services, changes);
+      const errors = await applyChanges(services, {
+        ...reconcileDisplay(plan, displayedNotifications, options),
+        ...reconcileSchedule(plan, scheduledNotifications, options),
+      });
       const hasFailed = errors.length > 0 && permission === 'granted';
       if (hasFailed) console.warn(`${errors.length} notification requests failed`, errors[0]);
-      dispatch(planApplied({ permission, plan, hasFailed }));
-      // A notification that stays on display for a dose already given invites a second dose.
-      await notifications
-        .dismissNotifications((data) => !isOccurrencePending(pets, data))
-        .catch((error: unknown) => console.warn('Dismissing notifications failed', error));
+      const deliveryRisks = (await notifications.deliverySettings?.listRisks()) ?? [];
+      dispatch(planApplied({ permission, plan, hasFailed, deliveryRisks }));
     } catch (error) {
       console.warn('Applying the reminder plan failed', error);
       dispatch(schedulingFailed());

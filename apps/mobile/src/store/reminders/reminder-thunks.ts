@@ -1,7 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import type { DeliverySetting } from '../../services/notification-scheduler';
 import type { AppThunk } from '../create-store';
-import { updateSettings } from '../settings/settings';
+import { selectFormatter } from '../settings/settings';
 import { isPermissionMissing } from './reminders-slice';
 
 /** Schedules every planned notification again, including those that the platform already lists. */
@@ -14,27 +15,28 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
   };
 }
 
-/** The setting cannot be read, so the visit is recorded. Only alarms set after it are exact. */
-export function openExactAlarmSettings(): AppThunk<Promise<void>> {
+/** Only the alarms that are set after the user has allowed it are exact. */
+export function openDeliverySetting(setting: DeliverySetting): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    await services.notifications.openExactAlarmSettings?.();
+    await services.notifications.deliverySettings?.openSetting(setting);
     dispatch(rescheduleRequested());
-    await dispatch(updateSettings({ hasOpenedExactAlarmSettings: true }));
   };
 }
 
 /** Asks for permission first if it may. Resolves to false if the permission is missing. */
 export function sendTestNotification(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { services: { notifications } }) => {
+  return async (dispatch, getState, { services: { notifications, clock } }) => {
     if ((await notifications.getPermission()) === 'prompt') {
       await dispatch(requestNotificationPermission());
     }
     if (isPermissionMissing(await notifications.getPermission())) return false;
+    const { formatMessage } = selectFormatter(getState());
     await notifications.displayNotification({
       identifier: 'test',
-      title: 'Reminders are working',
-      body: 'This is how your pets’ reminders will look.',
-      data: null,
+      triggerMs: clock.getEpochMs(),
+      title: formatMessage('reminders.notification.testTitle'),
+      body: formatMessage('reminders.notification.testBody'),
+      reminders: [],
     });
     return true;
   };

@@ -1,7 +1,7 @@
-import type { PlannedNotification } from '@pet-records/domain/reminders/notifications';
+import type { PlannedNotification } from '@pet-records/domain/reminders/reminder-data';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { NotificationPermission } from '../../services/notification-scheduler';
+import type { DeliveryRisk, NotificationPermission } from '../../services/notification-scheduler';
 
 /** The outcome of the latest attempt to hand the plan to the platform. */
 interface RemindersState {
@@ -9,9 +9,15 @@ interface RemindersState {
   permission: NotificationPermission | null;
   plan: PlannedNotification[];
   hasFailed: boolean;
+  deliveryRisks: DeliveryRisk[];
 }
 
-const initialState: RemindersState = { permission: null, plan: [], hasFailed: false };
+const initialState: RemindersState = {
+  permission: null,
+  plan: [],
+  hasFailed: false,
+  deliveryRisks: [],
+};
 
 export const remindersSlice = createSlice({
   name: 'reminders',

@@ -4,12 +4,13 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createFakeClock } from '../../../../../dev/fakes/fake-device';
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
 import { launchStore } from '../../../../../test/support/store';
-import { markDose } from '../care/dose-thunks';
 import { refreshEnvironment } from '../environment/track-environment';
+import { updateHouseholdSettings } from '../household/household-settings';
 import { enqueueWrite } from '../persistence/write-queue';
 import { updateSettings } from '../settings/settings';
 import { startStore } from '../start-store';
 import { updateRow } from '../tables/row-thunks';
+import { markDoses } from '../treatments/mark-doses';
 import { rescheduleRequested } from './reminder-thunks';
 
 const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
@@ -21,6 +22,7 @@ const entry = addRow('healthEntries', {
   start: '2027-01-01T08:00',
   repeat: 'daily',
   reminderOffsetMin: 0,
+  hasFollowUp: false,
 });
 
 async function launchWithReminders() {
@@ -60,7 +62,7 @@ afterEach(() => {
 });
 
 describe('changes that reschedule', () => {
-  it('moves daily 08:00 from 07:00Z to 13:00Z when the zone changes to New York', async () => {
+  it('moves daily 08:00 from 07:00Z to 13:00Z when the household, not the device, moves to New York', async () => {
     const { services, listPendingNotifications, dispatchAndRunTimers } =
       await launchWithReminders();
     const listUtcHours = () =>
@@ -69,6 +71,10 @@ describe('changes that reschedule', () => {
 
     services.clock.timeZone = 'America/New_York';
     await dispatchAndRunTimers(refreshEnvironment());
+    expect(listUtcHours()).toEqual(new Set([7]));
+    expect(listPendingNotifications()[0].body).toBe('Today at 8:00 AM (Berlin time)');
+
+    await dispatchAndRunTimers(updateHouseholdSettings({ timeZone: 'America/New_York' }));
     expect(listUtcHours()).toEqual(new Set([13]));
     expect(listPendingNotifications()).toHaveLength(60);
   });
@@ -80,10 +86,10 @@ describe('changes that reschedule', () => {
       epochMs: Date.parse('2027-01-08T03:00Z'),
       timeZone: 'Asia/Tokyo',
     });
-    await dispatchAndRunTimers(refreshEnvironment());
+    await dispatchAndRunTimers(updateHouseholdSettings({ timeZone: 'Asia/Tokyo' }));
     await dispatchAndRunTimers(rescheduleRequested());
     expect(displayNotification.mock.calls).toMatchObject([
-      [{ body: 'Today at 8:00 AM · Insulin' }],
+      [{ title: 'Miso: Insulin', body: 'Today at 8:00 AM' }],
     ]);
   });
 
@@ -111,8 +117,8 @@ describe('changes that reschedule', () => {
       await launchWithReminders();
     const scheduleNotification = vi.spyOn(notifications, 'scheduleNotification');
     const dose = { petId: pet.id, healthEntryId: entry.id, occurrenceStart: '2027-01-08T08:00' };
-    await dispatchAndRunTimers(markDose(dose, { status: 'skipped' }));
-    expect(listPendingNotifications()[0].data.occurrenceStart).toBe('2027-01-09T08:00');
+    await dispatchAndRunTimers(markDoses([{ ...dose, status: 'skipped' }]));
+    expect(listPendingNotifications()[0].reminders[0].occurrenceStart).toBe('2027-01-09T08:00');
     expect(scheduleNotification.mock.calls.map(([{ identifier }]) => identifier)).toEqual([
       `${entry.id}@2027-03-08T08:00`,
       'capacity-notice',
@@ -122,7 +128,7 @@ describe('changes that reschedule', () => {
   it('updates the notification bodies when the clock format changes', async () => {
     const { listPendingNotifications, dispatchAndRunTimers } = await launchWithReminders();
     await dispatchAndRunTimers(updateSettings({ clock: '24h' }));
-    expect(listPendingNotifications()[0].body).toBe('Today at 08:00 · Insulin');
+    expect(listPendingNotifications()[0].body).toBe('Today at 08:00');
   });
 
   it('fills the slot of a delivered reminder while the app stays open', async () => {
@@ -153,7 +159,7 @@ describe('runs', () => {
     unblockRun();
     await vi.runAllTimersAsync();
     expect(listScheduledNotifications).toHaveBeenCalledTimes(2);
-    expect(listPendingNotifications()[0].body).toBe('Today at 8:00 AM · 3 units');
+    expect(listPendingNotifications()[0].title).toBe('Miso: 3 units');
   });
 
   it('reports a rejected request, schedules the others, and recovers on retry', async () => {
@@ -177,7 +183,7 @@ describe('runs', () => {
     startStore(services);
     await notifications.runBackgroundTask();
     expect(listPendingNotifications()).toHaveLength(60);
-    expect(listPendingNotifications()[0].data.occurrenceStart).toBe('2027-02-02T08:00');
+    expect(listPendingNotifications()[0].reminders[0].occurrenceStart).toBe('2027-02-02T08:00');
   });
 
   it('displays the latest of the reminders that the platform failed to deliver', async () => {
@@ -186,7 +192,7 @@ describe('runs', () => {
     services.clock.epochMs = Date.parse('2027-01-11T05:00Z');
     await notifications.runBackgroundTask();
     expect(displayNotification.mock.calls).toMatchObject([
-      [{ body: 'Yesterday at 8:00 AM · Insulin' }],
+      [{ title: 'Miso: Insulin', body: 'Yesterday at 8:00 AM' }],
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
 import type { TableName } from '@pet-records/domain/tables/tables';
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
@@ -7,21 +8,33 @@ import { appForegrounded } from '../environment/track-environment';
 import { storeLoaded } from '../persistence/storage-slice';
 import type { RootState } from '../root-reducer';
 import { selectFormatter } from '../settings/settings';
+import { pullOnce } from '../sync/sync-once';
 import { applyReminderPlan } from './apply-reminder-plan';
 import { rescheduleRequested } from './reminder-thunks';
 
 /** Lets the screen that follows a save or a launch render first, and batches a burst of writes. */
 const DEBOUNCE_DELAY_MS = 100;
+const BACKGROUND_PULL_TIMEOUT_MS = 10_000;
 
 const PLAN_INPUT_TABLES: readonly TableName[] = [
   'pets',
   'lookupItems',
   'appointments',
   'healthEntries',
+  'schedulePhases',
   'healthLogs',
+  'householdSettings',
 ];
 
 const isRunRequest = isAnyOf(storeLoaded, appForegrounded, rescheduleRequested);
+
+function getHourIndex({ environment }: RootState): number {
+  return Math.floor(environment.nowMs / MS_PER_HOUR);
+}
+
+function hasNewSnoozes(state: RootState, previousState: RootState): boolean {
+  return state.documents.reminders !== previousState.documents.reminders;
+}
 
 function isPlanOutdated(
   action: UnknownAction,
@@ -37,6 +50,9 @@ function isPlanOutdated(
   return (
     isRunRequest(action) ||
     hasDelivered ||
+    // The horizon of the follow-ups moves with the clock.
+    getHourIndex(state) !== getHourIndex(previousState) ||
+    hasNewSnoozes(state, previousState) ||
     environment.timeZone !== previousState.environment.timeZone ||
     selectFormatter(state) !== selectFormatter(previousState) ||
     PLAN_INPUT_TABLES.some((table) => tables[table] !== previousState.tables[table])
@@ -66,12 +82,16 @@ export function startReminders(): AppThunk {
     const runQueue = pLimit(1);
     let isRescheduleRequested = false;
 
-    function enqueueRun(): Promise<void> {
-      return runQueue(() => {
-        const reschedulesAll = isRescheduleRequested;
-        isRescheduleRequested = false;
-        return dispatch(applyReminderPlan(reschedulesAll));
-      });
+    function applyPlan(): Promise<void> {
+      const reschedulesAll = isRescheduleRequested;
+      isRescheduleRequested = false;
+      return dispatch(applyReminderPlan(reschedulesAll));
+    }
+
+    async function pullAndApplyPlan(): Promise<void> {
+      await dispatch(waitUntilLoadSettles());
+      await dispatch(pullOnce(BACKGROUND_PULL_TIMEOUT_MS));
+      await applyPlan();
     }
 
     dispatch(
@@ -80,15 +100,18 @@ export function startReminders(): AppThunk {
         async effect(action, listener) {
           isRescheduleRequested ||= rescheduleRequested.match(action);
           listener.cancelActiveListeners();
-          await listener.delay(DEBOUNCE_DELAY_MS);
+          // The user leaves right after a snooze, and a phone stops the timers of a hidden app.
+          if (!hasNewSnoozes(listener.getState(), listener.getOriginalState())) {
+            await listener.delay(DEBOUNCE_DELAY_MS);
+          }
           // A run that has not started yet will read this change too.
-          if (runQueue.pendingCount === 0) await enqueueRun();
+          if (runQueue.pendingCount === 0) await runQueue(applyPlan);
         },
       }),
     );
 
     services.notifications
-      .registerBackgroundTask?.(() => dispatch(waitUntilLoadSettles()).then(enqueueRun))
+      .registerBackgroundTask?.(() => runQueue(pullAndApplyPlan))
       .catch((error: unknown) => console.warn('Registering the background task failed', error));
   };
 }

@@ -1,0 +1,1 @@
+export { RemindedDosesScreen as default } from '../../features/reminders/reminded-doses-screen';

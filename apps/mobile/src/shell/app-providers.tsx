@@ -1,4 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ServicesContext } from '../services/services-context';
@@ -13,6 +14,11 @@ import { createUiTexts } from './create-ui-texts';
 function LanguageProvider({ children }: PropsWithChildren): ReactNode {
   const formatter = useFormatter();
   const uiTexts = useMemo(() => createUiTexts(formatter), [formatter]);
+  const { language } = formatter.options.catalog;
+  useEffect(() => {
+    // Selects a screen reader's voice, and the glyphs of Japanese.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
   return <UiTextsContext value={uiTexts}>{children}</UiTextsContext>;
 }
 

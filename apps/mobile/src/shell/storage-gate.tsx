@@ -3,12 +3,14 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector, useFormatter } from '../store/hooks';
 import { loadStore } from '../store/persistence/load-store';
 import { Button } from '../ui/button';
+import { layoutStyles, VStack } from '../ui/layout';
 import { LargeHeader, Screen } from '../ui/screen';
-import { EmptyState, LoadingState } from '../ui/status-views';
+import { EmptyState, LoadingState, ProgressBar } from '../ui/status-views';
 
 const ICONS_BY_STATUS = { blocked: AppWindow, newerFormat: CircleArrowUp, failed: TriangleAlert };
 
@@ -16,17 +18,24 @@ const ICONS_BY_STATUS = { blocked: AppWindow, newerFormat: CircleArrowUp, failed
 export function StorageGate({ children }: PropsWithChildren): ReactNode {
   const { formatMessage } = useFormatter();
   const dispatch = useAppDispatch();
-  const status = useAppSelector((state) => state.storage.status);
+  const { status, loadingFraction } = useAppSelector((state) => state.storage);
 
+  const hasContent = status !== 'loading' || loadingFraction !== null;
   useEffect(() => {
-    if (status !== 'loading') hideSplashScreen();
-  }, [status]);
+    if (hasContent) hideSplashScreen();
+  }, [hasContent]);
 
   if (status === 'ready') return children;
   if (status === 'loading') {
     return (
       <Screen>
-        <LoadingState />
+        {loadingFraction === null ? (
+          <LoadingState />
+        ) : (
+          <VStack style={[layoutStyles.content, styles.progress]}>
+            <ProgressBar label={formatMessage('sync.updatingRecords')} fraction={loadingFraction} />
+          </VStack>
+        )}
       </Screen>
     );
   }
@@ -48,3 +57,5 @@ export function StorageGate({ children }: PropsWithChildren): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ progress: { flex: 1, justifyContent: 'center' } });

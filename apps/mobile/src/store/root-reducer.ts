@@ -2,7 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { documentsSlice } from './documents-slice';
 import { environmentSlice } from './environment/environment-slice';
-import { catalogReducer } from './language/catalog-slice';
+import { catalogReducer, failedLanguageReducer } from './language/catalog-slice';
 import { storageSlice } from './persistence/storage-slice';
 import { remindersSlice } from './reminders/reminders-slice';
 import { syncSlice } from './sync/sync-slice';
@@ -12,6 +12,7 @@ export const rootReducer = combineReducers({
   catalog: catalogReducer,
   documents: documentsSlice.reducer,
   environment: environmentSlice.reducer,
+  failedLanguage: failedLanguageReducer,
   reminders: remindersSlice.reducer,
   storage: storageSlice.reducer,
   sync: syncSlice.reducer,

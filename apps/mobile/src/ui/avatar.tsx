@@ -13,10 +13,10 @@ import Worm from 'lucide-react-native/icons/worm';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { AvatarName } from './avatar-names';
 import { useThemeName } from './theme';
 import { RADIUS } from './tokens';
 
-/** The keys are stored in `Pet.avatar`. */
 const AVATARS = {
   paw: { Glyph: PawPrint, hue: 168 },
   dog: { Glyph: Dog, hue: 26 },
@@ -32,16 +32,27 @@ const AVATARS = {
   insect: { Glyph: Bug, hue: 226 },
 };
 
-export type AvatarName = keyof typeof AVATARS;
-export const AVATAR_NAMES = Object.keys(AVATARS) as AvatarName[];
+export type { AvatarName };
+
+/** The golden angle, at which any number of successive hues stay far apart. */
+const HUE_STEP = 137.5;
+
+interface AvatarProps {
+  name: AvatarName;
+  size: number;
+  /** Tells apart pets with the same animal. 0 is the animal's own tint. */
+  tintIndex?: number;
+}
 
 /** A tinted circle with an animal. `children`, such as a photo, cover it and are clipped to it. */
 export function Avatar({
   name,
   size,
+  tintIndex = 0,
   children,
-}: PropsWithChildren<{ name: AvatarName; size: number }>): ReactNode {
-  const { Glyph, hue } = AVATARS[name];
+}: PropsWithChildren<AvatarProps>): ReactNode {
+  const { Glyph, hue: baseHue } = AVATARS[name];
+  const hue = Math.round(baseHue + tintIndex * HUE_STEP) % 360;
   const isDark = useThemeName() === 'dark';
   const backgroundColor = isDark ? `hsl(${hue}, 28%, 22%)` : `hsl(${hue}, 66%, 91%)`;
   const color = isDark ? `hsl(${hue}, 70%, 80%)` : `hsl(${hue}, 58%, 32%)`;

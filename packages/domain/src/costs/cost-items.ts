@@ -1,25 +1,39 @@
 import { compareChronologically, type DateRange, isInRange } from '../calendar/calendar-date';
 import {
-  listRecordSummaries,
   type RecordSummary,
+  summarizeRecord,
   type SummaryContext,
 } from '../records/record-summaries';
-import { COST_TABLE_NAMES, type CostTableName, type PetRecords } from '../tables/tables';
+import { listRowChunks } from '../records/row-chunks';
+import {
+  COST_TABLE_NAMES,
+  type CostTableName,
+  type PetRecords,
+  type RecordTableName,
+  type Row,
+} from '../tables/tables';
 import { memoizeWeakly } from '../utilities/memoize';
 
+/** `cost` is 0 for a record that has only a `reimbursedAmount`. */
 export type CostItem = RecordSummary & { table: CostTableName; cost: number };
 
+const listRowsWithAmount = memoizeWeakly((rows: readonly Row<RecordTableName>[]) =>
+  rows.filter((row) => 'cost' in row && (row.cost ?? row.reimbursedAmount) !== null),
+);
+
 const getPetItemLookup = memoizeWeakly((context: SummaryContext) =>
-  memoizeWeakly(
-    (records: PetRecords) =>
-      COST_TABLE_NAMES.flatMap((table) =>
-        listRecordSummaries(records, table, context, (row) => row.cost !== null),
-      ) as CostItem[],
+  memoizeWeakly((records: PetRecords): CostItem[] =>
+    COST_TABLE_NAMES.flatMap((table) =>
+      listRowChunks(records, table)
+        .flatMap(listRowsWithAmount)
+        .flatMap((row) => summarizeRecord(records, table, row, context) ?? [])
+        .map((summary) => Object.assign(summary, { table, cost: summary.cost ?? 0 })),
+    ),
   ),
 );
 
 /**
- * The records with a cost dated within `range`, in no particular order. A repeating entry counts
+ * The records with an amount dated within `range`, in no particular order. A repeating entry counts
  * once, on its start date.
  */
 export function listCostItems(

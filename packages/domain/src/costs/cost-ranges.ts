@@ -7,13 +7,20 @@ import {
   UNBOUNDED_RANGE,
 } from '../calendar/calendar-date';
 
+/** @deprecated Use `COST_RANGES` and the messages under `costs.ranges`. */
 export const COST_RANGE_OPTIONS = [
   { value: 'allTime', label: 'All time' },
   { value: 'twelveMonths', label: '12 months' },
   { value: 'thisYear', label: 'This year' },
 ] as const;
 
-export type CostRange = (typeof COST_RANGE_OPTIONS)[number]['value'];
+export const COST_RANGES = ['allTime', 'twelveMonths', 'thisYear'] as const;
+export type CostRange = (typeof COST_RANGES)[number];
+
+/** The range that a route's `parameter` names, or else all time. */
+export function parseCostRange(parameter: unknown): CostRange {
+  return COST_RANGES.find((range) => range === parameter) ?? 'allTime';
+}
 
 export function getCostDateRange(costRange: CostRange, today: CalendarDate): DateRange {
   switch (costRange) {

@@ -1,8 +1,9 @@
-import { groupByKey } from '../utilities/group-by-key';
+import { MAX_COST_DECIMAL_COUNT } from '../schemas/fields';
 import type { PetRecords } from '../tables/tables';
+import { groupByKey } from '../utilities/group-by-key';
 import type { CostItem } from './cost-items';
 
-const MINOR_UNITS_PER_UNIT = 100;
+const MINOR_UNITS_PER_UNIT = 10 ** MAX_COST_DECIMAL_COUNT;
 
 export interface CostGroup {
   /** The `typeKey` or `petId` of `items`. */
@@ -13,13 +14,32 @@ export interface CostGroup {
   items: CostItem[];
 }
 
-/** Sums in integer minor units, so that 0.10 + 0.20 is 0.30, and returns the unit of `cost`. */
-export function sumCosts(items: readonly { cost: number | null }[]): number {
-  const minorUnitCount = items.reduce(
-    (sum, item) => sum + Math.round((item.cost ?? 0) * MINOR_UNITS_PER_UNIT),
+/** Sums in integer minor units, so that 0.10 + 0.20 is 0.30. */
+function sumAmounts(amounts: readonly (number | null)[]): number {
+  const minorUnitCount = amounts.reduce<number>(
+    (sum, amount) => sum + Math.round((amount ?? 0) * MINOR_UNITS_PER_UNIT),
     0,
   );
   return minorUnitCount / MINOR_UNITS_PER_UNIT;
+}
+
+export function sumCosts(items: readonly { cost: number | null }[]): number {
+  return sumAmounts(items.map(({ cost }) => cost));
+}
+
+export interface CostTotals {
+  cost: number;
+  reimbursedAmount: number;
+  /** Negative if more was paid back than was spent. */
+  remainder: number;
+}
+
+export function computeCostTotals(
+  items: readonly Record<'cost' | 'reimbursedAmount', number | null>[],
+): CostTotals {
+  const cost = sumCosts(items);
+  const reimbursedAmount = sumAmounts(items.map((item) => item.reimbursedAmount));
+  return { cost, reimbursedAmount, remainder: sumAmounts([cost, -reimbursedAmount]) };
 }
 
 function compareGroups(first: CostGroup, second: CostGroup): number {

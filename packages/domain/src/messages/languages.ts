@@ -1,6 +1,19 @@
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pl', 'pt', 'ja'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** Each in its own language, so that a reader finds theirs whichever one the app is in. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  de: 'Deutsch',
+  es: 'Español',
+  fr: 'Français',
+  it: 'Italiano',
+  nl: 'Nederlands',
+  pl: 'Polski',
+  pt: 'Português',
+  ja: '日本語',
+};
+
 export const DEFAULT_LANGUAGE: Language = 'en';
 
 /** The primary subtag of the BCP 47 tag `locale`, in lower case. */

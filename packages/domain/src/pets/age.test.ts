@@ -4,6 +4,8 @@ import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { formatAge } from './age';
 import { createLocalTime } from '../calendar/local-time';
 
+const { formatMessage } = createTestFormatter();
+
 afterEach(() => vi.unstubAllEnvs());
 
 it.each([
@@ -15,11 +17,11 @@ it.each([
   ['2027-01-06', '1 day'],
   ['2027-01-08', '0 days'],
 ])('formats the age for a birth on %s as %s', (birthDate, expected) => {
-  expect(formatAge(birthDate, '2027-01-07')).toBe(expected);
+  expect(formatAge(birthDate, '2027-01-07', formatMessage)).toBe(expected);
 });
 
 it('gives an estimated age in its largest unit', () => {
-  expect(formatAge('2024-09-01', '2027-01-07', true)).toBe('about 2 years');
+  expect(formatAge('2024-09-01', '2027-01-07', formatMessage, true)).toBe('about 2 years');
 });
 
 it.each([
@@ -29,5 +31,5 @@ it.each([
   vi.stubEnv('TZ', timeZone);
   const { today } = createLocalTime(Date.parse(instant), timeZone);
   expect(createTestFormatter().formatDate('2020-05-07')).toBe('May 7, 2020');
-  expect(formatAge('2020-05-07', today)).toBe('6 years 8 months');
+  expect(formatAge('2020-05-07', today, formatMessage)).toBe('6 years 8 months');
 });

@@ -1,30 +1,41 @@
-import { formatCount } from '../formatting/text';
 import { type CalendarDate, countDaysBetween, countMonthsBetween } from '../calendar/calendar-date';
+import type { MessageFormatter } from '../messages/message-formatter';
 
 /** Below this age in months, owners and vets count in weeks. */
 const WEEK_DISPLAY_LIMIT_MONTHS = 3;
+
+type AgeUnit = 'days' | 'weeks' | 'months' | 'years';
 
 /** An estimated age is given in its largest unit only, as in "about 2 years". */
 export function formatAge(
   birthDate: CalendarDate,
   today: CalendarDate,
+  formatMessage: MessageFormatter,
   isEstimated = false,
 ): string {
   // A birth date entered in a time zone further east can be tomorrow here.
   const dayCount = Math.max(0, countDaysBetween(birthDate, today));
-  const monthCount = countMonthsBetween(birthDate, today);
-  const weeks = formatCount(Math.floor(dayCount / 7), 'week');
-  const months = formatCount(monthCount % 12, 'month');
+  const monthCount = Math.max(0, countMonthsBetween(birthDate, today));
+  const counts: Record<AgeUnit, number> = {
+    years: Math.floor(monthCount / 12),
+    months: monthCount % 12,
+    weeks: Math.floor(dayCount / 7),
+    days: dayCount,
+  };
+  const formatUnit = (unit: AgeUnit): string =>
+    formatMessage(`pets.age.exact.${unit}`, { count: counts[unit] });
 
-  let largestUnit = months;
-  let remainder = '';
-  if (monthCount >= 12) {
-    largestUnit = formatCount(Math.floor(monthCount / 12), 'year');
-    if (monthCount % 12 > 0) remainder = ` ${months}`;
-  } else if (monthCount < 1) {
-    largestUnit = dayCount < 7 ? formatCount(dayCount, 'day') : weeks;
-  } else if (monthCount < WEEK_DISPLAY_LIMIT_MONTHS) {
-    remainder = ` (${weeks})`;
+  const unit = (['years', 'months', 'weeks'] as const).find((name) => counts[name] > 0) ?? 'days';
+  if (isEstimated) return formatMessage(`pets.age.estimated.${unit}`, { count: counts[unit] });
+  const larger = formatUnit(unit);
+  if (unit === 'years' && counts.months > 0) {
+    return formatMessage('pets.age.yearsAndMonths', {
+      years: larger,
+      months: formatUnit('months'),
+    });
   }
-  return isEstimated ? `about ${largestUnit}` : largestUnit + remainder;
+  if (unit === 'months' && monthCount < WEEK_DISPLAY_LIMIT_MONTHS) {
+    return formatMessage('pets.age.monthsInWeeks', { months: larger, weeks: formatUnit('weeks') });
+  }
+  return larger;
 }

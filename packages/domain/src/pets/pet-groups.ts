@@ -3,8 +3,6 @@ import { getLookupLabel, type LookupIndex, normalizeLabel } from '../lookups/lab
 import type { Pet } from '../tables/tables';
 import { compareBySortIndex } from '../tables/sort-index';
 
-export const NO_GROUP_LABEL = 'No group';
-
 export interface PetSection {
   id: string;
   /** `null` for the only section of an ungrouped list. */
@@ -42,11 +40,15 @@ export function listPetGroups(pets: readonly Pet[], lookupIndex: LookupIndex): P
     .filter((group) => !group.isRemoved || group.pets.length > 0);
 }
 
-/** The non-empty `groups` of `pets`, then the remaining pets under "No group". */
-export function listGroupSections(pets: readonly Pet[], groups: readonly PetGroup[]): PetSection[] {
+/** The non-empty `groups` of `pets`, then the remaining pets under `ungroupedLabel`. */
+export function listGroupSections(
+  pets: readonly Pet[],
+  groups: readonly PetGroup[],
+  ungroupedLabel: string,
+): PetSection[] {
   const groupedPets = new Set(groups.flatMap((group) => group.pets));
   const ungroupedPets = pets.filter((pet) => !groupedPets.has(pet));
-  return [...groups, { id: 'ungrouped', label: NO_GROUP_LABEL, pets: ungroupedPets }].filter(
+  return [...groups, { id: 'ungrouped', label: ungroupedLabel, pets: ungroupedPets }].filter(
     (section) => section.pets.length > 0,
   );
 }

@@ -1,28 +1,28 @@
-import { formatAge } from './age';
 import type { CalendarDate } from '../calendar/calendar-date';
-import type { Sex } from '../tables/definitions/pets';
+import type { Formatter } from '../formatting/formatter';
+import { formatEnglishMessage } from '../messages/catalogs';
 import type { Pet } from '../tables/tables';
+import { formatAge } from './age';
 
-export const SEX_LABELS: Record<Sex, string> = {
-  male: 'Male',
-  female: 'Female',
-  unknown: 'Unknown',
-};
-
-const NEUTERED_LABELS: Record<Sex, string> = {
-  male: 'Neutered male',
-  female: 'Spayed female',
-  unknown: 'Neutered',
-};
+/** @deprecated Use the messages under `pets.sex`. */
+export const SEX_LABELS = { male: 'Male', female: 'Female', unknown: 'Unknown' };
+const ENGLISH = { formatMessage: formatEnglishMessage } as Formatter;
 
 /** "Female" or "Spayed female"; `null` if nothing is known. */
-export function formatPetSex({ sex, neutered }: Pet): string | null {
-  if (neutered) return NEUTERED_LABELS[sex];
-  return sex === 'unknown' ? null : SEX_LABELS[sex];
+export function formatPetSex(
+  { sex, neutered }: Pet,
+  { formatMessage }: Formatter = ENGLISH,
+): string | null {
+  if (neutered) return formatMessage(`pets.neutered.${sex}`);
+  return sex === 'unknown' ? null : formatMessage(`pets.sex.${sex}`);
 }
 
 /** `null` without a birth date, and for an archived pet, which may have died. */
-export function formatPetAge(pet: Pet, today: CalendarDate): string | null {
+export function formatPetAge(
+  pet: Pet,
+  today: CalendarDate,
+  { formatMessage }: Formatter = ENGLISH,
+): string | null {
   if (pet.birthDate === null || pet.archivedOn !== null) return null;
-  return formatAge(pet.birthDate, today, pet.birthDateEstimated);
+  return formatAge(pet.birthDate, today, formatMessage, pet.birthDateEstimated);
 }

@@ -7,6 +7,7 @@ import {
   type Row,
 } from '../tables/tables';
 import { memoizeWeakly } from '../utilities/memoize';
+import { listRowChunks } from './row-chunks';
 
 const TYPED_TABLE_NAMES = RECORD_TABLE_NAMES.filter(
   (table) => 'typeId' in getTableDefinition(table).fields,
@@ -23,9 +24,9 @@ const countRowsByTypeId = memoizeWeakly((rows: readonly Row[]) => {
 
 /** The types that the pet has the most records of come first. Ties keep the order of `types`. */
 export function sortTypesByUsage(types: readonly LookupItem[], records: PetRecords): LookupItem[] {
-  const chunkCounts = TYPED_TABLE_NAMES.flatMap(
-    (table) => records.listChunks?.(table) ?? [records[table]],
-  ).map(countRowsByTypeId);
+  const chunkCounts = TYPED_TABLE_NAMES.flatMap((table) => listRowChunks(records, table)).map(
+    countRowsByTypeId,
+  );
   return types
     .map((type) => ({
       type,

@@ -1,19 +1,19 @@
 import type { CalendarDate } from '../calendar/calendar-date';
-import { memoizeWeakly } from '../utilities/memoize';
-import { summarizeRecord } from '../records/record-summaries';
-import type { SummaryContext } from '../records/record-summaries';
+import { listRowTexts, summarizeRecord, type SummaryContext } from '../records/record-summaries';
+import { listRowChunks } from '../records/row-chunks';
 import {
+  getTableDefinition,
   type PetRecords,
   RECORD_TABLE_NAMES,
   type RecordTableName,
   type Row,
 } from '../tables/tables';
-import { foldText } from './search-terms';
+import { memoizeWeakly } from '../utilities/memoize';
+import { foldText } from './fold-text';
 
-/** Bounds the work of one step of a search. */
-const ROWS_PER_CHUNK = 256;
-/** A weight has no text. */
-const SEARCHED_TABLE_NAMES = RECORD_TABLE_NAMES.filter((table) => table !== 'weights');
+const SEARCHED_TABLE_NAMES = RECORD_TABLE_NAMES.filter(
+  (table) => getTableDefinition(table).textFields.length > 0,
+);
 
 export interface IndexedRecord {
   table: RecordTableName;
@@ -22,55 +22,53 @@ export interface IndexedRecord {
   foldedText: string;
 }
 
-function indexRows<Table extends RecordTableName>(
+type RecordRows = readonly Row<RecordTableName>[];
+
+function indexRows(
   records: PetRecords,
-  table: Table,
-  rows: readonly Row<Table>[],
+  table: RecordTableName,
+  rows: RecordRows,
   context: SummaryContext,
 ): IndexedRecord[] {
-  const chunk: IndexedRecord[] = [];
-  rows.forEach((row) => {
-    // A dose log without notes would only repeat its entry.
-    if ('notes' in row && row.notes === null) return;
-    const content = summarizeRecord(records, table, row, context);
-    if (!content) return;
-    const label = content.parentId ? content.title : content.typeKey;
-    const foldedText = foldText(`${label}\n${content.texts.join('\n')}`);
-    chunk.push({ table, row, date: content.date, foldedText });
+  return rows.flatMap((row) => {
+    const summary = summarizeRecord(records, table, row, context);
+    if (!summary) return [];
+    const { date, parentId, texts, title, typeKey } = summary;
+    const foldedText = foldText(`${parentId ? title : typeKey}\n${texts.join('\n')}`);
+    return { table, row, date, foldedText };
   });
-  return chunk;
 }
 
-/** The chunks of an array of rows that are built so far, and what else they were built from. */
+/** What a chunk's index was built from, and the index. */
 interface ChunkCache {
-  chunks: IndexedRecord[][];
+  searchedRows?: RecordRows;
   context?: SummaryContext;
-  healthEntries?: PetRecords['healthEntries'];
+  records?: PetRecords;
+  index: IndexedRecord[];
 }
 
-const getChunkCache = memoizeWeakly<readonly Row[], ChunkCache>(() => ({ chunks: [] }));
+const getChunkCache = memoizeWeakly<RecordRows, ChunkCache>(() => ({ index: [] }));
 
-/** Builds each chunk on first use. An edit invalidates only the chunks of its pet and table. */
+/** Indexes each chunk on first use. An edit invalidates the chunk of its row. */
 export function* iterateChunks(
   records: PetRecords,
   context: SummaryContext,
 ): Generator<readonly IndexedRecord[]> {
   for (const table of SEARCHED_TABLE_NAMES) {
-    const rows = records[table];
-    const healthEntries = table === 'healthLogs' ? records.healthEntries : undefined;
-    const cache = getChunkCache(rows);
-    if (cache.context !== context || cache.healthEntries !== healthEntries) {
-      Object.assign(cache, { chunks: [], context, healthEntries });
-    }
-    const { chunks } = cache;
-    for (let index = 0; index * ROWS_PER_CHUNK < rows.length; index += 1) {
-      const startIndex = index * ROWS_PER_CHUNK;
-      yield (chunks[index] ??= indexRows(
-        records,
-        table,
-        rows.slice(startIndex, startIndex + ROWS_PER_CHUNK),
-        context,
-      ));
+    const { parent } = getTableDefinition(table);
+    for (const rows of listRowChunks(records, table)) {
+      const cache = getChunkCache(rows);
+      // A row that is part of another record takes its title from that record. Without a text of
+      // its own, it would only repeat it.
+      cache.searchedRows ??= parent
+        ? rows.filter((row) => listRowTexts(table, row).length > 0)
+        : rows;
+      const titleSource = parent && records;
+      if (cache.context !== context || cache.records !== titleSource) {
+        const index = indexRows(records, table, cache.searchedRows, context);
+        Object.assign(cache, { context, records: titleSource, index });
+      }
+      yield cache.index;
     }
   }
 }

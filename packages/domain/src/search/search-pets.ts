@@ -1,47 +1,50 @@
 import type { LookupIndex } from '../lookups/labels';
-import { memoizeWeakly } from '../utilities/memoize';
+import { listRowTexts } from '../records/record-summaries';
 import type { Pet } from '../tables/tables';
-import { foldText, listMissingTerms } from './search-terms';
+import { memoizeWeakly } from '../utilities/memoize';
+import { foldText } from './fold-text';
+import { listMissingTerms, type SearchTerm } from './search-terms';
 
 /** Lower ranks come first. */
 const RANKS = { name: 0, microchip: 1, profile: 2 };
+/** Fewer characters occur in most microchip numbers. */
+const MIN_MICROCHIP_PART_LENGTH = 3;
 
 function removeSeparators(foldedText: string): string {
-  return foldedText.replace(/[\s.*/–-]/g, '');
-}
-
-/** The searched free texts of a profile, other than its name and microchip number. */
-export function listProfileTexts(pet: Pet): string[] {
-  const { breed, medicalAlerts, vetContact, careInstructions, notes } = pet;
-  return [breed, medicalAlerts, vetContact, careInstructions, notes].filter(
-    (text) => text !== null,
-  );
+  return foldedText.replace(/[^a-z\d]/g, '');
 }
 
 export const getFoldedProfile = memoizeWeakly((pet: Pet) => ({
   name: foldText(pet.name),
   microchip: removeSeparators(foldText(pet.microchip ?? '')),
-  text: foldText(listProfileTexts(pet).join('\n')),
+  text: foldText(listRowTexts('pets', pet).join('\n')),
 }));
 
-/** Returns a function that tests whether `query` is part of a microchip number, however spaced. */
-export function createMicrochipMatcher(query: string): (pet: Pet) => boolean {
-  const characters = removeSeparators(foldText(query));
-  return (pet) => characters !== '' && getFoldedProfile(pet).microchip.includes(characters);
+function hasDigit({ text }: SearchTerm): boolean {
+  return /\d/.test(text);
+}
+
+/** Whether the terms that have digits are together a part of the number, however it is spaced. */
+export function matchesMicrochip(pet: Pet, terms: readonly SearchTerm[]): boolean {
+  const part = terms.map((term) => (hasDigit(term) ? removeSeparators(term.text) : '')).join('');
+  return part.length >= MIN_MICROCHIP_PART_LENGTH && getFoldedProfile(pet).microchip.includes(part);
 }
 
 /** `null` if `pet` does not match. */
 export function rankPet(
   pet: Pet,
-  terms: readonly string[],
-  isMicrochipMatch: boolean,
+  terms: readonly SearchTerm[],
   lookupIndex: LookupIndex,
 ): number | null {
-  const { name, text } = getFoldedProfile(pet);
-  const missingTerms = listMissingTerms(name, terms);
-  if (missingTerms.length === 0) return RANKS.name;
-  if (isMicrochipMatch) return RANKS.microchip;
+  const { name, microchip, text } = getFoldedProfile(pet);
+  const termsOutsideName = listMissingTerms(name, terms);
+  if (termsOutsideName.length === 0) return RANKS.name;
   const labels = [pet.speciesId, pet.groupId].map((id) => id && lookupIndex.get(id)?.label);
-  const termsOutsideLabels = listMissingTerms(foldText(labels.join('\n')), missingTerms);
-  return listMissingTerms(text, termsOutsideLabels).length === 0 ? RANKS.profile : null;
+  const profileText = [text, foldText(labels.join('\n')), microchip.replace(/\d+/g, ' ')].join(
+    '\n',
+  );
+  const missingTerms = listMissingTerms(profileText, termsOutsideName);
+  const isMicrochipMatch = [terms, termsOutsideName].some((list) => matchesMicrochip(pet, list));
+  if (isMicrochipMatch && missingTerms.every(hasDigit)) return RANKS.microchip;
+  return missingTerms.length === 0 ? RANKS.profile : null;
 }

@@ -2,9 +2,10 @@ import type { CalendarDate } from '../calendar/calendar-date';
 import { compareByName } from '../pets/pet-order';
 import type { SummaryContext } from '../records/record-summaries';
 import type { Pet, PetRecords } from '../tables/tables';
+import type { IncrementalTask } from '../utilities/incremental-task';
 import { type IndexedRecord, iterateChunks } from './record-index';
-import { createMicrochipMatcher, getFoldedProfile, rankPet } from './search-pets';
-import { listMissingTerms, parseTerms } from './search-terms';
+import { getFoldedProfile, rankPet } from './search-pets';
+import { parseTerms, removeNameTerms, type SearchTerm } from './search-terms';
 
 export interface SearchResults {
   query: string;
@@ -15,11 +16,10 @@ export interface SearchResults {
 }
 
 /** Each term must be in the record or in its pet's name, and at least one in the record. */
-function createRecordMatcher(pet: Pet, terms: readonly string[]): (text: string) => boolean {
-  const termsOutsideName = listMissingTerms(getFoldedProfile(pet).name, terms);
-  const [firstTerm, ...otherTerms] = termsOutsideName.length > 0 ? termsOutsideName : terms;
-  if (firstTerm === undefined) return () => false;
-  return (text) => text.includes(firstTerm) && otherTerms.every((term) => text.includes(term));
+function createRecordMatcher(pet: Pet, terms: readonly SearchTerm[]): (text: string) => boolean {
+  const termsOutsideName = removeNameTerms(terms, getFoldedProfile(pet).name);
+  const requiredTerms = termsOutsideName.length > 0 ? termsOutsideName : terms;
+  return (text) => requiredTerms.length > 0 && requiredTerms.every((term) => term.occursIn(text));
 }
 
 /**
@@ -30,18 +30,18 @@ export function* iterateSearchSteps(
   allRecords: readonly PetRecords[],
   query: string,
   context: SummaryContext,
-): Generator<void, SearchResults> {
+): IncrementalTask<SearchResults> {
   const terms = parseTerms(query);
-  const matchesMicrochip = createMicrochipMatcher(query);
   const petMatches: { pet: Pet; rank: number }[] = [];
   // Sorting the dates alone stays short even if every record matches.
   const matchesByDate = new Map<CalendarDate, IndexedRecord[]>();
 
-  for (const records of allRecords) {
+  for (const [petIndex, records] of allRecords.entries()) {
+    const fraction = petIndex / allRecords.length;
     const { pet } = records;
-    const rank = rankPet(pet, terms, matchesMicrochip(pet), context.lookupIndex);
+    const rank = rankPet(pet, terms, context.lookupIndex);
     if (terms.length > 0 && rank !== null) petMatches.push({ pet, rank });
-    yield;
+    yield fraction;
 
     const matchesText = createRecordMatcher(pet, terms);
     for (const chunk of iterateChunks(records, context)) {
@@ -51,18 +51,18 @@ export function* iterateSearchSteps(
         if (matches) matches.push(record);
         else matchesByDate.set(record.date, [record]);
       });
-      yield;
+      yield fraction;
     }
   }
 
   petMatches.sort(
     (first, second) => first.rank - second.rank || compareByName(first.pet, second.pet),
   );
-  yield;
+  yield 1;
   const records: IndexedRecord[] = [];
   for (const date of [...matchesByDate.keys()].sort().reverse()) {
     matchesByDate.get(date)?.forEach((record) => records.push(record));
-    yield;
+    yield 1;
   }
   return { query, pets: petMatches.map(({ pet }) => pet), records };
 }

@@ -1,23 +1,24 @@
 import type { CalendarDate } from '../calendar/calendar-date';
-import { roundToDecimals } from '../numbers/decimal';
 import type { Formatter } from '../formatting/formatter';
-import type { Row } from '../tables/tables';
+import { roundToDecimals } from '../numbers/decimal';
 import {
   chooseDecimalCount,
   chooseDisplayUnit,
   fromKilograms,
   type MassUnit,
 } from '../numbers/mass-units';
+import type { Weight } from '../tables/tables';
 
-export type WeightSample = Pick<Row<'weights'>, 'date' | 'valueKg'>;
+export type WeightSample = Pick<Weight, 'date' | 'valueKg'>;
 
 /** Subtracts the rounded values, so that the change agrees with the two weights as they are shown. */
 function measureChange(
   weight: WeightSample,
   previousWeight: WeightSample,
   { options, formatNumber }: Formatter,
-): { difference: number; magnitudeText: string; unit: MassUnit } {
-  const unit = chooseDisplayUnit(weight.valueKg, options.weightUnit);
+  petUnit?: MassUnit | null,
+): { direction: 'up' | 'down' | 'unchanged'; amount: string } {
+  const unit = petUnit ?? chooseDisplayUnit(weight.valueKg, options.weightUnit);
   const decimalCount = chooseDecimalCount(weight.valueKg, unit);
   const previousDecimalCount = chooseDecimalCount(previousWeight.valueKg, unit);
   const maxDecimalCount = Math.max(decimalCount, previousDecimalCount);
@@ -26,11 +27,9 @@ function measureChange(
       fromKilograms(previousWeight.valueKg, unit, previousDecimalCount),
     maxDecimalCount,
   );
-  const magnitudeText = formatNumber(
-    Math.abs(difference),
-    unit === 'g' ? undefined : maxDecimalCount,
-  );
-  return { difference, magnitudeText, unit };
+  const magnitude = formatNumber(Math.abs(difference), unit === 'g' ? undefined : maxDecimalCount);
+  const direction = difference > 0 ? 'up' : 'down';
+  return { direction: difference === 0 ? 'unchanged' : direction, amount: `${magnitude} ${unit}` };
 }
 
 /** "+0.05 kg", "−4 g" or "No change". */
@@ -38,9 +37,11 @@ export function formatWeightChange(
   weight: WeightSample,
   previousWeight: WeightSample,
   formatter: Formatter,
+  petUnit?: MassUnit | null,
 ): string {
-  const { difference, magnitudeText, unit } = measureChange(weight, previousWeight, formatter);
-  return difference === 0 ? 'No change' : `${difference > 0 ? '+' : '−'}${magnitudeText} ${unit}`;
+  const { direction, amount } = measureChange(weight, previousWeight, formatter, petUnit);
+  if (direction === 'unchanged') return formatter.formatMessage('weights.noChange');
+  return (direction === 'up' ? '+' : '−') + amount;
 }
 
 /** "Up 0.05 kg since Nov 20" or "No change since Nov 20". */
@@ -49,10 +50,10 @@ export function describeWeightChange(
   previousWeight: WeightSample,
   today: CalendarDate,
   formatter: Formatter,
+  petUnit?: MassUnit | null,
 ): string {
-  const { difference, magnitudeText, unit } = measureChange(weight, previousWeight, formatter);
-  const direction = difference > 0 ? 'Up' : 'Down';
-  const change = difference === 0 ? 'No change' : `${direction} ${magnitudeText} ${unit}`;
-  const preposition = weight.date === previousWeight.date ? 'on' : 'since';
-  return `${change} ${preposition} ${formatter.formatShortDate(previousWeight.date, today)}`;
+  const { direction, amount } = measureChange(weight, previousWeight, formatter, petUnit);
+  const period = weight.date === previousWeight.date ? 'on' : 'since';
+  const date = formatter.formatShortDate(previousWeight.date, today);
+  return formatter.formatMessage(`weights.change.${period}.${direction}`, { amount, date });
 }

@@ -6,46 +6,36 @@ import { StyleSheet } from 'react-native';
 
 import { goBack, openPet } from '../../shared/navigation/routes';
 import { PetAvatar } from '../../shared/pets/pet-avatar';
-import { useRunCommand } from '../../shared/actions/use-run-command';
+import { useUnarchivePet } from '../../shared/pets/use-unarchive-pet';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { type ArchivedPet, selectArchivedPets } from '../../store/pets/pet-list-selectors';
-import { unarchivePet } from '../../store/treatments/archive-pet';
 import { IconButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
 import { ListRow } from '../../ui/list-row';
-import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/status-views';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 
-const DESCRIPTION =
-  'Pets who have passed away or found a new home have a place here, with all their records and photos.';
-
 function ArchivedPetRow({ pet }: { pet: ArchivedPet }): ReactNode {
-  const { formatDate } = useFormatter();
-  const runCommand = useRunCommand();
-  const showToast = useShowToast();
+  const { formatDate, formatMessage } = useFormatter();
+  const unarchivePet = useUnarchivePet();
   const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
-
-  function handleUnarchive(): void {
-    runCommand(unarchivePet(pet.id), () =>
-      showToast({ message: `${pet.name} is back with your pets` }),
-    );
-  }
-
   return (
     <ListRow
       title={pet.name}
-      subtitle={joinParts(speciesLabel, `Since ${formatDate(pet.archivedOn)}`)}
+      subtitle={joinParts(
+        speciesLabel,
+        formatMessage('pets.archive.since', { date: formatDate(pet.archivedOn) }),
+      )}
       leading={<PetAvatar pet={pet} size={48} />}
       trailing={
         <IconButton
           icon={ArchiveRestore}
-          label={`Bring back ${pet.name}`}
+          label={formatMessage('pets.unarchive.actionForPet', { name: pet.name })}
           color="primary"
-          onPress={handleUnarchive}
+          onPress={() => unarchivePet(pet.id)}
         />
       }
       onPress={() => openPet(pet.id)}
@@ -54,22 +44,27 @@ function ArchivedPetRow({ pet }: { pet: ArchivedPet }): ReactNode {
 }
 
 export function ArchiveScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   const pets = useAppSelector(selectArchivedPets);
   return (
     <Screen>
-      <BackHeader title="Archive" onBack={goBack} />
+      <BackHeader title={formatMessage('pets.archive.title')} onBack={goBack} />
       <CardList
         data={pets}
         renderRow={(pet) => <ArchivedPetRow pet={pet} />}
         ListHeaderComponent={
           pets.length > 0 ? (
             <Text color="textMuted" style={styles.description}>
-              {DESCRIPTION}
+              {formatMessage('pets.archive.description')}
             </Text>
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState icon={Archive} title="No one in the archive" message={DESCRIPTION} />
+          <EmptyState
+            icon={Archive}
+            title={formatMessage('pets.archive.empty')}
+            message={formatMessage('pets.archive.description')}
+          />
         }
       />
     </Screen>

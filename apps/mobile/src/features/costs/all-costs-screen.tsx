@@ -1,22 +1,22 @@
 import { layoutBars } from '@pet-records/domain/charts/bar-chart';
-import type { CostRange } from '@pet-records/domain/costs/cost-ranges';
 import { groupCostsByPet, groupCostsByType } from '@pet-records/domain/costs/cost-totals';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { goBack } from '../../shared/navigation/routes';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { CardList } from '../../ui/card-list';
 import { Chip, ChipRow } from '../../ui/chip';
 import { BackHeader, Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/tokens';
 import { CostBarRow } from './cost-bar-row';
-import { getCostTypeId, openCostDetail, useCostItems } from './cost-filter';
+import { getCostTypeId, openCostDetail, useCostItems, useCostRange } from './cost-filter';
 import { CostTotal } from './cost-total';
 
 export function AllCostsScreen(): ReactNode {
-  const [range, setRange] = useState<CostRange>('allTime');
+  const { formatMessage } = useFormatter();
+  const [range, setRange] = useCostRange();
   const [isByPet, setIsByPet] = useState(false);
   const pets = useAppSelector(selectAllPetRecords);
   const items = useCostItems(range);
@@ -27,23 +27,27 @@ export function AllCostsScreen(): ReactNode {
 
   return (
     <Screen>
-      <BackHeader title="Costs for all pets" onBack={goBack} />
+      <BackHeader title={formatMessage('costs.allPetsTitle')} onBack={goBack} />
       <CardList
         data={bars}
         ListHeaderComponent={
           <>
             <CostTotal items={items} range={range} onRangeChange={setRange} />
             {items.length > 0 && (
-              <ChipRow role="radiogroup" aria-label="Breakdown" style={styles.breakdown}>
+              <ChipRow
+                role="radiogroup"
+                aria-label={formatMessage('costs.breakdown')}
+                style={styles.breakdown}
+              >
                 <Chip
                   role="radio"
-                  label="By type"
+                  label={formatMessage('costs.byType')}
                   isSelected={!isByPet}
                   onPress={() => setIsByPet(false)}
                 />
                 <Chip
                   role="radio"
-                  label="By pet"
+                  label={formatMessage('costs.byPet')}
                   isSelected={isByPet}
                   onPress={() => setIsByPet(true)}
                 />

@@ -1,4 +1,4 @@
-import type { CostGroup } from '@pet-records/domain/costs/cost-totals';
+import { computeCostTotals, type CostGroup } from '@pet-records/domain/costs/cost-totals';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,8 @@ interface CostBarRowProps {
 }
 
 export function CostBarRow({ bar, onPress }: CostBarRowProps): ReactNode {
-  const { formatCost } = useFormatter();
+  const { formatCost, formatMessage } = useFormatter();
+  const { reimbursedAmount } = computeCostTotals(bar.items);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <HStack gap="sm">
@@ -32,6 +33,11 @@ export function CostBarRow({ bar, onPress }: CostBarRowProps): ReactNode {
         <Icon source={ChevronRight} size={18} color="textMuted" />
       </HStack>
       <Bar fraction={bar.fraction} />
+      {reimbursedAmount > 0 && (
+        <Text variant="caption" color="textMuted">
+          {formatMessage('costs.reimbursedAmount', { amount: formatCost(reimbursedAmount) })}
+        </Text>
+      )}
     </Touchable>
   );
 }

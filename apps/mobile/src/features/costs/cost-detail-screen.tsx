@@ -1,8 +1,7 @@
 import { type CostItem, sortCostItems } from '@pet-records/domain/costs/cost-items';
-import { COST_RANGE_OPTIONS } from '@pet-records/domain/costs/cost-ranges';
 import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
 import { joinParts } from '@pet-records/domain/formatting/text';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { goBack } from '../../shared/navigation/routes';
@@ -13,7 +12,7 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
 import { CardList } from '../../ui/card-list';
 import { BackHeader, Screen } from '../../ui/screen';
-import { type CostFilter, getCostTypeId, useCostItems } from './cost-filter';
+import { type CostFilter, getCostTypeId, useCostItems, useCostRange } from './cost-filter';
 import { CostTotal } from './cost-total';
 
 function CostItemRow({ item, showsPet }: { item: CostItem; showsPet: boolean }): ReactNode {
@@ -21,8 +20,8 @@ function CostItemRow({ item, showsPet }: { item: CostItem; showsPet: boolean }):
   const petName = useAppSelector((state) => selectPet(state, item.petId)?.name);
   return (
     <RecordRow
-      table={item.table === 'healthLogs' ? 'healthEntries' : item.table}
-      record={{ ...item, id: item.parentId ?? item.id }}
+      table={item.table}
+      record={item}
       title={item.title}
       subtitle={joinParts(
         showsPet && petName,
@@ -35,9 +34,9 @@ function CostItemRow({ item, showsPet }: { item: CostItem; showsPet: boolean }):
 
 /** Lists the costs behind one bar: those of a type, of a pet, or of one pet's type. */
 export function CostDetailScreen(): ReactNode {
-  const { petId, typeId, range: rangeParameter } = useLocalSearchParams<CostFilter>();
-  const range =
-    COST_RANGE_OPTIONS.find(({ value }) => value === rangeParameter)?.value ?? 'allTime';
+  const { formatMessage } = useFormatter();
+  const { petId, typeId } = useLocalSearchParams<CostFilter>();
+  const [range, setRange] = useCostRange();
   const pet = useRoutePet();
   const allTimeItems = useCostItems('allTime', petId);
   const itemsInRange = useCostItems(range, petId);
@@ -56,15 +55,19 @@ export function CostDetailScreen(): ReactNode {
 
   return (
     <Screen>
-      <BackHeader title={typeLabel ?? 'Costs'} onBack={goBack} />
+      <BackHeader title={typeLabel ?? formatMessage('costs.title')} onBack={goBack} />
       <CardList
         data={items}
         ListHeaderComponent={
           <CostTotal
-            label={`Total for ${pet?.name ?? 'all pets'}`}
+            label={
+              pet
+                ? formatMessage('costs.totalForPet', { name: pet.name })
+                : formatMessage('costs.totalForAllPets')
+            }
             items={items}
             range={range}
-            onRangeChange={(value) => router.setParams({ range: value })}
+            onRangeChange={setRange}
           />
         }
         renderRow={(item) => <CostItemRow item={item} showsPet={!pet} />}

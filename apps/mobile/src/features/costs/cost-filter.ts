@@ -1,8 +1,12 @@
 import { type CostItem, listCostItems } from '@pet-records/domain/costs/cost-items';
-import { type CostRange, getCostDateRange } from '@pet-records/domain/costs/cost-ranges';
+import {
+  type CostRange,
+  getCostDateRange,
+  parseCostRange,
+} from '@pet-records/domain/costs/cost-ranges';
 import type { CostGroup } from '@pet-records/domain/costs/cost-totals';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
 import { selectToday } from '../../store/household/household-time';
@@ -20,6 +24,12 @@ export function getCostTypeId(group: CostGroup): string {
 
 export function openCostDetail(filter: CostFilter): void {
   router.navigate({ pathname: '/costs/detail', params: filter });
+}
+
+/** The range is the route's `range` parameter, which the print button reads too. */
+export function useCostRange(): [CostRange, (range: CostRange) => void] {
+  const parameters = useLocalSearchParams<{ range?: string }>();
+  return [parseCostRange(parameters.range), (range) => router.setParams({ range })];
 }
 
 /** The costs within `range` of one pet or, without `petId`, of all. */

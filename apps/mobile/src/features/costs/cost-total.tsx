@@ -1,14 +1,13 @@
 import type { CostItem } from '@pet-records/domain/costs/cost-items';
-import { COST_RANGE_OPTIONS, type CostRange } from '@pet-records/domain/costs/cost-ranges';
-import { sumCosts } from '@pet-records/domain/costs/cost-totals';
+import { COST_RANGES, type CostRange } from '@pet-records/domain/costs/cost-ranges';
+import { computeCostTotals } from '@pet-records/domain/costs/cost-totals';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyTab } from '../../shared/records/pet-tab';
 import { useFormatter } from '../../store/hooks';
 import { LabeledValue } from '../../ui/labeled-value';
-import { VStack } from '../../ui/layout';
+import { HStack, VStack } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { EmptyState } from '../../ui/status-views';
 import { SPACING } from '../../ui/tokens';
@@ -20,44 +19,67 @@ interface CostTotalProps {
   onRangeChange: (range: CostRange) => void;
 }
 
-/** The range control above the total of `items`, or above an empty state. */
-export function CostTotal({
-  label = 'Total',
-  items,
-  range,
-  onRangeChange,
-}: CostTotalProps): ReactNode {
-  const { formatCost } = useFormatter();
-  const emptyState =
-    range === 'allTime' ? (
-      <EmptyTab
-        icon={Wallet}
-        message="Costs that you enter on events, appointments, health and training add up here."
-      />
-    ) : (
-      <EmptyState
-        icon={Wallet}
-        title="No costs in this period"
-        message="Choose All time to see every cost."
-      />
-    );
+function Totals({ label, items }: Pick<CostTotalProps, 'label' | 'items'>): ReactNode {
+  const { formatCost, formatMessage } = useFormatter();
+  const { cost, reimbursedAmount, remainder } = computeCostTotals(items);
   return (
-    <VStack gap="md" style={styles.container}>
-      <SegmentedControl
-        label="Period"
-        options={COST_RANGE_OPTIONS}
-        value={range}
-        onChange={onRangeChange}
-      />
-      {items.length === 0 ? (
-        emptyState
-      ) : (
-        <View accessible aria-live="polite">
-          <LabeledValue label={label} value={formatCost(sumCosts(items))} variant="title" />
-        </View>
+    <VStack gap="sm" accessible aria-live="polite">
+      <View>
+        <LabeledValue
+          label={label ?? formatMessage('costs.total')}
+          value={formatCost(cost)}
+          variant="title"
+        />
+      </View>
+      {reimbursedAmount > 0 && (
+        <HStack style={styles.shares}>
+          <View>
+            <LabeledValue
+              label={formatMessage('costs.reimbursed')}
+              value={formatCost(reimbursedAmount)}
+            />
+          </View>
+          <View>
+            <LabeledValue
+              label={formatMessage(remainder < 0 ? 'costs.surplus' : 'costs.remainder')}
+              value={formatCost(Math.abs(remainder))}
+            />
+          </View>
+        </HStack>
       )}
     </VStack>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingBottom: SPACING.sm } });
+/** The range control above the totals of `items`, or above an empty state. */
+export function CostTotal({ label, items, range, onRangeChange }: CostTotalProps): ReactNode {
+  const { formatMessage } = useFormatter();
+  const scope = range === 'allTime' ? range : 'period';
+  return (
+    <VStack gap="md" style={styles.container}>
+      <SegmentedControl
+        label={formatMessage('costs.period')}
+        options={COST_RANGES.map((value) => ({
+          value,
+          label: formatMessage(`costs.ranges.${value}`),
+        }))}
+        value={range}
+        onChange={onRangeChange}
+      />
+      {items.length === 0 ? (
+        <EmptyState
+          icon={Wallet}
+          title={formatMessage(`costs.empty.${scope}.title`)}
+          message={formatMessage(`costs.empty.${scope}.message`)}
+        />
+      ) : (
+        <Totals label={label} items={items} />
+      )}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: SPACING.sm },
+  shares: { flexWrap: 'wrap', columnGap: SPACING.xxl, paddingBottom: SPACING.xs },
+});

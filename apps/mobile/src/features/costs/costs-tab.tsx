@@ -1,17 +1,16 @@
 import { layoutBars } from '@pet-records/domain/charts/bar-chart';
-import type { CostRange } from '@pet-records/domain/costs/cost-ranges';
 import { groupCostsByType } from '@pet-records/domain/costs/cost-totals';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import type { PetTab, PetTabProps } from '../../shared/records/pet-tab';
 import { CardRows } from '../../ui/card';
 import { useViewportRowsFirst } from '../../ui/viewport-rows';
 import { CostBarRow } from './cost-bar-row';
-import { getCostTypeId, openCostDetail, useCostItems } from './cost-filter';
+import { getCostTypeId, openCostDetail, useCostItems, useCostRange } from './cost-filter';
 import { CostTotal } from './cost-total';
 
 function PetCosts({ petId }: PetTabProps): ReactNode {
-  const [range, setRange] = useState<CostRange>('allTime');
+  const [range, setRange] = useCostRange();
   const items = useCostItems(range, petId);
   const bars = useMemo(() => layoutBars(groupCostsByType(items)), [items]);
   const mountedBars = useViewportRowsFirst(bars, range);

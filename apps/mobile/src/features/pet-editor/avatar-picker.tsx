@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Avatar, AVATAR_NAMES, type AvatarName } from '../../ui/avatar';
+import { useFormatter } from '../../store/hooks';
+import { Avatar } from '../../ui/avatar';
+import { AVATAR_NAMES, type AvatarName } from '../../ui/avatar-names';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -13,16 +15,17 @@ interface AvatarPickerProps {
 }
 
 export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const { scrollViewProps, recordItemLayout } = useCenteredSelection(value ?? '');
   return (
     <ScrollView {...scrollViewProps} style={styles.scrollView}>
-      <View role="radiogroup" aria-label="Avatar" style={styles.row}>
+      <View role="radiogroup" aria-label={formatMessage('pets.editor.avatar')} style={styles.row}>
         {AVATAR_NAMES.map((name) => (
           <Touchable
             key={name}
             role="radio"
-            aria-label={`${name} avatar`}
+            aria-label={formatMessage(`pets.avatars.${name}`)}
             aria-checked={name === value}
             onPress={() => onChange(name)}
             onLayout={(event) => recordItemLayout(name, event)}

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import { petFields } from '@pet-records/domain/tables/definitions/pets';
 import type { Pet, RowFields } from '@pet-records/domain/tables/tables';
 import * as v from 'valibot';
@@ -12,7 +13,7 @@ type OptionalTextName =
 
 export type PetProfile = Omit<
   RowFields<'pets'>,
-  'sortIndex' | 'photoId' | 'archivedTime' | 'weightUnit'
+  'sortIndex' | 'photoId' | 'archivedOn' | 'archivedTime' | 'weightUnit'
 > & {
   photo: ProfilePhotoChoice;
 };
@@ -35,7 +36,6 @@ export function getPetValues(pet: Pet | undefined, defaultGroupId: string | null
     careInstructions: pet?.careInstructions ?? '',
     avatar: pet?.avatar ?? null,
     photo: pet?.photoId ?? null,
-    archivedOn: pet?.archivedOn ?? null,
   };
 }
 
@@ -43,7 +43,7 @@ export function createPetSchema(
   pet: Pet | undefined,
   today: CalendarDate,
 ): v.GenericSchema<PetValues, PetProfile> {
-  const { sortIndex, photoId, archivedTime, weightUnit, ...profileFields } = petFields;
+  const { sortIndex, photoId, archivedOn, archivedTime, weightUnit, ...profileFields } = petFields;
   return v.object({
     ...profileFields,
     photo: profilePhotoSchema,
@@ -54,7 +54,7 @@ export function createPetSchema(
       // A stored date that was entered in a time zone further east can be tomorrow here.
       v.check(
         (date) => date === null || date <= today || date === pet?.birthDate,
-        'The date of birth can’t be in the future.',
+        encodeMessage('pets.editor.futureBirthDate'),
       ),
     ),
     microchip: fromOptionalText(petFields.microchip),

@@ -17,8 +17,8 @@ export function PictureFields({ control, petId }: PetFieldsProps & { petId: stri
   const avatar = useField<PetValues, string | null>(control, 'avatar');
   const photo = useField<PetValues, ProfilePhotoChoice>(control, 'photo');
   const speciesId = useWatch({ control, name: 'speciesId' });
-  const species = useAppSelector((state) => selectLookupIndex(state).get(speciesId));
-  const avatarName = resolveAvatarName(avatar.value, species?.label ?? '');
+  const lookupIndex = useAppSelector(selectLookupIndex);
+  const avatarName = resolveAvatarName({ avatar: avatar.value, speciesId }, lookupIndex);
   return (
     <VStack gap="md">
       <ProfilePhotoField control={control} name="photo" petId={petId} avatarName={avatarName} />

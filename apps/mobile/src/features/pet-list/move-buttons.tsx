@@ -5,7 +5,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { useRunCommand } from '../../shared/actions/use-run-command';
+import { useAction } from '../../shared/actions/use-action';
+import { useFormatter } from '../../store/hooks';
 import { movePet } from '../../store/pets/move-pet';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';
@@ -13,9 +14,9 @@ import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const DIRECTIONS = [
-  { label: 'Move up', icon: ChevronUp, offset: -1 },
-  { label: 'Move down', icon: ChevronDown, offset: 1 },
-];
+  { labelKey: 'pets.list.moveUp', icon: ChevronUp, offset: -1 },
+  { labelKey: 'pets.list.moveDown', icon: ChevronDown, offset: 1 },
+] as const;
 
 /** `null` if the indices are equal or out of range. */
 export function createMove(
@@ -31,25 +32,28 @@ export function createMove(
 
 /** Moves `pet` within `pets` without a drag: by one tap, a keyboard or a screen reader. */
 export function MoveButtons({ pet, pets }: { pet: Pet; pets: readonly Pet[] }): ReactNode {
-  const runCommand = useRunCommand();
+  const { formatMessage } = useFormatter();
+  const { runAction } = useAction();
   const index = pets.indexOf(pet);
 
   function moveToIndex(toIndex: number): void {
     const move = createMove(pets, index, toIndex);
     if (!move) return;
-    runCommand(movePet(move), () =>
-      AccessibilityInfo.announceForAccessibility(`${pet.name}, ${toIndex + 1} of ${pets.length}`),
-    );
+    runAction(async ({ dispatch }) => {
+      await dispatch(movePet(move));
+      const parameters = { name: pet.name, position: toIndex + 1, total: pets.length };
+      AccessibilityInfo.announceForAccessibility(formatMessage('pets.list.position', parameters));
+    });
   }
 
   return (
     <VStack style={styles.column}>
-      {DIRECTIONS.map(({ label, icon, offset }) => {
+      {DIRECTIONS.map(({ labelKey, icon, offset }) => {
         const isEnabled = pets[index + offset] !== undefined;
         return (
           <Touchable
-            key={label}
-            aria-label={`${label}: ${pet.name}`}
+            key={labelKey}
+            aria-label={formatMessage(labelKey, { name: pet.name })}
             disabled={!isEnabled}
             onPress={() => moveToIndex(index + offset)}
             style={styles.button}

@@ -55,6 +55,7 @@ interface PetCardProps {
 }
 
 export const PetCard = memo(function PetCard({ pet, onOpen, trailing }: PetCardProps): ReactNode {
+  const formatter = useFormatter();
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const today = useAppSelector(selectToday);
@@ -72,7 +73,7 @@ export const PetCard = memo(function PetCard({ pet, onOpen, trailing }: PetCardP
               {pet.name}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={3}>
-              {joinParts(speciesLabel, formatPetAge(pet, today))}
+              {joinParts(speciesLabel, formatPetAge(pet, today, formatter))}
             </Text>
           </VStack>
           <UrgentItemBadge pet={pet} />

@@ -4,47 +4,39 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectArchivedPets, selectListedPets } from '../../store/pets/pet-list-selectors';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/status-views';
 import { SPACING } from '../../ui/tokens';
 
-function getEmptyStateText(
+function getEmptyReason(
   listedCount: number,
   archivedCount: number,
-): { title: string; message: string } {
-  if (listedCount > 0) {
-    return {
-      title: 'No pets in this group',
-      message: 'Add one, or choose this group when you edit a pet.',
-    };
-  }
-  if (archivedCount > 0) {
-    return {
-      title: 'No pets here right now',
-      message: 'Your archive keeps every record and photo.',
-    };
-  }
-  return {
-    title: 'No pets yet – add your first pet',
-    message: 'Keep their health, appointments, weights, photos and costs in one place.',
-  };
+): 'group' | 'archived' | 'first' {
+  if (listedCount > 0) return 'group';
+  return archivedCount > 0 ? 'archived' : 'first';
 }
 
 export function PetListFooter({ isListEmpty }: { isListEmpty: boolean }): ReactNode {
+  const { formatMessage } = useFormatter();
   const listedCount = useAppSelector((state) => selectListedPets(state).length);
   const archivedCount = useAppSelector((state) => selectArchivedPets(state).length);
+  const reason = getEmptyReason(listedCount, archivedCount);
   return (
     <>
       {isListEmpty && (
-        <EmptyState icon={PawPrint} {...getEmptyStateText(listedCount, archivedCount)} />
+        <EmptyState
+          icon={PawPrint}
+          title={formatMessage(`pets.list.empty.${reason}.title`)}
+          message={formatMessage(`pets.list.empty.${reason}.message`)}
+        />
       )}
       {archivedCount > 0 && (
         <Button
           variant="text"
           icon={Archive}
-          label={`Archive (${archivedCount})`}
+          label={formatMessage('pets.list.archiveLink', { petCount: archivedCount })}
           onPress={() => router.navigate('/archive')}
           style={styles.archiveButton}
         />

@@ -4,7 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppSelector } from '../../store/hooks';
+import { LanguageNotice } from '../../shared/settings/language-notice';
+import { SyncNotice } from '../../shared/sync/sync-notice';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectListedPets } from '../../store/pets/pet-list-selectors';
 import { selectAvailablePetSlots, selectPets } from '../../store/pets/pet-selectors';
 import { selectSettings } from '../../store/settings/settings';
@@ -23,19 +25,25 @@ import { PetListFooter } from './pet-list-footer';
 import { selectPetSections } from './pet-sections';
 
 function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
+  const { formatMessage } = useFormatter();
   const hasUnreadableShards = useAppSelector((state) => state.storage.unreadableKeys.length > 0);
   return (
     <VStack gap="sm" style={styles.notices}>
+      <LanguageNotice />
+      <SyncNotice />
       {hasUnreadableShards && (
         <Banner
           tone="error"
-          message="Some saved records couldn’t be read, so they aren’t shown. They have been left untouched, and everything else works as usual."
-          action={{ label: 'Restore a backup', onPress: () => router.navigate('/settings/backup') }}
+          message={formatMessage('pets.list.unreadableRecords')}
+          action={{
+            label: formatMessage('pets.list.restoreBackup'),
+            onPress: () => router.navigate('/settings/backup'),
+          }}
         />
       )}
       {hasDragHint && (
         <Text variant="caption" color="textMuted">
-          Hold and drag a card, or use its arrows.
+          {formatMessage('pets.list.dragHint')}
         </Text>
       )}
     </VStack>
@@ -43,6 +51,7 @@ function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
 }
 
 export function PetListScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   const sections = useAppSelector(selectPetSections);
   const { petSortMode, groupFilterId } = useAppSelector(selectSettings);
   const hasPets = useAppSelector((state) => selectPets(state).length > 0);
@@ -53,9 +62,13 @@ export function PetListScreen(): ReactNode {
   const Grid = isReorderable ? CustomOrderGrid : PetGrid;
   return (
     <Screen>
-      <LargeHeader title="Pets" style={contentStyle}>
+      <LargeHeader title={formatMessage('tables.pets.title')} style={contentStyle}>
         {hasPets && (
-          <IconButton icon={Search} label="Search" onPress={() => router.navigate('/search')} />
+          <IconButton
+            icon={Search}
+            label={formatMessage('search.title')}
+            onPress={() => router.navigate('/search')}
+          />
         )}
         {hasListedPets && <PetListControls />}
       </LargeHeader>
@@ -69,7 +82,7 @@ export function PetListScreen(): ReactNode {
       />
       <FloatingButton
         icon={Plus}
-        label="Add pet"
+        label={formatMessage('pets.list.add')}
         contentStyle={contentStyle}
         onPress={() => router.navigate(canAddPet ? '/pets/new' : '/subscriptions')}
       />

@@ -7,7 +7,7 @@ import {
   selectPetGroups,
 } from '../../store/pets/pet-list-selectors';
 import type { RootState } from '../../store/root-reducer';
-import { selectSettings } from '../../store/settings/settings';
+import { selectFormatter, selectSettings } from '../../store/settings/settings';
 
 /** The non-empty sections that the sort mode, the grouping and the filter yield. */
 export const selectPetSections = createSelector(
@@ -16,10 +16,14 @@ export const selectPetSections = createSelector(
     selectPetGroups,
     selectFilterGroup,
     (state: RootState) => selectSettings(state).isPetListGrouped,
+    selectFormatter,
   ],
-  (listedPets, groups, filterGroup, isGrouped): PetSection[] => {
+  (listedPets, groups, filterGroup, isGrouped, { formatMessage }): PetSection[] => {
     const pets = filterGroup?.pets ?? listedPets;
-    if (isGrouped) return listGroupSections(pets, filterGroup ? [filterGroup] : groups);
+    if (isGrouped) {
+      const shownGroups = filterGroup ? [filterGroup] : groups;
+      return listGroupSections(pets, shownGroups, formatMessage('pets.noGroup'));
+    }
     return pets.length > 0 ? [{ id: 'all', label: null, pets }] : [];
   },
 );

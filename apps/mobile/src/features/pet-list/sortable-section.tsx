@@ -4,8 +4,8 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
+import { useAction } from '../../shared/actions/use-action';
 import { openPet } from '../../shared/navigation/routes';
-import { useRunCommand } from '../../shared/actions/use-run-command';
 import { movePet } from '../../store/pets/move-pet';
 import { CARD_GAP } from './grid-layout';
 import { createMove, MoveButtons } from './move-buttons';
@@ -50,7 +50,7 @@ export function SortableSection({
   columnCount,
   scrollViewRef,
 }: SortableSectionProps): ReactNode {
-  const runCommand = useRunCommand();
+  const { runAction } = useAction();
   const [dragOrder, setDragOrder] = useState<Record<string, number>>({});
   const mountedPets = useMountedPets(pets, mountedCount, dragOrder);
   // The grid keeps a dropped order by itself, so a failed write must remount it.
@@ -76,7 +76,7 @@ export function SortableSection({
     const fromIndex = pets.findIndex((pet) => pet.id === key);
     const move = createMove(pets, fromIndex, toIndex);
     if (!move) return;
-    runCommand((dispatch) =>
+    runAction(({ dispatch }) =>
       dispatch(movePet(move)).catch((error: unknown) => {
         isDraggingRef.current = false;
         setFailureCount((count) => count + 1);

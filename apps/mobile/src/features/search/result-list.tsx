@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useFormatter } from '../../store/hooks';
 import { CardSegment } from '../../ui/card';
 import { VirtualList } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
@@ -11,17 +12,13 @@ import { EmptyState } from '../../ui/status-views';
 import { PetResultRow, RecordResultRow } from './result-rows';
 
 function EmptyResults({ query }: { query: string }): ReactNode {
-  return query === '' ? (
+  const { formatMessage } = useFormatter();
+  const state = query === '' ? 'prompt' : 'noResults';
+  return (
     <EmptyState
-      icon={Search}
-      title="Find anything"
-      message="Type a name, a breed, part of a microchip number, or words from any record."
-    />
-  ) : (
-    <EmptyState
-      icon={SearchX}
-      title="Nothing found"
-      message="Check the spelling, or try fewer words."
+      icon={query === '' ? Search : SearchX}
+      title={formatMessage(`search.${state}.title`)}
+      message={formatMessage(`search.${state}.message`)}
     />
   );
 }
@@ -32,6 +29,7 @@ export const ResultList = memo(function ResultList({
   pets,
   records,
 }: SearchResults): ReactNode {
+  const { formatMessage } = useFormatter();
   const items = [...pets, ...records];
   return (
     <VirtualList
@@ -43,7 +41,15 @@ export const ResultList = memo(function ResultList({
         const isFirst = index === 0 || index === pets.length;
         return (
           <>
-            {isFirst && <SectionHeading title={'row' in item ? 'Records' : 'Pets'} />}
+            {isFirst && (
+              <SectionHeading
+                title={
+                  'row' in item
+                    ? formatMessage('search.records')
+                    : formatMessage('tables.pets.title')
+                }
+              />
+            )}
             <CardSegment
               isFirst={isFirst}
               isLast={index === pets.length - 1 || index === items.length - 1}

@@ -1,20 +1,21 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import { summarizeRecord } from '@pet-records/domain/records/record-summaries';
+import { listRowTexts, summarizeRecord } from '@pet-records/domain/records/record-summaries';
 import type { Pet } from '@pet-records/domain/tables/tables';
 import { findExcerpt } from '@pet-records/domain/search/excerpt';
+import { foldText } from '@pet-records/domain/search/fold-text';
 import type { IndexedRecord } from '@pet-records/domain/search/record-index';
-import { createMicrochipMatcher, listProfileTexts } from '@pet-records/domain/search/search-pets';
-import { foldText, listMissingTerms, parseTerms } from '@pet-records/domain/search/search-terms';
+import { matchesMicrochip } from '@pet-records/domain/search/search-pets';
+import { listMissingTerms, parseTerms } from '@pet-records/domain/search/search-terms';
 import { memo, type ReactNode } from 'react';
 
 import { openPet, openRecord } from '../../shared/navigation/routes';
 import { PetAvatar } from '../../shared/pets/pet-avatar';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { selectPet, selectPetRecords } from '../../store/pets/pet-selectors';
+import { selectSummaryContext } from '../../store/records/summary-context';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { selectSummaryContext } from '../../store/records/summary-context';
 
 /** The start of a title that a row shows on the narrowest screen. */
 const VISIBLE_TITLE_LENGTH = 60;
@@ -62,22 +63,23 @@ export const PetResultRow = memo(function PetResultRow({
   pet: Pet;
   query: string;
 }): ReactNode {
+  const { formatMessage } = useFormatter();
   const labels = useAppSelector((state) =>
     joinParts(
       selectLookupLabel(state, pet.speciesId),
       pet.breed,
       pet.groupId && selectLookupLabel(state, pet.groupId),
-      pet.archivedOn && 'In your archive',
+      pet.archivedOn && formatMessage('search.archivedPet'),
     ),
   );
-  const isMicrochipMatch = createMicrochipMatcher(query)(pet);
+  const microchip = formatMessage('search.microchip', { number: pet.microchip ?? '' });
   return (
     <ResultRow
       pet={pet}
       query={query}
       title={pet.name}
-      subtitle={isMicrochipMatch ? `${labels}\nMicrochip ${pet.microchip}` : labels}
-      texts={listProfileTexts(pet)}
+      subtitle={matchesMicrochip(pet, parseTerms(query)) ? `${labels}\n${microchip}` : labels}
+      texts={listRowTexts('pets', pet)}
       onPress={() => openPet(pet.id)}
     />
   );
@@ -107,12 +109,7 @@ export const RecordResultRow = memo(function RecordResultRow({
         context.formatter.formatDate(summary.date),
       )}
       texts={summary.texts}
-      onPress={() =>
-        openRecord(table === 'healthLogs' ? 'healthEntries' : table, {
-          id: summary.parentId ?? row.id,
-          petId: pet.id,
-        })
-      }
+      onPress={() => openRecord(table, row)}
     />
   );
 });

@@ -12,20 +12,26 @@ import { ResultList } from './result-list';
 import { useSearchResults } from './use-search-results';
 
 export function SearchScreen(): ReactNode {
-  const { formatCount } = useFormatter();
+  const { formatMessage } = useFormatter();
   const [query, setQuery] = useState('');
   const results = useSearchResults(query.trim());
   const resultCount = results.pets.length + results.records.length;
-  const countText = formatCount(resultCount, 'result');
+  const countText = formatMessage('search.results', { count: resultCount });
   return (
     <Screen>
-      <BackHeader title="Search" onBack={goBack}>
+      <BackHeader title={formatMessage('search.title')} onBack={goBack}>
         <Text variant="caption" color="textMuted" aria-live="polite" style={styles.status}>
-          {query.trim() !== '' && (results.query === '' ? 'Searching…' : countText)}
+          {query.trim() !== '' &&
+            (results.query === '' ? formatMessage('search.searching') : countText)}
         </Text>
       </BackHeader>
       <VStack style={[layoutStyles.content, styles.input]}>
-        <SearchInput label="Search pets and records" value={query} onChange={setQuery} autoFocus />
+        <SearchInput
+          label={formatMessage('search.placeholder')}
+          value={query}
+          onChange={setQuery}
+          autoFocus
+        />
       </VStack>
       <ResultList {...results} />
     </Screen>

@@ -4,8 +4,8 @@ import { startTransition, useCallback, useState } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
-import { runInTimeSlices } from './run-in-time-slices';
 import { selectSummaryContext } from '../../store/records/summary-context';
+import { createTimeSlicer, runIncrementalTask } from '../../store/tasks/time-slicer';
 
 /** The results of the latest completed search, which can be for an earlier `query`. */
 export function useSearchResults(query: string): SearchResults {
@@ -13,14 +13,16 @@ export function useSearchResults(query: string): SearchResults {
   const context = useAppSelector(selectSummaryContext);
   const [results, setResults] = useState<SearchResults>({ query: '', pets: [], records: [] });
   useFocusEffect(
-    useCallback(
-      () =>
-        runInTimeSlices(iterateSearchSteps(allRecords, query, context), (nextResults) =>
-          // A keystroke can interrupt the render of a transition.
-          startTransition(() => setResults(nextResults)),
-        ),
-      [allRecords, query, context],
-    ),
+    useCallback(() => {
+      const controller = new AbortController();
+      const task = iterateSearchSteps(allRecords, query, context);
+      runIncrementalTask(task, 'search.searching', createTimeSlicer(controller.signal)).then(
+        // A keystroke can interrupt the render of a transition.
+        (nextResults) => startTransition(() => setResults(nextResults)),
+        (error: unknown) => controller.signal.aborted || console.warn('A search failed', error),
+      );
+      return () => controller.abort();
+    }, [allRecords, query, context]),
   );
   return results;
 }

@@ -5,11 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { useAction } from '../../shared/actions/use-action';
 import { AddLookupForm } from '../../shared/lookups/add-lookup-form';
 import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
-import { useRunCommand } from '../../shared/actions/use-run-command';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { removeLookupItem, restoreLookupItem } from '../../store/lookups/edit-lookup-items';
 import { selectLookupOptions } from '../../store/lookups/lookup-selectors';
 import { FloatingButton, IconButton } from '../../ui/button';
@@ -24,35 +24,41 @@ import { LOOKUP_LISTS, type LookupList } from './lookup-lists';
 import { RenameLookupSheet } from './rename-lookup-sheet';
 
 function LookupRow({ item, onRename }: { item: LookupItem; onRename: () => void }): ReactNode {
-  const runCommand = useRunCommand();
+  const { formatMessage } = useFormatter();
+  const { runAction } = useAction();
   const showToast = useShowToast();
+  const { label } = item;
 
-  function reportRemoval(isRemoved: boolean): void {
-    if (!isRemoved) {
-      return showToast({
-        message: 'Every pet needs a species. Add another before removing this one.',
+  function removeItem(): void {
+    runAction(async ({ dispatch }) => {
+      const isRemoved = await dispatch(removeLookupItem(item));
+      if (!isRemoved) return showToast({ message: formatMessage('lists.editor.lastSpecies') });
+      showToast({
+        message: formatMessage('lists.editor.removed', { label }),
+        action: {
+          label: formatMessage('common.undo'),
+          onPress: () => runAction(() => dispatch(restoreLookupItem(item))),
+        },
       });
-    }
-    const action = { label: 'Undo', onPress: () => runCommand(restoreLookupItem(item)) };
-    showToast({ message: `${item.label} removed`, action });
+    });
   }
 
   return (
     <ListRow
-      title={item.label}
+      title={label}
       trailing={
         <HStack>
           <IconButton
             icon={Pencil}
             color="textMuted"
-            label={`Rename ${item.label}`}
+            label={formatMessage('lists.editor.rename', { label })}
             onPress={onRename}
           />
           <IconButton
             icon={Trash}
             color="textMuted"
-            label={`Remove ${item.label}`}
-            onPress={() => runCommand(removeLookupItem(item), reportRemoval)}
+            label={formatMessage('lists.editor.remove', { label })}
+            onPress={removeItem}
           />
         </HStack>
       }
@@ -60,18 +66,23 @@ function LookupRow({ item, onRename }: { item: LookupItem; onRename: () => void 
   );
 }
 
-function LookupListEditor({ kind, title, icon }: LookupList): ReactNode {
+function LookupListEditor({ kind, icon }: LookupList): ReactNode {
+  const { formatMessage } = useFormatter();
   const showToast = useShowToast();
   const items = useAppSelector((state) => selectLookupOptions(state, kind));
   const [isAdding, setIsAdding] = useState(false);
   const [renamedItem, setRenamedItem] = useState<LookupItem>();
+  const title = formatMessage(`lists.titles.${kind}`);
+  const content = kind === 'group' ? 'groups' : 'types';
 
   function handleAdded(id: string, label: string): void {
     setIsAdding(false);
     // `items` is the list from before the write.
     const existingItem = items.find((item) => item.id === id);
     showToast({
-      message: existingItem ? `${existingItem.label} is already in the list` : `${label} added`,
+      message: existingItem
+        ? formatMessage('lists.editor.alreadyListed', { label: existingItem.label })
+        : formatMessage('lists.editor.added', { label }),
     });
   }
 
@@ -85,16 +96,16 @@ function LookupListEditor({ kind, title, icon }: LookupList): ReactNode {
         ListEmptyComponent={
           <EmptyState
             icon={icon}
-            title={`No ${title.toLowerCase()} yet`}
-            message={
-              kind === 'group'
-                ? 'Groups such as Indoor or Fosters let you filter and arrange your pets.'
-                : 'Add one to choose it in your records.'
-            }
+            title={formatMessage(`lists.empty.${content}.title`)}
+            message={formatMessage(`lists.empty.${content}.message`)}
           />
         }
       />
-      <FloatingButton icon={Plus} label="Add" onPress={() => setIsAdding(true)} />
+      <FloatingButton
+        icon={Plus}
+        label={formatMessage('common.add')}
+        onPress={() => setIsAdding(true)}
+      />
       {isAdding && (
         <Sheet title={title} onClose={() => setIsAdding(false)}>
           <AddLookupForm kind={kind} autoFocus onAdded={handleAdded} />

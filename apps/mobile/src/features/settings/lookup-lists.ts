@@ -1,4 +1,5 @@
 import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
+import Activity from 'lucide-react-native/icons/activity';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Layers from 'lucide-react-native/icons/layers';
@@ -9,14 +10,14 @@ import type { IconSource } from '../../ui/icon';
 
 export interface LookupList {
   kind: LookupKind;
-  title: string;
   icon: IconSource;
 }
 
 export const LOOKUP_LISTS: readonly LookupList[] = [
-  { kind: 'species', title: 'Species', icon: PawPrint },
-  { kind: 'group', title: 'Groups', icon: Layers },
-  { kind: 'eventType', title: 'Event types', icon: NotebookPen },
-  { kind: 'apptType', title: 'Appointment types', icon: CalendarDays },
-  { kind: 'healthType', title: 'Health types', icon: HeartPulse },
+  { kind: 'species', icon: PawPrint },
+  { kind: 'group', icon: Layers },
+  { kind: 'eventType', icon: NotebookPen },
+  { kind: 'apptType', icon: CalendarDays },
+  { kind: 'healthType', icon: HeartPulse },
+  { kind: 'observationType', icon: Activity },
 ];

@@ -6,8 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { TextField } from '../../shared/forms/text-fields';
 import { useValidatedForm } from '../../shared/forms/use-validated-form';
 import { labelFormSchema } from '../../shared/lookups/add-lookup-form';
-import { LOOKUP_NOUNS } from '../../shared/lookups/lookup-nouns';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { renameLookupItem } from '../../store/lookups/edit-lookup-items';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Banner } from '../../ui/banner';
@@ -20,6 +19,7 @@ interface RenameLookupSheetProps {
 }
 
 export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const dispatch = useAppDispatch();
   const { control, submitForm, submitError } = useValidatedForm({
     schema: labelFormSchema,
@@ -30,12 +30,12 @@ export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): Re
   const equalItems = listEqualItems(useAppSelector(selectLookupIndex), item.kind, label);
   const isMerge = equalItems.length > 0 && equalItems.every(({ id }) => id !== item.id);
   return (
-    <Sheet title={`Rename ${LOOKUP_NOUNS[item.kind]}`} onClose={onClose}>
+    <Sheet title={formatMessage(`lists.renameItem.${item.kind}`)} onClose={onClose}>
       <TextField
         control={control}
         name="label"
-        label="Name"
-        hint="The name changes everywhere it’s used."
+        label={formatMessage('lists.editor.name')}
+        hint={formatMessage('lists.editor.renameHint')}
         autoFocus
         enterKeyHint="done"
         // A merge cannot be undone, so it takes a press of its own button.
@@ -44,11 +44,14 @@ export function RenameLookupSheet({ item, onClose }: RenameLookupSheetProps): Re
       {isMerge && (
         <Banner
           tone="warning"
-          message={`You’ve already used “${label.trim()}”. The two will become one, and can’t be separated later.`}
+          message={formatMessage('lists.editor.mergeWarning', { label: label.trim() })}
         />
       )}
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label={isMerge ? 'Combine' : 'Save'} onPress={submitForm} />
+      <Button
+        label={formatMessage(isMerge ? 'lists.editor.merge' : 'common.save')}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
+import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
@@ -9,21 +10,25 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
+import { LanguageNotice } from '../../shared/settings/language-notice';
 import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { updateHouseholdSettings } from '../../store/household/household-settings';
 import { isPermissionMissing } from '../../store/reminders/reminders-slice';
 import type { RootState } from '../../store/root-reducer';
 import { selectInstantFormatter } from '../../store/settings/instant-formatter';
-import { selectSettings } from '../../store/settings/settings';
+import { selectFormatter, selectSettings } from '../../store/settings/settings';
 import { selectSyncSummary } from '../../store/sync/sync-summary';
 import { CardRows } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
+import { VStack } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { LargeHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
-import { DisplaySettings } from './display-settings';
+import { DeviceSettings } from './device-settings';
 import { LOOKUP_LISTS } from './lookup-lists';
+import { TextSettingRow } from './text-setting-row';
 
 interface LinkRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
   icon: IconSource;
@@ -42,64 +47,109 @@ function LinkRow({ icon, path, ...rowProps }: LinkRowProps): ReactNode {
 }
 
 function selectBackupText(state: RootState): string {
+  const { formatMessage } = selectFormatter(state);
   const { lastBackupAt } = selectSettings(state);
-  if (lastBackupAt === null) return 'No backup yet';
-  return `Last backup ${selectInstantFormatter(state).formatDate(lastBackupAt)}`;
+  if (lastBackupAt === null) return formatMessage('settings.backup.none');
+  const date = selectInstantFormatter(state).formatDate(lastBackupAt);
+  return formatMessage('settings.backup.last', { date });
 }
 
-function selectRemindersText({ reminders: { permission, plan, hasFailed } }: RootState): string {
-  if (hasFailed) return 'Some couldn’t be scheduled';
-  if (plan.length === 0) return 'None scheduled';
-  if (isPermissionMissing(permission)) return 'Notifications are off';
-  return `${summarizePlan(plan).reminders.length} scheduled`;
+function selectRemindersText(state: RootState): string {
+  const { formatMessage } = selectFormatter(state);
+  const { permission, plan, hasFailed } = state.reminders;
+  if (hasFailed) return formatMessage('settings.reminders.failed');
+  if (plan.length === 0) return formatMessage('settings.reminders.none');
+  if (isPermissionMissing(permission)) return formatMessage('settings.reminders.off');
+  return formatMessage('settings.reminders.scheduled', {
+    count: summarizePlan(plan).reminders.length,
+  });
 }
 
 export function SettingsScreen(): ReactNode {
+  const { formatMessage, options } = useFormatter();
   const remindersText = useAppSelector(selectRemindersText);
   const backupText = useAppSelector(selectBackupText);
   const syncText = useAppSelector(selectSyncSummary);
-  const planText = useAppSelector(selectIsSubscriber) ? 'Subscribed' : 'Free plan';
+  const planText = useAppSelector(selectIsSubscriber)
+    ? formatMessage('settings.plan.subscribed')
+    : formatMessage('settings.plan.free');
   return (
     <Screen>
-      <LargeHeader title="Settings" />
+      <LargeHeader title={formatMessage('settings.title')} />
       <ScrollContent>
         <CardRows>
           <LinkRow
             icon={Bell}
-            title="Reminders"
+            title={formatMessage('settings.links.reminders')}
             subtitle={remindersText}
             path="/settings/reminders"
           />
-          <LinkRow icon={Star} title="Subscriptions" subtitle={planText} path="/subscriptions" />
+          <LinkRow
+            icon={Star}
+            title={formatMessage('settings.links.subscriptions')}
+            subtitle={planText}
+            path="/subscriptions"
+          />
           <LinkRow
             icon={Cloud}
-            title="Account & Sync"
+            title={formatMessage('settings.links.account')}
             subtitle={syncText}
             path="/settings/account"
           />
         </CardRows>
 
-        <SectionHeading title="Display" />
-        <DisplaySettings />
+        <SectionHeading title={formatMessage('settings.sections.device')} />
+        <VStack gap="sm">
+          <LanguageNotice />
+          <DeviceSettings />
+        </VStack>
 
-        <SectionHeading title="Lists" />
+        <SectionHeading title={formatMessage('settings.sections.household')} />
         <CardRows>
-          {LOOKUP_LISTS.map(({ kind, title, icon }) => (
-            <LinkRow key={kind} icon={icon} title={title} path={`/settings/lists/${kind}`} />
+          <TextSettingRow
+            title={formatMessage('settings.currency.title')}
+            value={options.currency}
+            schema={currencySymbolSchema}
+            inputProps={{
+              label: formatMessage('settings.currency.label'),
+              hint: formatMessage('settings.currency.hint'),
+              autoCapitalize: 'none',
+            }}
+            saveValue={(currency) => updateHouseholdSettings({ currency })}
+          />
+        </CardRows>
+
+        <SectionHeading title={formatMessage('settings.sections.lists')} />
+        <CardRows>
+          {LOOKUP_LISTS.map(({ kind, icon }) => (
+            <LinkRow
+              key={kind}
+              icon={icon}
+              title={formatMessage(`lists.titles.${kind}`)}
+              path={`/settings/lists/${kind}`}
+            />
           ))}
         </CardRows>
 
-        <SectionHeading title="Your records" />
+        <SectionHeading title={formatMessage('settings.sections.records')} />
         <CardRows>
           <LinkRow
             icon={DatabaseBackup}
-            title="Backup & Restore"
+            title={formatMessage('settings.links.backup')}
             subtitle={backupText}
             path="/settings/backup"
           />
-          <LinkRow icon={FileOutput} title="Export" path="/settings/export" />
-          <LinkRow icon={FileInput} title="Import" path="/settings/import" />
-          <LinkRow icon={Archive} title="Archive" path="/archive" />
+          <LinkRow
+            icon={FileOutput}
+            title={formatMessage('settings.links.export')}
+            path="/settings/export"
+          />
+          <LinkRow
+            icon={FileInput}
+            title={formatMessage('settings.links.import')}
+            path="/settings/import"
+          />
+          <LinkRow icon={Archive} title={formatMessage('pets.archive.title')} path="/archive" />
         </CardRows>
       </ScrollContent>
     </Screen>

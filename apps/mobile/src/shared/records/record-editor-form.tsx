@@ -9,6 +9,7 @@ import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { createRecords, updateRow } from '../../store/tables/row-thunks';
 import { useShowToast } from '../../ui/overlays/toast';
 import { EditorLayout } from '../forms/editor-layout';
+import { EditorTextConflicts } from '../forms/editor-text-conflicts';
 import { type EditorForm, useEditorForm } from '../forms/use-editor-form';
 import { PetsInput } from '../pets/pets-input';
 import { RecordActions } from './record-actions';
@@ -84,6 +85,7 @@ export function RecordEditorForm<
       subtitle={hasPetsInput ? undefined : formatMessage('editor.forPet', { name: pet.name })}
       form={form}
     >
+      {savedRecord && <EditorTextConflicts form={form} table={table} row={savedRecord} />}
       {hasPetsInput && (
         <PetsInput label={formatMessage('editor.forPets')} petIds={petIds} onChange={setPetIds} />
       )}

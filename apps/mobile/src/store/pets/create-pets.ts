@@ -1,4 +1,5 @@
 import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
+import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import type { NewRowFields } from '@pet-records/domain/tables/tables';
 import { getNextSortIndex, SORT_INDEX_STEP } from '@pet-records/domain/tables/sort-index';
 
@@ -7,7 +8,15 @@ import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import { buildUpsert } from '../tables/row-thunks';
 import { selectAvailablePetSlots, selectPet, selectPets } from './pet-selectors';
 
-export class PetLimitError extends Error {}
+export const PET_LIMIT_MESSAGE = createMessage('pets.editor.limitReached', {
+  limit: FREE_PET_LIMIT,
+});
+
+export class PetLimitError extends UserFacingError {
+  constructor() {
+    super(PET_LIMIT_MESSAGE);
+  }
+}
 
 interface NewPet {
   id: string;
@@ -18,9 +27,7 @@ interface NewPet {
 export async function writeNewPets(writer: Writer, newPets: readonly NewPet[]): Promise<void> {
   const state = writer.getState();
   const addedCount = newPets.filter(({ id }) => !selectPet(state, id)).length;
-  if (addedCount > selectAvailablePetSlots(state, writer.nowMs)) {
-    throw new PetLimitError(`Adding ${addedCount} pets exceeds FREE_PET_LIMIT (${FREE_PET_LIMIT})`);
-  }
+  if (addedCount > selectAvailablePetSlots(state, writer.nowMs)) throw new PetLimitError();
   const firstSortIndex = getNextSortIndex(selectPets(state));
   await writer.writeRows(
     newPets.map(({ id, fields }, index) =>

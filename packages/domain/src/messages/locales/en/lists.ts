@@ -24,6 +24,35 @@ export default {
     observationType: 'Add observation type',
     species: 'Add species',
   },
+  renameItem: {
+    apptType: 'Rename appointment type',
+    eventType: 'Rename event type',
+    group: 'Rename group',
+    healthType: 'Rename health type',
+    observationType: 'Rename observation type',
+    species: 'Rename species',
+  },
+  // `label` is the name of a list item.
+  editor: {
+    added: '{{label}} added',
+    alreadyListed: '{{label}} is already in the list',
+    removed: '{{label}} removed',
+    rename: 'Rename {{label}}',
+    remove: 'Remove {{label}}',
+    lastSpecies: 'Every pet needs a species. Add another before removing this one.',
+    name: 'Name',
+    renameHint: 'The name changes everywhere it’s used.',
+    mergeWarning:
+      'You’ve already used “{{label}}”. The two will become one, and can’t be separated later.',
+    merge: 'Combine',
+  },
+  empty: {
+    groups: {
+      title: 'No groups yet',
+      message: 'Groups such as Indoor or Fosters let you filter and arrange your pets.',
+    },
+    types: { title: 'No types yet', message: 'Add one to choose it in your records.' },
+  },
   // Each key is the stored label of a default item.
   defaults: {
     Bird: 'Bird',

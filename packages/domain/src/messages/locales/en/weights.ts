@@ -7,4 +7,18 @@ export default {
     lower: '{{name}} weighed {{lastWeight}} on {{date}}. {{weight}} is less than half of that.',
     confirm: 'Save anyway',
   },
+  noChange: 'No change',
+  // `amount` has its unit. `on` compares two weights of one day.
+  change: {
+    since: {
+      up: 'Up {{amount}} since {{date}}',
+      down: 'Down {{amount}} since {{date}}',
+      unchanged: 'No change since {{date}}',
+    },
+    on: {
+      up: 'Up {{amount}} on {{date}}',
+      down: 'Down {{amount}} on {{date}}',
+      unchanged: 'No change on {{date}}',
+    },
+  },
 } as const;

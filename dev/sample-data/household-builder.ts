@@ -1,5 +1,4 @@
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
-import { deriveDoseLogId } from '@pet-records/domain/care/dose-logs';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { createDefaultLookupItems } from '@pet-records/domain/lookups/default-items';
 import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
@@ -69,7 +68,7 @@ export function createHouseholdBuilder(createdAtMs = Date.UTC(2020, 0, 1)): Hous
       }),
     addDoseLog: (entry, occurrenceStart, fields) =>
       addRow('healthLogs', {
-        id: deriveDoseLogId(entry.id, occurrenceStart),
+        id: deriveId(entry.id, occurrenceStart),
         petId: entry.petId,
         healthEntryId: entry.id,
         occurrenceStart,

@@ -8,18 +8,12 @@ import {
 import type { Pet, TableRow } from '@pet-records/domain/tables/tables';
 
 import { createHouseholdBuilder } from './household-builder';
+import { addDiabetesRecords, addEpilepsyRecords } from './sample-conditions';
 import { createSampleRecords, type SampleRecords } from './sample-records';
 
 function addCatRecords(records: SampleRecords): void {
   const { addEvent, addAppointment, addHealthEntry, markDoses } = records;
-  const insulin = addHealthEntry(-60, '08:00', 'Medication', {
-    details: 'Insulin, 2 units',
-    repeat: 'daily',
-    additionalTimes: ['20:00'],
-    reminderOffsetMin: 0,
-    cost: 62,
-  });
-  markDoses(insulin, -60);
+  addDiabetesRecords(records);
   const fleaTreatment = addHealthEntry(-88, '09:00', 'Parasite control', {
     details: 'Flea treatment',
     repeat: 'weekly',
@@ -30,6 +24,16 @@ function addCatRecords(records: SampleRecords): void {
   markDoses(fleaTreatment, -88, -5);
   const rabies = { details: 'Rabies booster', repeatInterval: 3, cost: 35 };
   markDoses(addHealthEntry(-603, '10:30', 'Vaccination', { ...rabies, repeat: 'yearly' }), -603);
+  markDoses(
+    addHealthEntry(-676, '08:00', 'Vaccination', { details: 'FVRCP', repeat: 'yearly' }),
+    -676,
+  );
+  // Entered late, so that its last dose is unknown.
+  addHealthEntry(-250, '10:00', 'Vaccination', {
+    details: 'FeLV',
+    repeat: 'yearly',
+    trackedFrom: records.getDateTime(-60, '12:00'),
+  });
   markDoses(
     addHealthEntry(-676, '08:30', 'Surgery', { details: 'Dental cleaning', cost: 410 }),
     -676,
@@ -47,6 +51,7 @@ function addCatRecords(records: SampleRecords): void {
 
 function addDogRecords(records: SampleRecords): void {
   const { addEvent, addAppointment, addHealthEntry, addTraining, markDoses } = records;
+  addEpilepsyRecords(records);
   const heartworm = { details: 'Heartworm tablet', reminderOffsetMin: 0, cost: 96 };
   markDoses(
     addHealthEntry(-720, '18:00', 'Parasite control', { ...heartworm, repeat: 'monthly' }),

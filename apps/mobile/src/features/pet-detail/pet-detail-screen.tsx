@@ -8,7 +8,7 @@ import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
 import type { PetTab } from '../../shared/records/pet-tab';
 import { useRoutePet } from '../../shared/navigation/use-route-pet';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
 import { BackHeader, Screen } from '../../ui/screen';
 import { TabbedList } from '../../ui/tabbed-list';
@@ -30,12 +30,12 @@ const TABS: readonly PetTab[] = [
   photosTab,
   costsTab,
 ];
-const TAB_OPTIONS = TABS.map(({ name, label }) => ({ value: name, label }));
 
 function PetDetail({ pet }: { pet: Pet }): ReactNode {
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const { name, list, Summary, Action } = TABS.find(({ name }) => name === tab) ?? eventsTab;
   const items = useAppSelector((state) => list?.selectItems(state, pet.id)) ?? [];
+  const { formatMessage } = useFormatter();
   const [isHeaderHidden, setIsHeaderHidden] = useState(false);
 
   return (
@@ -57,7 +57,10 @@ function PetDetail({ pet }: { pet: Pet }): ReactNode {
         onHeaderHiddenChange={setIsHeaderHidden}
         tabs={{
           label: 'Records',
-          options: TAB_OPTIONS,
+          options: TABS.map((tab) => ({
+            value: tab.name,
+            label: tab.label ?? formatMessage(tab.labelKey ?? 'common.unknown'),
+          })),
           value: name,
           onChange: (value) => router.setParams({ tab: value }),
         }}

@@ -1,16 +1,17 @@
-import type { Row } from '@pet-records/domain/tables/tables';
+import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
+import type { RecordTableName, Row } from '@pet-records/domain/tables/tables';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ComponentType, memo, type ReactElement, type ReactNode } from 'react';
 
+import { useFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import type { RootState } from '../../store/root-reducer';
 import { FloatingButton } from '../../ui/button';
 import { CardSegment } from '../../ui/card';
 import type { IconSource } from '../../ui/icon';
 import { EmptyState } from '../../ui/status-views';
-import { NEW_RECORD_ID, openRecord } from '../navigation/routes';
+import { openNewRecord } from '../navigation/routes';
 import { TABLE_PRESENTATIONS } from '../navigation/table-presentations';
-import type { RecordTableName } from '@pet-records/domain/tables/tables';
 
 export interface PetTabProps {
   petId: string;
@@ -23,7 +24,9 @@ export interface PetTabProps {
 export interface PetTab<Item extends { id: string } = { id: string }> {
   /** The value of the route's `tab` parameter. */
   name: string;
-  label: string;
+  /** @deprecated Use `labelKey`. */
+  label?: string;
+  labelKey?: PlainMessageKey;
   /** Above the items, such as a chart. */
   Summary?: ComponentType<PetTabProps>;
   /** The floating button. */
@@ -38,8 +41,23 @@ export interface PetTab<Item extends { id: string } = { id: string }> {
   };
 }
 
-export function EmptyTab({ icon, message }: { icon: IconSource; message: string }): ReactNode {
-  return <EmptyState icon={icon} title="Nothing recorded yet" message={message} />;
+export function EmptyTab({
+  icon,
+  message,
+  messageKey,
+}: {
+  icon: IconSource;
+  message?: string;
+  messageKey?: PlainMessageKey;
+}): ReactNode {
+  const { formatMessage } = useFormatter();
+  return (
+    <EmptyState
+      icon={icon}
+      title={formatMessage('overview.emptyTab')}
+      message={messageKey ? formatMessage(messageKey) : message}
+    />
+  );
 }
 
 interface RecordTabOptions<Table extends RecordTableName> extends Pick<
@@ -47,7 +65,9 @@ interface RecordTabOptions<Table extends RecordTableName> extends Pick<
   'label' | 'Summary'
 > {
   table: Table;
-  addLabel: string;
+  /** @deprecated Use `addLabelKey`. */
+  addLabel?: string;
+  addLabelKey?: PlainMessageKey;
   emptyState: ReactElement;
   /** `previousRecord` is the next older one. */
   renderRow: (record: Row<Table>, previousRecord: Row<Table> | undefined) => ReactNode;
@@ -63,6 +83,7 @@ interface RecordSegmentProps<Table extends RecordTableName> {
 export function createRecordTab<Table extends RecordTableName>({
   table,
   addLabel,
+  addLabelKey = 'common.add',
   emptyState,
   renderRow,
   ...tab
@@ -79,16 +100,22 @@ export function createRecordTab<Table extends RecordTableName>({
     );
   });
 
+  function AddButton({ petId }: PetTabProps): ReactNode {
+    const { formatMessage } = useFormatter();
+    return (
+      <FloatingButton
+        icon={Plus}
+        label={addLabel ?? formatMessage(addLabelKey)}
+        onPress={() => openNewRecord(table, petId)}
+      />
+    );
+  }
+
   return {
     ...tab,
     name: TABLE_PRESENTATIONS[table].segment,
-    Action: ({ petId }) => (
-      <FloatingButton
-        icon={Plus}
-        label={addLabel}
-        onPress={() => openRecord(table, { id: NEW_RECORD_ID, petId })}
-      />
-    ),
+    labelKey: `tables.${table as RecordTableName}.title`,
+    Action: AddButton,
     list: {
       selectItems: (state, petId) => selectRecordsNewestFirst(state, table, petId),
       renderItem: (record, index, records) => (

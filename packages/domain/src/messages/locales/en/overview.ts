@@ -1,1 +1,1 @@
-export default {} as const;
+export default { emptyTab: 'Nothing recorded yet' } as const;

@@ -41,7 +41,5 @@ it('deletes the file of a tombstone whose push was interrupted after its commit'
 
   expect((await user.downloadPhoto(deletedPhoto.id)).status).toBe(404);
   expect((await user.downloadPhoto(livePhoto.id)).status).toBe(200);
-  expect(await storage.query('SELECT photo_id FROM media_files')).toEqual([
-    { photo_id: livePhoto.id },
-  ]);
+  expect(await storage.query('SELECT row_id FROM media_files')).toEqual([{ row_id: livePhoto.id }]);
 });

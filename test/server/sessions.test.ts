@@ -21,6 +21,7 @@ it.each([
   ['POST', '/billing/management-link'],
   ['POST', '/sync/push'],
   ['GET', '/sync/pull'],
+  ['GET', '/media'],
   ['PUT', '/media/11111111-1111-4111-8111-111111111111'],
   ['GET', '/media/11111111-1111-4111-8111-111111111111'],
 ])('%s %s needs a valid token', async (method, path) => {
@@ -33,7 +34,7 @@ it('expires a token 90 days after it was issued or last extended', async () => {
   const { userId, email } = extendedUser;
   const idleUser = await server.signIn(email);
   server.clock.advanceByMs(90 * MS_PER_DAY - 1);
-  expect((await getSession(extendedUser)).body).toEqual({ userId, email });
+  expect((await getSession(extendedUser)).body).toEqual({ userId, email, schemaVersion: 2 });
   server.clock.advanceByMs(1);
   expectError(await getSession(idleUser), 401, 'unauthorized');
   expect((await getSession(extendedUser)).status).toBe(200);
@@ -67,7 +68,7 @@ async function createSubscriberWithData() {
   return { user, changes, photoId, photoBytes };
 }
 
-it('deletes every row, photo and token of an account, and cancels its renewal', async () => {
+it('deletes every row and file of an account, voids its tokens and cancels its renewal', async () => {
   const { user } = await createSubscriberWithData();
   const otherDevice = await server.signIn(user.email);
   expect((await user.request('DELETE', '/account')).status).toBe(204);
@@ -85,7 +86,10 @@ it('deletes every row, photo and token of an account, and cancels its renewal', 
     ]),
   ).toEqual([{ will_renew: false }]);
   expect(await readdir(mediaDirectory)).not.toContain(user.userId);
-  expectError(await getSession(otherDevice), 401, 'unauthorized');
+  expect(await getSession(otherDevice)).toMatchObject({
+    status: 401,
+    body: { error: { code: 'unauthorized', reason: 'account_deleted' } },
+  });
   expect((await server.signIn(user.email)).userId).not.toBe(user.userId);
 });
 

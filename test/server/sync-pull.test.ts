@@ -5,7 +5,12 @@ import * as v from 'valibot';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createUserClient } from '../support/server/http-client';
-import { createChange, createChanges, editChange } from '../support/server/sample-changes';
+import {
+  createChange,
+  createChanges,
+  createLongChange,
+  editChange,
+} from '../support/server/sample-changes';
 import { expectError, listSortedIds, START_INSTANT, useTestServer } from './use-test-server';
 
 const server = await useTestServer();
@@ -24,6 +29,9 @@ it('gives an empty account a cursor from which its first row is pulled', async (
     changes,
     nextCursor: START_INSTANT,
     hasMore: false,
+    schemaVersion: 2,
+    serverTime: START_INSTANT,
+    checkpoint: expect.any(String),
   });
 });
 
@@ -40,9 +48,7 @@ it('pulls each of 2,500 rows with one updatedAt exactly once, 1,000 per page', a
 });
 
 it('ends a page of long rows near 8 MB', async () => {
-  const notes = 'x'.repeat(10_000);
-  const fields = { notes, medicalAlerts: notes, vetContact: notes, careInstructions: notes };
-  const changes = Array.from({ length: 240 }, () => createChange('pets', fields));
+  const changes = Array.from({ length: 240 }, () => createLongChange());
   await user.pushChanges(changes.slice(0, 120));
   await user.pushChanges(changes.slice(120));
   const firstPage = await user.pullPage();
@@ -65,11 +71,12 @@ it('delivers an old edit that is pushed late, also after the server clock moved 
 
 it('answers a pull with nothing new from one query', async () => {
   await user.pushChanges(createChanges(9));
-  const { nextCursor } = await user.pullPage();
+  const page = await user.pullPage();
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   onTestFinished(() => querySpy.mockRestore());
-  expect(await user.pullPage(nextCursor)).toEqual({ changes: [], nextCursor, hasMore: false });
-  expect(querySpy).toHaveBeenCalledTimes(1);
+  expect(await user.pullPage(page.nextCursor)).toEqual({ ...page, changes: [] });
+  const isHeartbeat = (query) => String(query).startsWith('LISTEN');
+  expect(querySpy.mock.calls.filter(([query]) => !isHeartbeat(query))).toHaveLength(1);
 });
 
 it.each(['gzip', 'br'])('compresses a page with %s', async (encoding) => {

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { getTableDefinition, TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
 import * as v from 'valibot';
 import { beforeEach, expect, it } from 'vitest';
 
-import { createChange, createChanges, editChange } from '../support/server/sample-changes';
+import {
+  createChange,
+  createChanges,
+  editChange,
+  toStoredChange,
+} from '../support/server/sample-changes';
 import { countStatuses, expectError, useTestServer } from './use-test-server';
 
 const server = await useTestServer();
@@ -20,7 +25,12 @@ async function pushForStatuses(...changes) {
 
 it('returns every field of every table as it was pushed', async () => {
   const changes = createChanges(TABLE_NAMES.length);
-  for (const { table, row } of changes) expect(v.parse(rowSchemas[table], row)).toEqual(row);
+  for (const { table, row } of changes) {
+    expect(v.parse(rowSchemas[table], row)).toEqual(row);
+    for (const [name, { blankValue }] of Object.entries(getTableDefinition(table).fields)) {
+      expect(row[name], `${table}.${name}`).not.toEqual(blankValue);
+    }
+  }
   expect(await user.pushChanges(changes)).toEqual(
     changes.map(({ table, id }) => ({ table, id, status: 'applied' })),
   );
@@ -37,10 +47,12 @@ it('stores the extreme values that the schemas accept', async () => {
       birthDate: '1800-01-01',
       sortIndex: Number.MIN_SAFE_INTEGER,
       createdAt: '1800-01-01T00:00:00.001Z',
-      updatedAt: '2199-12-31T23:59:59.999Z',
+      updatedAt: '2027-01-08T12:00:00.000Z',
     }),
+    createChange('photos', { takenAt: '2199-12-31T23:59:59.999Z' }),
     createChange('healthEntries', {
       cost: 999_999_999.99,
+      supplyAmount: 999_999,
       additionalTimes: [],
       fieldUpdatedAt: {},
     }),
@@ -89,7 +101,7 @@ it('applies a later version, and answers an equal or earlier one with the stored
   }
   const tombstone = editChange(change, { deleted: true });
   expect(await pushForStatuses(tombstone)).toEqual(['applied']);
-  expect(await user.pullAllChanges()).toEqual([tombstone]);
+  expect(await user.pullAllChanges()).toEqual([toStoredChange(tombstone)]);
 });
 
 it('refuses a later version whose baseUpdatedAt is not the stored version', async () => {
@@ -147,6 +159,7 @@ it('reports each invalid row in request order and applies the others', async () 
       id,
       status: 'invalid',
       message: expect.stringContaining(text),
+      issue: expect.objectContaining({ reason: expect.anything() }),
     })),
     { table: 'weights', id: validChange.id, status: 'applied' },
   ]);
@@ -200,7 +213,11 @@ it('holds 1,000,000 rows per account, and still applies edits at the limit', asy
     'invalid',
   ]);
   expect(await user.pushChanges([third, editChange(second)])).toMatchObject([
-    { status: 'invalid', message: 'An account holds at most 1000000 rows.' },
+    {
+      status: 'invalid',
+      message: 'An account holds at most 1000000 rows.',
+      issue: { path: null, reason: { key: 'server.validation.rowLimit' } },
+    },
     { status: 'applied' },
   ]);
   expect(await user.pullAllChanges()).toEqual([editChange(first), editChange(second)]);

@@ -2,6 +2,27 @@
 
 -- No statement changes a timestamp or a cursor, since devices migrate their copies independently.
 
+-- Names the account's current state. It starts with sync_cursor, so that checkpoints sort as text.
+ALTER TABLE users ADD checkpoint text NOT NULL DEFAULT '0';
+UPDATE users SET checkpoint = lpad(sync_cursor::text, 15, '0');
+
+CREATE TABLE superseded_checkpoints (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  checkpoint text NOT NULL,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, checkpoint)
+);
+
+-- A token without a user belongs to a deleted account.
+ALTER TABLE tokens
+  ALTER user_id DROP NOT NULL,
+  DROP CONSTRAINT tokens_user_id_fkey,
+  ADD FOREIGN KEY (user_id) REFERENCES users ON DELETE SET NULL;
+
+ALTER TABLE subscriptions ADD pending_payment text CHECK (pending_payment IN ('processing', 'overdue'));
+
+ALTER TABLE media_files RENAME photo_id TO row_id;
+
 ALTER TABLE pets ADD archived_time text, ADD weight_unit text;
 
 ALTER TABLE events ALTER cost TYPE numeric(12, 3), ADD reimbursed_amount numeric(12, 3);

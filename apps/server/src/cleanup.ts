@@ -2,9 +2,9 @@ import { MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServerContext } from './dependencies';
-import { deleteOrphanedPhotoFiles } from './modules/media/photo-files';
+import { deleteOrphanedFiles } from './modules/media/media-files';
 
-const EXPIRING_TABLES = ['tokens', 'sign_in_codes', 'rate_limit_events'];
+const EXPIRING_TABLES = ['tokens', 'sign_in_codes', 'rate_limit_events', 'superseded_checkpoints'];
 
 async function deleteExpiredData(context: ServerContext): Promise<void> {
   const { database, mediaStorage, clock } = context;
@@ -14,7 +14,7 @@ async function deleteExpiredData(context: ServerContext): Promise<void> {
     ]);
   }
   await mediaStorage.deleteAbandonedUploads();
-  await deleteOrphanedPhotoFiles(context);
+  await deleteOrphanedFiles(context);
 }
 
 /** Reclaims space at start and hourly. Every read checks expiry itself, so a failed run is harmless. */

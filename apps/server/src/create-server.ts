@@ -3,10 +3,12 @@ import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { scheduleCleanup } from './cleanup';
+import { startAccountListener } from './database/account-listener';
 import { openDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { ServerContext, ServerDependencies } from './dependencies';
 import { sendJsonError } from './http/error-handler';
+import { registerHealthRoute } from './http/health';
 import { registerJsonParser } from './http/json-parser';
 import { createLoggingOptions } from './http/logging';
 import { registerPageAssets } from './http/page';
@@ -22,8 +24,10 @@ import { registerSyncRoutes } from './modules/sync/routes';
 
 /** Routes that take larger bodies set their own limit. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
-/** Enough for the largest photo on a slow mobile connection. */
-const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
+/** Enough for the largest file on a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 10 * MS_PER_MINUTE;
+/** Frees what a stalled client has reserved. It exceeds the longest wait of a pull or a query. */
+const SOCKET_INACTIVITY_TIMEOUT_MS = 70_000;
 
 /** Migrates the database and returns a server that is not listening yet. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
@@ -35,6 +39,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     trustProxy: TRUST_PROXY === true ? (_address, hopIndex) => hopIndex === 0 : TRUST_PROXY,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     frameworkErrors: sendJsonError,
     return503OnClosing: false,
   });
@@ -47,8 +52,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   );
   const database = openDatabase(DATABASE_URL);
   server.addHook('onClose', () => database.close());
+  const accountListener = startAccountListener(DATABASE_URL, server.log);
+  // Ends the waiting pulls, for which `close` would otherwise wait.
+  server.addHook('preClose', () => accountListener.close());
   const loadToken = createTokenLoader(database, dependencies.clock);
-  const context: ServerContext = { ...dependencies, database, mediaStorage, loadToken };
+  const context: ServerContext = {
+    ...dependencies,
+    database,
+    accountListener,
+    mediaStorage,
+    loadToken,
+  };
 
   server.decorateRequest('session', null);
   server.setErrorHandler(sendJsonError);
@@ -56,12 +70,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   await registerSecurityHeaders(server, configuration);
   await server.register(compress, { globalDecompression: false });
 
-  server.get('/health', async () => {
-    await database.query('SELECT 1');
-    return { status: 'ok' };
-  });
+  registerHealthRoute(server, database);
   registerAuthRoutes(server, context);
-  registerSyncRoutes(server, context);
+  await server.register(registerSyncRoutes, context);
   await server.register(registerBillingRoutes, context);
   await server.register(registerMediaRoutes, context);
   await registerPageAssets(server);

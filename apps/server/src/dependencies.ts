@@ -2,6 +2,7 @@ import type { FastifyLoggerOptions } from 'fastify';
 
 import type { Clock } from './clock';
 import type { ServerConfiguration } from './configuration';
+import type { AccountListener } from './database/account-listener';
 import type { Database } from './database/database';
 import type { Mailer } from './modules/auth/mailer';
 import type { TokenLoader } from './modules/auth/token-loader';
@@ -23,6 +24,7 @@ export interface ServerDependencies {
 /** What `createServer` passes to its modules. */
 export interface ServerContext extends ServerDependencies {
   database: Database;
+  accountListener: AccountListener;
   mediaStorage: MediaStorage;
   loadToken: TokenLoader;
 }

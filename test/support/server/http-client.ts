@@ -5,7 +5,7 @@ interface RequestOptions extends RequestInit {
   json?: unknown;
 }
 
-/** `body` is parsed JSON, a Buffer for an image, and otherwise text. */
+/** `body` is parsed JSON, a Buffer for a file, and otherwise text. */
 export async function sendRequest(
   method: string,
   url: string,
@@ -26,7 +26,8 @@ export async function sendRequest(
 
 async function readBody(response: Response) {
   const contentType = response.headers.get('content-type') ?? '';
-  if (contentType.startsWith('image/')) return Buffer.from(await response.arrayBuffer());
+  if (/^(image\/|application\/pdf)/.test(contentType))
+    return Buffer.from(await response.arrayBuffer());
   return contentType.startsWith('application/json') ? response.json() : response.text();
 }
 
@@ -53,6 +54,8 @@ export function createUserClient(
     request(method, path, { json }).then(getSuccessBody);
   const pullPage = (since?: string) =>
     fetchBody('GET', `/sync/pull${since ? `?since=${since}` : ''}`);
+  const uploadFile = (id: string, contentType: string, body: Buffer<ArrayBuffer>) =>
+    request('PUT', `/media/${id}`, { body, headers: { 'content-type': contentType } });
 
   return {
     token,
@@ -70,16 +73,18 @@ export function createUserClient(
       const { url } = await fetchBody('POST', '/billing/management-link');
       return submitForm(url, { action });
     },
-    pushChanges: async (changes: unknown[]) =>
-      (await fetchBody('POST', '/sync/push', { changes })).results,
+    /** Without a `schemaVersion` in `fields`, the request is that of a version 1 client. */
+    pushChanges: async (changes: unknown[], fields = {}) =>
+      (await fetchBody('POST', '/sync/push', { changes, ...fields })).results,
     pullPage,
     async pullAllChanges() {
       const pages = [await pullPage()];
       while (pages.at(-1).hasMore) pages.push(await pullPage(pages.at(-1).nextCursor));
       return pages.flatMap((page) => page.changes);
     },
+    uploadFile,
     uploadPhoto: (photoId: string, body: Buffer<ArrayBuffer>) =>
-      request('PUT', `/media/${photoId}`, { body, headers: { 'content-type': 'image/jpeg' } }),
+      uploadFile(photoId, 'image/jpeg', body),
     downloadPhoto: (photoId: string) => request('GET', `/media/${photoId}`),
   };
 }

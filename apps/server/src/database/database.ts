@@ -32,7 +32,10 @@ const QUERY_TIMEOUT_MS = 60_000;
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
 
 function throwUnavailableError(cause: unknown): never {
-  throw new ApiError('service_unavailable', 'The database is unavailable.', { cause });
+  throw new ApiError('service_unavailable', 'The database is unavailable.', {
+    cause,
+    retryAfterSeconds: CONNECTION_TIMEOUT_MS / 1000,
+  });
 }
 
 function throwQueryError(error: unknown): never {

@@ -33,6 +33,6 @@ export function sendJsonError(
   _request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message } = prepareErrorReply(error, reply);
-  reply.type('application/json').send({ error: { code, message } } satisfies ErrorResponse);
+  const { code, message, reason } = prepareErrorReply(error, reply);
+  reply.type('application/json').send({ error: { code, message, reason } } satisfies ErrorResponse);
 }

@@ -1,16 +1,29 @@
-import type { SubscriptionStatus } from '@pet-records/domain/api/billing';
-import type { FastifyRequest, RouteShorthandOptionsWithHandler, FastifyReply } from 'fastify';
+import { finished } from 'node:stream';
 
+import type { SubscriptionStatus } from '@pet-records/domain/api/billing';
+import type { FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
+
+import { type BudgetLimits, createBudget } from '../../capacity/budget';
 import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { toSubscriptionStatus } from '../billing/subscription-status';
 import type { TokenRecord } from './token-loader';
 import { hashToken, type TokenScope } from './tokens';
+import { createAccountDeletedError } from './users';
 
-export interface Session extends Pick<TokenRecord, 'userId' | 'email' | 'syncCursorMs'> {
+export interface Session extends Pick<
+  TokenRecord,
+  'userId' | 'email' | 'syncCursorMs' | 'checkpoint'
+> {
   tokenHash: Buffer;
   subscription: SubscriptionStatus;
 }
+
+const REQUEST_LIMITS: BudgetLimits = {
+  resource: 'requests to this route',
+  maxPerAccount: 32,
+  maxTotal: 1000,
+};
 
 export async function authenticateToken(
   { loadToken, clock }: ServerContext,
@@ -22,9 +35,10 @@ export async function authenticateToken(
   if (record?.scope !== scope) {
     throw new ApiError('unauthorized', 'The token is unknown, revoked or expired.');
   }
-  const { userId, email, syncCursorMs } = record;
+  if (record.isAccountDeleted) throw createAccountDeletedError();
+  const { userId, email, syncCursorMs, checkpoint } = record;
   const subscription = toSubscriptionStatus(record, clock.getNowMs());
-  return { userId, email, syncCursorMs, tokenHash, subscription };
+  return { userId, email, syncCursorMs, checkpoint, tokenHash, subscription };
 }
 
 export async function requireSession(
@@ -36,22 +50,28 @@ export async function requireSession(
   return authenticateToken(context, token, 'session');
 }
 
+export function assertSubscribed({ subscription }: Session): void {
+  if (subscription.active) return;
+  throw new ApiError('subscription_required', 'The account has no active subscription.');
+}
+
 /**
- * Route options that answer 401 or 402 before the body is read, so that only a subscriber can make
- * the server buffer and parse a large one.
+ * The handler of a route that needs a token. A request counts against the route's `limits` until
+ * `handleRequest` has settled and the response is sent or abandoned.
  */
-export function createSubscriberRoute(
+export function createSessionHandler(
   context: ServerContext,
   handleRequest: (session: Session, request: FastifyRequest, reply: FastifyReply) => unknown,
-): RouteShorthandOptionsWithHandler {
-  return {
-    async onRequest(request) {
-      const session = await requireSession(context, request);
-      if (!session.subscription.active) {
-        throw new ApiError('subscription_required', 'The account has no active subscription.');
-      }
-      request.setDecorator('session', session);
-    },
-    handler: (request, reply) => handleRequest(request.getDecorator('session'), request, reply),
+  limits: Partial<BudgetLimits> = {},
+): RouteHandlerMethod {
+  const requestBudget = createBudget({ ...REQUEST_LIMITS, ...limits });
+  return async (request, reply) => {
+    const session = await requireSession(context, request);
+    const release = requestBudget.reserve(session.userId, 1);
+    try {
+      return await handleRequest(session, request, reply);
+    } finally {
+      finished(reply.raw, release);
+    }
   };
 }

@@ -1,9 +1,10 @@
+import { notifyAccountChanged } from '../../database/account-listener';
 import type { ServerContext } from '../../dependencies';
 import { terminateBilling } from '../billing/subscriptions';
 
 /**
  * The commit comes last. After a failure at any step the account still exists and the request can be
- * repeated, so no charge or photo outlives its account.
+ * repeated, so no charge or file outlives its account.
  */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   await context.database.runLongTransaction(async (transaction) => {
@@ -13,6 +14,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
       [userId],
     );
     await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
+    await notifyAccountChanged(transaction, userId);
     await context.mediaStorage.deleteUserDirectory(userId);
   });
 }

@@ -8,7 +8,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
-import { requireSession } from './authentication';
+import { createSessionHandler } from './authentication';
 import { deleteAccount } from './delete-account';
 import { sendSignInCode, verifySignInCode } from './sign-in';
 import { extendSessionToken, revokeSessionToken } from './tokens';
@@ -27,21 +27,30 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
     return verifySignInCode(context, email, code);
   });
 
-  server.get('/auth/session', async (request): Promise<SessionResponse> => {
-    const { userId, email, tokenHash } = await requireSession(context, request);
-    await extendSessionToken(database, tokenHash, clock.getNowMs());
-    return { userId, email, schemaVersion: SCHEMA_VERSION };
-  });
+  server.get(
+    '/auth/session',
+    createSessionHandler(
+      context,
+      async ({ userId, email, tokenHash }): Promise<SessionResponse> => {
+        await extendSessionToken(database, tokenHash, clock.getNowMs());
+        return { userId, email, schemaVersion: SCHEMA_VERSION };
+      },
+    ),
+  );
 
-  server.post('/auth/signout', async (request, reply) => {
-    const { userId, tokenHash } = await requireSession(context, request);
-    await revokeSessionToken(database, userId, tokenHash);
-    return reply.code(204).send();
-  });
+  server.post(
+    '/auth/signout',
+    createSessionHandler(context, async ({ userId, tokenHash }, _request, reply) => {
+      await revokeSessionToken(database, userId, tokenHash);
+      return reply.code(204).send();
+    }),
+  );
 
-  server.delete('/account', async (request, reply) => {
-    const { userId } = await requireSession(context, request);
-    await deleteAccount(context, userId);
-    return reply.code(204).send();
-  });
+  server.delete(
+    '/account',
+    createSessionHandler(context, async ({ userId }, _request, reply) => {
+      await deleteAccount(context, userId);
+      return reply.code(204).send();
+    }),
+  );
 }

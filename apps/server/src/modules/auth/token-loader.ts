@@ -7,10 +7,13 @@ import type { TokenScope } from './tokens';
 
 export interface TokenRecord extends SubscriptionRecord {
   scope: TokenScope;
+  /** A token outlives its account, so that a device can learn of the deletion. The rest is then null. */
+  isAccountDeleted: boolean;
   userId: string;
   email: string;
   /** The cursor of the user's latest committed change. */
   syncCursorMs: number;
+  checkpoint: string;
 }
 
 /** Resolves to `undefined` for the hash of an unknown or expired token. */
@@ -21,10 +24,11 @@ const FIND_TOKENS_STATEMENT = {
   name: 'find_tokens',
   text: `
     SELECT encode(token_hash, 'hex') AS "hexHash", scope, users.id AS "userId", email,
-      sync_cursor::float8 AS "syncCursorMs", plan, will_renew IS TRUE AS "willRenew",
+      users.id IS NULL AS "isAccountDeleted", sync_cursor::float8 AS "syncCursorMs", checkpoint,
+      plan, will_renew IS TRUE AS "willRenew", pending_payment AS "pendingPayment",
       (extract(epoch FROM subscriptions.expires_at) * 1000)::float8 AS "expiresAtMs"
     FROM tokens
-    JOIN users ON users.id = tokens.user_id
+    LEFT JOIN users ON users.id = tokens.user_id
     LEFT JOIN subscriptions ON subscriptions.user_id = tokens.user_id
     WHERE token_hash = ANY($1) AND tokens.expires_at > $2`,
 };

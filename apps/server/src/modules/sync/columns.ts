@@ -1,6 +1,11 @@
 import type { FieldKind } from '@pet-records/domain/schemas/fields';
 import { metadataFields } from '@pet-records/domain/tables/row-schemas';
-import { getTableDefinition, type TableName } from '@pet-records/domain/tables/tables';
+import {
+  getFieldValue,
+  getTableDefinition,
+  type Row,
+  type TableName,
+} from '@pet-records/domain/tables/tables';
 
 /** The type as which a value is read from JSON. A migration may give its column a narrower one. */
 const COLUMN_TYPES = {
@@ -39,4 +44,10 @@ export function listColumns(table: TableName): Column[] {
       type: COLUMN_TYPES[fieldKind],
     }),
   );
+}
+
+/** `row` without the keys that are not columns, which are unvalidated. */
+export function pickStoredFields(table: TableName, row: Row): Row {
+  const entries = listColumns(table).map(({ field }) => [field, getFieldValue(row, field)]);
+  return Object.fromEntries(entries) as Row;
 }

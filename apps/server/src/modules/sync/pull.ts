@@ -1,3 +1,4 @@
+import type { PullResponse } from '@pet-records/domain/api/sync';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
 import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 
@@ -5,43 +6,51 @@ import type { Queryable } from '../../database/database';
 import type { Session } from '../auth/authentication';
 import { LIST_CHANGES_SQL } from './sql';
 
-/** Ends a page of rows with long notes early, so that a phone can download and parse it. */
-const MAX_PAGE_BYTES = 8 * 1024 ** 2;
+interface StoredChange {
+  cursorMs: number;
+  changeJson: string;
+  /** The size of this change and all earlier ones of the page, with one separator each. */
+  endOffset: number;
+}
 
 const LIST_CHANGES_STATEMENT = { name: 'list_changes', text: LIST_CHANGES_SQL };
+const PAGE_PREFIX = '{"changes":[';
+
+/** `maxByteCount` must have space for the largest row. */
+export function listChanges(
+  database: Queryable,
+  userId: string,
+  sinceMs: number,
+  maxByteCount: number,
+): Promise<StoredChange[]> {
+  return database.query<StoredChange>(LIST_CHANGES_STATEMENT, [userId, sinceMs, maxByteCount]);
+}
 
 /** Returns a `PullResponse` as UTF-8 JSON. */
-export async function pullChanges(
-  database: Queryable,
-  { userId, syncCursorMs }: Session,
+export function encodePage(
+  { syncCursorMs, checkpoint }: Session,
   sinceMs: number,
-): Promise<Buffer> {
-  const rows =
-    sinceMs < syncCursorMs
-      ? await database.query<{ cursorMs: number; changeJson: string }>(LIST_CHANGES_STATEMENT, [
-          userId,
-          sinceMs,
-        ])
-      : [];
+  changes: readonly StoredChange[],
+  nowMs: number,
+): Buffer {
+  const { cursorMs = sinceMs, endOffset = 0 } = changes.at(-1) ?? {};
+  const summary: Omit<PullResponse, 'changes'> = {
+    nextCursor: toInstant(cursorMs),
+    hasMore: changes.length > 0 && cursorMs < syncCursorMs,
+    schemaVersion: SCHEMA_VERSION,
+    serverTime: toInstant(nowMs),
+    checkpoint,
+  };
+  const suffix = `],${JSON.stringify(summary).slice(1)}`;
 
   // Changes are encoded one by one. In a joined string, one emoji would make V8 use UTF-16 for the
   // whole page, which is several times slower to encode.
-  const changes: Buffer[] = [];
-  let nextCursorMs = sinceMs;
-  let byteCount = 0;
-  for (const { cursorMs, changeJson } of rows) {
-    const change = Buffer.from(changes.length === 0 ? changeJson : `,${changeJson}`);
-    byteCount += change.length;
-    if (byteCount > MAX_PAGE_BYTES) break;
-    changes.push(change);
-    nextCursorMs = cursorMs;
+  const page = Buffer.allocUnsafe(PAGE_PREFIX.length + endOffset + suffix.length);
+  let offset = page.write(PAGE_PREFIX);
+  for (const [index, { changeJson }] of changes.entries()) {
+    if (index > 0) offset += page.write(',', offset);
+    offset += page.write(changeJson, offset);
   }
-  const hasMore = changes.length > 0 && nextCursorMs < syncCursorMs;
-  return Buffer.concat([
-    Buffer.from('{"changes":['),
-    ...changes,
-    Buffer.from(
-      `],"nextCursor":"${toInstant(nextCursorMs)}","hasMore":${hasMore},"schemaVersion":${SCHEMA_VERSION}}`,
-    ),
-  ]);
+  offset += page.write(suffix, offset);
+  return page.subarray(0, offset);
 }

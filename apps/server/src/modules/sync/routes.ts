@@ -1,21 +1,22 @@
 import zlib from 'node:zlib';
 
-import {
-  MAX_PUSH_BYTES,
-  MAX_PUSH_CHANGE_COUNT,
-  pushRequestSchema,
-  type PushResponse,
-} from '@pet-records/domain/api/sync';
-import { getDatePart, isCalendarDate } from '@pet-records/domain/calendar/calendar-date';
-import { EPOCH } from '@pet-records/domain/schemas/fields';
-import type { FastifyInstance } from 'fastify';
-import * as v from 'valibot';
+import { MAX_PUSH_BYTES } from '@pet-records/domain/api/sync';
+import type { FastifyPluginCallback, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { ServerContext } from '../../dependencies';
-import { ApiError, parseInput } from '../../http/api-error';
-import { createSubscriberRoute } from '../auth/authentication';
-import { pullChanges } from './pull';
+import { parseInput } from '../../http/api-error';
+import { deferBodyReading, openBody } from '../../http/request-body';
+import { assertSubscribed, createSessionHandler, type Session } from '../auth/authentication';
+import { parsePushRequest } from './parse-push-request';
+import { encodePage, listChanges } from './pull';
+import { pullQuerySchema } from './pull-query';
 import { pushChanges } from './push';
+import { createSyncCapacity } from './sync-capacity';
+import { waitForChanges } from './wait-for-changes';
+
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+/** Every open app has a waiting pull, which takes little memory and no pooled connection. */
+const PULL_REQUEST_LIMITS = { maxPerAccount: 128, maxTotal: 10_000 };
 
 const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 /** A response is compressed for one client only, so speed matters more than the last few bytes. */
@@ -29,43 +30,45 @@ const FAST_COMPRESSION = {
   },
 };
 
-const CURSOR_MESSAGE = 'Expected the nextCursor of an earlier pull.';
+export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server, context, done) => {
+  const { database, clock } = context;
+  const capacity = createSyncCapacity();
 
-const pullQuerySchema = v.object({
-  since: v.optional(
-    v.pipe(
-      v.string(CURSOR_MESSAGE),
-      v.isoTimestamp(CURSOR_MESSAGE),
-      v.check((cursor) => isCalendarDate(getDatePart(cursor)), CURSOR_MESSAGE),
-      v.transform(Date.parse),
-      v.number(CURSOR_MESSAGE),
-    ),
-    EPOCH,
-  ),
-});
+  function handlePush(
+    session: Session,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<Buffer> {
+    assertSubscribed(session);
+    const { userId } = session;
+    const body = openBody(request, { 'application/json': MAX_PUSH_BYTES });
+    reply.type(JSON_CONTENT_TYPE);
+    return capacity.runPush(userId, reply, body, async (bytes, maxResponseBytes) => {
+      const push = { ...parsePushRequest(bytes), userId, maxResponseBytes };
+      return Buffer.from(JSON.stringify(await pushChanges(context, push)));
+    });
+  }
 
-export function registerSyncRoutes(server: FastifyInstance, context: ServerContext): void {
-  server.post('/sync/push', {
-    bodyLimit: MAX_PUSH_BYTES,
-    compress: FAST_COMPRESSION,
-    ...createSubscriberRoute(context, async ({ userId }, request): Promise<PushResponse> => {
-      const { changes } = parseInput(pushRequestSchema, request.body);
-      if (changes.length > MAX_PUSH_CHANGE_COUNT) {
-        throw new ApiError(
-          'payload_too_large',
-          `changes must have at most ${MAX_PUSH_CHANGE_COUNT} items, received ${changes.length}.`,
-        );
-      }
-      return { results: await pushChanges(context, userId, changes) };
-    }),
-  });
+  async function handlePull(
+    initialSession: Session,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<Buffer> {
+    assertSubscribed(initialSession);
+    const query = parseInput(pullQuerySchema, request.query);
+    const session = await waitForChanges(context, initialSession, query, reply);
+    const { userId, syncCursorMs } = session;
+    reply.type(JSON_CONTENT_TYPE);
+    if (syncCursorMs <= query.since) return encodePage(session, query.since, [], clock.getNowMs());
+    return capacity.runPull(userId, reply, async (maxByteCount) => {
+      const changes = await listChanges(database, userId, query.since, maxByteCount);
+      return encodePage(session, query.since, changes, clock.getNowMs());
+    });
+  }
 
-  server.get('/sync/pull', {
-    compress: FAST_COMPRESSION,
-    ...createSubscriberRoute(context, (session, request, reply) => {
-      const { since } = parseInput(pullQuerySchema, request.query);
-      reply.type('application/json; charset=utf-8');
-      return pullChanges(context.database, session, since);
-    }),
-  });
-}
+  const options = { compress: FAST_COMPRESSION };
+  deferBodyReading(server);
+  server.post('/sync/push', options, createSessionHandler(context, handlePush));
+  server.get('/sync/pull', options, createSessionHandler(context, handlePull, PULL_REQUEST_LIMITS));
+  done();
+};

@@ -18,13 +18,16 @@ function formatColumn({ identifier, type }: Column): string {
   }
 }
 
-function buildRowJsonExpression(table: TableName): string {
-  const fields = listColumns(table).map((column) => `${formatColumn(column)} AS "${column.field}"`);
+function buildRowJsonExpression(columns: readonly Column[]): string {
+  const fields = columns.map((column) => `${formatColumn(column)} AS "${column.field}"`);
   return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
 }
 
-/** The rows and their base versions, as parameters of the upsert. `changes` must have distinct ids. */
-export function encodeChanges(table: TableName, changes: Iterable<PushChange>): [string, string] {
+/** The rows and their base versions, as parameters of the upsert. */
+export type EncodedChanges = [rowsJson: string, baseVersionsJson: string];
+
+/** `changes` must have distinct ids. */
+export function encodeChanges(table: TableName, changes: readonly PushChange[]): EncodedChanges {
   const fields = listColumns(table).map(({ field }) => field as keyof Row);
   const rows: Record<string, unknown>[] = [];
   // V8 would create a hidden class for each id that is added to an ordinary object.
@@ -41,7 +44,8 @@ export function encodeChanges(table: TableName, changes: Iterable<PushChange>): 
 
 /**
  * Writes each row that is new, or that is later than the stored one and not based on another version.
- * Takes the user $1, the first cursor $2, and the result of `encodeChanges` as $3 and $4.
+ * Takes the user $1, the first cursor $2, the result of `encodeChanges` as $3 and $4, and the latest
+ * valid instant $5. A stored version after $5, from a server whose clock was wrong, counts as earlier.
  * Returns the `id`, `cursorMs` and `isInserted` of each written row.
  */
 function buildUpsertSql(table: TableName): string {
@@ -57,7 +61,7 @@ function buildUpsertSql(table: TableName): string {
     SELECT $1, $2::bigint + ordinality - 1, ${fields.join(', ')}
     FROM ROWS FROM (json_to_recordset($3) AS (${fieldDefinitions.join(', ')})) WITH ORDINALITY
     ON CONFLICT (user_id, id) DO UPDATE SET ${assignments.join(', ')}
-    WHERE excluded.updated_at > stored.updated_at AND (
+    WHERE (excluded.updated_at > stored.updated_at OR stored.updated_at > $5) AND (
       NOT $4::jsonb ? stored.id::text OR ($4 ->> stored.id::text)::timestamptz = stored.updated_at
     )
     RETURNING id, sync_cursor::float8 AS "cursorMs", xmax = 0 AS "isInserted"`;
@@ -68,17 +72,17 @@ export const getUpsertStatement = memoizeByValue((table: TableName) => ({
   text: buildUpsertSql(table),
 }));
 
-/** Sets the cursor $2 and the row count $3 of user $1. */
-export const RECORD_PUSH_STATEMENT = {
-  name: 'record_push',
-  text: 'UPDATE users SET sync_cursor = $2, row_count = $3 WHERE id = $1',
-};
-
-/** Returns the `row` of user $1 for each id in $2. */
-export function buildSelectRowsSql(table: TableName): string {
+/** Returns the `id` and `row` of user $1 for each id in $2. After $3 bytes, `row` is null. */
+export function buildSelectRowsSql(table: TableName, columns: readonly Column[]): string {
   return `
-    SELECT ${buildRowJsonExpression(table)} AS row FROM ${toSqlIdentifier(table)}
-    WHERE user_id = $1 AND id = ANY($2)`;
+    WITH stored AS MATERIALIZED (
+      SELECT id, ${buildRowJsonExpression(columns)} AS row_json FROM ${toSqlIdentifier(table)}
+      WHERE user_id = $1 AND id = ANY($2)
+    )
+    SELECT id, CASE
+      WHEN sum(octet_length(row_json::text)) OVER (ROWS UNBOUNDED PRECEDING) <= $3 THEN row_json
+    END AS row
+    FROM stored`;
 }
 
 /** Deletes the row of user $1 for each id in $2. */
@@ -93,7 +97,7 @@ export function buildDeleteRowsSql(table: TableName): string {
 function buildTableChangesSql(table: TableName): string {
   return `(
     SELECT sync_cursor,
-      concat('{"table":"${table}","id":"', id, '","row":', ${buildRowJsonExpression(table)}, '}') AS "changeJson"
+      concat('{"table":"${table}","id":"', id, '","row":', ${buildRowJsonExpression(listColumns(table))}, '}') AS "changeJson"
     FROM (
       SELECT * FROM ${toSqlIdentifier(table)} WHERE user_id = $1 AND sync_cursor > $2
       ORDER BY sync_cursor LIMIT (SELECT ${MAX_PULL_CHANGE_COUNT})
@@ -102,10 +106,15 @@ function buildTableChangesSql(table: TableName): string {
 }
 
 /**
- * Returns the `cursorMs` and `changeJson` of the next changes of user $1 after cursor $2. It is one
- * statement, so it reads all tables in one snapshot.
+ * Returns the `cursorMs`, `changeJson` and `endOffset` of the next changes of user $1 after cursor
+ * $2, up to $3 bytes. It is one statement, so it reads all tables in one snapshot.
  */
 export const LIST_CHANGES_SQL = `
-  SELECT sync_cursor::float8 AS "cursorMs", "changeJson"
-  FROM (${TABLE_NAMES.map(buildTableChangesSql).join(' UNION ALL ')}) AS changes
-  ORDER BY sync_cursor LIMIT ${MAX_PULL_CHANGE_COUNT}`;
+  SELECT sync_cursor::float8 AS "cursorMs", "changeJson", end_offset::integer AS "endOffset"
+  FROM (
+    SELECT *,
+      sum(octet_length("changeJson") + 1) OVER (ORDER BY sync_cursor ROWS UNBOUNDED PRECEDING) AS end_offset
+    FROM (${TABLE_NAMES.map(buildTableChangesSql).join(' UNION ALL ')}) AS changes
+    ORDER BY sync_cursor LIMIT ${MAX_PULL_CHANGE_COUNT}
+  ) AS page
+  WHERE end_offset <= $3 ORDER BY sync_cursor`;

@@ -1,0 +1,78 @@
+import type { TableName } from '@pet-records/domain/tables/tables';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
+
+import { getLatestValidInstant, hasTimestampAfter } from './clamp-row';
+import { fillOmittedFields, type ValidChange } from './newer-fields';
+import type { PushState } from './push-state';
+import { encodeChanges, type EncodedChanges } from './sql';
+import { selectStoredRows } from './stored-rows';
+import { writeClampedRows, writeRows } from './write-rows';
+
+/** The changes of one push to one table. */
+export interface TableBatch {
+  table: TableName;
+  changes: readonly ValidChange[];
+  /** The latest of `changes` for each id. */
+  latestChanges: readonly ValidChange[];
+  encodedChanges: EncodedChanges;
+}
+
+/** One upsert cannot write a row twice. Of equal versions the first wins, as in separate pushes. */
+function listLatestChanges(changes: readonly ValidChange[]): ValidChange[] {
+  const changesById = new Map<string, ValidChange>();
+  for (const change of changes) {
+    const previousChange = changesById.get(change.id);
+    if (!previousChange || change.row.updatedAt > previousChange.row.updatedAt) {
+      changesById.set(change.id, change);
+    }
+  }
+  return [...changesById.values()];
+}
+
+export function listTableBatches(allChanges: readonly ValidChange[]): TableBatch[] {
+  return [...groupByKey(allChanges, ({ table }) => table)].map(([table, changes]) => {
+    const latestChanges = listLatestChanges(changes);
+    return { table, changes, latestChanges, encodedChanges: encodeChanges(table, latestChanges) };
+  });
+}
+
+/** Writes the batch and sets its `applied` results. */
+export async function applyChanges(state: PushState, batch: TableBatch): Promise<void> {
+  const { table, latestChanges } = batch;
+  const limit = getLatestValidInstant(state.nowMs);
+  const changesByClock = groupByKey(
+    await fillOmittedFields(state, table, latestChanges),
+    ({ row }) => (hasTimestampAfter(row, limit) ? 'future' : 'valid'),
+  );
+  const validChanges = changesByClock.get('valid') ?? [];
+  const isEncoded = latestChanges.every((change, index) => change === validChanges[index]);
+  const encodedChanges = isEncoded ? batch.encodedChanges : encodeChanges(table, validChanges);
+  const writtenIds = await writeRows(state, table, encodedChanges);
+  const clampedIds = await writeClampedRows(state, table, changesByClock.get('future') ?? []);
+
+  // `stale` gives a client the corrected timestamps. Version 1 would reject them and push for ever.
+  const appliedIds = new Set([...writtenIds, ...(state.schemaVersion < 2 ? clampedIds : [])]);
+  for (const change of latestChanges) {
+    const { id } = change;
+    if (appliedIds.has(id)) state.results.set(change, { table, id, status: 'applied' });
+  }
+}
+
+/** Sets the `stale` result of each change that has none yet and whose row exists. */
+export async function reportStaleChanges(
+  state: PushState,
+  { table, changes }: TableBatch,
+): Promise<void> {
+  const { results, remainingResponseBytes } = state;
+  const unappliedChanges = changes.filter((change) => !results.has(change));
+  if (unappliedChanges.length === 0) return;
+  const storedRows = await selectStoredRows(state, table, unappliedChanges, remainingResponseBytes);
+  for (const change of unappliedChanges) {
+    const row = storedRows.get(change.id);
+    if (row === undefined) continue;
+    // Counted per result, since duplicate changes repeat a row.
+    state.remainingResponseBytes -= Buffer.byteLength(JSON.stringify(row));
+    const hasSpace = state.remainingResponseBytes >= 0;
+    results.set(change, { table, id: change.id, status: 'stale', row: hasSpace ? row : null });
+  }
+}

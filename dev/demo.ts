@@ -9,7 +9,7 @@ import { registerApp } from '../apps/mobile/src/register-app';
 import { formatDocumentKey } from '../apps/mobile/src/store/documents-slice';
 import { readEnvironment } from '../apps/mobile/src/store/environment/environment-slice';
 import { createFakeAccountServices } from './fakes/fake-account-services';
-import { createMemoryPhotoStorage } from './fakes/memory-photo-storage';
+import { createMemoryMediaStorage } from './fakes/memory-media-storage';
 import { createSampleHousehold } from './sample-data/sample-household';
 import { createSeededStorage } from './sample-data/seeded-storage';
 
@@ -29,5 +29,5 @@ registerApp({
   ...platformServices,
   ...createFakeAccountServices(),
   storage,
-  photoStorage: createMemoryPhotoStorage(),
+  mediaStorage: createMemoryMediaStorage(),
 });

@@ -2,12 +2,17 @@ import type {
   FileExchange,
   OutputFile,
   PickedFile,
+  WriteContent,
 } from '../../apps/mobile/src/services/file-exchange';
+import { toDataUri } from './memory-media-storage';
+
+type WrittenFile = OutputFile & { bytes: Uint8Array<ArrayBuffer> };
 
 interface FakeFileExchange extends FileExchange {
-  /** The results of the next `pickFile` calls. While it is empty, the user cancels. */
+  /** The files that the user picks next. While it is empty, the user cancels. */
   filesToPick: PickedFile[];
-  sharedFiles: (OutputFile & { bytes: Uint8Array<ArrayBuffer> })[];
+  sharedFiles: WrittenFile[];
+  viewedFiles: WrittenFile[];
 }
 
 function toBytes(content: Uint8Array<ArrayBuffer> | string): Uint8Array<ArrayBuffer> {
@@ -22,6 +27,9 @@ export function createPickedFile(
   let isReleased = false;
   return {
     name,
+    get uri() {
+      return toDataUri(bytes);
+    },
     byteCount: bytes.length,
     readRange: (offset, byteCount) =>
       isReleased
@@ -31,21 +39,30 @@ export function createPickedFile(
   };
 }
 
+async function collectFile(file: OutputFile, writeContent: WriteContent): Promise<WrittenFile> {
+  const chunks: Uint8Array[] = [];
+  await writeContent((chunk) => chunks.push(toBytes(chunk)));
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return { ...file, bytes };
+}
+
 export function createFakeFileExchange(): FakeFileExchange {
   const files: FakeFileExchange = {
     filesToPick: [],
     sharedFiles: [],
+    viewedFiles: [],
     pickFile: () => Promise.resolve(files.filesToPick.shift() ?? null),
+    pickDocuments: () => Promise.resolve(files.filesToPick.splice(0)),
     async shareFile(file, writeContent) {
-      const chunks: Uint8Array[] = [];
-      await writeContent((chunk) => chunks.push(toBytes(chunk)));
-      const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-      let offset = 0;
-      for (const chunk of chunks) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-      }
-      files.sharedFiles.push({ ...file, bytes });
+      files.sharedFiles.push(await collectFile(file, writeContent));
+    },
+    async viewFile(file, writeContent) {
+      files.viewedFiles.push(await collectFile(file, writeContent));
     },
   };
   return files;

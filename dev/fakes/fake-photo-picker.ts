@@ -2,7 +2,7 @@ import {
   CameraPermissionError,
   type PhotoPicker,
 } from '../../apps/mobile/src/services/photo-picker';
-import { toDataUri } from './memory-photo-storage';
+import { toDataUri } from './memory-media-storage';
 
 interface FakePhotoPicker extends PhotoPicker {
   /** The contents of the files that the user picks. With none, the user cancels. */

@@ -7,7 +7,7 @@ import { createFakeDocumentPrinter } from './fake-document-printer';
 import { createFakeFileExchange } from './fake-file-exchange';
 import { createFakeNotificationScheduler } from './fake-notification-scheduler';
 import { createFakePhotoPicker } from './fake-photo-picker';
-import { createMemoryPhotoStorage } from './memory-photo-storage';
+import { createMemoryMediaStorage } from './memory-media-storage';
 import { createMemoryStorage } from './memory-storage';
 
 /** Shared by all instances, so that ids are reproducible and still differ between devices. */
@@ -23,7 +23,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     storage: createMemoryStorage(),
     notifications: createFakeNotificationScheduler(),
     photoPicker: createFakePhotoPicker(),
-    photoStorage: createMemoryPhotoStorage(),
+    mediaStorage: createMemoryMediaStorage(),
     printer: createFakeDocumentPrinter(),
     files: createFakeFileExchange(),
     ...createFakeAccountServices(() => clock.getEpochMs()),

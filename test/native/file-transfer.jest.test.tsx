@@ -95,7 +95,7 @@ it('moves a household to another phone through the share sheet and the picker', 
   expect(screen.getByText(/Couldn’t finish restoring/)).toBeVisible();
   await pressControl('Restore');
   expect(indexRowContents(listTableRows(target))).toEqual(indexRowContents(rows));
-  expect(target.services.photoStorage.files).toEqual(photoFiles);
+  expect(target.services.mediaStorage.files).toEqual(photoFiles);
   expect(target.services.notifications.pending.size).toBe(2);
   expect(target.services.notifications.pending).toEqual(source.services.notifications.pending);
   expect(listFilePaths(Paths.cache)).not.toContain('picked-copy');

@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 
 import { createPhotoPicker } from '../../apps/mobile/src/platform/native/photo-picker';
-import { createPhotoStorage } from '../../apps/mobile/src/platform/native/photo-storage';
+import { createMediaStorage } from '../../apps/mobile/src/platform/native/media-storage';
 import {
   selectPet,
   selectRecordsNewestFirst,
@@ -43,7 +43,7 @@ async function renderPet(suffix, captions = []) {
     url: `/pets/${petId}${suffix}`,
     rows,
     photoPicker: createPhotoPicker(),
-    photoStorage: createPhotoStorage(),
+    mediaStorage: createMediaStorage(),
   });
   const listRecords = (table) => selectRecordsNewestFirst(store.getState(), table, petId);
   return { store, services, listRecords, getPet: () => selectPet(store.getState(), petId) };
@@ -99,7 +99,7 @@ describe('adding photos', () => {
     const { services, listRecords } = await renderPet('?tab=photos');
     await choosePhotos(undefined, undefined, undefined);
     jest
-      .spyOn(services.photoStorage, 'importImage')
+      .spyOn(services.mediaStorage, 'importImage')
       .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)));
     await pressControl('Save');
     await advanceTimers(1000);
@@ -152,7 +152,7 @@ describe('the profile photo', () => {
     }
     await pressControl('Save');
 
-    expect(await app.services.photoStorage.listIds()).toEqual([app.getPet().photoId]);
+    expect(await app.services.mediaStorage.listIds()).toEqual([app.getPet().photoId]);
   });
 });
 
@@ -183,7 +183,7 @@ describe('the viewer', () => {
     await pressControl(/^Remote/);
     expect(screen.getByText(/isn’t on this device yet/)).toBeOnTheScreen();
 
-    await services.photoStorage.importImage(photo.id, writeImageFile(IMAGE));
+    await services.mediaStorage.importImage(photo.id, writeImageFile(IMAGE));
     await act(() => store.dispatch(updateRow('photos', photo, { remoteKey: 'user/photo.jpg' })));
     await advanceTimers();
     expect(screen.getByRole('img', { name: 'Remote' })).toBeOnTheScreen();

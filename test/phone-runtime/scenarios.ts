@@ -4,13 +4,13 @@ import './polyfills';
 import { parseCsvImport } from '@pet-records/domain/csv/parse-import';
 
 import { shareCalendar, shareCsvTable } from '../../apps/mobile/src/features/export/export-files';
-import { ensurePhotoDownloaded } from '../../apps/mobile/src/store/media/download-media';
+import { ensureMediaDownloaded } from '../../apps/mobile/src/store/media/download-media';
 import { createBackupBytes, launchDevice, listTableRows, restoreBytes } from '../support/backup';
 import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
 import { startDevice } from '../support/device';
 
 function readContents(device) {
-  const { files } = device.services.photoStorage;
+  const { files } = device.services.mediaStorage;
   return { rows: indexRowContents(listTableRows(device)), photoFiles: files };
 }
 
@@ -24,7 +24,7 @@ export async function transferBackup(editBytes = (bytes) => bytes) {
 export async function syncHousehold(server, email) {
   const { rows, photoFiles } = buildSmallHousehold();
   const source = await startDevice(server, { rows });
-  for (const [id, bytes] of photoFiles) await source.services.photoStorage.writeBytes(id, bytes);
+  for (const [id, bytes] of photoFiles) await source.services.mediaStorage.writeBytes(id, bytes);
   const target = await startDevice(server);
   for (const device of [source, target]) {
     await device.signIn(email);
@@ -32,7 +32,7 @@ export async function syncHousehold(server, email) {
     device.stop();
   }
   for (const { table, row } of listTableRows(target)) {
-    if (table === 'photos') await target.dispatch(ensurePhotoDownloaded(row));
+    if (table === 'photos') await target.dispatch(ensureMediaDownloaded(row));
   }
   return readContents(target);
 }

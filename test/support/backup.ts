@@ -10,7 +10,7 @@ import { launchStore } from './store';
 /** Starts a store that holds `rows` and the files in `photoFiles`, a map from photo id to bytes. */
 export async function launchDevice({ photoFiles = new Map(), rows } = {}) {
   const device = await launchStore({ rows });
-  for (const [id, bytes] of photoFiles) await device.services.photoStorage.writeBytes(id, bytes);
+  for (const [id, bytes] of photoFiles) await device.services.mediaStorage.writeBytes(id, bytes);
   return device;
 }
 

@@ -12,9 +12,9 @@ it('backs up a photo that is only on the server, and reports one that is nowhere
   const [uploadedPhoto, missingPhoto] = [addPhoto(), addPhoto()];
   const { deviceA, deviceB } = await startSyncedPair(rows);
   const expectedBytes = createPhotoBytes('Uploaded');
-  await deviceA.services.photoStorage.writeBytes(uploadedPhoto.id, expectedBytes);
+  await deviceA.services.mediaStorage.writeBytes(uploadedPhoto.id, expectedBytes);
   await syncInOrder(deviceA, deviceA, deviceB);
-  expect(deviceB.services.photoStorage.files.size).toBe(0);
+  expect(deviceB.services.mediaStorage.files.size).toBe(0);
 
   const { omittedPhotoIds } = await deviceB.dispatch(createBackup());
   const entries = unzipSync(deviceB.services.files.sharedFiles[0].bytes);

@@ -5,7 +5,7 @@ import { signOut } from '../../apps/mobile/src/store/account/session';
 import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import {
   downloadMissingPhotos,
-  ensurePhotoDownloaded,
+  ensureMediaDownloaded,
 } from '../../apps/mobile/src/store/media/download-media';
 import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
@@ -23,7 +23,7 @@ import {
 const { server, addDevice, startSyncedPair } = await useSyncServer();
 
 const createJpeg = (marker) => Uint8Array.of(0xff, 0xd8, 0xff, marker);
-const getFiles = (device) => device.services.photoStorage.files;
+const getFiles = (device) => device.services.mediaStorage.files;
 const countRequests = (device, prefix) =>
   device.requests.filter((request) => request.startsWith(prefix)).length;
 
@@ -53,7 +53,7 @@ it('uploads each file once, and downloads it once when it is needed', async () =
   }
   deviceB.interceptRequests('GET /media', countConcurrency, Infinity);
   const downloadPhoto = (photo) =>
-    deviceB.dispatch(ensurePhotoDownloaded(deviceB.getRow('photos', photo)));
+    deviceB.dispatch(ensureMediaDownloaded(deviceB.getRow('photos', photo)));
   expect(await Promise.all([...photos, ...photos].map(downloadPhoto))).not.toContain(false);
   expect(await downloadPhoto(photos[0])).toBe(true);
   expect(getFiles(deviceB)).toEqual(getFiles(deviceA));

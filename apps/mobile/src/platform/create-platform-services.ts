@@ -15,7 +15,7 @@ import { createFileExchange } from './native/file-exchange';
 import { createKeyValueStorage } from './native/key-value-storage';
 import { createNotificationScheduler } from './native/notification-scheduler';
 import { createPhotoPicker } from './native/photo-picker';
-import { createPhotoStorage } from './native/photo-storage';
+import { createMediaStorage } from './native/media-storage';
 
 export function createPlatformServices(): Services {
   return {
@@ -31,7 +31,7 @@ export function createPlatformServices(): Services {
     storage: createKeyValueStorage(),
     notifications: createNotificationScheduler(),
     photoPicker: createPhotoPicker(),
-    photoStorage: createPhotoStorage(),
+    mediaStorage: createMediaStorage(),
     printer: createDocumentPrinter(),
     files: createFileExchange(),
     ...createAccountServices(),

@@ -15,7 +15,7 @@ import { createFileExchange } from './web/file-exchange';
 import { createKeyValueStorage } from './web/key-value-storage';
 import { createNotificationScheduler } from './web/notification-scheduler';
 import { createPhotoPicker } from './web/photo-picker';
-import { createPhotoStorage } from './web/photo-storage';
+import { createMediaStorage } from './web/media-storage';
 
 export function createPlatformServices(): Services {
   return {
@@ -31,7 +31,7 @@ export function createPlatformServices(): Services {
     storage: createKeyValueStorage(),
     notifications: createNotificationScheduler(),
     photoPicker: createPhotoPicker(),
-    photoStorage: createPhotoStorage(),
+    mediaStorage: createMediaStorage(),
     printer: createDocumentPrinter(),
     files: createFileExchange(),
     ...createAccountServices(),

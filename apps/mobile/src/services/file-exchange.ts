@@ -1,5 +1,6 @@
 export interface PickedFile {
   name: string;
+  uri: string;
   byteCount: number;
   /** Returns fewer than `byteCount` bytes only at the end of the file. */
   readRange: (offset: number, byteCount: number) => Promise<Uint8Array<ArrayBuffer>>;
@@ -16,19 +17,33 @@ export interface OutputFile {
 /** Appends to the output file. Text is encoded as UTF-8. */
 type WriteChunk = (chunk: Uint8Array<ArrayBuffer> | string) => void;
 
-/** Moves files in and out of the app without holding one in the JavaScript heap. */
+export type WriteContent = (writeChunk: WriteChunk) => Promise<void> | void;
+
+/** No installed app opens the file's type, or the browser blocked the new tab. */
+export class ViewerUnavailableError extends Error {}
+
+/**
+ * Moves files in and out of the app without holding one in the JavaScript heap. If `writeContent`
+ * fails, nothing is handed over.
+ */
 export interface FileExchange {
   /**
    * Resolves to `null` if the user cancels. Offers files of every type, since document providers
    * disagree on MIME types and callers validate the content.
    */
   pickFile: () => Promise<PickedFile | null>;
+  /** Like `pickFile`, for any number of PDFs and images. The platform can decode a HEIC result. */
+  pickDocuments: () => Promise<PickedFile[]>;
   /**
-   * Hands the chunks that `writeContent` writes to the share sheet, or downloads them in a browser.
-   * If `writeContent` fails, nothing is handed over. No platform reports where the file went.
+   * Hands the content to the share sheet, or downloads it in a browser. It also resolves if the user
+   * cancels: no platform reports where the file went.
    */
-  shareFile: (
-    file: OutputFile,
-    writeContent: (writeChunk: WriteChunk) => Promise<void> | void,
-  ) => Promise<void>;
+  shareFile: (file: OutputFile, writeContent: WriteContent) => Promise<void>;
+  /**
+   * Saves the content in a directory that the user picks, and replaces no file there. Resolves to
+   * `false` if the user cancels. Absent in a browser.
+   */
+  saveFile?: (file: OutputFile, writeContent: WriteContent) => Promise<boolean>;
+  /** Shows the content in the platform's viewer. Must be called within the user's gesture. */
+  viewFile: (file: OutputFile, writeContent: WriteContent) => Promise<void>;
 }

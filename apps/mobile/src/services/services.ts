@@ -5,7 +5,7 @@ import type { FileExchange } from './file-exchange';
 import type { KeyValueStorage } from './key-value-storage';
 import type { NotificationScheduler } from './notification-scheduler';
 import type { PhotoPicker } from './photo-picker';
-import type { PhotoStorage } from './photo-storage';
+import type { MediaStorage } from './media-storage';
 
 /** Everything outside the process that the app uses. An entry point supplies the implementations. */
 export interface Services extends AccountServices {
@@ -16,7 +16,7 @@ export interface Services extends AccountServices {
   storage: KeyValueStorage;
   notifications: NotificationScheduler;
   photoPicker: PhotoPicker;
-  photoStorage: PhotoStorage;
+  mediaStorage: MediaStorage;
   printer: DocumentPrinter;
   files: FileExchange;
 }

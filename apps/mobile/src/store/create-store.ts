@@ -11,6 +11,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { Services } from '../services/services';
 import { readEnvironment } from './environment/environment-slice';
+import { createMediaRuntime, type MediaRuntime } from './media/media-runtime';
 import { rootReducer, type RootState } from './root-reducer';
 import { createSyncRuntime, type SyncRuntime } from './sync/sync-runtime';
 
@@ -19,6 +20,7 @@ interface StoreContext {
   services: Services;
   writeQueue: LimitFunction;
   syncRuntime: SyncRuntime;
+  mediaRuntime: MediaRuntime;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreContext, UnknownAction>;
@@ -32,6 +34,7 @@ export function createStore(services: Services): AppStore {
     services,
     writeQueue: pLimit(1),
     syncRuntime: createSyncRuntime(),
+    mediaRuntime: createMediaRuntime(),
   };
   return configureStore({
     reducer: rootReducer,

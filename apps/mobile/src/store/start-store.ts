@@ -3,7 +3,7 @@ import { type AppStore, createStore } from './create-store';
 import { startForegroundTracking } from './environment/track-environment';
 import { startLanguageTracking } from './language/load-language';
 import { loadStore } from './persistence/load-store';
-import { startPhotoCleanup } from './media/start-media-cleanup';
+import { startMediaCleanup } from './media/start-media-cleanup';
 import { startReminders } from './reminders/start-reminders';
 import { startSync } from './sync/start-sync';
 import { startTrackingResets } from './treatments/reset-future-tracking';
@@ -16,6 +16,6 @@ export function startStore(services: Services): { store: AppStore; loading: Prom
   store.dispatch(startTrackingResets());
   store.dispatch(startReminders());
   store.dispatch(startSync());
-  store.dispatch(startPhotoCleanup());
+  store.dispatch(startMediaCleanup());
   return { store, loading: store.dispatch(loadStore()) };
 }

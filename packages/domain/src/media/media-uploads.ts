@@ -1,28 +1,30 @@
-import type { Photo } from '../tables/tables';
-import { overwriteFields } from '../sync/row-versions';
 import { EPOCH } from '../schemas/fields';
+import { overwriteFields } from '../sync/row-versions';
+import type { MediaTableName } from '../tables/tables';
+import type { MediaRow } from './media-rows';
 
 /**
- * Whether the server may lack the file of a live photo. A tombstone deletes the file, so a
- * `remoteKey` counts only if it was set after the photo was last restored.
+ * Whether the server may lack the file of a live row. A tombstone deletes the file, so a `remoteKey`
+ * counts only if it was set after the row was last restored.
  */
-export function isUploadNeeded({ remoteKey, fieldUpdatedAt }: Photo): boolean {
+export function isUploadNeeded({ remoteKey, fieldUpdatedAt }: MediaRow): boolean {
   if (remoteKey === null) return true;
   const restoredAt = fieldUpdatedAt?.deleted;
   return restoredAt !== undefined && restoredAt >= (fieldUpdatedAt?.remoteKey ?? EPOCH);
 }
 
 /**
- * The next version of `currentPhoto` after an upload that began at version `uploadedPhoto`, or `null`
- * if the photo was deleted in between.
+ * The next version of `currentRow` after an upload that began at version `uploadedRow`, or `null` if
+ * the row was deleted in between.
  */
-export function markPhotoUploaded(
-  currentPhoto: Photo,
-  uploadedPhoto: Photo,
+export function markUploaded(
+  table: MediaTableName,
+  currentRow: MediaRow,
+  uploadedRow: MediaRow,
   remoteKey: string,
-): Photo | null {
-  if (currentPhoto.fieldUpdatedAt?.deleted !== uploadedPhoto.fieldUpdatedAt?.deleted) return null;
+): MediaRow | null {
+  if (currentRow.fieldUpdatedAt?.deleted !== uploadedRow.fieldUpdatedAt?.deleted) return null;
   // A `nowMs` of 0 gives the earliest possible version. A concurrent restore on another device is
   // then later than `remoteKey` even if this device's clock is fast.
-  return overwriteFields('photos', currentPhoto, { remoteKey }, 0);
+  return overwriteFields(table, currentRow, { remoteKey }, 0);
 }

@@ -16,7 +16,7 @@ import { PhotoImage } from '../../shared/media/photo-image';
 import { PhotoSourceButtons } from '../../shared/media/photo-source-buttons';
 import { formatUnreadableMessage } from '../../shared/media/unreadable-message';
 import { useRoutePet } from '../../shared/navigation/use-route-pet';
-import { UnreadableImageError } from '../../services/photo-storage';
+import { UnreadableImageError } from '../../services/media-storage';
 import { useAppDispatch } from '../../store/hooks';
 import { addPhoto, type NewPhoto } from '../../store/photos/add-photo';
 import { Banner } from '../../ui/banner';

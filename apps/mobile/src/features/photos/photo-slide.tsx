@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { PhotoImage } from '../../shared/media/photo-image';
-import { usePhotoFile } from '../../shared/media/use-photo-file';
+import { useImageFile } from '../../shared/media/use-image-file';
 import type { Size } from '../../ui/gallery/gallery-props';
 import { EmptyState, LoadingState } from '../../ui/status-views';
 
@@ -17,7 +17,7 @@ function fitSize({ width, height }: Size, frame: Size): Size {
 
 /** Must be keyed by the photo's id. */
 export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): ReactNode {
-  const { status, uri } = usePhotoFile(photo, 'full');
+  const { status, uri } = useImageFile(photo, 'full');
   const [imageSize, setImageSize] = useState<Size>();
   const [isCorrupt, setIsCorrupt] = useState(false);
   const { width, height } = imageSize ? fitSize(imageSize, frame) : frame;

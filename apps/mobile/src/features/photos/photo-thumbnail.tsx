@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PhotoImage } from '../../shared/media/photo-image';
-import { usePhotoFile } from '../../shared/media/use-photo-file';
+import { useImageFile } from '../../shared/media/use-image-file';
 import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
@@ -20,7 +20,7 @@ export function ThumbnailFrame({
 
 /** Must be keyed by the photo's id. */
 export function PhotoThumbnail({ photo, size }: { photo: Photo; size?: number }): ReactNode {
-  const { status, uri } = usePhotoFile(photo, 'thumbnail');
+  const { status, uri } = useImageFile(photo, 'thumbnail');
   return (
     <ThumbnailFrame size={size}>
       {uri !== undefined && <PhotoImage uri={uri} />}

@@ -1,4 +1,5 @@
 import type { PhotoPicker, PickedImage } from '../../services/photo-picker';
+import { convertUnsupportedHeic } from './convert-heic';
 
 function toPickedImage(file: File): PickedImage {
   const uri = URL.createObjectURL(file);
@@ -17,12 +18,13 @@ export function createPhotoPicker(): PhotoPicker {
       new Promise((resolve) => {
         const input = document.createElement('input');
         input.type = 'file';
-        input.accept = 'image/*';
+        input.accept = 'image/*,.heic,.heif';
         input.multiple = allowsMultiple;
         input.hidden = true;
         if (source === 'camera') input.setAttribute('capture', 'environment');
         input.onchange = input.oncancel = () => {
-          resolve(Array.from(input.files ?? [], toPickedImage));
+          const converting = convertUnsupportedHeic(Array.from(input.files ?? []));
+ resolve(converting.then((files) => files.map(toPickedImage)));
           input.remove();
         };
         document.body.append(input);

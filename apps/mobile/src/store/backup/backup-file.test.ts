@@ -102,7 +102,7 @@ describe('refused files', () => {
     const writeEntry = vi.spyOn(device.services.storage, 'writeEntry');
     await expect(restoreBytes(device, bytes)).rejects.toThrow(expectedMessage);
     expect(writeEntry).not.toHaveBeenCalled();
-    expect(device.services.photoStorage.files.size).toBe(0);
+    expect(device.services.mediaStorage.files.size).toBe(0);
   });
 
   it('reports a failed read as an I/O error, not as corruption', async () => {
@@ -179,7 +179,7 @@ describe('a backup that was unzipped and zipped again', () => {
       unreferencedNames.map((name) => [name, unreferencedPhoto]),
     );
     await restoreBytes(device, zipSync({ ...entries, ...unreferencedEntries }));
-    expect(device.services.photoStorage.files).toEqual(household.photoFiles);
+    expect(device.services.mediaStorage.files).toEqual(household.photoFiles);
   });
 });
 

@@ -60,7 +60,7 @@ async function expectRoundTrip({ rows, photoFiles }) {
   const target = await launchDevice();
   await restoreBytes(target, await createBackupBytes(await launchDevice({ rows, photoFiles })));
   expect(indexRowContents(listTableRows(target))).toEqual(indexRowContents(rows));
-  const { files } = target.services.photoStorage;
+  const { files } = target.services.mediaStorage;
   expect([...files.keys()]).toEqual([...photoFiles.keys()]);
   for (const [id, bytes] of photoFiles) expect(Buffer.compare(files.get(id), bytes)).toBe(0);
 }
@@ -84,9 +84,9 @@ it('round-trips a document and a photo that span several chunks', async () => {
 
 it('writes each photo before it reads the next', async () => {
   const { store, services } = await launchDevice(buildSmallHousehold());
-  const { readBytes } = services.photoStorage;
+  const { readBytes } = services.mediaStorage;
   const operations = [];
-  services.photoStorage.readBytes = (id) => {
+  services.mediaStorage.readBytes = (id) => {
     operations.push('read');
     return readBytes(id);
   };

@@ -32,7 +32,7 @@ export const selectBackupTables = createSelector(
 export function createBackup(
   reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<BackupOmissions>> {
-  return async (dispatch, getState, { services: { clock, files, photoStorage } }) => {
+  return async (dispatch, getState, { services: { clock, files, mediaStorage } }) => {
     await dispatch(
       downloadMissingPhotos((completedCount, totalCount) =>
         reportProgressAndYield('backup.progress.downloading', completedCount / totalCount),
@@ -45,7 +45,7 @@ export function createBackup(
     let omissions: BackupOmissions = { omittedPhotoIds: [], invalidRows: [] };
     await files.shareFile({ name, mimeType: 'application/zip' }, async (writeChunk) => {
       omissions = await writeBackup(
-        { tables, createdAt, readPhoto: photoStorage.readBytes },
+        { tables, createdAt, readPhoto: mediaStorage.readBytes },
         writeChunk,
         (fraction) => reportProgressAndYield('backup.progress.writing', fraction),
       );

@@ -48,7 +48,7 @@ describe('merging', () => {
       const actualRows = listTableRows(await launchStore(device.services));
       expect(actualRows).toHaveLength(expectedRows.length);
       expect(indexRowContents(actualRows)).toEqual(indexRowContents(expectedRows));
-      expect(device.services.photoStorage.files).toEqual(photoFiles);
+      expect(device.services.mediaStorage.files).toEqual(photoFiles);
     },
   );
 
@@ -173,17 +173,17 @@ describe('pet limit', () => {
 
 describe('interruption', () => {
   /** Rejects every write after the first `writeCount`. Returns a function that undoes this. */
-  function limitWrites({ storage, photoStorage }, writeCount, canRemove) {
-    const originalServices = [{ ...storage }, { ...photoStorage }];
+  function limitWrites({ storage, mediaStorage }, writeCount, canRemove) {
+    const originalServices = [{ ...storage }, { ...mediaStorage }];
     const limitOperation =
       (runOperation) =>
       (...args) =>
         writeCount-- > 0 ? runOperation(...args) : Promise.reject(new Error('Interrupted'));
     storage.writeEntry = limitOperation(storage.writeEntry);
-    photoStorage.writeBytes = limitOperation(photoStorage.writeBytes);
-    if (!canRemove) photoStorage.removePhoto = limitOperation(photoStorage.removePhoto);
+    mediaStorage.writeBytes = limitOperation(mediaStorage.writeBytes);
+    if (!canRemove) mediaStorage.removeFile = limitOperation(mediaStorage.removeFile);
     return () =>
-      [storage, photoStorage].forEach((service, index) =>
+      [storage, mediaStorage].forEach((service, index) =>
         Object.assign(service, originalServices[index]),
       );
   }
@@ -196,7 +196,7 @@ describe('interruption', () => {
       for (const [field, value] of rows.flatMap(Object.entries)) {
         if (field.endsWith('Id') && value !== null) expect(liveIds).toContain(value);
       }
-      for (const { id } of records.photos) expect(services.photoStorage.files.has(id)).toBe(true);
+      for (const { id } of records.photos) expect(services.mediaStorage.files.has(id)).toBe(true);
     }
   }
 
@@ -223,7 +223,7 @@ describe('interruption', () => {
         expectNoVisibleOrphan(restartedDevice);
         await restoreBytes(restartedDevice, bytes);
         expect(indexRowContents(listTableRows(restartedDevice))).toEqual(indexRowContents(rows));
-        expect(device.services.photoStorage.files).toEqual(photoFiles);
+        expect(device.services.mediaStorage.files).toEqual(photoFiles);
       }
       expect(writeCount).toBeGreaterThan(12);
     },
@@ -234,6 +234,6 @@ describe('interruption', () => {
     const device = await launchDevice();
     limitWrites(device.services, 1, true);
     await expect(restoreBytes(device, bytes)).rejects.toThrow('Interrupted');
-    expect(device.services.photoStorage.files.size).toBe(0);
+    expect(device.services.mediaStorage.files.size).toBe(0);
   });
 });

@@ -69,13 +69,13 @@ async function writeRestore(
   const refusal = selectRestoreRefusal(writer.getState(), backup, writer.nowMs);
   if (refusal) throw new BackupError(refusal);
 
-  const { photoStorage } = writer.services;
-  const localPhotoIds = new Set(await photoStorage.listIds());
+  const { mediaStorage } = writer.services;
+  const localPhotoIds = new Set(await mediaStorage.listIds());
   const newFiles = backup.photoFiles.filter(({ id }) => !localPhotoIds.has(id));
   try {
     for (const [index, { id, readBytes }] of newFiles.entries()) {
       await reportProgressAndYield('backup.progress.restoringFiles', index / newFiles.length);
-      await photoStorage.writeBytes(id, await readBytes());
+      await mediaStorage.writeBytes(id, await readBytes());
       localPhotoIds.add(id);
     }
     const task = mergeTables(writer, backup, localPhotoIds);
@@ -95,7 +95,7 @@ async function writeRestore(
     const liveRows = listStoredRows(writer.getState(), 'photos').filter(({ row }) => !row.deleted);
     const liveIds = new Set(liveRows.map(({ row }) => row.id));
     const unusedFiles = newFiles.filter(({ id }) => localPhotoIds.has(id) && !liveIds.has(id));
-    await Promise.allSettled(unusedFiles.map(({ id }) => photoStorage.removePhoto(id)));
+    await Promise.allSettled(unusedFiles.map(({ id }) => mediaStorage.removeFile(id)));
     throw error;
   }
 }

@@ -1,33 +1,28 @@
-import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
-import type { Photo } from '@pet-records/domain/tables/tables';
+import type { MediaRow, MediaTableRow } from '@pet-records/domain/media/media-rows';
 import { getBackoffDelayMs } from '@pet-records/domain/sync/backoff';
-import pLimit from 'p-limit';
 
 import { hasStatus, isTransientError } from '../../services/api-client';
+import { hasFile } from '../../services/media-storage';
 import { selectSession } from '../account/account-selectors';
 import { runAuthenticated } from '../account/session';
 import type { AppThunk } from '../create-store';
-import { listLivePhotos } from './media-selectors';
 import { runConcurrently } from '../sync/run-concurrently';
+import { DOWNLOAD_CONCURRENCY } from './media-runtime';
+import { listLiveMedia } from './media-selectors';
+import { retainFile } from './start-media-cleanup';
 
-const DOWNLOAD_CONCURRENCY = 4;
 const MAX_ATTEMPT_COUNT = 3;
 
-/** Takes the extra argument of a thunk, of which each store has one. */
-const getDownloads = memoizeWeakly(() => ({
-  limitConcurrency: pLimit(DOWNLOAD_CONCURRENCY),
-  promisesByPhotoId: new Map<string, Promise<boolean>>(),
-}));
-
-function downloadWithRetries(photoId: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, context) => {
-    const { api, photoStorage } = context.services;
+function downloadWithRetries(id: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services: { api, mediaStorage }, mediaRuntime }) => {
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await getDownloads(context).limitConcurrency(async () => {
+        return await mediaRuntime.downloadQueue(async () => {
           if (!selectSession(getState())) return false;
-          const bytes = await dispatch(runAuthenticated(() => api.downloadPhoto(photoId)));
-          await photoStorage.writeBytes(photoId, bytes);
+          const bytes = await dispatch(runAuthenticated(() => api.downloadMedia(id)));
+          // The release removes the file if its row was deleted during the download.
+          const releaseFile = dispatch(retainFile(id));
+          await mediaStorage.writeBytes(id, bytes).finally(releaseFile);
           return true;
         });
       } catch (error) {
@@ -41,64 +36,66 @@ function downloadWithRetries(photoId: string): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Like `ensurePhotoDownloaded`, but rejects if the server or the device's storage fails. */
-function downloadIfMissing({ id, remoteKey }: Photo): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, context) => {
-    const handle = await context.services.photoStorage.openPhoto(id, 'full');
-    handle?.releaseUri();
-    if (handle || remoteKey === null) return handle !== null;
-
-    const { promisesByPhotoId } = getDownloads(context);
+/** Like `ensureMediaDownloaded`, but rejects if the server or the device's storage fails. */
+function downloadIfMissing({ id, remoteKey }: MediaRow): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services, mediaRuntime: { downloadsById } }) => {
+    if (await hasFile(services.mediaStorage, id)) return true;
+    if (remoteKey === null) return false;
     const download =
-      promisesByPhotoId.get(id) ??
-      dispatch(downloadWithRetries(id)).finally(() => promisesByPhotoId.delete(id));
-    promisesByPhotoId.set(id, download);
+      downloadsById.get(id) ??
+      dispatch(downloadWithRetries(id)).finally(() => downloadsById.delete(id));
+    downloadsById.set(id, download);
     return download;
   };
 }
 
 function logDownloadFailure(error: unknown): false {
-  console.warn('Downloading a photo failed', error);
+  console.warn('Downloading a file failed', error);
   return false;
 }
 
-/** Downloads the photo's file if it is missing. Resolves to whether the file is on this device. */
-export function ensurePhotoDownloaded(photo: Photo): AppThunk<Promise<boolean>> {
-  return (dispatch) => dispatch(downloadIfMissing(photo)).catch(logDownloadFailure);
+/** Downloads the row's file if it is missing. Resolves to whether the file is on this device. */
+export function ensureMediaDownloaded(row: MediaRow): AppThunk<Promise<boolean>> {
+  return (dispatch) => dispatch(downloadIfMissing(row)).catch(logDownloadFailure);
 }
 
-/** The photos whose files are not on this device. */
-export function listMissingPhotos(): AppThunk<Promise<Photo[]>> {
+/** The rows whose files are not on this device: of the pet `petId`, or of every pet. */
+export function listMissingMedia(petId?: string): AppThunk<Promise<MediaTableRow[]>> {
   return async (_dispatch, getState, { services }) => {
-    const localIds = new Set(await services.photoStorage.listIds());
-    return listLivePhotos(getState()).filter(({ id }) => !localIds.has(id));
+    const localIds = new Set(await services.mediaStorage.listIds());
+    return listLiveMedia(getState(), petId).filter(({ row }) => !localIds.has(row.id));
   };
 }
 
 /**
- * Downloads every missing photo, and resolves to the number that are still missing. It stops early
- * if the server or the device's storage fails. If `onProgress` rejects, it stops and rejects too.
+ * Downloads the files of `listMissingMedia`, and resolves to the number that are still missing. It
+ * stops early if the server or the device's storage fails, and rejects if `onProgress` does.
  */
-export function downloadMissingPhotos(
+export function downloadMissingMedia(
   onProgress?: (completedCount: number, totalCount: number) => Promise<void> | void,
+  petId?: string,
 ): AppThunk<Promise<number>> {
   return async (dispatch) => {
-    const photos = await dispatch(listMissingPhotos());
-    let missingCount = photos.length;
+    const missingMedia = await dispatch(listMissingMedia(petId));
+    const totalCount = missingMedia.length;
+    let missingCount = totalCount;
     let completedCount = 0;
     let hasFailed = false;
-    if (photos.length > 0) await onProgress?.(0, photos.length);
-    // Leaves one download free for a photo on the screen.
-    await runConcurrently(photos, DOWNLOAD_CONCURRENCY - 1, async (photo) => {
+    if (totalCount > 0) await onProgress?.(0, totalCount);
+    // Leaves one download free for a file on the screen.
+    await runConcurrently(missingMedia, DOWNLOAD_CONCURRENCY - 1, async ({ row }) => {
       if (hasFailed) return;
-      const isDownloaded = await dispatch(downloadIfMissing(photo)).catch((error: unknown) => {
+      const isDownloaded = await dispatch(downloadIfMissing(row)).catch((error: unknown) => {
         hasFailed = true;
         return logDownloadFailure(error);
       });
       if (isDownloaded) missingCount -= 1;
       completedCount += 1;
-      await onProgress?.(completedCount, photos.length);
+      await onProgress?.(completedCount, totalCount);
     });
     return missingCount;
   };
 }
+
+/** @deprecated Use `listMissingMedia` and `downloadMissingMedia`. */
+export { downloadMissingMedia as downloadMissingPhotos, listMissingMedia as listMissingPhotos };

@@ -1,87 +1,117 @@
-import type { Photo } from '@pet-records/domain/tables/tables';
-import { isUploadNeeded, markPhotoUploaded } from '@pet-records/domain/media/media-uploads';
+import { getMediaType, type MediaRow, type MediaTableRow } from '@pet-records/domain/media/media-rows';
+import { isUploadNeeded, markUploaded } from '@pet-records/domain/media/media-uploads';
 
-import { hasStatus } from '../../services/api-client';
+import { type ApiError, hasStatus } from '../../services/api-client';
+import { selectSession } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
-import { selectRow } from '../tables/row-selectors';
-import { listLivePhotos } from './media-selectors';
-import { createRefusal, isRefused } from '../sync/pending-rows';
 import { runConcurrently } from '../sync/run-concurrently';
-import { changesRefused, cycleProgressed, pendingPhotosCounted } from '../sync/sync-slice';
+import { selectRow } from '../tables/row-selectors';
+import { listLiveMedia } from './media-selectors';
 
 const UPLOAD_CONCURRENCY = 2;
 const UPLOAD_BATCH_SIZE = 8;
+const COMPARISON_LIFETIME_MS = 6 * 3_600_000;
 
-export function listPhotosToUpload(): AppThunk<Promise<Photo[]>> {
-  return async (_dispatch, getState, { services }) => {
-    const state = getState();
-    const photos = listLivePhotos(state).filter(
-      (photo) => isUploadNeeded(photo) && !isRefused(state, photo),
-    );
-    if (photos.length === 0) return photos;
-    const localIds = new Set(await services.photoStorage.listIds());
-    return photos.filter(({ id }) => localIds.has(id));
+interface UploadOptions {
+  signal: AbortSignal;
+  /** Called after each batch, so that other devices need not wait for a whole album. */
+  syncRows: () => Promise<void>;
+  /** Whether the server has already rejected this version's file. */
+  isRejected: (row: MediaRow) => boolean;
+  onRejected: (media: MediaTableRow, error: ApiError) => void;
+  onProgress: (completedCount: number, totalCount: number) => void;
+}
+
+/** Makes the next `uploadMedia` ask the server which files it holds. */
+export function invalidateServerFiles(): AppThunk {
+  return (_dispatch, _getState, { mediaRuntime }) => {
+    mediaRuntime.serverComparison = null;
   };
 }
 
-function storeRemoteKey(uploadedPhoto: Photo, remoteKey: string): AppThunk<Promise<void>> {
+/** A `remoteKey` outlives its file if the server is restored from a dump, or the account changes. */
+function compareWithServer(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services: { api, clock }, mediaRuntime }) => {
+    const userId = selectSession(getState())?.userId;
+    const comparedAtMs = clock.getEpochMs();
+    const previous = mediaRuntime.serverComparison;
+    const ageMs = previous ? Math.abs(comparedAtMs - previous.comparedAtMs) : Infinity;
+    if (previous?.userId === userId && ageMs < COMPARISON_LIFETIME_MS) return;
+
+    const uploadedMedia = listLiveMedia(getState()).filter(({ row }) => !isUploadNeeded(row));
+    const missingIds = new Set(uploadedMedia.map(({ row }) => row.id));
+    if (missingIds.size > 0) for (const id of await api.listMediaIds(signal)) missingIds.delete(id);
+    mediaRuntime.serverComparison = { userId, comparedAtMs, missingIds };
+  };
+}
+
+/** The rows whose file is on this device and, as far as is known, not on the server. */
+export function listMediaToUpload(): AppThunk<Promise<MediaTableRow[]>> {
+  return async (_dispatch, getState, { services, mediaRuntime }) => {
+    const candidates = listLiveMedia(getState()).filter(
+      ({ row }) => isUploadNeeded(row) || mediaRuntime.serverComparison?.missingIds.has(row.id),
+    );
+    if (candidates.length === 0) return candidates;
+    const localIds = new Set(await services.mediaStorage.listIds());
+    return candidates.filter(({ row }) => localIds.has(row.id));
+  };
+}
+
+function storeRemoteKey(
+  { table, row: uploadedRow }: MediaTableRow,
+  remoteKey: string,
+): AppThunk<Promise<void>> {
   return enqueueWrite(async ({ getState, writeRows }) => {
-    const currentPhoto = selectRow(getState(), 'photos', uploadedPhoto);
-    const row = currentPhoto && markPhotoUploaded(currentPhoto, uploadedPhoto, remoteKey);
-    if (row) await writeRows([{ table: 'photos', row }]);
+    const currentRow = selectRow(getState(), table, uploadedRow);
+    const row = currentRow && markUploaded(table, currentRow, uploadedRow, remoteKey);
+    if (row) await writeRows([{ table, row } as MediaTableRow]);
   });
 }
 
 /** Rejects only if another attempt can succeed. */
-function uploadPhoto(photo: Photo, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    const bytes = await services.photoStorage.readBytes(photo.id);
+function uploadFile(
+  media: MediaTableRow,
+  { signal, onRejected }: UploadOptions,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { api, mediaStorage }, mediaRuntime }) => {
+    const { id } = media.row;
+    const bytes = await mediaStorage.readBytes(id);
     if (!bytes) return;
     try {
-      const remoteKey = await services.api.uploadPhoto(photo.id, bytes, signal);
-      await dispatch(storeRemoteKey(photo, remoteKey));
+      const remoteKey = await api.uploadMedia(id, bytes, getMediaType(media), signal);
+      mediaRuntime.serverComparison?.missingIds.delete(id);
+      await dispatch(storeRemoteKey(media, remoteKey));
     } catch (error) {
-      // Another device deleted the photo, and the next pull brings its tombstone.
+      // Another device deleted the row, and the next pull brings its tombstone.
       if (hasStatus(error, 409)) return;
       if (!hasStatus(error, 413, 415)) throw error;
-      const reason = error.code === 'quota_exceeded' ? 'quotaExceeded' : 'invalidFile';
-      dispatch(changesRefused([createRefusal('photos', photo, reason, error.message)]));
+      onRejected(media, error);
     }
   };
 }
 
 /**
  * Uploads the local files that the server lacks. It must follow a push, since the server refuses the
- * file of a restored photo while it holds the tombstone.
- *
- * @param syncRows Called after each batch, so that a large album delays no edit.
+ * file of a restored row while it holds the tombstone.
  */
-export function uploadPhotos(
-  signal: AbortSignal,
-  syncRows: () => Promise<void>,
-): AppThunk<Promise<void>> {
+export function uploadMedia(options: UploadOptions): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const photos = await dispatch(listPhotosToUpload());
-    const totalCount = photos.length;
+    const { signal, syncRows, isRejected, onProgress } = options;
+    await dispatch(compareWithServer(signal));
+    const queue = (await dispatch(listMediaToUpload())).filter(({ row }) => !isRejected(row));
+    const totalCount = queue.length;
     const errors: unknown[] = [];
     let completedCount = 0;
 
-    function reportProgress(): void {
-      dispatch(pendingPhotosCounted(totalCount - completedCount));
-      if (totalCount > 0)
-        dispatch(cycleProgressed({ phase: 'upload', completedCount, totalCount }));
-    }
-
-    reportProgress();
-    // One file that keeps failing must not block the rest. An outage ends the loop in `syncRows`.
-    while (photos.length > 0 && errors.length < UPLOAD_BATCH_SIZE) {
-      const batch = photos.splice(0, UPLOAD_BATCH_SIZE);
-      await runConcurrently(batch, UPLOAD_CONCURRENCY, async (photo) => {
+    onProgress(completedCount, totalCount);
+    // One file that keeps failing must not block the rest. An outage ends the loop after a batch.
+    while (queue.length > 0 && errors.length < UPLOAD_BATCH_SIZE) {
+      await runConcurrently(queue.splice(0, UPLOAD_BATCH_SIZE), UPLOAD_CONCURRENCY, async (media) => {
         try {
-          await dispatch(uploadPhoto(photo, signal));
+          await dispatch(uploadFile(media, options));
           completedCount += 1;
-          reportProgress();
+          onProgress(completedCount, totalCount);
         } catch (error) {
           errors.push(error);
         }

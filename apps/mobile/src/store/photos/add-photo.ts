@@ -2,7 +2,7 @@ import { toInstant } from '@pet-records/domain/calendar/time-zone';
 
 import type { PickedImage } from '../../services/photo-picker';
 import type { AppThunk } from '../create-store';
-import { selectStoredRow } from '../tables/row-selectors';
+import { addMedia } from '../media/add-media';
 import { createRecords, updateRow } from '../tables/row-thunks';
 
 /** A picked image with the id of its future row, so that a retried save adds no second photo. */
@@ -25,20 +25,17 @@ export function addPhoto(
   { id, uri, takenAtMs }: NewPhoto,
   { caption = null, beforeRowWrite }: AddPhotoOptions = {},
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { clock, photoStorage } }) => {
+  return async (dispatch, _getState, { services: { clock } }) => {
     const nowMs = clock.getEpochMs();
     // A camera whose clock is wrong must not pin a photo to the top of the album.
     const isValidTakenAt = takenAtMs !== null && takenAtMs > 0 && takenAtMs < nowMs;
     const takenAt = toInstant(isValidTakenAt ? takenAtMs : nowMs);
-    await photoStorage.importImage(id, uri);
-    try {
+
+    async function writeRow(): Promise<void> {
       if (beforeRowWrite) await dispatch(beforeRowWrite);
-      const fields = { petId, caption, takenAt, remoteKey: null };
-      await dispatch(createRecords('photos', [{ id, fields }]));
-    } catch (error) {
-      if (!selectStoredRow(getState(), 'photos', { id, petId })) await photoStorage.removePhoto(id);
-      throw error;
+      await dispatch(createRecords('photos', [{ id, fields: { petId, caption, takenAt } }]));
     }
+    await dispatch(addMedia(id, (mediaStorage) => mediaStorage.importImage(id, uri), writeRow));
   };
 }
 

@@ -1,7 +1,7 @@
 import { editRow } from '@pet-records/domain/sync/row-versions';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { createMemoryPhotoStorage, toDataUri } from '../../../../../dev/fakes/memory-photo-storage';
+import { createMemoryMediaStorage, toDataUri } from '../../../../../dev/fakes/memory-media-storage';
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
 import { launchStore } from '../../../../../test/support/store';
 import { formatShardKey } from '../persistence/shard-format';
@@ -27,12 +27,12 @@ async function launchWithPhoto({ photoFields, petCount = 1 } = {}) {
   const [pet] = Array.from({ length: petCount }, () => addPet('Miso', 'Cat'));
   const photo = addRow('photos', { petId: pet.id, takenAt: pet.createdAt, ...photoFields });
   pet.photoId = photo.id;
-  const photoStorage = createMemoryPhotoStorage();
-  photoStorage.files.set(photo.id, BYTES);
-  const { store, services } = await launchStore({ rows, photoStorage });
+  const mediaStorage = createMemoryMediaStorage();
+  mediaStorage.files.set(photo.id, BYTES);
+  const { store, services } = await launchStore({ rows, mediaStorage });
   async function listFileIds() {
     await flushTasks();
-    return photoStorage.listIds();
+    return mediaStorage.listIds();
   }
   return { store, services, pet, photo, listFileIds };
 }
@@ -41,7 +41,7 @@ afterEach(() => vi.restoreAllMocks());
 
 describe('adding a photo', () => {
   it.each([
-    ['file', (services) => vi.spyOn(services.photoStorage, 'importImage')],
+    ['file', (services) => vi.spyOn(services.mediaStorage, 'importImage')],
     ['row', (services) => vi.spyOn(services.storage, 'writeEntry')],
   ])('leaves nothing if writing its %s fails', async (_, spyOnWrite) => {
     const { store, services, pet, photo, listFileIds } = await launchWithPhoto();
@@ -117,7 +117,7 @@ describe('the cleanup', () => {
   ])('%s', async (_, hasUnreadableShard) => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
     const { store, services, photo, listFileIds } = await launchWithPhoto();
-    vi.spyOn(services.photoStorage, 'removePhoto').mockRejectedValueOnce(new Error('Busy'));
+    vi.spyOn(services.mediaStorage, 'removeFile').mockRejectedValueOnce(new Error('Busy'));
     await store.dispatch(deletePhoto(photo));
     expect(await listFileIds()).toEqual([photo.id]);
 
@@ -131,7 +131,7 @@ describe('the cleanup', () => {
     const { services, photo, listFileIds } = await launchWithPhoto({
       photoFields: { petId: UNKNOWN_ID },
     });
-    await services.photoStorage.writeBytes(UNKNOWN_ID, BYTES);
+    await services.mediaStorage.writeBytes(UNKNOWN_ID, BYTES);
     await launchStore(services);
     expect(await listFileIds()).toEqual([photo.id, UNKNOWN_ID]);
   });
@@ -142,7 +142,7 @@ describe('the cleanup', () => {
       enqueueWrite(async ({ services, writeRows, nowMs }) => {
         const tombstone = editRow(photo, { deleted: true }, nowMs);
         await writeRows([{ table: 'photos', row: tombstone }]);
-        await services.photoStorage.writeBytes(photo.id, BYTES);
+        await services.mediaStorage.writeBytes(photo.id, BYTES);
         await flushTasks();
         await writeRows([{ table: 'photos', row: editRow(tombstone, { deleted: false }, nowMs) }]);
       }),

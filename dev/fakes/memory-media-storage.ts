@@ -1,4 +1,4 @@
-import type { PhotoStorage } from '../../apps/mobile/src/services/photo-storage';
+import type { PhotoStorage } from '../../apps/mobile/src/services/media-storage';
 
 interface MemoryPhotoStorage extends PhotoStorage {
   files: Map<string, Uint8Array<ArrayBuffer>>;
@@ -25,21 +25,21 @@ export function createMemoryPhotoStorage(): MemoryPhotoStorage {
   const files: MemoryPhotoStorage['files'] = new Map();
   return {
     files,
-    async importImage(photoId, sourceUri) {
-      files.set(photoId, await readUri(sourceUri));
+    async importImage(id, sourceUri) {
+      files.set(id, await readUri(sourceUri));
     },
-    writeBytes(photoId, jpegBytes) {
-      files.set(photoId, jpegBytes);
+    writeBytes(id, bytes) {
+      files.set(id, bytes);
       return Promise.resolve();
     },
-    readBytes: (photoId) => Promise.resolve(files.get(photoId) ?? null),
-    openPhoto(photoId) {
-      const bytes = files.get(photoId);
+    readBytes: (id) => Promise.resolve(files.get(id) ?? null),
+    openPhoto(id) {
+      const bytes = files.get(id);
       return Promise.resolve(bytes ? { uri: toDataUri(bytes), releaseUri: () => undefined } : null);
     },
     listIds: () => Promise.resolve([...files.keys()]),
-    removePhoto(photoId) {
-      files.delete(photoId);
+    removePhoto(id) {
+      files.delete(id);
       return Promise.resolve();
     },
   };

@@ -1,8 +1,8 @@
-import { PHOTO_CONTENT_TYPE } from '@pet-records/domain/api/media';
+import { detectMediaType } from '@pet-records/domain/media/file-signatures';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-import type { PhotoSize, PhotoStorage } from '../../services/photo-storage';
-import { composePhotoStorage, JPEG_QUALITY } from '../common/photo-storage';
+import type { PhotoSize, PhotoStorage } from '../../services/media-storage';
+import { composePhotoStorage, JPEG_QUALITY } from '../common/media-storage';
 
 /** The element applies the EXIF orientation to its dimensions and pixels. */
 function loadImage(uri: string): Promise<HTMLImageElement> {
@@ -23,19 +23,19 @@ function encodeJpeg(image: HTMLImageElement, width: number, height: number): Pro
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, width, height);
-  return canvas.convertToBlob({ type: PHOTO_CONTENT_TYPE, quality: JPEG_QUALITY });
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
 export function createPhotoStorage(): PhotoStorage {
   // Separate from the records' database, all of which is read at launch.
   const objectStore = createStore('pet-record-photos', 'files');
 
-  function readBlob(photoId: string, size: PhotoSize): Promise<Blob | undefined> {
-    return get<Blob>([size, photoId], objectStore);
+  function readBlob(id: string, variant: PhotoSize): Promise<Blob | undefined> {
+    return get<Blob>([variant, id], objectStore);
   }
 
-  function writeBlob(photoId: string, size: PhotoSize, blob: Blob): Promise<void> {
-    return set([size, photoId], blob, objectStore);
+  function writeBlob(id: string, variant: PhotoSize, blob: Blob): Promise<void> {
+    return set([variant, id], blob, objectStore);
   }
 
   return composePhotoStorage({
@@ -44,26 +44,26 @@ export function createPhotoStorage(): PhotoStorage {
       return {
         width: image.naturalWidth,
         height: image.naturalHeight,
-        writeFile: async (photoId, size, { width, height }) =>
-          writeBlob(photoId, size, await encodeJpeg(image, width, height)),
+        writeFile: async (id, variant, { width, height }) =>
+          writeBlob(id, variant, await encodeJpeg(image, width, height)),
       };
     },
-    writeBytes: (photoId, jpegBytes) =>
-      writeBlob(photoId, 'full', new Blob([jpegBytes], { type: PHOTO_CONTENT_TYPE })),
-    async readBytes(photoId) {
-      const blob = await readBlob(photoId, 'full');
+    writeBytes: (id, bytes) =>
+      writeBlob(id, 'full', new Blob([bytes], { type: detectMediaType(bytes) ?? 'image/jpeg' })),
+    async readBytes(id) {
+      const blob = await readBlob(id, 'full');
       return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
     },
-    async openPhoto(photoId, size) {
-      const blob = await readBlob(photoId, size);
+    async openPhoto(id, variant) {
+      const blob = await readBlob(id, variant);
       if (!blob) return null;
       const uri = URL.createObjectURL(blob);
       return { uri, releaseUri: () => URL.revokeObjectURL(uri) };
     },
     async listIds() {
       const fileKeys = await keys<[PhotoSize, string]>(objectStore);
-      return fileKeys.filter(([size]) => size === 'full').map(([, photoId]) => photoId);
+      return fileKeys.filter(([variant]) => variant === 'full').map(([, id]) => id);
     },
-    removeFile: (photoId, size) => del([size, photoId], objectStore),
+    removeVariant: (id, variant) => del([variant, id], objectStore),
   });
 }

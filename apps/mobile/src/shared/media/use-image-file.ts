@@ -1,7 +1,7 @@
 import type { Photo } from '@pet-records/domain/tables/tables';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { PhotoHandle, PhotoSize } from '../../services/photo-storage';
+import type { PhotoHandle, PhotoSize } from '../../services/media-storage';
 import { selectSession } from '../../store/account/account-selectors';
 import { selectNow } from '../../store/household/household-time';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

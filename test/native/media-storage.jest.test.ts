@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 
-import { createPhotoStorage } from '../../apps/mobile/src/platform/native/photo-storage';
-import { UnreadableImageError } from '../../apps/mobile/src/services/photo-storage';
+import { createPhotoStorage } from '../../apps/mobile/src/platform/native/media-storage';
+import { UnreadableImageError } from '../../apps/mobile/src/services/media-storage';
 import {
   listFilePaths,
   moveDocumentDirectory,

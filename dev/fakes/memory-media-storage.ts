@@ -1,6 +1,6 @@
-import type { PhotoStorage } from '../../apps/mobile/src/services/media-storage';
+import type { MediaStorage } from '../../apps/mobile/src/services/media-storage';
 
-interface MemoryPhotoStorage extends PhotoStorage {
+interface MemoryMediaStorage extends MediaStorage {
   files: Map<string, Uint8Array<ArrayBuffer>>;
 }
 
@@ -21,8 +21,8 @@ async function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 /** Keeps images as they are: it neither re-encodes them nor makes thumbnails. */
-export function createMemoryPhotoStorage(): MemoryPhotoStorage {
-  const files: MemoryPhotoStorage['files'] = new Map();
+export function createMemoryMediaStorage(): MemoryMediaStorage {
+  const files: MemoryMediaStorage['files'] = new Map();
   return {
     files,
     async importImage(id, sourceUri) {
@@ -33,12 +33,12 @@ export function createMemoryPhotoStorage(): MemoryPhotoStorage {
       return Promise.resolve();
     },
     readBytes: (id) => Promise.resolve(files.get(id) ?? null),
-    openPhoto(id) {
+    openFile(id) {
       const bytes = files.get(id);
       return Promise.resolve(bytes ? { uri: toDataUri(bytes), releaseUri: () => undefined } : null);
     },
     listIds: () => Promise.resolve([...files.keys()]),
-    removePhoto(id) {
+    removeFile(id) {
       files.delete(id);
       return Promise.resolve();
     },

@@ -1,6 +1,6 @@
 import { Paths } from 'expo-file-system';
 
-import { createPhotoStorage } from '../../apps/mobile/src/platform/native/media-storage';
+import { createMediaStorage } from '../../apps/mobile/src/platform/native/media-storage';
 import { UnreadableImageError } from '../../apps/mobile/src/services/media-storage';
 import {
   listFilePaths,
@@ -13,10 +13,10 @@ import { readImageFile, retainedObjects, writeImageFile } from './doubles/image-
 jest.mock('expo-image-manipulator', () => jest.requireActual('./doubles/image-manipulator'));
 
 const CAMERA_IMAGE = { width: 3024, height: 4032, format: 'heic', gps: [51.5, -0.12] };
-const storage = createPhotoStorage();
+const storage = createMediaStorage();
 
 async function readStoredImage(size) {
-  return readImageFile((await storage.openPhoto('a', size)).uri);
+  return readImageFile((await storage.openFile('a', size)).uri);
 }
 
 function encodeImage(image) {
@@ -52,7 +52,7 @@ it("loads photos after the document directory's path changes", async () => {
   moveDocumentDirectory();
 
   expect(await storage.listIds()).toEqual(['a']);
-  expect((await storage.openPhoto('a', 'full')).uri).toContain('updated-container');
+  expect((await storage.openFile('a', 'full')).uri).toContain('updated-container');
   expect(await readStoredImage('thumbnail')).toMatchObject({ width: 400 });
 });
 
@@ -91,10 +91,10 @@ it('rejects a file that is no image', async () => {
 
 it('removes both files, and reports a removed photo as absent', async () => {
   await storage.importImage('a', writeImageFile(CAMERA_IMAGE));
-  await storage.removePhoto('a');
-  await storage.removePhoto('a');
+  await storage.removeFile('a');
+  await storage.removeFile('a');
 
   expect(listFilePaths(Paths.document)).toEqual([]);
-  expect(await storage.openPhoto('a', 'thumbnail')).toBeNull();
+  expect(await storage.openFile('a', 'thumbnail')).toBeNull();
   expect(await storage.readBytes('a')).toBeNull();
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '../../shared/media/photo-image';
 import { useImageFile } from '../../shared/media/use-image-file';
+import { useFormatter } from '../../store/hooks';
 import type { Size } from '../../ui/gallery/gallery-props';
 import { EmptyState, LoadingState } from '../../ui/status-views';
 
@@ -17,6 +18,7 @@ function fitSize({ width, height }: Size, frame: Size): Size {
 
 /** Must be keyed by the photo's id. */
 export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): ReactNode {
+  const { formatMessage } = useFormatter();
   const { status, uri } = useImageFile(photo, 'full');
   const [imageSize, setImageSize] = useState<Size>();
   const [isCorrupt, setIsCorrupt] = useState(false);
@@ -24,7 +26,7 @@ export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): Rea
 
   if (uri !== undefined && !isCorrupt) {
     return (
-      <View accessible role="img" aria-label={photo.caption ?? 'Photo'} style={{ width, height }}>
+      <View accessible role="img" aria-label={photo.caption ?? formatMessage('tables.photos.noun')} style={{ width, height }}>
         <PhotoImage
           uri={uri}
           contentFit="contain"
@@ -37,16 +39,14 @@ export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): Rea
   }
   return (
     <View style={{ width, height }}>
-      {isCorrupt && <EmptyState icon={ImageOff} title="This photo’s file is damaged" />}
-      {status === 'downloading' && <LoadingState label="Downloading photo" />}
+      {isCorrupt && <EmptyState icon={ImageOff} title={formatMessage('photos.viewer.damaged')} />}
+      {status === 'downloading' && <LoadingState label={formatMessage('photos.viewer.downloading')} />}
       {status === 'missing' && (
         <EmptyState
           icon={CloudOff}
-          title="This photo isn’t on this device yet"
+          title={formatMessage('photos.viewer.missing')}
           message={
-            photo.remoteKey === null
-              ? 'It will appear once the device that added it has synced.'
-              : 'It will download when you’re online and signed in.'
+            formatMessage(photo.remoteKey === null ? 'photos.viewer.notUploaded' : 'photos.viewer.notDownloaded')
           }
         />
       )}

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
 import { useRoutePet } from '../../shared/navigation/use-route-pet';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { Gallery } from '../../ui/gallery/gallery';
 import { BackHeader, Screen } from '../../ui/screen';
@@ -26,6 +26,7 @@ function showPhoto(photo: Photo | undefined): void {
 
 export function PhotoViewerScreen(): ReactNode {
   const { petId, recordId } = useLocalSearchParams<{ petId: string; recordId: string }>();
+  const { formatMessage } = useFormatter();
   const isFocused = useIsFocused();
   const pet = useRoutePet();
   const photos = useAppSelector((state) => selectRecordsNewestFirst(state, 'photos', petId));
@@ -46,7 +47,7 @@ export function PhotoViewerScreen(): ReactNode {
         {photo ? (
           <>
             <ViewerHeader
-              title={`${index + 1} of ${photos.length}`}
+              title={formatMessage('photos.viewer.position', { number: index + 1, total: photos.length })}
               pet={pet}
               photo={photo}
               onDeleted={() => showPhoto(nextPhoto ?? previousPhoto)}
@@ -66,7 +67,7 @@ export function PhotoViewerScreen(): ReactNode {
             />
           </>
         ) : (
-          <BackHeader title="No photos" onBack={goBack} />
+          <BackHeader title={formatMessage('photos.viewer.empty')} onBack={goBack} />
         )}
       </Screen>
     </ThemeProvider>

@@ -15,7 +15,7 @@ import { FloatingButton } from '../../ui/button';
 import { HStack } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { PhotoThumbnail } from './photo-thumbnail';
+import { Thumbnail } from '../../shared/media/thumbnail';
 
 const COLUMN_COUNT = 3;
 /** On a screen that is 320 points wide. */
@@ -43,7 +43,7 @@ const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): ReactNod
       onPress={() => openRecord('photos', photo)}
       style={styles.tile}
     >
-      <PhotoThumbnail photo={photo} />
+      <Thumbnail row={photo} />
     </Touchable>
   );
 });

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useInstantFormatter } from '../../store/hooks';
+import { useFormatter, useInstantFormatter } from '../../store/hooks';
 import { Icon, type IconSource } from '../../ui/icon';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -35,10 +35,11 @@ interface ViewerFooterProps {
 
 export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): ReactNode {
   const styles = useStyles();
+  const { formatMessage } = useFormatter();
   const dateText = useInstantFormatter().formatDate(photo.takenAt);
   return (
     <HStack gap="md" style={[layoutStyles.content, styles.footer]}>
-      <StepButton icon={ChevronLeft} label="Previous photo" onPress={onPrevious} />
+      <StepButton icon={ChevronLeft} label={formatMessage('photos.viewer.previous')} onPress={onPrevious} />
       <ScrollView
         key={photo.id}
         tabIndex={0}
@@ -54,7 +55,7 @@ export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): 
           {dateText}
         </Text>
       </ScrollView>
-      <StepButton icon={ChevronRight} label="Next photo" onPress={onNext} />
+      <StepButton icon={ChevronRight} label={formatMessage('photos.viewer.next')} onPress={onNext} />
     </HStack>
   );
 }

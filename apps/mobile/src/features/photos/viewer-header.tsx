@@ -2,12 +2,15 @@ import type { Pet, Photo } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { getRecordPath, goBack } from '../../shared/navigation/routes';
-import { useRunCommand } from '../../shared/actions/use-run-command';
-import { deletePhoto } from '../../store/photos/delete-photo';
+import { useAction } from '../../shared/actions/use-action';
+import { useMediaExport } from '../../shared/media/use-media-export';
+import { goBack } from '../../shared/navigation/routes';
+import { useFormatter, useInstantFormatter } from '../../store/hooks';
+import { deleteMedia } from '../../store/media/delete-media';
 import { updateRow } from '../../store/tables/row-thunks';
 import { IconButton } from '../../ui/button';
 import { useConfirm } from '../../ui/overlays/confirm';
@@ -23,42 +26,54 @@ interface ViewerHeaderProps {
 
 export function ViewerHeader({ title, pet, photo, onDeleted }: ViewerHeaderProps): ReactNode {
   const requestConfirmation = useConfirm();
-  const runCommand = useRunCommand();
+  const { formatMessage } = useFormatter();
+  const { runAction } = useAction();
   const showToast = useShowToast();
+  const media = { table: 'photos', row: photo } as const;
+  const dateText = useInstantFormatter().formatDate(photo.takenAt);
+  const sharing = useMediaExport('shareFile', media, `${pet.name} ${dateText}`);
   const isProfilePhoto = pet.photoId === photo.id;
 
   function toggleProfilePhoto(): void {
-    runCommand(updateRow('pets', pet, { photoId: isProfilePhoto ? null : photo.id }), () =>
+    runAction(async ({ dispatch }) => {
+      await dispatch(updateRow('pets', pet, { photoId: isProfilePhoto ? null : photo.id }));
       showToast({
-        message: isProfilePhoto ? 'No longer the profile photo' : 'Set as profile photo',
-      }),
-    );
+        message: formatMessage(isProfilePhoto ? 'photos.profile.cleared' : 'photos.profile.set'),
+      });
+    });
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this photo?',
-      message: `The photo and its caption will be removed from ${pet.name}’s ${isProfilePhoto ? 'album and profile' : 'album'}. This can’t be undone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  function confirmDeletion(): void {
+    runAction(async ({ dispatch }) => {
+      const messageKey = isProfilePhoto ? 'photos.delete.profileMessage' : 'photos.delete.message';
+      const isConfirmed = await requestConfirmation({
+        title: formatMessage('photos.delete.title'),
+        message: formatMessage(messageKey, { name: pet.name }),
+        confirmLabel: formatMessage('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      // The pet keeps its `photoId`, so a restored photo is the profile photo again.
+      await dispatch(deleteMedia(media));
+      onDeleted();
     });
-    if (isConfirmed) runCommand(deletePhoto(photo), onDeleted);
   }
 
   return (
     <BackHeader title={title} onBack={goBack}>
       <IconButton
         icon={CircleUserRound}
-        label="Use as profile photo"
+        label={formatMessage('photos.profile.use')}
         isChecked={isProfilePhoto}
         onPress={toggleProfilePhoto}
       />
+      <IconButton icon={Share} label={formatMessage('photos.share')} onPress={sharing.startExport} />
       <IconButton
         icon={Pencil}
-        label="Edit photo"
-        onPress={() => router.navigate(`${getRecordPath('photos', photo)}/edit`)}
+        label={formatMessage('photos.edit')}
+        onPress={() => router.navigate(`/pets/${pet.id}/photos/${photo.id}/edit`)}
       />
-      <IconButton icon={Trash} label="Delete photo" onPress={() => void confirmDeletion()} />
+      <IconButton icon={Trash} label={formatMessage('photos.delete.button')} onPress={() => void confirmDeletion()} />
     </BackHeader>
   );
 }

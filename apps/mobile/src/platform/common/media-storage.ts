@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 
 import {
-  type PhotoHandle,
-  type PhotoSize,
-  type PhotoStorage,
+  type FileHandle,
+  type FileVariant,
+  type MediaStorage,
   UnreadableImageError,
 } from '../../services/media-storage';
 
@@ -20,21 +20,21 @@ interface Dimensions {
 /** Upright pixels without metadata. */
 export interface DecodedImage extends Dimensions {
   /** Stores the image as a JPEG file, scaled to `dimensions`. */
-  writeFile: (id: string, variant: PhotoSize, dimensions: Dimensions) => Promise<void>;
+  writeFile: (id: string, variant: FileVariant, dimensions: Dimensions) => Promise<void>;
   releaseBitmap?: () => void;
 }
 
 /** A platform's files and image codec. No write may expose a partial file. */
 interface MediaBackend extends Pick<
-  PhotoStorage,
-  'writeBytes' | 'readBytes' | 'openPhoto' | 'listIds'
+  MediaStorage,
+  'writeBytes' | 'readBytes' | 'openFile' | 'listIds'
 > {
   decodeImage: (uri: string) => Promise<DecodedImage>;
   /** Succeeds if the file is absent. */
-  removeVariant: (id: string, variant: PhotoSize) => Promise<void> | void;
+  removeVariant: (id: string, variant: FileVariant) => Promise<void> | void;
 }
 
-function fitDimensions({ width, height }: Dimensions, variant: PhotoSize): Dimensions {
+function fitDimensions({ width, height }: Dimensions, variant: FileVariant): Dimensions {
   const scale = Math.min(
     1,
     MAX_LONG_SIDE / Math.max(width, height),
@@ -47,11 +47,11 @@ function fitDimensions({ width, height }: Dimensions, variant: PhotoSize): Dimen
 }
 
 /** A file exists when its full variant does. A missing thumbnail is made when first opened. */
-export function composePhotoStorage(backend: MediaBackend): PhotoStorage {
+export function composeMediaStorage(backend: MediaBackend): MediaStorage {
   // Orders writes and removals, and bounds memory: one decoded camera image can take 200 MB.
   const enqueueOperation = pLimit(1);
 
-  async function writeVariants(id: string, uri: string, variants: PhotoSize[]): Promise<void> {
+  async function writeVariants(id: string, uri: string, variants: FileVariant[]): Promise<void> {
     const image = await backend.decodeImage(uri).catch((cause: unknown) => {
       throw new UnreadableImageError(`Decoding the image of file ${id} failed`, { cause });
     });
@@ -67,8 +67,8 @@ export function composePhotoStorage(backend: MediaBackend): PhotoStorage {
     await backend.removeVariant(id, 'full');
   }
 
-  async function createThumbnail(id: string): Promise<PhotoHandle | null> {
-    const fullSizeHandle = await backend.openPhoto(id, 'full');
+  async function createThumbnail(id: string): Promise<FileHandle | null> {
+    const fullSizeHandle = await backend.openFile(id, 'full');
     if (!fullSizeHandle) return null;
     try {
       await writeVariants(id, fullSizeHandle.uri, ['thumbnail']);
@@ -78,7 +78,7 @@ export function composePhotoStorage(backend: MediaBackend): PhotoStorage {
       return fullSizeHandle;
     }
     fullSizeHandle.releaseUri();
-    return backend.openPhoto(id, 'thumbnail');
+    return backend.openFile(id, 'thumbnail');
   }
 
   return {
@@ -97,15 +97,15 @@ export function composePhotoStorage(backend: MediaBackend): PhotoStorage {
         await backend.removeVariant(id, 'thumbnail');
         await backend.writeBytes(id, bytes);
       }),
-    async openPhoto(id, variant) {
-      const handle = await backend.openPhoto(id, variant);
+    async openFile(id, variant) {
+      const handle = await backend.openFile(id, variant);
       if (handle || variant === 'full') return handle;
       return enqueueOperation(
-        async () => (await backend.openPhoto(id, variant)) ?? createThumbnail(id),
+        async () => (await backend.openFile(id, variant)) ?? createThumbnail(id),
       );
     },
     readBytes: backend.readBytes,
     listIds: backend.listIds,
-    removePhoto: (id) => enqueueOperation(removeVariants, id),
+    removeFile: (id) => enqueueOperation(removeVariants, id),
   };
 }

@@ -8,12 +8,12 @@ import {
   SaveFormat,
 } from 'expo-image-manipulator';
 
-import type { PhotoSize, PhotoStorage } from '../../services/media-storage';
-import { composePhotoStorage, type DecodedImage, JPEG_QUALITY } from '../common/media-storage';
+import type { FileVariant, MediaStorage } from '../../services/media-storage';
+import { composeMediaStorage, type DecodedImage, JPEG_QUALITY } from '../common/media-storage';
 import { deleteFileIfPresent } from './files';
 
 /** Resolved on each use, since iOS moves the document directory when the app is updated. */
-function getDirectory(variant: PhotoSize): Directory {
+function getDirectory(variant: FileVariant): Directory {
   return new Directory(Paths.document, 'photos', variant);
 }
 
@@ -55,8 +55,8 @@ async function decodeImage(uri: string): Promise<DecodedImage> {
   };
 }
 
-export function createPhotoStorage(): PhotoStorage {
-  return composePhotoStorage({
+export function createMediaStorage(): MediaStorage {
+  return composeMediaStorage({
     decodeImage,
     async writeBytes(id, bytes) {
       // Writes run one at a time, so the next one replaces what an interrupted one left here.

@@ -1,8 +1,8 @@
 import { detectMediaType } from '@pet-records/domain/media/file-signatures';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-import type { PhotoSize, PhotoStorage } from '../../services/media-storage';
-import { composePhotoStorage, JPEG_QUALITY } from '../common/media-storage';
+import type { FileVariant, MediaStorage } from '../../services/media-storage';
+import { composeMediaStorage, JPEG_QUALITY } from '../common/media-storage';
 
 /** The element applies the EXIF orientation to its dimensions and pixels. */
 function loadImage(uri: string): Promise<HTMLImageElement> {
@@ -26,19 +26,19 @@ function encodeJpeg(image: HTMLImageElement, width: number, height: number): Pro
   return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
-export function createPhotoStorage(): PhotoStorage {
+export function createMediaStorage(): MediaStorage {
   // Separate from the records' database, all of which is read at launch.
   const objectStore = createStore('pet-record-photos', 'files');
 
-  function readBlob(id: string, variant: PhotoSize): Promise<Blob | undefined> {
+  function readBlob(id: string, variant: FileVariant): Promise<Blob | undefined> {
     return get<Blob>([variant, id], objectStore);
   }
 
-  function writeBlob(id: string, variant: PhotoSize, blob: Blob): Promise<void> {
+  function writeBlob(id: string, variant: FileVariant, blob: Blob): Promise<void> {
     return set([variant, id], blob, objectStore);
   }
 
-  return composePhotoStorage({
+  return composeMediaStorage({
     async decodeImage(uri) {
       const image = await loadImage(uri);
       return {
@@ -54,14 +54,14 @@ export function createPhotoStorage(): PhotoStorage {
       const blob = await readBlob(id, 'full');
       return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
     },
-    async openPhoto(id, variant) {
+    async openFile(id, variant) {
       const blob = await readBlob(id, variant);
       if (!blob) return null;
       const uri = URL.createObjectURL(blob);
       return { uri, releaseUri: () => URL.revokeObjectURL(uri) };
     },
     async listIds() {
-      const fileKeys = await keys<[PhotoSize, string]>(objectStore);
+      const fileKeys = await keys<[FileVariant, string]>(objectStore);
       return fileKeys.filter(([variant]) => variant === 'full').map(([, id]) => id);
     },
     removeVariant: (id, variant) => del([variant, id], objectStore),

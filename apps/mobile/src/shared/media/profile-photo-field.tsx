@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
+import { useFormatter } from '../../store/hooks';
 import type { NewPhoto, ProfilePhotoChoice } from '../../store/photos/add-photo';
 import { Avatar, type AvatarName } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
@@ -12,7 +13,7 @@ import { type FieldProps, useField } from '../forms/use-field';
 import { PhotoImage } from './photo-image';
 import { PhotoSourceButtons } from './photo-source-buttons';
 import { ProfilePhoto, useProfilePhoto } from './profile-photo';
-import { formatUnreadableMessage } from './unreadable-message';
+import { describeUnreadablePhotos } from './unreadable-message';
 
 /** Passes the field's value through: the user cannot enter an invalid one. */
 export const profilePhotoSchema = v.custom<ProfilePhotoChoice>(() => true);
@@ -37,6 +38,7 @@ export function ProfilePhotoField<Values extends FieldValues>({
   petId,
   avatarName,
 }: ProfilePhotoFieldProps<Values>): ReactNode {
+  const { formatMessage } = useFormatter();
   const { value, onChange } = useField<Values, ProfilePhotoChoice>(control, name);
   const [previousValue, setPreviousValue] = useState(value);
   const [unreadablePhoto, setUnreadablePhoto] = useState<NewPhoto | null>(null);
@@ -62,16 +64,16 @@ export function ProfilePhotoField<Values extends FieldValues>({
           {newPhoto && <PhotoImage key={newPhoto.id} uri={newPhoto.uri} onError={rejectNewPhoto} />}
         </Avatar>
         {(savedPhoto ?? newPhoto) && (
-          <Button variant="text" label="Remove photo" onPress={() => changeValue(null)} />
+          <Button variant="text" label={formatMessage('photos.profile.remove')} onPress={() => changeValue(null)} />
         )}
       </VStack>
       <PhotoSourceButtons
         allowsMultiple={false}
-        cameraAlternative="You can still choose a photo or pick an avatar."
+        permissionMessageKey="photos.picker.noCameraForProfile"
         onPick={([photo = null]) => changeValue(photo)}
       />
       {unreadablePhoto && (
-        <Banner tone="error" message={formatUnreadableMessage([unreadablePhoto])} />
+        <Banner tone="error" message={formatMessage(describeUnreadablePhotos([unreadablePhoto]))} />
       )}
     </VStack>
   );

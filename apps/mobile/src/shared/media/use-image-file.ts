@@ -1,12 +1,12 @@
-import type { Photo } from '@pet-records/domain/tables/tables';
+import type { MediaRow } from '@pet-records/domain/media/media-rows';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { PhotoHandle, PhotoSize } from '../../services/media-storage';
+import type { FileHandle, FileVariant } from '../../services/media-storage';
 import { selectSession } from '../../store/account/account-selectors';
 import { selectNow } from '../../store/household/household-time';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
-import { ensurePhotoDownloaded } from '../../store/media/download-media';
+import { ensureMediaDownloaded } from '../../store/media/download-media';
 import { useServices } from '../../services/services-context';
 
 interface FileState {
@@ -15,36 +15,36 @@ interface FileState {
 }
 
 /** Changes when a missing file may have become available, and each minute. */
-function selectRetryKey(state: RootState, { remoteKey, updatedAt }: Photo): string {
+function selectRetryKey(state: RootState, { remoteKey, updatedAt }: MediaRow): string {
   const canDownload = state.sync.isConnected && Boolean(selectSession(state));
   return [remoteKey, updatedAt, canDownload, selectNow(state)].join();
 }
 
 /**
- * Opens the photo's file, downloading it if needed, and releases it on unmount. The calling
- * component must be keyed by the photo's id.
+ * Opens the row's file, downloading it if needed, and releases it on unmount. The calling
+ * component must be keyed by the row's id.
  */
-export function usePhotoFile(photo: Photo, size: PhotoSize): FileState {
+export function useImageFile(row: MediaRow, variant: FileVariant): FileState {
   const dispatch = useAppDispatch();
-  const { photoStorage } = useServices();
+  const { mediaStorage } = useServices();
   const [file, setFile] = useState<FileState>({ status: 'opening' });
-  const retryKey = useAppSelector((state) => selectRetryKey(state, photo));
+  const retryKey = useAppSelector((state) => selectRetryKey(state, row));
   const [attempt, setAttempt] = useState({ retryKey });
-  const downloadFile = useEffectEvent(() => dispatch(ensurePhotoDownloaded(photo)));
+  const downloadFile = useEffectEvent(() => dispatch(ensureMediaDownloaded(row)));
   if (file.status === 'missing' && attempt.retryKey !== retryKey) setAttempt({ retryKey });
 
   useEffect(() => {
     let isActive = true;
 
-    async function openFile(): Promise<PhotoHandle | null> {
-      const handle = await photoStorage.openPhoto(photo.id, size);
+    async function openFile(): Promise<FileHandle | null> {
+      const handle = await mediaStorage.openFile(row.id, variant);
       if (handle || !isActive) return handle;
       setFile((current) => (current.status === 'opening' ? { status: 'downloading' } : current));
-      return (await downloadFile()) ? photoStorage.openPhoto(photo.id, size) : null;
+      return (await downloadFile()) ? mediaStorage.openFile(row.id, variant) : null;
     }
 
     const opening = openFile().catch((error: unknown) => {
-      console.warn(`Opening photo ${photo.id} failed`, error);
+      console.warn(`Opening file ${row.id} failed`, error);
       return null;
     });
     void opening.then((handle) => {
@@ -54,7 +54,7 @@ export function usePhotoFile(photo: Photo, size: PhotoSize): FileState {
       isActive = false;
       void opening.then((handle) => handle?.releaseUri());
     };
-  }, [photoStorage, photo.id, size, attempt]);
+  }, [mediaStorage, row.id, variant, attempt]);
 
   return file;
 }

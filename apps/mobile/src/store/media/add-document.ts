@@ -4,56 +4,71 @@ import {
   hasImageSignature,
   SIGNATURE_BYTE_COUNT,
 } from '@pet-records/domain/media/file-signatures';
-import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
+import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
 import type { Attachment } from '@pet-records/domain/tables/tables';
 
 import type { PickedFile } from '../../services/file-exchange';
 import { type MediaStorage, UnreadableImageError } from '../../services/media-storage';
 import type { AppThunk } from '../create-store';
+import { selectToday } from '../household/household-time';
+import { selectFormatter } from '../settings/settings';
 import { createRecords } from '../tables/row-thunks';
 import { addMedia } from './add-media';
 
+const MAX_PDF_BYTES = MAX_BYTES_BY_MEDIA_TYPE['application/pdf'];
+export const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 ** 2;
+
 /** A picked file, with the media type in which it will be stored. */
-export type DocumentSource =
+type DocumentSource =
   { mediaType: 'image/jpeg'; uri: string } | { mediaType: 'application/pdf'; file: PickedFile };
 
-type DocumentFields = Pick<Attachment, 'petId' | 'title' | 'date'> &
-  Partial<Pick<Attachment, 'recordTable' | 'recordId'>>;
+/** A document that is not saved yet. A blank `title` is saved as the table's noun. */
+export interface DocumentDraft {
+  id: string;
+  title: string;
+  source: DocumentSource;
+}
 
-/** Judges `file` by its content. Rejects with a `UserFacingError` if it cannot be a document. */
-export async function parseDocumentSource(file: PickedFile): Promise<DocumentSource> {
+/** The pet, and optionally its record, that receives a document. `date` defaults to today. */
+export type DocumentTarget = Pick<Attachment, 'petId'> &
+  Partial<Pick<Attachment, 'recordTable' | 'recordId' | 'date'>>;
+
+/** Judges `file` by its content, not by its name. */
+export async function parseDocumentSource(
+  file: PickedFile,
+): Promise<{ source: DocumentSource } | { rejection: Message }> {
   const { name, byteCount } = file;
   const signature = await file.readRange(0, SIGNATURE_BYTE_COUNT);
-  if (hasImageSignature(signature)) return { mediaType: 'image/jpeg', uri: file.uri };
+  if (hasImageSignature(signature)) return { source: { mediaType: 'image/jpeg', uri: file.uri } };
   const mediaType = detectMediaType(signature);
   if (mediaType !== 'application/pdf') {
-    throw new UserFacingError(createMessage('documents.unsupportedFile', { name }));
+    return { rejection: createMessage('documents.unsupportedFile', { name }) };
   }
-  const maxByteCount = MAX_BYTES_BY_MEDIA_TYPE[mediaType];
-  if (byteCount > maxByteCount) {
-    const maxMegabytes = maxByteCount / 1024 ** 2;
-    throw new UserFacingError(createMessage('documents.oversizedFile', { name, maxMegabytes }));
-  }
-  return { mediaType, file };
+  if (byteCount <= MAX_PDF_BYTES) return { source: { mediaType, file } };
+  const maxMegabytes = MAX_PDF_MEGABYTES;
+  return { rejection: createMessage('documents.oversizedFile', { name, maxMegabytes }) };
 }
 
 /** Stores a PDF unchanged, and an image as a photo is. A failure leaves neither file nor row. */
-export function addDocument(
-  id: string,
-  source: DocumentSource,
-  fields: DocumentFields,
-): AppThunk<Promise<void>> {
-  async function writeFile(mediaStorage: MediaStorage): Promise<void> {
-    if (source.mediaType === 'application/pdf') {
-      return mediaStorage.writeBytes(id, await source.file.readRange(0, source.file.byteCount));
-    }
-    await mediaStorage.importImage(id, source.uri).catch((cause: unknown) => {
-      if (!(cause instanceof UnreadableImageError)) throw cause;
-      const reason = createMessage('documents.unreadableImage', { name: fields.title });
-      throw new UserFacingError(reason, { cause });
-    });
-  }
+export function addDocument(draft: DocumentDraft, target: DocumentTarget): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { source } = draft;
+    const { formatMessage } = selectFormatter(getState());
+    const id = deriveId(draft.id, target.petId);
+    const title = draft.title.trim() || formatMessage('tables.attachments.noun');
+    const fields = { date: selectToday(getState()), ...target, title, mediaType: source.mediaType };
 
-  const record = { id, fields: { ...fields, mediaType: source.mediaType } };
-  return addMedia(id, writeFile, createRecords('attachments', [record]));
+    async function writeFile(mediaStorage: MediaStorage): Promise<void> {
+      if (source.mediaType === 'application/pdf') {
+        return mediaStorage.writeBytes(id, await source.file.readRange(0, source.file.byteCount));
+      }
+      await mediaStorage.importImage(id, source.uri).catch((cause: unknown) => {
+        if (!(cause instanceof UnreadableImageError)) throw cause;
+        const reason = createMessage('documents.unreadableImage', { name: title });
+        throw new UserFacingError(reason, { cause });
+      });
+    }
+
+    return dispatch(addMedia(id, writeFile, createRecords('attachments', [{ id, fields }])));
+  };
 }

@@ -1,11 +1,11 @@
-import type { Photo } from '@pet-records/domain/tables/tables';
+import type { MediaRow } from '@pet-records/domain/media/media-rows';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PhotoImage } from '../../shared/media/photo-image';
-import { useImageFile } from '../../shared/media/use-image-file';
+import { PhotoImage } from './photo-image';
+import { useImageFile } from './use-image-file';
 import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
@@ -18,9 +18,9 @@ export function ThumbnailFrame({
   return <View style={[useStyles().frame, { width: size ?? '100%' }]}>{children}</View>;
 }
 
-/** Must be keyed by the photo's id. */
-export function PhotoThumbnail({ photo, size }: { photo: Photo; size?: number }): ReactNode {
-  const { status, uri } = useImageFile(photo, 'thumbnail');
+/** Must be keyed by the row's id. */
+export function Thumbnail({ row, size }: { row: MediaRow; size?: number }): ReactNode {
+  const { status, uri } = useImageFile(row, 'thumbnail');
   return (
     <ThumbnailFrame size={size}>
       {uri !== undefined && <PhotoImage uri={uri} />}

@@ -1,0 +1,1 @@
+export { DocumentEditorScreen as default } from '../../../../features/documents/document-editor-screen';

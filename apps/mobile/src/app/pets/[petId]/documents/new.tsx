@@ -1,0 +1,1 @@
+export { AddDocumentsScreen as default } from '../../../../features/documents/add-documents-screen';

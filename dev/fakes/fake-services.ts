@@ -24,6 +24,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     notifications: createFakeNotificationScheduler(),
     photoPicker: createFakePhotoPicker(),
     mediaStorage: createMemoryMediaStorage(),
+    photoStorage: createMemoryMediaStorage(),
     printer: createFakeDocumentPrinter(),
     files: createFakeFileExchange(),
     ...createFakeAccountServices(() => clock.getEpochMs()),

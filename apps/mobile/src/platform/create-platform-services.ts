@@ -32,6 +32,7 @@ export function createPlatformServices(): Services {
     notifications: createNotificationScheduler(),
     photoPicker: createPhotoPicker(),
     mediaStorage: createMediaStorage(),
+    photoStorage: createMediaStorage(),
     printer: createDocumentPrinter(),
     files: createFileExchange(),
     ...createAccountServices(),

@@ -17,6 +17,7 @@ export interface Services extends AccountServices {
   notifications: NotificationScheduler;
   photoPicker: PhotoPicker;
   mediaStorage: MediaStorage;
+  photoStorage: MediaStorage;
   printer: DocumentPrinter;
   files: FileExchange;
 }

@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NEW_RECORD_ID, openRecord } from '../../shared/navigation/routes';
+import { openNewRecord, openRecord } from '../../shared/navigation/routes';
 import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
-import { EmptyTab, type PetTab } from '../../shared/records/pet-tab';
-import { useInstantFormatter } from '../../store/hooks';
+import { EmptyTab, type PetTab, type PetTabProps } from '../../shared/records/pet-tab';
+import { useFormatter, useInstantFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { FloatingButton } from '../../ui/button';
 import { HStack } from '../../ui/layout';
@@ -36,10 +36,11 @@ const splitIntoRows = memoizeWeakly((photos: readonly Photo[]): GridRow[] =>
 );
 
 const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): ReactNode {
+  const { formatMessage } = useFormatter();
   const dateText = useInstantFormatter().formatDate(photo.takenAt);
   return (
     <Touchable
-      aria-label={`${getFirstLine(photo.caption) ?? 'Photo'}, ${dateText}`}
+      aria-label={`${getFirstLine(photo.caption) ?? formatMessage('tables.photos.noun')}, ${dateText}`}
       onPress={() => openRecord('photos', photo)}
       style={styles.tile}
     >
@@ -48,16 +49,17 @@ const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): ReactNod
   );
 });
 
+function AddPhotosButton({ petId }: PetTabProps): ReactNode {
+  const label = useFormatter().formatMessage('photos.add');
+  return (
+    <FloatingButton icon={Plus} label={label} onPress={() => openNewRecord('photos', petId)} />
+  );
+}
+
 export const photosTab: PetTab<GridRow> = {
   name: TABLE_PRESENTATIONS.photos.segment,
-  label: 'Photos',
-  Action: ({ petId }) => (
-    <FloatingButton
-      icon={Plus}
-      label="Add photos"
-      onPress={() => openRecord('photos', { id: NEW_RECORD_ID, petId })}
-    />
-  ),
+  labelKey: 'tables.photos.title',
+  Action: AddPhotosButton,
   list: {
     selectItems: (state, petId) => splitIntoRows(selectRecordsNewestFirst(state, 'photos', petId)),
     renderItem: ({ photos }) => (
@@ -67,7 +69,7 @@ export const photosTab: PetTab<GridRow> = {
         ))}
       </HStack>
     ),
-    emptyState: <EmptyTab icon={Images} message="Add photos to start an album." />,
+    emptyState: <EmptyTab icon={Images} messageKey="photos.emptyAlbum" />,
     minRowHeight: MIN_TILE_SIZE,
   },
 };

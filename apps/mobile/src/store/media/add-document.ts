@@ -5,6 +5,7 @@ import {
   SIGNATURE_BYTE_COUNT,
 } from '@pet-records/domain/media/file-signatures';
 import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
 import type { Attachment } from '@pet-records/domain/tables/tables';
 
 import type { PickedFile } from '../../services/file-exchange';

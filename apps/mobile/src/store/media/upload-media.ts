@@ -1,10 +1,16 @@
-import { getMediaType, type MediaRow, type MediaTableRow } from '@pet-records/domain/media/media-rows';
+import {
+  getMediaType,
+  type MediaRow,
+  type MediaTableRow,
+} from '@pet-records/domain/media/media-rows';
 import { isUploadNeeded, markUploaded } from '@pet-records/domain/media/media-uploads';
 
 import { type ApiError, hasStatus } from '../../services/api-client';
 import { selectSession } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
+import { createRefusal, isRefused } from '../sync/pending-rows';
+import { changesRefused, cycleProgressed, pendingPhotosCounted } from '../sync/sync-slice';
 import { runConcurrently } from '../sync/run-concurrently';
 import { selectRow } from '../tables/row-selectors';
 import { listLiveMedia } from './media-selectors';
@@ -107,17 +113,48 @@ export function uploadMedia(options: UploadOptions): AppThunk<Promise<void>> {
     onProgress(completedCount, totalCount);
     // One file that keeps failing must not block the rest. An outage ends the loop after a batch.
     while (queue.length > 0 && errors.length < UPLOAD_BATCH_SIZE) {
-      await runConcurrently(queue.splice(0, UPLOAD_BATCH_SIZE), UPLOAD_CONCURRENCY, async (media) => {
-        try {
-          await dispatch(uploadFile(media, options));
-          completedCount += 1;
-          onProgress(completedCount, totalCount);
-        } catch (error) {
-          errors.push(error);
-        }
-      });
+      await runConcurrently(
+        queue.splice(0, UPLOAD_BATCH_SIZE),
+        UPLOAD_CONCURRENCY,
+        async (media) => {
+          try {
+            await dispatch(uploadFile(media, options));
+            completedCount += 1;
+            onProgress(completedCount, totalCount);
+          } catch (error) {
+            errors.push(error);
+          }
+        },
+      );
       await syncRows();
     }
     if (errors.length > 0) throw errors[0];
   };
+}
+
+/** @deprecated Use `listMediaToUpload`. */
+export const listPhotosToUpload = listMediaToUpload;
+
+/** @deprecated Use `uploadMedia`. */
+export function uploadPhotos(
+  signal: AbortSignal,
+  syncRows: () => Promise<void>,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      uploadMedia({
+        signal,
+        syncRows,
+        isRejected: (row) => isRefused(getState(), row),
+        onRejected({ table, row }, { code, message }) {
+          const reason = code === 'quota_exceeded' ? 'quotaExceeded' : 'invalidFile';
+          dispatch(changesRefused([createRefusal(table, row, reason, message)]));
+        },
+        onProgress(completedCount, totalCount) {
+          dispatch(pendingPhotosCounted(totalCount - completedCount));
+          if (totalCount > 0)
+            dispatch(cycleProgressed({ phase: 'upload', completedCount, totalCount }));
+        },
+      }),
+    );
 }

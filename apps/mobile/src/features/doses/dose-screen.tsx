@@ -31,7 +31,7 @@ function DoseEditor({
   const { runAction } = useAction();
   const { dose, name, petName } = resolvedDose;
   const form = useEditorForm({
-    schema: createDoseSchema(time, formatter.options.locale),
+    schema: createDoseSchema(time, log, formatter),
     initialValues: getInitialDoseValues(resolvedDose, log, time, formatter),
     async onSave(statement) {
       if (!(await correctLog(log, statement)))

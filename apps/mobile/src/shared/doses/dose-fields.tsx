@@ -1,3 +1,4 @@
+import { appendKeptText } from '@pet-records/domain/sync/text-conflicts';
 import { formatDoseUnit } from '@pet-records/domain/treatments/dose-amounts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -5,9 +6,11 @@ import { useWatch } from 'react-hook-form';
 import { useFormatter } from '../../store/hooks';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { CheckboxField, SegmentedField } from '../forms/choice-fields';
+import { CostFields } from '../forms/cost-fields';
 import { DateField, TimeField } from '../forms/date-time-fields';
-import { CostField, TextField } from '../forms/text-fields';
-import type { FormControl } from '../forms/use-field';
+import { TextField } from '../forms/text-fields';
+import { type FormControl, useField } from '../forms/use-field';
+import { TextConflicts } from '../sync/text-conflicts';
 import type { DoseTarget } from './dose-actions-context';
 import type { DoseValues } from './dose-form';
 import type { ResolvedDose } from './resolve-dose';
@@ -24,6 +27,7 @@ export function DoseFields({ control, target, resolvedDose }: DoseFieldsProps): 
   const formatter = useFormatter();
   const { formatMessage } = formatter;
   const [status, isTimeUnknown] = useWatch({ control, name: ['status', 'isTimeUnknown'] });
+  const notes = useField<DoseValues, string>(control, 'notes');
   // A dose without an occurrence exists only by being given, and has no date without its time.
   const hasOccurrence = (target.log ?? target).occurrenceStart !== null;
   const { doseUnit, doseAmounts } = resolvedDose.phase.prescription;
@@ -81,7 +85,14 @@ export function DoseFields({ control, target, resolvedDose }: DoseFieldsProps): 
         label={formatMessage('doses.sheet.note')}
         multiline
       />
-      <CostField control={control} name="cost" />
+      {target.log && (
+        <TextConflicts
+          table="healthLogs"
+          row={target.log}
+          onTextKept={(_field, text) => notes.onChange(appendKeptText(notes.value, text))}
+        />
+      )}
+      <CostFields control={control} />
     </>
   );
 }

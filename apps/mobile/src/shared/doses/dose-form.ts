@@ -11,18 +11,17 @@ import { getScheduledAmount } from '@pet-records/domain/treatments/prescriptions
 import * as v from 'valibot';
 
 import type { DoseStatement } from '../../store/treatments/mark-doses';
-import { fromDecimalText, fromOptionalText, toCostText } from '../forms/form-schemas';
+import { type CostValues, createCostEntries, getCostValues } from '../forms/cost-form';
+import { fromOptionalText } from '../forms/form-schemas';
 import type { ResolvedDose } from './resolve-dose';
 
-export interface DoseValues {
+export interface DoseValues extends CostValues {
   status: HealthLog['status'];
   isTimeUnknown: boolean;
   date: string | null;
   time: string | null;
   amount: string;
   notes: string;
-  cost: string;
-  reimbursedAmount: string;
 }
 
 /** The time is the log's, or the current one. It is empty where the current time would be a guess. */
@@ -32,7 +31,6 @@ export function getInitialDoseValues(
   time: LocalTime,
   formatter: Formatter,
 ): DoseValues {
-  const { locale } = formatter.options;
   const { prescription } = phase;
   const defaultTime = dose && isOvertaken(dose, time) ? null : time.now;
   const givenAt = log?.status === 'done' ? log.completedLocalDateTime : defaultTime;
@@ -51,14 +49,14 @@ export function getInitialDoseValues(
         ? ''
         : formatDoseValue(amount, log?.doseUnit ?? prescription.doseUnit, formatter),
     notes: log?.notes ?? '',
-    cost: toCostText(log?.cost, locale),
-    reimbursedAmount: toCostText(log?.reimbursedAmount, locale),
+    ...getCostValues({ ...formatter.options, record: log }),
   };
 }
 
 export function createDoseSchema(
   { now, today }: LocalTime,
-  locale: string,
+  log: HealthLog | undefined,
+  { options }: Formatter,
 ): v.GenericSchema<DoseValues, Required<DoseStatement>> {
   const futureMessage = encodeMessage('schedule.futureTime');
   const detailEntries = {
@@ -66,13 +64,12 @@ export function createDoseSchema(
     amount: v.pipe(
       v.string(),
       v.transform((text): number | null | undefined =>
-        text.trim() === '' ? null : (parseDoseAmount(text, locale) ?? NaN),
+        text.trim() === '' ? null : (parseDoseAmount(text, options.locale) ?? NaN),
       ),
       healthLogFields.amount,
     ),
     notes: fromOptionalText(healthLogFields.notes),
-    cost: fromDecimalText(healthLogFields.cost, locale),
-    reimbursedAmount: fromDecimalText(healthLogFields.reimbursedAmount, locale),
+    ...createCostEntries({ ...options, record: log }),
   };
   const timedSchema = v.pipe(
     v.object({

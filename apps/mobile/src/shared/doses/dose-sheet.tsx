@@ -50,7 +50,7 @@ function ResolvedDoseSheet({
     submitForm,
     submitError,
   } = useValidatedForm({
-    schema: createDoseSchema(time, formatter.options.locale),
+    schema: createDoseSchema(time, log, formatter),
     initialValues: getInitialDoseValues(resolvedDose, log, time, formatter),
     async onSubmit(statement) {
       if (await (log ? correctLog(log, statement) : recordDoses([{ ...target, ...statement }])))
@@ -67,12 +67,12 @@ function ResolvedDoseSheet({
       <FieldRow>
         <Button
           variant="destructive"
-          label={formatMessage('doses.sheet.discard')}
+          label={formatMessage('editor.discard.confirm')}
           onPress={onClose}
         />
         <Button
           variant="tonal"
-          label={formatMessage('doses.sheet.keepEditing')}
+          label={formatMessage('editor.discard.cancel')}
           onPress={() => setIsConfirmingDiscard(false)}
         />
       </FieldRow>

@@ -23,8 +23,6 @@ export default {
     otherMarks: 'Also marked',
     removeMark: 'Remove: {{statement}}',
     discardQuestion: 'What you entered here hasn’t been saved. Discard it?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   warning: {
     title: {

@@ -4,6 +4,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import { noLiteralText } from './dev/lint/no-literal-text.mjs';
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** These run in Node and Chromium, so no test would notice that they fail or crawl on a phone. */
@@ -65,6 +67,12 @@ export default defineConfig(
     files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/domain/src/**/*.ts'],
     ignores: [...TEST_FILES, 'apps/mobile/src/platform/web/**', '**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS] },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'packages/domain/src/messages/{locales/**,languages.ts}'],
+    plugins: { project: { rules: { 'no-literal-text': noLiteralText } } },
+    rules: { 'project/no-literal-text': 'error' },
   },
   {
     files: ['apps/mobile/src/**/*.{ts,tsx}'],

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { InterruptedPickRedirect } from '../features/photos/interrupted-pick-redirect';
 import { ReminderEffects } from '../features/reminders/reminder-effects';
+import { ZoneQuestion } from '../features/upcoming/zone-notices';
 import { startMinuteTimer } from '../store/environment/track-environment';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
@@ -35,6 +36,7 @@ export function RootLayout(): ReactNode {
         />
         {isStoreLoaded && <ReminderEffects />}
         {isStoreLoaded && <InterruptedPickRedirect />}
+        {isStoreLoaded && <ZoneQuestion />}
       </OverlayProviders>
     </ThemeProvider>
   );

@@ -54,15 +54,24 @@ export function Banner({
   );
 }
 
-/** A compact status, as wide as its text. */
-export function Badge({ tone, message, icon = DEFAULT_ICONS[tone] }: NoticeProps): ReactNode {
+/** A compact status, as wide as its text. A long `title` shortens, so that `message` stays whole. */
+export function Badge({
+  tone,
+  title,
+  message,
+  icon = DEFAULT_ICONS[tone],
+}: NoticeProps & { title?: string }): ReactNode {
   const { foreground, background } = TONES[tone];
+  const textProps = { variant: 'label', color: foreground, style: layoutStyles.shrink } as const;
   return (
     <HStack gap="xs" style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       <Icon source={icon} size={14} color={foreground} />
-      <Text variant="label" color={foreground} numberOfLines={3} style={layoutStyles.shrink}>
-        {message}
-      </Text>
+      <HStack style={[layoutStyles.shrink, styles.badgeTexts]}>
+        {title !== undefined && <Text {...textProps} numberOfLines={1}>{`${title} · `}</Text>}
+        <Text {...textProps} numberOfLines={3}>
+          {message}
+        </Text>
+      </HStack>
     </HStack>
   );
 }
@@ -83,4 +92,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADIUS.small,
   },
+  badgeTexts: { flexWrap: 'wrap', columnGap: SPACING.xs },
 });

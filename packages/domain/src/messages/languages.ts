@@ -29,8 +29,16 @@ export function negotiateLanguage(preferredLocales: readonly string[]): Language
   return language;
 }
 
+/**
+ * Regions whose default calendar is not Gregorian. Hermes on iOS passes `calendar: 'gregory'` on to
+ * Foundation, which does not know that name, so 2027 would read 2570 in Thailand.
+ */
+const NON_GREGORIAN_REGIONS = ['AF', 'IR', 'SA', 'TH'];
+const WORLD_REGION = '001';
+
 /** A tag with the words of `language` and the region of `locale`, as in `en-DE`. */
 export function combineLocale(language: Language, locale: string): string {
   const region = /-([A-Z]{2}|\d{3})\b/.exec(locale)?.[1];
-  return region ? `${language}-${region}` : language;
+  if (!region) return language;
+  return `${language}-${NON_GREGORIAN_REGIONS.includes(region) ? WORLD_REGION : region}`;
 }

@@ -2,7 +2,7 @@ import { eventFields } from '@pet-records/domain/tables/definitions/events';
 import * as v from 'valibot';
 
 import { type CostValues, createCostEntries, getCostValues } from '../../shared/forms/cost-form';
-import { fromDecimalText, fromOptionalText } from '../../shared/forms/form-schemas';
+import { fromOptionalText } from '../../shared/forms/form-schemas';
 import type { RecordForm } from '../../shared/records/record-form';
 
 interface EventValues extends CostValues {

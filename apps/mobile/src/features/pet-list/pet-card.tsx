@@ -1,21 +1,13 @@
-import { findMostUrgentItem } from '@pet-records/domain/care/due-items';
-import { formatUrgentItem, getUrgency } from '@pet-records/domain/care/status-text';
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { formatPetAge } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/tables/tables';
-import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { PetAvatar } from '../../shared/pets/pet-avatar';
-import { selectLocalTime } from '../../store/household/household-time';
 import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectLookupIndex, selectLookupLabel } from '../../store/lookups/lookup-selectors';
-import { selectPetRecords } from '../../store/pets/pet-selectors';
-import { Badge } from '../../ui/banner';
+import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Icon } from '../../ui/icon';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
@@ -24,28 +16,7 @@ import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { MIN_CARD_HEIGHT } from './grid-layout';
-
-const BADGE_PROPS_BY_URGENCY = {
-  overdue: { tone: 'error', icon: CircleAlert },
-  soon: { tone: 'warning', icon: Clock },
-  later: { tone: 'neutral', icon: Calendar },
-} as const;
-
-/** Computed per mounted card, so that the list never reads the records of off-screen pets. */
-function UrgentItemBadge({ pet }: { pet: Pet }): ReactNode {
-  const formatter = useFormatter();
-  const lookupIndex = useAppSelector(selectLookupIndex);
-  const time = useAppSelector(selectLocalTime);
-  const records = useAppSelector((state) => selectPetRecords(state, pet));
-  const item = useMemo(() => findMostUrgentItem(records, time), [records, time]);
-  if (!item) return null;
-  return (
-    <Badge
-      {...BADGE_PROPS_BY_URGENCY[getUrgency(item, time.today)]}
-      message={formatUrgentItem(item, time.today, lookupIndex, formatter)}
-    />
-  );
-}
+import { UrgentItemBadge } from './urgent-item-badge';
 
 interface PetCardProps {
   pet: Pet;

@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getGroupWeightsPath } from '../../shared/navigation/routes';
 import { LanguageNotice } from '../../shared/settings/language-notice';
 import { SyncNotice } from '../../shared/sync/sync-notice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectListedPets } from '../../store/pets/pet-list-selectors';
+import { selectFilterGroup, selectListedPets } from '../../store/pets/pet-list-selectors';
 import { selectAvailablePetSlots, selectPets } from '../../store/pets/pet-selectors';
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
-import { FloatingButton, IconButton } from '../../ui/button';
+import { Button, FloatingButton, IconButton } from '../../ui/button';
 import { VStack } from '../../ui/layout';
 import { LargeHeader, Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -26,6 +28,7 @@ import { selectPetSections } from './pet-sections';
 
 function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
   const { formatMessage } = useFormatter();
+  const group = useAppSelector(selectFilterGroup);
   const hasUnreadableShards = useAppSelector((state) => state.storage.unreadableKeys.length > 0);
   return (
     <VStack gap="sm" style={styles.notices}>
@@ -39,6 +42,14 @@ function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
             label: formatMessage('pets.list.restoreBackup'),
             onPress: () => router.navigate('/settings/backup'),
           }}
+        />
+      )}
+      {group && group.pets.length > 1 && (
+        <Button
+          variant="tonal"
+          icon={Scale}
+          label={formatMessage('weights.group.open', { group: group.label })}
+          onPress={() => router.navigate(getGroupWeightsPath(group.id))}
         />
       )}
       {hasDragHint && (

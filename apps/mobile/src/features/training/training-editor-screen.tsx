@@ -4,12 +4,12 @@ import { type KeyboardTypeOptions, Platform } from 'react-native';
 
 import { CostFields } from '../../shared/forms/cost-fields';
 import { DateField } from '../../shared/forms/date-time-fields';
+import { SuggestingTextField } from '../../shared/forms/suggesting-text-field';
 import { TextField } from '../../shared/forms/text-fields';
 import { RecordEditor } from '../../shared/records/record-editor';
-import { FieldRow } from '../../ui/inputs/field-row';
+import { useFormatter } from '../../store/hooks';
+import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { RatingInput } from '../../ui/inputs/rating-input';
-import { VStack } from '../../ui/layout';
-import { RecentTypeChips } from './recent-type-chips';
 import { trainingForm } from './training-form';
 
 /** A score can be negative, and the decimal keypad has no minus sign. */
@@ -19,31 +19,46 @@ const SIGNED_KEYBOARD_TYPE = Platform.select<KeyboardTypeOptions>({
 });
 
 export function TrainingEditorScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   return (
     <RecordEditor recordForm={trainingForm}>
-      {({ control }) => (
+      {({ control }, _savedRecord, { pet }) => (
         <>
-          <VStack gap="xs">
-            <TextField control={control} name="type" label="Type" placeholder="Recall, agility…" />
-            <RecentTypeChips control={control} />
-          </VStack>
-          <DateField control={control} name="date" label="Date" />
+          <SuggestingTextField
+            control={control}
+            name="type"
+            label={formatMessage('common.type')}
+            placeholder={formatMessage('records.training.typePlaceholder')}
+            selectEarlierTexts={(state) =>
+              selectRecordsNewestFirst(state, 'trainingEntries', pet.id).map(({ type }) => type)
+            }
+          />
+          <DateField control={control} name="date" label={formatMessage('common.date')} />
           <Controller
             control={control}
             name="rating"
             render={({ field }) => (
-              <RatingInput label="Rating" value={field.value} onChange={field.onChange} />
+              <RatingInput
+                label={formatMessage('records.training.rating')}
+                value={field.value}
+                onChange={field.onChange}
+              />
             )}
           />
 
           <TextField
             control={control}
             name="score"
-            label="Score"
+            label={formatMessage('records.training.score')}
             keyboardType={SIGNED_KEYBOARD_TYPE}
           />
           <CostFields control={control} />
-          <TextField control={control} name="comments" label="Comments" multiline />
+          <TextField
+            control={control}
+            name="comments"
+            label={formatMessage('records.training.comments')}
+            multiline
+          />
         </>
       )}
     </RecordEditor>

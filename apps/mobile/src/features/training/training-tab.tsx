@@ -15,11 +15,11 @@ function formatPreview(text: string): string {
 }
 
 function TrainingRow({ entry }: { entry: TrainingEntry }): ReactNode {
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate, formatMessage } = useFormatter();
   const result = joinParts(
     formatDate(entry.date),
     entry.rating !== null && `★\u00A0${entry.rating}/5`,
-    entry.score !== null && `Score\u00A0${formatNumber(entry.score)}`,
+    entry.score !== null && formatMessage('records.training.scoreValue', { score: entry.score }),
   );
   const subtitle = entry.comments === null ? result : `${result}\n${formatPreview(entry.comments)}`;
   return (

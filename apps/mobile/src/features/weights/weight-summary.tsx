@@ -1,14 +1,15 @@
+import { chooseDisplayUnit } from '@pet-records/domain/numbers/mass-units';
 import { describeWeightChange } from '@pet-records/domain/weights/weight-change';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '../../shared/actions/use-action';
 import type { PetTabProps } from '../../shared/records/pet-tab';
-import { WEIGHT_UNIT_OPTIONS } from '../../shared/forms/unit-options';
-import { useRunCommand } from '../../shared/actions/use-run-command';
+import { MASS_UNIT_OPTIONS } from '../../shared/forms/unit-options';
 import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
-import { updateSettings } from '../../store/settings/settings';
+import { selectPet, selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
+import { updateRow } from '../../store/tables/row-thunks';
 import { Card } from '../../ui/card';
 import { HStack } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -18,9 +19,11 @@ import { WeightChart } from './weight-chart';
 
 export function WeightSummary({ petId }: PetTabProps): ReactNode {
   const formatter = useFormatter();
-  const runCommand = useRunCommand();
+  const { formatMessage, formatWeight, options } = formatter;
+  const { runAction } = useAction();
   const today = useAppSelector(selectToday);
   const weights = useAppSelector((state) => selectRecordsNewestFirst(state, 'weights', petId));
+  const petUnit = useAppSelector((state) => selectPet(state, petId)?.weightUnit);
   const [newestWeight, previousWeight] = weights;
   if (!newestWeight) return null;
 
@@ -28,18 +31,22 @@ export function WeightSummary({ petId }: PetTabProps): ReactNode {
     <Card style={styles.card}>
       <View>
         <HStack gap="sm" style={styles.header}>
-          <Text variant="title">{formatter.formatWeight(newestWeight.valueKg)}</Text>
+          <Text variant="title">{formatWeight(newestWeight.valueKg, petUnit)}</Text>
           <SegmentedControl
-            label="Weight unit"
-            options={WEIGHT_UNIT_OPTIONS}
-            value={formatter.options.weightUnit}
-            onChange={(weightUnit) => runCommand(updateSettings({ weightUnit }))}
+            label={formatMessage('settings.weightUnit.title')}
+            options={MASS_UNIT_OPTIONS}
+            value={petUnit ?? chooseDisplayUnit(newestWeight.valueKg, options.weightUnit)}
+            onChange={(weightUnit) =>
+              runAction(({ dispatch }) =>
+                dispatch(updateRow('pets', { id: petId }, { weightUnit })),
+              )
+            }
           />
         </HStack>
         <Text variant="caption" color="textMuted">
           {previousWeight
-            ? describeWeightChange(newestWeight, previousWeight, today, formatter)
-            : 'Add another weight to see the change.'}
+            ? describeWeightChange(newestWeight, previousWeight, today, formatter, petUnit)
+            : formatMessage('weights.addAnother')}
         </Text>
       </View>
       <WeightChart weights={weights} />

@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 
 import { openRecord } from '../../shared/navigation/routes';
 import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
-import { useFormatter } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectPet } from '../../store/pets/pet-selectors';
 import { ListRow } from '../../ui/list-row';
 import { WeightSummary } from './weight-summary';
 
@@ -16,11 +17,12 @@ interface WeightRowProps {
 
 function WeightRow({ weight, previousWeight }: WeightRowProps): ReactNode {
   const formatter = useFormatter();
+  const unit = useAppSelector((state) => selectPet(state, weight.petId)?.weightUnit);
   return (
     <ListRow
-      title={formatter.formatWeight(weight.valueKg)}
+      title={formatter.formatWeight(weight.valueKg, unit)}
       subtitle={formatter.formatDate(weight.date)}
-      value={previousWeight && formatWeightChange(weight, previousWeight, formatter)}
+      value={previousWeight && formatWeightChange(weight, previousWeight, formatter, unit)}
       onPress={() => openRecord('weights', weight)}
     />
   );

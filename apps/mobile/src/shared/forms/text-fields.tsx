@@ -5,7 +5,8 @@ import { useFormatter } from '../../store/hooks';
 import { TextInput, type TextInputProps } from '../../ui/inputs/text-input';
 import { type FieldProps, useField } from './use-field';
 
-type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> & TextInputProps;
+export type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
+  TextInputProps;
 
 export function TextField<Values extends FieldValues>({
   control,

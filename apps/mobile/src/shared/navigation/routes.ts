@@ -12,6 +12,10 @@ export function openPet(petId: string): void {
   router.navigate(`/pets/${petId}`);
 }
 
+export function getGroupWeightsPath(groupId: string): string {
+  return `/groups/${groupId}/weights`;
+}
+
 export function getRecordPath(
   table: RecordTableName,
   record: { id: string; petId: string },

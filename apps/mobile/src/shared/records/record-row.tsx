@@ -1,22 +1,36 @@
+import type { RecordTableName } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { openRecord } from '../navigation/routes';
-import type { RecordTableName } from '@pet-records/domain/tables/tables';
 
 interface RecordRowProps extends Omit<ListRowProps, 'value' | 'onPress'> {
   table: RecordTableName;
-  record: { id: string; petId: string; cost: number | null };
+  record: { id: string; petId: string; cost: number | null; reimbursedAmount: number | null };
 }
 
-/** A list row that shows a record's cost and opens its editor. */
-export function RecordRow({ table, record, ...rowProps }: RecordRowProps): ReactNode {
-  const { formatCost } = useFormatter();
+/** A list row that shows a record's cost and what was paid back, and opens the record. */
+export function RecordRow({ table, record, subtitle, ...rowProps }: RecordRowProps): ReactNode {
+  const { formatCost, formatMessage } = useFormatter();
+  const { cost, reimbursedAmount } = record;
+  const reimbursement = reimbursedAmount
+    ? formatMessage('costs.reimbursedAmount', { amount: formatCost(reimbursedAmount) })
+    : null;
   return (
     <ListRow
       {...rowProps}
-      value={record.cost === null ? null : formatCost(record.cost)}
+      subtitle={
+        reimbursement === null ? (
+          subtitle
+        ) : (
+          <>
+            {subtitle}
+            {`\n${reimbursement}`}
+          </>
+        )
+      }
+      value={cost === null ? null : formatCost(cost)}
       onPress={() => openRecord(table, record)}
     />
   );

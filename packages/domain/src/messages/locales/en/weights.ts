@@ -21,4 +21,15 @@ export default {
       unchanged: 'No change on {{date}}',
     },
   },
+  add: 'Add weight',
+  empty: 'Add a weight now and then to see the trend on a chart.',
+  addAnother: 'Add another weight to see the change.',
+  unit: 'Unit',
+  last: 'Last: {{weight}} on {{date}}',
+  group: {
+    // `group` is the user's name for a group of pets, such as a litter.
+    open: 'Weigh all in {{group}}',
+    firstUnit: 'Unit for pets with no weight yet',
+    noWeights: 'Enter a weight for at least one pet.',
+  },
 } as const;

@@ -1,0 +1,1 @@
+export { GroupWeightsScreen as default } from '../../../features/weights/group-weights-screen';

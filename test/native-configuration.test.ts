@@ -3,6 +3,8 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { loadCatalog } from '@pet-records/domain/messages/catalogs';
+import { LANGUAGES } from '@pet-records/domain/messages/languages';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
@@ -14,7 +16,7 @@ function readGeneratedFile(filePath) {
 }
 
 beforeAll(() => {
-  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.json', 'app.config.cjs', 'package.json', 'assets', 'plugins']) {
     cpSync(path.join(ROOT_DIRECTORY, 'apps/mobile', name), path.join(projectDirectory, name), {
       recursive: true,
     });
@@ -54,6 +56,13 @@ describe('Android', () => {
     expect(listNames(true)).toEqual(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']);
   });
 
+  it('offers each language in the system settings', () => {
+    expect(readManifest()).toContain('android:localeConfig="@xml/locales_config"');
+    expect(readGeneratedFile('android/app/src/main/res/xml/locales_config.xml')).toContain(
+      LANGUAGES.map((language) => `<locale android:name="${language}"/>`).join(''),
+    );
+  });
+
   it('raises the AsyncStorage size limit', () => {
     expect(readGeneratedFile('android/gradle.properties')).toMatch(
       /^AsyncStorage_db_size_in_MB=1024$/m,
@@ -87,12 +96,45 @@ describe('Android', () => {
 describe('iOS', () => {
   const readInfoPlist = () => readGeneratedFile('ios/PetRecordManager/Info.plist');
 
+  function readLocalizedStrings(language) {
+    const filePath = `ios/PetRecordManager/Supporting/${language}.lproj/InfoPlist.strings`;
+    if (!existsSync(path.join(projectDirectory, filePath))) return undefined;
+    const lines = [...readGeneratedFile(filePath).matchAll(/^(\w+) = (".*");$/gm)];
+    return Object.fromEntries(lines.map(([, key, text]) => [key, JSON.parse(text)]));
+  }
+
   it('explains the camera and the photo library, and asks for nothing else', () => {
-    expect(readInfoPlist().match(/NS\w+UsageDescription/g)).toEqual([
+    expect(
+      readInfoPlist()
+        .match(/NS\w+UsageDescription/g)
+        .sort(),
+    ).toEqual([
       'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(readInfoPlist()).toContain('Take photos of your pets');
+  });
+
+  it.each(LANGUAGES)(
+    'declares %s, with the usage descriptions of its catalog',
+    async (language) => {
+      expect(
+        /CFBundleLocalizations<\/key><array>(.*?)<\/array>/.exec(readInfoPlist())[1],
+      ).toContain(`<string>${language}</string>`);
+      const { usageDescription } = (await loadCatalog(language)).messages.reminders;
+      expect(readLocalizedStrings(language)).toEqual(usageDescription);
+    },
+  );
+
+  it('may send time-sensitive notifications', () => {
+    expect(readGeneratedFile('ios/PetRecordManager/PetRecordManager.entitlements')).toContain(
+      '<key>com.apple.developer.usernotifications.time-sensitive</key><true/>',
+    );
+  });
+
+  it('adopts the scene life cycle, which Xcode 27 requires', () => {
+    expect(readInfoPlist()).toContain('<key>UIApplicationSceneManifest</key>');
   });
 
   it('includes AsyncStorage in device backups', () => {

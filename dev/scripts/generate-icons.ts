@@ -5,7 +5,7 @@ import { chromium } from '@playwright/test';
 import { LIGHT_COLORS } from '../../apps/mobile/src/ui/tokens';
 import { findChromium } from './find-chromium';
 
-const ASSET_DIRECTORY = new URL('../../apps/mobile/assets/', import.meta.url);
+const APP_DIRECTORY = new URL('../../apps/mobile/', import.meta.url);
 
 /** A paw with a medical cross cut out of its pad, centered on the origin of a 100-unit square. */
 const PAW_SVG = `
@@ -19,11 +19,16 @@ const PAW_SVG = `
 
 /** An icon without `cornerRadius` has a transparent background. */
 const ICONS = [
-  { name: 'icon', size: 1024, scale: 0.66, cornerRadius: 0 },
-  { name: 'adaptive-icon', size: 1024, scale: 0.46 },
-  { name: 'splash-icon', size: 512, scale: 0.62, cornerRadius: 50 },
-  { name: 'notification-icon', size: 96, scale: 0.95 },
-  { name: 'favicon', size: 96, scale: 0.78, cornerRadius: 22 },
+  { name: 'assets/icon', size: 1024, scale: 0.66, cornerRadius: 0 },
+  { name: 'assets/adaptive-icon', size: 1024, scale: 0.46 },
+  { name: 'assets/splash-icon', size: 512, scale: 0.62, cornerRadius: 50 },
+  { name: 'assets/notification-icon', size: 96, scale: 0.95 },
+  { name: 'assets/favicon', size: 96, scale: 0.78, cornerRadius: 22 },
+  { name: 'public/icons/icon-192', size: 192, scale: 0.66, cornerRadius: 22 },
+  { name: 'public/icons/icon-512', size: 512, scale: 0.66, cornerRadius: 22 },
+  { name: 'public/icons/maskable', size: 512, scale: 0.56, cornerRadius: 0 },
+  { name: 'public/icons/apple-touch-icon', size: 180, scale: 0.66, cornerRadius: 0 },
+  { name: 'public/icons/badge', size: 96, scale: 0.95 },
 ];
 
 const browser = await chromium.launch({ executablePath: findChromium() });
@@ -35,7 +40,7 @@ for (const { name, size, scale, cornerRadius } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`<svg viewBox="0 0 100 100" style="position: fixed; inset: 0">
     ${background}<g fill="white" transform="translate(50 50) scale(${scale})">${PAW_SVG}</g></svg>`);
-  const path = fileURLToPath(new URL(`${name}.png`, ASSET_DIRECTORY));
+  const path = fileURLToPath(new URL(`${name}.png`, APP_DIRECTORY));
   await page.screenshot({ path, omitBackground: true });
 }
 await browser.close();

@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F8F5F0" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121615" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

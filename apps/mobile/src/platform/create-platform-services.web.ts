@@ -16,8 +16,10 @@ import { createKeyValueStorage } from './web/key-value-storage';
 import { createNotificationScheduler } from './web/notification-scheduler';
 import { createPhotoPicker } from './web/photo-picker';
 import { createMediaStorage } from './web/media-storage';
+import { registerServiceWorker } from './web/register-service-worker';
 
 export function createPlatformServices(): Services {
+  registerServiceWorker();
   return {
     clock: systemClock,
     device: {

@@ -205,12 +205,15 @@ describe('planReminders', () => {
       instants,
       fc.integer({ min: 1, max: 12 }),
       (healthEntries, now, capacity) => {
-        const allTriggers = healthEntries
-          .flatMap((entry) =>
-            listNextOccurrences(entry, `${now.slice(0, 10)}T00:00`, 32).map((start) =>
-              getTriggerMs(start, entry.reminderOffsetMin, BERLIN),
-            ),
-          )
+        const triggersByNotification = new Map(
+          healthEntries.flatMap((entry) =>
+            listNextOccurrences(entry, `${now.slice(0, 10)}T00:00`, 32).map((start) => {
+              const triggerMs = getTriggerMs(start, entry.reminderOffsetMin, BERLIN);
+              return [`${start}/${triggerMs}`, triggerMs];
+            }),
+          ),
+        );
+        const allTriggers = [...triggersByNotification.values()]
           .filter((triggerMs) => triggerMs > Date.parse(now))
           .sort((first, second) => first - second);
         const plan = createPlan({ healthEntries }, { now, capacity });

@@ -48,7 +48,7 @@ async function launchWithReminders() {
 /** Stores a version of the entry as a pull does: acknowledged, and through no editor. */
 function writePulledEntry(changes) {
   return enqueueWrite(({ nowMs, writeStoredRows }) => {
-    const row = editRow(entry, changes, nowMs);
+    const row = editRow('healthEntries', entry, changes, nowMs);
     return writeStoredRows([
       { table: 'healthEntries', storedRow: { row, serverUpdatedAt: row.updatedAt } },
     ]);

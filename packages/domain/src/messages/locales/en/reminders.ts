@@ -115,8 +115,8 @@ export default {
   },
   // iOS shows these when it asks for each permission.
   usageDescription: {
-    camera: 'Take photos of your pets and of their documents.',
-    photoLibrary: 'Choose photos of your pets and of their documents.',
-    photoLibraryAddition: 'Save your pets’ photos and reports to your photo library.',
+    NSCameraUsageDescription: 'Take photos of your pets and of their documents.',
+    NSPhotoLibraryUsageDescription: 'Choose photos of your pets and of their documents.',
+    NSPhotoLibraryAddUsageDescription: 'Save your pets’ photos and reports to your photo library.',
   },
 } as const;

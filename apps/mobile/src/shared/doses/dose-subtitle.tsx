@@ -1,6 +1,7 @@
 import { getDatePart, getTimePart } from '@pet-records/domain/calendar/calendar-date';
 import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
 import { getFirstLine, isolateDirection, joinParts } from '@pet-records/domain/formatting/text';
+import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { formatDoseState, formatOverdueSince } from '@pet-records/domain/treatments/dose-text';
 import type { Dose } from '@pet-records/domain/treatments/doses';
 import { isWeeklyOrRarer } from '@pet-records/domain/treatments/prescriptions';
@@ -41,9 +42,24 @@ export function DoseSubtitle({ dose, showsPet, dueText }: DoseSubtitleProps): Re
     const since = findOverdueSince(dose, time);
     const text = formatOverdueSince(since, time.today, formatter);
     if (since === start && date === time.today) return appendZone(text);
-    return joinParts(!isWeeklyOrRarer(phase.prescription) && due, text);
+    return due && !isWeeklyOrRarer(phase.prescription) ? `${due}\n${text}` : text;
   }
 
+  function describeMark({ cost, notes }: HealthLog): string {
+    return joinParts(
+      formatDoseState(dose, formatter),
+      cost !== null && formatCost(cost),
+      getFirstLine(notes),
+    );
+  }
+
+  const isExtra = log?.occurrenceStart === null && phase.prescription.repeat !== 'asNeeded';
+  const isStateShown = !log && (state !== 'upcoming' || !due);
+  const timing = joinParts(
+    isExtra && formatMessage('doses.extra'),
+    due,
+    isStateShown && formatDoseState(dose, formatter),
+  );
   return (
     <>
       {showsPet && `${isolateDirection(treatment.pet.name)} · `}
@@ -52,15 +68,7 @@ export function DoseSubtitle({ dose, showsPet, dueText }: DoseSubtitleProps): Re
           {describeOverdue()}
         </Text>
       ) : (
-        joinParts(
-          log?.occurrenceStart === null &&
-            phase.prescription.repeat !== 'asNeeded' &&
-            formatMessage('doses.extra'),
-          due,
-          (state !== 'upcoming' || !due) && formatDoseState(dose, formatter),
-          log && log.cost !== null && formatCost(log.cost),
-          log && getFirstLine(log.notes),
-        )
+        [timing, log && describeMark(log)].filter(Boolean).join('\n')
       )}
       {otherLog?.status === 'done' && (
         <Text variant="label" color="warning">{`\n${formatMessage('doses.markedTwice')}`}</Text>

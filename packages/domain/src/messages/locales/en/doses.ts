@@ -6,7 +6,7 @@ export default {
   // `city` names the time zone of `time`.
   timeInZone: '{{time}} ({{city}} time)',
   // `lastGiven` is "Last given 1 h ago by Sam".
-  soonAfterLast: 'Check before giving. {{lastGiven}}',
+  soonAfterLast: 'Check before giving\n{{lastGiven}}',
   markedTwice: 'Marked as given more than once',
   extra: 'Extra dose',
   changed: 'This dose has been changed or removed. Nothing was marked.',

@@ -47,6 +47,14 @@ export function getIsoWeekday(date: CalendarDate): number {
   return new Date(date).getUTCDay() || DAYS_PER_WEEK;
 }
 
+/** The 7 weekdays in the order of a week that starts on `firstWeekday`. */
+export function listWeekdaysFrom(firstWeekday: number): number[] {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_value, index) => ((firstWeekday - 1 + index) % DAYS_PER_WEEK) + 1,
+  );
+}
+
 // Both conversions are memoized, because `Date` is slow and all schedules list the same few dates.
 
 /** Days since 1970-01-01. `Date` serves as a zone-free day counter: no offset is ever applied. */

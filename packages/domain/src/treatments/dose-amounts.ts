@@ -1,5 +1,5 @@
 import type { Formatter } from '../formatting/formatter';
-import { parseDecimal, roundToDecimals } from '../numbers/decimal';
+import { formatDecimalInput, parseDecimal, roundToDecimals } from '../numbers/decimal';
 import { DOSE_AMOUNT_DECIMAL_COUNT } from '../schemas/schedule-fields';
 
 /** The stored `doseUnit` values that are translated. Any other value is shown as it was typed. */
@@ -30,6 +30,15 @@ export function parseDoseAmount(text: string, locale: string): number | null {
   const fraction = Number(numerator) / Number(denominator);
   // "11/2" is more likely a mistyped 1 1/2 than 5.5.
   return fraction < 1 ? roundToDecimals(Number(whole) + fraction, DOSE_AMOUNT_DECIMAL_COUNT) : null;
+}
+
+/** The text of an amount field, which `parseDoseAmount` reads back. A third stays a fraction. */
+export function formatDoseInput(value: number | null, locale: string): string {
+  if (value === null) return '';
+  const whole = Math.floor(value);
+  const fraction = `${whole || ''} ${Math.round((value - whole) * 3)}/3`.trim();
+  const isThird = value !== whole && parseDoseAmount(fraction, locale) === value;
+  return isThird ? fraction : formatDecimalInput(value, locale);
 }
 
 function findNamedUnit(unit: string | null): NamedDoseUnit | undefined {

@@ -3,6 +3,7 @@ import {
   countMinutesBetween,
   type LocalDateTime,
 } from '../calendar/calendar-date';
+import { listNextOccurrences } from '../calendar/recurrence';
 import type { HealthLog } from '../tables/tables';
 import { groupByKey } from '../utilities/group-by-key';
 import { compareByTimeGiven, getLogDueTime } from './dose-logs';
@@ -36,10 +37,14 @@ function compareByRank(first: HealthLog, second: HealthLog): number {
 /** The occurrences on either side of the vanished one of `logs` that are under half a gap away. */
 function listCandidates(phases: readonly Phase[], logs: DoseLogs): Candidate[] {
   const dueTime = getLogDueTime(logs[0]);
+  // A dose that a later phase removed cannot change the history before that phase.
+  const originIndex = phases.findLastIndex(
+    ({ prescription, firstDose }) =>
+      firstDose <= dueTime && listNextOccurrences(prescription, dueTime, 1)[0] === dueTime,
+  );
   return [findLastOccurrence(phases, dueTime), findNextOccurrence(phases, dueTime)].flatMap(
     (occurrence) => {
-      // A dose that a later phase removed cannot change the history before that phase.
-      if (!occurrence || occurrence.phase.effectiveUntil <= dueTime) return [];
+      if (!occurrence || phases.indexOf(occurrence.phase) <= originIndex) return [];
       const distance = Math.abs(countMinutesBetween(dueTime, occurrence.start));
       const isNear = distance < getGapMinutes(phases, occurrence) / 2;
       return isNear ? [{ logs, start: occurrence.start, distance }] : [];
@@ -63,12 +68,13 @@ export function matchLogs(
   const candidates: Candidate[] = [];
   groupByKey(allLogs, (log) => log.occurrenceStart ?? log.id).forEach((logs, key) => {
     logs.sort(compareByRank);
-    if (knownStarts.has(key)) {
+    const isScheduled = logs[0].occurrenceStart !== null;
+    if (isScheduled && (knownStarts.has(key) || findNextOccurrence(phases, key)?.start === key)) {
       logsByOccurrence.set(key, logs);
       return;
     }
     unmatchedLogs.add(logs);
-    if (logs[0].occurrenceStart !== null) candidates.push(...listCandidates(phases, logs));
+    if (isScheduled) candidates.push(...listCandidates(phases, logs));
   });
 
   candidates.sort(

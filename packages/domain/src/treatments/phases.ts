@@ -33,7 +33,7 @@ export interface Phase {
 
 export type Phases = readonly [Phase, ...Phase[]];
 
-type PhaseStart = Omit<Phase, 'effectiveUntil' | 'suspendedBy'>;
+export type PhaseStart = Omit<Phase, 'effectiveUntil' | 'suspendedBy'>;
 
 export function getArchivedAt({ archivedOn, archivedTime }: Pet): LocalDateTime | null {
   return archivedOn && joinDateTime(archivedOn, archivedTime ?? '00:00');
@@ -90,7 +90,8 @@ export function findPreviousPhaseDose(phase: Phase, dateTime: LocalDateTime): Lo
   return occurrence !== null && occurrence >= phase.firstDose ? occurrence : null;
 }
 
-export function listPhases(records: PetRecords, entry: HealthEntry): Phases {
+/** The phases of `entry` if `laterStarts`, which are in order, follow its first. */
+export function resolvePhases(entry: HealthEntry, laterStarts: readonly PhaseStart[]): Phases {
   let phase: Phase = {
     id: entry.id,
     kind: 'first',
@@ -102,7 +103,7 @@ export function listPhases(records: PetRecords, entry: HealthEntry): Phases {
   };
   const phases: [Phase, ...Phase[]] = [phase];
   let lastDose = MIN_DATE_TIME;
-  for (const start of listLaterStarts(records, entry)) {
+  for (const start of laterStarts) {
     phase.effectiveUntil = start.effectiveFrom;
     lastDose = findPreviousPhaseDose(phase, MAX_DATE_TIME) ?? lastDose;
     phase = {
@@ -115,6 +116,15 @@ export function listPhases(records: PetRecords, entry: HealthEntry): Phases {
     phases.push(phase);
   }
   return phases;
+}
+
+export function listPhases(records: PetRecords, entry: HealthEntry): Phases {
+  return resolvePhases(entry, listLaterStarts(records, entry));
+}
+
+/** Such a phase prescribes nothing: its prescription is a copy of the one before it. */
+export function isSuspension(phase: Phase): phase is Phase & { kind: SuspensionKind } {
+  return phase.kind === 'pause' || phase.kind === 'stop' || phase.kind === 'archive';
 }
 
 export function findPhaseAt(phases: Phases, dateTime: LocalDateTime): Phase {

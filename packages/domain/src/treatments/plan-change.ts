@@ -111,7 +111,12 @@ function findFirstDose(
     earliest,
     CANDIDATE_DAY_COUNT * times.length,
   );
-  return candidates.find(isEligible) ?? editTime;
+  // Only the latest past time can replace the pending dose, since every later time follows it.
+  const startIndex = Math.max(
+    0,
+    candidates.findLastIndex((candidate) => candidate < editTime),
+  );
+  return candidates.slice(startIndex).find(isEligible) ?? editTime;
 }
 
 /**
@@ -122,9 +127,9 @@ export function planChange(
   treatment: Treatment,
   changedPrescription: Prescription,
   time: LocalTime,
+  editTime = getEditTime(treatment, time),
 ): PhasePlan {
   const next = normalizePrescription(changedPrescription);
-  const editTime = getEditTime(treatment, time);
   const { prescription: current, firstDose } = findPhaseAt(treatment.phases, editTime);
 
   if (hasEqualTiming(current, next) && (next.end ?? current.start) >= getDatePart(current.start)) {

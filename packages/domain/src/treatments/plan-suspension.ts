@@ -1,13 +1,15 @@
 import {
   addDays,
   addMinutes,
-  countDaysBetween,
+  countMinutesBetween,
   getDatePart,
   type LocalDateTime,
   MINUTES_PER_DAY,
+  pickEarlier,
   pickLater,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
+import { listNextOccurrences } from '../calendar/recurrence';
 import type { Prescription } from '../schemas/schedule-fields';
 import { findPhaseAt, type Phase } from './phases';
 import { createPhasePlan, type PhasePlan } from './plan-change';
@@ -20,7 +22,7 @@ export interface Suspension {
   interruptedPhase: Phase;
   since: LocalDateTime;
   resumeTime: LocalDateTime;
-  /** The whole days by which shifting postpones the rest of the course. */
+  /** The fewest whole days that postpone the first dose that was held back until `resumeTime`. */
   dayCount: number;
   suspendedPhases: Phase[];
 }
@@ -50,13 +52,24 @@ export function findSuspension(treatment: Treatment, time: LocalTime): Suspensio
   const interruptedPhase = phases[index] ?? phases[0];
   const since = interruptedPhase.effectiveUntil;
   if (since > resumeTime) return null;
-  const dayCount = countDaysBetween(getDatePart(since), getDatePart(resumeTime));
+  const { prescription, firstDose } = interruptedPhase;
+  const suspendedPhases = phases.slice(index + 1);
+  const nextStep = suspendedPhases.find(({ kind }) => kind === 'step');
+  const [pendingDose = nextStep?.firstDose ?? since] = listNextOccurrences(
+    prescription,
+    pickLater(since, firstDose),
+    1,
+  );
+  const delayMinutes = countMinutesBetween(
+    pickEarlier(pendingDose, nextStep?.firstDose ?? pendingDose),
+    resumeTime,
+  );
   return {
     interruptedPhase,
     since,
     resumeTime,
-    dayCount,
-    suspendedPhases: phases.slice(index + 1),
+    dayCount: Math.max(0, Math.ceil(delayMinutes / MINUTES_PER_DAY)),
+    suspendedPhases,
   };
 }
 
@@ -100,20 +113,18 @@ function shiftPhase(
  * postponed. Without, it continues with whichever step the calendar has reached.
  */
 export function planResume(suspension: Suspension, shiftsCourse: boolean): ResumePlan {
-  const { interruptedPhase, resumeTime, suspendedPhases } = suspension;
+  const { interruptedPhase, since, resumeTime, suspendedPhases } = suspension;
   const dayCount = shiftsCourse && canShiftCourse(suspension) ? suspension.dayCount : 0;
-  const laterPhase = suspendedPhases.findLast(
-    ({ kind, effectiveFrom }) =>
-      effectiveFrom <= resumeTime && (kind === 'change' || (kind === 'step' && dayCount === 0)),
-  );
+  const resumedPhase =
+    suspendedPhases.findLast(
+      ({ kind, effectiveFrom }) =>
+        effectiveFrom <= resumeTime && (kind === 'change' || (kind === 'step' && dayCount === 0)),
+    ) ?? interruptedPhase;
+  // A dose from before the suspension is not shifted, so none is due twice.
+  const remainder = { ...resumedPhase, firstDose: pickLater(resumedPhase.firstDose, since) };
   const steps = dayCount === 0 ? [] : suspendedPhases.filter(({ kind }) => kind === 'step');
   return {
-    resumePhase: shiftPhase(
-      'resume',
-      laterPhase ?? interruptedPhase,
-      laterPhase ? 0 : dayCount,
-      resumeTime,
-    ),
+    resumePhase: shiftPhase('resume', remainder, dayCount, resumeTime),
     shiftedSteps: steps.map((step) => {
       const shiftedTime = addMinutes(step.effectiveFrom, dayCount * MINUTES_PER_DAY);
       const effectiveFrom = pickLater(shiftedTime, addMinutes(resumeTime, 1));

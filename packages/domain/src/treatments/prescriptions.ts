@@ -66,6 +66,18 @@ export function hasEqualTiming(first: Schedule, second: Schedule): boolean {
   return serializeTiming(first) === serializeTiming(second);
 }
 
+/** Whether the two have the same timing, amounts and end. Their starts and details may differ. */
+export function hasEqualDosing(first: Prescription, second: Prescription): boolean {
+  function serializeDosing(prescription: Prescription): string {
+    const { end, minIntervalHours, doseUnit, doseAmounts } = normalizePrescription(prescription);
+    return JSON.stringify([end, minIntervalHours, doseUnit, doseAmounts]);
+  }
+  return (
+    hasEqualTiming(normalizePrescription(first), normalizePrescription(second)) &&
+    serializeDosing(first) === serializeDosing(second)
+  );
+}
+
 /** `prescription` with its intervals counted from `date`, on which all of its times occur. */
 export function anchorPrescription(prescription: Prescription, date: CalendarDate): Prescription {
   const [firstTime = '00:00', ...additionalTimes] = listDailyTimes(prescription);

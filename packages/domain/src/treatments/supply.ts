@@ -3,18 +3,21 @@ import {
   addMinutes,
   type CalendarDate,
   getDatePart,
+  getTimePart,
   MAX_DATE_TIME,
   MINUTES_PER_DAY,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { toLocalDateTime } from '../calendar/time-zone';
 import { roundToDecimals } from '../numbers/decimal';
+import type { Prescription } from '../schemas/schedule-fields';
 import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { HealthLog } from '../tables/tables';
 import { groupByKey } from '../utilities/group-by-key';
-import { compareByTimeGiven, getLogEpochMs, listLogsBetween } from './dose-logs';
+import { compareByTimeGiven, getLogDueTime, getLogEpochMs, listLogsBetween } from './dose-logs';
 import { type DoseAmount, getDoseAmount, iterateDoses } from './doses';
-import { findPhaseAt } from './phases';
+import { findPhaseAt, type Phase } from './phases';
+import { getScheduledAmount } from './prescriptions';
 import type { Treatment } from './treatment';
 import { findOverdueDose } from './treatment-status';
 
@@ -27,7 +30,7 @@ const SUPPLY_DECIMAL_COUNT = 3;
 const ONE_DOSE: DoseAmount = { value: 1, unit: null };
 
 export interface Supply extends DoseAmount {
-  /** True if a dose since the count was in another unit, which makes `value` meaningless. */
+  /** True if the unit of the doses has changed since the count, which makes `value` meaningless. */
   needsRecount: boolean;
 }
 
@@ -47,21 +50,44 @@ function listLogsSinceCount(
     .filter((log) => getLogEpochMs(log, timeZone) >= countedAtMs);
 }
 
+/** A log without an amount used the one that was scheduled. */
+function getLoggedAmount({ phases }: Treatment, log: HealthLog): DoseAmount {
+  if (log.amount !== null) return { value: log.amount, unit: log.doseUnit };
+  const dueTime = getLogDueTime(log);
+  const { prescription } = findPhaseAt(phases, dueTime);
+  const value =
+    getScheduledAmount(prescription, getTimePart(dueTime)) ?? getScheduledAmount(prescription);
+  return value === null ? ONE_DOSE : { value, unit: prescription.doseUnit };
+}
+
+/** The unit in which a supply for `prescription` is counted; `null` for a number of doses. */
+export function getSupplyUnit({ doseAmounts, doseUnit }: Prescription): string | null {
+  return doseAmounts && doseUnit;
+}
+
+/** The phase whose unit the last count is in. `null` if the supply was never counted. */
+export function findCountedPhase({ entry, phases }: Treatment, timeZone: string): Phase | null {
+  if (entry.supplyCountedAt === null) return null;
+  return findPhaseAt(phases, toLocalDateTime(Date.parse(entry.supplyCountedAt), timeZone));
+}
+
 /** The amount at the last count, less the doses logged since. `null` if it was never counted. */
-export function getSupply(treatment: Treatment, { timeZone }: LocalTime): Supply | null {
+export function getSupply(treatment: Treatment, { now, timeZone }: LocalTime): Supply | null {
   const { supplyAmount, supplyCountedAt } = treatment.entry;
-  if (supplyAmount === null || supplyCountedAt === null) return null;
+  const countedPhase = findCountedPhase(treatment, timeZone);
+  if (supplyAmount === null || supplyCountedAt === null || !countedPhase) return null;
   const countedAtMs = Date.parse(supplyCountedAt);
-  const { prescription } = findPhaseAt(treatment.phases, toLocalDateTime(countedAtMs, timeZone));
-  const unit = prescription.doseAmounts && prescription.doseUnit;
+  const unit = getSupplyUnit(countedPhase.prescription);
   const amounts = listLogsSinceCount(treatment, countedAtMs, timeZone).map((log) =>
-    log.amount === null ? ONE_DOSE : { value: log.amount, unit: log.doseUnit },
+    getLoggedAmount(treatment, log),
   );
   const remainder = amounts.reduce((sum, { value }) => sum - value, supplyAmount);
   return {
     value: Math.max(0, roundToDecimals(remainder, SUPPLY_DECIMAL_COUNT)),
     unit,
-    needsRecount: amounts.some((amount) => amount.unit !== unit),
+    needsRecount:
+      getSupplyUnit(findPhaseAt(treatment.phases, now).prescription) !== unit ||
+      amounts.some((amount) => amount.unit !== unit),
   };
 }
 

@@ -16,7 +16,7 @@ import {
   listDosesBetween,
 } from './doses';
 import { findLastOccurrence, findNextOccurrence } from './occurrences';
-import { findPhaseAt, type Phase } from './phases';
+import { findPhaseAt, isSuspension, type Phase } from './phases';
 import { isRepeating, isWeeklyOrRarer } from './prescriptions';
 import { findLastGivenLog, isHistoryOnly, isSymptom, type Treatment } from './treatment';
 
@@ -49,6 +49,17 @@ export function getEditTime(treatment: Treatment, time: LocalTime): LocalDateTim
 export function findCurrentPhase(treatment: Treatment, time: LocalTime): Phase {
   const { phases } = treatment;
   return phases.length === 1 ? phases[0] : findPhaseAt(phases, getEditTime(treatment, time));
+}
+
+/** The phase that says what is prescribed now. A step that a suspension holds back has not begun. */
+export function findPrescribedPhase(treatment: Treatment, time: LocalTime): Phase {
+  const { phases } = treatment;
+  const startedPhases = phases.slice(0, phases.indexOf(findCurrentPhase(treatment, time)) + 1);
+  return (
+    startedPhases.findLast(
+      (phase) => !isSuspension(phase) && !(phase.kind === 'step' && phase.suspendedBy),
+    ) ?? phases[0]
+  );
 }
 
 export function findOverdueDose(treatment: Treatment, time: LocalTime): Dose | null {
@@ -86,7 +97,10 @@ export function listRecentUnmarkedDoses(treatment: Treatment, time: LocalTime): 
 /** Whether an edit of the prescription in place would change a past or marked dose. */
 export function hasDoseHistory(treatment: Treatment, time: LocalTime): boolean {
   if (isHistoryOnly(treatment, time.timeZone)) return false;
-  return treatment.logGroups.length > 0 || findLastOccurrence(treatment.phases, time.now) !== null;
+  if (treatment.logGroups.length > 0) return true;
+  // The past dates of such an entry are a guess, not a record.
+  if (treatment.phases.length === 1 && isLastDoseUnknown(treatment, time)) return false;
+  return findLastOccurrence(treatment.phases, time.now) !== null;
 }
 
 /** Whether a rare treatment was entered late without its last dose, so that its next date is a guess. */

@@ -61,10 +61,17 @@ export function isPastOneOff(entry: HealthEntry, timeZone: string): boolean {
   return isBeforeTracking(entry, start, timeZone);
 }
 
+/** Whether the entry has one date and no later phase, and so no plan. */
+export function isOneOff({ entry, phases }: Treatment): boolean {
+  return (
+    entry.repeat === 'none' && phases.every(({ kind }) => kind === 'first' || kind === 'archive')
+  );
+}
+
 /** Whether the entry only records something that happened, and so has no dose. */
-export function isHistoryOnly({ entry, phases }: Treatment, timeZone: string): boolean {
-  const hasLaterPhase = phases.some(({ kind }) => kind !== 'first' && kind !== 'archive');
-  return isSymptom(entry) || (!hasLaterPhase && isPastOneOff(entry, timeZone));
+export function isHistoryOnly(treatment: Treatment, timeZone: string): boolean {
+  const { entry } = treatment;
+  return isSymptom(entry) || (isOneOff(treatment) && isPastOneOff(entry, timeZone));
 }
 
 export const findLastGivenLog = memoizeWeakly(({ logGroups }: Treatment): HealthLog | null =>

@@ -1,56 +1,120 @@
-import { findOverdueOccurrence } from '@pet-records/domain/care/entry-status';
-import { formatEntryTiming, formatOverdueSince } from '@pet-records/domain/care/entry-text';
-import { formatRepeat } from '@pet-records/domain/care/schedule-text';
-import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
-import type { HealthEntry } from '@pet-records/domain/tables/tables';
+import { joinParts } from '@pet-records/domain/formatting/text';
+import { formatPrescription } from '@pet-records/domain/treatments/prescription-text';
+import {
+  listTreatmentsBySection,
+  type TreatmentListItem,
+} from '@pet-records/domain/treatments/treatment-list';
+import { findPrescribedPhase } from '@pet-records/domain/treatments/treatment-status';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
-import { RecordRow } from '../../shared/records/record-row';
+import { getTypeIcon } from '../../shared/lookups/type-icons';
+import { openNewRecord } from '../../shared/navigation/routes';
+import { EmptyTab, type PetTab, type PetTabProps } from '../../shared/records/pet-tab';
 import { PetReminderBanner } from '../../shared/reminders/reminder-banner';
-import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
-import { selectLocalTime } from '../../store/household/household-time';
+import { hasTreatmentPage, openTreatment } from '../../shared/treatments/open-treatment';
+import { useTreatmentName } from '../../shared/treatments/use-treatment-name';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLocalTime } from '../../store/household/household-time';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
+import { FloatingButton } from '../../ui/button';
+import { CardSegment } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { IconCircle } from '../../ui/icon-circle';
+import { ListRow } from '../../ui/list-row';
+import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
+import { formatStatus } from './format-status';
 
-function HealthRow({ entry }: { entry: HealthEntry }): ReactNode {
+const selectTreatmentList = createSelector(
+  [selectRecordsByPetId, selectLocalTime],
+  (records, time) => (records ? listTreatmentsBySection(records, time) : []),
+  { memoize: lruMemoize },
+);
+
+interface HealthRowProps {
+  item: TreatmentListItem;
+  /** Within its section. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function HealthRow({
+  item: { treatment, status, section },
+  ...position
+}: HealthRowProps): ReactNode {
+  const { entry } = treatment;
   const formatter = useFormatter();
   const time = useAppSelector(selectLocalTime);
-  const records = useAppSelector((state) => selectRecordsByPetId(state, entry.petId));
   const typeLabel = useAppSelector((state) => selectLookupLabel(state, entry.typeId));
-  if (!records) return null;
-
-  const firstLine = getFirstLine(entry.details);
-  const overdueOccurrence = findOverdueOccurrence(records, entry, time);
-  const subtitle = overdueOccurrence ? (
-    <>
-      <Text variant="caption" color="error">
-        {formatOverdueSince(overdueOccurrence, time.today, formatter)}
-      </Text>
-      {` · ${formatRepeat(entry)}`}
-    </>
-  ) : (
-    joinParts(firstLine && typeLabel, formatEntryTiming(records, entry, time, formatter))
+  const name = useTreatmentName(treatment);
+  const { prescription } = findPrescribedPhase(treatment, time);
+  const description = joinParts(
+    name !== typeLabel && !hasTreatmentPage(treatment) && typeLabel,
+    (prescription.repeat !== 'none' || prescription.doseAmounts !== null) &&
+      formatPrescription(prescription, formatter),
   );
+  const { text, color } = formatStatus(treatment, status, time, formatter);
+  const isPast = section === 'past';
   return (
-    <RecordRow
-      table="healthEntries"
-      record={entry}
-      title={firstLine ?? typeLabel}
-      subtitle={subtitle}
+    <>
+      {position.isFirst && (
+        <SectionHeading title={formatter.formatMessage(`treatments.tab.sections.${section}`)} />
+      )}
+      <CardSegment {...position}>
+        <ListRow
+          leading={
+            <IconCircle tone={isPast ? 'neutral' : 'info'} padding={10}>
+              <Icon
+                source={getTypeIcon('healthType', entry.typeId)}
+                color={isPast ? 'textMuted' : 'primary'}
+              />
+            </IconCircle>
+          }
+          title={name}
+          subtitle={
+            <>
+              {description && `${description}\n`}
+              <Text variant="caption" color={color}>
+                {text}
+              </Text>
+            </>
+          }
+          value={entry.cost === null ? null : formatter.formatCost(entry.cost)}
+          onPress={() => openTreatment(treatment)}
+        />
+      </CardSegment>
+    </>
+  );
+}
+
+function AddEntryButton({ petId }: PetTabProps): ReactNode {
+  return (
+    <FloatingButton
+      icon={Plus}
+      label={useFormatter().formatMessage('treatments.tab.add')}
+      onPress={() => openNewRecord('healthEntries', petId)}
     />
   );
 }
 
-export const healthTab = createRecordTab({
-  table: 'healthEntries',
-  label: 'Health',
-  addLabel: 'Add health entry',
+export const healthTab: PetTab<TreatmentListItem> = {
+  name: 'health',
+  labelKey: 'tables.healthEntries.title',
   Summary: PetReminderBanner,
-  emptyState: (
-    <EmptyTab icon={HeartPulse} message="Keep track of medication, vaccinations and symptoms." />
-  ),
-  renderRow: (entry) => <HealthRow entry={entry} />,
-});
+  Action: AddEntryButton,
+  list: {
+    selectItems: selectTreatmentList,
+    renderItem: (item, index, items) => (
+      <HealthRow
+        item={item}
+        isFirst={items[index - 1]?.section !== item.section}
+        isLast={items[index + 1]?.section !== item.section}
+      />
+    ),
+    emptyState: <EmptyTab icon={HeartPulse} messageKey="treatments.tab.empty" />,
+  },
+};

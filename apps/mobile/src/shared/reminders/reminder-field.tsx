@@ -1,32 +1,24 @@
 import type { Schedule } from '@pet-records/domain/calendar/recurrence';
 import {
+  formatReminderOffset,
+  REMINDER_OFFSETS,
+} from '@pet-records/domain/reminders/offset-options';
+import {
   classifyPassedReminders,
   type RemindedRecord,
 } from '@pet-records/domain/reminders/passed-reminders';
-import {
-  formatReminderOffset,
-  REMINDER_OFFSET_OPTIONS,
-} from '@pet-records/domain/reminders/reminder-offsets';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 
-import { useAppSelector } from '../../store/hooks';
+import { useServices } from '../../services/services-context';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectLocalTime } from '../../store/household/household-time';
 import { Banner } from '../../ui/banner';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { VStack } from '../../ui/layout';
 import { type FieldProps, useField } from '../forms/use-field';
-import { useServices } from '../../services/services-context';
 import { useRoutePet } from '../navigation/use-route-pet';
-
-export const OPEN_APP_NOTICE = 'In a browser, reminders arrive only while the app is open.';
-
-const ARCHIVED_NOTICE = 'Reminders are off while this pet is in your archive.';
-
-const PASSED_MESSAGES = {
-  all: 'The time for this reminder has already passed, so it won’t be sent.',
-  next: 'The time for the next reminder has already passed. Later ones will be sent.',
-};
 
 interface ReminderFieldProps<Values extends FieldValues> extends Pick<
   FieldProps<Values, number | null>,
@@ -46,8 +38,10 @@ export function ReminderField<Values extends FieldValues>({
 }: ReminderFieldProps<Values>): ReactNode {
   const { value, onChange, error } = useField<Values, number | null>(control, name);
   const { requiresOpenApp } = useServices().notifications;
-  const schedule = useWatch({ control, compute: getSchedule });
-  const { nowMs, timeZone } = useAppSelector((state) => state.environment);
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  const schedule = getSchedule(useWatch({ control }) as Values);
+  const { nowMs, timeZone } = useAppSelector(selectLocalTime);
   const passedReminders = schedule
     ? classifyPassedReminders(
         { ...schedule, reminderOffsetMin: value },
@@ -56,21 +50,35 @@ export function ReminderField<Values extends FieldValues>({
         timeZone,
       )
     : 'none';
-  const browserHint = requiresOpenApp && passedReminders !== 'all' ? OPEN_APP_NOTICE : undefined;
-  const hint = useRoutePet()?.archivedOn ? ARCHIVED_NOTICE : browserHint;
+  // Without an offset, only the reminder of a dose that is due this very minute can have passed.
+  const hasWarning = passedReminders === 'all' || (passedReminders === 'next' && value !== 0);
+  const browserHint =
+    requiresOpenApp && passedReminders !== 'all'
+      ? formatMessage('reminders.openAppNotice')
+      : undefined;
+  const hint = useRoutePet()?.archivedOn
+    ? formatMessage('treatments.reminder.archived')
+    : browserHint;
   return (
     <VStack gap="sm">
       <SelectInput
-        label="Reminder"
-        options={REMINDER_OFFSET_OPTIONS}
+        label={formatMessage('treatments.reminder.label')}
+        options={REMINDER_OFFSETS.map((offset) => ({
+          value: offset,
+          label: formatReminderOffset(offset, formatter),
+        }))}
         value={value}
-        unlistedValueText={formatReminderOffset(value)}
+        unlistedValueText={formatReminderOffset(value, formatter)}
         onChange={onChange}
         error={error}
         hint={value === null ? undefined : hint}
       />
-      {passedReminders !== 'none' && (
-        <Banner tone="warning" icon={BellOff} message={PASSED_MESSAGES[passedReminders]} />
+      {hasWarning && (
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          message={formatMessage(`treatments.reminder.passed.${passedReminders}`)}
+        />
       )}
     </VStack>
   );

@@ -53,13 +53,16 @@ export function changeTreatment(
   });
 }
 
+/** Resolves to the id of the new phase, whose deletion undoes the suspension. */
 export function suspendTreatment(
   reference: TreatmentReference,
   kind: 'pause' | 'stop',
-): AppThunk<Promise<void>> {
-  return enqueueWrite((writer) => {
+): AppThunk<Promise<string>> {
+  return enqueueWrite(async (writer) => {
     const plan = planSuspension(requireTreatment(writer, reference), kind, getWriteTime(writer));
-    return writer.writeRows([buildPhase(writer, reference, plan)]);
+    const phase = buildPhase(writer, reference, plan);
+    await writer.writeRows([phase]);
+    return phase.row.id;
   });
 }
 

@@ -1,1 +1,1 @@
-export { DoseHistoryScreen as default } from '../../../../../features/health/dose-history-screen';
+export { DoseHistoryScreen as default } from '../../../../../features/health/page/dose-history-screen';

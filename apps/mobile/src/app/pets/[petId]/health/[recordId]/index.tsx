@@ -1,1 +1,1 @@
-export { HealthEditorScreen as default } from '../../../../../features/health/health-editor-screen';
+export { HealthEditorScreen as default } from '../../../../../features/health/editor/health-editor-screen';

@@ -1,0 +1,1 @@
+export { TreatmentScreen as default } from '../../../../../features/health/page/treatment-screen';

@@ -1,0 +1,1 @@
+export { PhaseRedirect as default } from '../../../../features/health/page/phase-redirect';

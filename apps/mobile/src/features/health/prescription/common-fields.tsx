@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+
+import { SegmentedField } from '../../../shared/forms/choice-fields';
+import { DateField } from '../../../shared/forms/date-time-fields';
+import { TextField } from '../../../shared/forms/text-fields';
+import { useFormatter } from '../../../store/hooks';
+import type { PrescriptionValues } from './prescription-values';
+
+export function DetailsField(): ReactNode {
+  const { formatMessage } = useFormatter();
+  return (
+    <TextField
+      control={useFormContext<PrescriptionValues>().control}
+      name="details"
+      label={formatMessage('common.details')}
+      placeholder={formatMessage('treatments.form.detailsPlaceholder')}
+      multiline
+    />
+  );
+}
+
+export function StartDateField(): ReactNode {
+  return (
+    <DateField
+      control={useFormContext<PrescriptionValues>().control}
+      name="startDate"
+      label={useFormatter().formatMessage('treatments.form.startDate')}
+    />
+  );
+}
+
+export function ScopeField(): ReactNode {
+  const { formatMessage } = useFormatter();
+  return (
+    <SegmentedField<PrescriptionValues, PrescriptionValues['scope']>
+      control={useFormContext<PrescriptionValues>().control}
+      name="scope"
+      label={formatMessage('treatments.edit.scope')}
+      options={[
+        { value: 'fromNow', label: formatMessage('treatments.edit.fromNow') },
+        { value: 'correction', label: formatMessage('treatments.edit.correction') },
+      ]}
+    />
+  );
+}

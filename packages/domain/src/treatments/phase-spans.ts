@@ -1,0 +1,84 @@
+import {
+  addMinutes,
+  type CalendarDate,
+  getDatePart,
+  MAX_DATE,
+  MAX_DATE_TIME,
+  MIN_DATE_TIME,
+  pickEarlier,
+  pickLater,
+} from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
+import { findNextOccurrence } from './occurrences';
+import { findPreviousPhaseDose, isSuspension, type Phase } from './phases';
+import type { Treatment } from './treatment';
+import { findSuspension } from './plan-suspension';
+import { findCurrentPhase, findPrescribedPhase } from './treatment-status';
+
+/** A phase with the dates that it covers. */
+export interface PhaseSpan {
+  phase: Phase;
+  /** A phase is `onHold` if it applies only once the treatment is resumed. */
+  state: 'past' | 'current' | 'planned' | 'onHold';
+  startDate: CalendarDate;
+  /** Inclusive. `null` if the phase has no end. */
+  endDate: CalendarDate | null;
+}
+
+type SpanDates = Pick<PhaseSpan, 'startDate' | 'endDate'>;
+
+/** The dates of the first and last dose. `null` if `phase` has none and never could have had one. */
+function getDoseDates(phase: Phase): SpanDates | null {
+  const { prescription, effectiveUntil, firstDose } = phase;
+  const lastDate = pickEarlier(
+    prescription.end ?? MAX_DATE,
+    getDatePart(addMinutes(effectiveUntil, -1)),
+  );
+  const start =
+    prescription.repeat === 'asNeeded' && !phase.suspendedBy
+      ? firstDose
+      : findNextOccurrence([phase], MIN_DATE_TIME)?.start;
+  if (start === undefined) return null;
+  const startDate = getDatePart(start);
+  if (lastDate === MAX_DATE && prescription.repeat !== 'none') return { startDate, endDate: null };
+  const lastDose = findPreviousPhaseDose(phase, MAX_DATE_TIME);
+  return { startDate, endDate: pickLater(startDate, getDatePart(lastDose ?? lastDate)) };
+}
+
+function getSuspensionDates({ phases }: Treatment, phase: Phase): SpanDates {
+  const endingPhase = phases
+    .slice(phases.indexOf(phase) + 1)
+    .find((later) => !later.suspendedBy || isSuspension(later));
+  return {
+    startDate: getDatePart(phase.effectiveFrom),
+    endDate: endingPhase ? getDatePart(endingPhase.effectiveFrom) : null,
+  };
+}
+
+/** The plan of `treatment` in order, without the past phases that were replaced before any dose. */
+export function listPhaseSpans(treatment: Treatment, time: LocalTime): PhaseSpan[] {
+  const { phases } = treatment;
+  const currentIndex = phases.indexOf(findCurrentPhase(treatment, time));
+  const prescribedPhase = findPrescribedPhase(treatment, time);
+  const suspendedPhases = findSuspension(treatment, time)?.suspendedPhases ?? [];
+  return phases.flatMap((phase, index): PhaseSpan[] => {
+    if (isSuspension(phase)) {
+      const dates = getSuspensionDates(treatment, phase);
+      return [{ phase, state: dates.endDate === null ? 'current' : 'past', ...dates }];
+    }
+    const startDate = getDatePart(phase.firstDose);
+    if (suspendedPhases.includes(phase) && (phase.kind === 'step' || phase === prescribedPhase)) {
+      return [{ phase, state: 'onHold', startDate, endDate: phase.prescription.end }];
+    }
+    const dates = getDoseDates(phase);
+    if (index > currentIndex) {
+      return [{ phase, state: 'planned', startDate, endDate: startDate, ...dates }];
+    }
+    if (!dates) return [];
+    if (dates.startDate > time.today && phase.kind === 'first') {
+      return [{ phase, state: 'planned', ...dates }];
+    }
+    const isCurrent = index === currentIndex && (dates.endDate ?? MAX_DATE) >= time.today;
+    return [{ phase, state: isCurrent ? 'current' : 'past', ...dates }];
+  });
+}

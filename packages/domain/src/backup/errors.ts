@@ -1,12 +1,13 @@
-/** A backup that cannot be written or restored. `message` is in the user's words. */
-export class BackupError extends Error {
+import { formatEnglishMessage } from '../messages/catalogs';
+import { createMessage, UserFacingError } from '../messages/message';
+import type { MessageKey, ParameterArguments } from '../messages/message-types';
+
+/** A backup that cannot be written or restored. */
+export class BackupError<Key extends MessageKey = MessageKey> extends UserFacingError {
   override name = 'BackupError';
-}
 
-export function createCorruptionError(cause: string): BackupError {
-  return new BackupError(`This backup is damaged. ${cause}`);
-}
-
-export function createUnknownFormatError(cause: string): BackupError {
-  return new BackupError(`This isn’t a Pet Record Manager backup. ${cause}`);
+  constructor(key: Key, ...parameters: ParameterArguments<Key>) {
+    super(createMessage(key, ...parameters));
+    this.message = formatEnglishMessage(this.reason);
+  }
 }

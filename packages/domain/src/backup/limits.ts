@@ -2,17 +2,20 @@ import { BackupError } from './errors';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-/** Writing and reading check the same limits, so the app writes no backup that it would refuse. */
+/** The messages under `backup.limits` state these values. */
 export const BACKUP_LIMITS = {
-  photoCount: { max: 20_000, description: '20,000 photos' },
-  /** Above twice `photoCount`, since Finder adds a metadata entry to each file that it compresses. */
-  entryCount: { max: 50_000, description: '50,000 files' },
-  unpackedBytes: { max: 16 * 1024 * BYTES_PER_MB, description: '16 GB when unpacked' },
-  documentBytes: { max: 200 * BYTES_PER_MB, description: '200 MB of records' },
-  photoBytes: { max: 32 * BYTES_PER_MB, description: '32 MB in one photo' },
+  fileCount: 20_000,
+  /** Above twice `fileCount`, since Finder adds a metadata entry to each file that it compresses. */
+  entryCount: 50_000,
+  unpackedBytes: 16 * 1024 * BYTES_PER_MB,
+  documentBytes: 200 * BYTES_PER_MB,
+  fileBytes: 32 * BYTES_PER_MB,
+  // These bound the memory of one `JSON.parse`. No valid document within the limits above nears them.
+  outlineLength: 4 * BYTES_PER_MB,
+  rowLength: 500_000,
+  rowContainerCount: 20,
 };
 
 export function assertWithinLimit(limitName: keyof typeof BACKUP_LIMITS, value: number): void {
-  const { max, description } = BACKUP_LIMITS[limitName];
-  if (value > max) throw new BackupError(`This backup is too large. The limit is ${description}.`);
+  if (value > BACKUP_LIMITS[limitName]) throw new BackupError(`backup.limits.${limitName}`);
 }

@@ -1,36 +1,92 @@
 import { FREE_PET_LIMIT } from '../billing/entitlement';
-import type { Pet, Row } from '../tables/tables';
+import { createMessage, type Message } from '../messages/message';
+import { EPOCH } from '../schemas/fields';
 import { mergeRows, reviveRow } from '../sync/row-versions';
+import {
+  getFieldValue,
+  getTableDefinition,
+  isRecordTable,
+  type Pet,
+  RECORD_TABLE_NAMES,
+  type Row,
+  TABLE_NAMES,
+  type TableName,
+  type TableRow,
+} from '../tables/tables';
+import { type IncrementalTask, visitIncrementally } from '../utilities/incremental-task';
+import { mapTables } from './format';
+import type { Backup } from './read-backup';
+
+/**
+ * A row is hidden until its parent and its pet exist, so those follow it. A pet or a treatment then
+ * appears whole or not at all, and a repeated restore still finds it deleted.
+ */
+const WRITE_ORDER: readonly TableName[] = [
+  ...TABLE_NAMES.filter((table) => !isRecordTable(table) && table !== 'pets'),
+  ...RECORD_TABLE_NAMES.filter((table) => getTableDefinition(table).parent),
+  ...RECORD_TABLE_NAMES.filter((table) => !getTableDefinition(table).parent),
+  'pets',
+];
 
 /** Why a user without a subscription cannot restore `backupPets`, or `null` if they can. */
-export function describePetLimitRefusal(
+export function describePetLimitExcess(
   devicePets: readonly Pet[],
   backupPets: readonly Pet[],
-): string | null {
+): Message | null {
   const petCount = new Set([...devicePets, ...backupPets].map((pet) => pet.id)).size;
-  const excessCount = petCount - Math.max(FREE_PET_LIMIT, devicePets.length, backupPets.length);
-  if (excessCount <= 0) return null;
-  return `This backup and this device have ${petCount} pets between them, and the free plan holds ${FREE_PET_LIMIT}. Subscribe to combine them, or restore on a device that has no other pets.`;
+  if (petCount <= Math.max(FREE_PET_LIMIT, devicePets.length, backupPets.length)) return null;
+  return createMessage('backup.restore.petLimit', { petCount, limit: FREE_PET_LIMIT });
+}
+
+/** Each field keeps its later value. A tie goes to the device, unless its value is a default. */
+function mergeContent(backupRow: Row, deviceRow: Row | undefined): Row {
+  if (!deviceRow || deviceRow.deleted) return backupRow;
+  if (deviceRow.createdAt === EPOCH) return mergeRows(deviceRow, backupRow);
+  const row = mergeRows(backupRow, deviceRow);
+  // A record never changes its pet: rows are stored by pet, so it would exist twice.
+  return 'petId' in deviceRow ? { ...row, petId: deviceRow.petId } : row;
 }
 
 /**
- * The version to store for a row of a backup. Each field keeps its later value, and a tie goes to
- * the device. A live row is undeleted as a new edit even if the device has no tombstone for it,
- * since the server may hold one.
+ * The rows to store, in order. Content keeps its own field timestamps, and only `deleted` is stamped,
+ * even if the device has no tombstone, since the server may hold one.
  *
- * @param hasLocalFile Whether the row is a photo whose file is on the device. Clearing its
- * `remoteKey` makes sync upload the file again, which the server may have deleted.
+ * A row with a parent is stamped at the backup's time. It thereby loses to its own later deletion,
+ * and wins over the tombstone of a cascade, which has the earliest possible version.
  */
-export function restoreRow(
-  backupRow: Row,
-  deviceRow: Row | undefined,
-  hasLocalFile: boolean,
+export function* planRestore(
+  { tables, createdAt, formatVersion }: Omit<Backup, 'files'>,
+  listDeviceRows: (table: TableName) => readonly { row: Row }[],
   nowMs: number,
-): Row {
-  let row = deviceRow ? mergeRows(backupRow, deviceRow) : backupRow;
-  // A record never changes its pet: rows are stored by pet, so it would exist twice.
-  if (deviceRow && 'petId' in deviceRow) row = { ...row, petId: deviceRow.petId };
-  if (backupRow.deleted) return row;
-  const liveRow = reviveRow(row.deleted ? backupRow : row, deviceRow, nowMs);
-  return hasLocalFile ? { ...liveRow, remoteKey: null } : liveRow;
+): IncrementalTask<TableRow[]> {
+  const backupMs = createdAt === null ? nowMs : Math.min(nowMs, Date.parse(createdAt));
+  const deviceRows = mapTables(() => new Map<unknown, Row>());
+  for (const table of TABLE_NAMES) {
+    yield* visitIncrementally(listDeviceRows(table), ({ row }) => deviceRows[table].set(row.id, row));
+  }
+  const isLive = (table: TableName, id: unknown): boolean => deviceRows[table].get(id)?.deleted === false;
+
+  function restoreRow(table: TableName, backupRow: Row, deviceRow: Row | undefined): Row {
+    if (backupRow.deleted) return deviceRow ? mergeRows(backupRow, deviceRow) : backupRow;
+    const content = mergeContent(backupRow, deviceRow);
+    const { parent } = getTableDefinition(table);
+    if (!parent) return reviveRow(content, deviceRow, nowMs);
+
+    const isParentLive =
+      isLive(parent.table, getFieldValue(backupRow, parent.idField)) &&
+      isLive('pets', getFieldValue(backupRow, 'petId'));
+    if (isParentLive && deviceRow?.deleted) return deviceRow;
+    // The app that wrote format 1 stamped a cascade with the current time.
+    return reviveRow(content, deviceRow, formatVersion === 1 && !isParentLive ? nowMs : backupMs);
+  }
+
+  const rows: TableRow[] = [];
+  for (const table of WRITE_ORDER) {
+    yield* visitIncrementally<Row>(tables[table], (backupRow) => {
+      const deviceRow = deviceRows[table].get(backupRow.id);
+      const row = restoreRow(table, backupRow, deviceRow);
+      if (row !== deviceRow) rows.push({ table, row } as TableRow);
+    });
+  }
+  return rows;
 }

@@ -1,26 +1,38 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { hasJpegSignature } from '../media/file-signatures';
-import { BackupError, createCorruptionError, createUnknownFormatError } from './errors';
+import { detectMediaType } from '../media/file-signatures';
+import { getMediaType } from '../media/media-rows';
+import { FILE_EXTENSIONS, type MediaType } from '../media/media-types';
+import type { MessageFormatter } from '../messages/message-formatter';
+import type { Row } from '../tables/tables';
+import { BackupError } from './errors';
 import {
+  type BackupTables,
   DOCUMENT_ENTRY_NAME,
-  formatPhotoEntryName,
+  formatEntryName,
+  listMediaRows,
+  mapTables,
   type ProgressListener,
   scaleProgress,
 } from './format';
 import { assertWithinLimit } from './limits';
-import { type BackupDocument, parseDocument } from './parse-document';
+import { type BackupDocument, createDocumentParser, type DocumentParser } from './parse-document';
+import type { RandomAccessFile } from './range-reader';
 import {
   listZipEntries,
-  type RandomAccessFile,
   readEntryBytes,
   visitEntryChunks,
 } from './read-zip';
 
-/** A backup whose rows and photos have all been verified. */
-export interface Backup extends Omit<BackupDocument, 'omittedPhotoIds'> {
-  /** Each reads from the backup file again, so that no photo stays in memory. */
-  photoFiles: { id: string; readBytes: () => Promise<Uint8Array<ArrayBuffer>> }[];
+interface BackupFile {
+  id: string;
+  /** Reads from the backup again, so that no file stays in memory. */
+  readBytes: (onProgress?: ProgressListener) => Promise<Uint8Array<ArrayBuffer>>;
+}
+
+/** A backup whose rows and files have all been verified. Its only tombstones are of lookup items. */
+export interface Backup extends Omit<BackupDocument, 'omittedFileIds' | 'omittedPhotoIds'> {
+  files: BackupFile[];
 }
 
 /** Zipping an unpacked backup again can put its files in a directory. */
@@ -28,69 +40,88 @@ function findDocumentEntry(entries: readonly FileEntry[]): FileEntry {
   const [entry, otherEntry] = entries.filter(({ filename }) =>
     `/${filename}`.endsWith(`/${DOCUMENT_ENTRY_NAME}`),
   );
-  if (!entry) throw createUnknownFormatError(`It has no “${DOCUMENT_ENTRY_NAME}”.`);
-  if (otherEntry) {
-    throw new BackupError('This ZIP file holds several backups. Zip one of them on its own.');
-  }
+  if (!entry) throw new BackupError('backup.errors.missingDocument', { name: DOCUMENT_ENTRY_NAME });
+  if (otherEntry) throw new BackupError('backup.errors.severalBackups');
   return entry;
 }
 
-async function readDocumentText(entry: FileEntry, onProgress: ProgressListener): Promise<string> {
+async function readDocument(
+  entry: FileEntry,
+  parser: DocumentParser,
+  onProgress: ProgressListener,
+): Promise<BackupDocument> {
   assertWithinLimit('documentBytes', entry.uncompressedSize);
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const parts: string[] = [];
-  let byteCount = 0;
-  await visitEntryChunks(entry, (chunk) => {
+
+  function decodeChunk(chunk: Uint8Array): string {
     try {
-      parts.push(decoder.decode(chunk, { stream: true }));
+      return decoder.decode(chunk, { stream: true });
     } catch {
-      throw createCorruptionError(`“${entry.filename}” isn’t UTF-8 text.`);
+      throw new BackupError('backup.errors.invalidEncoding', { name: entry.filename });
     }
-    byteCount += chunk.length;
-    return onProgress(byteCount / entry.uncompressedSize);
-  });
-  return parts.join('');
+  }
+
+  await visitEntryChunks(entry, (chunk) => parser.appendText(decodeChunk(chunk)), onProgress);
+  return parser.finishDocument();
 }
 
-async function readPhoto(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = await readEntryBytes(entry);
-  if (!hasJpegSignature(bytes)) {
-    throw createCorruptionError(`“${entry.filename}” isn’t a JPEG image.`);
-  }
-  return bytes;
+async function readMediaFile(
+  entry: FileEntry,
+  mediaType: MediaType,
+  onProgress?: ProgressListener,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = await readEntryBytes(entry, onProgress);
+  if (detectMediaType(bytes) === mediaType) return bytes;
+  const extension = FILE_EXTENSIONS[mediaType];
+  throw new BackupError('backup.errors.invalidFile', { name: entry.filename, extension });
+}
+
+/** A restore deletes nothing but lookup items, whatever the file holds. */
+function omitDeletedRows(tables: BackupTables): BackupTables {
+  const petIds = new Set(tables.pets.filter((pet) => !pet.deleted).map((pet) => pet.id));
+  const isLive = (row: Row): boolean => !row.deleted && (!('petId' in row) || petIds.has(row.petId));
+  const liveTables = mapTables((table) => tables[table].filter(isLive)) as BackupTables;
+  return { ...liveTables, lookupItems: tables.lookupItems };
 }
 
 /** Verifies the whole file. Rejects with a `BackupError` if it is damaged, foreign or newer. */
 export async function readBackup(
   file: RandomAccessFile,
+  formatMessage: MessageFormatter,
   onProgress: ProgressListener,
 ): Promise<Backup> {
-  const entries = await listZipEntries(file);
+  const entries = await listZipEntries(file, () => onProgress(0));
   const documentEntry = findDocumentEntry(entries);
   const documentFraction = Math.max(0.1, documentEntry.compressedSize / file.byteCount);
-  const { createdAt, tables, omittedPhotoIds } = await parseDocument(
-    await readDocumentText(documentEntry, scaleProgress(onProgress, 0, documentFraction / 2)),
-    scaleProgress(onProgress, documentFraction / 2, documentFraction),
+  const { omittedFileIds, omittedPhotoIds, ...document } = await readDocument(
+    documentEntry,
+    createDocumentParser(formatMessage),
+    scaleProgress(onProgress, 0, documentFraction),
   );
-  assertWithinLimit('photoCount', tables.photos.length);
+  const onFilesProgress = scaleProgress(onProgress, documentFraction, 1);
+  await onFilesProgress(0);
+  const tables = omitDeletedRows(document.tables);
+  const mediaRows = listMediaRows(tables);
+  assertWithinLimit('fileCount', mediaRows.length);
 
   const namePrefix = documentEntry.filename.slice(0, -DOCUMENT_ENTRY_NAME.length);
   const entriesByName = new Map(entries.map((entry) => [entry.filename, entry]));
-  const omittedIds = new Set(omittedPhotoIds);
-  const photoFiles = tables.photos
-    .filter(({ id }) => !omittedIds.has(id))
-    .map(({ id }) => {
-      const name = formatPhotoEntryName(id);
+  const omittedIds = new Set([...omittedFileIds, ...omittedPhotoIds]);
+  const files = mediaRows
+    .filter(({ row }) => !omittedIds.has(row.id))
+    .map((media): BackupFile => {
+      const name = formatEntryName(media);
       const entry = entriesByName.get(namePrefix + name);
-      if (!entry) throw createCorruptionError(`“${name}” is missing.`);
-      assertWithinLimit('photoBytes', entry.uncompressedSize);
-      return { id, readBytes: () => readPhoto(entry) };
+      if (!entry) throw new BackupError('backup.errors.missingEntry', { name });
+      assertWithinLimit('fileBytes', entry.uncompressedSize);
+      return {
+        id: media.row.id,
+        readBytes: (onFileProgress) => readMediaFile(entry, getMediaType(media), onFileProgress),
+      };
     });
 
-  const onPhotoProgress = scaleProgress(onProgress, documentFraction, 1);
-  for (const [index, { readBytes }] of photoFiles.entries()) {
-    await onPhotoProgress(index / photoFiles.length);
-    await readBytes();
+  for (const [index, { readBytes }] of files.entries()) {
+    await readBytes((fraction) => onFilesProgress((index + fraction) / files.length));
   }
-  return { createdAt, tables, photoFiles };
+  return { ...document, tables, files };
 }

@@ -1,112 +1,158 @@
-import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import type { Instant } from '../calendar/calendar-date';
-import { hasJpegSignature } from '../media/file-signatures';
-import { TABLE_NAMES } from '../tables/tables';
+import { detectMediaType } from '../media/file-signatures';
+import { getMediaType } from '../media/media-rows';
+import type { FieldIssue } from '../schemas/issues';
+import { type Row, TABLE_NAMES, type TableName } from '../tables/tables';
 import { splitIntoBatches } from '../utilities/split-into-batches';
+import { createRowCollector, MISSING_PET_ISSUE } from './collect-rows';
 import {
+  type BackupScope,
   type BackupTables,
+  countRows,
   DOCUMENT_ENTRY_NAME,
   FORMAT_NAME,
   FORMAT_VERSION,
-  formatPhotoEntryName,
+  formatEntryName,
+  listMediaRows,
   type ProgressListener,
-  ROW_BATCH_SIZE,
   scaleProgress,
 } from './format';
 import { assertWithinLimit } from './limits';
-import { countRows, type InvalidRow, validateTables } from './validate-tables';
+import { RangeReader } from './range-reader';
 import { CODEC_OPTIONS } from './zip-options';
 
-/** For progress, the number of rows that take about as long as one photo. */
-const ROWS_PER_PHOTO = 200;
+/** The number of rows that are processed between two progress reports. */
+const ROW_BATCH_SIZE = 100;
+/** For progress, the number of rows that take about as long as one file. */
+const ROWS_PER_FILE = 200;
 
 interface BackupSource {
+  scope: BackupScope;
   tables: BackupTables;
   createdAt: Instant;
   /** `null` if the file is not on this device. */
-  readPhoto: (photoId: string) => Promise<Uint8Array<ArrayBuffer> | null>;
+  readFile: (id: string) => Promise<Uint8Array<ArrayBuffer> | null>;
 }
 
 export interface BackupOmissions {
-  omittedPhotoIds: string[];
-  /** Stored rows that a restore would refuse. The file keeps them outside its tables. */
-  invalidRows: InvalidRow[];
+  omittedFileIds: string[];
+  /** Stored rows that a restore would refuse. The file keeps them in an entry of their own. */
+  invalidRows: { table: TableName; issue: FieldIssue; row: Row }[];
 }
 
-/** The JSON document in chunks, with one row on each line. */
+async function validateTables(
+  input: BackupTables,
+  onProgress: ProgressListener,
+): Promise<{ tables: BackupTables } & Pick<BackupOmissions, 'invalidRows'>> {
+  const { tables, addRow } = createRowCollector();
+  const invalidRows: BackupOmissions['invalidRows'] = [];
+  for (const table of TABLE_NAMES) {
+    const petIds = new Set(tables.pets.map(({ id }) => id));
+    for (const batch of splitIntoBatches<Row>(input[table], ROW_BATCH_SIZE)) {
+      await onProgress(countRows(tables) / countRows(input));
+      for (const row of batch) {
+        const lacksPet = 'petId' in row && !petIds.has(row.petId);
+        const issue = lacksPet ? MISSING_PET_ISSUE : addRow(table, row);
+        if (issue) invalidRows.push({ table, issue, row });
+      }
+    }
+  }
+  return { tables, invalidRows };
+}
+
+/** A JSON array in chunks, with one item on each line. */
+function* serializeArray(items: readonly object[]): Generator<string, void> {
+  yield '[';
+  for (const [index, batch] of splitIntoBatches(items, ROW_BATCH_SIZE).entries()) {
+    yield `${index === 0 ? '' : ','}\n${batch.map((item) => JSON.stringify(item)).join(',\n')}`;
+  }
+  yield '\n]';
+}
+
 function* serializeDocument(header: object, tables: BackupTables): Generator<string, void> {
   yield `${JSON.stringify(header).slice(0, -1)},"tables":{`;
-  for (const [tableIndex, table] of TABLE_NAMES.entries()) {
-    yield `${tableIndex === 0 ? '' : ','}\n"${table}":[`;
-    const rows: readonly object[] = tables[table];
-    for (const [index, batch] of splitIntoBatches(rows, ROW_BATCH_SIZE).entries()) {
-      const lines = batch.map((row) => JSON.stringify(row));
-      yield `${index === 0 ? '' : ','}\n${lines.join(',\n')}`;
-    }
-    yield '\n]';
+  for (const [index, table] of TABLE_NAMES.entries()) {
+    yield `${index === 0 ? '' : ','}\n"${table}":`;
+    yield* serializeArray(tables[table]);
   }
   yield '}}\n';
 }
 
-/** Streams the ZIP file to `writeChunk`, one photo at a time. Rejects with `BackupError` past a limit. */
-export async function writeBackup(
-  source: BackupSource,
-  writeChunk: (chunk: Uint8Array<ArrayBuffer>) => void,
-  onProgress: ProgressListener,
-): Promise<BackupOmissions> {
-  const { createdAt, readPhoto } = source;
-  assertWithinLimit('photoCount', source.tables.photos.length);
-  const rowCount = countRows(source.tables);
-  // Validating the rows and writing them each take this share of the progress.
-  const rowFraction = rowCount / (rowCount + source.tables.photos.length * ROWS_PER_PHOTO + 1) / 2;
-  const omissions: BackupOmissions = { omittedPhotoIds: [], invalidRows: [] };
-  const tables = await validateTables(
-    source.tables,
-    (invalidRow) => omissions.invalidRows.push(invalidRow),
-    scaleProgress(onProgress, 0, rowFraction),
-  );
-
-  const zipWriter = new ZipWriter(new WritableStream({ write: writeChunk }), {
-    ...CODEC_OPTIONS,
-    lastModDate: new Date(createdAt),
-  });
-
-  let photoByteCount = 0;
-  const onPhotoProgress = scaleProgress(onProgress, rowFraction, 1 - rowFraction);
-  for (const [index, { id }] of tables.photos.entries()) {
-    await onPhotoProgress(index / tables.photos.length);
-    const bytes = await readPhoto(id);
-    if (!bytes || !hasJpegSignature(bytes)) {
-      omissions.omittedPhotoIds.push(id);
-      continue;
-    }
-    photoByteCount += bytes.length;
-    assertWithinLimit('photoBytes', bytes.length);
-    assertWithinLimit('unpackedBytes', photoByteCount);
-    await zipWriter.add(formatPhotoEntryName(id), new Uint8ArrayReader(bytes), { level: 0 });
-  }
-
-  // The document is last, because it lists the photos that could not be read.
-  const header = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION, createdAt, ...omissions };
-  const texts = serializeDocument(header, tables);
-  const onDocumentProgress = scaleProgress(onProgress, 1 - rowFraction, 1);
-  let chunkCount = 0;
-  let documentByteCount = 0;
-  const document = new ReadableStream<Uint8Array>({
+function encodeTexts(
+  texts: Iterator<string, void>,
+  onChunk: (chunk: Uint8Array) => Promise<void>,
+): ReadableStream<Uint8Array> {
+  return new ReadableStream({
     async pull(controller) {
       const { done, value: text } = texts.next();
       if (done) return controller.close();
       const chunk = new TextEncoder().encode(text);
-      chunkCount += 1;
-      documentByteCount += chunk.length;
-      assertWithinLimit('documentBytes', documentByteCount);
-      assertWithinLimit('unpackedBytes', photoByteCount + documentByteCount);
-      await onDocumentProgress(Math.min(1, (chunkCount * ROW_BATCH_SIZE) / rowCount));
+      await onChunk(chunk);
       controller.enqueue(chunk);
     },
   });
-  await zipWriter.add(DOCUMENT_ENTRY_NAME, document, { level: 1 });
+}
+
+/** Streams the ZIP file to `writeChunk`, one file at a time. Rejects with `BackupError` past a limit. */
+export async function writeBackup(
+  { scope, createdAt, readFile, tables: sourceTables }: BackupSource,
+  writeChunk: (chunk: Uint8Array<ArrayBuffer>) => void,
+  onProgress: ProgressListener,
+): Promise<BackupOmissions> {
+  const fileCount = listMediaRows(sourceTables).length;
+  assertWithinLimit('fileCount', fileCount);
+  const rowCount = countRows(sourceTables);
+  // Validating the rows and writing them each take this share of the progress.
+  const rowFraction = rowCount / (rowCount + fileCount * ROWS_PER_FILE + 1) / 2;
+  const onValidationProgress = scaleProgress(onProgress, 0, rowFraction);
+  const { tables, invalidRows } = await validateTables(sourceTables, onValidationProgress);
+
+  const zipWriter = new ZipWriter(new WritableStream({ write: writeChunk }), {
+    ...CODEC_OPTIONS,
+    lastModDate: new Date(createdAt),
+    level: 1,
+  });
+  let unpackedByteCount = 0;
+
+  const omittedFileIds: string[] = [];
+  const onFilesProgress = scaleProgress(onProgress, rowFraction, 1 - rowFraction);
+  for (const [index, media] of listMediaRows(tables).entries()) {
+    await onFilesProgress(index / fileCount);
+    const bytes = await readFile(media.row.id);
+    if (!bytes || detectMediaType(bytes) !== getMediaType(media)) {
+      omittedFileIds.push(media.row.id);
+      continue;
+    }
+    assertWithinLimit('fileBytes', bytes.length);
+    assertWithinLimit('unpackedBytes', (unpackedByteCount += bytes.length));
+    const reader = new RangeReader({
+      byteCount: bytes.length,
+      async readRange(offset, byteCount) {
+        await onFilesProgress((index + offset / bytes.length) / fileCount);
+        return bytes.slice(offset, offset + byteCount);
+      },
+    });
+    await zipWriter.add(formatEntryName(media), reader, { level: 0 });
+  }
+
+  const onTextProgress = scaleProgress(onProgress, 1 - rowFraction, 1);
+  let chunkCount = 0;
+  let textByteCount = 0;
+  function countTextChunk({ length }: Uint8Array): Promise<void> {
+    assertWithinLimit('documentBytes', (textByteCount += length));
+    assertWithinLimit('unpackedBytes', (unpackedByteCount += length));
+    return onTextProgress(Math.min(1, ((chunkCount += 1) * ROW_BATCH_SIZE) / rowCount));
+  }
+
+  if (invalidRows.length > 0) {
+    await zipWriter.add('invalid-rows.json', encodeTexts(serializeArray(invalidRows), countTextChunk));
+  }
+  // The document is last, because it lists the files that could not be read.
+  const identity = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION };
+  const texts = serializeDocument({ ...identity, scope, createdAt, omittedFileIds }, tables);
+  await zipWriter.add(DOCUMENT_ENTRY_NAME, encodeTexts(texts, countTextChunk));
   await zipWriter.close();
-  return omissions;
+  return { omittedFileIds, invalidRows };
 }

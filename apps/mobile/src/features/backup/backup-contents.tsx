@@ -1,5 +1,4 @@
-import type { BackupTables } from '@pet-records/domain/backup/format';
-import { RECORD_TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { MEDIA_TABLE_NAMES, RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,19 +6,29 @@ import { useFormatter } from '../../store/hooks';
 import { LabeledValue } from '../../ui/labeled-value';
 import { HStack, layoutStyles } from '../../ui/layout';
 
-export function BackupContents({ tables }: { tables: BackupTables }): ReactNode {
-  const { formatNumber } = useFormatter();
-  const rowCount = RECORD_TABLE_NAMES.reduce((sum, table) => sum + tables[table].length, 0);
-  const counts = {
-    Pets: tables.pets.length,
-    Records: rowCount - tables.photos.length,
-    Photos: tables.photos.length,
-  };
+interface BackupContentsProps {
+  /** Absent for one pet's record. */
+  petCount?: number;
+  /** The counts are the sums over these. */
+  tableSets: readonly Record<RecordTableName, readonly unknown[]>[];
+}
+
+export function BackupContents({ petCount, tableSets }: BackupContentsProps): ReactNode {
+  const { formatMessage, formatNumber } = useFormatter();
+  const countRows = (...tableNames: RecordTableName[]): number =>
+    tableSets
+      .flatMap((tables) => tableNames.map((table) => tables[table].length))
+      .reduce((sum, count) => sum + count, 0);
+  const counts = [
+    ['tables.pets.title', petCount],
+    ['backup.records', countRows(...RECORD_TABLE_NAMES) - countRows(...MEDIA_TABLE_NAMES)],
+    ...MEDIA_TABLE_NAMES.map((table) => [`tables.${table}.title`, countRows(table)] as const),
+  ] as const;
   return (
     <HStack gap="md" style={layoutStyles.wrap}>
-      {Object.entries(counts).map(([label, count]) => (
-        <View key={label} accessible style={styles.statistic}>
-          <LabeledValue label={label} value={formatNumber(count)} />
+      {counts.map(([labelKey, count]) => count !== undefined && (
+        <View key={labelKey} accessible style={styles.statistic}>
+          <LabeledValue label={formatMessage(labelKey)} value={formatNumber(count)} />
         </View>
       ))}
     </HStack>

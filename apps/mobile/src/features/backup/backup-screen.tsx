@@ -1,10 +1,12 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { goBack } from '../../shared/navigation/routes';
-import { selectBackupTables } from '../../store/backup/create-backup';
-import { useAppSelector, useInstantFormatter } from '../../store/hooks';
+import { selectSession } from '../../store/account/account-selectors';
+import { useAppSelector, useFormatter, useInstantFormatter } from '../../store/hooks';
+import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { selectSettings } from '../../store/settings/settings';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -17,45 +19,50 @@ import { BackupButton } from './backup-button';
 import { BackupContents } from './backup-contents';
 import { RestoreButton } from './restore-button';
 
+const LOCATION_KEY = Platform.select({ ios: 'backup.locations.ios', android: 'backup.locations.android', default: 'backup.locations.web' } as const);
+
 export function BackupScreen(): ReactNode {
-  const tables = useAppSelector(selectBackupTables);
+  const { formatMessage } = useFormatter();
+  const petRecords = useAppSelector(selectAllPetRecords);
+  const isSignedIn = useAppSelector((state) => Boolean(selectSession(state)));
   const { lastBackupAt } = useAppSelector(selectSettings);
   const { formatDateTime } = useInstantFormatter();
   return (
     <Screen>
-      <BackHeader title="Backup & Restore" onBack={goBack} />
+      <BackHeader title={formatMessage('backup.title')} onBack={goBack} />
       <ScrollContent>
-        <SectionHeading title="Back up" />
+        <SectionHeading title={formatMessage('backup.create.heading')} />
         <Card>
           <VStack gap="md">
-            <BackupContents tables={tables} />
+            <BackupContents petCount={petRecords.length} tableSets={petRecords} />
             {lastBackupAt ? (
               <Badge
                 tone="info"
                 icon={ShieldCheck}
-                message={`Last backup ${formatDateTime(lastBackupAt)}`}
+                message={formatMessage('backup.create.lastBackup', { time: formatDateTime(lastBackupAt) })}
               />
             ) : (
-              <Badge tone="warning" icon={ShieldAlert} message="No backup yet" />
+              <Badge tone="warning" icon={ShieldAlert} message={formatMessage('backup.create.none')} />
             )}
             <Text color="textMuted">
-              One file holds all of it. Keep it in your cloud drive or on a computer, and use it to
-              move to a new phone.
+              {formatMessage('backup.create.description')}
             </Text>
             <BackupButton />
           </VStack>
         </Card>
-        <SectionHeading title="Restore" />
+        <SectionHeading title={formatMessage('backup.restore.heading')} />
         <Card>
           <VStack gap="md">
             <Text color="textMuted">
-              Bring back the pets, records and photos in a backup. You’ll see what the file holds
-              before anything changes.
+              {formatMessage('backup.restore.description')}
             </Text>
             <RestoreButton />
           </VStack>
         </Card>
-      </ScrollContent>
+<SectionHeading title={formatMessage('backup.locations.heading')} />
+<VStack gap="sm"><Text color="textMuted">{formatMessage(LOCATION_KEY)}</Text>
+{isSignedIn && <Text color="textMuted">{formatMessage('backup.locations.synced')}</Text>}</VStack>
+</ScrollContent>
     </Screen>
   );
 }

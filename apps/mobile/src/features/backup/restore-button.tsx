@@ -1,12 +1,14 @@
 import type { Backup } from '@pet-records/domain/backup/read-backup';
+import { createMessage } from '@pet-records/domain/messages/message';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactNode, useState } from 'react';
 
-import { useServices } from '../../services/services-context';
-import { TaskStatus } from '../../shared/actions/task-status';
-import { useTask } from '../../shared/actions/use-task';
 import type { PickedFile } from '../../services/file-exchange';
+import { useServices } from '../../services/services-context';
+import { ActionStatus } from '../../shared/actions/action-status';
+import { useAction } from '../../shared/actions/use-action';
 import { openBackup } from '../../store/backup/restore-backup';
+import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { RestoreSheet } from './restore-sheet';
 
@@ -14,17 +16,19 @@ import { RestoreSheet } from './restore-sheet';
 export function RestoreButton(): ReactNode {
   const { files } = useServices();
   const [selection, setSelection] = useState<{ file: PickedFile; backup: Backup }>();
-  const task = useTask({
-    failureMessage: 'Couldn’t read this file. Copy it to this device, then try again.',
+  const { formatMessage } = useFormatter();
+  const action = useAction({
+ describeError: () => createMessage('backup.errors.unreadable'),
+ showsErrorInline: true,
     isCancelable: true,
   });
 
   function chooseFile(): void {
-    task.startRun(async (reportProgressAndYield) => {
+    action.runAction(async ({ reportProgressAndYield }) => {
       const file = await files.pickFile();
       if (!file) return;
       try {
-        setSelection({ file, backup: await openBackup(file, reportProgressAndYield) });
+        setSelection({ file, backup: await openBackup(file, reportProgressAndYield, formatMessage) });
       } catch (error) {
         file.releaseCopy();
         throw error;
@@ -41,12 +45,12 @@ export function RestoreButton(): ReactNode {
     <>
       <Button
         variant="tonal"
-        label="Choose backup file"
+        label={formatMessage('backup.restore.chooseFile')}
         icon={FolderOpen}
-        isBusy={task.isRunning}
+        isBusy={action.isRunning}
         onPress={chooseFile}
       />
-      <TaskStatus task={task} />
+      <ActionStatus action={action} />
       {selection && <RestoreSheet backup={selection.backup} onClose={closeSheet} />}
     </>
   );

@@ -1,18 +1,13 @@
+import { listMediaRows } from '@pet-records/domain/backup/format';
 import type { Backup } from '@pet-records/domain/backup/read-backup';
-import { formatTruncatedList } from '@pet-records/domain/formatting/text';
-import type { Pet } from '@pet-records/domain/tables/tables';
+import { createMessage } from '@pet-records/domain/messages/message';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TaskStatus } from '../../shared/actions/task-status';
-import { useTask } from '../../shared/actions/use-task';
-import { restoreBackup, selectRestoreRefusal } from '../../store/backup/restore-backup';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormatter,
-  useInstantFormatter,
-} from '../../store/hooks';
+import { ActionStatus } from '../../shared/actions/action-status';
+import { useAction } from '../../shared/actions/use-action';
+import { restoreBackup, selectPetLimitExcess } from '../../store/backup/restore-backup';
+import { useAppSelector, useFormatter, useInstantFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -24,36 +19,47 @@ import { BackupContents } from './backup-contents';
 
 const MAX_NAME_COUNT = 6;
 
-function formatPetNames(pets: readonly Pet[]): string {
-  const names = pets.map((pet) => pet.name);
-  return formatTruncatedList(names, MAX_NAME_COUNT) || 'No pets';
-}
+const MESSAGE_KEYS = {
+  household: {
+    title: 'backup.restore.title',
+    createdAt: 'backup.restore.createdAt',
+    effect: 'backup.restore.effect',
+    button: 'backup.restore.button',
+  },
+  pet: {
+    title: 'backup.receive.title',
+    createdAt: 'backup.receive.createdAt',
+    effect: 'backup.receive.effect',
+    button: 'backup.receive.button',
+  },
+} as const;
 
 /** Shows what `backup` holds and restores it. It stays open while the restore runs. */
-export function RestoreSheet({
-  backup,
-  onClose,
-}: {
-  backup: Backup;
-  onClose: () => void;
-}): ReactNode {
-  const dispatch = useAppDispatch();
+export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactNode {
+  const { scope, tables, createdAt } = backup;
   const showToast = useShowToast();
-  const refusal = useAppSelector((state) => selectRestoreRefusal(state, backup));
-  const { formatCount } = useFormatter();
+  const { formatMessage, formatList } = useFormatter();
   const { formatDateTime } = useInstantFormatter();
-  const omittedPhotoCount = backup.tables.photos.length - backup.photoFiles.length;
-  const task = useTask({
-    failureMessage:
-      'Couldn’t finish restoring. Nothing was lost. Check that this device has free storage, then try again.',
-    isCancelable: false,
+  const petLimitMessage = useAppSelector((state) => {
+    const excess = selectPetLimitExcess(state, backup);
+    return excess && formatMessage(excess);
   });
+  const action = useAction({
+    describeError: () => createMessage('backup.restore.failed'),
+    showsErrorInline: true,
+  });
+  const keys = MESSAGE_KEYS[scope];
+  const isSharedPet = scope === 'pet';
+  const name = formatList(tables.pets.map((pet) => pet.name), MAX_NAME_COUNT);
+  const omittedCount = listMediaRows(tables).length - backup.files.length;
 
   function startRestore(): void {
-    task.startRun(async (reportProgressAndYield) => {
+    action.runAction(async ({ dispatch, reportProgressAndYield }) => {
       await dispatch(restoreBackup(backup, reportProgressAndYield));
       onClose();
-      showToast({ message: 'Backup restored' });
+      showToast({
+        message: isSharedPet ? formatMessage('backup.receive.done', { name }) : formatMessage('backup.restore.done'),
+      });
     });
   }
 
@@ -64,46 +70,43 @@ export function RestoreSheet({
 
   const footer = (
     <>
-      <TaskStatus task={task} />
-      {refusal ? (
-        <Button label="See plans" onPress={openSubscriptions} />
+      <ActionStatus action={action} />
+      {petLimitMessage ? (
+        <Button label={formatMessage('backup.restore.seePlans')} onPress={openSubscriptions} />
       ) : (
-        <Button label="Restore" isBusy={task.isRunning} onPress={startRestore} />
+        <Button label={formatMessage(keys.button)} isBusy={action.isRunning} onPress={startRestore} />
       )}
     </>
   );
   return (
     <Sheet
-      title={refusal ? 'Too many pets to restore' : 'Restore this backup?'}
+      title={formatMessage(petLimitMessage ? 'backup.restore.petLimitTitle' : keys.title)}
       footer={footer}
-      onClose={() => task.isRunning || onClose()}
+      onClose={() => action.isRunning || onClose()}
     >
       <VStack>
         <Text variant="medium" numberOfLines={4}>
-          {formatPetNames(backup.tables.pets)}
+          {name || formatMessage('backup.restore.noPets')}
         </Text>
-        {backup.createdAt !== null && (
-          <Text
-            variant="caption"
-            color="textMuted"
-          >{`Backed up ${formatDateTime(backup.createdAt)}`}</Text>
+        {createdAt !== null && (
+          <Text variant="caption" color="textMuted">
+            {formatMessage(keys.createdAt, { time: formatDateTime(createdAt) })}
+          </Text>
         )}
       </VStack>
       <Card>
-        <BackupContents tables={backup.tables} />
+        <BackupContents petCount={isSharedPet ? undefined : tables.pets.length} tableSets={[tables]} />
       </Card>
-      {omittedPhotoCount > 0 && (
-        <Banner
-          tone="warning"
-          message={`${formatCount(omittedPhotoCount, 'photo isn’t', 'photos aren’t')} in this file. Photos that are in your account download once you sign in.`}
-        />
+      {omittedCount > 0 && (
+        <Banner tone="warning" message={formatMessage('backup.restore.omittedFiles', { count: omittedCount })} />
       )}
-      {refusal ? (
-        <Banner tone="error" message={refusal} />
+      {isSharedPet && tables.pets.some((pet) => pet.archivedOn !== null) && (
+        <Banner tone="info" message={formatMessage('backup.receive.archived', { name })} />
+      )}
+      {petLimitMessage ? (
+        <Banner tone="error" message={petLimitMessage} />
       ) : (
-        <Text color="textMuted">
-          Anything you deleted since this backup comes back. Anything you added or changed stays.
-        </Text>
+        <Text color="textMuted">{formatMessage(keys.effect)}</Text>
       )}
     </Sheet>
   );

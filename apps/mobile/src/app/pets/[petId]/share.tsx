@@ -1,0 +1,1 @@
+export { SharePetScreen as default } from '../../../features/backup/share-pet-screen';

@@ -61,7 +61,7 @@ function exportBackup(
     let result: BackupResult | null = null;
     const file = { name: formatFileName(baseName, 'zip'), mimeType: 'application/zip' };
     await (exportFile ?? files.shareFile)(file, async (writeChunk) => {
-      const { writeBackup } = await import('@pet-records/domain/backup/write-backup');
+      const { writeBackup } = await import('@pet-records/domain/backup/archive');
       await dispatch(downloadMissingMedia(onDownloadProgress, petId));
       const createdAt = toInstant(clock.getEpochMs());
       const task = collectTables(getState());
@@ -84,7 +84,12 @@ export function createBackup(
   return (dispatch, getState) => {
     const { formatMessage } = selectFormatter(getState());
     const baseName = formatMessage('backup.create.fileName', { date: selectToday(getState()) });
-    const request = { scope: 'household', baseName, collectTables: collectHousehold, exportFile } as const;
+    const request = {
+      scope: 'household',
+      baseName,
+      collectTables: collectHousehold,
+      exportFile,
+    } as const;
     return dispatch(exportBackup(request, reportProgressAndYield));
   };
 }
@@ -111,7 +116,11 @@ export function sharePet(
       petId: pet.id,
       baseName: selectFormatter(getState()).formatMessage('backup.share.fileName', parameters),
       collectTables: (state) =>
-        extractSharedPet(selectPetRecords(state, pet), selectStoredLookupItems(state), includesCosts),
+        extractSharedPet(
+          selectPetRecords(state, pet),
+          selectStoredLookupItems(state),
+          includesCosts,
+        ),
     };
     return dispatch(exportBackup(request, reportProgressAndYield));
   };

@@ -1,5 +1,5 @@
 import { describePetLimitExcess, planRestore } from '@pet-records/domain/backup/plan-restore';
-import { type Backup, readBackup } from '@pet-records/domain/backup/read-backup';
+import type { Backup } from '@pet-records/domain/backup/read-backup';
 import { adaptSharedPet } from '@pet-records/domain/backup/receive-pet';
 import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
 import { type Message, UserFacingError } from '@pet-records/domain/messages/message';
@@ -19,18 +19,23 @@ import { ignoreProgress, runIncrementalTask, type TimeSlicer } from '../tasks/ti
 import { writeRowsInOrder } from '../tasks/write-rows-in-order';
 
 /** Verifies the whole file and changes nothing. `file` must stay readable until the restore ends. */
-export function openBackup(
+export async function openBackup(
   file: PickedFile,
   reportProgressAndYield = ignoreProgress,
   formatMessage = formatEnglishMessage,
 ): Promise<Backup> {
+  const { readBackup } = await import('@pet-records/domain/backup/archive');
   return readBackup(file, formatMessage, (fraction) =>
     reportProgressAndYield('backup.progress.checking', fraction),
   );
 }
 
 /** Why the pet limit rejects `backup`, or `null`. */
-export function selectPetLimitExcess(state: RootState, backup: Backup, nowMs?: number): Message | null {
+export function selectPetLimitExcess(
+  state: RootState,
+  backup: Backup,
+  nowMs?: number,
+): Message | null {
   if (selectIsSubscriber(state, nowMs)) return null;
   return describePetLimitExcess(selectPets(state), backup.tables.pets);
 }
@@ -48,7 +53,11 @@ async function writeRestore(
   backup: Backup,
   reportProgressAndYield: TimeSlicer,
 ): Promise<void> {
-  const { getState, nowMs, services: { mediaStorage } } = writer;
+  const {
+    getState,
+    nowMs,
+    services: { mediaStorage },
+  } = writer;
   const petLimitExcess = selectPetLimitExcess(getState(), backup, nowMs);
   if (petLimitExcess) throw new UserFacingError(petLimitExcess);
 
@@ -56,7 +65,10 @@ async function writeRestore(
   const newFiles = backup.files.filter(({ id }) => !localIds.has(id));
   for (const [index, { id, readBytes }] of newFiles.entries()) {
     const bytes = await readBytes((fraction) =>
-      reportProgressAndYield('backup.progress.restoringFiles', (index + fraction) / newFiles.length),
+      reportProgressAndYield(
+        'backup.progress.restoringFiles',
+        (index + fraction) / newFiles.length,
+      ),
     );
     await mediaStorage.writeBytes(id, bytes);
   }
@@ -72,7 +84,9 @@ export function restoreBackup(
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
     try {
-      await dispatch(enqueueWrite((writer) => writeRestore(writer, backup, reportProgressAndYield)));
+      await dispatch(
+        enqueueWrite((writer) => writeRestore(writer, backup, reportProgressAndYield)),
+      );
     } catch (error) {
       // The usual cause is a full disk, on which files without a row would keep their space.
       await dispatch(removeUnusedFiles(() => true));

@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@?expo',
   '@exodus',
+  '@formatjs',
   '@reduxjs',
   '@zip.js',
   'd3-',

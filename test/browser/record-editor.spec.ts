@@ -14,7 +14,7 @@ import { expect, test } from './support/fixtures';
 const { rows, pets } = createSampleHousehold(NOW);
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page, { path: `/pets/${pets.clover.id}`, rows });
+  await openApp(page, { path: `/pets/${pets.clover.id}?tab=events`, rows });
   await expect(page.getByText('Nothing recorded yet')).toBeVisible();
   await pressControl(page, 'Add event');
 });

@@ -82,3 +82,15 @@ test('settings: the last species cannot be removed', async ({ page }) => {
   await expect(page.getByText(/Every pet needs a species/)).toBeVisible();
   await expect(removeButtons).toHaveCount(1);
 });
+
+test('settings: a language that fails to load says so, and loads on the next try', async ({
+  page,
+}) => {
+  await page.route('**/*.js', (route) => route.abort(), { times: 1 });
+  await pressControl(page, /^Language/);
+  await pressControl(page, 'Deutsch', 'radio');
+  await expect(getVisibleText(page, /Deutsch couldn’t be loaded/)).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  await pressControl(page, 'Try again');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+});

@@ -85,3 +85,58 @@ test('costs: all pets add up by type and by pet', async ({ page }) => {
   await pressControl(page, /^Flight cage/);
   await expect(getField(page, 'Cost')).toHaveValue('149.00');
 });
+
+test('costs: a dose’s cost opens that dose, and the total shows what was paid back', async ({
+  page,
+}) => {
+  const { rows, addPet, addRow, addDoseLog, getLookupId } = createHouseholdBuilder();
+  const petId = addPet('Biscuit', 'Dog').id;
+  const typeId = getLookupId('healthType', 'Medication');
+  const entry = addRow('healthEntries', {
+    petId,
+    typeId,
+    start: '2026-12-02T08:00',
+    repeat: 'monthly',
+    details: 'Librela',
+    cost: 5,
+  });
+  const log = addDoseLog(entry, '2027-01-02T08:00', { cost: 90, reimbursedAmount: 72 });
+  await openApp(page, { path: `/pets/${petId}?tab=costs`, rows });
+  await pressControl(page, 'This year', 'radio');
+  await expect(page).toHaveURL(/range=thisYear/);
+  await expect(getVisibleText(page, 'Paid back$72.00Out of pocket$18.00')).toBeVisible();
+  await pressControl(page, 'Medication $90.00 $72.00 paid back');
+  await pressControl(page, /^Librela Dose/);
+  await expect(page).toHaveURL(`/pets/${petId}/doses/${log.id}`);
+});
+
+test('weights: a litter is weighed on one form, which asks about an unlikely weight', async ({
+  page,
+}) => {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const groupId = getLookupId('group', 'Litter');
+  const ash = addPet('Ash', 'Cat', { groupId, weightUnit: 'g' });
+  const [birch, cedar] = ['Birch', 'Cedar'].map((name) => addPet(name, 'Cat', { groupId }));
+  addRow('weights', { petId: ash.id, date: '2027-01-06', valueKg: 0.41 });
+  await openApp(page, { rows, settings: { weightUnit: 'lb' } });
+  await pressControl(page, 'Litter', 'radio');
+  await pressControl(page, 'Weigh all in Litter');
+  await fillFields(page, { Ash: '42', Birch: 'x' });
+  await pressControl(page, 'Save');
+  await expect(page.getByText('Enter a weight, such as 4.25.')).toBeVisible();
+  await fillFields(page, { Birch: '395' });
+  await pressControl(page, 'Save');
+  await expect(page.getByText(/^Ash weighed 410 g .* 42 g is less than half/)).toBeVisible();
+  await pressControl(page, 'Keep editing');
+  await fillFields(page, { Ash: '420' });
+  await saveEditor(page);
+
+  for (const [pet, expectedText] of [
+    [ash, '+10 g'],
+    [birch, '395 g'],
+    [cedar, 'Nothing recorded yet'],
+  ]) {
+    await page.goto(`/pets/${pet.id}?tab=weights`);
+    await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  }
+});

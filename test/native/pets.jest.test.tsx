@@ -1,5 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { documentsChanged } from '../../apps/mobile/src/store/documents-slice';
+import { createPet } from '../../apps/mobile/src/store/pets/create-pets';
+import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import {
   selectPet,
   selectPetRecords,
@@ -8,6 +11,7 @@ import {
 import { createSampleHousehold } from '../../dev/sample-data/sample-household';
 import { createSeededStorage } from '../../dev/sample-data/seeded-storage';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
+import { failNextWrite } from './support/storage-failure';
 
 // The router's testing library installs Reanimated's mock, which lacks what the sortable grid calls.
 jest.dontMock('react-native-reanimated');
@@ -54,8 +58,12 @@ it('shows urgent items, and moves a pet under a filter without reordering hidden
   // Reanimated warns that the preset's ScrollView has no native node.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   await renderApp({ rows });
-  expect(screen.getByText('Flea treatment overdue')).toBeOnTheScreen();
-  expect(screen.getByText('Nail trim in 12 days')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Flea treatment' })).toHaveTextContent(
+    /Flea treatmentoverdue$/,
+  );
+  expect(screen.getByRole('button', { name: 'Nail trim' })).toHaveTextContent(
+    /Nail trimin 12 days$/,
+  );
   await pressControl(/^Sort by/);
   await pressControl('Custom', 'radio');
   await pressControl('Indoor', 'radio');
@@ -128,6 +136,52 @@ it('archives a pet together with unsaved notes, and unarchives it', async () => 
   expect(screen.getByText('No one in the archive')).toBeOnTheScreen();
   await pressControl('Back');
   expect(listCardNames()).toContain('Pip');
+});
+
+it('does not archive a pet on Save after archiving has failed', async () => {
+  const { store, services } = await renderApp({ rows, url: `/pets/${pets.pip.id}/edit` });
+  await pressControl('Archive');
+  failNextWrite(services);
+  await pressControl('Move to archive');
+  expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+  await enterText('Notes', 'Staying');
+  await pressControl('Save');
+  expect(selectPet(store.getState(), pets.pip.id)).toMatchObject({
+    archivedOn: null,
+    notes: 'Staying',
+  });
+});
+
+it('keeps the input, and revives nothing, when the edited pet has been deleted', async () => {
+  const { store } = await renderApp({ rows, url: `/pets/${pets.pip.id}/edit` });
+  await enterText('Notes', 'Typed');
+  await act(() => store.dispatch(deletePet(pets.pip.id)));
+  await pressControl('Save');
+  expect(screen.getByText(/this pet has been deleted/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Typed');
+  expect(selectPet(store.getState(), pets.pip.id)).toBeUndefined();
+});
+
+it('leads to Subscriptions when the last slot goes, and keeps the input', async () => {
+  const { store, services } = await renderApp({
+    rows: rows.filter(({ row }) => row !== pets.pip),
+    url: '/pets/new',
+  });
+  await enterText('Name', 'Fifth');
+  await pressControl(/^Species: /);
+  await pressControl('Hamster', 'radio');
+  const fields = { name: 'Fourth', speciesId: pets.pip.speciesId };
+  await act(() => store.dispatch(createPet({ id: services.generateId(), fields })));
+  await pressControl('Save');
+  await pressControl('See plans');
+  expect(screen).toHavePathname('/subscriptions');
+
+  const entitlement = { active: true, plan: 'monthly', expiresAt: '2027-02-07T09:00:00.000Z' };
+  act(() => void store.dispatch(documentsChanged({ entitlement })));
+  await pressControl('Back');
+  expect(screen.queryByText(/needs a subscription/)).toBeNull();
+  await pressControl('Save');
+  expect(listCardNames()).toContain('Fifth');
 });
 
 it('counts the records that a delete removes, then removes them', async () => {

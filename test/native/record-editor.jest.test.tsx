@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { pickDateTime } from './support/date-time-picker';
@@ -9,12 +10,12 @@ import { failNextWrite } from './support/storage-failure';
 async function openNewEvent() {
   const { rows, addPet } = createHouseholdBuilder();
   const pet = addPet('Miso', 'Cat');
-  const { store, services } = await renderApp({ url: `/pets/${pet.id}`, rows });
+  const { store, services } = await renderApp({ url: `/pets/${pet.id}?tab=events`, rows });
   await pressControl('Add event');
-  await pressControl('Type: Choose');
   await pressControl('Grooming', 'radio');
   return {
     services,
+    deletePet: () => act(() => store.dispatch(deletePet(pet.id))),
     listEvents: () => selectRecordsNewestFirst(store.getState(), 'events', pet.id),
   };
 }
@@ -25,7 +26,7 @@ async function openPetWithEvent() {
   const pets = [addPet('Miso', 'Cat'), addPet('Bo', 'Cat'), addPet('Bo', 'Dog')];
   const typeId = getLookupId('eventType', 'grooming');
   addRow('events', { petId: pets[0].id, typeId, date: '2026-12-24', details: 'Bath' });
-  const { store, services } = await renderApp({ url: `/pets/${pets[0].id}`, rows });
+  const { store, services } = await renderApp({ url: `/pets/${pets[0].id}?tab=events`, rows });
   const countEvents = ({ id }) => selectRecordsNewestFirst(store.getState(), 'events', id).length;
   return { services, listEventCounts: () => pets.map(countEvents) };
 }
@@ -68,6 +69,16 @@ it('keeps the input after a failed write, and saves one row on retry', async () 
 
   await pressControl('Save');
   expect(listEvents()).toMatchObject([{ details: 'Summer clip' }]);
+});
+
+it('says that the pet has been deleted, and keeps the input', async () => {
+  const editor = await openNewEvent();
+  await enterText('Details', 'Summer clip');
+  await editor.deletePet();
+  await pressControl('Save');
+  expect(screen.getByText(/this pet has been deleted/)).toBeVisible();
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('Summer clip');
+  expect(editor.listEvents()).toEqual([]);
 });
 
 it('names the pet of a saved record, and checks the option whose label equals its type', async () => {

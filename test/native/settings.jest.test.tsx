@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { selectCurrency } from '../../apps/mobile/src/store/household/household-settings';
 import { selectSettings } from '../../apps/mobile/src/store/settings/settings';
 import { launchStore } from '../support/store';
 import { enterText, pressControl, renderApp } from './support/render-app';
@@ -8,6 +9,9 @@ it('stores the display settings, and refuses a blank currency symbol', async () 
   const { services } = await renderApp({ url: '/settings' });
   await pressControl('24-hour', 'radio');
   await pressControl('lb', 'radio');
+  await pressControl('Your name');
+  await enterText('Name', ' Sam ');
+  await pressControl('Save');
   await pressControl(/^Currency symbol/);
   await enterText('Symbol', ' ');
   await pressControl('Save');
@@ -19,8 +23,9 @@ it('stores the display settings, and refuses a blank currency symbol', async () 
   expect(selectSettings(store.getState())).toMatchObject({
     clock: '24h',
     weightUnit: 'lb',
-    currency: 'CHF',
+    caregiverName: 'Sam',
   });
+  expect(selectCurrency(store.getState())).toBe('CHF');
 });
 
 it('adds, merges, removes and restores list entries', async () => {

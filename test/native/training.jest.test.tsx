@@ -31,7 +31,7 @@ it('validates, saves and lists a training entry, whose rating can be cleared', a
 
   await pressControl(/4\/5 · Score\s0\sGood boy 🐕{71}…$/u);
   expect(screen.getByRole('radio', { name: 'Recall' })).toBeChecked();
-  await pressControl('Clear rating');
+  await pressControl('Clear Rating');
   await pressControl('Save');
   expect(listEntries()).toMatchObject([{ rating: null, score: 0 }]);
 });

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@pet-records/domain/messages/languages';
 import { expect, it } from 'vitest';
 
 import { useTestServer } from '../server/use-test-server';
@@ -54,4 +55,33 @@ it('exports a CSV file and a calendar', async () => {
 it('schedules reminders after a cancelled run', async () => {
   const notifications = await scenarios.launchWithReminders();
   await expect.poll(() => notifications.pending.size, { timeout: 30_000 }).toBe(2);
+});
+
+it.each(LANGUAGES)('selects the plural forms of %s', (language) => {
+  const counts = [0, 1, 1.5, 2, 5, 22, 1_000_000];
+  const pluralRules = new Intl.PluralRules(language);
+  expect(scenarios.selectPluralForms(language, counts)).toEqual(
+    counts.map((count) => pluralRules.select(count)),
+  );
+});
+
+it.each([
+  ['ar-EG', '.', ',', true],
+  ['bn-BD', '.', ',', true],
+  ['fa-IR', '.', ',', false],
+  ['de-DE', ',', '.', true],
+  ['en-US', '.', ',', false],
+])(
+  'derives the conventions of %s from samples in its own digits',
+  (locale, decimalSeparator, groupSeparator, isDayFirst) => {
+    expect(scenarios.getLocaleConventions(locale)).toMatchObject({
+      decimalSeparator,
+      groupSeparator,
+      isDayFirst,
+    });
+  },
+);
+
+it.each(['th-TH', 'fa-IR', 'ar-SA'])('formats a Gregorian date in %s', (locale) => {
+  expect(scenarios.formatDate(locale, '2027-01-07')).toBe('7 Jan 2027');
 });

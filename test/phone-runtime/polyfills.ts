@@ -28,3 +28,12 @@ for (const [object, names] of [
 ]) {
   for (const name of names) delete object[name];
 }
+
+// On iOS, Hermes formats with the digits and the calendar of the locale whatever these options say.
+for (const name of ['DateTimeFormat', 'NumberFormat']) {
+  Intl[name] = class extends Intl[name] {
+    constructor(locale, { calendar, numberingSystem, ...options } = {}) {
+      super(locale, options);
+    }
+  };
+}

@@ -1,5 +1,6 @@
 // Runs inside the context that load-scenarios.ts creates.
 import './polyfills';
+import '../../apps/mobile/src/platform/native/intl-polyfills';
 
 import { parseCsvImport } from '@pet-records/domain/csv/parse-import';
 
@@ -8,6 +9,9 @@ import { ensureMediaDownloaded } from '../../apps/mobile/src/store/media/downloa
 import { createBackupBytes, launchDevice, listTableRows, restoreBytes } from '../support/backup';
 import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
 import { startDevice } from '../support/device';
+import { createTestFormatter } from '../support/test-formatter';
+
+export { getLocaleConventions } from '@pet-records/domain/numbers/locale-conventions';
 
 function readContents(device) {
   const { files } = device.services.mediaStorage;
@@ -53,4 +57,16 @@ export async function launchWithReminders() {
   // Cancels the debounced run of the launch through an `AbortController`.
   services.device.emitForeground();
   return services.notifications;
+}
+
+export function selectPluralForms(language, counts) {
+  const forms = ['one', 'few', 'many', 'other'].map((category) => [`form_${category}`, category]);
+  const { formatMessage } = createTestFormatter({
+    catalog: { language, messages: Object.fromEntries(forms) },
+  });
+  return counts.map((count) => formatMessage('form', { count }));
+}
+
+export function formatDate(locale, date) {
+  return createTestFormatter({ locale }).formatDate(date);
 }

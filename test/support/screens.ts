@@ -28,5 +28,6 @@ export function resolveScreenUrl(pattern, rows) {
   return pattern
     .replace('[petId]', record?.petId ?? findRow('pets').id)
     .replace('[recordId]', record?.id ?? 'new')
+    .replace('[groupId]', rows.find(({ row }) => row.groupId)?.row.groupId ?? 'none')
     .replace('[kind]', 'species');
 }

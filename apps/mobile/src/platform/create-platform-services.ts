@@ -1,3 +1,5 @@
+import './native/intl-polyfills';
+
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services/services';

@@ -4,6 +4,7 @@ import { startForegroundTracking } from './environment/track-environment';
 import { startLanguageTracking } from './language/load-language';
 import { loadStore } from './persistence/load-store';
 import { startMediaCleanup } from './media/start-media-cleanup';
+import { startGroupFilterCleanup } from './pets/group-filter';
 import { startReminders } from './reminders/start-reminders';
 import { startSync } from './sync/start-sync';
 import { startTrackingResets } from './treatments/reset-future-tracking';
@@ -13,6 +14,7 @@ export function startStore(services: Services): { store: AppStore; loading: Prom
   const store = createStore(services);
   store.dispatch(startForegroundTracking());
   store.dispatch(startLanguageTracking());
+  store.dispatch(startGroupFilterCleanup());
   store.dispatch(startTrackingResets());
   store.dispatch(startReminders());
   store.dispatch(startSync());

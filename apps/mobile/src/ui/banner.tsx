@@ -67,7 +67,11 @@ export function Badge({
     <HStack gap="xs" style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       <Icon source={icon} size={14} color={foreground} />
       <HStack style={[layoutStyles.shrink, styles.badgeTexts]}>
-        {title !== undefined && <Text {...textProps} numberOfLines={1}>{`${title} · `}</Text>}
+        {title !== undefined && (
+          <Text {...textProps} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
         <Text {...textProps} numberOfLines={3}>
           {message}
         </Text>

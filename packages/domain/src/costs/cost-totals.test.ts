@@ -8,19 +8,30 @@ import {
   buildPet,
   buildPetRecords,
   buildTrainingEntry,
+  formatter,
   lookupIndex,
 } from '../../../../test/support/row-builders';
+import { createLookupIndex } from '../lookups/labels';
 import { deriveId } from '../tables/derive-id';
 import { listCostItems, sortCostItems } from './cost-items';
 import { getCostDateRange } from './cost-ranges';
-import { groupCostsByPet, groupCostsByType, sumCosts } from './cost-totals';
+import { computeCostTotals, groupCostsByPet, groupCostsByType, sumCosts } from './cost-totals';
+
+const context = { lookupIndex, formatter, timeZone: 'UTC' };
 
 function listItems(tables, costRange = 'allTime', index = lookupIndex) {
-  return listCostItems([buildPetRecords(tables)], index, getCostDateRange(costRange, '2027-01-07'));
+  return listCostItems(
+    [buildPetRecords(tables)],
+    { ...context, lookupIndex: index },
+    getCostDateRange(costRange, '2027-01-07'),
+  );
 }
 
 function editLookupItem(index, id, fields) {
-  return new Map(index).set(id, { ...index.get(id), ...fields });
+  return createLookupIndex(
+    [...index.values(), { ...index.get(id), ...fields }],
+    formatter.formatMessage,
+  );
 }
 
 describe('costs', () => {
@@ -28,6 +39,24 @@ describe('costs', () => {
     const items = listItems({ events: [0.1, 0.2, null].map((cost) => buildEvent({ cost })) });
     expect(items).toHaveLength(2);
     expect(sumCosts(items)).toBe(0.3);
+  });
+
+  it('sums thousandths exactly', () => {
+    expect(sumCosts([{ cost: 3.125 }, { cost: 0.001 }])).toBe(3.126);
+  });
+
+  it('keeps a bar at the sum of costs, and totals what was paid back with or without a cost', () => {
+    const events = [
+      buildEvent({ cost: 100.1, reimbursedAmount: 80 }),
+      buildEvent({ reimbursedAmount: 12.5 }),
+    ];
+    const items = listItems({ events });
+    expect(groupCostsByType(items)).toMatchObject([{ total: 100.1 }]);
+    expect(computeCostTotals(items)).toEqual({
+      cost: 100.1,
+      reimbursedAmount: 92.5,
+      remainder: 7.6,
+    });
   });
 
   it('merges equal labels across lists, before and after one is removed', () => {
@@ -80,7 +109,7 @@ describe('costs', () => {
       const pet = buildPet({ id: deriveId(name), name });
       return buildPetRecords({ pet, events: [buildEvent({ petId: pet.id, cost })] });
     });
-    const items = listCostItems(pets, lookupIndex, getCostDateRange('allTime', '2027-01-07'));
+    const items = listCostItems(pets, context, getCostDateRange('allTime', '2027-01-07'));
     expect(groupCostsByPet(items, pets)).toMatchObject([
       { label: 'Biscuit', total: 9 },
       { label: 'Miso', total: 5 },

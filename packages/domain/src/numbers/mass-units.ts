@@ -29,9 +29,13 @@ export function fromKilograms(
   decimalCount = CONVERSIONS[unit].decimalCount,
 ): number {
   const { unitsPerKilogram, decimalCount: exactCount } = CONVERSIONS[unit];
-  // The typed number is recovered first, as an integer, so that every half rounds up.
-  const scaledValue = Math.round(valueKg * unitsPerKilogram * 10 ** exactCount);
-  return Math.round(scaledValue / 10 ** (exactCount - decimalCount)) / 10 ** decimalCount;
+  const value = valueKg * unitsPerKilogram;
+  const scaledValue = Math.round(value * 10 ** exactCount);
+  const wasTypedInUnit = toKilograms(scaledValue / 10 ** exactCount, unit) === valueKg;
+  // The typed number is rounded as an integer, so that a half rounds up despite the conversion.
+  return wasTypedInUnit
+    ? Math.round(scaledValue / 10 ** (exactCount - decimalCount)) / 10 ** decimalCount
+    : roundToDecimals(value, decimalCount);
 }
 
 /** Grams under 1 kg and ounces under 1 lb; otherwise `weightUnit`. */

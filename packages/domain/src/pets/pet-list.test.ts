@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { createHouseholdBuilder } from '../../../../dev/sample-data/household-builder';
 import { buildHousehold } from '../../../../test/support/household-rows';
+import { formatter } from '../../../../test/support/row-builders';
 import { listGroupSections, listPetGroups } from './pet-groups';
 import { sortPets } from './pet-order';
 import { formatPetAge } from './profile-text';
@@ -45,7 +46,10 @@ it('merges equal group labels, keeps a removed group that is in use, and ends wi
   const groups = listPetGroups(pets, buildHousehold(rows).lookupIndex);
   expect(groups.map(({ label }) => label)).toEqual(['Empty', 'Dogs', 'Barn (removed)']);
   expect(
-    listGroupSections(pets, groups).map((section) => [section.label, listNames(section.pets)]),
+    listGroupSections(pets, groups, 'No group').map((section) => [
+      section.label,
+      listNames(section.pets),
+    ]),
   ).toEqual([
     ['Dogs', ['Rex', 'Fido', 'Spot']],
     ['Barn (removed)', ['Hen']],
@@ -55,6 +59,6 @@ it('merges equal group labels, keeps a removed group that is in use, and ends wi
 
 it('gives no age for an archived pet', () => {
   const pet = { birthDate: '2024-11-01', birthDateEstimated: true, archivedOn: null };
-  expect(formatPetAge(pet, '2027-01-07')).toBe('about 2 years');
-  expect(formatPetAge({ ...pet, archivedOn: '2026-01-01' }, '2027-01-07')).toBeNull();
+  expect(formatPetAge(pet, '2027-01-07', formatter)).toBe('about 2 years');
+  expect(formatPetAge({ ...pet, archivedOn: '2026-01-01' }, '2027-01-07', formatter)).toBeNull();
 });

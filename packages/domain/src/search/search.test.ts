@@ -12,9 +12,11 @@ import {
   formatter,
   lookupIndex,
 } from '../../../../test/support/row-builders';
-import { findExcerpt } from './excerpt';
+import { getDefaultItemId } from '../lookups/default-items';
 import { runToCompletion } from '../utilities/incremental-task';
+import { findExcerpt } from './excerpt';
 import { iterateSearchSteps } from './search';
+import { parseTerms } from './search-terms';
 
 const context = { lookupIndex, formatter, timeZone: 'UTC' };
 const entry = buildEntry({ details: 'Insulin' });
@@ -48,6 +50,8 @@ it.each([
   ['0123456', ['pets']],
   ['12 34-56', ['pets']],
   ['456 123', []],
+  ['zoe 4567', ['pets']],
+  ['rex 4567', []],
   ['shampoo bath', ['events']],
   ['grooming', ['events']],
   ['(2%)', ['events']],
@@ -77,6 +81,48 @@ it.each([
   const buildRecords = (details) => buildPetRecords({ events: [buildEvent({ details })] });
   expect(listMatches(first, buildRecords(second))).toEqual(['events']);
   expect(listMatches(second, buildRecords(first))).toEqual(['events']);
+});
+
+it.each([
+  ['ear drops', 'Bear', 'Ear drops', true],
+  ['ear drops', 'Bear', 'Eye drops, all year', false],
+  ['ear drops', 'Earl', 'Eye drops', false],
+  ['bear drops', 'Little Bear', 'Eye drops', true],
+  ['2.5mg', 'Bear', 'Apoquel 2.5 mg', true],
+  ['2,5 mg', 'Bear', 'Apoquel 2.5mg', true],
+  ['2.5mg', 'Bear', 'Apoquel 12.5 mg', false],
+  ['5mg', 'Bear', 'Apoquel 2.5 mg', false],
+  ['b12', 'Bear', 'Vitamin B-12', true],
+  ['foxtail,', 'Bear', 'Foxtail removed', true],
+  ['tropfen', 'Bär', 'Ohrentropfen', true],
+  ['目薬', 'ポチ', '毎朝目薬をさす', true],
+  ['ポチの目薬', 'ポチ', '毎朝目薬をさす', true],
+  ['ポチの目薬', 'タマ', '毎朝目薬をさす', false],
+  ['わくちん、', 'ポチ', '混合ワクチン接種', true],
+  ['alt', 'ポチ', '血液ALT検査', true],
+])('searches %j for a pet named %s in %j: %s', (query, name, details, isExpected) => {
+  const petRecords = buildPetRecords({
+    pet: buildPet({ name }),
+    events: [buildEvent({ details })],
+  });
+  expect(listMatches(query, petRecords)).toEqual(isExpected ? ['events'] : []);
+});
+
+it('finds observations by their type and documents by their title', () => {
+  const petId = records.pet.id;
+  const petRecords = buildPetRecords({
+    observations: [
+      {
+        petId,
+        typeId: getDefaultItemId('observationType', 'Seizure'),
+        start: '2027-01-02T08:00',
+        value: null,
+        notes: null,
+      },
+    ],
+    attachments: [{ petId, title: 'Seizure referral', date: '2027-01-03' }],
+  });
+  expect(listMatches('seizure', petRecords)).toEqual(['attachments', 'observations']);
 });
 
 it('updates the index after an edit, a deleted entry and a renamed type', () => {
@@ -118,10 +164,12 @@ it('reads at most 256 rows per step, and each row once across abandoned searches
 });
 
 it('quotes the words around a match', () => {
-  expect(findExcerpt(['other', 'a b c d\n e Crème, 1 2 3 4 5 6 7 8'], ['creme'])).toEqual({
-    prefix: '… c d e ',
-    word: 'Crème, ',
-    suffix: '1 2 3 4 5 6 7 …',
-  });
-  expect(findExcerpt(['other'], ['creme'])).toBeNull();
+  expect(findExcerpt(['other', 'a b c d\n e Crème, 1 2 3 4 5 6 7 8'], parseTerms('creme'))).toEqual(
+    {
+      prefix: '… c d e ',
+      word: 'Crème, ',
+      suffix: '1 2 3 4 5 6 7 …',
+    },
+  );
+  expect(findExcerpt(['other'], parseTerms('creme'))).toBeNull();
 });

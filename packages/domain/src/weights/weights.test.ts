@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { fromKilograms, inferInputUnit, MASS_UNITS, toKilograms } from '../numbers/mass-units';
 import { describeWeightChange, formatWeightChange } from './weight-change';
+import { findContradictedWeight } from './weight-checks';
 
 it('reads a typed amount back unchanged in every unit', () => {
   const property = fc.property(
@@ -46,3 +47,34 @@ it.each([
     expect(describeWeightChange(...weights, '2027-01-07', formatter)).toBe(expectedDescription);
   },
 );
+
+it('rounds every half up, so that equal steps show equal changes', () => {
+  const formatter = createTestFormatter();
+  const weights = [12.25, 12.75, 13.25].map((pounds) => ({ valueKg: toKilograms(pounds, 'lb') }));
+  expect(weights.map(({ valueKg }) => formatter.formatWeight(valueKg, 'lb'))).toEqual([
+    '12.3 lb',
+    '12.8 lb',
+    '13.3 lb',
+  ]);
+  expect(
+    [1, 2].map((index) => formatWeightChange(weights[index], weights[index - 1], formatter, 'lb')),
+  ).toEqual(['+0.5 lb', '+0.5 lb']);
+});
+
+it.each([
+  ['2027-01-07', 20, undefined],
+  ['2027-01-07', 20.1, '2027-01-01'],
+  ['2027-01-07', 5, undefined],
+  ['2027-01-07', 4.9, '2027-01-01'],
+  ['2026-03-02', 3, undefined],
+  ['2026-03-02', 10, '2026-03-01'],
+  ['2026-02-01', 0.5, undefined],
+])('on %s, %d lb contradicts the weight of %s', (date, pounds, expectedDate) => {
+  const weights = [
+    { date: '2027-01-01', valueKg: toKilograms(10, 'lb') },
+    { date: '2026-03-01', valueKg: toKilograms(2, 'lb') },
+  ];
+  expect(findContradictedWeight(weights, { date, valueKg: toKilograms(pounds, 'lb') })?.date).toBe(
+    expectedDate,
+  );
+});

@@ -5,6 +5,7 @@ import type { Appointment } from '@pet-records/domain/tables/tables';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
+import { getTypeIcon } from '../../shared/lookups/type-icons';
 import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { RecordRow } from '../../shared/records/record-row';
 import { PetReminderBanner } from '../../shared/reminders/reminder-banner';
@@ -29,6 +30,7 @@ function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNod
     <RecordRow
       table="appointments"
       record={appointment}
+      icon={getTypeIcon('apptType', typeId)}
       title={firstLine ?? typeLabel}
       subtitle={
         <>
@@ -45,14 +47,8 @@ function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNod
 
 export const appointmentsTab = createRecordTab({
   table: 'appointments',
-  label: 'Appointments',
-  addLabel: 'Add appointment',
+  addLabelKey: 'records.appointments.add',
   Summary: PetReminderBanner,
-  emptyState: (
-    <EmptyTab
-      icon={CalendarDays}
-      message="Add vet and grooming visits, and get reminded in time."
-    />
-  ),
+  emptyState: <EmptyTab icon={CalendarDays} messageKey="records.appointments.empty" />,
   renderRow: (appointment) => <AppointmentRow appointment={appointment} />,
 });

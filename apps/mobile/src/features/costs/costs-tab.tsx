@@ -30,4 +30,4 @@ function PetCosts({ petId }: PetTabProps): ReactNode {
   );
 }
 
-export const costsTab: PetTab = { name: 'costs', label: 'Costs', Summary: PetCosts };
+export const costsTab: PetTab = { name: 'costs', labelKey: 'costs.title', Summary: PetCosts };

@@ -3,6 +3,7 @@ import type { PetEvent } from '@pet-records/domain/tables/tables';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 
+import { getTypeIcon } from '../../shared/lookups/type-icons';
 import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { RecordRow } from '../../shared/records/record-row';
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -16,6 +17,7 @@ function EventRow({ event }: { event: PetEvent }): ReactNode {
     <RecordRow
       table="events"
       record={event}
+      icon={getTypeIcon('eventType', event.typeId)}
       title={firstLine ?? typeLabel}
       subtitle={joinParts(firstLine && typeLabel, formatDate(event.date))}
     />
@@ -24,10 +26,7 @@ function EventRow({ event }: { event: PetEvent }): ReactNode {
 
 export const eventsTab = createRecordTab({
   table: 'events',
-  label: 'Events',
-  addLabel: 'Add event',
-  emptyState: (
-    <EmptyTab icon={NotebookPen} message="Keep track of grooming, purchases and milestones." />
-  ),
+  addLabelKey: 'records.events.add',
+  emptyState: <EmptyTab icon={NotebookPen} messageKey="records.events.empty" />,
   renderRow: (event) => <EventRow event={event} />,
 });

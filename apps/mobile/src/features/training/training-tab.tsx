@@ -29,8 +29,7 @@ function TrainingRow({ entry }: { entry: TrainingEntry }): ReactNode {
 
 export const trainingTab = createRecordTab({
   table: 'trainingEntries',
-  label: 'Training',
-  addLabel: 'Add training entry',
-  emptyState: <EmptyTab icon={Award} message="Rate each lesson or class to see the progress." />,
+  addLabelKey: 'records.training.add',
+  emptyState: <EmptyTab icon={Award} messageKey="records.training.empty" />,
   renderRow: (entry) => <TrainingRow entry={entry} />,
 });

@@ -1,13 +1,18 @@
+import { decodeMessage } from '@pet-records/domain/messages/message';
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
 
+import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
+import { launchStore } from '../../../../../test/support/store';
+import { createTestFormatter } from '../../../../../test/support/test-formatter';
+import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
 import { weightForm } from './weight-form';
 
+const formatter = createTestFormatter();
 const context = {
-  locale: 'en-US',
-  weightUnit: 'kg',
-  clock: '12h',
-  currency: '$',
+  ...formatter.options,
+  formatter,
+  records: { pet: {}, weights: [] },
   today: '2027-01-07',
 };
 
@@ -17,7 +22,9 @@ function parseAmount(amount, unit, locale = 'en-US') {
     unit,
     date: context.today,
   });
-  return result.success ? result.output.valueKg : v.flatten(result.issues).nested.amount[0];
+  return result.success
+    ? result.output.valueKg
+    : formatter.formatMessage(decodeMessage(v.flatten(result.issues).nested.amount[0]));
 }
 
 it.each([
@@ -54,9 +61,45 @@ it.each([
   [{ valueKg: 0.035 }, 'kg', 'g'],
   [{ valueKg: 0.035 }, 'lb', 'oz'],
 ])('after %j, with the setting %s, offers %s', (newestRecord, weightUnit, expectedUnit) => {
-  expect(weightForm.getInitialValues({ ...context, newestRecord, weightUnit })).toEqual({
+  const records = { pet: {}, weights: newestRecord ? [newestRecord] : [] };
+  expect(weightForm.getInitialValues({ ...context, records, weightUnit })).toEqual({
     amount: '',
     unit: expectedUnit,
     date: '2027-01-07',
   });
+});
+
+it('refuses a future date, unless it is the stored one', () => {
+  const values = { amount: '4', unit: 'kg', date: '2027-12-01' };
+  expect(v.is(weightForm.createSchema(context), values)).toBe(false);
+  expect(v.is(weightForm.createSchema({ ...context, savedRecord: values }), values)).toBe(true);
+});
+
+it("keeps the unit of each pet's first weight, and asks about 35 oz for a budgie", async () => {
+  const { rows, addPet } = createHouseholdBuilder();
+  const [dog, budgie] = [addPet('Rex', 'Dog'), addPet('Pip', 'Bird')];
+  const { store, services } = await launchStore({ rows });
+  function getContext({ id }) {
+    const records = selectRecordsByPetId(store.getState(), id);
+    return { ...context, weightUnit: 'lb', pet: records.pet, records };
+  }
+  const parseFields = (amount, unit) =>
+    v.parse(weightForm.createSchema(context), { amount, unit, date: context.today });
+  for (const [pet, amount, unit] of [
+    [dog, '40', 'lb'],
+    [dog, '18.5', 'kg'],
+    [budgie, '35', 'g'],
+  ]) {
+    const fields = { ...parseFields(amount, unit), petId: pet.id };
+    await store.dispatch(weightForm.createRecords([{ id: services.generateId(), fields }], fields));
+  }
+
+  expect([dog, budgie].map((pet) => weightForm.getInitialValues(getContext(pet)).unit)).toEqual([
+    'lb',
+    'g',
+  ]);
+  expect(weightForm.getConfirmation(parseFields('36', 'g'), getContext(budgie))).toBeNull();
+  expect(weightForm.getConfirmation(parseFields('35', 'oz'), getContext(budgie)).message).toBe(
+    'Pip weighed 35 g on Jan 7, 2027. 35.0 oz is more than twice that.',
+  );
 });

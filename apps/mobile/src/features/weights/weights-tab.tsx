@@ -30,12 +30,9 @@ function WeightRow({ weight, previousWeight }: WeightRowProps): ReactNode {
 
 export const weightsTab = createRecordTab({
   table: 'weights',
-  label: 'Weights',
-  addLabel: 'Add weight',
+  addLabelKey: 'weights.add',
   Summary: WeightSummary,
-  emptyState: (
-    <EmptyTab icon={Weight} message="Add a weight now and then to see the trend on a chart." />
-  ),
+  emptyState: <EmptyTab icon={Weight} messageKey="weights.empty" />,
   renderRow: (weight, previousWeight) => (
     <WeightRow weight={weight} previousWeight={previousWeight} />
   ),

@@ -1,4 +1,5 @@
 import type { FormatOptions } from '@pet-records/domain/formatting/formatter';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import {
   chooseAmountDecimalCount,
   getCurrencyDecimalCount,
@@ -38,7 +39,17 @@ type AmountSchema = v.GenericSchema<string, number | null>;
 /** The entries to spread into the object schema of a form that has `CostFields`. */
 export function createCostEntries(context: CostContext): Record<keyof CostValues, AmountSchema> {
   function createAmountSchema(name: keyof CostValues): AmountSchema {
-    const schema = v.pipe(costSchema, limitDecimals(countDecimals(name, context)));
+    const decimalCount = countDecimals(name, context);
+    const example = formatDecimalInput(
+      decimalCount === 0 ? 1250 : 12.5,
+      context.locale,
+      decimalCount,
+    );
+    const schema = v.pipe(
+      v.number(encodeMessage('costs.amountRequired', { example })),
+      costSchema,
+      limitDecimals(decimalCount),
+    );
     return fromDecimalText(v.nullable(schema), context.locale);
   }
   return {

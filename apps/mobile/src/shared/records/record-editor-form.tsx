@@ -11,6 +11,8 @@ import { useShowToast } from '../../ui/overlays/toast';
 import { EditorLayout } from '../forms/editor-layout';
 import { EditorTextConflicts } from '../forms/editor-text-conflicts';
 import { type EditorForm, useEditorForm } from '../forms/use-editor-form';
+import { DocumentsField } from '../media/documents-field';
+import { useDocumentDrafts } from '../media/use-document-drafts';
 import { PetsInput } from '../pets/pets-input';
 import { RecordActions } from './record-actions';
 import type { EditableFields, NewRecord, RecordForm, RecordFormContext } from './record-form';
@@ -46,6 +48,7 @@ export function RecordEditorForm<
   const dispatch = useAppDispatch();
   const { formatMessage } = useFormatter();
   const showToast = useShowToast();
+  const documentDrafts = useDocumentDrafts();
   // New ids derive from this one, so that a retried save updates the rows of the first attempt.
   const [draftId] = useState(useServices().generateId);
   const [petIds, setPetIds] = useState([pet.id]);
@@ -57,6 +60,10 @@ export function RecordEditorForm<
       fields: { ...fields, petId } as Fields & NewRecord<Table>['fields'],
     }));
     await dispatch(recordForm.createRecords?.(records, fields) ?? createRecords(table, records));
+    await documentDrafts.saveDrafts(
+      table,
+      records.map(({ id, fields: { petId } }) => ({ id, petId })),
+    );
     if (records.length > 1) {
       showToast({ message: formatMessage('editor.savedForPets', { count: records.length }) });
     }
@@ -65,7 +72,7 @@ export function RecordEditorForm<
   const form = useEditorForm({
     schema: recordForm.createSchema(context),
     initialValues,
-    hasExternalChanges: petIds.some((id) => id !== pet.id),
+    hasExternalChanges: petIds.some((id) => id !== pet.id) || documentDrafts.drafts.length > 0,
     getConfirmation: (fields) => recordForm.getConfirmation?.(fields, context),
     async onSave(fields, changedFields) {
       if (!savedRecord) return addRecords(fields);
@@ -73,6 +80,7 @@ export function RecordEditorForm<
         recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
           updateRow(table, savedRecord, changedFields as Partial<Fields> & RowChanges<Row<Table>>),
       );
+      await documentDrafts.saveDrafts(table, [savedRecord]);
     },
   });
 
@@ -90,6 +98,7 @@ export function RecordEditorForm<
         <PetsInput label={formatMessage('editor.forPets')} petIds={petIds} onChange={setPetIds} />
       )}
       {renderFields(form, savedRecord, context)}
+      <DocumentsField record={savedRecord} documentDrafts={documentDrafts} />
       {savedRecord && (
         <RecordActions
           record={{ table, id: savedRecord.id, petId: pet.id }}

@@ -2,16 +2,25 @@ import type { RecordTableName } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
+import { Icon, type IconSource } from '../../ui/icon';
+import { IconCircle } from '../../ui/icon-circle';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { openRecord } from '../navigation/routes';
 
 interface RecordRowProps extends Omit<ListRowProps, 'value' | 'onPress'> {
   table: RecordTableName;
+  icon?: IconSource;
   record: { id: string; petId: string; cost: number | null; reimbursedAmount: number | null };
 }
 
 /** A list row that shows a record's cost and what was paid back, and opens the record. */
-export function RecordRow({ table, record, subtitle, ...rowProps }: RecordRowProps): ReactNode {
+export function RecordRow({
+  table,
+  record,
+  icon,
+  subtitle,
+  ...rowProps
+}: RecordRowProps): ReactNode {
   const { formatCost, formatMessage } = useFormatter();
   const { cost, reimbursedAmount } = record;
   const reimbursement = reimbursedAmount
@@ -19,6 +28,13 @@ export function RecordRow({ table, record, subtitle, ...rowProps }: RecordRowPro
     : null;
   return (
     <ListRow
+      leading={
+        icon && (
+          <IconCircle tone="info" padding={10}>
+            <Icon source={icon} color="primary" />
+          </IconCircle>
+        )
+      }
       {...rowProps}
       subtitle={
         reimbursement === null ? (

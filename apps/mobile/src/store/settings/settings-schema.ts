@@ -33,7 +33,6 @@ export const settingsSchema = v.object({
   petSortMode: v.optional(v.picklist(PET_SORT_MODES), 'dateAdded'),
   isPetListGrouped: v.optional(v.boolean(), false),
   groupFilterId: allowNull(idSchema),
-  hasOpenedExactAlarmSettings: v.optional(v.boolean(), false),
   lastBackupAt: allowNull(instantSchema),
 });
 

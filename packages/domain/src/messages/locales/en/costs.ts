@@ -3,6 +3,7 @@ export default {
   reimbursed: 'Paid back',
   reimbursedHint: 'By an insurer, or as a refund.',
   addReimbursement: 'Add an amount paid back',
+  amountRequired: 'Enter an amount, such as {{example}}.',
   title: 'Costs',
   allPetsTitle: 'Costs for all pets',
   total: 'Total',

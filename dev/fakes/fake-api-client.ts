@@ -1,3 +1,4 @@
+import { toInstant } from '@pet-records/domain/calendar/time-zone';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { EPOCH } from '@pet-records/domain/schemas/fields';
 import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
@@ -5,24 +6,25 @@ import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 import { type ApiClient, ApiError } from '../../apps/mobile/src/services/api-client';
 
 /** An account with one device: any code signs in, every push is applied, and no pull has changes. */
-export function createFakeApiClient(): ApiClient {
+export function createFakeApiClient(getEpochMs: () => number): ApiClient {
   const mediaFiles = new Map<string, Uint8Array<ArrayBuffer>>();
   return {
+    setLanguage: () => undefined,
     requestCode: () => Promise.resolve(),
     verifyCode: (email) =>
       Promise.resolve({ userId: deriveId('user', email), email, token: 'fake-token' }),
     refreshSession: () => Promise.resolve(),
     revokeToken: () => Promise.resolve(),
     deleteAccount: () => Promise.resolve(mediaFiles.clear()),
-    pullChanges: () =>
-      Promise.resolve({
-        changes: [],
-        nextCursor: EPOCH,
-        hasMore: false,
-        schemaVersion: SCHEMA_VERSION,
+    pullChanges: (_cursor, { waitSeconds, signal } = {}) =>
+      new Promise((resolve, reject) => {
+        const serverTime = toInstant(getEpochMs());
+        const page = { changes: [], nextCursor: EPOCH, hasMore: false };
+        if (!waitSeconds) return resolve({ ...page, schemaVersion: SCHEMA_VERSION, serverTime });
+        signal?.addEventListener('abort', () => reject(new ApiError('The pull was aborted')));
       }),
     pushChanges: (changes) =>
-      Promise.resolve(changes.map(({ table, id }) => ({ table, id, status: 'applied' }))),
+      Promise.resolve({ results: changes.map(({ table, id }) => ({ table, id, status: 'applied' })) }),
     uploadMedia(rowId, bytes) {
       mediaFiles.set(rowId, bytes);
       return Promise.resolve(`fake/${rowId}`);
@@ -33,14 +35,5 @@ export function createFakeApiClient(): ApiClient {
       return Promise.reject(new ApiError(`No file for rowId ${rowId}`, { status: 404 }));
     },
     listMediaIds: () => Promise.resolve([...mediaFiles.keys()]),
-    uploadPhoto(photoId, jpegBytes) {
-      mediaFiles.set(photoId, jpegBytes);
-      return Promise.resolve(`fake/${photoId}.jpg`);
-    },
-    downloadPhoto(photoId) {
-      const bytes = mediaFiles.get(photoId);
-      if (bytes) return Promise.resolve(bytes);
-      return Promise.reject(new ApiError(`No file for photoId ${photoId}`, { status: 404 }));
-    },
   };
 }

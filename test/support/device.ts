@@ -74,10 +74,10 @@ export async function startDevice(server, options = {}) {
       interceptors.push(interceptor);
       return () => void (interceptor.count = 0);
     },
-    async signIn(email, confirmAccountChange = async () => true) {
+    async signIn(email, chooseAccountChange = async () => 'copy') {
       await services.api.requestCode(email);
       const code = await server.getLatestCode(email);
-      return device.dispatch(signIn(email, code, confirmAccountChange));
+      return device.dispatch(signIn(email, code, chooseAccountChange));
     },
     /** Runs one cycle and resolves to its failure, or `null`. */
     async trySync() {

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { expect, it, vi } from 'vitest';
 
-import { signOut } from '../../apps/mobile/src/store/account/session';
 import { signIn } from '../../apps/mobile/src/store/account/sign-in';
+import { signOut } from '../../apps/mobile/src/store/account/sign-out';
 import {
   manageSubscription,
   purchasePlan,

@@ -1,8 +1,9 @@
+import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 import { expect, it, vi } from 'vitest';
 
 import { enqueueWrite } from '../../apps/mobile/src/store/persistence/write-queue';
 import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
-import { listRefusals } from '../../apps/mobile/src/store/sync/sync-selectors';
+import { listRejectedChanges } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createSinglePetBuilder, dropRequest, syncInOrder, useSyncServer } from './use-sync-server';
@@ -118,14 +119,14 @@ it('reports a row that the server calls invalid, and syncs the others', async ()
   const row = { ...events[0], cost: -1 };
   await device.dispatch(enqueueWrite(({ writeRows }) => writeRows([{ table: 'events', row }])));
   await device.sync();
-  expect(listRefusals(device.getState())).toMatchObject([
-    { id: row.id, reason: 'invalidRow', message: expect.stringContaining('cost') },
+  expect(listRejectedChanges(device.getState())).toMatchObject([
+    { id: row.id, reason: 'invalidRow', issue: { path: 'cost' } },
   ]);
   expect(device.getPendingCount()).toBe(1);
   expect(await user.pullAllChanges()).toHaveLength(rows.length - 1);
 
   await device.dispatch(updateRow('events', row, { cost: 1 }));
-  expect(listRefusals(device.getState())).toEqual([]);
+  expect(listRejectedChanges(device.getState())).toEqual([]);
   await device.sync();
   expect(await user.pullAllChanges()).toHaveLength(rows.length);
 });
@@ -138,9 +139,9 @@ it('keeps unknown keys of a pulled row, and pulls an invalid row again', async (
     const page = await (await sendRequest()).json();
     page.changes.find(({ id }) => id === pet.id).row.color = 'Tabby';
     page.changes.find(({ id }) => id === events[0].id).row.date = 'sometime';
-    return Response.json(page);
+    return Response.json({ ...page, schemaVersion: SCHEMA_VERSION + 1 });
   });
-  expect(await device.trySync()).toBe('outdated');
+  expect(await device.trySync()).toBe('appOutdated');
   expect(device.getRow('events', events[0])).toBeUndefined();
 
   await device.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
@@ -156,8 +157,8 @@ it('syncs the tables that it knows when a page also holds another', async () => 
   deviceA.interceptRequests('GET /sync/pull', async (sendRequest) => {
     const page = await (await sendRequest()).json();
     page.changes.push({ table: 'meals', id: pet.id, row: {} });
-    return Response.json(page);
+    return Response.json({ ...page, schemaVersion: SCHEMA_VERSION + 1 });
   });
-  expect(await deviceA.trySync()).toBe('outdated');
+  expect(await deviceA.trySync()).toBe('appOutdated');
   expect((await user.pullAllChanges()).at(-1).row.name).toBe('Renamed');
 });

@@ -11,6 +11,8 @@ export interface TokenStorage {
 export interface NetworkMonitor {
   /** Reports the current state and each change. An unknown state counts as connected. */
   addConnectivityListener: (listener: (isConnected: boolean) => void) => void;
+  /** Reports whether the app may hold a request open, now and after each change. */
+  addActivityListener: (listener: (isActive: boolean) => void) => void;
 }
 
 /** The services that talk to the server. */

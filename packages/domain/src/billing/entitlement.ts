@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { type Plan, PLANS, type SubscriptionStatus } from '../api/billing';
+import { MAX_PAYMENT_PROCESSING_MS, type Plan, PLANS, type SubscriptionStatus, subscriptionStatusSchema } from '../api/billing';
 import { MS_PER_DAY, MS_PER_HOUR } from '../calendar/calendar-date';
 import { toInstant } from '../calendar/time-zone';
 import { allowNull, instantSchema } from '../schemas/fields';
@@ -17,6 +17,7 @@ export const entitlementSchema = v.object({
   expiresAt: allowNull(instantSchema),
   active: v.optional(v.boolean(), false),
   willRenew: v.optional(v.boolean(), false),
+  pendingPayment: allowNull(v.unwrap(subscriptionStatusSchema.entries.pendingPayment)),
   lastChecked: allowNull(instantSchema),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
@@ -24,22 +25,29 @@ export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export const NO_ENTITLEMENT: Entitlement = v.parse(entitlementSchema, {});
 
 export function toEntitlement(status: SubscriptionStatus, nowMs: number): Entitlement {
-  const { productId, expiresAt, active, willRenew } = status;
-  return { plan: productId ?? 'none', expiresAt, active, willRenew, lastChecked: toInstant(nowMs) };
+  const { productId, expiresAt, active, willRenew, pendingPayment = null } = status;
+  return { plan: productId ?? 'none', expiresAt, active, willRenew, pendingPayment, lastChecked: toInstant(nowMs) };
 }
 
 /**
  * A reachable server reports a lapse by clearing `active`, so the grace period after `expiresAt`
  * applies only for as long as the status cannot be refreshed.
  */
-export function isEntitled({ active, expiresAt }: Entitlement, nowMs: number): boolean {
-  return active && expiresAt !== null && nowMs < Date.parse(expiresAt) + GRACE_PERIOD_MS;
+export function isEntitled({ active, expiresAt, pendingPayment }: Entitlement, nowMs: number): boolean {
+  const gracePeriodMs = pendingPayment === 'processing' ? MAX_PAYMENT_PROCESSING_MS : GRACE_PERIOD_MS;
+  return active && expiresAt !== null && nowMs < Date.parse(expiresAt) + gracePeriodMs;
 }
 
-/** Whether the paid period has ended, and neither a renewal nor a lapse has been received. */
+/** Whether the paid period has ended, and no renewal, lapse or processing payment has been received. */
 export function isInGracePeriod(entitlement: Entitlement, nowMs: number): boolean {
-  const { expiresAt } = entitlement;
+  const { expiresAt, pendingPayment } = entitlement;
+  if (pendingPayment === 'processing') return false;
   return expiresAt !== null && Date.parse(expiresAt) <= nowMs && isEntitled(entitlement, nowMs);
+}
+
+/** A server of version 1 reports it only as a subscription that renews without being active. */
+export function isPaymentOverdue({ active, willRenew, pendingPayment }: Entitlement): boolean {
+  return !active && (pendingPayment === null ? willRenew : pendingPayment === 'overdue');
 }
 
 /** Always due without an entitlement, since a purchase can complete elsewhere at any time. */

@@ -2,49 +2,50 @@ import ImageDown from 'lucide-react-native/icons/image-down';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
+import { useAction } from '../../shared/actions/use-action';
 import { useFormatter } from '../../store/hooks';
-import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { useShowToast } from '../../ui/overlays/toast';
 import { ProgressBar } from '../../ui/status-views';
-import { useAccountActions } from './use-account-actions';
-import { useMissingPhotos } from './use-missing-photos';
+import { DeleteAccountButton } from './delete-account-button';
+import { SignOutButton } from './sign-out-button';
+import { useMissingFiles } from './use-missing-files';
 
 export function AccountPanel({ email }: { email: string }): ReactNode {
-  const { formatCount } = useFormatter();
-  const missingPhotos = useMissingPhotos();
-  const { missingCount, downloadedFraction } = missingPhotos;
-  const { runningAction, runAction } = useAccountActions(missingPhotos);
+  const { formatMessage } = useFormatter();
+  const showToast = useShowToast();
+  const { runAction } = useAction();
+  const { missingCount, downloadedFraction, downloadAll } = useMissingFiles();
+
+  async function downloadFiles(): Promise<void> {
+    const count = await downloadAll();
+    showToast({
+      message: count > 0 ? formatMessage('account.files.failed', { count }) : formatMessage('account.files.downloaded'),
+    });
+  }
+
   return (
     <VStack gap="md">
       <CardRows>
-        <ListRow
-          leading={<Icon source={UserRound} color="primary" />}
-          title="Signed in"
-          subtitle={email}
-        />
+        <ListRow leading={<Icon source={UserRound} color="primary" />} title={formatMessage('account.signedIn')} subtitle={email} />
         {missingCount > 0 && (
           <ListRow
             leading={<Icon source={ImageDown} color="primary" />}
-            title={`Download ${formatCount(missingCount, 'photo')}`}
-            subtitle="Keep every photo on this device."
+            title={formatMessage('account.files.download', { count: missingCount })}
+            subtitle={formatMessage('account.files.downloadDetail')}
             hasChevron
-            onPress={() => runAction('downloadPhotos')}
+            onPress={() => runAction(downloadFiles)}
           />
         )}
       </CardRows>
       {downloadedFraction !== null && (
-        <ProgressBar label="Downloading photos" fraction={downloadedFraction} />
+        <ProgressBar label={formatMessage('account.files.downloading')} fraction={downloadedFraction} />
       )}
-      <Button variant="tonal" label="Sign out" onPress={() => runAction('signOut')} />
-      <Button
-        variant="destructive"
-        label="Delete account"
-        isBusy={runningAction === 'deleteAccount'}
-        onPress={() => runAction('deleteAccount')}
-      />
+      <SignOutButton missingFileCount={missingCount} />
+      <DeleteAccountButton downloadAll={downloadAll} />
     </VStack>
   );
 }

@@ -1,21 +1,22 @@
-import { signInCodeSchema } from '@pet-records/domain/api/auth';
-import type { Formatter } from '@pet-records/domain/formatting/formatter';
-import type { ReactNode } from 'react';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@pet-records/domain/api/auth';
+import { toAsciiDigits } from '@pet-records/domain/numbers/decimal';
+import Mail from 'lucide-react-native/icons/mail';
+import { type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 
-import { toAsciiDigits } from '../../shared/forms/form-schemas';
+import { hasStatus } from '../../services/api-client';
+import { useServices } from '../../services/services-context';
+import { useAction } from '../../shared/actions/use-action';
 import { TextField } from '../../shared/forms/text-fields';
 import { useValidatedForm } from '../../shared/forms/use-validated-form';
-import { useServices } from '../../services/services-context';
-import { useExclusiveAction } from '../../shared/actions/use-exclusive-action';
-import { hasStatus } from '../../services/api-client';
-import { type AccountChange, signIn } from '../../store/account/sign-in';
+import { type ChooseAccountChange, signIn } from '../../store/account/sign-in';
 import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { VStack } from '../../ui/layout';
-import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
+import { EmptyState } from '../../ui/status-views';
+import { AccountChangeQuestion, type AccountChangeRequest } from './account-change-question';
 import { describeSignInError, toSubmitError } from './sign-in-errors';
 
 /** Accepts a code that was typed or pasted with spaces, as in "123 456". */
@@ -27,17 +28,6 @@ const codeFormSchema = v.object({
   ),
 });
 
-function describeAccountChange(
-  { previousEmail, email, missingPhotoCount }: AccountChange,
-  { formatCount }: Formatter,
-): string {
-  const photoWarning =
-    missingPhotoCount > 0
-      ? ` That leaves out ${formatCount(missingPhotoCount, 'photo')} not downloaded to this device. To include them, sign in to the other account and download them first.`
-      : '';
-  return `This device last synced with another account, ${previousEmail}. All its pets and records will be copied to ${email}.${photoWarning}`;
-}
-
 interface CodeFormProps {
   email: string;
   onCancel: () => void;
@@ -46,31 +36,31 @@ interface CodeFormProps {
 export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   const { api } = useServices();
   const dispatch = useAppDispatch();
-  const formatter = useFormatter();
-  const requestConfirmation = useConfirm();
+  const { formatMessage } = useFormatter();
   const showToast = useShowToast();
-  const { runningAction, runAction } = useExclusiveAction<'resendCode'>((error) =>
-    showToast({ message: describeSignInError(error) }),
-  );
+  const resendAction = useAction({ describeError: describeSignInError });
+  const [changeRequest, setChangeRequest] = useState<AccountChangeRequest>();
+  // Leaving the screen cancels the sign-in.
+  useEffect(() => () => changeRequest?.onChoose('cancel'), [changeRequest]);
 
-  function confirmAccountChange(change: AccountChange): Promise<boolean> {
-    return requestConfirmation({
-      title: 'Switch accounts?',
-      message: describeAccountChange(change, formatter),
-      confirmLabel: 'Switch and copy',
-    });
-  }
+  const chooseAccountChange: ChooseAccountChange = async (change) => {
+    try {
+      return await new Promise((onChoose) => setChangeRequest({ change, onChoose }));
+    } finally {
+      setChangeRequest(undefined);
+    }
+  };
 
   const { control, formState, reset, setError, submitForm, submitError } = useValidatedForm({
     schema: codeFormSchema,
     initialValues: { code: '' },
     async onSubmit({ code }): Promise<void> {
       try {
-        const isSignedIn = await dispatch(signIn(email, code, confirmAccountChange));
+        const isSignedIn = await dispatch(signIn(email, code, chooseAccountChange));
         if (!isSignedIn) onCancel();
       } catch (error) {
         if (!hasStatus(error, 401)) throw toSubmitError(error);
-        const message = 'That code is wrong or has expired. Check it, or send a new one.';
+        const message = formatMessage('account.signIn.wrongCode');
         setError('code', { message }, { shouldFocus: true });
       }
     },
@@ -79,15 +69,17 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   async function resendCode(): Promise<void> {
     await api.requestCode(email);
     reset();
-    showToast({ message: 'A new code is on its way.' });
+    showToast({ message: formatMessage('account.signIn.codeResent') });
   }
 
+  if (changeRequest) return <AccountChangeQuestion {...changeRequest} />;
   return (
-    <>
+    <VStack gap="md">
+      <EmptyState icon={Mail} title={formatMessage('account.signIn.codeSentTitle')} message={formatMessage('account.signIn.codeSent', { email, length: SIGN_IN_CODE_LENGTH, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })} />
       <TextField
         control={control}
         name="code"
-        label="Code"
+        label={formatMessage('account.signIn.code')}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -95,16 +87,16 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
         onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label="Sign in" isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button label={formatMessage('account.signIn.title')} isBusy={formState.isSubmitting} onPress={submitForm} />
       <VStack>
         <Button
           variant="text"
-          label="Send a new code"
-          isBusy={runningAction !== null}
-          onPress={() => runAction('resendCode', resendCode)}
+          label={formatMessage('account.signIn.resendCode')}
+          isBusy={resendAction.isRunning}
+          onPress={() => resendAction.runAction(resendCode)}
         />
-        <Button variant="text" label="Use another email" onPress={onCancel} />
+        <Button variant="text" label={formatMessage('account.signIn.useAnotherEmail')} onPress={onCancel} />
       </VStack>
-    </>
+    </VStack>
   );
 }

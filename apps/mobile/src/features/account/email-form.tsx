@@ -1,10 +1,11 @@
 import { codeRequestSchema } from '@pet-records/domain/api/auth';
 import type { ReactNode } from 'react';
 
+import { hasStatus } from '../../services/api-client';
+import { useServices } from '../../services/services-context';
 import { TextField } from '../../shared/forms/text-fields';
 import { useValidatedForm } from '../../shared/forms/use-validated-form';
-import { useServices } from '../../services/services-context';
-import { hasStatus } from '../../services/api-client';
+import { useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { toSubmitError } from './sign-in-errors';
@@ -16,6 +17,7 @@ interface EmailFormProps {
 
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNode {
   const { api } = useServices();
+  const { formatMessage } = useFormatter();
   const { control, formState, setError, submitForm, submitError } = useValidatedForm({
     schema: codeRequestSchema,
     initialValues: { email: initialEmail },
@@ -25,7 +27,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         onCodeSent(email);
       } catch (error) {
         if (!hasStatus(error, 400)) throw toSubmitError(error);
-        const message = 'We can’t send email to this address. Check its spelling.';
+        const message = formatMessage('account.signIn.emailRejected');
         setError('email', { message }, { shouldFocus: true });
       }
     },
@@ -36,7 +38,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
       <TextField
         control={control}
         name="email"
-        label="Email"
+        label={formatMessage('account.signIn.email')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -45,7 +47,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label="Send code" isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button label={formatMessage('account.signIn.sendCode')} isBusy={formState.isSubmitting} onPress={submitForm} />
     </>
   );
 }

@@ -1,23 +1,17 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
-import { formatCount } from '@pet-records/domain/formatting/text';
+import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
 
-import { SubmitError } from '../../shared/forms/use-validated-form';
-import { WRITE_ERROR_MESSAGE } from '../../shared/actions/use-run-command';
 import { ApiError } from '../../services/api-client';
 
-function formatDelay(delayMs: number): string {
+export function describeSignInError(error: unknown): Message {
+  if (!(error instanceof ApiError)) return createMessage('common.saveFailed');
+  if (error.status !== 429) return createMessage('account.signIn.unavailable');
+  const delayMs = Math.max(error.retryAfterMs, 1);
   return delayMs > MS_PER_HOUR
-    ? formatCount(Math.ceil(delayMs / MS_PER_HOUR), 'hour')
-    : formatCount(Math.max(1, Math.ceil(delayMs / MS_PER_MINUTE)), 'minute');
+    ? createMessage('account.signIn.retryInHours', { count: Math.ceil(delayMs / MS_PER_HOUR) })
+    : createMessage('account.signIn.retryInMinutes', { count: Math.ceil(delayMs / MS_PER_MINUTE) });
 }
 
-export function describeSignInError(error: unknown): string {
-  if (!(error instanceof ApiError)) return WRITE_ERROR_MESSAGE;
-  return error.status === 429
-    ? `Too many tries. Try again in ${formatDelay(error.retryAfterMs)}.`
-    : 'Can’t sign in right now. Everything still works on this device, so try again later.';
-}
-
-export function toSubmitError(cause: unknown): SubmitError {
-  return new SubmitError(describeSignInError(cause), { cause });
+export function toSubmitError(cause: unknown): UserFacingError {
+  return new UserFacingError(describeSignInError(cause), { cause });
 }

@@ -3,10 +3,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
+import { selectIsPaymentOverdue } from '../../store/entitlement/entitlement-selectors';
 import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { forceSync } from '../../store/sync/sync-scheduler';
 import { selectCanSync } from '../../store/sync/sync-selectors';
-import type { SyncFailure, SyncProgress } from '../../store/sync/sync-slice';
+import type { SyncProgress } from '../../store/sync/sync-slice';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { VStack } from '../../ui/layout';
@@ -14,49 +15,40 @@ import { ProgressBar } from '../../ui/status-views';
 import { Text } from '../../ui/text';
 import { SyncStatusCard } from './sync-status-card';
 
-const FAILURE_MESSAGES: Record<SyncFailure, string> = {
-  unreachable:
-    'Can’t reach the server. Your changes are safe on this device, and sync will try again.',
-  server:
-    'The server has a problem. Your changes are safe on this device, and sync will try again.',
-  storage: 'Sync couldn’t save to this device. Check that it has free storage.',
-  denied:
-    'The server turned sync off for this account. Your changes are safe on this device. Check your subscription, then choose Sync now.',
-  outdated: 'Some records from another device can’t be read. Update this app to get them.',
-};
-
 function SyncBanner(): ReactNode {
+  const { formatMessage } = useFormatter();
+  const isOverdue = useAppSelector(selectIsPaymentOverdue);
   const canSync = useAppSelector(selectCanSync);
   const { isConnected, failure } = useAppSelector((state) => state.sync);
   if (!canSync) {
     return (
       <Banner
-        tone="info"
-        message="Sync needs a subscription. Until then, your records stay on this device."
-        action={{ label: 'See plans', onPress: () => router.navigate('/subscriptions') }}
+        tone={isOverdue ? 'warning' : 'info'}
+        message={formatMessage(isOverdue ? 'sync.notice.paymentOverdue' : 'sync.needsSubscription')}
+        action={{ label: formatMessage(isOverdue ? 'sync.openSubscription' : 'sync.seePlans'), onPress: () => router.navigate('/subscriptions') }}
       />
     );
   }
   if (!isConnected) {
-    const message = 'You’re offline. Your changes will sync when you’re back online.';
+    const message = formatMessage('sync.offline');
     return <Banner tone="warning" icon={CloudOff} message={message} />;
   }
-  return failure && <Banner tone="error" message={FAILURE_MESSAGES[failure]} />;
+  return failure && <Banner tone="error" message={formatMessage(`sync.failure.${failure}`)} />;
 }
 
 function ProgressView({ phase, completedCount, totalCount }: SyncProgress): ReactNode {
-  const { formatNumber } = useFormatter();
-  if (totalCount === null) {
+  const { formatMessage, formatNumber } = useFormatter();
+  const completed = formatNumber(completedCount);
+  if (phase === 'pull' || totalCount === null) {
     return (
       <Text variant="caption" color="textMuted">
-        Receiving changes: {formatNumber(completedCount)} so far
+        {formatMessage('sync.progress.pull', { completed })}
       </Text>
     );
   }
-  const activity = phase === 'upload' ? 'Uploading photos' : 'Sending changes';
   return (
     <ProgressBar
-      label={`${activity}: ${formatNumber(completedCount)} of ${formatNumber(totalCount)}`}
+      label={formatMessage(`sync.progress.${phase}`, { completed, total: formatNumber(totalCount) })}
       fraction={completedCount / totalCount}
     />
   );
@@ -64,6 +56,7 @@ function ProgressView({ phase, completedCount, totalCount }: SyncProgress): Reac
 
 export function SyncPanel(): ReactNode {
   const dispatch = useAppDispatch();
+  const { formatMessage } = useFormatter();
   const canSync = useAppSelector(selectCanSync);
   const { isRunning, progress } = useAppSelector((state) => state.sync);
   return (
@@ -73,7 +66,7 @@ export function SyncPanel(): ReactNode {
       {canSync && (
         <Button
           icon={RefreshCw}
-          label="Sync now"
+          label={formatMessage('sync.syncNow')}
           isBusy={isRunning}
           onPress={() => void dispatch(forceSync())}
         />

@@ -1,17 +1,18 @@
-import { formatList } from '@pet-records/domain/formatting/text';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { selectAccount } from '../../store/account/account-selectors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
 import { selectInstantFormatter } from '../../store/settings/instant-formatter';
 import { selectFormatter } from '../../store/settings/settings';
 import { selectPendingCount } from '../../store/sync/pending-rows';
+import { selectCanSync } from '../../store/sync/sync-selectors';
 import { selectSyncSummary, type SyncSummary } from '../../store/sync/sync-summary';
 import { Card } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
@@ -21,34 +22,38 @@ import { Text } from '../../ui/text';
 import { SPACING, type Tone, TONES } from '../../ui/tokens';
 
 const SUMMARY_ICONS: Record<SyncSummary, { icon: IconSource; tone: Tone }> = {
-  'Not signed in': { icon: CloudOff, tone: 'neutral' },
-  'Sign in again to sync': { icon: CloudOff, tone: 'warning' },
-  'Sync is off': { icon: CloudOff, tone: 'neutral' },
-  'Syncing…': { icon: CloudUpload, tone: 'info' },
-  Offline: { icon: CloudOff, tone: 'warning' },
-  'Needs attention': { icon: CloudAlert, tone: 'error' },
-  'About to sync': { icon: CloudUpload, tone: 'info' },
-  'Up to date': { icon: CloudCheck, tone: 'info' },
+  signedOut: { icon: CloudOff, tone: 'neutral' },
+  paymentOverdue: { icon: CloudOff, tone: 'warning' },
+ sessionExpired: { icon: CloudOff, tone: 'warning' },
+  off: { icon: CloudOff, tone: 'neutral' },
+  syncing: { icon: CloudUpload, tone: 'info' },
+  offline: { icon: CloudOff, tone: 'warning' },
+  needsAttention: { icon: CloudAlert, tone: 'error' },
+  aboutToSync: { icon: CloudUpload, tone: 'info' },
+  upToDate: { icon: CloudCheck, tone: 'info' },
 };
 
-function selectLastSyncText(state: RootState): string {
+function listDetailLines(state: RootState): string[] {
+  const { formatMessage } = selectFormatter(state);
   const { lastSyncedAt } = selectAccount(state);
-  return lastSyncedAt ? selectInstantFormatter(state).formatDateTime(lastSyncedAt) : 'never';
-}
+  const time = lastSyncedAt && selectInstantFormatter(state).formatDateTime(lastSyncedAt);
+  const lines = [time ? formatMessage('sync.lastSynced', { time }) : formatMessage('sync.neverSynced')];
+  // Without a subscription nothing is waiting, although every row counts as pending.
+  if (!selectCanSync(state)) return lines;
 
-function selectPendingText(state: RootState): string {
-  const countsByNoun = { change: selectPendingCount(state), photo: state.sync.pendingPhotoCount };
-  const parts = Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => selectFormatter(state).formatCount(count, noun));
-  return formatList(parts) || 'nothing';
+  const changeCount = selectPendingCount(state);
+  const fileCount = state.sync.pendingFileCount;
+  if (changeCount > 0) lines.push(formatMessage('sync.pending.changes', { count: changeCount }));
+  if (fileCount > 0) lines.push(formatMessage('sync.pending.files', { count: fileCount }));
+  if (changeCount + fileCount === 0) lines.push(formatMessage('sync.pending.none'));
+  return lines;
 }
 
 export function SyncStatusCard(): ReactNode {
+  const { formatMessage } = useFormatter();
   const summary = useAppSelector(selectSyncSummary);
   const { icon, tone } = SUMMARY_ICONS[summary];
-  const lastSyncText = useAppSelector(selectLastSyncText);
-  const pendingText = useAppSelector(selectPendingText);
+  const detailLines = useAppSelector(listDetailLines, shallowEqual);
   return (
     <Card style={styles.card}>
       <HStack gap="md">
@@ -56,17 +61,10 @@ export function SyncStatusCard(): ReactNode {
           <Icon source={icon} size={24} color={TONES[tone].foreground} />
         </IconCircle>
         <Text variant="heading" aria-live="polite" style={layoutStyles.fill}>
-          {summary}
+          {formatMessage(`sync.summary.${summary}`)}
         </Text>
       </HStack>
-      <VStack gap="xs">
-        <Text variant="caption" color="textMuted">
-          Last synced: {lastSyncText}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          Waiting to sync: {pendingText}
-        </Text>
-      </VStack>
+      <VStack gap="xs">{detailLines.map((line) => (<Text key={line} variant="caption" color="textMuted">{line}</Text>))}</VStack>
     </Card>
   );
 }

@@ -4,27 +4,29 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useFormatter } from '../../store/hooks';
 import { Icon } from '../../ui/icon';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 
 const BENEFITS = [
-  { icon: PawPrint, text: 'Unlimited pets' },
-  { icon: Cloud, text: 'Records and photos on every device' },
-  { icon: ShieldCheck, text: 'A cloud copy if you lose your phone' },
-];
+  { icon: PawPrint, textKey: 'subscriptions.benefits.pets' },
+  { icon: Cloud, textKey: 'subscriptions.benefits.devices' },
+  { icon: ShieldCheck, textKey: 'subscriptions.benefits.cloudCopy' },
+] as const;
 
 export function BenefitList(): ReactNode {
+  const { formatMessage } = useFormatter();
   return (
     <VStack gap="sm" style={styles.list}>
       <Text variant="strong" headingLevel={2}>
-        Every subscription includes
+        {formatMessage('subscriptions.benefits.heading')}
       </Text>
-      {BENEFITS.map(({ icon, text }) => (
-        <HStack key={text} gap="md">
+      {BENEFITS.map(({ icon, textKey }) => (
+        <HStack key={textKey} gap="md">
           <Icon source={icon} color="primary" />
-          <Text style={layoutStyles.fill}>{text}</Text>
+          <Text style={layoutStyles.fill}>{formatMessage(textKey)}</Text>
         </HStack>
       ))}
     </VStack>

@@ -1,24 +1,16 @@
-import { type Plan, PLAN_LABELS, PLANS, type Product } from '@pet-records/domain/api/billing';
+import { type Plan, PLANS, type Product } from '@pet-records/domain/api/billing';
 import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/billing/entitlement';
-
-const BILLING_PERIODS: Record<Plan, string> = {
-  monthly: 'every month',
-  sixMonthly: 'every 6 months',
-  yearly: 'every year',
-};
 
 // The units of the provider's amounts. `Intl` knows only how many decimals are displayed, which is
 // fewer for currencies such as ISK and RSD.
 const ZERO_DECIMAL_CURRENCIES = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF VND VUV XAF XOF XPF';
 const THREE_DECIMAL_CURRENCIES = 'BHD JOD KWD OMR TND';
 
-/** A product in the user's words. */
+/** A product with its prices formatted. */
 export interface PlanOffer {
   plan: Plan;
-  name: string;
   price: string;
   monthlyPrice: string;
-  billingPeriod: string;
   /** Compared with the monthly plan, rounded down. */
   savingPercent: number;
 }
@@ -44,10 +36,8 @@ export function listPlanOffers(products: readonly Product[], locale: string): Pl
       monthlyProduct?.currency === currency ? monthlyAmount / toMajorUnits(monthlyProduct) : 1;
     return {
       plan,
-      name: PLAN_LABELS[plan],
       price: priceFormat.format(toMajorUnits(product)),
       monthlyPrice: priceFormat.format(monthlyAmount),
-      billingPeriod: BILLING_PERIODS[plan],
       savingPercent: priceRatio < 1 ? Math.floor(100 - priceRatio * 100) : 0,
     };
   });

@@ -5,7 +5,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 
 import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Badge, Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -16,7 +16,7 @@ import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import type { PlanOffer } from './plan-offers';
-import { type BillingActions, UNREACHABLE_MESSAGE } from './use-billing-actions';
+import type { BillingActions } from './use-billing-actions';
 import { usePlanOffers } from './use-plan-offers';
 
 interface PlanOptionProps {
@@ -26,6 +26,7 @@ interface PlanOptionProps {
 }
 
 function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   return (
     <Touchable
@@ -41,15 +42,15 @@ function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode
       />
       <VStack gap="xs" style={layoutStyles.fill}>
         <HStack style={styles.line}>
-          <Text variant="strong">{offer.name}</Text>
+          <Text variant="strong">{formatMessage(`subscriptions.plan.${offer.plan}`)}</Text>
           <Text variant="heading">{offer.price}</Text>
         </HStack>
         <HStack style={styles.line}>
           <Text variant="caption" color="textMuted">
-            {offer.monthlyPrice} a month
+            {formatMessage('subscriptions.monthlyPrice', { price: offer.monthlyPrice })}
           </Text>
           {offer.savingPercent > 0 && (
-            <Badge tone="info" icon={Tag} message={`Save ${offer.savingPercent}%`} />
+            <Badge tone="info" icon={Tag} message={formatMessage('subscriptions.saving', { percent: offer.savingPercent })} />
           )}
         </HStack>
       </VStack>
@@ -58,24 +59,26 @@ function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode
 }
 
 export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode {
+  const { formatMessage } = useFormatter();
   const { offers, reloadOffers } = usePlanOffers();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
   const hasPaidPeriod = useAppSelector(selectIsSubscriber);
-  if (!offers) return <LoadingState label="Loading plans" />;
+  if (!offers) return <LoadingState label={formatMessage('subscriptions.loadingPlans')} />;
 
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   if (!selectedOffer) {
-    const action = { label: 'Try again', onPress: reloadOffers };
-    return <Banner tone="error" message={UNREACHABLE_MESSAGE} action={action} />;
+    const action = { label: formatMessage('common.tryAgain'), onPress: reloadOffers };
+    return <Banner tone="error" message={formatMessage('subscriptions.error.unreachable')} action={action} />;
   }
 
-  const isBuying = actions.runningAction === 'buy';
-  const terms = hasPaidPeriod
-    ? 'It starts when the time you’ve paid for ends.'
-    : 'If you cancel, you keep the time you’ve paid for.';
+  const { isBuying } = actions;
+  const terms = [
+    formatMessage(`subscriptions.terms.${selectedOffer.plan}`, { price: selectedOffer.price }),
+    formatMessage(hasPaidPeriod ? 'subscriptions.startsLater' : 'subscriptions.keepsPaidTime'),
+  ];
   return (
     <VStack gap="md">
-      <VStack gap="sm" role="radiogroup" aria-label="Plan">
+      <VStack gap="sm" role="radiogroup" aria-label={formatMessage('subscriptions.planList')}>
         {offers.map((offer) => (
           <PlanOption
             key={offer.plan}
@@ -85,7 +88,7 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
           />
         ))}
       </VStack>
-      <Button label="Buy" isBusy={isBuying} onPress={() => actions.buyPlan(selectedOffer.plan)} />
+      <Button label={formatMessage('subscriptions.buy')} isBusy={isBuying} isDisabled={actions.isRestoring} onPress={() => actions.buyPlan(selectedOffer.plan)} />
       <Text
         variant="caption"
         color="textMuted"
@@ -93,8 +96,8 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
         style={layoutStyles.centeredText}
       >
         {isBuying
-          ? 'Finish paying on the checkout page, or close it to cancel.'
-          : `${selectedOffer.price} ${selectedOffer.billingPeriod} until you cancel. ${terms}`}
+          ? formatMessage('subscriptions.finishCheckout')
+          : terms.join('\n')}
       </Text>
     </VStack>
   );

@@ -1,5 +1,4 @@
-import { PLAN_LABELS } from '@pet-records/domain/api/billing';
-import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
+import { type Entitlement, FREE_PET_LIMIT, isPaymentOverdue } from '@pet-records/domain/billing/entitlement';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -8,62 +7,64 @@ import {
   selectEntitlement,
   selectIsSubscriber,
 } from '../../store/entitlement/entitlement-selectors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import type { RootState } from '../../store/root-reducer';
 import { selectInstantFormatter } from '../../store/settings/instant-formatter';
+import { selectFormatter } from '../../store/settings/settings';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-interface StatusText {
-  planName: string;
-  badge?: 'Active' | 'Canceled' | 'Payment overdue' | 'Expired';
+interface PlanStatus {
+  plan: Entitlement['plan'];
+  badge?: 'active' | 'canceled' | 'expired' | 'overdue' | 'processing';
   detail: string;
 }
 
-function selectStatusText(state: RootState): StatusText {
-  const { plan, expiresAt, active, willRenew } = selectEntitlement(state);
-  if (plan === 'none' || expiresAt === null) {
-    return { planName: 'Free', detail: `Up to ${FREE_PET_LIMIT} pets, kept on this device.` };
+function selectPlanStatus(state: RootState): PlanStatus {
+  const { formatMessage } = selectFormatter(state);
+  const entitlement = selectEntitlement(state);
+  const { plan, expiresAt, active, willRenew } = entitlement;
+  if (entitlement.pendingPayment === 'processing') {
+    const detail = formatMessage(active ? 'subscriptions.status.renewalProcessing' : 'subscriptions.status.purchaseProcessing');
+    return { plan, badge: 'processing', detail };
   }
-  const date = selectInstantFormatter(state).formatDate(expiresAt);
-  const planName = PLAN_LABELS[plan];
+  if (plan === 'none' || expiresAt === null) {
+    return { plan: 'none', detail: formatMessage('subscriptions.status.free', { limit: FREE_PET_LIMIT }) };
+  }
 
+  const date = selectInstantFormatter(state).formatDate(expiresAt);
+  const formatDetail = (name: 'awaitingRenewal' | 'canceled' | 'ended' | 'overdue' | 'renews' | 'unverified'): string =>
+    formatMessage(`subscriptions.status.${name}`, { date });
   if (selectIsSubscriber(state)) {
     if (Date.parse(expiresAt) <= state.environment.nowMs) {
-      return { planName, badge: 'Active', detail: `Paid until ${date}. Checking for a renewal.` };
+      return { plan, badge: 'active', detail: formatDetail('awaitingRenewal') };
     }
     return willRenew
-      ? { planName, badge: 'Active', detail: `Renews on ${date}.` }
-      : { planName, badge: 'Canceled', detail: `Stays active until ${date}.` };
+      ? { plan, badge: 'active', detail: formatDetail('renews') }
+      : { plan, badge: 'canceled', detail: formatDetail('canceled') };
   }
-  if (active) {
-    const detail = `Paid until ${date}. If it has renewed, go online and choose Restore.`;
-    return { planName, badge: 'Expired', detail };
-  }
-  if (willRenew) {
-    const detail = `Paid until ${date}. Update your payment method in Manage subscription.`;
-    return { planName, badge: 'Payment overdue', detail };
-  }
-  const detail = `Your subscription ended on ${date}. You can still view and edit all your pets.`;
-  return { planName: 'Free', detail };
+  if (active) return { plan, badge: 'expired', detail: formatDetail('unverified') };
+  return isPaymentOverdue(entitlement)
+    ? { plan, badge: 'overdue', detail: formatDetail('overdue') }
+    : { plan: 'none', detail: formatDetail('ended') };
 }
 
 export function StatusCard(): ReactNode {
-  const { planName, badge, detail } = useAppSelector(selectStatusText, shallowEqual);
+  const { formatMessage } = useFormatter();
+  const { plan, badge, detail } = useAppSelector(selectPlanStatus, shallowEqual);
   return (
     <Card>
       <VStack gap="xs">
         <Text variant="caption" color="textMuted">
-          Your plan
+          {formatMessage('subscriptions.yourPlan')}
         </Text>
         <HStack gap="sm" style={layoutStyles.wrap}>
           <Text variant="heading" headingLevel={2}>
-            {planName}
+            {formatMessage(`subscriptions.plan.${plan}`)}
           </Text>
-          {badge === 'Active' && <Badge tone="info" icon={Check} message={badge} />}
-          {badge && badge !== 'Active' && <Badge tone="warning" message={badge} />}
+          {badge && <Badge tone={badge === 'active' ? 'info' : 'warning'} icon={badge === 'active' ? Check : undefined} message={formatMessage(`subscriptions.badge.${badge}`)} />}
         </HStack>
         <Text color="textMuted">{detail}</Text>
       </VStack>

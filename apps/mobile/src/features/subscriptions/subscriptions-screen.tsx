@@ -6,7 +6,7 @@ import { goBack } from '../../shared/navigation/routes';
 import { checkEntitlement } from '../../store/entitlement/check-entitlement';
 import { selectEntitlement } from '../../store/entitlement/entitlement-selectors';
 import { appForegrounded } from '../../store/environment/track-environment';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { selectAvailablePetSlots } from '../../store/pets/pet-selectors';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -31,34 +31,35 @@ function useEntitlementRefresh(): void {
 
 export function SubscriptionsScreen(): ReactNode {
   useEntitlementRefresh();
+  const { formatMessage } = useFormatter();
   const actions = useBillingActions();
-  const { plan, willRenew } = useAppSelector(selectEntitlement);
+  const { plan, willRenew, pendingPayment } = useAppSelector(selectEntitlement);
   const isAtPetLimit = useAppSelector((state) => selectAvailablePetSlots(state) === 0);
 
   return (
     <Screen>
-      <BackHeader title="Subscriptions" onBack={goBack} />
+      <BackHeader title={formatMessage('subscriptions.title')} onBack={goBack} />
       <ScrollContent gap="md">
         {isAtPetLimit && (
           <Banner
             tone="info"
-            message={`The free plan holds ${FREE_PET_LIMIT} pets, including archived ones. Subscribe to add more.`}
+            message={formatMessage('subscriptions.petLimit', { limit: FREE_PET_LIMIT })}
           />
         )}
         <StatusCard />
         <BenefitList />
-        {!willRenew && <PlanPicker actions={actions} />}
+        {!willRenew && pendingPayment === null && <PlanPicker actions={actions} />}
         <VStack>
           <Button
             variant={plan === 'none' ? 'text' : 'tonal'}
-            label="Manage subscription"
+            label={formatMessage('subscriptions.manage')}
             onPress={actions.managePlan}
           />
           <Button
             variant="text"
-            label="Restore"
-            isBusy={actions.runningAction === 'restore'}
-            isDisabled={actions.runningAction === 'buy'}
+            label={formatMessage('subscriptions.restore')}
+            isBusy={actions.isRestoring}
+            isDisabled={actions.isBuying}
             onPress={actions.restorePlan}
           />
         </VStack>

@@ -6,6 +6,7 @@ import {
   pushResponseSchema,
 } from '@pet-records/domain/api/sync';
 import { MEDIA_TYPES } from '@pet-records/domain/media/media-types';
+import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 
 import type { ApiClient } from '../../services/api-client';
 import { createJsonReader, ignoreResponse, type SendRequest, toJsonBody } from './http-client';
@@ -30,17 +31,18 @@ async function readMediaBytes(response: Response): Promise<Uint8Array<ArrayBuffe
   return bytes;
 }
 
-export function createApiClient(sendRequest: SendRequest): ApiClient {
-  const pushChanges: ApiClient['pushChanges'] = async (changes, signal) => {
-    const body = toJsonBody({ changes });
+export function createApiClient(sendRequest: SendRequest): Omit<ApiClient, 'setLanguage'> {
+  const pushChanges: ApiClient['pushChanges'] = async (changes, options = {}) => {
+    const { checkpoint, signal } = options;
+    const body = toJsonBody({ schemaVersion: SCHEMA_VERSION, checkpoint: checkpoint ?? undefined, changes });
     if (body.content.length > MAX_PUSH_BODY_LENGTH && changes.length > 1) {
       const middleIndex = Math.ceil(changes.length / 2);
-      const firstResults = await pushChanges(changes.slice(0, middleIndex), signal);
-      return firstResults.concat(await pushChanges(changes.slice(middleIndex), signal));
+      const { results } = await pushChanges(changes.slice(0, middleIndex), options);
+      const lastResponse = await pushChanges(changes.slice(middleIndex), options);
+      return { ...lastResponse, results: results.concat(lastResponse.results) };
     }
     const readResponse = createJsonReader(pushResponseSchema);
-    const path = '/sync/push';
-    return (await sendRequest({ method: 'POST', path, body, signal, readResponse })).results;
+    return sendRequest({ method: 'POST', path: '/sync/push', body, signal, readResponse });
   };
 
   return {
@@ -68,24 +70,21 @@ export function createApiClient(sendRequest: SendRequest): ApiClient {
       sendRequest({ method: 'POST', path: '/auth/signout', token, readResponse: ignoreResponse }),
     deleteAccount: () =>
       sendRequest({ method: 'DELETE', path: '/account', readResponse: ignoreResponse }),
-    pullChanges: (cursor, signal) =>
-      sendRequest({
+    pullChanges(cursor, { checkpoint, waitSeconds = 0, signal } = {}) {
+      const query = new URLSearchParams({
+        ...(cursor && { since: cursor }),
+        ...(checkpoint && { checkpoint }),
+        ...(waitSeconds > 0 && { wait: String(waitSeconds) }),
+      }).toString();
+      return sendRequest({
         method: 'GET',
-        path: cursor === null ? '/sync/pull' : `/sync/pull?since=${encodeURIComponent(cursor)}`,
+        path: query === '' ? '/sync/pull' : `/sync/pull?${query}`,
         signal,
+        waitMs: waitSeconds * 1000,
         readResponse: createJsonReader(pullResponseSchema),
-      }),
-    pushChanges,
-    async uploadPhoto(photoId, jpegBytes, signal) {
-      const { remoteKey } = await sendRequest({
-        method: 'PUT',
-        path: `/media/${photoId}`,
-        body: { contentType: 'image/jpeg', content: jpegBytes },
-        signal,
-        readResponse: createJsonReader(uploadResponseSchema),
       });
-      return remoteKey;
     },
+    pushChanges,
     async uploadMedia(rowId, bytes, mediaType, signal) {
       const { remoteKey } = await sendRequest({
         method: 'PUT',
@@ -102,7 +101,5 @@ export function createApiClient(sendRequest: SendRequest): ApiClient {
       const readResponse = createJsonReader(mediaListResponseSchema);
       return (await sendRequest({ method: 'GET', path: '/media', signal, readResponse })).ids;
     },
-    downloadPhoto: (photoId) =>
-      sendRequest({ method: 'GET', path: `/media/${photoId}`, readResponse: readMediaBytes }),
   };
 }

@@ -19,8 +19,8 @@ const MAX_POLL_COUNT = 600;
 export type ShowPage = (loadUrl: () => Promise<string>) => Promise<void>;
 
 /** The server starts a checkout only while nothing renews, so a renewing status is its payment. */
-function isPaid({ active, willRenew }: SubscriptionStatus): boolean {
-  return active && willRenew;
+function isPaid({ active, willRenew, pendingPayment }: SubscriptionStatus): boolean {
+  return (active && willRenew) || pendingPayment === 'processing';
 }
 
 export function createBilling(sendRequest: SendRequest, showPage: ShowPage): Billing {

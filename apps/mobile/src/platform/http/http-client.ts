@@ -33,6 +33,8 @@ interface HttpRequest<Result> {
   /** Defaults to the stored token. `null` sends none. */
   token?: string | null;
   signal?: AbortSignal;
+  /** How long the server may hold the request. It extends the timeout. */
+  waitMs?: number;
   readResponse: ResponseReader<Result>;
 }
 
@@ -57,6 +59,7 @@ async function readError(response: Response): Promise<ApiError> {
   return new ApiError(error?.message ?? `The response has status ${response.status}`, {
     status: response.status,
     code: error?.code,
+    reason: error?.reason,
     retryAfterMs: (Number(response.headers.get('retry-after')) || 0) * 1000,
   });
 }
@@ -66,7 +69,7 @@ export function createHttpClient({
   fetch,
   tokenStorage,
   timeoutMs = DEFAULT_TIMEOUT_MS,
-}: HttpClientOptions): SendRequest {
+}: HttpClientOptions, getLanguage: () => string): SendRequest {
   async function readStoredToken(): Promise<string> {
     const token = await tokenStorage.readToken();
     // A phone restored from a system backup has the account's details without its token.
@@ -74,7 +77,7 @@ export function createHttpClient({
     return token;
   }
 
-  return async ({ method, path, body, token, signal, readResponse }) => {
+  return async ({ method, path, body, token, signal, waitMs = 0, readResponse }) => {
     if (baseUrl === null) throw new ApiError('EXPO_PUBLIC_API_URL was not set at build time');
     const bearerToken = token === undefined ? await readStoredToken() : token;
 
@@ -83,11 +86,12 @@ export function createHttpClient({
     if (signal?.aborted) abortRequest();
     signal?.addEventListener('abort', abortRequest);
     const uploadTimeMs = (body?.content.length ?? 0) / MIN_BYTES_PER_MS;
-    let timer = setTimeout(abortRequest, timeoutMs + uploadTimeMs);
+    let timer = setTimeout(abortRequest, timeoutMs + uploadTimeMs + waitMs);
     try {
       const response = await fetch(baseUrl.replace(/\/$/, '') + path, {
         method,
         headers: {
+          'accept-language': getLanguage(),
           ...(bearerToken !== null && { authorization: `Bearer ${bearerToken}` }),
           ...(body && { 'content-type': body.contentType }),
         },

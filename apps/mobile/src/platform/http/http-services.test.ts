@@ -23,8 +23,9 @@ const stallBody = async (_url, { signal }) => ({
 
 it.each([
   ['without headers', 20_000, stallHeaders, (api) => api.pullChanges(null)],
+  ['that waits 25 s', 45_000, stallHeaders, (api) => api.pullChanges(null, { waitSeconds: 25 })],
   ['with a stalled body', 200_000, stallBody, (api) => api.pullChanges(null)],
-  ['that uploads 1 MB', 120_000, stallHeaders, (api) => api.uploadPhoto('id', new Uint8Array(1e6))],
+  ['that uploads 1 MB', 120_000, stallHeaders, (api) => api.uploadMedia('id', new Uint8Array(1e6))],
 ])('times out a request %s after %d ms', async (_description, timeoutMs, fetch, sendRequest) => {
   const onError = vi.fn();
   sendRequest(createServices({ fetch }).api).catch(onError);
@@ -40,14 +41,14 @@ it('reads no body of a response that arrives together with the abort', async () 
     controller.abort();
     return { ok: true, json: () => new Promise(() => {}) };
   }
-  const pulling = createServices({ fetch }).api.pullChanges(null, controller.signal);
+  const pulling = createServices({ fetch }).api.pullChanges(null, { signal: controller.signal });
   await expect(pulling).rejects.toMatchObject({ status: null });
 });
 
 it('rejects a photo whose body is shorter than its Content-Length', async () => {
   const headers = { 'content-type': 'image/jpeg', 'content-length': '4' };
   const fetch = async () => new Response(Uint8Array.of(0xff, 0xd8, 0xff), { headers });
-  await expect(createServices({ fetch }).api.downloadPhoto('id')).rejects.toMatchObject({
+  await expect(createServices({ fetch }).api.downloadMedia('id')).rejects.toMatchObject({
     status: null,
     cause: { message: 'The body must have 4 bytes, received 3' },
   });
@@ -63,7 +64,7 @@ it('reads the code and the Retry-After header of an error', async () => {
   });
   const [url, { headers }] = fetch.mock.calls[0];
   expect(url).toBe('https://api.test/auth/request-code');
-  expect(headers).toEqual({ 'content-type': 'application/json' });
+  expect(headers).toEqual({ 'accept-language': 'en', 'content-type': 'application/json' });
 });
 
 it.each([

@@ -8,9 +8,10 @@ export function createHttpServices({
   showPage,
   ...clientOptions
 }: HttpClientOptions & { showPage: ShowPage }): Omit<AccountServices, 'network'> {
-  const sendRequest = createHttpClient(clientOptions);
+  let language = 'en';
+  const sendRequest = createHttpClient(clientOptions, () => language);
   return {
-    api: createApiClient(sendRequest),
+    api: { ...createApiClient(sendRequest), setLanguage: (value) => void (language = value) },
     billing: createBilling(sendRequest, showPage),
     tokenStorage: clientOptions.tokenStorage,
   };

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { AccountServices, NetworkMonitor } from '../../services/account-services';
 import { PageBlockedError } from '../../services/billing';
@@ -24,6 +24,10 @@ const network: NetworkMonitor = {
     // The reachability probe would contact a third party every minute.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  },
+  addActivityListener(listener) {
+    AppState.addEventListener('change', (status) => listener(status === 'active'));
+    listener(AppState.currentState === 'active');
   },
 };
 

@@ -26,6 +26,8 @@ const network: NetworkMonitor = {
     window.addEventListener('offline', () => listener(false));
     listener(navigator.onLine);
   },
+  // A hidden tab still shows reminders, so it must learn of the doses that others give.
+  addActivityListener: (listener) => listener(true),
 };
 
 export function createAccountServices(): AccountServices {

@@ -1,53 +1,83 @@
+import type { User } from '@pet-records/domain/api/auth';
+
 import type { AppThunk } from '../create-store';
 import { checkEntitlement } from '../entitlement/check-entitlement';
+import { listMissingMedia } from '../media/download-media';
 import { enqueueWrite } from '../persistence/write-queue';
-import { listMissingPhotos } from '../media/download-media';
+import { prepareFullMerge } from '../sync/full-merge';
+import { runBetweenCycles } from '../sync/sync-runtime';
 import { selectAccount } from './account-selectors';
-import { detachSyncedAccount, prepareFullMerge } from './reset-sync-metadata';
-import { revokeToken } from './session';
+import { checkForUnsyncedRecords, hasRecords, prepareRecordsForCopy, removeDeviceRecords } from './device-records';
+import { revokeSignedOutToken } from './sign-out';
+import { withdrawUnsentDeletions } from './unconfirmed-deletions';
 
 export interface AccountChange {
-  previousEmail: string;
+  /** `null` if the account that owns the device's records has been deleted. */
+  ownerEmail: string | null;
   email: string;
-  /** Photos whose files are not on this device, and so cannot reach the new account. */
-  missingPhotoCount: number;
+  /** Whether some of the records exist only on this device. */
+  hasUnsyncedRecords: boolean;
+  /** Files that are not on this device, and so cannot be copied. */
+  missingFileCount: number;
+}
+
+/** What happens to the records of another account. */
+export type AccountChangeChoice = 'remove' | 'copy';
+
+export type ChooseAccountChange = (change: AccountChange) => Promise<AccountChangeChoice | 'cancel'>;
+
+/** Resolves to `null` if the records belong to `user`, or to nobody yet. */
+function requestChoice(
+  user: User,
+  chooseAccountChange: ChooseAccountChange,
+): AppThunk<Promise<AccountChangeChoice | 'cancel' | null>> {
+  return async (dispatch, getState) => {
+    const { owner, isOwnerDeleted, isRemovalPending } = selectAccount(getState());
+    if (isRemovalPending) return 'remove';
+    if (owner === null || owner.userId === user.userId) return null;
+    if (!hasRecords(getState())) return 'remove';
+    return chooseAccountChange({
+      ownerEmail: isOwnerDeleted ? null : owner.email,
+      email: user.email,
+      hasUnsyncedRecords: await dispatch(checkForUnsyncedRecords()),
+      missingFileCount: (await dispatch(listMissingMedia())).length,
+    });
+  };
+}
+
+function storeSession(session: User, token: string, choice: AccountChangeChoice | null): AppThunk<Promise<void>> {
+  return enqueueWrite(async (writer) => {
+    if (choice === 'remove') {
+      await removeDeviceRecords(writer);
+    } else if (choice === 'copy') {
+      await prepareRecordsForCopy(writer);
+      await writer.writeDocument('account', { lastSyncedAt: null, unconfirmedDeletionIds: [] });
+    } else {
+      await withdrawUnsentDeletions(writer);
+    }
+    await prepareFullMerge(writer);
+    await writer.services.tokenStorage.writeToken(token);
+    // Last, so that an interruption leaves the user signed out and the next sign-in starts over.
+    await writer.writeDocument('account', { session, expiredEmail: null, owner: session, isOwnerDeleted: false });
+  });
 }
 
 /**
- * Signs in and starts a full merge. If the device last synced with another account, it first calls
- * `confirmAccountChange`, and resolves to `false` with nothing changed if that is declined.
+ * Signs in and starts a full merge. If the device holds another account's records, it first calls
+ * `chooseAccountChange`, and resolves to `false` with nothing changed if that cancels.
  */
-export function signIn(
-  email: string,
-  code: string,
-  confirmAccountChange: (change: AccountChange) => Promise<boolean>,
-): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, context) => {
-    const { api, tokenStorage } = context.services;
-    const { token, ...session } = await api.verifyCode(email, code);
-
-    const { syncedUser } = selectAccount(getState());
-    const isAccountChange = syncedUser !== null && syncedUser.userId !== session.userId;
-    if (isAccountChange) {
-      const isConfirmed = await confirmAccountChange({
-        previousEmail: syncedUser.email,
-        email: session.email,
-        missingPhotoCount: (await dispatch(listMissingPhotos())).length,
-      });
-      if (!isConfirmed) {
-        dispatch(revokeToken(token));
-        return false;
-      }
+export function signIn(email: string, code: string, chooseAccountChange: ChooseAccountChange): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services: { api } }) => {
+    const { token, ...user } = await api.verifyCode(email, code);
+    // The new token is about to replace it.
+    await dispatch(revokeSignedOutToken());
+    const choice = await dispatch(requestChoice(user, chooseAccountChange));
+    if (choice === 'cancel') {
+      // Best effort: the token is stored nowhere.
+      api.revokeToken(token).catch((error: unknown) => console.warn('Revoking an unused token failed', error));
+      return false;
     }
-
-    const storeSession = enqueueWrite(async (writer) => {
-      await prepareFullMerge(writer);
-      if (isAccountChange) await detachSyncedAccount(writer);
-      await tokenStorage.writeToken(token);
-      // Last, so that an interruption leaves the user signed out and the next sign-in starts over.
-      await writer.writeDocument('account', { session, expiredEmail: null });
-    });
-    await context.syncRuntime.runExclusively(() => dispatch(storeSession));
+    await dispatch(runBetweenCycles(storeSession(user, token, choice)));
     await dispatch(checkEntitlement());
     return true;
   };

@@ -1,4 +1,4 @@
-import { type Entitlement, isEntitled } from '@pet-records/domain/billing/entitlement';
+import { type Entitlement, isEntitled, isPaymentOverdue } from '@pet-records/domain/billing/entitlement';
 
 import type { RootState } from '../root-reducer';
 
@@ -8,4 +8,8 @@ export function selectEntitlement(state: RootState): Entitlement {
 
 export function selectIsSubscriber(state: RootState, nowMs = state.environment.nowMs): boolean {
   return isEntitled(selectEntitlement(state), nowMs);
+}
+
+export function selectIsPaymentOverdue(state: RootState): boolean {
+  return isPaymentOverdue(selectEntitlement(state));
 }

@@ -1,8 +1,6 @@
 import { isEntitlementCheckDue, isInGracePeriod } from '@pet-records/domain/billing/entitlement';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { selectSession } from '../account/account-selectors';
-import { clearToken } from '../account/session';
 import { addAppListener, type AppThunk } from '../create-store';
 import { environmentRefreshed } from '../environment/environment-slice';
 import { storeLoaded } from '../persistence/storage-slice';
@@ -28,13 +26,10 @@ function isCheckTrigger(
 }
 
 export function startEntitlementChecks(): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch) => {
     dispatch(
-      addAppListener({
-        actionCreator: storeLoaded,
-        // The iOS keychain can hold a token from before the app was uninstalled.
-        effect: () => dispatch(selectSession(getState()) ? checkEntitlement() : clearToken()),
-      }),
+      addAppListener({ actionCreator: storeLoaded,
+effect: () => dispatch(checkEntitlement()),      }),
     );
     dispatch(
       addAppListener({ predicate: isCheckTrigger, effect: () => dispatch(checkEntitlement()) }),

@@ -97,5 +97,3 @@ export function downloadMissingMedia(
   };
 }
 
-/** @deprecated Use `listMissingMedia` and `downloadMissingMedia`. */
-export { downloadMissingMedia as downloadMissingPhotos, listMissingMedia as listMissingPhotos };

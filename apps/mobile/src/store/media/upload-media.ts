@@ -9,8 +9,6 @@ import { type ApiError, hasStatus } from '../../services/api-client';
 import { selectSession } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
-import { createRefusal, isRefused } from '../sync/pending-rows';
-import { changesRefused, cycleProgressed, pendingPhotosCounted } from '../sync/sync-slice';
 import { runConcurrently } from '../sync/run-concurrently';
 import { selectRow } from '../tables/row-selectors';
 import { listLiveMedia } from './media-selectors';
@@ -132,29 +130,3 @@ export function uploadMedia(options: UploadOptions): AppThunk<Promise<void>> {
   };
 }
 
-/** @deprecated Use `listMediaToUpload`. */
-export const listPhotosToUpload = listMediaToUpload;
-
-/** @deprecated Use `uploadMedia`. */
-export function uploadPhotos(
-  signal: AbortSignal,
-  syncRows: () => Promise<void>,
-): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
-    dispatch(
-      uploadMedia({
-        signal,
-        syncRows,
-        isRejected: (row) => isRefused(getState(), row),
-        onRejected({ table, row }, { code, message }) {
-          const reason = code === 'quota_exceeded' ? 'quotaExceeded' : 'invalidFile';
-          dispatch(changesRefused([createRefusal(table, row, reason, message)]));
-        },
-        onProgress(completedCount, totalCount) {
-          dispatch(pendingPhotosCounted(totalCount - completedCount));
-          if (totalCount > 0)
-            dispatch(cycleProgressed({ phase: 'upload', completedCount, totalCount }));
-        },
-      }),
-    );
-}

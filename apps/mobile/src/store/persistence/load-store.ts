@@ -1,3 +1,4 @@
+import { removeDeviceRecords } from '../account/device-records';
 import type { AppThunk } from '../create-store';
 import { documentsChanged, parseDocuments } from '../documents-slice';
 import { loadLanguage } from '../language/load-language';
@@ -11,9 +12,9 @@ import { parseTables } from './shard-format';
 import {
   loadingProgressed,
   storageUnavailable,
-  storeLoaded,
-  unreadableShardsFound,
+  storeLoaded
 } from './storage-slice';
+import { registerUnreadableShards } from './unreadable-shards';
 import { enqueueWrite } from './write-queue';
 
 /** Reports its outcome through `state.storage.status` and never rejects. */
@@ -31,12 +32,13 @@ export function loadStore(): AppThunk<Promise<void>> {
       const entries = await readMigratedEntries(services, reportProgressAndYield);
       const { tables, unreadableKeys } = parseTables(entries);
       const documents = parseDocuments(entries);
-      dispatch(unreadableShardsFound(unreadableKeys));
       dispatch(documentsChanged(documents));
       dispatch(tablesLoaded(tables));
 
       await dispatch(
         enqueueWrite(async (writer) => {
+          await registerUnreadableShards(writer, unreadableKeys);
+          if (documents.account?.isRemovalPending) await removeDeviceRecords(writer);
           await writeMissingDefaults(writer);
           // Stored once, so that a later change of region changes no unit.
           if (!documents.settings) {

@@ -4,7 +4,7 @@ type UnavailableStorageStatus = 'loading' | 'blocked' | 'newerFormat' | 'failed'
 
 interface StorageState {
   status: UnavailableStorageStatus | 'ready';
-  /** Keys of shards that could not be read. They are never written. */
+  /** Keys of shards that could not be read, and whose rows no pull has replaced. */
   unreadableKeys: string[];
   /** In [0, 1] while loading upgrades the format or completes a deletion, and otherwise `null`. */
   loadingFraction: number | null;

@@ -1,5 +1,6 @@
 import type { TableName } from '@pet-records/domain/tables/tables';
 
+import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
 import {
   getPartitionKey,
@@ -47,7 +48,7 @@ export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<
     const batches = groupByPartition(rowWrites);
     const shardWrites = batches.flatMap(({ table, partitionKey, storedRows, writtenShards }) =>
       planShardWrites(table, selectPartition(state, table, partitionKey), storedRows, (index) =>
-        state.storage.unreadableKeys.includes(formatShardKey(table, partitionKey, index)),
+        formatShardKey(table, partitionKey, index) in selectAccount(state).shardRecovery,
       ).map(({ shard, value, isNew }) => ({
         isNew,
         async storeShard() {

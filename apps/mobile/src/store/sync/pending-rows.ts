@@ -1,60 +1,64 @@
 import type { PushChange } from '@pet-records/domain/api/sync';
-import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import type { FieldIssue } from '@pet-records/domain/schemas/issues';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import type { RootState } from '../root-reducer';
-import type { Partition, RowReference, Shard, StoredRow } from '../tables/partition';
-import type { Refusal } from './sync-slice';
+import { hasParentAmong, PARENT_TABLE_NAMES } from '../tables/child-rows';
+import { isPending, type RowReference, type StoredRow } from '../tables/partition';
+import { createChunkFilter, createRowFilter } from '../tables/row-selectors';
+import type { RejectedChange } from './sync-slice';
 
-function isPending({ row, serverUpdatedAt }: StoredRow): boolean {
-  return row.updatedAt !== serverUpdatedAt;
-}
-
-// Each level is memoized by identity, so after an edit only the rows of one shard are read again.
-
-const countPendingInShard = memoizeWeakly((shard: Shard) => shard.rows.filter(isPending).length);
-
-export const countPendingInPartition = memoizeWeakly((partition: Partition) =>
-  partition.reduce((count, shard) => count + countPendingInShard(shard), 0),
-);
-
-const listPendingPartitions = memoizeWeakly((partitions: Record<string, Partition>) =>
-  Object.values(partitions).filter((partition) => countPendingInPartition(partition) > 0),
-);
+const selectPendingChunks = createChunkFilter(isPending);
 
 /** The number of rows whose current version the server has not acknowledged. */
-export function selectPendingCount(state: RootState): number {
-  return TABLE_NAMES.flatMap((table) => listPendingPartitions(state.tables[table])).reduce(
-    (count, partition) => count + countPendingInPartition(partition),
-    0,
-  );
+export function selectPendingCount(state: RootState, tables: readonly TableName[] = TABLE_NAMES): number {
+  return tables
+    .flatMap((table) => selectPendingChunks(state, table))
+    .reduce((count, chunk) => count + chunk.length, 0);
 }
 
-export function createRefusal(
+export function listPendingRows(state: RootState, table: TableName): StoredRow[] {
+  return selectPendingChunks(state, table).flat();
+}
+
+export function createRejectedChange(
   table: TableName,
   row: Row,
-  reason: Refusal['reason'],
-  message: string,
-): Refusal {
+  reason: RejectedChange['reason'],
+  issue?: FieldIssue,
+): RejectedChange {
   const { id, petId }: RowReference = row;
-  return { table, id, petId, updatedAt: row.updatedAt, reason, message };
+  return { table, id, petId, updatedAt: row.updatedAt, reason, issue };
 }
 
-export function isRefused(state: RootState, row: Row): boolean {
-  return state.sync.refusals[row.id]?.updatedAt === row.updatedAt;
+export function isRejected(state: RootState, row: Row): boolean {
+  return state.sync.rejectedChanges[row.id]?.updatedAt === row.updatedAt;
 }
 
-/** In storage order, so that acknowledging a batch rewrites few shards. Omits refused rows. */
+const selectPossiblyDeletedRows = createRowFilter(
+  (storedRow) =>
+    storedRow.row.deleted ||
+    (isPending(storedRow) && storedRow.row.fieldUpdatedAt?.deleted !== undefined),
+);
+
+/**
+ * The parents of which the server may hold a tombstone. Their live children wait, since a device
+ * that received one before the restored parent would erase it.
+ */
+export function getBlockingParentIds(state: RootState): Set<string> {
+  const storedRows = PARENT_TABLE_NAMES.flatMap((table) => selectPossiblyDeletedRows(state, table));
+  return new Set(storedRows.map(({ row }) => row.id));
+}
+
+/** The pending rows that can be sent, in storage order so that a batch's results rewrite few shards. */
 export function listPushChanges(state: RootState): PushChange[] {
+  const parentIds = getBlockingParentIds(state);
   const changes: PushChange[] = [];
   for (const table of TABLE_NAMES) {
-    for (const shard of listPendingPartitions(state.tables[table]).flat()) {
-      if (countPendingInShard(shard) === 0) continue;
-      for (const storedRow of shard.rows) {
-        const { row, serverUpdatedAt = null } = storedRow;
-        if (!isPending(storedRow) || isRefused(state, row)) continue;
-        changes.push({ table, id: row.id, row, baseUpdatedAt: serverUpdatedAt });
-      }
+    for (const { row, serverUpdatedAt = null } of listPendingRows(state, table)) {
+      const isBlocked = parentIds.size > 0 && !row.deleted && hasParentAmong(table, row, parentIds);
+      if (isBlocked || isRejected(state, row)) continue;
+      changes.push({ table, id: row.id, row, baseUpdatedAt: serverUpdatedAt });
     }
   }
   return changes;

@@ -1,5 +1,6 @@
 import type { PullResponse } from '@pet-records/domain/api/sync';
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
+import { createServerClock } from '@pet-records/domain/sync/clock-skew';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import { selectAccount } from '../account/account-selectors';
@@ -7,7 +8,8 @@ import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
-import { buildMergeWrite, parseRemoteRow } from './remote-rows';
+import { buildMergeWrite, parseRemoteRow, storeCheckpoint } from './remote-rows';
+import type { ServerState } from './sync-runtime';
 import { cycleProgressed } from './sync-slice';
 
 /**
@@ -16,81 +18,96 @@ import { cycleProgressed } from './sync-slice';
  */
 const MAX_BUFFERED_ROW_COUNT = 10_000;
 
+const TABLES_BY_NAME = new Map<string, TableName>(TABLE_NAMES.map((table) => [table, table]));
+
 interface RemoteRow {
   table: TableName;
   row: Row;
 }
 
-/** A pull returns the device's own pushes too. They need neither validation nor a write. */
-function isKnownVersion(
-  state: RootState,
-  table: TableName,
-  { id, row }: PullResponse['changes'][number],
-): boolean {
-  const { petId, updatedAt } = (row ?? {}) as Record<string, unknown>;
-  const storedRow = selectStoredRow(state, table, { id, petId: String(petId) });
-  return updatedAt !== undefined && storedRow?.serverUpdatedAt === updatedAt;
+/** The response to a pull of the changes after `cursor`. */
+export interface FetchedPage {
+  cursor: Instant;
+  page: PullResponse;
+}
+
+export function fetchPage(
+  cursor: Instant | null,
+  signal: AbortSignal,
+  waitSeconds?: number,
+): AppThunk<Promise<PullResponse>> {
+  return (_dispatch, getState, { services }) => {
+    const { checkpoint } = selectAccount(getState());
+    return services.api.pullChanges(cursor, { checkpoint, waitSeconds, signal });
+  };
+}
+
+function getServerState({ schemaVersion, serverTime, nextCursor }: PullResponse): ServerState {
+  const clock = serverTime === undefined ? undefined : createServerClock(serverTime);
+  return { schemaVersion, clock, cursor: nextCursor };
+}
+
+/** Adds the new versions in `page` to `remoteRows`, and returns whether all were valid. */
+function collectRows(state: RootState, page: PullResponse, remoteRows: RemoteRow[]): boolean {
+  let areAllValid = true;
+  for (const change of page.changes) {
+    const table = TABLES_BY_NAME.get(change.table);
+    const { petId, updatedAt } = (change.row ?? {}) as Record<string, unknown>;
+    const storedRow = table && selectStoredRow(state, table, { id: change.id, petId: String(petId) });
+    // A pull returns the device's own pushes too.
+    if (updatedAt !== undefined && storedRow?.serverUpdatedAt === updatedAt) continue;
+    const row = table && parseRemoteRow(table, change.row, page.schemaVersion, storedRow?.row);
+    if (row) remoteRows.push({ table, row });
+    else areAllValid = false;
+  }
+  return areAllValid;
 }
 
 function storeRemoteRows(
   remoteRows: readonly RemoteRow[],
-  pullCursor: Instant | null,
+  lastPage: PullResponse,
+  areAllValid: boolean,
 ): AppThunk<Promise<void>> {
-  return enqueueWrite(async ({ getState, writeStoredRows, writeDocument }) => {
-    const state = getState();
-    await writeStoredRows(remoteRows.map(({ table, row }) => buildMergeWrite(state, table, row)));
+  return enqueueWrite(async (writer) => {
+    const state = writer.getState();
+    const { clock, cursor } = getServerState(lastPage);
+    await storeCheckpoint(writer, lastPage.checkpoint);
+    await writer.writeStoredRows(remoteRows.map(({ table, row }) => buildMergeWrite(state, table, row, clock)));
     // After the rows, so that an interrupted pull is repeated.
-    if (pullCursor !== selectAccount(state).pullCursor) {
-      await writeDocument('account', { pullCursor });
+    if (areAllValid && cursor !== selectAccount(state).pullCursor) {
+      await writer.writeDocument('account', { pullCursor: cursor });
     }
   });
 }
 
 /**
- * Merges every change after the stored cursor, and resolves to whether all were valid. The stored
- * cursor never passes an invalid row, so an updated app still receives it.
+ * Merges every change after the stored cursor, or from `firstPage` on. The stored cursor never
+ * passes an invalid row, so an updated app still receives it.
  */
-export function pullChanges(signal: AbortSignal): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { services: { api } }) => {
-    let { pullCursor } = selectAccount(getState());
-    let page = await api.pullChanges(pullCursor, signal);
-    if (page.changes.length === 0) return true;
-
-    const bufferedRows: RemoteRow[] = [];
-    let areAllValid = true;
+export function pullChanges(signal: AbortSignal, firstPage?: FetchedPage): AppThunk<Promise<ServerState>> {
+  return async (dispatch, getState) => {
+    const { pullCursor } = selectAccount(getState());
+    let page = firstPage?.page ?? (await dispatch(fetchPage(pullCursor, signal)));
+    let areAllValid = !firstPage || firstPage.cursor === pullCursor;
     let completedCount = 0;
-
-    async function processPage({ changes, nextCursor, hasMore }: PullResponse): Promise<void> {
-      if (hasMore) {
-        completedCount += changes.length;
-        dispatch(cycleProgressed({ phase: 'pull', completedCount, totalCount: null }));
-        // Yields to the event loop, so that the next request is sent before validation blocks it.
-        await new Promise((resolve) => setTimeout(resolve));
-      }
-      const state = getState();
-      for (const change of changes) {
-        const table = TABLE_NAMES.find((name) => name === change.table);
-        if (table && isKnownVersion(state, table, change)) continue;
-        const row = table && parseRemoteRow(table, change.row);
-        if (row) bufferedRows.push({ table, row });
-        else areAllValid = false;
-      }
-      if (areAllValid) pullCursor = nextCursor;
-    }
+    const bufferedRows: RemoteRow[] = [];
 
     while (page.hasMore) {
-      const [nextPage] = await Promise.all([
-        api.pullChanges(page.nextCursor, signal).catch((error: unknown) => ({ error })),
-        processPage(page),
-      ]);
+      const request = dispatch(fetchPage(page.nextCursor, signal)).catch((error: unknown) => ({ error }));
+      completedCount += page.changes.length;
+      dispatch(cycleProgressed({ phase: 'pull', completedCount, totalCount: null }));
+      // Yields to the event loop, so that the request is sent before the rows block it.
+      await new Promise((resolve) => setTimeout(resolve));
+      areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
+      const nextPage = await request;
       if ('error' in nextPage || bufferedRows.length >= MAX_BUFFERED_ROW_COUNT) {
-        await dispatch(storeRemoteRows(bufferedRows.splice(0), pullCursor));
+        await dispatch(storeRemoteRows(bufferedRows.splice(0), page, areAllValid));
       }
       if ('error' in nextPage) throw nextPage.error;
       page = nextPage;
     }
-    await processPage(page);
-    await dispatch(storeRemoteRows(bufferedRows, pullCursor));
-    return areAllValid;
+    areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
+    await dispatch(storeRemoteRows(bufferedRows, page, areAllValid));
+    return getServerState(page);
   };
 }

@@ -1,69 +1,84 @@
-import {
-  MAX_PUSH_CHANGE_COUNT,
-  type PushChange,
-  type PushResult,
-} from '@pet-records/domain/api/sync';
+import { MAX_PUSH_CHANGE_COUNT, type PushChange, type PushResponse } from '@pet-records/domain/api/sync';
+import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
+import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { StoredRowWrite } from '../persistence/write-stored-rows';
 import { selectStoredRow } from '../tables/row-selectors';
-import { createRefusal, listPushChanges } from './pending-rows';
-import { buildMergeWrite, parseRemoteRow } from './remote-rows';
+import { applyAcknowledgment } from '../tables/stored-row-versions';
+import { createRejectedChange, getBlockingParentIds, listPendingRows, listPushChanges } from './pending-rows';
+import { buildMergeWrite, parseRemoteRow, storeCheckpoint } from './remote-rows';
 import { runConcurrently } from './run-concurrently';
-import { changesRefused, cycleProgressed, type Refusal } from './sync-slice';
+import type { ServerState } from './sync-runtime';
+import { changesRejected, cycleProgressed, type RejectedChange } from './sync-slice';
 
 /** The server validates one batch and commits another while the device stores a third's results. */
 const PUSH_CONCURRENCY = 3;
-/** Rows that are still stale after this many passes wait for the next cycle. */
-const MAX_PASS_COUNT = 3;
+/** Rows that are still unsent after this many passes wait for the next cycle. */
+const MAX_PASS_COUNT = 5;
+
+function resetPendingTimestamps(serverClock: ServerClock): AppThunk<Promise<void>> {
+  return enqueueWrite(({ getState, writeStoredRows }) =>
+    writeStoredRows(
+      TABLE_NAMES.flatMap((table) =>
+        listPendingRows(getState(), table).flatMap((storedRow) => {
+          const row = resetFutureTimestamps(storedRow.row, storedRow.serverUpdatedAt, serverClock);
+          return row === storedRow.row ? [] : { table, storedRow: { ...storedRow, row } };
+        }),
+      ),
+    ),
+  );
+}
 
 function storeResults(
   changes: readonly PushChange[],
-  results: readonly PushResult[],
-): AppThunk<Promise<Refusal[]>> {
-  return enqueueWrite(async ({ getState, writeStoredRows }) => {
-    const state = getState();
+  { results, checkpoint }: PushResponse,
+  { schemaVersion, clock }: ServerState,
+): AppThunk<Promise<void>> {
+  return enqueueWrite(async (writer) => {
+    const state = writer.getState();
     const rowWrites: StoredRowWrite[] = [];
-    const refusals: Refusal[] = [];
+    const rejectedChanges: RejectedChange[] = [];
     changes.forEach(({ table, row }, index) => {
       const result = results[index];
       if (result?.status === 'applied') {
-        // Acknowledges the version that was sent, so a row that was edited since stays pending.
         const storedRow = selectStoredRow(state, table, row) ?? { row };
-        rowWrites.push({ table, storedRow: { ...storedRow, serverUpdatedAt: row.updatedAt } });
-        return;
-      }
-      const remoteRow = result?.status === 'stale' && parseRemoteRow(table, result.row);
-      if (remoteRow) {
-        rowWrites.push(buildMergeWrite(state, table, remoteRow));
-      } else {
-        const message = result?.status === 'invalid' ? result.message : '';
-        refusals.push(createRefusal(table, row, 'invalidRow', message));
+        rowWrites.push({ table, storedRow: applyAcknowledgment(table, storedRow, row) });
+      } else if (result?.status !== 'stale') {
+        rejectedChanges.push(createRejectedChange(table, row, 'invalidRow', result?.issue));
+      } else if (result.row !== null) {
+        // A full response omits the row, which the next pull delivers.
+        const remoteRow = parseRemoteRow(table, result.row, schemaVersion, row);
+        if (remoteRow) rowWrites.push(buildMergeWrite(state, table, remoteRow, clock));
+        else rejectedChanges.push(createRejectedChange(table, row, 'invalidRow'));
       }
     });
-    await writeStoredRows(rowWrites);
-    return refusals;
+    await storeCheckpoint(writer, checkpoint);
+    await writer.writeStoredRows(rowWrites);
+    if (rejectedChanges.length > 0) writer.dispatch(changesRejected(rejectedChanges));
   });
 }
 
 /** Resolves to whether any change was stale. */
 function pushInBatches(
   changes: readonly PushChange[],
+  serverState: ServerState,
   signal: AbortSignal,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const totalCount = changes.length;
     const batches = splitIntoBatches(changes, MAX_PUSH_CHANGE_COUNT);
 
     let completedCount = 0;
     let hasStaleChange = false;
     await runConcurrently(batches, PUSH_CONCURRENCY, async (batch) => {
-      const results = await services.api.pushChanges(batch, signal);
-      const refusals = await dispatch(storeResults(batch, results));
-      if (refusals.length > 0) dispatch(changesRefused(refusals));
-      hasStaleChange ||= results.some(({ status }) => status === 'stale');
+      const { checkpoint } = selectAccount(getState());
+      const response = await services.api.pushChanges(batch, { checkpoint, signal });
+      await dispatch(storeResults(batch, response, serverState));
+      hasStaleChange ||= response.results.some(({ status }) => status === 'stale');
       completedCount += batch.length;
       if (batches.length > 1) {
         dispatch(cycleProgressed({ phase: 'push', completedCount, totalCount }));
@@ -73,12 +88,24 @@ function pushInBatches(
   };
 }
 
-/** Pushes the pending rows, then those that a merge with a `stale` result has left pending. */
-export function pushChanges(signal: AbortSignal): AppThunk<Promise<void>> {
+/**
+ * Pushes the pending rows, then those that a `stale` result has left pending or that waited for
+ * their parent. Resolves to whether it sent any.
+ */
+export function pushChanges(serverState: ServerState, signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
+    const { clock } = serverState;
     for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
-      const changes = listPushChanges(getState());
-      if (changes.length === 0 || !(await dispatch(pushInBatches(changes, signal)))) return;
+      let changes = listPushChanges(getState());
+      if (changes.length === 0) return passIndex > 0;
+      if (clock && changes.some(({ row }) => row.updatedAt > clock.maxTimestamp)) {
+        await dispatch(resetPendingTimestamps(clock));
+        changes = listPushChanges(getState());
+      }
+      const blockingCount = getBlockingParentIds(getState()).size;
+      const hasStaleChange = await dispatch(pushInBatches(changes, serverState, signal));
+      if (!hasStaleChange && getBlockingParentIds(getState()).size === blockingCount) break;
     }
+    return true;
   };
 }

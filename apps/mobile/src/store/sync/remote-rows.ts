@@ -1,30 +1,47 @@
-import type { Row, TableName } from '@pet-records/domain/tables/tables';
+import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
-import { mergeRows } from '@pet-records/domain/sync/row-versions';
+import { type Row, SCHEMA_VERSION, type TableName } from '@pet-records/domain/tables/tables';
+import { eraseIfDeleted } from '@pet-records/domain/tables/tombstones';
 import * as v from 'valibot';
 
+import { selectAccount } from '../account/account-selectors';
+import type { Writer } from '../persistence/write-queue';
 import type { StoredRowWrite } from '../persistence/write-stored-rows';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
+import { applyRemoteRow } from '../tables/stored-row-versions';
 
 /** `null` if `input` is invalid, as a row from a newer version of the app can be. */
-export function parseRemoteRow(table: TableName, input: unknown): Row | null {
-  const result = v.safeParse(rowSchemas[table], input);
-  return result.success ? result.output : null;
+export function parseRemoteRow(
+  table: TableName,
+  input: unknown,
+  schemaVersion: number,
+  localRow: Row | undefined,
+): Row | null {
+  // Such a server has stored the output of the same schema.
+  if (schemaVersion === SCHEMA_VERSION) return input as Row;
+  // An older server omits the fields that it lacks, which keep their local values.
+  const result = v.safeParse(rowSchemas[table], { ...localRow, ...(input as object) });
+  return result.success ? eraseIfDeleted(table, result.output) : null;
 }
 
-/** Merges `remoteRow` into the local row. The result is pending if a local field wins. */
 export function buildMergeWrite(
   state: RootState,
   table: TableName,
   remoteRow: Row,
+  serverClock: ServerClock | undefined,
 ): StoredRowWrite {
   const storedRow = selectStoredRow(state, table, remoteRow);
-  const serverUpdatedAt = remoteRow.updatedAt;
-  return {
-    table,
-    storedRow: storedRow
-      ? { ...storedRow, row: mergeRows(storedRow.row, remoteRow), serverUpdatedAt }
-      : { row: remoteRow, serverUpdatedAt },
-  };
+  if (!storedRow) return { table, storedRow: { row: remoteRow, serverUpdatedAt: remoteRow.updatedAt } };
+  const row = serverClock
+    ? resetFutureTimestamps(storedRow.row, storedRow.serverUpdatedAt, serverClock)
+    : storedRow.row;
+  return { table, storedRow: applyRemoteRow(table, { ...storedRow, row }, remoteRow) };
+}
+
+/** Must precede the response's rows, or the device could rely on a state whose loss it cannot detect. */
+export async function storeCheckpoint(writer: Writer, checkpoint: string | undefined): Promise<void> {
+  if (checkpoint !== undefined && checkpoint > (selectAccount(writer.getState()).checkpoint ?? '')) {
+    await writer.writeDocument('account', { checkpoint });
+  }
 }

@@ -1,30 +1,29 @@
-import { toInstant } from '@pet-records/domain/calendar/time-zone';
-
-import { selectAccount } from '../account/account-selectors';
-import { updateAccount } from '../account/session';
 import type { AppThunk } from '../create-store';
-import { pullChanges } from './pull-changes';
-import { pushChanges } from './push-changes';
-import { uploadPhotos } from '../media/upload-media';
+import { uploadMedia } from '../media/upload-media';
+import { enqueueExchange, pushAndPullRows } from './exchange-rows';
+import { createRejectedChange, isRejected } from './pending-rows';
+import { changesRejected, cycleProgressed, pendingFilesCounted, type VersionMismatch } from './sync-slice';
 
-/** Pulls, pushes and uploads photos. Resolves to whether every pulled row was valid. */
-export function runSyncCycle(signal: AbortSignal): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { services }) => {
-    const { session, syncedUser } = selectAccount(getState());
-    // Before any row is exchanged, so that an interrupted first sync counts as one.
-    if (syncedUser?.userId !== session?.userId) {
-      await dispatch(updateAccount({ syncedUser: session }));
-    }
-
-    let areAllRowsValid = true;
-    async function syncRows(): Promise<void> {
-      areAllRowsValid = await dispatch(pullChanges(signal));
-      await dispatch(pushChanges(signal));
-    }
-    await syncRows();
-    await dispatch(uploadPhotos(signal, syncRows));
-
-    await dispatch(updateAccount({ lastSyncedAt: toInstant(services.clock.getEpochMs()) }));
-    return areAllRowsValid;
+/** Exchanges rows, then uploads files. */
+export function runSyncCycle(signal: AbortSignal): AppThunk<Promise<VersionMismatch | null>> {
+  return async (dispatch, getState) => {
+    const versionMismatch = await dispatch(enqueueExchange(pushAndPullRows, signal));
+    if (versionMismatch === 'serverOutdated') return versionMismatch;
+    await dispatch(
+      uploadMedia({
+        signal,
+        syncRows: async () => void (await dispatch(enqueueExchange(pushAndPullRows, signal))),
+        isRejected: (row) => isRejected(getState(), row),
+        onRejected({ table, row }, { code }) {
+          const reason = code === 'quota_exceeded' ? 'quotaExceeded' : 'invalidFile';
+          dispatch(changesRejected([createRejectedChange(table, row, reason)]));
+        },
+        onProgress(completedCount, totalCount) {
+          dispatch(pendingFilesCounted(totalCount - completedCount));
+          if (totalCount > 0) dispatch(cycleProgressed({ phase: 'upload', completedCount, totalCount }));
+        },
+      }),
+    );
+    return versionMismatch;
   };
 }

@@ -1,5 +1,6 @@
 import type { AppThunk } from '../create-store';
-import { forceSync } from './sync-scheduler';
+import { pullRows, pushAndPullRows } from './exchange-rows';
+import { attemptExchange } from './sync-scheduler';
 
 function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
   return new Promise((resolve) => {
@@ -13,10 +14,10 @@ function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void>
 
 /** Stores the changes that other devices have pushed. */
 export function pullOnce(timeoutMs: number): AppThunk<Promise<void>> {
-  return (dispatch) => waitAtMost(dispatch(forceSync()), timeoutMs);
+  return (dispatch) => waitAtMost(dispatch(attemptExchange(pullRows)), timeoutMs);
 }
 
 /** Sends the pending rows, for a caller after which the system suspends the process. */
 export function pushOnce(timeoutMs: number): AppThunk<Promise<void>> {
-  return (dispatch) => waitAtMost(dispatch(forceSync()), timeoutMs);
+  return (dispatch) => waitAtMost(dispatch(attemptExchange(pushAndPullRows)), timeoutMs);
 }

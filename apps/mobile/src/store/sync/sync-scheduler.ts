@@ -4,11 +4,12 @@ import { ApiError, hasStatus } from '../../services/api-client';
 import { runAuthenticated } from '../account/session';
 import type { AppThunk } from '../create-store';
 import { checkEntitlement } from '../entitlement/check-entitlement';
-import { listPushChanges } from './pending-rows';
+import { listMediaToUpload } from '../media/upload-media';
+import { enqueueExchange, type Exchange } from './exchange-rows';
+import { isRejected, listPushChanges } from './pending-rows';
 import { runSyncCycle } from './sync-cycle';
 import { selectCanSync, selectIsAutoSyncEnabled } from './sync-selectors';
-import { cycleEnded, cycleStarted, refusalsCleared, type SyncFailure } from './sync-slice';
-import { listPhotosToUpload } from '../media/upload-media';
+import { attemptEnded, cycleEnded, cycleStarted, rejectedChangesCleared, type SyncFailure } from './sync-slice';
 
 const DEBOUNCE_DELAY_MS = 1000;
 
@@ -19,11 +20,10 @@ function classifyFailure(error: unknown): SyncFailure {
 }
 
 function handleFailure(error: unknown): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, context) => {
-    const runtime = context.syncRuntime;
+  return async (dispatch, _getState, { syncRuntime: runtime }) => {
     const failure = classifyFailure(error);
-    if (failure === 'storage') console.warn('A sync cycle failed', error);
-    dispatch(cycleEnded(failure));
+    if (failure === 'storage') console.warn('A sync attempt failed', error);
+    dispatch(attemptEnded(failure));
     clearTimeout(runtime.timer);
     if (failure === 'denied') return dispatch(checkEntitlement());
 
@@ -36,23 +36,39 @@ function handleFailure(error: unknown): AppThunk<Promise<void>> {
   };
 }
 
-/** Reports its outcome through `state.sync` and never rejects. */
-function attemptCycle(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, context) => {
+// Both attempts report their outcome through `state.sync`, and never reject.
+
+function attemptCycle(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { syncRuntime: runtime }) => {
     if (!selectCanSync(getState())) return;
-    const runtime = context.syncRuntime;
     clearTimeout(runtime.timer);
-    const { signal } = (runtime.controller = new AbortController());
     dispatch(cycleStarted());
     try {
-      const areAllRowsValid = await dispatch(
-        runAuthenticated(() => dispatch(runSyncCycle(signal))),
-      );
+      const versionMismatch = await dispatch(runAuthenticated(() => dispatch(runSyncCycle(signal))));
+      if (signal.aborted) return;
       const wasRetry = runtime.failureCount > 0;
       runtime.failureCount = 0;
-      dispatch(cycleEnded(areAllRowsValid ? null : 'outdated'));
+      dispatch(attemptEnded(versionMismatch));
       // Edits during a retry schedule nothing, and may have come after its push.
       if (wasRetry) dispatch(scheduleSyncAfterEdit());
+    } catch (error) {
+      if (!signal.aborted) await dispatch(handleFailure(error));
+    } finally {
+      dispatch(cycleEnded());
+    }
+  };
+}
+
+/** Runs `exchange` outside any cycle, so that it waits for no upload, debounce or retry delay. */
+export function attemptExchange(exchange: Exchange): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { syncRuntime: runtime }) => {
+    if (!selectCanSync(getState())) return;
+    const { signal } = runtime.controller;
+    try {
+      const versionMismatch = await dispatch(runAuthenticated(() => dispatch(enqueueExchange(exchange, signal))));
+      // A failure can be that of an upload, so only its retry ends it.
+      const canReport = runtime.failureCount === 0 && getState().sync.isCurrent;
+      if (canReport) dispatch(attemptEnded(versionMismatch));
     } catch (error) {
       if (!signal.aborted) await dispatch(handleFailure(error));
     }
@@ -61,19 +77,20 @@ function attemptCycle(): AppThunk<Promise<void>> {
 
 /** Resolves after a cycle that starts later than this call. Cycles run one at a time. */
 function enqueueCycle(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, context) => {
-    const runtime = context.syncRuntime;
-    return (runtime.queuedCycle ??= runtime.runExclusively(() => {
+  return (dispatch, _getState, { syncRuntime: runtime }) => {
+    const { signal } = runtime.controller;
+    return (runtime.queuedCycle ??= runtime.cycleQueue(async () => {
+      if (signal.aborted) return;
       runtime.queuedCycle = null;
-      return dispatch(attemptCycle());
+      await dispatch(attemptCycle(signal));
     }));
   };
 }
 
-/** Tries even while offline, switched off or backing off, and sends refused changes again. */
+/** Tries even while offline, switched off or backing off, and sends rejected changes again. */
 export function forceSync(): AppThunk<Promise<void>> {
   return (dispatch) => {
-    dispatch(refusalsCleared());
+    dispatch(rejectedChangesCleared());
     return dispatch(enqueueCycle());
   };
 }
@@ -85,26 +102,25 @@ export function requestAutoSync(): AppThunk {
 }
 
 function syncUnsentChanges(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, context) => {
-    const runtime = context.syncRuntime;
+  return async (dispatch, getState, { syncRuntime: runtime }) => {
     // Waits for the running cycle, which may send the changes or fail and schedule a retry.
-    await runtime.runExclusively(() => undefined);
+    await runtime.cycleQueue(() => undefined);
     if (runtime.failureCount > 0) return;
-    // If the photos cannot be listed, a cycle reports it.
-    const hasUnsentChanges =
+    // If the files cannot be listed, a cycle reports it.
+    const isCycleNeeded =
+      !getState().sync.isCurrent ||
       listPushChanges(getState()).length > 0 ||
-      (await dispatch(listPhotosToUpload()).then(
-        (photos) => photos.length > 0,
+      (await dispatch(listMediaToUpload()).then(
+        (media) => media.some(({ row }) => !isRejected(getState(), row)),
         () => true,
       ));
-    if (hasUnsentChanges) dispatch(requestAutoSync());
+    if (isCycleNeeded) dispatch(requestAutoSync());
   };
 }
 
 /** Debounced. While a retry is scheduled, the edit waits for it. */
 export function scheduleSyncAfterEdit(): AppThunk {
-  return (dispatch, _getState, context) => {
-    const runtime = context.syncRuntime;
+  return (dispatch, _getState, { syncRuntime: runtime }) => {
     if (runtime.failureCount > 0) return;
     clearTimeout(runtime.timer);
     runtime.timer = setTimeout(() => void dispatch(syncUnsentChanges()), DEBOUNCE_DELAY_MS);

@@ -2,7 +2,7 @@ import { selectSession } from '../account/account-selectors';
 import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
-import type { Refusal } from './sync-slice';
+import type { RejectedChange } from './sync-slice';
 
 type SyncStatus = 'off' | 'idle' | 'syncing' | 'error';
 
@@ -24,10 +24,10 @@ export function selectIsAutoSyncEnabled(state: RootState): boolean {
   return selectSyncStatus(state) !== 'off' && state.sync.isConnected;
 }
 
-/** The refusals whose rows have not changed since. Not memoized. */
-export function listRefusals(state: RootState): Refusal[] {
-  return Object.values(state.sync.refusals).filter(
-    (refusal) =>
-      selectStoredRow(state, refusal.table, refusal)?.row.updatedAt === refusal.updatedAt,
+/** The rejected changes whose rows have not changed since. Not memoized. */
+export function listRejectedChanges(state: RootState): RejectedChange[] {
+  return Object.values(state.sync.rejectedChanges).filter(
+    (change) =>
+      selectStoredRow(state, change.table, change)?.row.updatedAt === change.updatedAt,
   );
 }

@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import { deleteRow, getFieldTimestamps } from '@pet-records/domain/sync/row-versions';
 import {
+  getTableDefinition,
   isRecordTable,
   type Row,
   type TableName,
@@ -41,11 +42,11 @@ function readLiveRow(state: RootState, table: TableName, reference: RowReference
   return row ? [{ table, row } as TableRow] : [];
 }
 
-function writeTombstones(writer: Writer, rows: readonly TableRow[], nowMs: number): Promise<void> {
+function writeTombstones(writer: Writer, rows: readonly TableRow[], getTimeMs: (table: TableName) => number): Promise<void> {
   const rowWrites = rows.map(({ table, row }) => {
     const storedRow: StoredRow = {
       ...selectStoredRow(writer.getState(), table, row),
-      row: deleteRow(table, row, nowMs),
+      row: deleteRow(table, row, getTimeMs(table)),
       cascadePending: PARENT_TABLE_NAMES.includes(table) || undefined,
       textConflicts: undefined,
     };
@@ -72,8 +73,10 @@ function eraseChildRows(
       if (!tombstone?.deleted) return;
       const rows = batch.flatMap((child) => readLiveRow(getState(), child.table, child.row));
       erasedRows.push(...rows);
-      // At the parent's time, so that whatever restores the parent is also later than these.
-      await writeTombstones(writer, rows, getDeletionTimeMs(tombstone));
+      // No later than the parent, so that whatever restores it wins over these too. The parts of a
+      // record get the earliest version, which tells them from those that the user deleted singly.
+      const deletedAtMs = getDeletionTimeMs(tombstone);
+      await writeTombstones(writer, rows, (child) => (getTableDefinition(child).parent ? 0 : deletedAtMs));
     }
 
     async function clearFlag({ writeStoredRows }: Writer): Promise<void> {
@@ -112,7 +115,7 @@ export function deleteWithChildren(
         const liveRows = references.flatMap((reference) =>
           readLiveRow(getState(), reference.table, reference),
         );
-        await writeTombstones(writer, liveRows, writer.nowMs);
+        await writeTombstones(writer, liveRows, () => writer.nowMs);
         return liveRows;
       }),
     );

@@ -47,7 +47,9 @@ export function restoreRecords(
         records.flatMap(({ table, row }) => {
           const storedRow = selectStoredRow(writer.getState(), table, row)?.row;
           if (!storedRow?.deleted) return [];
-          return { table, row: reviveRow(row, storedRow, writer.nowMs) } as TableRow;
+          // Like the cascade, so that a dose that was unmarked on another device stays unmarked.
+          const nowMs = getTableDefinition(table).parent ? 0 : writer.nowMs;
+          return { table, row: reviveRow(row, storedRow, nowMs) } as TableRow;
         }),
       );
     }

@@ -69,17 +69,26 @@ export const listLiveRows = memoizeWeakly((partition: Partition) =>
   partition.flatMap(listShardRows),
 ) as <Table extends TableName>(partition: Partition<Table>) => readonly Row<Table>[];
 
+type RowPredicate = (storedRow: StoredRow) => boolean;
+type TableSelector<Item> = (state: Pick<RootState, 'tables'>, table: TableName) => readonly Item[];
+
 /**
- * Creates a selector of the rows of a table that satisfy `predicate`. After a write, it reads only
- * the rows of the written shards.
+ * Creates a selector of the rows of a table that satisfy `predicate`, in one chunk per shard that has
+ * any. After a write, it reads only the rows of the written shards.
  */
-export function createRowFilter(
-  predicate: (storedRow: StoredRow) => boolean,
-): (state: Pick<RootState, 'tables'>, table: TableName) => readonly StoredRow[] {
+export function createChunkFilter(predicate: RowPredicate): TableSelector<readonly StoredRow[]> {
   const filterShard = memoizeWeakly((shard: Shard) => shard.rows.filter(predicate));
-  const filterPartition = memoizeWeakly((partition: Partition) => partition.flatMap(filterShard));
+  const filterPartition = memoizeWeakly((partition: Partition) =>
+    partition.map(filterShard).filter((chunk) => chunk.length > 0),
+  );
   const filterTable = memoizeWeakly((partitions: Record<string, Partition>) =>
     Object.values(partitions).flatMap(filterPartition),
   );
   return (state, table) => filterTable(state.tables[table]);
+}
+
+/** Like `createChunkFilter`, for a `predicate` that few rows satisfy. */
+export function createRowFilter(predicate: RowPredicate): TableSelector<StoredRow> {
+  const selectChunks = createChunkFilter(predicate);
+  return (state, table) => selectChunks(state, table).flat();
 }

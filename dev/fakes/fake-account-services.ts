@@ -29,13 +29,13 @@ function createFakeNetworkMonitor(): FakeNetworkMonitor {
       listener(isConnected);
     },
     addActivityListener(listener) {
- activityListener = listener;
- listener(isActive);
-},
+      activityListener = listener;
+      listener(isActive);
+    },
     setActive(value) {
- isActive = value;
- activityListener?.(value);
-},
+      isActive = value;
+      activityListener?.(value);
+    },
     setConnected(value) {
       isConnected = value;
       connectivityListener?.(value);

@@ -24,7 +24,9 @@ export function createFakeApiClient(getEpochMs: () => number): ApiClient {
         signal?.addEventListener('abort', () => reject(new ApiError('The pull was aborted')));
       }),
     pushChanges: (changes) =>
-      Promise.resolve({ results: changes.map(({ table, id }) => ({ table, id, status: 'applied' })) }),
+      Promise.resolve({
+        results: changes.map(({ table, id }) => ({ table, id, status: 'applied' })),
+      }),
     uploadMedia(rowId, bytes) {
       mediaFiles.set(rowId, bytes);
       return Promise.resolve(`fake/${rowId}`);

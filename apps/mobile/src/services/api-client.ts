@@ -21,7 +21,10 @@ export class ApiError extends Error {
   /** From the `Retry-After` header; 0 without one. */
   readonly retryAfterMs: number;
 
-  constructor(message: string, { status, code, reason, retryAfterMs, cause }: ApiErrorOptions = {}) {
+  constructor(
+    message: string,
+    { status, code, reason, retryAfterMs, cause }: ApiErrorOptions = {},
+  ) {
     super(message, { cause });
     this.status = status ?? null;
     this.code = code ?? null;
@@ -71,7 +74,10 @@ export interface ApiClient {
   deleteAccount: () => Promise<void>;
   pullChanges: (cursor: Instant | null, options?: PullOptions) => Promise<PullResponse>;
   /** Takes at most `MAX_PUSH_CHANGE_COUNT` changes and returns their results in the same order. */
-  pushChanges: (changes: readonly PushChange[], options?: SyncRequestOptions) => Promise<PushResponse>;
+  pushChanges: (
+    changes: readonly PushChange[],
+    options?: SyncRequestOptions,
+  ) => Promise<PushResponse>;
   /** Resolves to the row's `remoteKey`. */
   uploadMedia: (
     rowId: string,

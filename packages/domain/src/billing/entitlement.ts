@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 
-import { MAX_PAYMENT_PROCESSING_MS, type Plan, PLANS, type SubscriptionStatus, subscriptionStatusSchema } from '../api/billing';
+import {
+  MAX_PAYMENT_PROCESSING_MS,
+  type Plan,
+  PLANS,
+  type SubscriptionStatus,
+  subscriptionStatusSchema,
+} from '../api/billing';
 import { MS_PER_DAY, MS_PER_HOUR } from '../calendar/calendar-date';
 import { toInstant } from '../calendar/time-zone';
 import { allowNull, instantSchema } from '../schemas/fields';
@@ -26,15 +32,26 @@ export const NO_ENTITLEMENT: Entitlement = v.parse(entitlementSchema, {});
 
 export function toEntitlement(status: SubscriptionStatus, nowMs: number): Entitlement {
   const { productId, expiresAt, active, willRenew, pendingPayment = null } = status;
-  return { plan: productId ?? 'none', expiresAt, active, willRenew, pendingPayment, lastChecked: toInstant(nowMs) };
+  return {
+    plan: productId ?? 'none',
+    expiresAt,
+    active,
+    willRenew,
+    pendingPayment,
+    lastChecked: toInstant(nowMs),
+  };
 }
 
 /**
  * A reachable server reports a lapse by clearing `active`, so the grace period after `expiresAt`
  * applies only for as long as the status cannot be refreshed.
  */
-export function isEntitled({ active, expiresAt, pendingPayment }: Entitlement, nowMs: number): boolean {
-  const gracePeriodMs = pendingPayment === 'processing' ? MAX_PAYMENT_PROCESSING_MS : GRACE_PERIOD_MS;
+export function isEntitled(
+  { active, expiresAt, pendingPayment }: Entitlement,
+  nowMs: number,
+): boolean {
+  const gracePeriodMs =
+    pendingPayment === 'processing' ? MAX_PAYMENT_PROCESSING_MS : GRACE_PERIOD_MS;
   return active && expiresAt !== null && nowMs < Date.parse(expiresAt) + gracePeriodMs;
 }
 

@@ -40,6 +40,12 @@ export function resetFutureTimestamps<ResetRow extends RowMetadata>(
     return timestamp > base ? editedAt : EPOCH;
   }
 
-  const entries = Object.entries(timestamps).map(([field, timestamp]) => [field, resetTimestamp(timestamp)] as const);
-  return { ...row, updatedAt: editedAt > now ? editedAt : now, fieldUpdatedAt: Object.fromEntries(entries) };
+  const entries = Object.entries(timestamps).map(
+    ([field, timestamp]) => [field, resetTimestamp(timestamp)] as const,
+  );
+  return {
+    ...row,
+    updatedAt: editedAt > now ? editedAt : now,
+    fieldUpdatedAt: Object.fromEntries(entries),
+  };
 }

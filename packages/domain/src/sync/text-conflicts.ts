@@ -41,10 +41,21 @@ export function getTextBases(
 }
 
 /** For a row stored without bases: a text is unsent if it is later than the last server version. */
-export function inferTextBases(table: TableName, row: Row, serverUpdatedAt: Instant | undefined): TextBases | undefined {
+export function inferTextBases(
+  table: TableName,
+  row: Row,
+  serverUpdatedAt: Instant | undefined,
+): TextBases | undefined {
   if (serverUpdatedAt === undefined) return undefined;
-  const fields = listMultilineFields(table).filter((field) => getTimestamp(row, field) > serverUpdatedAt);
-  return getTextBases(table, row, { ...row, updatedAt: serverUpdatedAt, fieldUpdatedAt: null }, fields);
+  const fields = listMultilineFields(table).filter(
+    (field) => getTimestamp(row, field) > serverUpdatedAt,
+  );
+  return getTextBases(
+    table,
+    row,
+    { ...row, updatedAt: serverUpdatedAt, fieldUpdatedAt: null },
+    fields,
+  );
 }
 
 /** The texts that `mergedRow` lacks, of the fields that both rows have changed since `textBases`. */

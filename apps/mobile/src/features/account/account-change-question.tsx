@@ -38,16 +38,32 @@ export function AccountChangeQuestion({ change, onChoose }: AccountChangeRequest
       />
       <Card>
         <VStack gap="sm">
-          <Button variant="tonal" label={formatMessage('account.change.remove')} onPress={() => void chooseRemoval()} />
+          <Button
+            variant="tonal"
+            label={formatMessage('account.change.remove')}
+            onPress={() => void chooseRemoval()}
+          />
           <Text variant="caption" color="textMuted">
-            {formatMessage(hasUnsyncedRecords ? 'account.change.removeUnsynced' : 'account.change.removeSynced')}
+            {formatMessage(
+              hasUnsyncedRecords ? 'account.change.removeUnsynced' : 'account.change.removeSynced',
+            )}
           </Text>
-          {hasUnsyncedRecords && <Button variant="text" label={formatMessage('account.removal.makeBackup')} onPress={openBackup} />}
+          {hasUnsyncedRecords && (
+            <Button
+              variant="text"
+              label={formatMessage('account.removal.makeBackup')}
+              onPress={openBackup}
+            />
+          )}
         </VStack>
       </Card>
       <Card>
         <VStack gap="sm">
-          <Button variant="tonal" label={formatMessage('account.change.copy')} onPress={() => onChoose('copy')} />
+          <Button
+            variant="tonal"
+            label={formatMessage('account.change.copy')}
+            onPress={() => onChoose('copy')}
+          />
           <Text variant="caption" color="textMuted">
             {formatMessage('account.change.copyDetail')}
           </Text>
@@ -58,7 +74,11 @@ export function AccountChangeQuestion({ change, onChoose }: AccountChangeRequest
           )}
         </VStack>
       </Card>
-      <Button variant="text" label={formatMessage('common.cancel')} onPress={() => onChoose('cancel')} />
+      <Button
+        variant="text"
+        label={formatMessage('common.cancel')}
+        onPress={() => onChoose('cancel')}
+      />
     </VStack>
   );
 }

@@ -23,14 +23,21 @@ export function AccountPanel({ email }: { email: string }): ReactNode {
   async function downloadFiles(): Promise<void> {
     const count = await downloadAll();
     showToast({
-      message: count > 0 ? formatMessage('account.files.failed', { count }) : formatMessage('account.files.downloaded'),
+      message:
+        count > 0
+          ? formatMessage('account.files.failed', { count })
+          : formatMessage('account.files.downloaded'),
     });
   }
 
   return (
     <VStack gap="md">
       <CardRows>
-        <ListRow leading={<Icon source={UserRound} color="primary" />} title={formatMessage('account.signedIn')} subtitle={email} />
+        <ListRow
+          leading={<Icon source={UserRound} color="primary" />}
+          title={formatMessage('account.signedIn')}
+          subtitle={email}
+        />
         {missingCount > 0 && (
           <ListRow
             leading={<Icon source={ImageDown} color="primary" />}
@@ -42,7 +49,10 @@ export function AccountPanel({ email }: { email: string }): ReactNode {
         )}
       </CardRows>
       {downloadedFraction !== null && (
-        <ProgressBar label={formatMessage('account.files.downloading')} fraction={downloadedFraction} />
+        <ProgressBar
+          label={formatMessage('account.files.downloading')}
+          fraction={downloadedFraction}
+        />
       )}
       <SignOutButton missingFileCount={missingCount} />
       <DeleteAccountButton downloadAll={downloadAll} />

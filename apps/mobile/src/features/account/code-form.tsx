@@ -1,4 +1,8 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@pet-records/domain/api/auth';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  signInCodeSchema,
+} from '@pet-records/domain/api/auth';
 import { toAsciiDigits } from '@pet-records/domain/numbers/decimal';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -75,7 +79,15 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
   if (changeRequest) return <AccountChangeQuestion {...changeRequest} />;
   return (
     <VStack gap="md">
-      <EmptyState icon={Mail} title={formatMessage('account.signIn.codeSentTitle')} message={formatMessage('account.signIn.codeSent', { email, length: SIGN_IN_CODE_LENGTH, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })} />
+      <EmptyState
+        icon={Mail}
+        title={formatMessage('account.signIn.codeSentTitle')}
+        message={formatMessage('account.signIn.codeSent', {
+          email,
+          length: SIGN_IN_CODE_LENGTH,
+          minutes: SIGN_IN_CODE_LIFETIME_MINUTES,
+        })}
+      />
       <TextField
         control={control}
         name="code"
@@ -87,7 +99,11 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
         onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label={formatMessage('account.signIn.title')} isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        label={formatMessage('account.signIn.title')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
       <VStack>
         <Button
           variant="text"
@@ -95,7 +111,11 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
           isBusy={resendAction.isRunning}
           onPress={() => resendAction.runAction(resendCode)}
         />
-        <Button variant="text" label={formatMessage('account.signIn.useAnotherEmail')} onPress={onCancel} />
+        <Button
+          variant="text"
+          label={formatMessage('account.signIn.useAnotherEmail')}
+          onPress={onCancel}
+        />
       </VStack>
     </VStack>
   );

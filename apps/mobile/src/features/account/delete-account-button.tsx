@@ -16,7 +16,8 @@ export function DeleteAccountButton({ downloadAll }: Pick<MissingFiles, 'downloa
   const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const { isRunning, runAction } = useAction({
-    describeError: (error) => (error instanceof ApiError ? createMessage('account.deletion.unconfirmed') : undefined),
+    describeError: (error) =>
+      error instanceof ApiError ? createMessage('account.deletion.unconfirmed') : undefined,
   });
 
   /** Resolves to whether this device has everything, or the user accepts the loss of the rest. */
@@ -49,6 +50,11 @@ export function DeleteAccountButton({ downloadAll }: Pick<MissingFiles, 'downloa
   }
 
   return (
-    <Button variant="destructive" label={formatMessage('account.deletion.action')} isBusy={isRunning} onPress={() => runAction(confirmAndDelete)} />
+    <Button
+      variant="destructive"
+      label={formatMessage('account.deletion.action')}
+      isBusy={isRunning}
+      onPress={() => runAction(confirmAndDelete)}
+    />
   );
 }

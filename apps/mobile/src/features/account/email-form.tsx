@@ -47,7 +47,11 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         onSubmitEditing={submitForm}
       />
       {submitError !== null && <Banner tone="error" message={submitError} />}
-      <Button label={formatMessage('account.signIn.sendCode')} isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        label={formatMessage('account.signIn.sendCode')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
     </>
   );
 }

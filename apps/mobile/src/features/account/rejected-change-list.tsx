@@ -41,7 +41,9 @@ export function RejectedChangeList(): ReactNode {
               subtitle={describeRejection(change)}
             />
           ))}
-          {hiddenCount > 0 && <ListRow title={formatMessage('sync.rejected.more', { count: hiddenCount })} />}
+          {hiddenCount > 0 && (
+            <ListRow title={formatMessage('sync.rejected.more', { count: hiddenCount })} />
+          )}
         </CardRows>
         <Text variant="caption" color="textMuted">
           {formatMessage('sync.rejected.hint')}

@@ -17,7 +17,9 @@ function EndedSessionBanner({ isOwnerDeleted }: { isOwnerDeleted: boolean }): Re
   return (
     <Banner
       tone="warning"
-      message={formatMessage(isOwnerDeleted ? 'account.signIn.accountDeleted' : 'account.signIn.sessionExpired')}
+      message={formatMessage(
+        isOwnerDeleted ? 'account.signIn.accountDeleted' : 'account.signIn.sessionExpired',
+      )}
       action={{
         label: formatMessage('account.signIn.staySignedOut'),
         onPress: () => runAction(({ dispatch }) => dispatch(updateAccount({ expiredEmail: null }))),
@@ -36,7 +38,11 @@ export function SignInFlow(): ReactNode {
   return (
     <VStack gap="md">
       {expiredEmail !== null && <EndedSessionBanner isOwnerDeleted={isOwnerDeleted} />}
-      <EmptyState icon={Cloud} title={formatMessage('account.signIn.introTitle')} message={formatMessage('account.signIn.intro')} />
+      <EmptyState
+        icon={Cloud}
+        title={formatMessage('account.signIn.introTitle')}
+        message={formatMessage('account.signIn.intro')}
+      />
       <EmailForm
         initialEmail={email}
         onCodeSent={(recipient) => {

@@ -27,13 +27,18 @@ export function SignOutButton({ missingFileCount }: { missingFileCount: number }
 
   async function confirmAndSignOut(): Promise<void> {
     const paragraphs = [formatMessage('account.signOut.message')];
-    if (missingFileCount > 0) paragraphs.push(formatMessage('account.signOut.missingFiles', { count: missingFileCount }));
+    if (missingFileCount > 0)
+      paragraphs.push(formatMessage('account.signOut.missingFiles', { count: missingFileCount }));
     const removesRecords = await requestChoice({
       title: formatMessage('account.signOut.title'),
       message: paragraphs.join('\n\n'),
       choices: [
         { value: false, label: formatMessage('account.signOut.keepRecords') },
-        { value: true, label: formatMessage('account.signOut.removeRecords'), variant: 'destructive' },
+        {
+          value: true,
+          label: formatMessage('account.signOut.removeRecords'),
+          variant: 'destructive',
+        },
       ],
     });
     if (removesRecords === undefined) return;
@@ -43,6 +48,11 @@ export function SignOutButton({ missingFileCount }: { missingFileCount: number }
   }
 
   return (
-    <Button variant="tonal" label={formatMessage('account.signOut.action')} isBusy={isRunning} onPress={() => runAction(confirmAndSignOut)} />
+    <Button
+      variant="tonal"
+      label={formatMessage('account.signOut.action')}
+      isBusy={isRunning}
+      onPress={() => runAction(confirmAndSignOut)}
+    />
   );
 }

@@ -25,7 +25,10 @@ function SyncBanner(): ReactNode {
       <Banner
         tone={isOverdue ? 'warning' : 'info'}
         message={formatMessage(isOverdue ? 'sync.notice.paymentOverdue' : 'sync.needsSubscription')}
-        action={{ label: formatMessage(isOverdue ? 'sync.openSubscription' : 'sync.seePlans'), onPress: () => router.navigate('/subscriptions') }}
+        action={{
+          label: formatMessage(isOverdue ? 'sync.openSubscription' : 'sync.seePlans'),
+          onPress: () => router.navigate('/subscriptions'),
+        }}
       />
     );
   }
@@ -48,7 +51,10 @@ function ProgressView({ phase, completedCount, totalCount }: SyncProgress): Reac
   }
   return (
     <ProgressBar
-      label={formatMessage(`sync.progress.${phase}`, { completed, total: formatNumber(totalCount) })}
+      label={formatMessage(`sync.progress.${phase}`, {
+        completed,
+        total: formatNumber(totalCount),
+      })}
       fraction={completedCount / totalCount}
     />
   );

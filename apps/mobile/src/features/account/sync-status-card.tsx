@@ -24,7 +24,7 @@ import { SPACING, type Tone, TONES } from '../../ui/tokens';
 const SUMMARY_ICONS: Record<SyncSummary, { icon: IconSource; tone: Tone }> = {
   signedOut: { icon: CloudOff, tone: 'neutral' },
   paymentOverdue: { icon: CloudOff, tone: 'warning' },
- sessionExpired: { icon: CloudOff, tone: 'warning' },
+  sessionExpired: { icon: CloudOff, tone: 'warning' },
   off: { icon: CloudOff, tone: 'neutral' },
   syncing: { icon: CloudUpload, tone: 'info' },
   offline: { icon: CloudOff, tone: 'warning' },
@@ -37,7 +37,9 @@ function listDetailLines(state: RootState): string[] {
   const { formatMessage } = selectFormatter(state);
   const { lastSyncedAt } = selectAccount(state);
   const time = lastSyncedAt && selectInstantFormatter(state).formatDateTime(lastSyncedAt);
-  const lines = [time ? formatMessage('sync.lastSynced', { time }) : formatMessage('sync.neverSynced')];
+  const lines = [
+    time ? formatMessage('sync.lastSynced', { time }) : formatMessage('sync.neverSynced'),
+  ];
   // Without a subscription nothing is waiting, although every row counts as pending.
   if (!selectCanSync(state)) return lines;
 
@@ -64,7 +66,13 @@ export function SyncStatusCard(): ReactNode {
           {formatMessage(`sync.summary.${summary}`)}
         </Text>
       </HStack>
-      <VStack gap="xs">{detailLines.map((line) => (<Text key={line} variant="caption" color="textMuted">{line}</Text>))}</VStack>
+      <VStack gap="xs">
+        {detailLines.map((line) => (
+          <Text key={line} variant="caption" color="textMuted">
+            {line}
+          </Text>
+        ))}
+      </VStack>
     </Card>
   );
 }

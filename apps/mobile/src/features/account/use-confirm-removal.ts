@@ -9,7 +9,9 @@ export function openBackup(): void {
 }
 
 /** Returns a function that offers a backup, and resolves to whether to remove the records without one. */
-export function useConfirmRemoval(): (reason: 'unsynced' | 'needsSubscription') => Promise<boolean> {
+export function useConfirmRemoval(): (
+  reason: 'unsynced' | 'needsSubscription',
+) => Promise<boolean> {
   const { formatMessage } = useFormatter();
   const requestChoice = useChoice();
   const store = useAppStore();
@@ -20,7 +22,11 @@ export function useConfirmRemoval(): (reason: 'unsynced' | 'needsSubscription') 
       message: formatMessage(`account.removal.${reason}`),
       choices: [
         { value: 'backup', label: formatMessage('account.removal.makeBackup') },
-        { value: 'remove', label: formatMessage('account.removal.confirm'), variant: 'destructive' },
+        {
+          value: 'remove',
+          label: formatMessage('account.removal.confirm'),
+          variant: 'destructive',
+        },
       ],
     });
     if (choice === 'backup') openBackup();

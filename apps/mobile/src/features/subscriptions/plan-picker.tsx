@@ -50,7 +50,11 @@ function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode
             {formatMessage('subscriptions.monthlyPrice', { price: offer.monthlyPrice })}
           </Text>
           {offer.savingPercent > 0 && (
-            <Badge tone="info" icon={Tag} message={formatMessage('subscriptions.saving', { percent: offer.savingPercent })} />
+            <Badge
+              tone="info"
+              icon={Tag}
+              message={formatMessage('subscriptions.saving', { percent: offer.savingPercent })}
+            />
           )}
         </HStack>
       </VStack>
@@ -68,7 +72,13 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   if (!selectedOffer) {
     const action = { label: formatMessage('common.tryAgain'), onPress: reloadOffers };
-    return <Banner tone="error" message={formatMessage('subscriptions.error.unreachable')} action={action} />;
+    return (
+      <Banner
+        tone="error"
+        message={formatMessage('subscriptions.error.unreachable')}
+        action={action}
+      />
+    );
   }
 
   const { isBuying } = actions;
@@ -88,16 +98,19 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
           />
         ))}
       </VStack>
-      <Button label={formatMessage('subscriptions.buy')} isBusy={isBuying} isDisabled={actions.isRestoring} onPress={() => actions.buyPlan(selectedOffer.plan)} />
+      <Button
+        label={formatMessage('subscriptions.buy')}
+        isBusy={isBuying}
+        isDisabled={actions.isRestoring}
+        onPress={() => actions.buyPlan(selectedOffer.plan)}
+      />
       <Text
         variant="caption"
         color="textMuted"
         aria-live="polite"
         style={layoutStyles.centeredText}
       >
-        {isBuying
-          ? formatMessage('subscriptions.finishCheckout')
-          : terms.join('\n')}
+        {isBuying ? formatMessage('subscriptions.finishCheckout') : terms.join('\n')}
       </Text>
     </VStack>
   );

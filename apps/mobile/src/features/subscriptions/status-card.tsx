@@ -1,4 +1,8 @@
-import { type Entitlement, FREE_PET_LIMIT, isPaymentOverdue } from '@pet-records/domain/billing/entitlement';
+import {
+  type Entitlement,
+  FREE_PET_LIMIT,
+  isPaymentOverdue,
+} from '@pet-records/domain/billing/entitlement';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -27,16 +31,22 @@ function selectPlanStatus(state: RootState): PlanStatus {
   const entitlement = selectEntitlement(state);
   const { plan, expiresAt, active, willRenew } = entitlement;
   if (entitlement.pendingPayment === 'processing') {
-    const detail = formatMessage(active ? 'subscriptions.status.renewalProcessing' : 'subscriptions.status.purchaseProcessing');
+    const detail = formatMessage(
+      active ? 'subscriptions.status.renewalProcessing' : 'subscriptions.status.purchaseProcessing',
+    );
     return { plan, badge: 'processing', detail };
   }
   if (plan === 'none' || expiresAt === null) {
-    return { plan: 'none', detail: formatMessage('subscriptions.status.free', { limit: FREE_PET_LIMIT }) };
+    return {
+      plan: 'none',
+      detail: formatMessage('subscriptions.status.free', { limit: FREE_PET_LIMIT }),
+    };
   }
 
   const date = selectInstantFormatter(state).formatDate(expiresAt);
-  const formatDetail = (name: 'awaitingRenewal' | 'canceled' | 'ended' | 'overdue' | 'renews' | 'unverified'): string =>
-    formatMessage(`subscriptions.status.${name}`, { date });
+  const formatDetail = (
+    name: 'awaitingRenewal' | 'canceled' | 'ended' | 'overdue' | 'renews' | 'unverified',
+  ): string => formatMessage(`subscriptions.status.${name}`, { date });
   if (selectIsSubscriber(state)) {
     if (Date.parse(expiresAt) <= state.environment.nowMs) {
       return { plan, badge: 'active', detail: formatDetail('awaitingRenewal') };
@@ -64,7 +74,13 @@ export function StatusCard(): ReactNode {
           <Text variant="heading" headingLevel={2}>
             {formatMessage(`subscriptions.plan.${plan}`)}
           </Text>
-          {badge && <Badge tone={badge === 'active' ? 'info' : 'warning'} icon={badge === 'active' ? Check : undefined} message={formatMessage(`subscriptions.badge.${badge}`)} />}
+          {badge && (
+            <Badge
+              tone={badge === 'active' ? 'info' : 'warning'}
+              icon={badge === 'active' ? Check : undefined}
+              message={formatMessage(`subscriptions.badge.${badge}`)}
+            />
+          )}
         </HStack>
         <Text color="textMuted">{detail}</Text>
       </VStack>

@@ -47,7 +47,9 @@ export function useBillingActions(): BillingActions {
   function reportResult(resultKey: PlainMessageKey): void {
     const { active, pendingPayment } = selectEntitlement(store.getState());
     const isProcessing = !active && pendingPayment === 'processing';
-    showToast({ message: formatMessage(isProcessing ? 'subscriptions.status.purchaseProcessing' : resultKey) });
+    showToast({
+      message: formatMessage(isProcessing ? 'subscriptions.status.purchaseProcessing' : resultKey),
+    });
   }
 
   function runSignedIn(performAction: () => void): void {
@@ -55,7 +57,10 @@ export function useBillingActions(): BillingActions {
     else router.navigate('/sign-in');
   }
 
-  function runBillingAction({ runAction }: Action, getResultKey: () => Promise<PlainMessageKey>): void {
+  function runBillingAction(
+    { runAction }: Action,
+    getResultKey: () => Promise<PlainMessageKey>,
+  ): void {
     runSignedIn(() => runAction(() => getResultKey().then(reportResult, reportError)));
   }
 
@@ -64,13 +69,18 @@ export function useBillingActions(): BillingActions {
     isRestoring: restoreAction.isRunning,
     buyPlan: (plan) =>
       runBillingAction(buyAction, async () =>
-        (await store.dispatch(purchasePlan(plan))) ? 'subscriptions.result.purchased' : 'subscriptions.result.notPurchased',
+        (await store.dispatch(purchasePlan(plan)))
+          ? 'subscriptions.result.purchased'
+          : 'subscriptions.result.notPurchased',
       ),
     restorePlan: () =>
       runBillingAction(restoreAction, async () =>
-        (await store.dispatch(restorePurchases())) ? 'subscriptions.result.restored' : 'subscriptions.result.notRestored',
+        (await store.dispatch(restorePurchases()))
+          ? 'subscriptions.result.restored'
+          : 'subscriptions.result.notRestored',
       ),
     // Never shown as running: the page can stay open for as long as the user likes.
-    managePlan: () => runSignedIn(() => void store.dispatch(manageSubscription()).catch(reportError)),
+    managePlan: () =>
+      runSignedIn(() => void store.dispatch(manageSubscription()).catch(reportError)),
   };
 }

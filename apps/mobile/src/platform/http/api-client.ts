@@ -34,7 +34,11 @@ async function readMediaBytes(response: Response): Promise<Uint8Array<ArrayBuffe
 export function createApiClient(sendRequest: SendRequest): Omit<ApiClient, 'setLanguage'> {
   const pushChanges: ApiClient['pushChanges'] = async (changes, options = {}) => {
     const { checkpoint, signal } = options;
-    const body = toJsonBody({ schemaVersion: SCHEMA_VERSION, checkpoint: checkpoint ?? undefined, changes });
+    const body = toJsonBody({
+      schemaVersion: SCHEMA_VERSION,
+      checkpoint: checkpoint ?? undefined,
+      changes,
+    });
     if (body.content.length > MAX_PUSH_BODY_LENGTH && changes.length > 1) {
       const middleIndex = Math.ceil(changes.length / 2);
       const { results } = await pushChanges(changes.slice(0, middleIndex), options);

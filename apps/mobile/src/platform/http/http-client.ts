@@ -64,12 +64,10 @@ async function readError(response: Response): Promise<ApiError> {
   });
 }
 
-export function createHttpClient({
-  baseUrl,
-  fetch,
-  tokenStorage,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
-}: HttpClientOptions, getLanguage: () => string): SendRequest {
+export function createHttpClient(
+  { baseUrl, fetch, tokenStorage, timeoutMs = DEFAULT_TIMEOUT_MS }: HttpClientOptions,
+  getLanguage: () => string,
+): SendRequest {
   async function readStoredToken(): Promise<string> {
     const token = await tokenStorage.readToken();
     // A phone restored from a system backup has the account's details without its token.

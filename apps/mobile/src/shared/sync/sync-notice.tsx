@@ -46,8 +46,16 @@ function StatusBanner({ code }: { code: SyncNoticeCode }): ReactNode {
       : formatMessage(`sync.notice.${code}`);
   const action =
     code === 'paymentOverdue' || code === 'subscriptionEnded'
-      ? { label: formatMessage('sync.openSubscription'), onPress: () => router.navigate('/subscriptions') }
-      : { label: formatMessage(code === 'sessionExpired' ? 'account.signIn.title' : 'sync.openDetails'), onPress: openAccount };
+      ? {
+          label: formatMessage('sync.openSubscription'),
+          onPress: () => router.navigate('/subscriptions'),
+        }
+      : {
+          label: formatMessage(
+            code === 'sessionExpired' ? 'account.signIn.title' : 'sync.openDetails',
+          ),
+          onPress: openAccount,
+        };
   return <Banner tone="warning" icon={CloudOff} message={message} action={action} />;
 }
 
@@ -58,7 +66,8 @@ export function SyncNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
   const conflictCount = useAppSelector((state) => selectConflictedRows(state).length);
   const deletedPets = useAppSelector(listUnconfirmedDeletions, shallowEqual);
   const deletionFraction = useAppSelector((state) => state.storage.deletionFraction);
-  if (code === null && conflictCount + deletedPets.length === 0 && deletionFraction === null) return null;
+  if (code === null && conflictCount + deletedPets.length === 0 && deletionFraction === null)
+    return null;
   return (
     <VStack gap="sm" style={style}>
       {code !== null && <StatusBanner code={code} />}
@@ -72,7 +81,9 @@ export function SyncNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
       {deletedPets.map((pet) => (
         <UnconfirmedDeletionBanner key={pet.id} pet={pet} />
       ))}
-      {deletionFraction !== null && <ProgressBar label={formatMessage('sync.erasing')} fraction={deletionFraction} />}
+      {deletionFraction !== null && (
+        <ProgressBar label={formatMessage('sync.erasing')} fraction={deletionFraction} />
+      )}
     </VStack>
   );
 }

@@ -21,7 +21,11 @@ export function UnconfirmedDeletionBanner({ pet: { id, name } }: { pet: Pet }): 
         cancelLabel: formatMessage('common.notNow'),
         choices: [
           { value: false, label: formatMessage('account.unconfirmedDeletion.keep', { name }) },
-          { value: true, label: formatMessage('account.unconfirmedDeletion.confirm'), variant: 'destructive' },
+          {
+            value: true,
+            label: formatMessage('account.unconfirmedDeletion.confirm'),
+            variant: 'destructive',
+          },
         ],
       });
       if (isConfirmed === undefined) return;
@@ -33,7 +37,10 @@ export function UnconfirmedDeletionBanner({ pet: { id, name } }: { pet: Pet }): 
     <Banner
       tone="warning"
       message={formatMessage('account.unconfirmedDeletion.message', { name })}
-      action={{ label: formatMessage('account.unconfirmedDeletion.review'), onPress: reviewDeletion }}
+      action={{
+        label: formatMessage('account.unconfirmedDeletion.review'),
+        onPress: reviewDeletion,
+      }}
     />
   );
 }

@@ -15,7 +15,10 @@ export const accountSchema = v.object({
   /** Pets that were deleted while signed out. */
   unconfirmedDeletionIds: v.optional(v.array(idSchema), []),
   /** By the key of each unreadable shard, whether a pull has replaced its rows. */
-  shardRecovery: v.optional(v.record(v.string(), v.picklist(['neverSynced', 'awaitingPull', 'recovered'])), {}),
+  shardRecovery: v.optional(
+    v.record(v.string(), v.picklist(['neverSynced', 'awaitingPull', 'recovered'])),
+    {},
+  ),
   /** Every change up to this server cursor is stored. */
   pullCursor: allowNull(instantSchema),
   /** The latest state of the account that the server has reported. */

@@ -1,6 +1,11 @@
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import { EPOCH } from '@pet-records/domain/schemas/fields';
-import { getFieldValue, getTableDefinition, isRecordTable, TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import {
+  getFieldValue,
+  getTableDefinition,
+  isRecordTable,
+  TABLE_NAMES,
+} from '@pet-records/domain/tables/tables';
 
 import type { AppThunk } from '../create-store';
 import { removeAllMedia } from '../media/start-media-cleanup';
@@ -40,7 +45,9 @@ export function isBackupCurrent(state: RootState): boolean {
   return (
     lastBackupAt !== null &&
     state.environment.nowMs - Date.parse(lastBackupAt) < RECENT_BACKUP_MS &&
-    TABLE_NAMES.every((table) => listStoredRows(state, table).every(({ row }) => row.updatedAt <= lastBackupAt))
+    TABLE_NAMES.every((table) =>
+      listStoredRows(state, table).every(({ row }) => row.updatedAt <= lastBackupAt),
+    )
   );
 }
 
@@ -84,7 +91,9 @@ export async function removeDeviceRecords(writer: Writer): Promise<void> {
 function getReferencedIds(state: RootState): Set<unknown> {
   const ids = new Set<unknown>();
   for (const table of TABLE_NAMES) {
-    const idFields = Object.entries(getTableDefinition(table).fields).filter(([, { fieldKind }]) => fieldKind === 'id');
+    const idFields = Object.entries(getTableDefinition(table).fields).filter(
+      ([, { fieldKind }]) => fieldKind === 'id',
+    );
     for (const { row } of listStoredRows(state, table)) {
       for (const [name] of idFields) ids.add(getFieldValue(row, name));
     }

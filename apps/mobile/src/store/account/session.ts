@@ -37,13 +37,16 @@ function endRejectedSession(session: User, isOwnerDeleted: boolean): AppThunk<Pr
 }
 
 /** Runs requests that need the token. If the server rejects it, ends the session and rethrows. */
-export function runAuthenticated<Result>(sendRequests: () => Promise<Result>): AppThunk<Promise<Result>> {
+export function runAuthenticated<Result>(
+  sendRequests: () => Promise<Result>,
+): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const session = selectSession(getState());
     try {
       return await sendRequests();
     } catch (error) {
-      if (hasStatus(error, 401) && session) await dispatch(endRejectedSession(session, isAccountDeletedError(error)));
+      if (hasStatus(error, 401) && session)
+        await dispatch(endRejectedSession(session, isAccountDeletedError(error)));
       throw error;
     }
   };

@@ -7,7 +7,12 @@ import { enqueueWrite } from '../persistence/write-queue';
 import { prepareFullMerge } from '../sync/full-merge';
 import { runBetweenCycles } from '../sync/sync-runtime';
 import { selectAccount } from './account-selectors';
-import { checkForUnsyncedRecords, hasRecords, prepareRecordsForCopy, removeDeviceRecords } from './device-records';
+import {
+  checkForUnsyncedRecords,
+  hasRecords,
+  prepareRecordsForCopy,
+  removeDeviceRecords,
+} from './device-records';
 import { revokeSignedOutToken } from './sign-out';
 import { withdrawUnsentDeletions } from './unconfirmed-deletions';
 
@@ -24,7 +29,9 @@ export interface AccountChange {
 /** What happens to the records of another account. */
 export type AccountChangeChoice = 'remove' | 'copy';
 
-export type ChooseAccountChange = (change: AccountChange) => Promise<AccountChangeChoice | 'cancel'>;
+export type ChooseAccountChange = (
+  change: AccountChange,
+) => Promise<AccountChangeChoice | 'cancel'>;
 
 /** Resolves to `null` if the records belong to `user`, or to nobody yet. */
 function requestChoice(
@@ -45,7 +52,11 @@ function requestChoice(
   };
 }
 
-function storeSession(session: User, token: string, choice: AccountChangeChoice | null): AppThunk<Promise<void>> {
+function storeSession(
+  session: User,
+  token: string,
+  choice: AccountChangeChoice | null,
+): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer) => {
     if (choice === 'remove') {
       await removeDeviceRecords(writer);
@@ -58,7 +69,12 @@ function storeSession(session: User, token: string, choice: AccountChangeChoice 
     await prepareFullMerge(writer);
     await writer.services.tokenStorage.writeToken(token);
     // Last, so that an interruption leaves the user signed out and the next sign-in starts over.
-    await writer.writeDocument('account', { session, expiredEmail: null, owner: session, isOwnerDeleted: false });
+    await writer.writeDocument('account', {
+      session,
+      expiredEmail: null,
+      owner: session,
+      isOwnerDeleted: false,
+    });
   });
 }
 
@@ -66,7 +82,11 @@ function storeSession(session: User, token: string, choice: AccountChangeChoice 
  * Signs in and starts a full merge. If the device holds another account's records, it first calls
  * `chooseAccountChange`, and resolves to `false` with nothing changed if that cancels.
  */
-export function signIn(email: string, code: string, chooseAccountChange: ChooseAccountChange): AppThunk<Promise<boolean>> {
+export function signIn(
+  email: string,
+  code: string,
+  chooseAccountChange: ChooseAccountChange,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { services: { api } }) => {
     const { token, ...user } = await api.verifyCode(email, code);
     // The new token is about to replace it.
@@ -74,7 +94,9 @@ export function signIn(email: string, code: string, chooseAccountChange: ChooseA
     const choice = await dispatch(requestChoice(user, chooseAccountChange));
     if (choice === 'cancel') {
       // Best effort: the token is stored nowhere.
-      api.revokeToken(token).catch((error: unknown) => console.warn('Revoking an unused token failed', error));
+      api
+        .revokeToken(token)
+        .catch((error: unknown) => console.warn('Revoking an unused token failed', error));
       return false;
     }
     await dispatch(runBetweenCycles(storeSession(user, token, choice)));

@@ -34,7 +34,9 @@ export function revokeSignedOutToken(): AppThunk<Promise<void>> {
 /** Works offline. Removing the records deletes nothing on the server. */
 export function signOut({ removesRecords = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(enqueueWrite((writer) => endSession(writer, { isRemovalPending: removesRecords })));
+    await dispatch(
+      enqueueWrite((writer) => endSession(writer, { isRemovalPending: removesRecords })),
+    );
     void dispatch(revokeSignedOutToken());
     if (removesRecords) await dispatch(runBetweenCycles(enqueueWrite(removeDeviceRecords)));
   };

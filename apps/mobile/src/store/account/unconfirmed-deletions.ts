@@ -14,9 +14,13 @@ import { selectAccount } from './account-selectors';
 
 export async function withdrawUnsentDeletions(writer: Writer): Promise<void> {
   const state = writer.getState();
-  const petIds = new Set(listPendingRows(state, 'pets').flatMap(({ row }) => (row.deleted ? row.id : [])));
+  const petIds = new Set(
+    listPendingRows(state, 'pets').flatMap(({ row }) => (row.deleted ? row.id : [])),
+  );
   if (petIds.size === 0) return;
-  const unconfirmedDeletionIds = [...new Set([...selectAccount(state).unconfirmedDeletionIds, ...petIds])];
+  const unconfirmedDeletionIds = [
+    ...new Set([...selectAccount(state).unconfirmedDeletionIds, ...petIds]),
+  ];
   await writer.writeDocument('account', { unconfirmedDeletionIds });
   await rewriteShards(writer, (storedRow, table) =>
     petIds.has(storedRow.row.id) || hasParentAmong(table, storedRow.row, petIds) ? null : storedRow,
@@ -32,7 +36,10 @@ export function listUnconfirmedDeletions(state: RootState): Pet[] {
 }
 
 /** Forgets the pets that the account does not hold. It must follow a complete pull. */
-export async function pruneUnconfirmedDeletions({ getState, writeDocument }: Writer): Promise<void> {
+export async function pruneUnconfirmedDeletions({
+  getState,
+  writeDocument,
+}: Writer): Promise<void> {
   const ids = listUnconfirmedDeletions(getState()).map(({ id }) => id);
   if (ids.length < selectAccount(getState()).unconfirmedDeletionIds.length) {
     await writeDocument('account', { unconfirmedDeletionIds: ids });

@@ -1,4 +1,8 @@
-import { type Entitlement, isEntitled, isPaymentOverdue } from '@pet-records/domain/billing/entitlement';
+import {
+  type Entitlement,
+  isEntitled,
+  isPaymentOverdue,
+} from '@pet-records/domain/billing/entitlement';
 
 import type { RootState } from '../root-reducer';
 

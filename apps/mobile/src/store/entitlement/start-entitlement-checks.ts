@@ -28,8 +28,7 @@ function isCheckTrigger(
 export function startEntitlementChecks(): AppThunk {
   return (dispatch) => {
     dispatch(
-      addAppListener({ actionCreator: storeLoaded,
-effect: () => dispatch(checkEntitlement()),      }),
+      addAppListener({ actionCreator: storeLoaded, effect: () => dispatch(checkEntitlement()) }),
     );
     dispatch(
       addAppListener({ predicate: isCheckTrigger, effect: () => dispatch(checkEntitlement()) }),

@@ -96,4 +96,3 @@ export function downloadMissingMedia(
     return missingCount;
   };
 }
-

@@ -129,4 +129,3 @@ export function uploadMedia(options: UploadOptions): AppThunk<Promise<void>> {
     if (errors.length > 0) throw errors[0];
   };
 }
-

@@ -9,11 +9,7 @@ import { writeMissingDefaults } from './default-rows';
 import { NewerFormatError, readMigratedEntries } from './migrations';
 import { hasReserve, writeReserve } from './reserved-space';
 import { parseTables } from './shard-format';
-import {
-  loadingProgressed,
-  storageUnavailable,
-  storeLoaded
-} from './storage-slice';
+import { loadingProgressed, storageUnavailable, storeLoaded } from './storage-slice';
 import { registerUnreadableShards } from './unreadable-shards';
 import { enqueueWrite } from './write-queue';
 

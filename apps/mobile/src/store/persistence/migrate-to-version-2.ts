@@ -18,26 +18,41 @@ import { formatShardKey, parseShard, parseShardKey, serializeShard } from './sha
 
 type Entries = ReadonlyMap<string, string | null>;
 
-function readDocument<Output>(entries: Entries, name: string, schema: v.GenericSchema<unknown, Output>): Output | undefined {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), entries.get(formatDocumentKey(name)));
+function readDocument<Output>(
+  entries: Entries,
+  name: string,
+  schema: v.GenericSchema<unknown, Output>,
+): Output | undefined {
+  const result = v.safeParse(
+    v.pipe(v.string(), v.parseJson(), schema),
+    entries.get(formatDocumentKey(name)),
+  );
   return result.success ? result.output : undefined;
 }
 
 /** Every field that version 2 adds is optional, so its blank value is its default. */
 const getBlankFields = memoizeByValue((table: TableName) =>
-  Object.fromEntries(Object.entries(getTableDefinition(table).fields).map(([name, field]) => [name, field.blankValue])),
+  Object.fromEntries(
+    Object.entries(getTableDefinition(table).fields).map(([name, field]) => [
+      name,
+      field.blankValue,
+    ]),
+  ),
 );
 
 function upgradeRow(table: TableName, storedRow: StoredRow, isSyncing: boolean): StoredRow {
   const row = eraseIfDeleted(table, { ...getBlankFields(table), ...storedRow.row } as Row);
   // Version 1 kept the logs of a deleted entry. A device that syncs erases those of a synced deletion
   // after its next pull, which can restore the entry.
-  const needsCascade = row.deleted && PARENT_TABLE_NAMES.includes(table) && (!isSyncing || isPending(storedRow));
+  const needsCascade =
+    row.deleted && PARENT_TABLE_NAMES.includes(table) && (!isSyncing || isPending(storedRow));
   return {
     ...storedRow,
     row,
     cascadePending: needsCascade || storedRow.cascadePending,
-    textBases: isPending(storedRow) ? inferTextBases(table, row, storedRow.serverUpdatedAt) : undefined,
+    textBases: isPending(storedRow)
+      ? inferTextBases(table, row, storedRow.serverUpdatedAt)
+      : undefined,
   };
 }
 
@@ -51,7 +66,10 @@ function moveCurrencyToHousehold(services: Services, entries: Entries): Promise<
   );
 }
 
-const accountSchema = v.looseObject({ session: allowNull(userSchema), syncedUser: allowNull(userSchema) });
+const accountSchema = v.looseObject({
+  session: allowNull(userSchema),
+  syncedUser: allowNull(userSchema),
+});
 
 /** Version 1 recorded an account only from its first sync. */
 async function recordOwner({ storage }: Services, entries: Entries): Promise<void> {
@@ -68,7 +86,8 @@ export async function migrateToVersion2(
   entries: Entries,
   reportProgressAndYield: TimeSlicer,
 ): Promise<void> {
-  const isSyncing = readDocument(entries, 'entitlement', v.object({ active: v.literal(true) })) !== undefined;
+  const isSyncing =
+    readDocument(entries, 'entitlement', v.object({ active: v.literal(true) })) !== undefined;
   for (const [index, [key, value]] of [...entries].entries()) {
     const location = parseShardKey(key);
     const storedRows = location && parseShard(location, value);

@@ -16,11 +16,18 @@ export async function rewriteShards(
 ): Promise<void> {
   const reportProgressAndYield = createTimeSlicer();
 
-  async function rewriteShard(table: TableName, partitionKey: string, shard: Shard): Promise<Shard> {
+  async function rewriteShard(
+    table: TableName,
+    partitionKey: string,
+    shard: Shard,
+  ): Promise<Shard> {
     const mappedRows = shard.rows.map((storedRow) => mapRow(storedRow, table));
     if (mappedRows.every((storedRow, index) => storedRow === shard.rows[index])) return shard;
     const rows = mappedRows.filter((storedRow) => storedRow !== null);
-    await storage.writeEntry(formatShardKey(table, partitionKey, shard.index), serializeShard(table, rows));
+    await storage.writeEntry(
+      formatShardKey(table, partitionKey, shard.index),
+      serializeShard(table, rows),
+    );
     await reportProgressAndYield('sync.updatingRecords', 0);
     return { index: shard.index, rows };
   }

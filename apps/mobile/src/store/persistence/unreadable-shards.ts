@@ -10,7 +10,10 @@ function listUnrecoveredKeys(shardRecovery: ShardRecovery): string[] {
 }
 
 /** Records the shards that loading could not read. A new one makes the next pull start over. */
-export async function registerUnreadableShards(writer: Writer, keys: readonly string[]): Promise<void> {
+export async function registerUnreadableShards(
+  writer: Writer,
+  keys: readonly string[],
+): Promise<void> {
   const { shardRecovery: previousRecovery, lastSyncedAt } = selectAccount(writer.getState());
   const initialStatus = lastSyncedAt === null ? 'neverSynced' : 'awaitingPull';
   const shardRecovery: ShardRecovery = Object.fromEntries(

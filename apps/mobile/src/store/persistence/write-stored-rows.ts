@@ -47,8 +47,11 @@ export function writeStoredRows(rowWrites: readonly StoredRowWrite[]): AppThunk<
     const state = getState();
     const batches = groupByPartition(rowWrites);
     const shardWrites = batches.flatMap(({ table, partitionKey, storedRows, writtenShards }) =>
-      planShardWrites(table, selectPartition(state, table, partitionKey), storedRows, (index) =>
-        formatShardKey(table, partitionKey, index) in selectAccount(state).shardRecovery,
+      planShardWrites(
+        table,
+        selectPartition(state, table, partitionKey),
+        storedRows,
+        (index) => formatShardKey(table, partitionKey, index) in selectAccount(state).shardRecovery,
       ).map(({ shard, value, isNew }) => ({
         isNew,
         async storeShard() {

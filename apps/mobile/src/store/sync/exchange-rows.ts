@@ -22,7 +22,10 @@ export type Exchange = (signal: AbortSignal) => AppThunk<Promise<unknown>>;
 export const serverRestoreDetected = createAction('sync/serverRestoreDetected');
 
 /** Pulls, then does what must wait until the device has all of the server's rows. */
-export function pullRows(signal: AbortSignal, firstPage?: FetchedPage): AppThunk<Promise<ServerState>> {
+export function pullRows(
+  signal: AbortSignal,
+  firstPage?: FetchedPage,
+): AppThunk<Promise<ServerState>> {
   return async (dispatch, getState, { services, syncRuntime }) => {
     const serverState = await dispatch(pullChanges(signal, firstPage));
     if (signal.aborted) throw new Error('The pull was aborted');
@@ -47,7 +50,8 @@ export function pushAndPullRows(signal: AbortSignal): AppThunk<Promise<void>> {
     const serverState = isKnown ? knownState : await dispatch(pullRows(signal));
     // An older server would drop the fields that it lacks.
     const hasPushed =
-      serverState.schemaVersion >= SCHEMA_VERSION && (await dispatch(pushChanges(serverState, signal)));
+      serverState.schemaVersion >= SCHEMA_VERSION &&
+      (await dispatch(pushChanges(serverState, signal)));
     if (isKnown || hasPushed) await dispatch(pullRows(signal));
   };
 }
@@ -58,7 +62,10 @@ function getVersionMismatch(serverVersion = SCHEMA_VERSION): VersionMismatch | n
 }
 
 /** Runs `exchange` after all earlier ones. If the server turns out to have changed, it starts over. */
-export function enqueueExchange(exchange: Exchange, signal: AbortSignal): AppThunk<Promise<VersionMismatch | null>> {
+export function enqueueExchange(
+  exchange: Exchange,
+  signal: AbortSignal,
+): AppThunk<Promise<VersionMismatch | null>> {
   return (dispatch, _getState, { syncRuntime }) => {
     async function recoverAndRetry(error: unknown): Promise<void> {
       if (signal.aborted) throw error;

@@ -8,7 +8,9 @@ import type { Writer } from '../persistence/write-queue';
  */
 export async function prepareFullMerge(writer: Writer): Promise<void> {
   await rewriteShards(writer, (storedRow) =>
-    storedRow.serverUpdatedAt === undefined ? storedRow : { ...storedRow, serverUpdatedAt: undefined },
+    storedRow.serverUpdatedAt === undefined
+      ? storedRow
+      : { ...storedRow, serverUpdatedAt: undefined },
   );
   // Last: after an interruption, the server rejects the checkpoint again.
   await writer.writeDocument('account', { pullCursor: null, checkpoint: null });

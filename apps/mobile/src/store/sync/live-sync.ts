@@ -23,7 +23,8 @@ function createPageExchange(fetchedPage: FetchedPage): Exchange {
   return (signal) =>
     async (dispatch, _getState, { syncRuntime }) => {
       // Otherwise a later pull has overtaken the page.
-      if (fetchedPage.cursor === syncRuntime.serverState?.cursor) await dispatch(pullRows(signal, fetchedPage));
+      if (fetchedPage.cursor === syncRuntime.serverState?.cursor)
+        await dispatch(pullRows(signal, fetchedPage));
     };
 }
 
@@ -31,7 +32,9 @@ function createPageExchange(fetchedPage: FetchedPage): Exchange {
 function waitForChanges(signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { syncRuntime }) => {
     const cursor = syncRuntime.serverState?.cursor;
-    const page = cursor && (await dispatch(fetchPage(cursor, signal, MAX_PULL_WAIT_SECONDS)).catch(() => null));
+    const page =
+      cursor &&
+      (await dispatch(fetchPage(cursor, signal, MAX_PULL_WAIT_SECONDS)).catch(() => null));
     if (signal.aborted) return false;
     // A proxy can end an idle request, so only the failure of an ordinary pull counts as one.
     await dispatch(attemptExchange(page ? createPageExchange({ cursor, page }) : pullRows));
@@ -53,7 +56,8 @@ export function startLiveSync(): AppThunk {
   return (dispatch, getState, { syncRuntime }) => {
     dispatch(
       addAppListener({
-        predicate: (_action, state, previousState) => selectIsLive(state) !== selectIsLive(previousState),
+        predicate: (_action, state, previousState) =>
+          selectIsLive(state) !== selectIsLive(previousState),
         async effect(_action, listener) {
           listener.cancelActiveListeners();
           while (!listener.signal.aborted && selectIsLive(getState())) {

@@ -11,7 +11,10 @@ import type { RejectedChange } from './sync-slice';
 const selectPendingChunks = createChunkFilter(isPending);
 
 /** The number of rows whose current version the server has not acknowledged. */
-export function selectPendingCount(state: RootState, tables: readonly TableName[] = TABLE_NAMES): number {
+export function selectPendingCount(
+  state: RootState,
+  tables: readonly TableName[] = TABLE_NAMES,
+): number {
   return tables
     .flatMap((table) => selectPendingChunks(state, table))
     .reduce((count, chunk) => count + chunk.length, 0);

@@ -53,7 +53,8 @@ function collectRows(state: RootState, page: PullResponse, remoteRows: RemoteRow
   for (const change of page.changes) {
     const table = TABLES_BY_NAME.get(change.table);
     const { petId, updatedAt } = (change.row ?? {}) as Record<string, unknown>;
-    const storedRow = table && selectStoredRow(state, table, { id: change.id, petId: String(petId) });
+    const storedRow =
+      table && selectStoredRow(state, table, { id: change.id, petId: String(petId) });
     // A pull returns the device's own pushes too.
     if (updatedAt !== undefined && storedRow?.serverUpdatedAt === updatedAt) continue;
     const row = table && parseRemoteRow(table, change.row, page.schemaVersion, storedRow?.row);
@@ -72,7 +73,9 @@ function storeRemoteRows(
     const state = writer.getState();
     const { clock, cursor } = getServerState(lastPage);
     await storeCheckpoint(writer, lastPage.checkpoint);
-    await writer.writeStoredRows(remoteRows.map(({ table, row }) => buildMergeWrite(state, table, row, clock)));
+    await writer.writeStoredRows(
+      remoteRows.map(({ table, row }) => buildMergeWrite(state, table, row, clock)),
+    );
     // After the rows, so that an interrupted pull is repeated.
     if (areAllValid && cursor !== selectAccount(state).pullCursor) {
       await writer.writeDocument('account', { pullCursor: cursor });
@@ -84,7 +87,10 @@ function storeRemoteRows(
  * Merges every change after the stored cursor, or from `firstPage` on. The stored cursor never
  * passes an invalid row, so an updated app still receives it.
  */
-export function pullChanges(signal: AbortSignal, firstPage?: FetchedPage): AppThunk<Promise<ServerState>> {
+export function pullChanges(
+  signal: AbortSignal,
+  firstPage?: FetchedPage,
+): AppThunk<Promise<ServerState>> {
   return async (dispatch, getState) => {
     const { pullCursor } = selectAccount(getState());
     let page = firstPage?.page ?? (await dispatch(fetchPage(pullCursor, signal)));
@@ -93,7 +99,9 @@ export function pullChanges(signal: AbortSignal, firstPage?: FetchedPage): AppTh
     const bufferedRows: RemoteRow[] = [];
 
     while (page.hasMore) {
-      const request = dispatch(fetchPage(page.nextCursor, signal)).catch((error: unknown) => ({ error }));
+      const request = dispatch(fetchPage(page.nextCursor, signal)).catch((error: unknown) => ({
+        error,
+      }));
       completedCount += page.changes.length;
       dispatch(cycleProgressed({ phase: 'pull', completedCount, totalCount: null }));
       // Yields to the event loop, so that the request is sent before the rows block it.

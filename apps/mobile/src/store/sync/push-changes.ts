@@ -1,4 +1,8 @@
-import { MAX_PUSH_CHANGE_COUNT, type PushChange, type PushResponse } from '@pet-records/domain/api/sync';
+import {
+  MAX_PUSH_CHANGE_COUNT,
+  type PushChange,
+  type PushResponse,
+} from '@pet-records/domain/api/sync';
 import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
@@ -9,7 +13,12 @@ import { enqueueWrite } from '../persistence/write-queue';
 import type { StoredRowWrite } from '../persistence/write-stored-rows';
 import { selectStoredRow } from '../tables/row-selectors';
 import { applyAcknowledgment } from '../tables/stored-row-versions';
-import { createRejectedChange, getBlockingParentIds, listPendingRows, listPushChanges } from './pending-rows';
+import {
+  createRejectedChange,
+  getBlockingParentIds,
+  listPendingRows,
+  listPushChanges,
+} from './pending-rows';
 import { buildMergeWrite, parseRemoteRow, storeCheckpoint } from './remote-rows';
 import { runConcurrently } from './run-concurrently';
 import type { ServerState } from './sync-runtime';
@@ -92,7 +101,10 @@ function pushInBatches(
  * Pushes the pending rows, then those that a `stale` result has left pending or that waited for
  * their parent. Resolves to whether it sent any.
  */
-export function pushChanges(serverState: ServerState, signal: AbortSignal): AppThunk<Promise<boolean>> {
+export function pushChanges(
+  serverState: ServerState,
+  signal: AbortSignal,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const { clock } = serverState;
     for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {

@@ -32,7 +32,8 @@ export function buildMergeWrite(
   serverClock: ServerClock | undefined,
 ): StoredRowWrite {
   const storedRow = selectStoredRow(state, table, remoteRow);
-  if (!storedRow) return { table, storedRow: { row: remoteRow, serverUpdatedAt: remoteRow.updatedAt } };
+  if (!storedRow)
+    return { table, storedRow: { row: remoteRow, serverUpdatedAt: remoteRow.updatedAt } };
   const row = serverClock
     ? resetFutureTimestamps(storedRow.row, storedRow.serverUpdatedAt, serverClock)
     : storedRow.row;
@@ -40,8 +41,14 @@ export function buildMergeWrite(
 }
 
 /** Must precede the response's rows, or the device could rely on a state whose loss it cannot detect. */
-export async function storeCheckpoint(writer: Writer, checkpoint: string | undefined): Promise<void> {
-  if (checkpoint !== undefined && checkpoint > (selectAccount(writer.getState()).checkpoint ?? '')) {
+export async function storeCheckpoint(
+  writer: Writer,
+  checkpoint: string | undefined,
+): Promise<void> {
+  if (
+    checkpoint !== undefined &&
+    checkpoint > (selectAccount(writer.getState()).checkpoint ?? '')
+  ) {
     await writer.writeDocument('account', { checkpoint });
   }
 }

@@ -17,7 +17,8 @@ function startConnectionTracking(): AppThunk {
     network.addActivityListener((isActive) => dispatch(activityChanged(isActive)));
     dispatch(
       addAppListener({
-        predicate: (_action, state, previousState) => previousState.sync.isCurrent && !state.sync.isCurrent,
+        predicate: (_action, state, previousState) =>
+          previousState.sync.isCurrent && !state.sync.isCurrent,
         effect: () => void (syncRuntime.serverState = null),
       }),
     );
@@ -25,7 +26,8 @@ function startConnectionTracking(): AppThunk {
     api.setLanguage(selectLanguage(getState()));
     dispatch(
       addAppListener({
-        predicate: (_action, state, previousState) => selectLanguage(state) !== selectLanguage(previousState),
+        predicate: (_action, state, previousState) =>
+          selectLanguage(state) !== selectLanguage(previousState),
         effect: () => api.setLanguage(selectLanguage(getState())),
       }),
     );
@@ -60,7 +62,9 @@ export function startSync(): AppThunk {
     dispatch(
       addAppListener({
         predicate: (action, state) =>
-          partitionsWritten.match(action) && selectIsAutoSyncEnabled(state) && selectPendingCount(state) > 0,
+          partitionsWritten.match(action) &&
+          selectIsAutoSyncEnabled(state) &&
+          selectPendingCount(state) > 0,
         effect: () => dispatch(scheduleSyncAfterEdit()),
       }),
     );

@@ -2,7 +2,12 @@ import type { AppThunk } from '../create-store';
 import { uploadMedia } from '../media/upload-media';
 import { enqueueExchange, pushAndPullRows } from './exchange-rows';
 import { createRejectedChange, isRejected } from './pending-rows';
-import { changesRejected, cycleProgressed, pendingFilesCounted, type VersionMismatch } from './sync-slice';
+import {
+  changesRejected,
+  cycleProgressed,
+  pendingFilesCounted,
+  type VersionMismatch,
+} from './sync-slice';
 
 /** Exchanges rows, then uploads files. */
 export function runSyncCycle(signal: AbortSignal): AppThunk<Promise<VersionMismatch | null>> {
@@ -20,7 +25,8 @@ export function runSyncCycle(signal: AbortSignal): AppThunk<Promise<VersionMisma
         },
         onProgress(completedCount, totalCount) {
           dispatch(pendingFilesCounted(totalCount - completedCount));
-          if (totalCount > 0) dispatch(cycleProgressed({ phase: 'upload', completedCount, totalCount }));
+          if (totalCount > 0)
+            dispatch(cycleProgressed({ phase: 'upload', completedCount, totalCount }));
         },
       }),
     );

@@ -31,7 +31,9 @@ export function selectSyncNotice(state: RootState): SyncNoticeCode | null {
     // The grace period has run out without an answer from the server.
     if (active) return 'outOfContact';
     if (lastSyncedAt === null || expiresAt === null) return null;
-    return state.environment.nowMs - Date.parse(expiresAt) < LAPSE_NOTICE_MS ? 'subscriptionEnded' : null;
+    return state.environment.nowMs - Date.parse(expiresAt) < LAPSE_NOTICE_MS
+      ? 'subscriptionEnded'
+      : null;
   }
 
   const { isConnected, isCurrent, failure } = state.sync;

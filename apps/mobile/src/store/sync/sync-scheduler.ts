@@ -9,7 +9,13 @@ import { enqueueExchange, type Exchange } from './exchange-rows';
 import { isRejected, listPushChanges } from './pending-rows';
 import { runSyncCycle } from './sync-cycle';
 import { selectCanSync, selectIsAutoSyncEnabled } from './sync-selectors';
-import { attemptEnded, cycleEnded, cycleStarted, rejectedChangesCleared, type SyncFailure } from './sync-slice';
+import {
+  attemptEnded,
+  cycleEnded,
+  cycleStarted,
+  rejectedChangesCleared,
+  type SyncFailure,
+} from './sync-slice';
 
 const DEBOUNCE_DELAY_MS = 1000;
 
@@ -44,7 +50,9 @@ function attemptCycle(signal: AbortSignal): AppThunk<Promise<void>> {
     clearTimeout(runtime.timer);
     dispatch(cycleStarted());
     try {
-      const versionMismatch = await dispatch(runAuthenticated(() => dispatch(runSyncCycle(signal))));
+      const versionMismatch = await dispatch(
+        runAuthenticated(() => dispatch(runSyncCycle(signal))),
+      );
       if (signal.aborted) return;
       const wasRetry = runtime.failureCount > 0;
       runtime.failureCount = 0;
@@ -65,7 +73,9 @@ export function attemptExchange(exchange: Exchange): AppThunk<Promise<void>> {
     if (!selectCanSync(getState())) return;
     const { signal } = runtime.controller;
     try {
-      const versionMismatch = await dispatch(runAuthenticated(() => dispatch(enqueueExchange(exchange, signal))));
+      const versionMismatch = await dispatch(
+        runAuthenticated(() => dispatch(enqueueExchange(exchange, signal))),
+      );
       // A failure can be that of an upload, so only its retry ends it.
       const canReport = runtime.failureCount === 0 && getState().sync.isCurrent;
       if (canReport) dispatch(attemptEnded(versionMismatch));

@@ -27,7 +27,6 @@ export function selectIsAutoSyncEnabled(state: RootState): boolean {
 /** The rejected changes whose rows have not changed since. Not memoized. */
 export function listRejectedChanges(state: RootState): RejectedChange[] {
   return Object.values(state.sync.rejectedChanges).filter(
-    (change) =>
-      selectStoredRow(state, change.table, change)?.row.updatedAt === change.updatedAt,
+    (change) => selectStoredRow(state, change.table, change)?.row.updatedAt === change.updatedAt,
   );
 }

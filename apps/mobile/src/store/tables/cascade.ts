@@ -42,7 +42,11 @@ function readLiveRow(state: RootState, table: TableName, reference: RowReference
   return row ? [{ table, row } as TableRow] : [];
 }
 
-function writeTombstones(writer: Writer, rows: readonly TableRow[], getTimeMs: (table: TableName) => number): Promise<void> {
+function writeTombstones(
+  writer: Writer,
+  rows: readonly TableRow[],
+  getTimeMs: (table: TableName) => number,
+): Promise<void> {
   const rowWrites = rows.map(({ table, row }) => {
     const storedRow: StoredRow = {
       ...selectStoredRow(writer.getState(), table, row),
@@ -76,7 +80,9 @@ function eraseChildRows(
       // No later than the parent, so that whatever restores it wins over these too. The parts of a
       // record get the earliest version, which tells them from those that the user deleted singly.
       const deletedAtMs = getDeletionTimeMs(tombstone);
-      await writeTombstones(writer, rows, (child) => (getTableDefinition(child).parent ? 0 : deletedAtMs));
+      await writeTombstones(writer, rows, (child) =>
+        getTableDefinition(child).parent ? 0 : deletedAtMs,
+      );
     }
 
     async function clearFlag({ writeStoredRows }: Writer): Promise<void> {

@@ -42,8 +42,10 @@ export default {
     unverified: 'Paid until {{date}}. If it has renewed, go online and choose Restore.',
     overdue: 'Paid until {{date}}. Update your payment method in Manage subscription.',
     ended: 'Your subscription ended on {{date}}. You can still view and edit all your pets.',
-    renewalProcessing: 'Your bank is processing the payment. Your subscription stays active meanwhile.',
-    purchaseProcessing: 'Your bank is processing the payment, which can take several days. Unlimited pets and sync start when it arrives.',
+    renewalProcessing:
+      'Your bank is processing the payment. Your subscription stays active meanwhile.',
+    purchaseProcessing:
+      'Your bank is processing the payment, which can take several days. Unlimited pets and sync start when it arrives.',
   },
   result: {
     purchased: 'Thank you! Unlimited pets and sync are on.',
@@ -52,7 +54,8 @@ export default {
     notRestored: 'This account has no active subscription.',
   },
   error: {
-    alreadySubscribed: 'This account already has a subscription or a payment in progress, so you weren’t charged again.',
+    alreadySubscribed:
+      'This account already has a subscription or a payment in progress, so you weren’t charged again.',
     pageBlocked: 'The page couldn’t open. Check that your browser allows pop-ups, then try again.',
     signedOut: 'You’ve been signed out. Sign in and try again.',
     unreachable: 'Subscriptions can’t be reached right now. Check your connection and try again.',

@@ -26,16 +26,22 @@ export default {
     push: 'Sending changes: {{completed}} of {{total}}',
     upload: 'Uploading files: {{completed}} of {{total}}',
   },
-  needsSubscription: 'Sync needs a subscription. Until then, this device sends no records to your account.',
+  needsSubscription:
+    'Sync needs a subscription. Until then, this device sends no records to your account.',
   seePlans: 'See plans',
   offline: 'You’re offline. Your changes will sync when you’re back online.',
   failure: {
-    unreachable: 'Can’t reach the server. Your changes are safe on this device, and sync will try again.',
-    server: 'The server has a problem. Your changes are safe on this device, and sync will try again.',
+    unreachable:
+      'Can’t reach the server. Your changes are safe on this device, and sync will try again.',
+    server:
+      'The server has a problem. Your changes are safe on this device, and sync will try again.',
     storage: 'Sync couldn’t save to this device. Check that it has free storage.',
-    denied: 'The server turned sync off for this account. Your changes are safe on this device. Check your subscription, then choose Sync now.',
-    appOutdated: 'The server is newer than this app, so some records from other devices may not show. Update this app to get them.',
-    serverOutdated: 'The server is older than this app and would lose part of your records. Your changes stay on this device until the server is updated.',
+    denied:
+      'The server turned sync off for this account. Your changes are safe on this device. Check your subscription, then choose Sync now.',
+    appOutdated:
+      'The server is newer than this app, so some records from other devices may not show. Update this app to get them.',
+    serverOutdated:
+      'The server is older than this app and would lose part of your records. Your changes stay on this device until the server is updated.',
   },
   rejected: {
     heading: 'Not synced',
@@ -72,15 +78,18 @@ export default {
     tooLong:
       'Together, the two versions are too long. Copy what you need, then discard the other version.',
   },
-  outOfContactSince: 'Last synced {{time}}. Doses marked on other devices since then are missing here.',
+  outOfContactSince:
+    'Last synced {{time}}. Doses marked on other devices since then are missing here.',
   openDetails: 'Sync details',
   openSubscription: 'Open subscription',
   notice: {
     accountDeleted: 'Your account has been deleted, so this device no longer syncs.',
     connecting: 'Still syncing. Doses marked on other devices may be missing.',
     rejectedChanges: 'Some changes couldn’t sync, so your other devices don’t have them.',
-    serverOutdated: 'The server needs an update. Until then, doses that you mark here won’t show on your other devices.',
-    subscriptionEnded: 'Your subscription has ended, so sync is off. Doses marked on other devices won’t show here.',
+    serverOutdated:
+      'The server needs an update. Until then, doses that you mark here won’t show on your other devices.',
+    subscriptionEnded:
+      'Your subscription has ended, so sync is off. Doses marked on other devices won’t show here.',
     appOutdated:
       'Update this app. Until then, doses and records from your other devices may be out of date here.',
     outOfContact: 'Not synced yet. Doses marked on other devices may be missing.',

@@ -1,14 +1,17 @@
 import { UNBOUNDED_RANGE } from '@pet-records/domain/calendar/calendar-date';
 import { toEpochMs } from '@pet-records/domain/calendar/time-zone';
 import { getDoseAmount, listDoses } from '@pet-records/domain/treatments/doses';
-import { findCurrentPhase } from '@pet-records/domain/treatments/treatment-status';
+import { findPrescribedPhase } from '@pet-records/domain/treatments/treatment-status';
 
 import { refreshEnvironment } from '../../apps/mobile/src/store/environment/track-environment';
 import { selectTimeZone } from '../../apps/mobile/src/store/household/household-settings';
 import { selectLocalTime } from '../../apps/mobile/src/store/household/household-time';
-import { changeTreatment } from '../../apps/mobile/src/store/treatments/edit-phases';
 import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
-import { selectTreatment } from '../../apps/mobile/src/store/treatments/treatment-selectors';
+import { editTreatment } from '../../apps/mobile/src/store/treatments/save-treatment';
+import {
+  getTreatmentReference,
+  selectTreatment,
+} from '../../apps/mobile/src/store/treatments/treatment-selectors';
 import { createFakeClock } from '../../dev/fakes/fake-device';
 import { buildEntry, buildPet, buildPhase } from './row-builders';
 import { launchStore } from './store';
@@ -16,6 +19,24 @@ import { launchStore } from './store';
 /** The fields of a schedule with these times of day, from January 1. */
 export function buildTimes(firstTime, ...additionalTimes) {
   return { start: `2027-01-01T${firstTime}`, additionalTimes };
+}
+
+/** The command that a form dispatches for `changes` to `phase`, by default the prescribed one. */
+export function buildEditCommand(
+  treatment,
+  time,
+  changes,
+  { scope = 'fromNow', phase = findPrescribedPhase(treatment, time), firstDose = null } = {},
+) {
+  const original = phase.prescription;
+  const edit = {
+    scope,
+    phaseId: phase.id,
+    original,
+    edited: { ...original, ...changes },
+    firstDose,
+  };
+  return editTreatment(getTreatmentReference(treatment), edit);
 }
 
 /** A store with one pet and one treatment, whose clock stands at the treatment's start. */
@@ -60,8 +81,7 @@ export async function launchTreatment(
     },
     changeFromNow(dateTime, changes) {
       device.setTime(dateTime);
-      const { prescription } = findCurrentPhase(device.treatment, device.time);
-      return store.dispatch(changeTreatment(reference, { ...prescription, ...changes }));
+      return store.dispatch(buildEditCommand(device.treatment, device.time, changes));
     },
     listDoses: (startDate = UNBOUNDED_RANGE.startDate, endDate = device.time.today) =>
       listDoses(device.treatment, { startDate, endDate }, device.time),

@@ -179,3 +179,18 @@ it('does not let a dose that was skipped ahead and then removed mark a missed on
     '01-08T10:00 skipped',
   ]);
 });
+
+it('makes at most one passed time due when a rarer schedule gains several', async () => {
+  const device = await launchTreatment({ start: '2027-01-01T20:00', repeat: 'weekly' });
+  await device.markDose('2027-01-01T20:00');
+  await device.changeFromNow('2027-01-08T15:00', buildTimes('08:00', '12:00'));
+  expect(device.describeDoses('2027-01-08')).toEqual(['01-08T12:00 overdue']);
+});
+
+it('keeps a moved dose marked by the log of its old time through a later change', async () => {
+  const device = await launchTreatment(buildTimes('09:00'));
+  await device.changeFromNow('2027-01-02T07:00', buildTimes('08:00'));
+  await device.markDose('2027-01-02T09:00', '2027-01-02T08:10');
+  await device.changeFromNow('2027-01-02T08:30', { details: 'With food' });
+  expect(device.describeDoses('2027-01-02')).toEqual(['01-02T08:00 done']);
+});

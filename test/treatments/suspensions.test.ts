@@ -99,3 +99,46 @@ it('applies edits within one minute in their order, whatever the clock says', as
     ]);
   }
 });
+
+it.each([
+  ['2027-01-03T07:00', '2027-01-06T09:00'],
+  ['2027-01-03T09:00', '2027-01-06T07:00'],
+  ['2027-01-05T09:00', '2027-01-06T09:00'],
+  ['2027-01-11T09:00', '2027-01-14T07:00'],
+])('keeps each dose of a taper that is paused from %s to %s', async (pauseTime, resumeTime) => {
+  const device = await launchTaper();
+  device.setTime(pauseTime);
+  await device.store.dispatch(suspendTreatment(device.reference, 'pause'));
+  device.setTime(resumeTime);
+  await device.store.dispatch(resumeTreatment(device.reference, true));
+  const amounts = device.describeDoses('2027-01-01', '2027-12-31').map((dose) => dose.slice(-2));
+  expect(amounts).toEqual([...Array(5).fill('20'), ...Array(8).fill('10')]);
+});
+
+it('shifts the rest of a step that is changed during a pause which outlasts it', async () => {
+  const device = await suspendOnThirdDay('pause');
+  await device.changeFromNow('2027-01-07T12:00', { doseAmounts: { '08:00': 15 } });
+  await device.store.dispatch(resumeTreatment(device.reference, true));
+  expect(device.describeDoses('2027-01-04', '2027-01-10')).toEqual([
+    '01-08T08:00 upcoming 15',
+    '01-09T08:00 upcoming 15',
+    '01-10T08:00 upcoming 10',
+  ]);
+});
+
+it('resumes at once with times that were changed during the pause', async () => {
+  const device = await launchTreatment({ end: '2027-01-10' });
+  device.setTime('2027-01-03T12:00');
+  await device.store.dispatch(suspendTreatment(device.reference, 'pause'));
+  await device.changeFromNow('2027-01-07T12:00', { start: '2027-01-01T09:00' });
+  await device.store.dispatch(resumeTreatment(device.reference, true));
+  expect(device.describeDoses('2027-01-04', '2027-01-08')).toEqual(['01-08T09:00 upcoming']);
+  expect(device.listDoses('2027-01-01', '2027-12-31')).toHaveLength(10);
+});
+
+it('continues with the step that the calendar has reached, after a change to an earlier one', async () => {
+  const device = await suspendOnThirdDay('pause');
+  await device.changeFromNow('2027-01-07T12:00', { doseAmounts: { '08:00': 15 } });
+  await device.store.dispatch(resumeTreatment(device.reference, false));
+  expect(device.describeDoses('2027-01-04', '2027-01-08')).toEqual(['01-08T08:00 upcoming 10']);
+});

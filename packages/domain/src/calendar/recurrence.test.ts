@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { RRule } from 'rrule';
 import { describe, expect, it } from 'vitest';
 
 import { listOccurrences } from '../index';
@@ -131,4 +132,44 @@ describe('against a day-by-day reference implementation', () => {
       { seed: 1, numRuns: 400 },
     );
   });
+});
+
+it('agrees with rrule on weekdays', () => {
+  const dateArbitrary = fc.integer({ min: 20_700, max: 21_000 }).map(fromDayNumber);
+  const toDate = (dateTime) => new Date(`${dateTime}:00Z`);
+  const toDateTime = (date) => date?.toISOString().slice(0, 16) ?? null;
+  fc.assert(
+    fc.property(
+      dateArbitrary,
+      dateArbitrary,
+      fc.integer({ min: 1, max: 5 }),
+      fc.shuffledSubarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+      (startDate, date, repeatInterval, weekdays) => {
+        const end = addDays(startDate, 200);
+        const schedule = {
+          start: `${startDate}T08:00`,
+          end,
+          repeat: 'weekly',
+          repeatInterval,
+          weekdays,
+        };
+        const rule = new RRule({
+          freq: RRule.WEEKLY,
+          wkst: RRule.MO,
+          interval: repeatInterval,
+          byweekday: weekdays.map((weekday) => weekday - 1),
+          dtstart: toDate(schedule.start),
+          until: toDate(`${end}T23:59`),
+        });
+        const endDate = addDays(date, 90);
+        expect(listOccurrences(schedule, { startDate: date, endDate })).toEqual(
+          rule.between(toDate(`${date}T00:00`), toDate(`${endDate}T23:59`)).map(toDateTime),
+        );
+        expect(findPreviousOccurrence(schedule, `${date}T08:00`)).toBe(
+          toDateTime(rule.before(toDate(`${date}T08:00`))),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 300 },
+  );
 });

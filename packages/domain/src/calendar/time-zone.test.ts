@@ -31,3 +31,15 @@ it("uses the engine's offset if Intl rejects the device's zone name", () => {
     '2027-01-07T08:00',
   );
 });
+
+it("reads a household's zone by its other name, not as the device's, if Intl rejects it", () => {
+  const { DateTimeFormat } = Intl;
+  vi.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
+  vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timeZone');
+    return new DateTimeFormat(locale, options);
+  });
+  expect(toLocalDateTime(Date.parse('2027-01-07T06:00:00Z'), 'Europe/Kyiv')).toBe(
+    '2027-01-07T08:00',
+  );
+});

@@ -130,3 +130,10 @@ export function isSuspension(phase: Phase): phase is Phase & { kind: SuspensionK
 export function findPhaseAt(phases: Phases, dateTime: LocalDateTime): Phase {
   return phases.findLast((phase) => phase.effectiveFrom <= dateTime) ?? phases[0];
 }
+
+/** The phase that says what is prescribed. A step that a suspension holds back has not begun. */
+export function findPrescribedPhaseAt(phases: Phases, dateTime: LocalDateTime): Phase {
+  const hasBegun = (phase: Phase): boolean =>
+    phase.effectiveFrom <= dateTime && !(phase.kind === 'step' && phase.suspendedBy);
+  return phases.findLast((phase) => hasBegun(phase) && !isSuspension(phase)) ?? phases[0];
+}

@@ -22,7 +22,7 @@ import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { PhaseKind } from '../tables/definitions/schedule-phases';
 import { findLatestLog, getLogDueTime, getLogEpochMs } from './dose-logs';
 import { findLastOccurrence, findNextOccurrence } from './occurrences';
-import { findPhaseAt } from './phases';
+import { findPrescribedPhaseAt } from './phases';
 import {
   anchorPrescription,
   getNominalGapMinutes,
@@ -65,7 +65,7 @@ function anchorChangedTiming(
   if (listWeekdays(next).length > 0) return anchorPrescription(next, editDate);
   if (isEveryDay(next)) return anchorPrescription(next, addDays(editDate, -1));
   const lastLog = findLatestLog(treatment.logGroups, (log) => getLogDueTime(log) <= editTime);
-  const { prescription } = findPhaseAt(treatment.phases, editTime);
+  const { prescription } = findPrescribedPhaseAt(treatment.phases, editTime);
   return anchorPrescription(
     next,
     lastLog ? getDatePart(getLogDateTime(lastLog)) : getOriginDate(prescription),
@@ -130,7 +130,7 @@ export function planChange(
   editTime = getEditTime(treatment, time),
 ): PhasePlan {
   const next = normalizePrescription(changedPrescription);
-  const { prescription: current, firstDose } = findPhaseAt(treatment.phases, editTime);
+  const { prescription: current, firstDose } = findPrescribedPhaseAt(treatment.phases, editTime);
 
   if (hasEqualTiming(current, next) && (next.end ?? current.start) >= getDatePart(current.start)) {
     const { start, additionalTimes, recurrenceStart } = current;

@@ -17,7 +17,12 @@ import { hasChosenStart, planCorrection } from './plan-correction';
 import type { PhaseWrite, Revision } from './revision';
 import { findCountedPhase, getSupplyUnit } from './supply';
 import { isOneOff, type Treatment } from './treatment';
-import { findPrescribedPhase, getEditTime, hasDoseHistory } from './treatment-status';
+import {
+  findCurrentPhase,
+  findPrescribedPhase,
+  getEditTime,
+  hasDoseHistory,
+} from './treatment-status';
 
 export type EditScope = 'fromNow' | 'correction' | 'newStep';
 
@@ -121,11 +126,15 @@ function planFromNow(
     plan = moveFirstDose(plan, firstDose);
   }
   const renamedSteps = listCopyWrites(treatment, phase, plan).filter(
-    (write) => write.plan.effectiveFrom > plan.effectiveFrom,
+    (write) => write.plan.kind === 'step',
   );
   const hasDoses = (candidate: PhasePlan): boolean =>
     candidate.repeat === 'asNeeded' || findFirstPlannedDose(candidate) !== null;
-  if (hasDoses(plan) || hasDoses(planChange(treatment, phase.prescription, time))) {
+  if (
+    findCurrentPhase(treatment, time).suspendedBy ||
+    hasDoses(plan) ||
+    hasDoses(planChange(treatment, phase.prescription, time))
+  ) {
     return { ...EMPTY_PLAN, phaseWrites: [{ plan }, ...renamedSteps] };
   }
   // A phase without doses would read as a prescription that was never given.

@@ -108,23 +108,41 @@ function shiftPhase(
   );
 }
 
+/** Shifts exactly the doses that were held back, so that none is due twice or left out. */
+function continuePhase(
+  phase: Phase,
+  { interruptedPhase, since, resumeTime }: Suspension,
+  dayCount: number,
+): PhasePlan {
+  const { prescription } = phase;
+  if (dayCount > 0 && prescription.start === interruptedPhase.prescription.start) {
+    const firstDose = pickLater(interruptedPhase.firstDose, since);
+    return shiftPhase('resume', { ...phase, firstDose }, dayCount, resumeTime);
+  }
+  // A schedule that was timed anew during the suspension already counts from then.
+  const end = prescription.end && addDays(prescription.end, dayCount);
+  return shiftPhase('resume', { ...phase, prescription: { ...prescription, end } }, 0, resumeTime);
+}
+
 /**
  * With `shiftsCourse`, the course continues where it was interrupted, and its end and its steps are
  * postponed. Without, it continues with whichever step the calendar has reached.
  */
 export function planResume(suspension: Suspension, shiftsCourse: boolean): ResumePlan {
-  const { interruptedPhase, since, resumeTime, suspendedPhases } = suspension;
+  const { interruptedPhase, resumeTime, suspendedPhases } = suspension;
   const dayCount = shiftsCourse && canShiftCourse(suspension) ? suspension.dayCount : 0;
+  const startedPhases = suspendedPhases.filter(
+    ({ kind, effectiveFrom }) =>
+      effectiveFrom <= resumeTime && (kind === 'change' || (kind === 'step' && dayCount === 0)),
+  );
+  // A change during the suspension is one of the interrupted phase, and ends when that does.
+  const isRunning = ({ prescription: { end } }: Phase): boolean =>
+    dayCount > 0 || end === null || end >= getDatePart(resumeTime);
   const resumedPhase =
-    suspendedPhases.findLast(
-      ({ kind, effectiveFrom }) =>
-        effectiveFrom <= resumeTime && (kind === 'change' || (kind === 'step' && dayCount === 0)),
-    ) ?? interruptedPhase;
-  // A dose from before the suspension is not shifted, so none is due twice.
-  const remainder = { ...resumedPhase, firstDose: pickLater(resumedPhase.firstDose, since) };
+    startedPhases.findLast(isRunning) ?? startedPhases.at(-1) ?? interruptedPhase;
   const steps = dayCount === 0 ? [] : suspendedPhases.filter(({ kind }) => kind === 'step');
   return {
-    resumePhase: shiftPhase('resume', remainder, dayCount, resumeTime),
+    resumePhase: continuePhase(resumedPhase, suspension, dayCount),
     shiftedSteps: steps.map((step) => {
       const shiftedTime = addMinutes(step.effectiveFrom, dayCount * MINUTES_PER_DAY);
       const effectiveFrom = pickLater(shiftedTime, addMinutes(resumeTime, 1));

@@ -16,7 +16,7 @@ import {
   listDosesBetween,
 } from './doses';
 import { findLastOccurrence, findNextOccurrence } from './occurrences';
-import { findPhaseAt, isSuspension, type Phase } from './phases';
+import { findPhaseAt, findPrescribedPhaseAt, type Phase } from './phases';
 import { isRepeating, isWeeklyOrRarer } from './prescriptions';
 import { findLastGivenLog, isHistoryOnly, isSymptom, type Treatment } from './treatment';
 
@@ -51,15 +51,9 @@ export function findCurrentPhase(treatment: Treatment, time: LocalTime): Phase {
   return phases.length === 1 ? phases[0] : findPhaseAt(phases, getEditTime(treatment, time));
 }
 
-/** The phase that says what is prescribed now. A step that a suspension holds back has not begun. */
+/** The current phase, or while the treatment is suspended, the one that it would resume with. */
 export function findPrescribedPhase(treatment: Treatment, time: LocalTime): Phase {
-  const { phases } = treatment;
-  const startedPhases = phases.slice(0, phases.indexOf(findCurrentPhase(treatment, time)) + 1);
-  return (
-    startedPhases.findLast(
-      (phase) => !isSuspension(phase) && !(phase.kind === 'step' && phase.suspendedBy),
-    ) ?? phases[0]
-  );
+  return findPrescribedPhaseAt(treatment.phases, findCurrentPhase(treatment, time).effectiveFrom);
 }
 
 export function findOverdueDose(treatment: Treatment, time: LocalTime): Dose | null {

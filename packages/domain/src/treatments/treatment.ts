@@ -61,11 +61,16 @@ export function isPastOneOff(entry: HealthEntry, timeZone: string): boolean {
   return isBeforeTracking(entry, start, timeZone);
 }
 
-/** Whether the entry has one date and no later phase, and so no plan. */
+/** Whether the entry has one date and no later phase. */
 export function isOneOff({ entry, phases }: Treatment): boolean {
   return (
     entry.repeat === 'none' && phases.every(({ kind }) => kind === 'first' || kind === 'archive')
   );
+}
+
+/** Whether the entry is a course of doses, which has phases, a history and a supply to show. */
+export function hasPlan(treatment: Treatment): boolean {
+  return !isOneOff(treatment) && !isSymptom(treatment.entry);
 }
 
 /** Whether the entry only records something that happened, and so has no dose. */

@@ -8,7 +8,11 @@ import { formatLastGiven, formatOverdueSince } from '@pet-records/domain/treatme
 import { findDose } from '@pet-records/domain/treatments/doses';
 import { findLastOccurrence } from '@pet-records/domain/treatments/occurrences';
 import { isWeeklyOrRarer } from '@pet-records/domain/treatments/prescriptions';
-import { findLastGivenLog, type Treatment } from '@pet-records/domain/treatments/treatment';
+import {
+  findLastGivenLog,
+  hasPlan,
+  type Treatment,
+} from '@pet-records/domain/treatments/treatment';
 import {
   findCurrentPhase,
   findNextDose,
@@ -18,7 +22,6 @@ import {
   type TreatmentStatus,
 } from '@pet-records/domain/treatments/treatment-status';
 
-import { hasTreatmentPage } from '../../shared/treatments/open-treatment';
 import type { ColorName } from '../../ui/tokens';
 
 export interface StatusText {
@@ -85,7 +88,7 @@ export function formatStatus(
   if (status === 'current' && isLastDoseUnknown(treatment, time)) {
     return { text: formatter.formatMessage('schedule.lastDoseUnknown'), color: 'warning' };
   }
-  const text = hasTreatmentPage(treatment)
+  const text = hasPlan(treatment)
     ? formatProgress(treatment, status, time, formatter)
     : formatEntryDates(treatment, time, formatter);
   return { text, color: 'textMuted' };

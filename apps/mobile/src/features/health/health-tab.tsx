@@ -1,5 +1,6 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { formatPrescription } from '@pet-records/domain/treatments/prescription-text';
+import { hasPlan } from '@pet-records/domain/treatments/treatment';
 import {
   listTreatmentsBySection,
   type TreatmentListItem,
@@ -14,7 +15,7 @@ import { getTypeIcon } from '../../shared/lookups/type-icons';
 import { openNewRecord } from '../../shared/navigation/routes';
 import { EmptyTab, type PetTab, type PetTabProps } from '../../shared/records/pet-tab';
 import { PetReminderBanner } from '../../shared/reminders/reminder-banner';
-import { hasTreatmentPage, openTreatment } from '../../shared/treatments/open-treatment';
+import { openTreatment } from '../../shared/treatments/open-treatment';
 import { useTreatmentName } from '../../shared/treatments/use-treatment-name';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
@@ -53,7 +54,7 @@ function HealthRow({
   const name = useTreatmentName(treatment);
   const { prescription } = findPrescribedPhase(treatment, time);
   const description = joinParts(
-    name !== typeLabel && !hasTreatmentPage(treatment) && typeLabel,
+    name !== typeLabel && !hasPlan(treatment) && typeLabel,
     (prescription.repeat !== 'none' || prescription.doseAmounts !== null) &&
       formatPrescription(prescription, formatter),
   );

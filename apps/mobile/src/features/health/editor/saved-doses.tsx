@@ -1,6 +1,6 @@
 import { listDoseHistory } from '@pet-records/domain/treatments/dose-history';
 import { getDoseKey } from '@pet-records/domain/treatments/doses';
-import type { Treatment } from '@pet-records/domain/treatments/treatment';
+import { hasPlan, type Treatment } from '@pet-records/domain/treatments/treatment';
 import {
   findNextDose,
   findOverdueDose,
@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
 import { DoseRow } from '../../../shared/doses/dose-row';
-import { hasTreatmentPage, openTreatment } from '../../../shared/treatments/open-treatment';
+import { openTreatment } from '../../../shared/treatments/open-treatment';
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { CardRows } from '../../../ui/card';
@@ -23,7 +23,7 @@ const MAX_ONE_OFF_DOSE_COUNT = 24;
 export function SavedDoses({ treatment }: { treatment: Treatment }): ReactNode {
   const { formatMessage } = useFormatter();
   const time = useAppSelector(selectLocalTime);
-  const hasPage = hasTreatmentPage(treatment);
+  const hasPage = hasPlan(treatment);
   const nextDose = isLastDoseUnknown(treatment, time) ? null : findNextDose(treatment, time);
   const doses = (
     hasPage

@@ -1,6 +1,7 @@
 import formBody from '@fastify/formbody';
-import { type Plan, PLAN_LABELS } from '@pet-records/domain/api/billing';
+import type { Plan } from '@pet-records/domain/api/billing';
 import { html } from '@pet-records/domain/formatting/html';
+import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
 import type { Clock } from '@pet-records/server/clock';
 import { parseInput } from '@pet-records/server/http/api-error';
 import { sendPage } from '@pet-records/server/http/page';
@@ -28,7 +29,7 @@ function sendCheckoutPage(reply: FastifyReply, plan: Plan, isDeclined: boolean):
     <dl>
       <div>
         <dt>Plan</dt>
-        <dd>${PLAN_LABELS[plan]}</dd>
+        <dd>${formatEnglishMessage(`server.subscriptionPage.plans.${plan}`)}</dd>
       </div>
       <div>
         <dt>Price</dt>
@@ -42,7 +43,7 @@ function sendCheckoutPage(reply: FastifyReply, plan: Plan, isDeclined: boolean):
       <button name="outcome" value="canceled" class="destructive">Cancel</button>
     </form>
   `;
-  return sendPage(reply, 'Test checkout', content);
+  return sendPage(reply, { language: 'en', title: 'Test checkout', content });
 }
 
 export async function registerFakePaymentPages(
@@ -57,11 +58,11 @@ export async function registerFakePaymentPages(
     async handler({ method, params: { checkoutId }, body }, reply) {
       const checkout = await store.findCheckout(checkoutId);
       if (!checkout) {
-        return sendPage(
-          reply.code(404),
-          'This checkout is closed',
-          html`<p>Go back to the app.</p>`,
-        );
+        return sendPage(reply.code(404), {
+          language: 'en',
+          title: 'This checkout is closed',
+          content: html`<p>Go back to the app.</p>`,
+        });
       }
       if (method !== 'POST') return sendCheckoutPage(reply, checkout.plan, false);
 
@@ -83,6 +84,10 @@ export async function registerFakePaymentPages(
   });
 
   server.get(PAYMENT_METHOD_PATH, (_request, reply) =>
-    sendPage(reply, 'Payment method', html`<p>The test provider has no card to change.</p>`),
+    sendPage(reply, {
+      language: 'en',
+      title: 'Payment method',
+      content: html`<p>The test provider has no card to change.</p>`,
+    }),
   );
 }

@@ -28,6 +28,7 @@ export async function createFakePaymentProvider(
   return {
     listProducts: () => Promise.resolve(FAKE_PRODUCTS),
     createCustomer: (userId) => Promise.resolve(`fake_${userId}`),
+    hasCustomer: () => Promise.resolve(true),
     async createCheckout(options) {
       const checkoutId = randomUUID();
       await store.insertCheckout(checkoutId, options);
@@ -38,10 +39,12 @@ export async function createFakePaymentProvider(
     setRenewal: (customerId, willRenew) =>
       store.setRenewal(customerId, willRenew, clock.getNowMs()),
     createPaymentMethodLink: () => Promise.resolve(PUBLIC_URL + PAYMENT_METHOD_PATH),
-    verifyWebhook(body, headers) {
-      if (headers[SIGNATURE_HEADER] === webhookSecret) return JSON.parse(body.toString()) as string;
-      throw new ApiError('invalid_request', `${SIGNATURE_HEADER} is missing or invalid.`);
-    },
+    verifyWebhook: (body, headers) =>
+      headers[SIGNATURE_HEADER] === webhookSecret
+        ? Promise.resolve(JSON.parse(body.toString()) as string)
+        : Promise.reject(
+            new ApiError('invalid_request', `${SIGNATURE_HEADER} is missing or invalid.`),
+          ),
     async registerRoutes(server) {
       const sendWebhook = async (customerId: string): Promise<void> => {
         await server.inject({

@@ -1,9 +1,10 @@
 import type { Plan } from '@pet-records/domain/api/billing';
 import { MONTH_COUNT_BY_PLAN } from '@pet-records/domain/billing/entitlement';
-import type {
-  CheckoutOptions,
-  ProviderSubscription,
-} from '@pet-records/server/modules/billing/payment-provider';
+import type { CheckoutOptions } from '@pet-records/server/modules/billing/payment-provider';
+import {
+  NO_SUBSCRIPTION,
+  type SubscriptionRecord,
+} from '@pet-records/server/modules/billing/subscription-status';
 
 import { queryOnce } from './databases';
 
@@ -67,15 +68,15 @@ export class FakePaymentStore {
     );
   }
 
-  async findSubscription(customerId: string): Promise<ProviderSubscription | null> {
-    const [subscription] = await queryOnce<ProviderSubscription>(
+  async findSubscription(customerId: string): Promise<SubscriptionRecord> {
+    const [subscription] = await queryOnce<SubscriptionRecord>(
       this.databaseUrl,
       `SELECT plan, (extract(epoch FROM expires_at) * 1000)::float8 AS "expiresAtMs",
-         will_renew AS "willRenew"
+         will_renew AS "willRenew", NULL AS "pendingPayment"
        FROM fake_payments.subscriptions WHERE customer_id = $1`,
       [customerId],
     );
-    return subscription ?? null;
+    return subscription ?? NO_SUBSCRIPTION;
   }
 
   /** A subscription that has ended cannot be resumed. */

@@ -4,11 +4,12 @@ import { afterAll, expect, it } from 'vitest';
 import { startSmtpMailbox } from '../support/server/mailbox';
 import { countStatuses, expectError, useTestServer } from './use-test-server';
 
-let rejectionCode = null;
+let rejection = null;
 const mailbox = await startSmtpMailbox({
   onRcptTo: (_address, _session, callback) =>
     callback(
-      rejectionCode && Object.assign(new Error('Rejected'), { responseCode: rejectionCode }),
+      rejection &&
+        Object.assign(new Error(rejection.slice(4)), { responseCode: parseInt(rejection) }),
     ),
 });
 const server = await useTestServer({ mailer: mailbox.mailer });
@@ -16,16 +17,23 @@ afterAll(() => mailbox.close());
 
 const requestCode = (email) => server.request('POST', '/auth/request-code', { json: { email } });
 
-it('answers 400 for a mailbox that does not exist', async () => {
-  rejectionCode = 550;
-  expectError(await requestCode('nobody@example.com'), 400, 'invalid_request');
+it.each([
+  ['550 5.1.1 User unknown', 400, 'invalid_request'],
+  ['556 5.1.10 Recipient address has null MX', 400, 'invalid_request'],
+  ['554 5.7.1 Relay access denied', 503, 'service_unavailable'],
+  ['530 5.7.0 Authentication required', 503, 'service_unavailable'],
+  ['553 5.1.8 Sender address rejected: Domain not found', 503, 'service_unavailable'],
+  ['550 Relay not permitted from 10.5.1.1', 503, 'service_unavailable'],
+])('answers the reply "%s" to RCPT TO with %i', async (reply, status, code) => {
+  rejection = reply;
+  expectError(await requestCode('nobody@example.com'), status, code);
 });
 
 it('answers 503 during a mail outage, which does not count against the address', async () => {
   const email = "o'neil+pets@example.com";
-  rejectionCode = 451;
+  rejection = '451 4.3.0 Try again later';
   expect(await countStatuses(5, () => requestCode(email))).toEqual({ 503: 5 });
-  rejectionCode = null;
+  rejection = null;
   expect((await requestCode(email)).status).toBe(204);
   expect(mailbox.messages).toEqual([
     {

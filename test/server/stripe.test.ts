@@ -1,50 +1,22 @@
-import { afterAll, beforeEach, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
-import { signEvent, startFakeStripe } from '../support/server/fake-stripe';
-import { createManualClock } from '../support/server/test-server';
-import { expectError, START_INSTANT, useTestServer, waitForBlockedQuery } from './use-test-server';
+import { signEvent } from '../support/server/fake-stripe';
+import { FIRST_PERIOD, SECOND_PERIOD, useStripeServer } from './use-stripe-server';
+import { expectError, START_INSTANT, waitForBlockedQuery } from './use-test-server';
 
-const clock = createManualClock(START_INSTANT);
-const stripe = await startFakeStripe(clock);
-const server = await useTestServer({ clock, paymentProvider: stripe.provider });
-afterAll(() => stripe.close());
-
-let user;
-beforeEach(async () => {
-  stripe.controls.isAvailable = true;
-  user = await server.signIn();
-});
-
-const FIRST_PERIOD = {
-  productId: 'monthly',
-  expiresAt: '2027-02-07T12:00:00.000Z',
-  active: true,
-  willRenew: true,
-};
-const SECOND_PERIOD = { ...FIRST_PERIOD, expiresAt: '2027-03-07T12:00:00.000Z' };
-
-const requestCheckout = (plan = 'monthly') =>
-  user.request('POST', '/billing/checkout', { json: { plan } });
-const submitCheckout = async (plan) =>
-  stripe.submitCheckout((await requestCheckout(plan)).body.url);
-const postWebhook = (event) => server.request('POST', '/billing/webhook', event);
-const expectStatus = async (expected) =>
-  expect(await user.getSubscription()).toMatchObject(expected);
-
-async function deliverEvent(type, object) {
-  expect((await postWebhook(signEvent(type, object))).status).toBe(204);
-}
-
-async function payInvoice(invoice) {
-  const charge = stripe.payInvoice(invoice);
-  await deliverEvent('invoice.paid', invoice);
-  return charge;
-}
-
-async function purchasePlan(plan) {
-  const { subscription, invoice } = await submitCheckout(plan);
-  return { subscription, invoice, charge: await payInvoice(invoice) };
-}
+const {
+  clock,
+  stripe,
+  server,
+  user,
+  requestCheckout,
+  submitCheckout,
+  postWebhook,
+  expectStatus,
+  deliverEvent,
+  payInvoice,
+  purchasePlan,
+} = await useStripeServer();
 
 it('lists the configured prices, and caches a success but not a failure', async () => {
   stripe.controls.isAvailable = false;

@@ -37,6 +37,8 @@ export async function startSmtpMailbox(listenerOptions = {}) {
     },
     ...listenerOptions,
   });
+  // A client that rejects the certificate closes its socket during the handshake.
+  listener.on('error', () => {});
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const smtpUrl = `smtp://127.0.0.1:${(listener.server.address() as AddressInfo).port}`;
   return {

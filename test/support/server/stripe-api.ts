@@ -1,7 +1,11 @@
 import formBody from '@fastify/formbody';
-import Fastify from 'fastify';
+import type { Clock } from '@pet-records/server/clock';
+import Fastify, { type FastifyError } from 'fastify';
+import type Stripe from 'stripe';
 
-// The part of Stripe's HTTP API that the server calls, written from the SDK's types.
+import type { StripeObjects, Subset } from './stripe-objects';
+
+// The part of Stripe's HTTP API that the server calls, for an account with Managed Payments on.
 
 export const STRIPE_CONFIGURATION = {
   STRIPE_SECRET_KEY: 'sk_test_loopback',
@@ -11,94 +15,126 @@ export const STRIPE_CONFIGURATION = {
   STRIPE_PRICE_YEARLY: 'price_12',
 };
 
-export function createStripeObjects() {
-  const objects = [1, 6, 12].map((monthCount) => ({
-    id: `price_${monthCount}`,
-    object: 'price',
-    currency: 'eur',
-    unit_amount: 250 * monthCount,
-    recurring: { interval: 'month', interval_count: monthCount },
-  }));
-  return {
-    get: (id) => objects.find((candidate) => candidate.id === id),
-    /** Newest first, as in Stripe's lists. */
-    list: (object, filter = {}) =>
-      objects.filter((candidate) =>
-        Object.entries({ object, ...filter }).every(([key, value]) => candidate[key] === value),
-      ),
-    create(object, fields) {
-      objects.unshift({ id: `${object}_${objects.length}`, object, ...fields });
-      return objects[0];
-    },
-  };
-}
+/** Form fields, with keys such as `line_items[0][price]`. */
+type FormFields = Partial<Record<string, string>>;
+type Route = { Params: { id: string }; Querystring: FormFields; Body: FormFields };
 
 /** Smaller than any `limit`, so that every list in a test has several pages. */
 const PAGE_SIZE = 2;
-
 const HOUR_SECONDS = 3600;
 
-export function createStripeApi(objects, clock) {
-  const api = Fastify({ forceCloseConnections: true }).register(formBody);
-  const sendError = (reply, statusCode, message) =>
-    reply.code(statusCode).send({ error: { type: 'invalid_request_error', message } });
+function rejectRequest(message: string, statusCode = 400): never {
+  throw Object.assign(new Error(message), { statusCode });
+}
 
-  api.addHook('onRequest', async ({ headers }, reply) => {
+function toPage<Item extends { id: string }>(
+  items: Item[],
+  query: FormFields,
+): Omit<Stripe.ApiList<Item>, 'url'> {
+  const remainingItems = items.slice(items.findIndex(({ id }) => id === query.starting_after) + 1);
+  return {
+    object: 'list',
+    data: remainingItems.slice(0, PAGE_SIZE),
+    has_more: remainingItems.length > PAGE_SIZE,
+  };
+}
+
+export function createStripeApi(objects: StripeObjects, clock: Clock) {
+  const api = Fastify({ forceCloseConnections: true });
+  const checkoutFieldsById = new Map<string, FormFields>();
+  const deletedCustomerIds = new Set<string>();
+
+  api.register(formBody);
+  api.setErrorHandler<FastifyError & { param?: string }>(
+    ({ statusCode = 500, code, param, message }, _request, reply) =>
+      reply
+        .code(statusCode)
+        .send({ error: { type: 'invalid_request_error', code, param, message } }),
+  );
+  api.addHook<Route>('preHandler', async ({ headers, query, body }) => {
     if (headers.authorization !== `Bearer ${STRIPE_CONFIGURATION.STRIPE_SECRET_KEY}`) {
-      return sendError(reply, 401, 'Invalid API key');
+      rejectRequest('Invalid API key', 401);
     }
+    const customerId = query.customer ?? body?.customer;
+    if (customerId)
+      objects.get('customer', deletedCustomerIds.has(customerId) ? null : customerId, 'customer');
   });
 
-  for (const object of ['charge', 'checkout.session', 'invoice', 'subscription']) {
-    api.get(
-      `/v1/${object.replace('.', '/')}s`,
-      ({ query: { customer, status = 'all', starting_after } }) => {
-        const matches = objects.list(object, { customer, ...(status !== 'all' && { status }) });
-        const remainingMatches = matches.slice(
-          matches.findIndex(({ id }) => id === starting_after) + 1,
-        );
-        return {
-          object: 'list',
-          data: remainingMatches.slice(0, PAGE_SIZE),
-          has_more: remainingMatches.length > PAGE_SIZE,
-        };
-      },
-    );
+  for (const object of [
+    'charge',
+    'checkout.session',
+    'dispute',
+    'invoice',
+    'subscription',
+  ] as const) {
+    api.get<Route>(`/v1/${object.replace('.', '/')}s`, ({ query }) => {
+      const { customer, charge, status } = query;
+      return toPage(
+        objects.list(object, { customer, charge, ...(status !== 'all' && { status }) }),
+        query,
+      );
+    });
   }
-  api.get('/v1/invoice_payments', ({ query }) => ({
-    object: 'list',
-    data: objects
+  api.get<Route>('/v1/invoice_payments', ({ query }) => {
+    const payments = objects
       .list('invoice_payment')
-      .filter(({ payment }) => payment.payment_intent === query['payment[payment_intent]']),
-    has_more: false,
-  }));
-  api.get('/v1/prices/:id', ({ params }) => objects.get(params.id));
-  api.post('/v1/customers', ({ body }) => objects.create('customer', body));
-  api.post('/v1/customers/:id', ({ params, body }) => Object.assign(objects.get(params.id), body));
+      .filter(({ payment }) => payment.payment_intent === query['payment[payment_intent]']);
+    return toPage(payments, query);
+  });
+  api.get<Route>('/v1/prices/:id', ({ params }) => objects.get('price', params.id));
+  api.get<Route>('/v1/charges/:id', ({ params }) => objects.get('charge', params.id));
 
-  api.post('/v1/checkout/sessions', ({ body }, reply) => {
-    const getDelayHours = (name) =>
-      (body[`subscription_data[${name}]`] - clock.getNowMs() / 1000) / HOUR_SECONDS;
-    if (getDelayHours('trial_end') < 48) return sendError(reply, 400, 'trial_end is too near');
+  api.get<Route>('/v1/customers/:id', ({ params: { id } }) =>
+    deletedCustomerIds.has(id)
+      ? ({ id, object: 'customer', deleted: true } satisfies Stripe.DeletedCustomer)
+      : objects.get('customer', id),
+  );
+  api.post<Route>('/v1/customers', ({ body }) => objects.create('customer', { email: body.email }));
+  api.post<Route>('/v1/customers/:id', ({ params, body }) => {
+    const customer = objects.get('customer', params.id);
+    customer.invoice_settings = {
+      default_payment_method: body['invoice_settings[default_payment_method]'],
+    };
+    return customer;
+  });
+
+  api.post<Route>('/v1/checkout/sessions', ({ body }) => {
+    if (body['managed_payments[enabled]'] !== 'false') rejectRequest('The product has no tax code');
+    const getDelayHours = (name: string) =>
+      (Number(body[`subscription_data[${name}]`]) - clock.getNowMs() / 1000) / HOUR_SECONDS;
+    if (getDelayHours('trial_end') < 48) rejectRequest('trial_end is too near');
     const anchorDelayHours = getDelayHours('billing_cycle_anchor');
     if (anchorDelayHours <= 0 || anchorDelayHours > 28 * 24) {
-      return sendError(reply, 400, 'billing_cycle_anchor is outside the first interval');
+      rejectRequest('billing_cycle_anchor is outside the first interval');
     }
-    const session = objects.create('checkout.session', { ...body, status: 'open' });
-    return Object.assign(session, { url: `${api.listeningOrigin}/pay/${session.id}` });
+    const { customer = '', locale, success_url, cancel_url } = body;
+    const session = objects.create('checkout.session', {
+      customer,
+      locale,
+      success_url,
+      cancel_url,
+      status: 'open',
+    });
+    session.url = `${api.listeningOrigin}/pay/${session.id}`;
+    checkoutFieldsById.set(session.id, body);
+    return session;
   });
-  api.post('/v1/checkout/sessions/:id/expire', ({ params }, reply) => {
-    const session = objects.get(params.id);
-    if (session.status !== 'open') return sendError(reply, 400, 'The session is not open');
-    return Object.assign(session, { status: 'expired' });
+  api.post<Route>('/v1/checkout/sessions/:id/expire', ({ params }) => {
+    const session = objects.get('checkout.session', params.id);
+    if (session.status !== 'open') rejectRequest('The session is not open');
+    session.status = 'expired';
+    return session;
   });
-  api.post('/v1/billing_portal/sessions', ({ body }) => ({
-    url: `${api.listeningOrigin}/portal/${body.customer}/${body['flow_data[type]']}`,
-  }));
+  api.post<Route>(
+    '/v1/billing_portal/sessions',
+    ({ body }): Subset<Stripe.BillingPortal.Session> => ({
+      url: `${api.listeningOrigin}/portal/${body.customer}/${body['flow_data[type]']}?locale=${body.locale}`,
+    }),
+  );
 
-  api.post('/v1/subscriptions/:id', ({ params, body }, reply) => {
-    const subscription = objects.get(params.id);
-    if (subscription.status === 'canceled') return sendError(reply, 400, 'Already canceled');
+  api.post<Route>('/v1/subscriptions/:id', ({ params, body }) => {
+    const subscription = objects.get('subscription', params.id);
+    if (subscription.status === 'canceled') rejectRequest('Already canceled');
     if (body.default_payment_method === '') subscription.default_payment_method = null;
     if (body.cancel_at === '') subscription.cancel_at = null;
     if (body.cancel_at_period_end) {
@@ -106,10 +142,11 @@ export function createStripeApi(objects, clock) {
     }
     return subscription;
   });
-  api.delete('/v1/subscriptions/:id', ({ params }, reply) => {
-    const subscription = objects.get(params.id);
-    if (subscription.status === 'canceled') return sendError(reply, 404, 'No such subscription');
-    return Object.assign(subscription, { status: 'canceled' });
+  api.delete<Route>('/v1/subscriptions/:id', ({ params }) => {
+    const subscription = objects.get('subscription', params.id);
+    if (subscription.status === 'canceled') rejectRequest('No such subscription', 404);
+    subscription.status = 'canceled';
+    return subscription;
   });
-  return api;
+  return { api, checkoutFieldsById, deletedCustomerIds };
 }

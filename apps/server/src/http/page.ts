@@ -2,7 +2,14 @@ import { fileURLToPath } from 'node:url';
 
 import fastifyStatic from '@fastify/static';
 import { html, type Html } from '@pet-records/domain/formatting/html';
+import type { Language } from '@pet-records/domain/messages/languages';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+
+export interface Page {
+  language: Language;
+  title: string;
+  content: Html;
+}
 
 const ASSET_PATH = '/page-assets';
 
@@ -14,9 +21,9 @@ export async function registerPageAssets(server: FastifyInstance): Promise<void>
   });
 }
 
-export function sendPage(reply: FastifyReply, title: string, content: Html): FastifyReply {
+export function sendPage(reply: FastifyReply, { language, title, content }: Page): FastifyReply {
   const page = html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

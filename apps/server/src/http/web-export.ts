@@ -5,7 +5,7 @@ import { ApiError } from './api-error';
 
 const API_PATH_PATTERN = /^\/(account|auth|billing|health|media|sync)([/?]|$)/;
 const APP_PATH_PATTERN =
-  /^\/(|archive|costs|pets|reports|search|settings|sign-in|subscriptions|upcoming)([/?]|$)/;
+  /^\/(|archive|costs|groups|pets|reports|search|settings|sign-in|subscriptions|upcoming)([/?]|$)/;
 const HASHED_FILE_NAME_PATTERN = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 /** Serves the single-page app in `directory`, if any, and answers requests that match no route. */

@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
+import { getRequestLanguage } from '../../http/language';
 import { createSessionHandler } from './authentication';
 import { deleteAccount } from './delete-account';
 import { sendSignInCode, verifySignInCode } from './sign-in';
@@ -18,7 +19,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
 
   server.post('/auth/request-code', async (request, reply) => {
     const { email } = parseInput(codeRequestSchema, request.body);
-    await sendSignInCode(context, email, request.ip);
+    await sendSignInCode(context, email, request.ip, getRequestLanguage(request));
     return reply.code(204).send();
   });
 

@@ -6,11 +6,12 @@ import {
   type VerifyResponse,
 } from '@pet-records/domain/api/auth';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
+import type { Language } from '@pet-records/domain/messages/languages';
 
 import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import type { MailMessage } from './mailer';
 import { acquireRateLimitPermit, deleteRateLimitEvent, type RateLimit } from './rate-limits';
+import { createSignInMail } from './sign-in-mail';
 import { issueToken } from './tokens';
 import { findOrCreateUser } from './users';
 
@@ -35,23 +36,12 @@ function computeCodeHmac(key: string, email: string, code: string): Buffer {
   return createHmac('sha256', key).update(`${email}:${code}`).digest();
 }
 
-function createCodeMessage(email: string, code: string): MailMessage {
-  return {
-    to: email,
-    subject: 'Your Pet Record Manager sign-in code',
-    text: [
-      `Your sign-in code is ${code}`,
-      `Enter it in the app within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. It works only once.`,
-      'If you did not ask for a code, you can ignore this email.',
-    ].join('\n\n'),
-  };
-}
-
 /** Never reads `users`, so neither the response nor its timing reveals whether `email` is known. */
 export async function sendSignInCode(
   { database, mailer, clock, configuration }: ServerContext,
   email: string,
   clientAddress: string,
+  language: Language,
 ): Promise<void> {
   const nowMs = clock.getNowMs();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -76,7 +66,7 @@ export async function sendSignInCode(
     return emailPermit.recordEvent();
   });
   try {
-    await mailer.sendMail(createCodeMessage(email, code));
+    await mailer.sendMail(await createSignInMail(email, code, language));
   } catch (error) {
     // Retries during a mail outage must not lock the address out once it is over.
     await deleteRateLimitEvent(database, emailEventId);

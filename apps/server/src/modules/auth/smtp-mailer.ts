@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type SMTPTransportOptions } from 'nodemailer';
 import * as v from 'valibot';
 
 import { ApiError } from '../../http/api-error';
@@ -7,9 +7,13 @@ import type { Mailer } from './mailer';
 const SMTP_TIMEOUT_MS = 10_000;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
+/**
+ * Only the enhanced status 5.1.x means a bad address, and 5.1.7 and 5.1.8 mean the sender's. A
+ * misconfigured relay also answers RCPT TO with a permanent error.
+ */
 const rejectedRecipientSchema = v.object({
   command: v.literal('RCPT TO'),
-  responseCode: v.pipe(v.number(), v.minValue(500)),
+  response: v.pipe(v.string(), v.regex(/^5\d\d[ -]5\.1\.(?![78]\b)\d/)),
 });
 
 /** Traffic to a loopback host stays on the machine, and its certificate could not be verified. */
@@ -18,7 +22,11 @@ export function getTlsOptions(smtpUrl: string): { requireTLS: boolean; ignoreTLS
   return { requireTLS: !isLoopback, ignoreTLS: isLoopback };
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+export function createSmtpMailer(
+  smtpUrl: string,
+  from: string,
+  transportOptions: SMTPTransportOptions = {},
+): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     ...getTlsOptions(smtpUrl),
@@ -26,6 +34,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
+    ...transportOptions,
   });
   return {
     async sendMail({ to, subject, text }) {

@@ -3,85 +3,87 @@ import { html } from '@pet-records/domain/formatting/html';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 
+import { createAccountQueue } from '../../capacity/task-queue';
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
 import { prepareErrorReply } from '../../http/error-handler';
+import { getRequestLanguage, loadMessageFormatter } from '../../http/language';
 import { sendPage } from '../../http/page';
 import { authenticateToken } from '../auth/authentication';
 import {
   CHECKOUT_CANCELED_PATH,
   CHECKOUT_COMPLETE_PATH,
-  getSubscriptionPageUrl,
+  getPageUrl,
   SUBSCRIPTION_PAGE_PATH,
 } from './page-paths';
-import { renderSubscription, SUBSCRIPTION_ACTIONS } from './subscription-page';
+import { renderSubscriptionPage, SUBSCRIPTION_ACTIONS } from './subscription-page';
 import { createPaymentMethodLink, setRenewal } from './subscriptions';
 
 const pageQuerySchema = v.object({ token: v.optional(v.string(), '') });
 const actionFormSchema = v.object({ action: v.picklist(SUBSCRIPTION_ACTIONS) });
 
-function sendMessagePage(reply: FastifyReply, title: string, message: string): FastifyReply {
-  return sendPage(
-    reply,
-    title,
-    html`<p>${message}</p>
-      <p class="notice">Close this page to go back to the app.</p>`,
-  );
+async function sendMessagePage(
+  reply: FastifyReply,
+  pageName: 'linkExpired' | 'failure' | 'checkoutComplete' | 'checkoutCanceled',
+): Promise<FastifyReply> {
+  const language = getRequestLanguage(reply.request);
+  const formatMessage = await loadMessageFormatter(language);
+  return sendPage(reply, {
+    language,
+    title: formatMessage(`server.pages.${pageName}.title`),
+    content: html`
+      <p>${formatMessage(`server.pages.${pageName}.message`)}</p>
+      <p class="notice">${formatMessage('server.pages.close')}</p>
+    `,
+  });
 }
 
 export async function registerPageRoutes(
   server: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
+  const enqueueAction = createAccountQueue(1);
   await server.register(formBody);
 
-  server.setErrorHandler<FastifyError>((error, _request, reply) =>
-    prepareErrorReply(error, reply).code === 'unauthorized'
-      ? sendMessagePage(
-          reply,
-          'This link has expired',
-          'To get a new one, choose Manage subscription in the app.',
-        )
-      : sendMessagePage(
-          reply,
-          'That didn’t work',
-          'We couldn’t finish that just now. Check your subscription in the app, and try again in a few minutes.',
-        ),
-  );
+  server.setErrorHandler<FastifyError>((error, _request, reply) => {
+    const { code } = prepareErrorReply(error, reply);
+    return sendMessagePage(reply, code === 'unauthorized' ? 'linkExpired' : 'failure');
+  });
 
   // Anyone can open these two, so they neither grant nor reveal anything.
   server.get(CHECKOUT_COMPLETE_PATH, (_request, reply) =>
-    sendMessagePage(
-      reply,
-      'Thank you!',
-      'Unlimited pets and sync turn on as soon as your payment is confirmed, usually within seconds.',
-    ),
+    sendMessagePage(reply, 'checkoutComplete'),
   );
   server.get(CHECKOUT_CANCELED_PATH, (_request, reply) =>
-    sendMessagePage(
-      reply,
-      'Purchase canceled',
-      'You haven’t been charged, and nothing has changed.',
-    ),
+    sendMessagePage(reply, 'checkoutCanceled'),
   );
 
   server.get(SUBSCRIPTION_PAGE_PATH, async (request, reply) => {
     const { token } = parseInput(pageQuerySchema, request.query);
-    const { email, subscription } = await authenticateToken(context, token, 'subscription_page');
-    const content = renderSubscription(email, subscription, context.clock.getNowMs());
-    return sendPage(reply, 'Your subscription', content);
+    const session = await authenticateToken(context, token, 'subscription_page');
+    const language = getRequestLanguage(request);
+    return sendPage(
+      reply,
+      await renderSubscriptionPage(session, language, context.clock.getNowMs()),
+    );
   });
 
   server.post(SUBSCRIPTION_PAGE_PATH, async (request, reply) => {
     const { token } = parseInput(pageQuerySchema, request.query);
     const { userId } = await authenticateToken(context, token, 'subscription_page');
     const { action } = parseInput(actionFormSchema, request.body);
-    const pageUrl = getSubscriptionPageUrl(context.configuration.PUBLIC_URL, token);
+    const language = getRequestLanguage(request);
+    const returnUrl = getPageUrl(context.configuration, SUBSCRIPTION_PAGE_PATH, {
+      lang: language,
+      token,
+    });
     if (action === 'change-payment-method') {
-      const providerUrl = await createPaymentMethodLink(context, userId, pageUrl);
-      return reply.redirect(providerUrl ?? pageUrl, 303);
+      const providerUrl = await enqueueAction(userId, () =>
+        createPaymentMethodLink(context, userId, { returnUrl, language }),
+      );
+      return reply.redirect(providerUrl ?? returnUrl, 303);
     }
-    await setRenewal(context, userId, action === 'resume');
-    return reply.redirect(pageUrl, 303);
+    await enqueueAction(userId, () => setRenewal(context, userId, action === 'resume'));
+    return reply.redirect(returnUrl, 303);
   });
 }

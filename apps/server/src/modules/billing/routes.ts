@@ -2,11 +2,13 @@ import { checkoutRequestSchema, type Product } from '@pet-records/domain/api/bil
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import type { FastifyInstance, FastifyPluginCallback } from 'fastify';
 
+import { createAccountQueue } from '../../capacity/task-queue';
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
-import { requireSession } from '../auth/authentication';
+import { getRequestLanguage } from '../../http/language';
+import { createSessionHandler } from '../auth/authentication';
 import { issueToken } from '../auth/tokens';
-import { getSubscriptionPageUrl } from './page-paths';
+import { getPageUrl, SUBSCRIPTION_PAGE_PATH } from './page-paths';
 import { registerPageRoutes } from './page-routes';
 import {
   refreshCustomer,
@@ -42,7 +44,7 @@ const registerWebhookRoute: FastifyPluginCallback<ServerContext> = (server, cont
     '/billing/webhook',
     { bodyLimit: MAX_WEBHOOK_BYTES },
     async ({ body = Buffer.alloc(0), headers }, reply) => {
-      const customerId = requireProvider(context).verifyWebhook(body, headers);
+      const customerId = await requireProvider(context).verifyWebhook(body, headers);
       if (customerId !== null) await refreshCustomer(context, customerId);
       return reply.code(204).send();
     },
@@ -55,30 +57,41 @@ export async function registerBillingRoutes(
   context: ServerContext,
 ): Promise<void> {
   const { database, clock, configuration } = context;
+  const enqueueProviderCall = createAccountQueue(1);
 
   server.get('/billing/products', createProductLoader(context));
 
-  server.post('/billing/checkout', async (request) => {
-    const session = await requireSession(context, request);
-    const { plan } = parseInput(checkoutRequestSchema, request.body);
-    return { url: await startCheckout(context, session, plan) };
-  });
+  server.post(
+    '/billing/checkout',
+    createSessionHandler(context, async (session, request) => {
+      const { plan } = parseInput(checkoutRequestSchema, request.body);
+      const url = await enqueueProviderCall(session.userId, () =>
+        startCheckout(context, session, plan, getRequestLanguage(request)),
+      );
+      return { url };
+    }),
+  );
 
-  server.get('/billing/subscription', async (request) => {
-    const { subscription } = await requireSession(context, request);
-    return subscription;
-  });
+  server.get(
+    '/billing/subscription',
+    createSessionHandler(context, ({ subscription }) => subscription),
+  );
 
-  server.post('/billing/restore', async (request) => {
-    const { userId } = await requireSession(context, request);
-    return refreshSubscription(context, userId);
-  });
+  server.post(
+    '/billing/restore',
+    createSessionHandler(context, ({ userId }) =>
+      enqueueProviderCall(userId, () => refreshSubscription(context, userId)),
+    ),
+  );
 
-  server.post('/billing/management-link', async (request) => {
-    const { userId } = await requireSession(context, request);
-    const token = await issueToken(database, userId, 'subscription_page', clock.getNowMs());
-    return { url: getSubscriptionPageUrl(configuration.PUBLIC_URL, token) };
-  });
+  server.post(
+    '/billing/management-link',
+    createSessionHandler(context, async ({ userId }, request) => {
+      const token = await issueToken(database, userId, 'subscription_page', clock.getNowMs());
+      const query = { lang: getRequestLanguage(request), token };
+      return { url: getPageUrl(configuration, SUBSCRIPTION_PAGE_PATH, query) };
+    }),
+  );
 
   await server.register(registerWebhookRoute, context);
   await server.register(registerPageRoutes, context);

@@ -1,75 +1,86 @@
-import { PLAN_LABELS, type SubscriptionStatus } from '@pet-records/domain/api/billing';
+import type { SubscriptionStatus } from '@pet-records/domain/api/billing';
 import { html, type Html } from '@pet-records/domain/formatting/html';
+import type { Language } from '@pet-records/domain/messages/languages';
+import type { MessageFormatter } from '@pet-records/domain/messages/message-formatter';
+
+import { loadMessageFormatter } from '../../http/language';
+import type { Page } from '../../http/page';
+import type { Session } from '../auth/authentication';
 
 export const SUBSCRIPTION_ACTIONS = ['cancel', 'resume', 'change-payment-method'] as const;
 
-const utcDateFormat = new Intl.DateTimeFormat('en-US', { dateStyle: 'long', timeZone: 'UTC' });
+type SubscriptionState =
+  'active' | 'renewing' | 'processing' | 'awaitingPayment' | 'overdue' | 'canceled' | 'expired';
 
-function describeStatus(
-  { active, willRenew }: SubscriptionStatus,
+function getSubscriptionState(
+  { active, willRenew, pendingPayment }: SubscriptionStatus,
   hasPaidPeriodEnded: boolean,
-): { label: string; explanation: string } {
-  if (!willRenew && active) {
-    return {
-      label: 'Canceled',
-      explanation:
-        'You won’t be charged again. Unlimited pets and sync stay on until the paid period ends.',
-    };
-  }
-  if (!willRenew) {
-    return {
-      label: 'Expired',
-      explanation: 'All your pets and records are still in the app, where you can subscribe again.',
-    };
-  }
-  if (!active) {
-    return {
-      label: 'Payment overdue',
-      explanation:
-        'We haven’t received your renewal. Change your payment method to get unlimited pets and sync back.',
-    };
-  }
-  if (hasPaidPeriodEnded) {
-    return { label: 'Renewing', explanation: 'Your next payment is being collected.' };
-  }
-  return {
-    label: 'Active',
-    explanation:
-      'Renews automatically. If you cancel, you keep everything until the paid period ends.',
-  };
+): SubscriptionState {
+  if (pendingPayment === 'processing') return active ? 'processing' : 'awaitingPayment';
+  if (pendingPayment === 'overdue') return 'overdue';
+  if (!willRenew) return active ? 'canceled' : 'expired';
+  return hasPaidPeriodEnded ? 'renewing' : 'active';
 }
 
-export function renderSubscription(email: string, status: SubscriptionStatus, nowMs: number): Html {
-  const { productId, expiresAt, active, willRenew } = status;
-  if (productId === null || expiresAt === null) {
-    return html`<p>${email} has no subscription yet. You can choose a plan in the app.</p>`;
+function renderButtons(
+  { active, willRenew }: SubscriptionStatus,
+  formatMessage: MessageFormatter,
+): Html | false {
+  if (!willRenew) {
+    return (
+      active &&
+      html`<button name="action" value="resume" class="primary">
+        ${formatMessage('server.subscriptionPage.resume')}
+      </button>`
+    );
   }
-  const expiresAtMs = Date.parse(expiresAt);
-  const { label, explanation } = describeStatus(status, expiresAtMs <= nowMs);
-  const renewalButtons = html`
-    <button name="action" value="change-payment-method">Change payment method</button>
-    <button name="action" value="cancel" class="destructive">Cancel subscription</button>
-  `;
-  const resumeButton = html`
-    <button name="action" value="resume" class="primary">Resume subscription</button>
-  `;
   return html`
+    <button name="action" value="change-payment-method">
+      ${formatMessage('server.subscriptionPage.changePaymentMethod')}
+    </button>
+    <button name="action" value="cancel" class="destructive">
+      ${formatMessage('server.subscriptionPage.cancel')}
+    </button>
+  `;
+}
+
+export async function renderSubscriptionPage(
+  { email, subscription }: Session,
+  language: Language,
+  nowMs: number,
+): Promise<Page> {
+  const formatMessage = await loadMessageFormatter(language);
+  const title = formatMessage('server.subscriptionPage.title');
+  const { productId, expiresAt, pendingPayment } = subscription;
+  if (productId === null || expiresAt === null) {
+    const message =
+      pendingPayment === 'processing'
+        ? formatMessage('server.subscriptionPage.states.awaitingPayment.explanation')
+        : formatMessage('server.subscriptionPage.noSubscription', { email });
+    return { language, title, content: html`<p>${message}</p>` };
+  }
+
+  const expiresAtMs = Date.parse(expiresAt);
+  const state = getSubscriptionState(subscription, expiresAtMs <= nowMs);
+  const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
+  const content = html`
     <p>${email}</p>
     <dl>
       <div>
-        <dt>Plan</dt>
-        <dd>${PLAN_LABELS[productId]}</dd>
+        <dt>${formatMessage('server.subscriptionPage.plan')}</dt>
+        <dd>${formatMessage(`server.subscriptionPage.plans.${productId}`)}</dd>
       </div>
       <div>
-        <dt>Status</dt>
-        <dd>${label}</dd>
+        <dt>${formatMessage('server.subscriptionPage.status')}</dt>
+        <dd>${formatMessage(`server.subscriptionPage.states.${state}.label`)}</dd>
       </div>
       <div>
-        <dt>Paid until</dt>
-        <dd><time datetime="${expiresAt}">${utcDateFormat.format(expiresAtMs)}</time></dd>
+        <dt>${formatMessage('server.subscriptionPage.paidUntil')}</dt>
+        <dd><time datetime="${expiresAt}">${dateFormat.format(expiresAtMs)}</time></dd>
       </div>
     </dl>
-    <p>${explanation}</p>
-    <form method="post">${willRenew ? renewalButtons : active && resumeButton}</form>
+    <p>${formatMessage(`server.subscriptionPage.states.${state}.explanation`)}</p>
+    <form method="post">${renderButtons(subscription, formatMessage)}</form>
   `;
+  return { language, title, content };
 }

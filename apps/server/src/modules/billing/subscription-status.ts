@@ -1,4 +1,8 @@
-import type { Plan, SubscriptionStatus } from '@pet-records/domain/api/billing';
+import {
+  MAX_PAYMENT_PROCESSING_MS,
+  type Plan,
+  type SubscriptionStatus,
+} from '@pet-records/domain/api/billing';
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
 
@@ -6,26 +10,37 @@ import { toInstant } from '@pet-records/domain/calendar/time-zone';
 const RENEWAL_GRACE_PERIOD_MS = MS_PER_DAY;
 
 export interface SubscriptionRecord {
+  /** `null` before the first confirmed payment. */
   plan: Plan | null;
+  /** The end of the latest period whose payment is confirmed and not reversed. */
   expiresAtMs: number | null;
   willRenew: boolean;
+  pendingPayment: NonNullable<SubscriptionStatus['pendingPayment']> | null;
 }
 
 export const NO_SUBSCRIPTION: SubscriptionRecord = {
   plan: null,
   expiresAtMs: null,
   willRenew: false,
+  pendingPayment: null,
 };
 
+function getGracePeriodMs({ willRenew, pendingPayment }: SubscriptionRecord): number {
+  if (pendingPayment === 'processing') return MAX_PAYMENT_PROCESSING_MS;
+  return willRenew ? RENEWAL_GRACE_PERIOD_MS : 0;
+}
+
 export function toSubscriptionStatus(
-  { plan, expiresAtMs, willRenew }: SubscriptionRecord,
+  record: SubscriptionRecord,
   nowMs: number,
 ): SubscriptionStatus {
-  const gracePeriodMs = willRenew ? RENEWAL_GRACE_PERIOD_MS : 0;
+  const { plan, expiresAtMs, willRenew, pendingPayment } = record;
+  const active = expiresAtMs !== null && nowMs < expiresAtMs + getGracePeriodMs(record);
   return {
     productId: plan,
     expiresAt: expiresAtMs === null ? null : toInstant(expiresAtMs),
-    active: expiresAtMs !== null && nowMs < expiresAtMs + gracePeriodMs,
+    active,
     willRenew,
+    pendingPayment: pendingPayment ?? (willRenew && !active ? 'overdue' : undefined),
   };
 }

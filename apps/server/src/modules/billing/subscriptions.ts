@@ -1,12 +1,13 @@
 import type { Plan, SubscriptionStatus } from '@pet-records/domain/api/billing';
+import type { Language } from '@pet-records/domain/messages/languages';
 
 import { acquireAdvisoryLock, type Queryable } from '../../database/database';
 import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { Session } from '../auth/authentication';
 import { lockUser } from '../auth/users';
-import { CHECKOUT_CANCELED_PATH, CHECKOUT_COMPLETE_PATH } from './page-paths';
-import type { PaymentProvider } from './payment-provider';
+import { CHECKOUT_CANCELED_PATH, CHECKOUT_COMPLETE_PATH, getPageUrl } from './page-paths';
+import type { PaymentMethodLinkOptions, PaymentProvider } from './payment-provider';
 import {
   NO_SUBSCRIPTION,
   type SubscriptionRecord,
@@ -55,25 +56,29 @@ async function copyProviderSubscription(
   transaction: Queryable,
   customerId: string,
 ): Promise<SubscriptionRecord> {
-  const record = (await provider.fetchSubscription(customerId)) ?? NO_SUBSCRIPTION;
+  const record = await provider.fetchSubscription(customerId);
   const expiresAt = record.expiresAtMs === null ? null : new Date(record.expiresAtMs);
   await transaction.query(
-    'UPDATE subscriptions SET plan = $2, expires_at = $3, will_renew = $4 WHERE customer_id = $1',
-    [customerId, record.plan, expiresAt, record.willRenew],
+    `UPDATE subscriptions SET plan = $2, expires_at = $3, will_renew = $4, pending_payment = $5
+     WHERE customer_id = $1`,
+    [customerId, record.plan, expiresAt, record.willRenew, record.pendingPayment],
   );
   return record;
 }
 
 /** Commits before any checkout exists, so that every payment's event finds its user. */
 async function ensureCustomer(context: ServerContext, { userId, email }: Session): Promise<void> {
+  const provider = requireProvider(context);
   await context.database.runLongTransaction(async (transaction) => {
-    if (await lockCustomer(transaction, userId)) return;
-    const customerId = await requireProvider(context).createCustomer(userId, email);
+    const customer = await lockCustomer(transaction, userId);
+    if (customer && (await provider.hasCustomer(customer.customerId))) return;
+    const customerId = await provider.createCustomer(userId, email);
     await lockUser(transaction, userId);
-    await transaction.query('INSERT INTO subscriptions (user_id, customer_id) VALUES ($1, $2)', [
-      userId,
-      customerId,
-    ]);
+    await transaction.query(
+      `INSERT INTO subscriptions (user_id, customer_id) VALUES ($1, $2)
+       ON CONFLICT (user_id) DO UPDATE SET customer_id = $2`,
+      [userId, customerId],
+    );
   });
 }
 
@@ -82,29 +87,34 @@ export async function startCheckout(
   context: ServerContext,
   session: Session,
   plan: Plan,
+  language: Language,
 ): Promise<string> {
   const provider = requireProvider(context);
-  const { PUBLIC_URL } = context.configuration;
+  const { configuration, clock } = context;
   await ensureCustomer(context, session);
   const url = await runWithCustomer(context, session.userId, async (customerId, transaction) => {
     // In this order, an earlier checkout is either expired or visible as a subscription.
     await provider.expireCheckouts(customerId);
-    const { expiresAtMs, willRenew } = await copyProviderSubscription(
+    const { expiresAtMs, willRenew, pendingPayment } = await copyProviderSubscription(
       provider,
       transaction,
       customerId,
     );
-    if (willRenew) return null;
+    if (willRenew || pendingPayment === 'processing') return null;
     return provider.createCheckout({
       customerId,
       plan,
-      startsAtMs: (expiresAtMs ?? 0) > context.clock.getNowMs() ? expiresAtMs : null,
-      successUrl: PUBLIC_URL + CHECKOUT_COMPLETE_PATH,
-      cancelUrl: PUBLIC_URL + CHECKOUT_CANCELED_PATH,
+      startsAtMs: (expiresAtMs ?? 0) > clock.getNowMs() ? expiresAtMs : null,
+      successUrl: getPageUrl(configuration, CHECKOUT_COMPLETE_PATH, { lang: language }),
+      cancelUrl: getPageUrl(configuration, CHECKOUT_CANCELED_PATH, { lang: language }),
+      language,
     });
   });
   if (url === null) {
-    throw new ApiError('already_subscribed', 'The account has a subscription that renews.');
+    throw new ApiError(
+      'already_subscribed',
+      'The account has a subscription that renews or a payment in progress.',
+    );
   }
   return url;
 }
@@ -145,10 +155,10 @@ export async function setRenewal(
 export function createPaymentMethodLink(
   context: ServerContext,
   userId: string,
-  returnUrl: string,
+  options: PaymentMethodLinkOptions,
 ): Promise<string | null> {
   return runWithCustomer(context, userId, (customerId) =>
-    requireProvider(context).createPaymentMethodLink(customerId, returnUrl),
+    requireProvider(context).createPaymentMethodLink(customerId, options),
   );
 }
 

@@ -1,26 +1,28 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
 import { type Plan, PLANS, type Product } from '@pet-records/domain/api/billing';
-import { MS_PER_HOUR } from '@pet-records/domain/calendar/calendar-date';
 import Stripe from 'stripe';
 import * as v from 'valibot';
 
 import type { Clock } from '../../../clock';
 import type { StripeConfiguration } from '../../../configuration';
 import { ApiError } from '../../../http/api-error';
-import type { CheckoutOptions, PaymentProvider } from '../payment-provider';
-import { listAllPages } from './stripe-objects';
+import type { PaymentMethodLinkOptions, PaymentProvider } from '../payment-provider';
+import { NO_SUBSCRIPTION } from '../subscription-status';
+import { createCheckout, expireCheckouts } from './stripe-checkout';
+import { getObjectId } from './stripe-objects';
 import {
   cancelRenewal,
-  hasRenewingSubscription,
   movePaymentMethodToCustomer,
   reconcileSubscription,
   resumeRenewal,
 } from './stripe-subscriptions';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-/** Checkout rejects a `trial_end` that is less than 48 hours away. */
-const MIN_TRIAL_DURATION_MS = 49 * MS_PER_HOUR;
 
 const customerObjectSchema = v.object({ customer: v.string() });
+/** A dispute names its charge and no customer. */
+const disputeSchema = v.object({ object: v.literal('dispute'), charge: v.string() });
 
 function throwProviderError(cause: unknown): never {
   if (!(cause instanceof Stripe.errors.StripeError)) throw cause;
@@ -28,18 +30,19 @@ function throwProviderError(cause: unknown): never {
 }
 
 /**
- * Defers the first charge to `startsAtMs`. Stripe limits an anchor to one billing interval ahead, so
- * it serves only for the starts that are too near for a trial.
+ * Returns a rejection handler that gives `result` for a customer that was deleted, or created under
+ * other keys, as in test mode. Such a customer has nothing to read, stop or change.
  */
-function getDeferralOptions(
-  startsAtMs: number | null,
-  nowMs: number,
-): Stripe.Checkout.SessionCreateParams['subscription_data'] {
-  if (startsAtMs === null) return {};
-  const startsAtSeconds = Math.ceil(startsAtMs / 1000);
-  return startsAtMs - nowMs > MIN_TRIAL_DURATION_MS
-    ? { trial_end: startsAtSeconds }
-    : { billing_cycle_anchor: startsAtSeconds, proration_behavior: 'none' };
+function createUnknownCustomerHandler<Result>(
+  result: Result,
+  parameterName = 'customer',
+): (cause: unknown) => Result {
+  return (cause) =>
+    cause instanceof Stripe.errors.StripeError &&
+    cause.code === 'resource_missing' &&
+    cause.param === parameterName
+      ? result
+      : throwProviderError(cause);
 }
 
 export function createStripeProvider(
@@ -67,38 +70,14 @@ export function createStripeProvider(
     return { productId: plan, priceMinorUnits, currency: currency.toUpperCase() };
   }
 
-  async function createCheckout(options: CheckoutOptions): Promise<string> {
-    const { customerId, plan, startsAtMs } = options;
-    // A first payment by bank debit takes days, during which the server has no record of it.
-    if (await hasRenewingSubscription(stripe, customerId)) {
-      throw new ApiError('already_subscribed', 'The account has a payment in progress.');
-    }
-    const session = await stripe.checkout.sessions.create({
-      mode: 'subscription',
-      customer: customerId,
-      line_items: [{ price: priceIds[plan], quantity: 1 }],
-      subscription_data: {
-        metadata: { plan },
-        ...getDeferralOptions(startsAtMs, clock.getNowMs()),
-      },
-      success_url: options.successUrl,
-      cancel_url: options.cancelUrl,
-    });
-    if (session.url === null) throw new Error(`Checkout session ${session.id} has no url`);
-    return session.url;
-  }
-
-  async function expireCheckouts(customer: string): Promise<void> {
-    const sessions = await listAllPages(
-      stripe.checkout.sessions.list({ customer, status: 'open' }),
-    );
-    for (const { id } of sessions) await stripe.checkout.sessions.expire(id);
-  }
-
-  async function createPaymentMethodLink(customer: string, returnUrl: string): Promise<string> {
+  async function createPaymentMethodLink(
+    customer: string,
+    { returnUrl, language }: PaymentMethodLinkOptions,
+  ): Promise<string> {
     await movePaymentMethodToCustomer(stripe, customer);
     const { url } = await stripe.billingPortal.sessions.create({
       customer,
+      locale: language,
       return_url: returnUrl,
       flow_data: {
         type: 'payment_method_update',
@@ -108,32 +87,47 @@ export function createStripeProvider(
     return url;
   }
 
+  function verifyEvent(body: Buffer, headers: IncomingHttpHeaders): Stripe.Event {
+    try {
+      const signature = headers['stripe-signature'] ?? '';
+      return stripe.webhooks.constructEvent(body, signature, configuration.STRIPE_WEBHOOK_SECRET);
+    } catch {
+      throw new ApiError('invalid_request', 'Stripe-Signature is missing, expired or invalid.');
+    }
+  }
+
   return {
     listProducts: () => Promise.all(PLANS.map(fetchProduct)).catch(throwProviderError),
     createCustomer: (userId, email) =>
       stripe.customers
         .create({ email, metadata: { userId } })
         .then(({ id }) => id, throwProviderError),
-    createCheckout: (options) => createCheckout(options).catch(throwProviderError),
-    expireCheckouts: (customerId) => expireCheckouts(customerId).catch(throwProviderError),
+    hasCustomer: (customerId) =>
+      stripe.customers
+        .retrieve(customerId)
+        .then(({ deleted }) => deleted !== true, createUnknownCustomerHandler(false, 'id')),
+    createCheckout: (options) =>
+      createCheckout(stripe, options, priceIds[options.plan], clock.getNowMs()).catch(
+        throwProviderError,
+      ),
+    expireCheckouts: (customerId) =>
+      expireCheckouts(stripe, customerId).catch(createUnknownCustomerHandler(undefined)),
     fetchSubscription: (customerId) =>
-      reconcileSubscription(stripe, customerId).catch(throwProviderError),
+      reconcileSubscription(stripe, customerId).catch(
+        createUnknownCustomerHandler(NO_SUBSCRIPTION),
+      ),
     setRenewal: (customerId, willRenew) =>
-      (willRenew ? resumeRenewal : cancelRenewal)(stripe, customerId).catch(throwProviderError),
-    createPaymentMethodLink: (customerId, returnUrl) =>
-      createPaymentMethodLink(customerId, returnUrl).catch(throwProviderError),
-    verifyWebhook(body, headers) {
-      try {
-        const { data } = stripe.webhooks.constructEvent(
-          body,
-          headers['stripe-signature'] ?? '',
-          configuration.STRIPE_WEBHOOK_SECRET,
-        );
-        const eventObject: unknown = data.object;
-        return v.is(customerObjectSchema, eventObject) ? eventObject.customer : null;
-      } catch {
-        throw new ApiError('invalid_request', 'Stripe-Signature is missing, expired or invalid.');
-      }
+      (willRenew ? resumeRenewal : cancelRenewal)(stripe, customerId).catch(
+        createUnknownCustomerHandler(undefined),
+      ),
+    createPaymentMethodLink: (customerId, options) =>
+      createPaymentMethodLink(customerId, options).catch(createUnknownCustomerHandler(null)),
+    async verifyWebhook(body, headers) {
+      const eventObject: unknown = verifyEvent(body, headers).data.object;
+      if (v.is(customerObjectSchema, eventObject)) return eventObject.customer;
+      if (!v.is(disputeSchema, eventObject)) return null;
+      const charge = await stripe.charges.retrieve(eventObject.charge).catch(throwProviderError);
+      return getObjectId(charge.customer) ?? null;
     },
   };
 }

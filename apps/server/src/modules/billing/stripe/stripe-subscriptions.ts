@@ -1,8 +1,8 @@
 import { type Plan, PLANS } from '@pet-records/domain/api/billing';
 import type Stripe from 'stripe';
 
-import type { ProviderSubscription } from '../payment-provider';
-import { listPaidPeriods } from './paid-periods';
+import { NO_SUBSCRIPTION, type SubscriptionRecord } from '../subscription-status';
+import { fetchPaymentHistory } from './payment-history';
 import { getObjectId, listAllPages, PAGE_SIZE } from './stripe-objects';
 
 /** The statuses in which Stripe still attempts to charge. */
@@ -36,40 +36,39 @@ function listSubscriptions(stripe: Stripe, customer: string): Promise<Stripe.Sub
 
 /**
  * Derives the paid period from invoices, because Stripe advances a subscription's own period before
- * it is paid. Also cancels a subscription whose latest payment was refunded: Stripe would renew it.
+ * it is paid. Also cancels a subscription whose first payment failed or whose latest one was
+ * reversed: Stripe would renew it.
  */
 export async function reconcileSubscription(
   stripe: Stripe,
   customer: string,
-): Promise<ProviderSubscription | null> {
+): Promise<SubscriptionRecord> {
   // Invoices are read first, so that the subscription of each is in the second list.
-  const periods = await listPaidPeriods(stripe, customer);
+  const history = await fetchPaymentHistory(stripe, customer);
   const subscriptions = await listSubscriptions(stripe, customer);
 
-  let latestPaidPeriod: Omit<ProviderSubscription, 'willRenew'> | null = null;
+  const record = { ...NO_SUBSCRIPTION };
   let renewingPlan: Plan | null = null;
   for (const subscription of subscriptions) {
     const plan = getPlan(subscription);
     if (!plan) continue;
-    const ownPeriods = periods.filter((period) => period.subscriptionId === subscription.id);
-    for (const { startMs, endMs, isRefunded } of ownPeriods) {
-      const expiresAtMs = isRefunded ? startMs : endMs;
-      if (!latestPaidPeriod || expiresAtMs > latestPaidPeriod.expiresAtMs) {
-        latestPaidPeriod = { plan, expiresAtMs };
-      }
+    const periods = history.paidPeriods.filter(
+      (period) => period.subscriptionId === subscription.id,
+    );
+    for (const { startMs, endMs, isReversed } of periods) {
+      const expiresAtMs = isReversed ? startMs : endMs;
+      if (expiresAtMs > (record.expiresAtMs ?? 0)) Object.assign(record, { plan, expiresAtMs });
     }
-    if (ownPeriods[0]?.isRefunded && isBillable(subscription)) {
+    if (!isBillable(subscription)) continue;
+    if (periods[0]?.isReversed ?? history.unstartedSubscriptionIds.includes(subscription.id)) {
       await stripe.subscriptions.cancel(subscription.id);
-    } else if (isRenewing(subscription)) {
-      renewingPlan ??= plan;
+      continue;
     }
+    if (isRenewing(subscription)) renewingPlan ??= plan;
+    if (history.isPaymentProcessing) record.pendingPayment = 'processing';
+    else if (subscription.status === 'past_due') record.pendingPayment = 'overdue';
   }
-  if (!latestPaidPeriod) return null;
-  return {
-    ...latestPaidPeriod,
-    plan: renewingPlan ?? latestPaidPeriod.plan,
-    willRenew: renewingPlan !== null,
-  };
+  return record.plan && renewingPlan ? { ...record, plan: renewingPlan, willRenew: true } : record;
 }
 
 export async function hasRenewingSubscription(stripe: Stripe, customer: string): Promise<boolean> {

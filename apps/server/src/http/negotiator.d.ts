@@ -1,0 +1,7 @@
+declare module 'negotiator' {
+  export default class Negotiator {
+    constructor(request: { headers: object });
+    /** The tags of `Accept-Language`, most preferred first. */
+    languages(): string[];
+  }
+}

@@ -25,13 +25,13 @@ test('pet detail: a tab opened from a scrolled list shows all its rows, and surv
     addRow('events', { petId, date, typeId, details: `Bath ${index}` });
     addRow('trainingEntries', { petId, date, type: `Lesson ${index}` });
   }
-  await openApp(page, { path: `/pets/${petId}`, rows });
+  await openApp(page, { path: `/pets/${petId}?tab=events`, rows });
   await scrollToText(page, `Bath ${ROW_COUNT}`);
 
   await pressControl(page, 'Training', 'tab');
   const firstRow = page.getByText('Lesson 1', { exact: true });
   await expect(firstRow).toBeInViewport();
-  await expect(page.getByText('Next due')).not.toBeInViewport();
+  await expect(page.getByLabel('Profile and care notes')).not.toBeInViewport();
   await scrollToText(page, `Lesson ${ROW_COUNT}`);
 
   await page.reload();

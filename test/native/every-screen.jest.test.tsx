@@ -1,12 +1,19 @@
 import { screen } from 'expo-router/testing-library';
 
+import { TABLE_PRESENTATIONS } from '../../apps/mobile/src/shared/navigation/table-presentations';
 import { createHouseholdRows } from '../support/screen-households';
-import { resolveScreenUrl, SCREEN_PATTERNS } from '../support/screens';
+import { resolveScreenUrl, SCREEN_PATTERNS, SEGMENTS_BY_TABLE } from '../support/screens';
 import { renderApp } from './support/render-app';
 
 const rows = createHouseholdRows();
 
 afterEach(() => jest.restoreAllMocks());
+
+it.each(Object.entries(TABLE_PRESENTATIONS))('covers a record of %s', (table, { segment }) => {
+  expect(SEGMENTS_BY_TABLE[table]).toBe(segment);
+  expect(SCREEN_PATTERNS).toContainEqual(expect.stringContaining(`/${segment}/[recordId]`));
+  expect(rows).toContainEqual(expect.objectContaining({ table }));
+});
 
 it.each(SCREEN_PATTERNS)('renders %s without a console error', async (pattern) => {
   const consoleError = jest.spyOn(console, 'error');

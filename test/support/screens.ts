@@ -1,13 +1,37 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
+
 const ROUTE_DIRECTORY = 'apps/mobile/src/app';
-const PET_TABS = ['events', 'appointments', 'health', 'training', 'weights', 'photos', 'costs'];
+const PRESENTATIONS_PATH = 'apps/mobile/src/shared/navigation/table-presentations.ts';
+const PET_TABS = [
+  'overview',
+  'events',
+  'appointments',
+  'health',
+  'training',
+  'weights',
+  'photos',
+  'costs',
+];
+
+/** Parsed from the source, since Playwright cannot load the React Native icons that it imports. */
+export const SEGMENTS_BY_TABLE = Object.fromEntries(
+  [...readFileSync(PRESENTATIONS_PATH, 'utf8').matchAll(/(\w+): \{[^}]*segment: '([\w-]+)'/g)].map(
+    ([, table, segment]) => [table, segment],
+  ),
+);
 
 /** Query strings that select a different screen within one route. */
 const QUERIES_BY_ROUTE = {
   '/pets/[petId]': PET_TABS.map((tab) => `?tab=${tab}`),
-  '/pets/[petId]/report': ['?section=vetSummary'],
+  '/pets/[petId]/observations/[recordId]': ['?typeId=[typeId]'],
+  '/pets/[petId]/report': [
+    '?section=vetSummary',
+    '?section=observations',
+    '?section=vaccinationRecord',
+  ],
   '/reports/preview': ['?section=sitterSheet&petIds=[petId]'],
 };
 
@@ -21,13 +45,18 @@ export const SCREEN_PATTERNS = readdirSync(ROUTE_DIRECTORY, { recursive: true })
 
 /** Fills `pattern` with the first pet of `rows`, and its first record or else a new one. */
 export function resolveScreenUrl(pattern, rows) {
-  // A table's name starts with its path segment, as `healthEntries` does with `health`.
-  const findRow = (segment) => rows.find(({ table }) => table.startsWith(segment))?.row;
-  const segment = /(\w+)\/\[recordId\]/.exec(pattern)?.[1];
-  const record = segment && findRow(segment);
-  return pattern
-    .replace('[petId]', record?.petId ?? findRow('pets').id)
-    .replace('[recordId]', record?.id ?? 'new')
-    .replace('[groupId]', rows.find(({ row }) => row.groupId)?.row.groupId ?? 'none')
-    .replace('[kind]', 'species');
+  const pet = rows.find(({ table }) => table === 'pets').row;
+  const segment = /([\w-]+)\/\[recordId\]/.exec(pattern)?.[1];
+  const record = segment && rows.find(({ table }) => SEGMENTS_BY_TABLE[table] === segment)?.row;
+  const parameters = {
+    petId: record?.petId ?? pet.id,
+    recordId: record?.id ?? 'new',
+    groupId: pet.groupId,
+    typeId: getDefaultItemId('observationType', 'Glucose'),
+    kind: 'species',
+  };
+  return pattern.replace(/\[(\w+)\]/g, (_match, name) => {
+    if (!parameters[name]) throw new Error(`No value for route parameter ${name} of ${pattern}`);
+    return parameters[name];
+  });
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
 import type { SelectionProps } from './option';
@@ -39,12 +39,12 @@ export function TabbedList<Item extends { id: string }>({
   // A new tab would otherwise mount as many items at once as the previous one had mounted.
   const listedItems = useViewportRowsFirst(items, tabs.value, minRowHeight);
 
-  function changeTab(value: string): void {
+  // An effect, since a link in a tab's content can change the tab too.
+  useLayoutEffect(() => {
     if (scrollOffsetRef.current > headerHeightRef.current) {
       listRef.current?.scrollToOffset({ offset: headerHeightRef.current, animated: false });
     }
-    tabs.onChange(value);
-  }
+  }, [tabs.value]);
 
   // Created outside `renderItem`, so that mounting a batch of items does not render them again.
   const leadingRows: Record<LeadingRow, ReactElement> = {
@@ -55,7 +55,7 @@ export function TabbedList<Item extends { id: string }>({
     ),
     tabs: (
       <View style={styles.tabs}>
-        <TabStrip {...tabs} onChange={changeTab} />
+        <TabStrip {...tabs} />
       </View>
     ),
     summary: <View style={styles.summary}>{summary}</View>,

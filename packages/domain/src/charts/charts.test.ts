@@ -5,11 +5,18 @@ import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { addDays } from '../calendar/calendar-date';
 import { createWeightSeries } from '../weights/weight-series';
 import { layoutBars } from './bar-chart';
-import { findNearestPointIndex, layoutLineChart } from './line-chart';
+import { layoutCountChart } from './count-chart';
+import { drawSparkline, findNearestPointIndex, layoutLineChart } from './line-chart';
 
 const MIN_LABEL_GAP = 8;
 
 const formatter = createTestFormatter();
+
+function layoutSeries(series, size) {
+  const geometry = layoutLineChart(series, size, formatter);
+  const listLabels = (anchor) => geometry.labels.filter((label) => label.anchor === anchor);
+  return { ...geometry, valueLabels: listLabels('end'), timeLabels: listLabels('middle') };
+}
 
 /** `samples` are `[dayOffset, valueKg]`, oldest first. */
 function layoutWeights(samples, width = 320) {
@@ -18,9 +25,7 @@ function layoutWeights(samples, width = 320) {
     valueKg,
   }));
   const series = createWeightSeries(weights.reverse(), formatter);
-  const geometry = layoutLineChart(series, { width, height: 170, fontSize: 12 }, formatter);
-  const listLabels = (anchor) => geometry.labels.filter((label) => label.anchor === anchor);
-  return { ...geometry, series, valueLabels: listLabels('end'), timeLabels: listLabels('middle') };
+  return { ...layoutSeries(series, { width, height: 170, fontSize: 12 }), series };
 }
 
 const listTexts = (labels) => labels.map(({ text }) => text);
@@ -153,4 +158,81 @@ it('scales bars to the largest total, and keeps a small one visible', () => {
     layoutBars(totals.map((total) => ({ total }))).map(({ fraction }) => fraction);
   expect(listFractions([1000, 250, 0.5, 0])).toEqual([1, 0.25, 0.01, 0]);
   expect(listFractions([0])).toEqual([0]);
+});
+
+const SIZE = { width: 320, height: 180, fontSize: 12 };
+const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
+
+function layoutSamples(samples, fields = {}) {
+  return layoutSeries({ samples, annotations: [], ...fields }, SIZE);
+}
+
+it.each([[[0]], [[0, 0]], [[0, 7]], [[-3, 2]], [[-5, -5]], [[-0.4, 0]]])(
+  'draws a readable chart of the values %j',
+  (values) => {
+    const samples = values.map((value, index) => ({ time: addDays('2027-01-01', index), value }));
+    const chart = layoutSamples(samples);
+    expectReadableChart(chart);
+    expect(listTexts(chart.valueLabels).join(' ')).not.toMatch(/-0(\.0+)?( |$)/);
+    expect(drawSparkline(samples, 140, 28)).not.toContain('NaN');
+  },
+);
+
+it('labels the curve of one day by the hour, and spaces its points by their times', () => {
+  const samples = ['06:00', '09:00', '18:00'].map((time) => ({
+    time: `2027-01-07T${time}`,
+    value: 5,
+  }));
+  const chart = layoutSamples(samples, {
+    range: { startDate: '2027-01-07', endDate: '2027-01-07' },
+  });
+  expectReadableChart(chart);
+  expect(listTexts(chart.timeLabels)).toEqual(['12:00 AM', '6:00 AM', '12:00 PM', '6:00 PM']);
+  expect(chart.points[0].x).toBeCloseTo(chart.timeLabels[1].x);
+  expect(chart.points[1].x).toBeCloseTo((chart.timeLabels[1].x + chart.timeLabels[2].x) / 2);
+});
+
+it('draws a line for every annotation, and hands back those whose label has no room', () => {
+  const annotations = [10, 11, 12, 13, 14, 15, 16].map((day) => ({
+    time: `2027-01-${day}`,
+    label: `Prednisone ${day} mg`,
+  }));
+  const chart = layoutSamples([{ time: '2027-01-05', value: 1 }], { range: JANUARY, annotations });
+  expect(chart.annotationPath.match(/M/g)).toHaveLength(7);
+  expect(chart.annotationLabels[0].text).toBe('Prednisone 16 mg');
+  expect(chart.unlabeledAnnotations).toEqual(
+    annotations.slice(0, 7 - chart.annotationLabels.length),
+  );
+  const lowestLabelY = Math.max(...chart.annotationLabels.map(({ y }) => y));
+  expect(lowestLabelY).toBeLessThan(Math.min(...chart.valueLabels.map(({ y }) => y)) - 12);
+});
+
+it('draws counts from 0 on an axis of whole numbers, with no bar for an empty bucket', () => {
+  const buckets = [
+    { startDate: '2027-01-01', endDate: '2027-01-15', count: 1 },
+    { startDate: '2027-01-16', endDate: '2027-01-31', count: 0 },
+  ];
+  const chart = layoutCountChart({ buckets, range: JANUARY, annotations: [] }, SIZE, formatter);
+  expect(listTexts(chart.labels.filter(({ anchor }) => anchor === 'end'))).toEqual([
+    '0',
+    '1',
+    '2',
+    '3',
+  ]);
+  expect(chart.barPath.match(/M/g)).toHaveLength(1);
+});
+
+it('draws weights in the unit of the pet, with the treatment changes between them', () => {
+  const weights = [
+    { date: '2027-01-07', valueKg: 10 },
+    { date: '2027-01-01', valueKg: 9 },
+  ];
+  const treatmentChanges = [
+    { time: '2026-12-31T08:00', label: 'Insulin 2 units' },
+    { time: '2027-01-07T08:00', label: 'Insulin 3 units' },
+  ];
+  const series = createWeightSeries(weights, formatter, { weightUnit: 'lb', treatmentChanges });
+  expect(series.samples[1].value).toBeCloseTo(22.05, 1);
+  expect(series.annotations).toEqual([{ time: '2027-01-07', label: 'Insulin 3 units' }]);
+  expect(series.description).toMatch(/ lb\. Treatment changes: Insulin 3 units \(Jan 7, 2027\)\.$/);
 });

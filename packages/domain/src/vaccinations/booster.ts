@@ -19,6 +19,7 @@ import {
 import type { Phase } from '../treatments/phases';
 import { anchorPrescription, isRepeating } from '../treatments/prescriptions';
 import type { Treatment } from '../treatments/treatment';
+import { findOverdueDose } from '../treatments/treatment-status';
 import type { GivenDose } from './given-doses';
 
 export interface Booster {
@@ -72,6 +73,12 @@ export function findBooster(
   );
   const markedStart = isOwnDose ? lastDose.occurrenceStart : null;
   const from = pickLater(getNextDayStart(lastDose), markedStart ? addMinutes(markedStart, 1) : '');
+  // A dose of a series that is given late does not stand for the one that came due meanwhile.
+  const overdueStart = markedStart && findOverdueDose(treatment, time)?.start;
+  if (overdueStart && overdueStart > markedStart && overdueStart < from) {
+    return { treatment, due: overdueStart, isLinked: true };
+  }
+
   let next = findNextOccurrence(phases, from);
   if (next && isReplacedBy(lastDose, treatment, next, time)) {
     next = findNextOccurrence(phases, addMinutes(next.start, 1));

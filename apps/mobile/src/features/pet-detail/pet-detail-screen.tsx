@@ -1,13 +1,15 @@
+import { parseCostRange } from '@pet-records/domain/costs/cost-ranges';
 import type { Pet } from '@pet-records/domain/tables/tables';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 
-import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
-import type { PetTab } from '../../shared/records/pet-tab';
+import { openPetReport } from '../../shared/navigation/open-pet-report';
+import { goBack } from '../../shared/navigation/routes';
 import { useRoutePet } from '../../shared/navigation/use-route-pet';
+import type { PetTab } from '../../shared/records/pet-tab';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
 import { BackHeader, Screen } from '../../ui/screen';
@@ -16,12 +18,14 @@ import { appointmentsTab } from '../appointments/appointments-tab';
 import { costsTab } from '../costs/costs-tab';
 import { eventsTab } from '../events/events-tab';
 import { healthTab } from '../health/health-tab';
+import { overviewTab } from '../overview/overview-tab';
 import { photosTab } from '../photos/photos-tab';
 import { trainingTab } from '../training/training-tab';
 import { weightsTab } from '../weights/weights-tab';
 import { PetHeader } from './pet-header';
 
 const TABS: readonly PetTab[] = [
+  overviewTab,
   eventsTab,
   appointmentsTab,
   healthTab,
@@ -32,23 +36,30 @@ const TABS: readonly PetTab[] = [
 ];
 
 function PetDetail({ pet }: { pet: Pet }): ReactNode {
-  const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const { name, list, Summary, Action } = TABS.find(({ name }) => name === tab) ?? eventsTab;
+  const { tab, range } = useLocalSearchParams<{ tab?: string; range?: string }>();
+  const { name, list, Summary, Action } = TABS.find(({ name }) => name === tab) ?? overviewTab;
   const items = useAppSelector((state) => list?.selectItems(state, pet.id)) ?? [];
   const { formatMessage } = useFormatter();
   const [isHeaderHidden, setIsHeaderHidden] = useState(false);
+
+  function openTabReport(): void {
+    openPetReport(pet.id, {
+      section: name === overviewTab.name ? 'vetSummary' : name,
+      ...(name === costsTab.name && { period: parseCostRange(range) }),
+    });
+  }
 
   return (
     <Screen>
       <BackHeader title={isHeaderHidden ? pet.name : ''} onBack={goBack}>
         <IconButton
           icon={Printer}
-          label="Print a report"
-          onPress={() => router.navigate(`/pets/${pet.id}/report?section=${name}`)}
+          label={formatMessage('overview.print')}
+          onPress={openTabReport}
         />
         <IconButton
           icon={Pencil}
-          label="Edit pet"
+          label={formatMessage('overview.editPet')}
           onPress={() => router.navigate(`/pets/${pet.id}/edit`)}
         />
       </BackHeader>
@@ -56,10 +67,10 @@ function PetDetail({ pet }: { pet: Pet }): ReactNode {
         header={<PetHeader pet={pet} />}
         onHeaderHiddenChange={setIsHeaderHidden}
         tabs={{
-          label: 'Records',
+          label: formatMessage('overview.tabs'),
           options: TABS.map((tab) => ({
             value: tab.name,
-            label: tab.label ?? formatMessage(tab.labelKey ?? 'common.unknown'),
+            label: formatMessage(tab.labelKey),
           })),
           value: name,
           onChange: (value) => router.setParams({ tab: value }),

@@ -1,35 +1,38 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import { formatPetAge, SEX_LABELS } from '@pet-records/domain/pets/profile-text';
+import { formatPetAge } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/tables/tables';
 import Archive from 'lucide-react-native/icons/archive';
-import { memo, type ReactNode } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PetAvatar } from '../../shared/pets/pet-avatar';
-import { useRunCommand } from '../../shared/actions/use-run-command';
-import { selectToday } from '../../store/household/household-time';
+import { useUnarchivePet } from '../../shared/pets/use-unarchive-pet';
+import { TextConflicts } from '../../shared/sync/text-conflicts';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectToday } from '../../store/household/household-time';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
-import { unarchivePet } from '../../store/treatments/archive-pet';
 import { Banner } from '../../ui/banner';
 import { useIsStackedLayout } from '../../ui/breakpoints';
-import { CardRows } from '../../ui/card';
+import { Icon } from '../../ui/icon';
 import { layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { PetSummary } from './pet-summary';
-import { ProfileDetailsRow, useProfileDetails } from './profile-details';
+import { Touchable } from '../../ui/touchable';
+import { ProfileSheet } from './profile-sheet';
 
 /** A longer name would take more than two lines of a phone's header in the title size. */
 const MAX_TITLE_LENGTH = 24;
 
 function PetIdentity({ pet }: { pet: Pet }): ReactNode {
+  const formatter = useFormatter();
   const today = useAppSelector(selectToday);
   const speciesLabel = useAppSelector((state) => selectLookupLabel(state, pet.speciesId));
   const isStacked = useIsStackedLayout();
+  const [isProfileOpen, setIsProfileOpen] = useState(false);
   return (
-    <VStack gap="md" style={!isStacked && layoutStyles.row}>
-      <PetAvatar pet={pet} size={84} />
+    <VStack gap="md" style={[styles.identity, !isStacked && layoutStyles.row]}>
+      <PetAvatar pet={pet} size={60} />
       <VStack style={!isStacked && layoutStyles.fill}>
         <Text
           variant={pet.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
@@ -41,24 +44,27 @@ function PetIdentity({ pet }: { pet: Pet }): ReactNode {
         <Text variant="caption" color="textMuted" numberOfLines={4}>
           {joinParts(
             pet.breed ?? speciesLabel,
-            pet.sex !== 'unknown' && SEX_LABELS[pet.sex],
-            formatPetAge(pet, today),
+            pet.sex !== 'unknown' && formatter.formatMessage(`pets.sex.${pet.sex}`),
+            formatPetAge(pet, today, formatter),
           )}
         </Text>
-        {pet.microchip !== null && (
-          <Text variant="caption" color="textMuted" selectable>
-            Microchip {pet.microchip}
-          </Text>
-        )}
       </VStack>
+      {/* It covers the row and does not contain it, since a button hides a heading's role. */}
+      <Touchable
+        aria-label={formatter.formatMessage('overview.profile.open')}
+        onPress={() => setIsProfileOpen(true)}
+        style={[StyleSheet.absoluteFill, styles.profileButton]}
+      >
+        <Icon source={ChevronRight} color="textMuted" />
+      </Touchable>
+      {isProfileOpen && <ProfileSheet pet={pet} onClose={() => setIsProfileOpen(false)} />}
     </VStack>
   );
 }
 
 export const PetHeader = memo(function PetHeader({ pet }: { pet: Pet }): ReactNode {
-  const { formatDate } = useFormatter();
-  const runCommand = useRunCommand();
-  const details = useProfileDetails(pet);
+  const { formatDate, formatMessage } = useFormatter();
+  const unarchivePet = useUnarchivePet();
   return (
     <VStack gap="md" style={styles.header}>
       <PetIdentity pet={pet} />
@@ -66,17 +72,21 @@ export const PetHeader = memo(function PetHeader({ pet }: { pet: Pet }): ReactNo
         <Banner
           tone="info"
           icon={Archive}
-          message={`In your archive since ${formatDate(pet.archivedOn)}. Every record is kept, and reminders are off.`}
-          action={{ label: 'Bring back', onPress: () => runCommand(unarchivePet(pet.id)) }}
+          message={formatMessage('overview.archived', { date: formatDate(pet.archivedOn) })}
+          action={{
+            label: formatMessage('overview.unarchive'),
+            onPress: () => unarchivePet(pet.id),
+          }}
         />
       )}
       {pet.medicalAlerts !== null && <Banner tone="warning" message={pet.medicalAlerts} />}
-      <CardRows>
-        <PetSummary pet={pet} />
-        {details.length > 0 && <ProfileDetailsRow petName={pet.name} details={details} />}
-      </CardRows>
+      <TextConflicts table="pets" row={pet} />
     </VStack>
   );
 });
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.xs },
+  identity: { paddingRight: SPACING.xl },
+  profileButton: { alignItems: 'flex-end' },
+});

@@ -24,9 +24,7 @@ export interface PetTabProps {
 export interface PetTab<Item extends { id: string } = { id: string }> {
   /** The value of the route's `tab` parameter. */
   name: string;
-  /** @deprecated Use `labelKey`. */
-  label?: string;
-  labelKey?: PlainMessageKey;
+  labelKey: PlainMessageKey;
   /** Above the items, such as a chart. */
   Summary?: ComponentType<PetTabProps>;
   /** The floating button. */
@@ -43,31 +41,24 @@ export interface PetTab<Item extends { id: string } = { id: string }> {
 
 export function EmptyTab({
   icon,
-  message,
   messageKey,
 }: {
   icon: IconSource;
-  message?: string;
-  messageKey?: PlainMessageKey;
+  messageKey: PlainMessageKey;
 }): ReactNode {
   const { formatMessage } = useFormatter();
   return (
     <EmptyState
       icon={icon}
       title={formatMessage('overview.emptyTab')}
-      message={messageKey ? formatMessage(messageKey) : message}
+      message={formatMessage(messageKey)}
     />
   );
 }
 
-interface RecordTabOptions<Table extends RecordTableName> extends Pick<
-  PetTab,
-  'label' | 'Summary'
-> {
+interface RecordTabOptions<Table extends RecordTableName> extends Pick<PetTab, 'Summary'> {
   table: Table;
-  /** @deprecated Use `addLabelKey`. */
-  addLabel?: string;
-  addLabelKey?: PlainMessageKey;
+  addLabelKey: PlainMessageKey;
   emptyState: ReactElement;
   /** `previousRecord` is the next older one. */
   renderRow: (record: Row<Table>, previousRecord: Row<Table> | undefined) => ReactNode;
@@ -82,8 +73,7 @@ interface RecordSegmentProps<Table extends RecordTableName> {
 /** A tab that lists a table's records, newest first, with a button that adds one. */
 export function createRecordTab<Table extends RecordTableName>({
   table,
-  addLabel,
-  addLabelKey = 'common.add',
+  addLabelKey,
   emptyState,
   renderRow,
   ...tab
@@ -105,7 +95,7 @@ export function createRecordTab<Table extends RecordTableName>({
     return (
       <FloatingButton
         icon={Plus}
-        label={addLabel ?? formatMessage(addLabelKey)}
+        label={formatMessage(addLabelKey)}
         onPress={() => openNewRecord(table, petId)}
       />
     );

@@ -1,4 +1,48 @@
 export default {
+  add: 'Add observation',
+  addReading: 'Add reading',
+  emptyMessage: 'Add readings, symptoms or seizures to see how they change with treatment.',
+  emptyPeriod: 'Nothing recorded in this period. Choose a longer one.',
+  // When something was last observed. `when` is, for example, "2 h ago" or "23 days ago".
+  lastTime: 'Last: {{when}}',
+  period: 'Period',
+  periods: { day: 'Day', month: 'Month', year: 'Year', all: 'All' },
+  pager: { previousDate: 'Previous day with records', nextDate: 'Next day with records' },
+  statistics: {
+    min: 'Lowest',
+    mean: 'Average',
+    max: 'Highest',
+    // How many times something, such as a seizure, was recorded.
+    count: 'Total',
+    maxCount: { week: 'Most in a week', month: 'Most in a month' },
+    // The longest duration.
+    longest: 'Longest',
+  },
+  editor: {
+    value: 'Value',
+    unit: 'Unit',
+    // The two parts of a duration.
+    minutes: 'Minutes',
+    seconds: 'Seconds',
+    addValue: 'Add a value',
+    addDuration: 'Add a duration',
+    durationTooLong: 'Enter a duration of up to 7 days.',
+    futureTime: 'Choose a time that isn’t in the future.',
+    valueRequired: 'Enter a number, or say in the notes why there is none.',
+  },
+  // A stopwatch, for example for a seizure.
+  timer: {
+    start: 'Start timer',
+    startSeizure: 'Time a seizure',
+    stop: 'Stop',
+    stopFirst: 'Stop the timer, then save.',
+    notSaved: 'Not saved yet',
+    // Opens the form in which the measured time is saved.
+    review: 'Review',
+    discard: 'Discard',
+    discardTitle: 'Discard this timer?',
+    discardMessage: 'Its time and duration won’t be recorded.',
+  },
   // When a reading was taken. `name` is a medicine.
   afterDose: {
     sameTime: 'Same time as {{name}}',
@@ -16,6 +60,8 @@ export default {
   },
   // What a screen reader says in place of a chart. `type` is, for example, "Glucose" or "Seizure".
   chart: {
+    // How many times something was recorded in a week or a month.
+    bucket: '{{start}} to {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Treatment changes: {{changes}}.',
     singleReading: '{{type}} chart: 1 reading, {{last}} on {{lastDate}}.',

@@ -1,0 +1,1 @@
+export { ObservationEditorScreen as default } from '../../../../features/observations/observation-editor-screen';

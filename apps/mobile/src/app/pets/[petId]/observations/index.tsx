@@ -1,0 +1,1 @@
+export { ObservationTypesScreen as default } from '../../../../features/observations/observation-types-screen';

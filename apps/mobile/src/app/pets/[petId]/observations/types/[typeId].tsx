@@ -1,0 +1,1 @@
+export { ObservationHistoryScreen as default } from '../../../../../features/observations/observation-history-screen';

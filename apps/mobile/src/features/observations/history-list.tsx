@@ -1,0 +1,95 @@
+import { type CalendarDate, getDatePart } from '@pet-records/domain/calendar/calendar-date';
+import {
+  listObservations,
+  type ObservationHistory,
+} from '@pet-records/domain/observations/observation-history';
+import { listReadingSeries } from '@pet-records/domain/observations/readings';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTreatmentChanges } from '../../shared/charts/use-treatment-changes';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectToday } from '../../store/household/household-time';
+import { Banner } from '../../ui/banner';
+import { CardList } from '../../ui/card-list';
+import { VStack } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { SPACING } from '../../ui/tokens';
+import { CountCard } from './count-card';
+import { DayPager } from './day-pager';
+import { chooseInitialPeriod, getPeriodRange, PERIODS } from './history-periods';
+import { ObservationRow } from './observation-row';
+import { ReadingCard } from './reading-card';
+import { PetTimers } from './timer-card';
+
+interface HistoryListProps {
+  petId: string;
+  typeLabel: string;
+  history: ObservationHistory;
+}
+
+/** The charts and observations of the chosen period. */
+export function HistoryList({ petId, typeLabel, history }: HistoryListProps): ReactNode {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  const today = useAppSelector(selectToday);
+  const treatmentChanges = useTreatmentChanges(petId);
+  const [period, setPeriod] = useState(() => chooseInitialPeriod(history, today));
+  const [selectedDate, setSelectedDate] = useState<CalendarDate>();
+  const date = selectedDate ?? getDatePart(history.latest);
+  const { startDate, endDate } =
+    period === 'day' ? { startDate: date, endDate: date } : getPeriodRange(period, history, today);
+
+  const { observations, readingSeries, context } = useMemo(() => {
+    const range = { startDate, endDate };
+    const rows = listObservations(history, range);
+    return {
+      observations: rows,
+      readingSeries: history.isMeasured ? listReadingSeries(rows) : [],
+      context: { typeLabel, range, treatmentChanges, formatter },
+    };
+  }, [history, startDate, endDate, typeLabel, treatmentChanges, formatter]);
+
+  return (
+    <CardList
+      data={observations}
+      keyExtractor={({ id }) => id}
+      renderRow={(observation) => (
+        <ObservationRow observation={observation} typeLabel={typeLabel} />
+      )}
+      ListHeaderComponent={
+        <VStack gap="md" style={styles.header}>
+          <PetTimers petId={petId} />
+          <SegmentedControl
+            label={formatMessage('observations.period')}
+            options={PERIODS.map((value) => ({
+              value,
+              label: formatMessage(`observations.periods.${value}`),
+            }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          {period === 'day' && (
+            <DayPager history={history} date={date} onChange={setSelectedDate} />
+          )}
+          {readingSeries.map((series) => (
+            <ReadingCard
+              key={series.unit ?? ''}
+              series={series}
+              context={context}
+              onSelectDate={setSelectedDate}
+            />
+          ))}
+          {!history.isMeasured && (
+            <CountCard observations={observations} latest={history.latest} context={context} />
+          )}
+          {observations.length === 0 && (
+            <Banner tone="info" message={formatMessage('observations.emptyPeriod')} />
+          )}
+        </VStack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });

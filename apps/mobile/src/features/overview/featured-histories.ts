@@ -1,0 +1,21 @@
+import { addMonths, type CalendarDate } from '@pet-records/domain/calendar/calendar-date';
+import type { ObservationHistory } from '@pet-records/domain/observations/observation-history';
+import type { PetRecords } from '@pet-records/domain/tables/tables';
+
+const MAX_FEATURED_COUNT = 3;
+
+export interface OverviewSectionProps {
+  records: PetRecords;
+  histories: readonly ObservationHistory[];
+}
+
+/** The types that get a chip and a trend: the most used of those observed in the last year. */
+export function listFeaturedHistories(
+  histories: readonly ObservationHistory[],
+  today: CalendarDate,
+): ObservationHistory[] {
+  return histories
+    .filter(({ latest }) => latest >= addMonths(today, -12))
+    .sort((first, second) => second.count - first.count)
+    .slice(0, MAX_FEATURED_COUNT);
+}

@@ -1,0 +1,35 @@
+import { compareChronologically } from '@pet-records/domain/calendar/calendar-date';
+import type { PetRecords } from '@pet-records/domain/tables/tables';
+import { getDoseKey, listDoses } from '@pet-records/domain/treatments/doses';
+import { listActiveTreatments } from '@pet-records/domain/upcoming/active-treatments';
+import { listCarriedOverDoses } from '@pet-records/domain/upcoming/upcoming';
+import { type ReactNode, useMemo } from 'react';
+
+import { DoseRow } from '../../shared/doses/dose-row';
+import { openTreatment } from '../../shared/treatments/open-treatment';
+import { useAppSelector } from '../../store/hooks';
+import { selectLocalTime } from '../../store/household/household-time';
+import { CardRows } from '../../ui/card';
+
+/** Today's and overdue doses, in the order in which they were due, so that marking moves no row. */
+export function TodayDoses({ records }: { records: PetRecords }): ReactNode {
+  const time = useAppSelector(selectLocalTime);
+  const doses = useMemo(
+    () =>
+      listActiveTreatments(records, time)
+        .flatMap((treatment) => [
+          ...listCarriedOverDoses(treatment, time),
+          ...listDoses(treatment, { startDate: time.today, endDate: time.today }, time),
+        ])
+        .sort((first, second) => compareChronologically(first.start, second.start)),
+    [records, time],
+  );
+  if (doses.length === 0) return null;
+  return (
+    <CardRows>
+      {doses.map((dose) => (
+        <DoseRow key={getDoseKey(dose)} dose={dose} onPress={() => openTreatment(dose.treatment)} />
+      ))}
+    </CardRows>
+  );
+}

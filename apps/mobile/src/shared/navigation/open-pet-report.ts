@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+/** `section` names the report. `typeId` limits it to one type, and `period` to a range of dates. */
+export function openPetReport(
+  petId: string,
+  parameters: { section: string; typeId?: string; period?: string },
+): void {
+  router.navigate({ pathname: '/pets/[petId]/report', params: { petId, ...parameters } });
+}

@@ -9,7 +9,7 @@ export interface OverviewSectionProps {
   histories: readonly ObservationHistory[];
 }
 
-/** The types that get a chip and a trend: the most used of those observed in the last year. */
+/** The most used of the types observed in the last year. Each gets a chip, and the first a trend. */
 export function listFeaturedHistories(
   histories: readonly ObservationHistory[],
   today: CalendarDate,

@@ -64,6 +64,7 @@ export function SectionLinks({ records, histories }: OverviewSectionProps): Reac
   const { pet, appointments, attachments } = records;
   const vaccinations = useVaccinations(records);
   const cost = sumCosts(useCostItems('twelveMonths', pet.id));
+  const [trendHistory] = listFeaturedHistories(histories, today);
   const [visit] = appointments
     .filter(({ start }) => start >= now && pet.archivedOn === null)
     .sort((first, second) => compareChronologically(first.start, second.start));
@@ -92,8 +93,8 @@ export function SectionLinks({ records, histories }: OverviewSectionProps): Reac
         onPress={() => router.navigate(`/pets/${pet.id}/documents`)}
       />
     ),
-    // The featured types are reached through their trends.
-    histories.length > listFeaturedHistories(histories, today).length && (
+    // A single type is reached through its trend, if it has one.
+    histories.some((history) => history !== trendHistory) && (
       <IconRow
         key="observations"
         icon={TABLE_PRESENTATIONS.observations.icon}

@@ -1,9 +1,4 @@
-import {
-  addDays,
-  DAYS_PER_WEEK,
-  getDatePart,
-  getIsoWeekday,
-} from '@pet-records/domain/calendar/calendar-date';
+import { addDays, DAYS_PER_WEEK, getIsoWeekday } from '@pet-records/domain/calendar/calendar-date';
 import type { TimeSeries } from '@pet-records/domain/charts/chart-model';
 import { drawSparkBars } from '@pet-records/domain/charts/count-chart';
 import { drawSparkline } from '@pet-records/domain/charts/line-chart';
@@ -55,14 +50,8 @@ function ObservationTrend({
   const time = useAppSelector(selectLocalTime);
   const { typeId, latest, isMeasured } = history;
   const typeLabel = useAppSelector((state) => selectLookupLabel(state, typeId));
-  const date = getDatePart(latest);
   const cardProps = {
-    caption: joinParts(
-      typeLabel,
-      date === time.today
-        ? formatTimeSince(latest, time, formatter)
-        : formatShortDay(date, time.today, formatter),
-    ),
+    caption: joinParts(typeLabel, formatTimeSince(latest, time, formatter)),
     onPress: () => openObservationHistory(petId, typeId),
   };
 
@@ -99,21 +88,19 @@ function ObservationTrend({
   );
 }
 
-/** The latest value and recent course of the pet's weight and of its most used observations. */
+/** The latest value and recent course of the pet's most used observation type, and of its weight. */
 export function Trends({ records, histories }: OverviewSectionProps): ReactNode {
   const formatter = useFormatter();
   const time = useAppSelector(selectLocalTime);
   const { pet } = records;
   const weights = listNewestRecords(records, 'weights', MAX_SAMPLE_COUNT, time);
   const [weight] = weights;
-  const [firstTrend, ...otherTrends] = listFeaturedHistories(histories, time.today).map(
-    (history) => <ObservationTrend key={history.typeId} petId={pet.id} history={history} />,
-  );
-  if (!firstTrend && !weight) return null;
+  const [history] = listFeaturedHistories(histories, time.today);
+  if (!history && !weight) return null;
 
   return (
     <View style={styles.grid}>
-      {firstTrend}
+      {history && <ObservationTrend petId={pet.id} history={history} />}
       {weight && (
         <TrendCard
           caption={joinParts(
@@ -128,7 +115,6 @@ export function Trends({ records, histories }: OverviewSectionProps): ReactNode 
           />
         </TrendCard>
       )}
-      {otherTrends}
     </View>
   );
 }

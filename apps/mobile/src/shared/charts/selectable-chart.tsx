@@ -12,7 +12,9 @@ import { Text } from '../../ui/text';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../ui/tokens';
 import { useFontScale } from '../../ui/use-font-scale';
 
-const CHART_HEIGHT = 180;
+const CHART_HEIGHT = 170;
+/** Leaves room for three rows of labels above the data. */
+const ANNOTATED_CHART_HEIGHT = 205;
 /** The screen's margins, and the card's padding and border. */
 const HORIZONTAL_INSETS = 2 * (SPACING.lg + SPACING.lg + 1);
 const LABEL_FONT_SIZE = 12;
@@ -49,7 +51,8 @@ export function SelectableChart({ series, selection, tooltip }: SelectableChartP
   // Estimated until `onLayout`, so that the first frame has a chart.
   const [width, setWidth] = useState(columnWidth - HORIZONTAL_INSETS);
   const geometry = useMemo(() => {
-    const size = { width, height: CHART_HEIGHT, fontSize };
+    const height = series.annotations.length > 0 ? ANNOTATED_CHART_HEIGHT : CHART_HEIGHT;
+    const size = { width, height, fontSize };
     return 'buckets' in series
       ? layoutCountChart(series, size, formatter)
       : layoutLineChart(series, size, formatter);

@@ -69,7 +69,12 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS] },
   },
   {
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    // The rest of the server speaks only to operators and API clients.
+    files: [
+      'apps/mobile/src/**/*.{ts,tsx}',
+      'packages/domain/src/**/*.ts',
+      'apps/server/src/**/*{mail,page}*.ts',
+    ],
     ignores: [...TEST_FILES, 'packages/domain/src/messages/{locales/**,languages.ts}'],
     plugins: { project: { rules: { 'no-literal-text': noLiteralText } } },
     rules: { 'project/no-literal-text': 'error' },

@@ -5,6 +5,7 @@ const PROSE_PATTERN = /(^|[\s“(])[A-Z][a-z’]+([\s,:!?…]|\.?$|\.\s)|(^|\s)[
 /** In a template, one word beside a value is a phrase too, as in `${count} days`. */
 const PHRASE_PATTERN = /\0 [a-z]{2,}($|[\s.,)])|(^|[\s(])[a-z]{2,} \0/;
 const SQL_PATTERN = /\b(SELECT|INSERT|UPDATE|DELETE|CREATE|WHERE|FROM|SET|LISTEN|AS)\b/;
+const HEADER_PATTERN = /^Bearer /;
 const CSS_PATTERN = /[a-z-]+:[^:;]+;|sans-serif|\dpx/;
 
 /** The properties and attributes whose value a user sees or hears. */
@@ -33,7 +34,8 @@ export const noLiteralText = {
 
     function isTechnical(node) {
       if (node.parent.key === node || node.parent.source === node) return true;
-      if (/^[!=]==$/.test(node.parent.operator) || node.parent.type === 'SwitchCase') return true;
+      if (/^([!=]==|in)$/.test(node.parent.operator) || node.parent.type === 'SwitchCase')
+        return true;
       return sourceCode
         .getAncestors(node)
         .some(
@@ -50,7 +52,8 @@ export const noLiteralText = {
     }
 
     function checkText(node, source) {
-      if (SQL_PATTERN.test(source) || CSS_PATTERN.test(source)) return;
+      if ([CSS_PATTERN, HEADER_PATTERN, SQL_PATTERN].some((pattern) => pattern.test(source)))
+        return;
       const text = source.replace(/<[^>]*>/g, '\n');
       const isText = isDisplayed(node)
         ? WORD_PATTERN.test(text.replace(/^\w+(\.[\w\0]+)+$/, ''))

@@ -86,7 +86,7 @@ test('settings: the last species cannot be removed', async ({ page }) => {
 test('settings: a language that fails to load says so, and loads on the next try', async ({
   page,
 }) => {
-  await page.route('**/*.js', (route) => route.abort(), { times: 1 });
+  await page.route('**/*.js', (route) => route.abort('aborted'), { times: 1 });
   await pressControl(page, /^Language/);
   await pressControl(page, 'Deutsch', 'radio');
   await expect(getVisibleText(page, /Deutsch couldn’t be loaded/)).toBeVisible();

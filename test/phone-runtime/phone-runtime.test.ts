@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@pet-records/domain/messages/languages';
+import { HOUSEHOLD_SETTINGS_ID } from '@pet-records/domain/tables/definitions/household-settings';
 import { expect, it } from 'vitest';
 
 import { useTestServer } from '../server/use-test-server';
@@ -13,7 +14,14 @@ const { rows, photoFiles } = buildSmallHousehold();
 
 it('restores a backup', async () => {
   const contents = structuredClone(await scenarios.transferBackup());
-  expect(contents).toEqual({ rows: indexRowContents(rows), photoFiles });
+  const householdRow = expect.objectContaining({ currency: '$', timeZone: 'UTC' });
+  expect(contents).toEqual({
+    rows: {
+      ...indexRowContents(rows),
+      [`householdSettings/${HOUSEHOLD_SETTINGS_ID}`]: householdRow,
+    },
+    photoFiles,
+  });
 });
 
 it('names the damage in a backup', async () => {
@@ -54,7 +62,8 @@ it('exports a CSV file and a calendar', async () => {
 
 it('schedules reminders after a cancelled run', async () => {
   const notifications = await scenarios.launchWithReminders();
-  await expect.poll(() => notifications.pending.size, { timeout: 30_000 }).toBe(2);
+  // The appointment, the dose and its follow-up.
+  await expect.poll(() => notifications.pending.size, { timeout: 30_000 }).toBe(3);
 });
 
 it.each(LANGUAGES)('selects the plural forms of %s', (language) => {

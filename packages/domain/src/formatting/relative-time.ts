@@ -71,7 +71,7 @@ export function formatRelativeDay(
   const day = findAdjacentDay(date, today);
   if (day) return formatMessage(`time.relative.${day}`);
 
-  const direction = date < today ? 'Ago' : 'Ahead';
+  const direction: 'Ago' | 'Ahead' = date < today ? 'Ago' : 'Ahead';
   const [startDate, endDate] = date < today ? [date, today] : [today, date];
   const monthCount = countMonthsBetween(startDate, endDate);
   if (monthCount < 2) {

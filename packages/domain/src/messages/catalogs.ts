@@ -22,8 +22,9 @@ export async function loadCatalog(language: Language): Promise<Catalog> {
   return { language, messages: (await MESSAGE_LOADERS[language]()).default };
 }
 
+const englishNumberFormat = new Intl.NumberFormat('en');
+
 /** For text that programs read, such as the `message` of an API error. */
-export const formatEnglishMessage = createMessageFormatter(
-  ENGLISH_CATALOG,
-  new Intl.NumberFormat('en').format,
+export const formatEnglishMessage = createMessageFormatter(ENGLISH_CATALOG, (value) =>
+  englishNumberFormat.format(value),
 );

@@ -11,7 +11,10 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
 import { LanguageNotice } from '../../shared/settings/language-notice';
-import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
+import {
+  selectIsPaymentOverdue,
+  selectIsSubscriber,
+} from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { updateHouseholdSettings } from '../../store/household/household-settings';
 import { isPermissionMissing } from '../../store/reminders/reminders-slice';
@@ -65,14 +68,20 @@ function selectRemindersText(state: RootState): string {
   });
 }
 
+function selectPlanText(state: RootState): string {
+  const { formatMessage } = selectFormatter(state);
+  if (selectIsPaymentOverdue(state)) return formatMessage('subscriptions.badge.overdue');
+  return formatMessage(
+    selectIsSubscriber(state) ? 'settings.plan.subscribed' : 'settings.plan.free',
+  );
+}
+
 export function SettingsScreen(): ReactNode {
   const { formatMessage, options } = useFormatter();
   const remindersText = useAppSelector(selectRemindersText);
   const backupText = useAppSelector(selectBackupText);
-  const syncText = useAppSelector(selectSyncSummary);
-  const planText = useAppSelector(selectIsSubscriber)
-    ? formatMessage('settings.plan.subscribed')
-    : formatMessage('settings.plan.free');
+  const syncText = formatMessage(`sync.summary.${useAppSelector(selectSyncSummary)}`);
+  const planText = useAppSelector(selectPlanText);
   return (
     <Screen>
       <LargeHeader title={formatMessage('settings.title')} />
@@ -86,13 +95,13 @@ export function SettingsScreen(): ReactNode {
           />
           <LinkRow
             icon={Star}
-            title={formatMessage('settings.links.subscriptions')}
+            title={formatMessage('subscriptions.title')}
             subtitle={planText}
             path="/subscriptions"
           />
           <LinkRow
             icon={Cloud}
-            title={formatMessage('settings.links.account')}
+            title={formatMessage('account.title')}
             subtitle={syncText}
             path="/settings/account"
           />

@@ -21,13 +21,6 @@ export function fromRequiredText(schema: v.GenericSchema<string>): v.GenericSche
   return v.pipe(v.string(), v.trim(), schema);
 }
 
-/** In some regions, a phone's keypad types Arabic-Indic or Persian digits and their separator. */
-export function toAsciiDigits(text: string): string {
-  return text
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066B', '.');
-}
-
 /** Blank text becomes `null`, and text that is no number NaN, so `schema` supplies the message. */
 export function fromDecimalText<Output>(
   schema: v.GenericSchema<unknown, Output>,
@@ -36,7 +29,7 @@ export function fromDecimalText<Output>(
   return v.pipe(
     v.string(),
     v.transform((text): unknown =>
-      text.trim() === '' ? null : (parseDecimal(toAsciiDigits(text), locale) ?? NaN),
+      text.trim() === '' ? null : (parseDecimal(text, locale) ?? NaN),
     ),
     schema,
   );

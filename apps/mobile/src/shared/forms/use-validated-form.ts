@@ -1,16 +1,8 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 
 import { useAction } from '../actions/use-action';
-
-/** @deprecated Throw a `UserFacingError`. */
-export class SubmitError extends UserFacingError {
-  constructor(text: string, options?: ErrorOptions) {
-    super(createMessage('editor.text', { text }), options);
-  }
-}
 
 export interface ValidatedFormOptions<Values extends FieldValues, Output> {
   schema: v.GenericSchema<Values, Output>;

@@ -1,4 +1,3 @@
-import type { RowChanges } from '@pet-records/domain/sync/row-versions';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import type { RecordTableName, Row } from '@pet-records/domain/tables/tables';
 import { type ReactNode, useState } from 'react';
@@ -78,7 +77,7 @@ export function RecordEditorForm<
       if (!savedRecord) return addRecords(fields);
       await dispatch(
         recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
-          updateRow(table, savedRecord, changedFields as Partial<Fields> & RowChanges<Row<Table>>),
+          updateRow(table, savedRecord, changedFields),
       );
       await documentDrafts.saveDrafts(table, [savedRecord]);
     },

@@ -1,5 +1,4 @@
 export default {
-  text: '{{text}}',
   // `title` is the kind of record, such as "Event".
   copyTitle: '{{title}} (copy)',
   // Under an editor's title. `name` is a pet's.

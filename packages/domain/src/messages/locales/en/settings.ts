@@ -7,12 +7,10 @@ export default {
     records: 'Your records',
   },
   links: {
-    account: 'Account & Sync',
     backup: 'Backup & Restore',
     export: 'Export',
     import: 'Import',
     reminders: 'Reminders',
-    subscriptions: 'Subscriptions',
   },
   backup: { none: 'No backup yet', last: 'Last backup {{date}}' },
   plan: { free: 'Free plan', subscribed: 'Subscribed' },

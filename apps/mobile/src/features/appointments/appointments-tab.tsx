@@ -36,7 +36,7 @@ function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNod
         <>
           {formatDateTime(start)}
           {relativeDay !== null && (
-            <Text variant="caption" color="primary">{` · ${relativeDay}`}</Text>
+            <Text variant="caption" color="primary">{`\n${relativeDay}`}</Text>
           )}
           {typeAndLocation !== '' && `\n${typeAndLocation}`}
         </>

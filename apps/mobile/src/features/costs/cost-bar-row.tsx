@@ -32,7 +32,7 @@ export function CostBarRow({ bar, onPress }: CostBarRowProps): ReactNode {
         </HStack>
         <Icon source={ChevronRight} size={18} color="textMuted" />
       </HStack>
-      <Bar fraction={bar.fraction} />
+      {bar.total > 0 && <Bar fraction={bar.fraction} />}
       {reimbursedAmount > 0 && (
         <Text variant="caption" color="textMuted">
           {formatMessage('costs.reimbursedAmount', { amount: formatCost(reimbursedAmount) })}

@@ -1,6 +1,6 @@
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
 import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import Cloud from 'lucide-react-native/icons/cloud';
@@ -35,7 +35,7 @@ import { TextSettingRow } from './text-setting-row';
 
 interface LinkRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
   icon: IconSource;
-  path: string;
+  path: Href;
 }
 
 function LinkRow({ icon, path, ...rowProps }: LinkRowProps): ReactNode {

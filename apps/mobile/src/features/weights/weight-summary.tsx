@@ -29,26 +29,25 @@ export function WeightSummary({ petId }: PetTabProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <View>
-        <HStack gap="sm" style={styles.header}>
-          <Text variant="title">{formatWeight(newestWeight.valueKg, petUnit)}</Text>
-          <SegmentedControl
-            label={formatMessage('settings.weightUnit.title')}
-            options={MASS_UNIT_OPTIONS}
-            value={petUnit ?? chooseDisplayUnit(newestWeight.valueKg, options.weightUnit)}
-            onChange={(weightUnit) =>
-              runAction(({ dispatch }) =>
-                dispatch(updateRow('pets', { id: petId }, { weightUnit })),
-              )
-            }
-          />
-        </HStack>
-        <Text variant="caption" color="textMuted">
-          {previousWeight
-            ? describeWeightChange(newestWeight, previousWeight, today, formatter, petUnit)
-            : formatMessage('weights.addAnother')}
-        </Text>
-      </View>
+      <HStack gap="sm" style={styles.header}>
+        <View>
+          <Text variant="title">{formatWeight(newestWeight.valueKg, petUnit)}</Text>{' '}
+          <Text variant="caption" color="textMuted">
+            {previousWeight
+              ? describeWeightChange(newestWeight, previousWeight, today, formatter, petUnit)
+              : formatMessage('weights.addAnother')}
+          </Text>
+        </View>
+
+        <SegmentedControl
+          label={formatMessage('settings.weightUnit.title')}
+          options={MASS_UNIT_OPTIONS}
+          value={petUnit ?? chooseDisplayUnit(newestWeight.valueKg, options.weightUnit)}
+          onChange={(weightUnit) =>
+            runAction(({ dispatch }) => dispatch(updateRow('pets', { id: petId }, { weightUnit })))
+          }
+        />
+      </HStack>
       <WeightChart weights={weights} />
     </Card>
   );

@@ -1,7 +1,9 @@
 import type { RecordTableName } from '@pet-records/domain/tables/tables';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { TABLE_PRESENTATIONS } from './table-presentations';
+
+type RecordSegment = (typeof TABLE_PRESENTATIONS)[RecordTableName]['segment'];
 
 /** In place of a record id, opens an editor for a new record. */
 export const NEW_RECORD_ID = 'new';
@@ -12,14 +14,14 @@ export function openPet(petId: string): void {
   router.navigate(`/pets/${petId}`);
 }
 
-export function getGroupWeightsPath(groupId: string): string {
+export function getGroupWeightsPath(groupId: string): Href {
   return `/groups/${groupId}/weights`;
 }
 
 export function getRecordPath(
   table: RecordTableName,
   record: { id: string; petId: string },
-): string {
+): `/pets/${string}/${RecordSegment}/${string}` {
   return `/pets/${record.petId}/${TABLE_PRESENTATIONS[table].segment}/${record.id}`;
 }
 
@@ -34,7 +36,7 @@ export function getNewRecordPath(
   table: RecordTableName,
   petId: string,
   parameters?: NewRecordParameters,
-): string {
+): Href {
   const query = parameters ? `?${new URLSearchParams(parameters).toString()}` : '';
   return getRecordPath(table, { id: NEW_RECORD_ID + query, petId });
 }

@@ -1,3 +1,4 @@
+import type { RowChanges } from '@pet-records/domain/sync/row-versions';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import type { RecordTableName, Row } from '@pet-records/domain/tables/tables';
 import { type ReactNode, useState } from 'react';
@@ -75,9 +76,10 @@ export function RecordEditorForm<
     getConfirmation: (fields) => recordForm.getConfirmation?.(fields, context),
     async onSave(fields, changedFields) {
       if (!savedRecord) return addRecords(fields);
+      const changes: Partial<EditableFields<Table>> = changedFields;
       await dispatch(
         recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
-          updateRow(table, savedRecord, changedFields),
+          updateRow(table, savedRecord, changes as RowChanges<Row<Table>>),
       );
       await documentDrafts.saveDrafts(table, [savedRecord]);
     },

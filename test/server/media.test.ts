@@ -1,20 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { beforeEach, expect, it } from 'vitest';
 
-import { createChange, createJpegBytes, editChange } from '../support/server/sample-changes';
+import {
+  createChange,
+  createJpegBytes,
+  createPdfBytes,
+  editChange,
+} from '../support/server/sample-changes';
 import { countStatuses, expectError, useTestServer } from './use-test-server';
 
 const server = await useTestServer();
 const { mediaDirectory, query } = server.storage;
 const photo = createChange('photos');
+const attachment = createChange('attachments');
 const photoBytes = createJpegBytes(1000);
 let user;
 beforeEach(async () => {
   user = await server.signInSubscriber();
 });
+
+const uploadPdf = (id, bytes = createPdfBytes()) => user.uploadFile(id, 'application/pdf', bytes);
 
 it('stores a photo as userId/photoId.jpg and returns its bytes', async () => {
   const remoteKey = `${user.userId}/${photo.id}.jpg`;
@@ -39,12 +47,15 @@ it('keeps one whole file after concurrent uploads under one id', async () => {
   expect(versions.some((version) => version.equals(body))).toBe(true);
 });
 
-it('refuses a type or leading bytes that are not JPEG', async () => {
+it('refuses an unknown type, and leading bytes of another type', async () => {
   for (const [contentType, body] of [
     ['image/png', photoBytes],
     ['application/json', '{}'],
     ['image/jpeg', '<svg></svg>'],
     ['image/jpeg', ''],
+    ['image/jpeg', createPdfBytes(1_000_000)],
+    ['application/pdf', photoBytes],
+    ['application/pdf', '<html>%PDF-'],
   ]) {
     const options = { body, headers: { 'content-type': contentType } };
     expectError(
@@ -106,4 +117,43 @@ it('keeps the file when a tombstone is stale', async () => {
   await user.uploadPhoto(photo.id, photoBytes);
   await user.pushChanges([editChange(photo, { deleted: true }, -1)]);
   expect((await user.downloadPhoto(photo.id)).body).toEqual(photoBytes);
+});
+
+it('stores a PDF of up to 25 MB unchanged, and serves it as a download', async () => {
+  const bytes = createPdfBytes(25 * 1024 ** 2);
+  expect((await uploadPdf(attachment.id, bytes)).body).toEqual({
+    remoteKey: `${user.userId}/${attachment.id}.pdf`,
+  });
+  const { body, headers } = await user.request('GET', `/media/${attachment.id}`);
+  expect(body.equals(bytes)).toBe(true);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-type': 'application/pdf',
+    'content-length': String(bytes.length),
+    'content-disposition': `attachment; filename="${attachment.id}.pdf"`,
+  });
+  expectError(
+    await uploadPdf(attachment.id, createPdfBytes(bytes.length + 1)),
+    413,
+    'payload_too_large',
+  );
+});
+
+it('keeps one file per id, whatever its type, and deletes it with the tombstone of an attachment', async () => {
+  const listFileNames = () => readdir(path.join(mediaDirectory, user.userId));
+  await user.uploadPhoto(attachment.id, photoBytes);
+  await uploadPdf(attachment.id);
+  expect(await listFileNames()).toEqual([`${attachment.id}.pdf`]);
+  await user.pushChanges([editChange(attachment, { deleted: true })]);
+  expect(await listFileNames()).toEqual([]);
+  expectError(await uploadPdf(attachment.id), 409, 'photo_deleted');
+});
+
+it('lists the ids of the files that it can serve', async () => {
+  const listIds = async () => (await user.request('GET', '/media')).body.ids.sort();
+  expect(await listIds()).toEqual([]);
+  await uploadPdf(attachment.id);
+  const { remoteKey } = (await user.uploadPhoto(photo.id, photoBytes)).body;
+  expect(await listIds()).toEqual([attachment.id, photo.id].sort());
+  await rm(path.join(mediaDirectory, remoteKey));
+  expect(await listIds()).toEqual([attachment.id]);
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import pg from 'pg';
 import { afterAll, beforeEach, expect, it, vi } from 'vitest';
 
 import { runMaintenanceStatement } from '../../dev/server/databases';
@@ -8,7 +7,12 @@ import { createUserClient } from '../support/server/http-client';
 import { createChanges, createJpegBytes } from '../support/server/sample-changes';
 import { startServerProcess } from '../support/server/server-process';
 import { createTestStorage } from '../support/server/test-storage';
-import { expectError, listSortedIds, waitForBlockedQuery } from './use-test-server';
+import {
+  expectError,
+  holdDatabaseLock,
+  listSortedIds,
+  waitForBlockedQuery,
+} from './use-test-server';
 
 const storage = await createTestStorage();
 let server = await startServerProcess('dev', storage);
@@ -32,14 +36,11 @@ async function restartServer() {
 }
 
 /**
- * Makes a push wait at its last table, and an upload just before its rename, until the returned
+ * Makes a push wait after most of its tables, and an upload just before its rename, until the returned
  * connection ends.
  */
-async function blockPhotoWrites() {
-  const connection = new pg.Client(storage.databaseUrl);
-  await connection.connect();
-  await connection.query('BEGIN; LOCK TABLE photos, media_files IN EXCLUSIVE MODE');
-  return connection;
+function blockPhotoWrites() {
+  return holdDatabaseLock(storage, 'LOCK TABLE photos, media_files IN EXCLUSIVE MODE');
 }
 
 async function expectStoredChanges(expectedChanges) {

@@ -166,6 +166,14 @@ it('reports each invalid row in request order and applies the others', async () 
   expect(await user.pullAllChanges()).toEqual([validChange]);
 });
 
+it('gives the reason for an invalid row as a code with parameters', async () => {
+  const [{ issue }] = await user.pushChanges([createChange('pets', { name: 'x'.repeat(201) })]);
+  expect(issue).toEqual({
+    path: 'name',
+    reason: { key: 'validation.maxLength', parameters: { max: 200 } },
+  });
+});
+
 it('answers a malformed request with 400', async () => {
   const headers = { 'content-type': 'application/json' };
   for (const body of [

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { afterAll, beforeEach, expect, vi } from 'vitest';
 
 import { createManualClock, startTestServer } from '../support/server/test-server';
@@ -42,4 +43,12 @@ export function listSortedIds(changes) {
 export function waitForBlockedQuery(storage) {
   const sql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
   return vi.waitUntil(async () => (await storage.query(sql)).length > 0, 30_000);
+}
+
+/** Takes the locks of `sql`, and holds them until the returned connection ends. */
+export async function holdDatabaseLock(storage, sql) {
+  const connection = new pg.Client(storage.databaseUrl);
+  await connection.connect();
+  await connection.query(`BEGIN; ${sql}`);
+  return connection;
 }

@@ -6,12 +6,6 @@ import { instantSchema } from '../schemas/fields';
 export const PLANS = ['monthly', 'sixMonthly', 'yearly'] as const;
 export type Plan = (typeof PLANS)[number];
 
-export const PLAN_LABELS: Record<Plan, string> = {
-  monthly: 'Monthly',
-  sixMonthly: '6 months',
-  yearly: 'Yearly',
-};
-
 export const productListSchema = v.array(
   v.object({
     productId: v.picklist(PLANS),

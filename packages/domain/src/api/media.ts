@@ -2,7 +2,6 @@ import * as v from 'valibot';
 
 import type { MediaType } from '../media/media-types';
 
-export const PHOTO_CONTENT_TYPE = 'image/jpeg';
 export const MAX_BYTES_BY_MEDIA_TYPE: Record<MediaType, number> = {
   'image/jpeg': 10 * 1024 ** 2,
   'application/pdf': 25 * 1024 ** 2,

@@ -27,7 +27,7 @@ async function openUpcomingAt(page, dateTime) {
 async function markInsulinDone(page, dateTime, dueTime) {
   await openUpcomingAt(page, dateTime);
   await pressControl(page, `Done: Insulin, Miso, Today, ${dueTime}`);
-  await expect(page.getByRole('status')).toContainText('Insulin done for Miso');
+  await expect(page.getByRole('status')).toContainText('Insulin for Miso: Done at');
 }
 
 test('daily care: three days with a diabetic cat end in a vet summary', async ({ page }) => {
@@ -53,8 +53,9 @@ test('daily care: three days with a diabetic cat end in a vet summary', async ({
       Time: '10:00',
       Every: '3',
     });
+    await pressControl(page, 'May 14, 2025', 'radio');
     await saveEditor(page);
-    await expect(getVisibleText(page, 'Vaccination · Next on May 14, 2028')).toBeVisible();
+    await expect(getVisibleText(page, 'Next: May 14, 2028')).toBeVisible();
   });
 
   await test.step('mark doses, and miss the second evening', async () => {
@@ -67,12 +68,12 @@ test('daily care: three days with a diabetic cat end in a vet summary', async ({
     await pressControl(page, 'Skipped', 'radio');
     await fillFields(page, { Note: 'Home late' });
     await pressControl(page, 'Save dose');
-    await expect(page.getByRole('status')).toContainText('Insulin skipped for Miso');
+    await expect(page.getByRole('status')).toContainText('Insulin for Miso: Skipped');
     await markInsulinDone(page, '2027-01-09T08:02', '8:00 AM');
   });
 
   await test.step('give the flea treatment late', async () => {
-    await expect(getVisibleText(page, '2 days ago')).toBeVisible();
+    await expect(getVisibleText(page, 'Overdue since Jan 7')).toBeVisible();
     await pressControl(page, /^Done: Flea treatment/);
     await pressControl(page, 'Move to Apr 3');
     await expect(page.getByRole('heading', { name: 'Overdue' })).toBeHidden();

@@ -26,20 +26,28 @@ afterEach(() => jest.restoreAllMocks());
 it('saves an entry that repeats every 2 days at two times', async () => {
   const { getRecords } = await renderHealthTab();
   await pressControl('Add health entry');
-  await pressControl('Type: Choose');
   await pressControl('Medication', 'radio');
   await pressControl('Daily', 'radio');
   await enterText('Every', '2');
   await pressControl('Add another time');
   await pressControl('Add another time');
   await pressControl('Remove time 2');
+  await pressControl('Add amount');
+  // A decimal keypad could not type a fraction.
+  expect(screen.getByLabelText('Amount')).toHaveProp('keyboardType', 'numbers-and-punctuation');
+  await enterText('Amount', '1/2');
+  await enterText('Amount 2', '1');
+  await pressControl('Unit: Choose');
+  await pressControl('tablets', 'radio');
   expect(screen.getByText('Next: Jan 7 · Jan 9 · Jan 11')).toBeVisible();
   await pressControl('Save');
 
   expect(getRecords().healthEntries).toMatchObject([
     { start: '2027-01-07T09:00', repeatInterval: 2, additionalTimes: ['15:00'] },
   ]);
-  expect(screen.getByText('Every 2 days, 9:00 AM and 3:00 PM')).toBeVisible();
+  expect(
+    screen.getByText(/^Every 2 days · ½ tablet at 9:00 AM and 1 tablet at 3:00 PM/),
+  ).toBeVisible();
 });
 
 it('undoes a late dose together with the schedule that it moved', async () => {
@@ -48,12 +56,12 @@ it('undoes a late dose together with the schedule that it moved', async () => {
   await openUpcoming();
   await pressControl('Done: Medication, Miso, Jan 3, 9:00 AM');
   await pressControl('Move to Feb 7');
-  expect(screen.getByText('Miso · Done at 9:00 AM · Was due 4 days ago')).toBeVisible();
-  expect(getRecords().healthEntries).toMatchObject([{ recurrenceStart: '2027-01-07T09:00' }]);
+  expect(screen.getByText('Medication for Miso: Done Jan 7 at 9:00 AM')).toBeVisible();
+  expect(getRecords().schedulePhases).toMatchObject([{ firstDose: '2027-02-07T09:00' }]);
 
   await pressControl('Undo');
-  expect(screen.getByText('4 days ago')).toBeVisible();
-  expect(screen.getByText('Wednesday, Feb 3')).toBeVisible();
+  expect(screen.getByText('Overdue since Jan 3')).toBeVisible();
+  expect(screen.getByText('Miso · Wed, Feb 3, 9:00 AM')).toBeVisible();
 });
 
 it('keeps the note of a skipped dose when the sheet is closed and when the write fails', async () => {
@@ -70,17 +78,21 @@ it('keeps the note of a skipped dose when the sheet is closed and when the write
 
   await pressControl('Save dose');
   expect(getRecords().healthLogs).toMatchObject([{ status: 'skipped', notes: 'Not eating' }]);
-  expect(screen.getByText('Miso · 8:00 AM · Skipped')).toBeVisible();
+  expect(screen.getByText('Insulin for Miso: Skipped')).toBeVisible();
 });
 
-it('marks a missed dose from the history, at the time at which it was due', async () => {
+it('marks a missed dose from the history, without inventing its time', async () => {
   const { getRecords } = await renderHealthTab(INSULIN);
   await pressControl(/^Insulin/);
-  await pressControl(/^Dose history/);
-  expect(screen.getAllByText('Not marked')).toHaveLength(2);
-  await pressControl('Done: Jan 5, 8:00 AM');
-  expect(getRecords().healthLogs).toMatchObject([{ completedLocalDateTime: '2027-01-05T08:00' }]);
-  expect(screen.getByText('Miso · 1 done')).toBeVisible();
+  await pressControl('History');
+  expect(screen.getAllByText(/Not marked$/)).toHaveLength(2);
+  await pressControl('Done: Insulin, Miso, Jan 5, 8:00 AM');
+  await pressControl('Time not recorded', 'checkbox');
+  await pressControl('Save dose');
+  expect(getRecords().healthLogs).toMatchObject([
+    { occurrenceStart: '2027-01-05T08:00', completedLocalDateTime: null },
+  ]);
+  expect(screen.getByText('1 of 3 doses given · 2 not marked')).toBeVisible();
 });
 
 it('promises no doses or reminders in the editor of an archived pet', async () => {
@@ -91,5 +103,5 @@ it('promises no doses or reminders in the editor of an archived pet', async () =
   await renderApp({ url: `/pets/${petId}/health/${entry.id}`, rows });
 
   expect(screen.getByText('Reminders are off while this pet is in your archive.')).toBeVisible();
-  expect(screen.queryByText(/^Next: /)).toBeNull();
+  expect(screen.queryByText(/^Next/)).toBeNull();
 });

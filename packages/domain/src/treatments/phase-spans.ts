@@ -11,8 +11,8 @@ import {
 import type { LocalTime } from '../calendar/local-time';
 import { findNextOccurrence } from './occurrences';
 import { findPreviousPhaseDose, isSuspension, type Phase } from './phases';
-import type { Treatment } from './treatment';
 import { findSuspension } from './plan-suspension';
+import type { Treatment } from './treatment';
 import { findCurrentPhase, findPrescribedPhase } from './treatment-status';
 
 /** A phase with the dates that it covers. */
@@ -67,10 +67,11 @@ export function listPhaseSpans(treatment: Treatment, time: LocalTime): PhaseSpan
       return [{ phase, state: dates.endDate === null ? 'current' : 'past', ...dates }];
     }
     const startDate = getDatePart(phase.firstDose);
-    if (suspendedPhases.includes(phase) && (phase.kind === 'step' || phase === prescribedPhase)) {
+    const dates = getDoseDates(phase);
+    const isHeldStep = phase.kind === 'step' && suspendedPhases.includes(phase);
+    if (isHeldStep || (phase === prescribedPhase && suspendedPhases.length > 0 && !dates)) {
       return [{ phase, state: 'onHold', startDate, endDate: phase.prescription.end }];
     }
-    const dates = getDoseDates(phase);
     if (index > currentIndex) {
       return [{ phase, state: 'planned', startDate, endDate: startDate, ...dates }];
     }

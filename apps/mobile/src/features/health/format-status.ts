@@ -3,7 +3,6 @@ import type { LocalTime } from '@pet-records/domain/calendar/local-time';
 import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import { formatDayAndTime, formatShortDay } from '@pet-records/domain/formatting/relative-time';
 import { joinParts } from '@pet-records/domain/formatting/text';
-import type { DoseCounts } from '@pet-records/domain/treatments/dose-counts';
 import { formatLastGiven, formatOverdueSince } from '@pet-records/domain/treatments/dose-text';
 import { findDose } from '@pet-records/domain/treatments/doses';
 import { findLastOccurrence } from '@pet-records/domain/treatments/occurrences';
@@ -46,6 +45,7 @@ function formatProgress(
   status: TreatmentStatus,
   time: LocalTime,
   formatter: Formatter,
+  appendZone: (text: string) => string,
 ): string {
   const { formatMessage, formatShortDate } = formatter;
   const { phases } = treatment;
@@ -63,13 +63,11 @@ function formatProgress(
   const nextDose = findNextDose(treatment, time);
   if (!nextDose) {
     const log = findLastGivenLog(treatment);
-    return log
-      ? formatLastGiven(log, time, formatter)
-      : formatMessage('treatments.lastGiven.never');
+    return log ? formatLastGiven(log, time, formatter) : formatMessage('treatments.doses.none');
   }
   const when = isWeeklyOrRarer(nextDose.phase.prescription)
     ? formatShortDay(getDatePart(nextDose.start), time.today, formatter)
-    : formatDayAndTime(nextDose.start, time.today, formatter);
+    : appendZone(formatDayAndTime(nextDose.start, time.today, formatter));
   return formatMessage('treatments.status.next', { when });
 }
 
@@ -79,40 +77,19 @@ export function formatStatus(
   status: TreatmentStatus,
   time: LocalTime,
   formatter: Formatter,
+  appendZone = (text: string): string => text,
 ): StatusText {
   const overdueDose = status === 'current' && findOverdueDose(treatment, time);
   if (overdueDose) {
     const since = findOverdueSince(overdueDose, time);
-    return { text: formatOverdueSince(since, time.today, formatter), color: 'error' };
+    const text = formatOverdueSince(since, time.today, formatter);
+    return { text: getDatePart(since) === time.today ? appendZone(text) : text, color: 'error' };
   }
   if (status === 'current' && isLastDoseUnknown(treatment, time)) {
     return { text: formatter.formatMessage('schedule.lastDoseUnknown'), color: 'warning' };
   }
   const text = hasPlan(treatment)
-    ? formatProgress(treatment, status, time, formatter)
+    ? formatProgress(treatment, status, time, formatter, appendZone)
     : formatEntryDates(treatment, time, formatter);
   return { text, color: 'textMuted' };
-}
-
-/** "33 of 35 doses given", and "1 skipped · 1 not marked". */
-export function formatCounts(
-  { dueCount, givenCount, skippedCount, unmarkedCount, unscheduledCount }: DoseCounts,
-  { formatMessage }: Formatter,
-): { summary: string; breakdown: string } {
-  if (dueCount === 0) {
-    const summary =
-      unscheduledCount === 0
-        ? formatMessage('treatments.doses.none')
-        : formatMessage('treatments.doses.givenUnscheduled', { count: unscheduledCount });
-    return { summary, breakdown: '' };
-  }
-  return {
-    summary: formatMessage('treatments.doses.given', { givenCount, count: dueCount }),
-    breakdown: joinParts(
-      skippedCount > 0 && formatMessage('treatments.doses.skipped', { count: skippedCount }),
-      unmarkedCount > 0 && formatMessage('treatments.doses.unmarked', { count: unmarkedCount }),
-      unscheduledCount > 0 &&
-        formatMessage('treatments.doses.unscheduled', { count: unscheduledCount }),
-    ),
-  };
 }

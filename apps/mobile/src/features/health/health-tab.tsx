@@ -11,6 +11,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { useZoneSuffix } from '../../shared/doses/use-zone-suffix';
 import { getTypeIcon } from '../../shared/lookups/type-icons';
 import { openNewRecord } from '../../shared/navigation/routes';
 import { EmptyTab, type PetTab, type PetTabProps } from '../../shared/records/pet-tab';
@@ -58,7 +59,7 @@ function HealthRow({
     (prescription.repeat !== 'none' || prescription.doseAmounts !== null) &&
       formatPrescription(prescription, formatter),
   );
-  const { text, color } = formatStatus(treatment, status, time, formatter);
+  const { text, color } = formatStatus(treatment, status, time, formatter, useZoneSuffix());
   const isPast = section === 'past';
   return (
     <>

@@ -13,7 +13,7 @@ import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { FieldFrame } from '../../../ui/inputs/field-frame';
 import { PhaseRows } from '../plan/phase-rows';
-import { DetailsField, ScopeField, StartDateField } from '../prescription/common-fields';
+import { DetailsField, ScopeField } from '../prescription/common-fields';
 import { CoursePreview } from '../prescription/course-preview';
 import { DoseTimeFields } from '../prescription/dose-time-fields';
 import { EditPreview } from '../prescription/edit-preview';
@@ -76,8 +76,7 @@ export function HealthFields({ context }: { context: HealthContext }): ReactNode
       />
       {offersScope && <ScopeField />}
       <DetailsField />
-      {hasStartDate && <StartDateField />}
-      <RepeatFields values={values} />
+      <RepeatFields values={values} hasStartDate={hasStartDate} />
       <DoseTimeFields values={values} isCompact={isSymptom(values) && !values.showsAmounts} />
       {!savedRecord && <CourseFields values={values} course={course} />}
       {lastGivenDates && <LastGivenFields dates={lastGivenDates} />}

@@ -26,8 +26,8 @@ import { HStack, layoutStyles } from '../../../ui/layout';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
-import { formatCounts } from '../format-status';
 import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './calendar-day';
+import { formatCounts } from './format-counts';
 import { HistoryLink } from './history-link';
 
 /** Seven touch targets, the card's border and the screen's margins. */
@@ -134,7 +134,7 @@ export function DoseCalendar({ treatment }: { treatment: Treatment }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  wideCard: { marginHorizontal: -SPACING.lg, borderRadius: 0 },
+  wideCard: { marginHorizontal: -SPACING.lg },
   counts: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
   grid: { marginHorizontal: -SPACING.md },
   week: { flexDirection: 'row' },

@@ -20,8 +20,8 @@ import { CardList } from '../../../ui/card-list';
 import { ListRow } from '../../../ui/list-row';
 import { BackHeader, Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/status-views';
-import { formatCounts } from '../format-status';
 import { useRouteTreatment } from '../use-route-treatment';
+import { formatCounts } from './format-counts';
 
 /** A schedule can have millions of past occurrences, so they are listed as the user scrolls. */
 const PAGE_SIZE = 100;

@@ -1,4 +1,4 @@
-import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
+import { countMinutesBetween, MINUTES_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { getDoseKey } from '@pet-records/domain/treatments/doses';
 import { formatPrescription } from '@pet-records/domain/treatments/prescription-text';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
@@ -63,7 +63,11 @@ export function NextDoseCard({ treatment }: { treatment: Treatment }): ReactNode
   const overdueDose = findOverdueDose(treatment, time);
   const nextDose = isUnknown ? null : findNextDose(treatment, time);
   // Shortly before a dose is due, it must be at hand even if the one before it was never marked.
-  const showsNextDose = nextDose && (!overdueDose || getDatePart(nextDose.start) === time.today);
+  const showsNextDose =
+    nextDose &&
+    (!overdueDose ||
+      countMinutesBetween(time.now, nextDose.start) <
+        Math.min(countMinutesBetween(overdueDose.start, time.now), MINUTES_PER_DAY));
   const doses = [overdueDose, showsNextDose ? nextDose : null].filter((dose) => dose !== null);
   const instructions = prescription.details?.trim().split('\n').slice(1).join('\n').trim();
 

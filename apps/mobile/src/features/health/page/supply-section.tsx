@@ -1,3 +1,5 @@
+import { addDays } from '@pet-records/domain/calendar/calendar-date';
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
 import {
   findRunOutDate,
@@ -5,8 +7,6 @@ import {
   RUN_OUT_NOTICE_DAY_COUNT,
   type Supply,
 } from '@pet-records/domain/treatments/supply';
-import { addDays } from '@pet-records/domain/calendar/calendar-date';
-import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
@@ -15,13 +15,13 @@ import { View } from 'react-native';
 
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
+import { useIsStackedLayout } from '../../../ui/breakpoints';
 import { Button } from '../../../ui/button';
 import { CardRows } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { IconCircle } from '../../../ui/icon-circle';
 import { ListRow } from '../../../ui/list-row';
 import { SectionHeading } from '../../../ui/section-heading';
-import { useIsStackedLayout } from '../../../ui/breakpoints';
 import { SupplySheet } from './supply-sheet';
 
 function formatSupply(supply: Supply, formatter: Formatter): string {

@@ -10,9 +10,9 @@ import type { Treatment } from '@pet-records/domain/treatments/treatment';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
+import { useAction } from '../../../shared/actions/use-action';
 import { FormSheet } from '../../../shared/forms/form-sheet';
 import { useValidatedForm } from '../../../shared/forms/use-validated-form';
-import { useAction } from '../../../shared/actions/use-action';
 import { useAppDispatch, useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { countSupply } from '../../../store/treatments/count-supply';
@@ -41,16 +41,22 @@ export function SupplySheet({ treatment, onClose }: SupplySheetProps): ReactNode
   }
 
   const form = useValidatedForm({
-    schema: v.object({
-      added: fromAmountText(v.nullable(supplyAmountSchema), options.locale),
-      remaining: fromAmountText(supplyAmountSchema, options.locale),
-    }),
+    schema: v.pipe(
+      v.object({
+        added: fromAmountText(v.nullable(supplyAmountSchema), options.locale),
+        remaining: fromAmountText(supplyAmountSchema, options.locale),
+      }),
+      v.transform(({ added, remaining }) => ({
+        remaining: roundToDecimals(remaining + (added ?? 0), DOSE_AMOUNT_DECIMAL_COUNT),
+      })),
+      // The sum can exceed the limit too.
+      v.object({ remaining: supplyAmountSchema }),
+    ),
     initialValues: {
       added: '',
       remaining: formatDoseInput(isRefill ? supply.value : null, options.locale),
     },
-    onSubmit: ({ added, remaining }) =>
-      saveCount(roundToDecimals(remaining + (added ?? 0), DOSE_AMOUNT_DECIMAL_COUNT)),
+    onSubmit: ({ remaining }) => saveCount(remaining),
   });
   const fieldProps = {
     control: form.control,

@@ -1,3 +1,4 @@
+import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import { isWeeklyOrRarer } from '@pet-records/domain/treatments/prescriptions';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
 import {
@@ -33,7 +34,9 @@ function TreatmentPage({ treatment }: { treatment: Treatment }): ReactNode {
   const { entry, phases } = treatment;
   const isRare = isWeeklyOrRarer(findPrescribedPhase(treatment, time).prescription);
   const status = getTreatmentStatus(treatment, time);
-  const hasSupply = entry.supplyAmount !== null || status === 'current' || status === 'planned';
+  const isVaccine = entry.typeId === getDefaultItemId('healthType', 'Vaccination');
+  const hasSupply =
+    entry.supplyAmount !== null || (!isVaccine && (status === 'current' || status === 'planned'));
   return (
     <Screen>
       <BackHeader title={useTreatmentName(treatment)} onBack={goBack}>

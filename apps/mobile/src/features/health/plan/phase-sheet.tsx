@@ -14,7 +14,7 @@ import { selectLocalTime, selectNow } from '../../../store/household/household-t
 import { editTreatment } from '../../../store/treatments/save-treatment';
 import { getTreatmentReference } from '../../../store/treatments/treatment-selectors';
 import { AddButton } from '../prescription/add-button';
-import { DetailsField, ScopeField, StartDateField } from '../prescription/common-fields';
+import { DetailsField, ScopeField } from '../prescription/common-fields';
 import { CoursePreview } from '../prescription/course-preview';
 import { DoseTimeFields } from '../prescription/dose-time-fields';
 import { EditPreview } from '../prescription/edit-preview';
@@ -58,8 +58,9 @@ function PhaseFields({ treatment, phase, scope, isPlanned }: PhaseFieldsProps): 
       <StaleNotice treatment={treatment} values={values} />
       {offersScope && <ScopeField />}
       {!isPlanned && !(isCompact && values.showsAmounts) && <DetailsField />}
-      {!isCompact && !isFromNow && hasChosenStart(phase) && <StartDateField />}
-      {!isCompact && <RepeatFields values={values} />}
+      {!isCompact && (
+        <RepeatFields values={values} hasStartDate={!isFromNow && hasChosenStart(phase)} />
+      )}
       <DoseTimeFields values={values} isCompact={isCompact}>
         {isCompact && (
           <AddButton labelKey="treatments.form.moreOptions" onPress={() => setIsCompact(false)} />

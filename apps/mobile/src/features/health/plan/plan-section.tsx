@@ -1,3 +1,4 @@
+import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import { draftNextStep } from '@pet-records/domain/treatments/draft-step';
 import { listPhaseSpans } from '@pet-records/domain/treatments/phase-spans';
 import type { Phase } from '@pet-records/domain/treatments/phases';
@@ -7,12 +8,12 @@ import {
   findPrescribedPhase,
   getTreatmentStatus,
 } from '@pet-records/domain/treatments/treatment-status';
-import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
+import { useIsStackedLayout } from '../../../ui/breakpoints';
 import { Button } from '../../../ui/button';
 import { HStack } from '../../../ui/layout';
 import { SectionHeading } from '../../../ui/section-heading';
@@ -28,6 +29,7 @@ export function PlanSection({ treatment }: { treatment: Treatment }): ReactNode 
   const { formatMessage } = useFormatter();
   const time = useAppSelector(selectLocalTime);
   const { suspendPlan, resumePlan } = usePlanCommands(treatment);
+  const isStacked = useIsStackedLayout();
   const [sheet, setSheet] = useState<{ scope: EditScope; phase: Phase }>();
   const [showsAll, setShowsAll] = useState(false);
   const spans = listPhaseSpans(treatment, time);
@@ -57,7 +59,7 @@ export function PlanSection({ treatment }: { treatment: Treatment }): ReactNode 
           />
         )}
         {!treatment.pet.archivedOn && (
-          <HStack style={styles.commands}>
+          <HStack style={isStacked ? styles.stackedCommands : styles.commands}>
             {isSuspended && renderButton('treatments.plan.resume', resumePlan)}
             {status !== 'stopped' &&
               renderButton('treatments.plan.change', () =>
@@ -80,5 +82,6 @@ export function PlanSection({ treatment }: { treatment: Treatment }): ReactNode 
 
 const styles = StyleSheet.create({
   commands: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  stackedCommands: { flexDirection: 'column', alignItems: 'flex-start' },
   button: { maxWidth: '100%' },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { SegmentedField } from '../../../shared/forms/choice-fields';
-import { DateField } from '../../../shared/forms/date-time-fields';
 import { TextField } from '../../../shared/forms/text-fields';
 import { useFormatter } from '../../../store/hooks';
 import type { PrescriptionValues } from './prescription-values';
@@ -16,16 +15,6 @@ export function DetailsField(): ReactNode {
       label={formatMessage('common.details')}
       placeholder={formatMessage('treatments.form.detailsPlaceholder')}
       multiline
-    />
-  );
-}
-
-export function StartDateField(): ReactNode {
-  return (
-    <DateField
-      control={useFormContext<PrescriptionValues>().control}
-      name="startDate"
-      label={useFormatter().formatMessage('treatments.form.startDate')}
     />
   );
 }

@@ -8,6 +8,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useZoneSuffix } from '../../../shared/doses/use-zone-suffix';
 import { TimeField } from '../../../shared/forms/date-time-fields';
 import { useFormatter } from '../../../store/hooks';
 import { IconButton } from '../../../ui/button';
@@ -38,6 +39,7 @@ export function DoseTimeFields({
 }: PropsWithChildren<DoseTimeFieldsProps>): ReactNode {
   const formatter = useFormatter();
   const { formatMessage } = formatter;
+  const appendZone = useZoneSuffix();
   const fontScale = useFontScale();
   const { control, setValue } = useFormContext<PrescriptionValues>();
   const { fields, append, remove } = useFieldArray({ control, name: `steps.${stepIndex}.doses` });
@@ -52,6 +54,13 @@ export function DoseTimeFields({
       },
       { shouldFocus: false },
     );
+
+  /** Says whose time it is, if the device's clock shows another. */
+  function formatZoneHint(time: string | undefined): string | undefined {
+    const text = time && isClockTime(time) ? formatter.formatTime(time) : '';
+    return text && appendZone(text) !== text ? appendZone(text) : undefined;
+  }
+
   const rows = isRepeating(step) ? fields : fields.slice(0, 1);
   const hasTimes = step.repeat !== 'asNeeded';
   const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
@@ -68,6 +77,7 @@ export function DoseTimeFields({
                     <TimeField
                       control={control}
                       name={`steps.${stepIndex}.doses.${index}.time`}
+                      hint={formatZoneHint(step.doses[index]?.time)}
                       label={
                         index === 0
                           ? formatMessage('common.time')

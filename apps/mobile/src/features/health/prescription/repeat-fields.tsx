@@ -14,10 +14,15 @@ import { WeekdaysField } from './weekdays-field';
 interface RepeatFieldsProps {
   values: PrescriptionValues;
   stepIndex?: number;
+  hasStartDate?: boolean;
 }
 
-/** How often a step repeats, and for how long. */
-export function RepeatFields({ values: { steps }, stepIndex = 0 }: RepeatFieldsProps): ReactNode {
+/** How often a step repeats, from when, and for how long. */
+export function RepeatFields({
+  values: { steps },
+  stepIndex = 0,
+  hasStartDate,
+}: RepeatFieldsProps): ReactNode {
   const { formatMessage } = useFormatter();
   const { control } = useFormContext<PrescriptionValues>();
   const step = steps[stepIndex];
@@ -49,15 +54,23 @@ export function RepeatFields({ values: { steps }, stepIndex = 0 }: RepeatFieldsP
           label={formatMessage('treatments.form.minInterval')}
         />
       )}
+      {repeat !== 'none' && repeat !== 'asNeeded' && (
+        <TextField
+          {...numberProps}
+          name={`steps.${stepIndex}.repeatInterval`}
+          label={formatMessage('treatments.form.interval')}
+          suffix={formatMessage(`treatments.form.intervalUnit.${repeat}`, {
+            count: Number(step.repeatInterval) || 0,
+          })}
+        />
+      )}
+      {repeat === 'weekly' && <WeekdaysField stepIndex={stepIndex} />}
       <FieldRow>
-        {repeat !== 'none' && repeat !== 'asNeeded' && (
-          <TextField
-            {...numberProps}
-            name={`steps.${stepIndex}.repeatInterval`}
-            label={formatMessage('treatments.form.interval')}
-            suffix={formatMessage(`treatments.form.intervalUnit.${repeat}`, {
-              count: Number(step.repeatInterval) || 0,
-            })}
+        {hasStartDate && (
+          <DateField
+            control={control}
+            name="startDate"
+            label={formatMessage('treatments.form.startDate')}
           />
         )}
         {hasSteps ? (
@@ -78,7 +91,6 @@ export function RepeatFields({ values: { steps }, stepIndex = 0 }: RepeatFieldsP
           />
         )}
       </FieldRow>
-      {repeat === 'weekly' && <WeekdaysField stepIndex={stepIndex} />}
     </>
   );
 }

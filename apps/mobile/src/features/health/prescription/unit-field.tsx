@@ -8,9 +8,10 @@ import { useFormatter } from '../../../store/hooks';
 import { Button } from '../../../ui/button';
 import { SelectInput } from '../../../ui/inputs/select-input';
 import { TextInput } from '../../../ui/inputs/text-input';
-import type { PrescriptionValues } from './prescription-values';
+import { type PrescriptionValues, UNCHOSEN_UNIT } from './prescription-values';
 
 const LISTED_UNITS = ['mg', 'ml', ...NAMED_DOSE_UNITS];
+const SUGGESTION_COUNT = 4;
 
 function OtherUnitForm({ onSubmit }: { onSubmit: (unit: string) => void }): ReactNode {
   const { formatMessage } = useFormatter();
@@ -41,11 +42,17 @@ export function UnitField(): ReactNode {
     control,
     'doseUnit',
   );
+  const [wasUnchosen] = useState(value === UNCHOSEN_UNIT);
+  const options = LISTED_UNITS.map((unit) => ({
+    value: unit,
+    label: formatDoseUnit(unit, formatter),
+  }));
   return (
     <SelectInput
       label={formatter.formatMessage('treatments.form.unit')}
+      suggestedOptions={wasUnchosen ? options.slice(0, SUGGESTION_COUNT) : []}
       options={[
-        ...LISTED_UNITS.map((unit) => ({ value: unit, label: formatDoseUnit(unit, formatter) })),
+        ...options,
         { value: null, label: formatter.formatMessage('treatments.form.noUnit') },
       ]}
       value={value}

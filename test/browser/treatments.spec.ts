@@ -1,0 +1,124 @@
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { fillFields, getVisibleText, openApp, pressControl } from './support/app-driver';
+import { listAxeViolations } from './support/axe-violations';
+import { expect, test } from './support/fixtures';
+
+const INSULIN = {
+  details: 'Insulin',
+  start: '2027-01-05T08:00',
+  repeat: 'daily',
+  additionalTimes: ['20:00'],
+  doseUnit: 'unit',
+  doseAmounts: { '08:00': 2, '20:00': 2 },
+};
+
+async function openPet(page, entryFields) {
+  const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
+  const petId = addPet('Miso', 'Cat').id;
+  const typeId = getLookupId('healthType', 'Medication');
+  if (entryFields) addRow('healthEntries', { petId, typeId, ...entryFields });
+  await openApp(page, { rows, path: `/pets/${petId}`, time: '2027-01-07T07:00Z' });
+}
+
+/** A tap is `[role, name]` or `['field', label, text]`. Of several matches, it takes the last. */
+async function performTaps(page, maxTapCount, taps) {
+  expect(taps.length).toBeLessThanOrEqual(maxTapCount);
+  for (const [role, name, text] of taps) {
+    if (role === 'field') await page.getByLabel(name, { exact: true }).last().fill(text);
+    else await page.getByRole(role, { name, exact: true }).last().click();
+  }
+}
+
+test('twice-daily insulin with its reminder takes 8 taps', async ({ page }) => {
+  await openPet(page);
+  await performTaps(page, 8, [
+    ['tab', 'Health'],
+    ['button', 'Add health entry'],
+    ['radio', 'Medication'],
+    ['field', 'Details', 'Insulin 2 units'],
+    ['radio', 'Daily'],
+    ['field', 'Time', '08:00'],
+    ['button', 'Add another time'],
+    ['button', 'Save'],
+  ]);
+  await pressControl(page, /^Insulin 2 units Daily · 8:00 AM and 8:00 PM/);
+  await pressControl(page, 'Edit');
+  await expect(page.getByRole('button', { name: 'Reminder: At time' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Remind again/ })).toBeChecked();
+});
+
+test('a three-step taper takes 18 taps, and moves as a whole after a pause', async ({ page }) => {
+  await openPet(page);
+  await performTaps(page, 18, [
+    ['tab', 'Health'],
+    ['button', 'Add health entry'],
+    ['radio', 'Medication'],
+    ['field', 'Details', 'Prednisone'],
+    ['radio', 'Daily'],
+    ['field', 'End date', '2027-01-11'],
+    ['field', 'Time', '08:00'],
+    ['button', 'Add amount'],
+    ['field', 'Amount', '20'],
+    ['radio', 'mg'],
+    ['button', 'Add a step'],
+    ['field', 'Amount', '10'],
+    ['field', 'Number of days', '5'],
+    ['button', 'Add a step'],
+    ['field', 'Every', '2'],
+    ['field', 'Number of days', '6'],
+    ['button', 'Save'],
+  ]);
+  await pressControl(page, /^Prednisone/);
+  const stepRows = page.getByRole('button', { name: /mg at 8:00 AM/ });
+  await expect(stepRows).toContainText(['Jan 17 to Jan 21', 'Jan 12 to Jan 16', 'Jan 7 to Jan 11']);
+
+  await pressControl(page, 'Pause');
+  await expect(getVisibleText(page, 'On hold until you resume')).toHaveCount(3);
+  await page.clock.setSystemTime('2027-01-09T07:00Z');
+  await page.reload();
+  await pressControl(page, 'Resume');
+  await pressControl(page, 'Move the rest of the course');
+  await expect(stepRows).toContainText(['Jan 19 to Jan 23', 'Jan 14 to Jan 18', 'Jan 9 to Jan 13']);
+  await stepRows.first().click();
+  await pressControl(page, 'Remove');
+  await expect(stepRows).toHaveCount(2);
+});
+
+test('a dose change takes 5 taps, and leaves the earlier doses as they were', async ({ page }) => {
+  await openPet(page, INSULIN);
+  await performTaps(page, 5, [
+    ['button', /^Insulin · 2 units/],
+    ['button', 'Change'],
+    ['field', 'Amount', '3'],
+    ['field', 'Amount 2', '3'],
+    ['button', 'Save change'],
+  ]);
+  await expect(page.getByRole('button', { name: /units at 8:00 AM and 8:00 PM/ })).toHaveText([
+    /^3 units.*Since Jan 7$/,
+    /^2 units.*Jan 5 to Jan 6$/,
+  ]);
+  expect(await listAxeViolations(page)).toEqual([]);
+  await pressControl(page, 'Tuesday, Jan 5: 8:00 AM · Not marked and 8:00 PM · Not marked');
+  await expect(page.getByRole('dialog').getByText('Insulin · 2 units')).toHaveCount(2);
+});
+
+test('a supply is refilled, and returns with its treatment after a delete', async ({ page }) => {
+  await openPet(page, {
+    ...INSULIN,
+    supplyAmount: 10,
+    supplyCountedAt: '2027-01-05T00:00:00.000Z',
+  });
+  await pressControl(page, 'Health', 'tab');
+  await pressControl(page, /^Insulin/);
+  await pressControl(page, 'Refill');
+  await fillFields(page, { 'Amount added': '40' });
+  await pressControl(page, 'Save supply');
+  await expect(getVisibleText(page, 'Runs out on Jan 19')).toBeVisible();
+
+  await pressControl(page, 'Edit');
+  await pressControl(page, 'Delete');
+  await expect(getVisibleText(page, 'Nothing recorded yet')).toBeVisible();
+  await pressControl(page, 'Undo');
+  await pressControl(page, /^Insulin/);
+  await expect(getVisibleText(page, '50 units left')).toBeVisible();
+});

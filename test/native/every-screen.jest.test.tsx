@@ -5,6 +5,10 @@ import { createHouseholdRows } from '../support/screen-households';
 import { resolveScreenUrl, SCREEN_PATTERNS, SEGMENTS_BY_TABLE } from '../support/screens';
 import { renderApp } from './support/render-app';
 
+const REDIRECTS = {
+  '/pets/[petId]/phases/[recordId]': '/pets/[petId]/health/[recordId]/treatment',
+};
+
 const rows = createHouseholdRows();
 
 afterEach(() => jest.restoreAllMocks());
@@ -20,7 +24,8 @@ it.each(SCREEN_PATTERNS)('renders %s without a console error', async (pattern) =
   const url = resolveScreenUrl(pattern, rows);
   await renderApp({ url, rows });
 
-  expect(screen).toHavePathname(url.split('?')[0]);
+  const expectedUrl = resolveScreenUrl(REDIRECTS[pattern] ?? pattern, rows);
+  expect(screen).toHavePathname(expectedUrl.split('?')[0]);
   const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
   expect(headings).not.toContain('Something went wrong');
   expect(headings.includes('Not found')).toBe(pattern === '/+not-found');

@@ -28,7 +28,7 @@ it('opens a reading in the unit last used, and charts another unit apart from it
   await enterText('Value', '190');
   await pressControl('Save');
 
-  await pressControl(/190 mg\/dL/);
+  await pressControl(/^Glucose · just now/);
   expect(screen.getByLabelText(/^Glucose chart: 1 reading, 190 mg\/dL/)).toBeVisible();
   expect(screen.getByLabelText(/^Glucose chart: 1 reading, 12.5 mmol\/L/)).toBeVisible();
 });
@@ -60,8 +60,12 @@ it('opens the vet’s address and phone number, and says so if the device cannot
     .mockResolvedValueOnce(true)
     .mockRejectedValueOnce(new Error('No handler'));
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  await renderOverview({ vetContact: '12 Mill Road\n(555) 010-0142' });
+  await renderOverview({
+    microchip: '900 000 123 456 789',
+    vetContact: '12 Mill Road\n(555) 010-0142',
+  });
   await pressControl('Profile and care notes');
+  expect(screen.getByText('900 000 123 456 789')).toBeVisible();
   await pressControl('Show on map: 12 Mill Road');
   await pressControl('Call (555) 010-0142');
 

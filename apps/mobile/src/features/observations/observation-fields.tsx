@@ -63,7 +63,8 @@ export function ObservationFields({
     };
   }
 
-  function applyTypeDefaults(): void {
+  function applyTypeDefaults(selectedTypeId: string | null): void {
+    if (selectedTypeId === typeId) return;
     // Correcting the type of a saved reading must not relabel its number.
     const nextLayout = chooseLayout(!isNew && getValues('value') !== '');
     setValue('unit', nextLayout.unit);

@@ -94,7 +94,8 @@ export function createObservationSchema(
     v.forward(
       v.partialCheck(
         [['date'], ['time']],
-        ({ date, time }) => isAllowedStart(joinDateTime(date, time)),
+        // A later date has its own error.
+        ({ date, time }) => date > getDatePart(now) || isAllowedStart(joinDateTime(date, time)),
         encodeMessage('observations.editor.futureTime'),
       ),
       ['time'],

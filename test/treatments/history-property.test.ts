@@ -16,12 +16,11 @@ import { enqueueWrite } from '../../apps/mobile/src/store/persistence/write-queu
 import { listStoredRows, selectStoredRow } from '../../apps/mobile/src/store/tables/row-selectors';
 import { archivePet, unarchivePet } from '../../apps/mobile/src/store/treatments/archive-pet';
 import {
-  changeTreatment,
   resumeTreatment,
   suspendTreatment,
 } from '../../apps/mobile/src/store/treatments/edit-phases';
 import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
-import { buildTimes, launchTreatment } from '../support/treatment-device';
+import { buildEditCommand, buildTimes, launchTreatment } from '../support/treatment-device';
 import { expectViewsToAgree } from './view-agreement';
 
 const TIMES = ['00:15', '07:30', '08:00', '10:00', '20:00', '23:45'];
@@ -72,7 +71,8 @@ function createCommand({ treatment, time, reference }, { kind, prescription, tim
   if (kind === 'zone') return updateHouseholdSettings({ timeZone });
   if (treatment.pet.archivedOn !== null) return unarchivePet(reference.petId);
   if (kind === 'archive') return archivePet(reference.petId);
-  if (kind === 'change') return changeTreatment(reference, { ...treatment.entry, ...prescription });
+  if (kind === 'change')
+    return buildEditCommand(treatment, time, { ...treatment.entry, ...prescription });
   if (suspendedBy) return resumeTreatment(reference, false);
   if (kind === 'pause') return suspendTreatment(reference, 'pause');
   const dose = findOverdueDose(treatment, time) ?? findNextDose(treatment, time);

@@ -60,7 +60,7 @@ export function useDoseTitle(dose: Dose): string {
  * A dose with the controls that mark it. By default it has the dose's name and amount, the icon of
  * its type or with `showsPet` the pet, and opens the dose's sheet. Requires a `DoseActionsProvider`.
  */
-function CurrentDoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps): ReactNode {
+export function DoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps): ReactNode {
   const formatter = useFormatter();
   const today = useAppSelector(selectToday);
   const { openSheet } = useDoseActions();
@@ -103,14 +103,6 @@ function CurrentDoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps):
       </Touchable>
     </ControlledRow>
   );
-}
-
-/** @deprecated The second form of the props goes with the old Health screens. */
-export function DoseRow(
-  props:
-    DoseRowProps | (ListRowProps & Record<'reference' | 'description' | 'log' | 'isDue', unknown>),
-): ReactNode {
-  return 'dose' in props ? <CurrentDoseRow {...props} /> : <ListRow {...props} />;
 }
 
 const styles = StyleSheet.create({

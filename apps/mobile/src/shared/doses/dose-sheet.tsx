@@ -7,13 +7,12 @@ import { type ReactNode, useState } from 'react';
 
 import { useAppSelector, useAppStore, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
-import { Banner } from '../../ui/banner';
-import { Button, IconButton } from '../../ui/button';
-import { FieldRow } from '../../ui/inputs/field-row';
+import { IconButton } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/text';
+import { ActionStatus } from '../actions/action-status';
 import { useAction } from '../actions/use-action';
+import { FormSheet } from '../forms/form-sheet';
 import { useValidatedForm } from '../forms/use-validated-form';
 import type { DoseTarget } from './dose-actions-context';
 import { DoseFields } from './dose-fields';
@@ -39,17 +38,10 @@ function ResolvedDoseSheet({
   const appendZone = useZoneSuffix();
   const { recordDoses, correctLog, removeLog } = useDoseCommands();
   const removal = useAction({ showsErrorInline: true });
-  // Asked within the sheet, because iOS cannot dismiss a dialog and its sheet together.
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { log } = target;
   const { treatment, dose, name, petName } = resolvedDose;
 
-  const {
-    control,
-    formState: { isDirty },
-    submitForm,
-    submitError,
-  } = useValidatedForm({
+  const form = useValidatedForm({
     schema: createDoseSchema(time, log, formatter),
     initialValues: getInitialDoseValues(resolvedDose, log, time, formatter),
     async onSubmit(statement) {
@@ -57,48 +49,20 @@ function ResolvedDoseSheet({
         onClose();
     },
   });
-  const errorMessage = submitError ?? removal.errorMessage;
   const unmarkDose = (removedLog: HealthLog): void =>
     removal.runAction(() => removeLog(removedLog).then(onClose));
 
-  const footer = isConfirmingDiscard ? (
-    <>
-      <Banner tone="error" message={formatMessage('doses.sheet.discardQuestion')} />
-      <FieldRow>
-        <Button
-          variant="destructive"
-          label={formatMessage('editor.discard.confirm')}
-          onPress={onClose}
-        />
-        <Button
-          variant="tonal"
-          label={formatMessage('editor.discard.cancel')}
-          onPress={() => setIsConfirmingDiscard(false)}
-        />
-      </FieldRow>
-    </>
-  ) : (
-    <>
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
-      <FieldRow>
-        {log && (
-          <Button
-            variant="tonal"
-            label={formatMessage('doses.sheet.unmark')}
-            onPress={() => unmarkDose(log)}
-          />
-        )}
-        <Button label={formatMessage('doses.sheet.save')} onPress={submitForm} />
-      </FieldRow>
-    </>
-  );
-
   return (
-    <Sheet
+    <FormSheet
       title={name}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={footer}
+      form={form}
+      saveLabel={formatMessage('doses.sheet.save')}
+      secondaryAction={
+        log && { label: formatMessage('doses.sheet.unmark'), onPress: () => unmarkDose(log) }
+      }
+      onClose={onClose}
     >
+      <ActionStatus action={removal} />
       <Text color="textMuted">
         {joinParts(
           petName,
@@ -126,8 +90,8 @@ function ResolvedDoseSheet({
             />
           );
         })}
-      <DoseFields control={control} target={target} resolvedDose={resolvedDose} />
-    </Sheet>
+      <DoseFields control={form.control} target={target} resolvedDose={resolvedDose} />
+    </FormSheet>
   );
 }
 

@@ -1,16 +1,19 @@
-import { getTimePart } from '@pet-records/domain/calendar/calendar-date';
+import { getDatePart, getTimePart } from '@pet-records/domain/calendar/calendar-date';
 import { joinParts } from '@pet-records/domain/formatting/text';
+import { getLogDateTime } from '@pet-records/domain/tables/definitions/health-logs';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
 import { formatLogStatus } from '@pet-records/domain/treatments/dose-text';
 
 import type { AppThunk } from '../../store/create-store';
 import { useAppStore, useFormatter } from '../../store/hooks';
-import { restoreRecords } from '../../store/tables/delete-records';
+import { deleteRecords, restoreRecords } from '../../store/tables/delete-records';
+import { selectRow } from '../../store/tables/row-selectors';
 import {
   correctDoseLog,
   type DoseReference,
   type DoseStatement,
+  listRevocableRestarts,
   markDoses,
   removeDoseLogs,
   restartSchedule,
@@ -60,6 +63,24 @@ export function useDoseCommands(): DoseCommands {
         });
   }
 
+  /** A schedule that counted from the dose's old date is asked about again. */
+  async function applyCorrection(
+    reference: HealthLog,
+    statement: Required<DoseStatement>,
+  ): Promise<void> {
+    const previousLog = selectRow(store.getState(), 'healthLogs', reference);
+    await store.dispatch(correctDoseLog(reference, statement));
+    const log = selectRow(store.getState(), 'healthLogs', reference);
+    if (
+      !log ||
+      !previousLog ||
+      getDatePart(getLogDateTime(log)) === getDatePart(getLogDateTime(previousLog))
+    )
+      return;
+    await store.dispatch(deleteRecords(listRevocableRestarts(store.getState(), log)));
+    if (await confirmRestart(log)) await store.dispatch(restartSchedule(log));
+  }
+
   return {
     async recordDoses(marks) {
       if (!(await confirmWarnings(marks))) return false;
@@ -76,7 +97,7 @@ export function useDoseCommands(): DoseCommands {
     },
     async correctLog(log, statement) {
       if (!(await confirmWarnings([{ ...log, ...statement, log }]))) return false;
-      await store.dispatch(correctDoseLog(log, statement));
+      await applyCorrection(log, statement);
       const {
         status,
         amount,
@@ -85,9 +106,8 @@ export function useDoseCommands(): DoseCommands {
         reimbursedAmount,
         completedLocalDateTime: givenAt,
       } = log;
-      offerUndo(
-        formatMessage('doses.toast.corrected'),
-        correctDoseLog(log, { status, amount, notes, cost, reimbursedAmount, givenAt }),
+      offerUndo(formatMessage('doses.toast.corrected'), () =>
+        applyCorrection(log, { status, amount, notes, cost, reimbursedAmount, givenAt }),
       );
       return true;
     },

@@ -1,11 +1,5 @@
-import type { LocalDateTime } from '@pet-records/domain/calendar/calendar-date';
-import type { Prescription } from '@pet-records/domain/schemas/schedule-fields';
 import type { TableRow } from '@pet-records/domain/tables/tables';
-import {
-  moveFirstDose,
-  type PhasePlan,
-  planChange,
-} from '@pet-records/domain/treatments/plan-change';
+import type { PhasePlan } from '@pet-records/domain/treatments/plan-change';
 import {
   findSuspension,
   planResume,
@@ -33,24 +27,6 @@ export function buildPhase(
     )
     .reduce((latestMs, row) => Math.max(latestMs, Date.parse(row.createdAt) + 1), writer.nowMs);
   return buildUpsert({ ...writer, nowMs }, 'schedulePhases', id, { ...plan, petId, healthEntryId });
-}
-
-/** Applies `prescription` from now on. `firstDose` replaces the one that `planChange` chooses. */
-export function changeTreatment(
-  reference: TreatmentReference,
-  prescription: Prescription,
-  firstDose?: LocalDateTime,
-): AppThunk<Promise<void>> {
-  return enqueueWrite((writer) => {
-    const plan = planChange(
-      requireTreatment(writer, reference),
-      prescription,
-      getWriteTime(writer),
-    );
-    return writer.writeRows([
-      buildPhase(writer, reference, firstDose ? moveFirstDose(plan, firstDose) : plan),
-    ]);
-  });
 }
 
 /** Resolves to the id of the new phase, whose deletion undoes the suspension. */

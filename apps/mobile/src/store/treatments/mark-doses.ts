@@ -15,14 +15,15 @@ import { deriveRestartPhaseId, planRestart } from '@pet-records/domain/treatment
 import { getScheduledAmount } from '@pet-records/domain/treatments/prescriptions';
 
 import type { AppThunk } from '../create-store';
-import { getWriteTime } from '../household/household-time';
+import { getWriteTime, selectLocalTime } from '../household/household-time';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
+import type { RootState } from '../root-reducer';
 import { selectSettings } from '../settings/settings';
 import { type DeletedRecords, deleteRecords, type RecordReference } from '../tables/delete-records';
 import type { RowReference } from '../tables/partition';
 import { selectRow } from '../tables/row-selectors';
 import { buildUpdate, buildUpsert, DeletedRowError } from '../tables/row-thunks';
-import { requireTreatment, type TreatmentReference } from './treatment-selectors';
+import { requireTreatment, selectTreatment, type TreatmentReference } from './treatment-selectors';
 
 /** `occurrenceStart` is `null` for an as-needed or extra dose. */
 export type DoseReference = TreatmentReference & Pick<HealthLog, 'occurrenceStart'>;
@@ -115,14 +116,27 @@ export function correctDoseLog(
   });
 }
 
+/** The restart that counts from `log`, unless one of its doses is already past or marked. */
+export function listRevocableRestarts(state: RootState, log: HealthLog): RecordReference[] {
+  const id = deriveRestartPhaseId(log.id);
+  const treatment = selectTreatment(state, log);
+  const phase = treatment?.phases.find((candidate) => candidate.id === id);
+  const firstDose =
+    treatment && phase && findDose(treatment, phase.firstDose, selectLocalTime(state));
+  return firstDose?.state === 'upcoming' ? [{ table: 'schedulePhases', id, petId: log.petId }] : [];
+}
+
 /** Removes exactly these logs, and any restart of the schedule that counts from one of them. */
 export function removeDoseLogs(logs: readonly HealthLog[]): AppThunk<Promise<DeletedRecords>> {
-  return deleteRecords(
-    logs.flatMap(({ id, petId }): RecordReference[] => [
-      { table: 'schedulePhases', id: deriveRestartPhaseId(id), petId },
-      { table: 'healthLogs', id, petId },
-    ]),
-  );
+  return (dispatch, getState) =>
+    dispatch(
+      deleteRecords(
+        logs.flatMap((log): RecordReference[] => [
+          ...listRevocableRestarts(getState(), log),
+          { table: 'healthLogs', id: log.id, petId: log.petId },
+        ]),
+      ),
+    );
 }
 
 /** Counts the treatment's next dose from the late one that `log` records, if that still moves it. */

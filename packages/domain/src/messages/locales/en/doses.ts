@@ -22,7 +22,6 @@ export default {
     unmark: 'Unmark',
     otherMarks: 'Also marked',
     removeMark: 'Remove: {{statement}}',
-    discardQuestion: 'What you entered here hasn’t been saved. Discard it?',
   },
   warning: {
     title: {

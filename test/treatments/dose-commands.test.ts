@@ -1,0 +1,101 @@
+import { findNextDose } from '@pet-records/domain/treatments/treatment-status';
+import { describe, expect, it, vi } from 'vitest';
+
+import { refreshEnvironment } from '../../apps/mobile/src/store/environment/track-environment';
+import { deleteRecords } from '../../apps/mobile/src/store/tables/delete-records';
+import {
+  correctDoseLog,
+  removeDoseLogs,
+  restartSchedule,
+} from '../../apps/mobile/src/store/treatments/mark-doses';
+import { launchTreatment } from '../support/treatment-device';
+
+it('keeps the identity of the local time within a minute', async () => {
+  const device = await launchTreatment();
+  const { time } = device;
+  device.services.clock.epochMs += 59_000;
+  device.store.dispatch(refreshEnvironment());
+  expect(device.time).toBe(time);
+});
+
+it('keeps the instant of a corrected log unless its time changes', async () => {
+  const device = await launchTreatment({ doseUnit: 'unit', doseAmounts: { '08:00': 2 } });
+  const log = await device.markDose('2027-01-01T08:00', '2027-01-01T09:00');
+  const correctLog = async (changes) => {
+    await device.store.dispatch(
+      correctDoseLog(log, {
+        status: 'done',
+        givenAt: '2027-01-01T09:00',
+        amount: 1,
+        notes: 'Ate half',
+        cost: 5,
+        reimbursedAmount: null,
+        ...changes,
+      }),
+    );
+    return device.listDoses()[0].logs;
+  };
+  expect(await correctLog({})).toMatchObject([
+    { completedAt: log.completedAt, amount: 1, doseUnit: 'unit', notes: 'Ate half' },
+  ]);
+  expect(await correctLog({ givenAt: '2027-01-01T08:30' })).toMatchObject([
+    { completedAt: '2027-01-01T13:30:00.000Z' },
+  ]);
+  expect(await correctLog({ status: 'skipped' })).toMatchObject([
+    { completedAt: null, amount: null, cost: 5 },
+  ]);
+});
+
+it('writes no log for a deleted entry', async () => {
+  const device = await launchTreatment();
+  const { id, petId } = device.treatment.entry;
+  await device.store.dispatch(deleteRecords([{ table: 'healthEntries', id, petId }]));
+  await expect(device.markDose('2027-01-01T08:00')).rejects.toMatchObject({
+    reason: { key: 'schedule.treatmentDeleted' },
+  });
+  expect(device.store.getState().tables.healthLogs).toEqual({});
+});
+
+it('leaves a dose overdue if its log cannot be written', async () => {
+  const device = await launchTreatment();
+  vi.spyOn(device.services.storage, 'writeEntry').mockRejectedValue(new Error('ENOSPC'));
+  await expect(device.markDose('2027-01-01T08:00', '2027-01-01T09:00')).rejects.toThrow('ENOSPC');
+  expect(device.describeDoses()).toEqual(['01-01T08:00 overdue']);
+});
+
+describe('a monthly schedule that was restarted from two late doses', () => {
+  async function restartTwice() {
+    const device = await launchTreatment({ repeat: 'monthly' });
+    const firstLog = await device.markDose('2027-01-01T08:00', '2027-01-05T10:00');
+    await device.store.dispatch(restartSchedule(firstLog));
+    const secondLog = await device.markDose('2027-02-05T08:00', '2027-02-09T10:00');
+    await device.store.dispatch(restartSchedule(secondLog));
+    return { device, firstLog, secondLog };
+  }
+
+  it('returns to the first restart when the second dose is unmarked', async () => {
+    const { device, secondLog } = await restartTwice();
+    await device.store.dispatch(removeDoseLogs([secondLog]));
+    expect(findNextDose(device.treatment, device.time).start).toBe('2027-03-05T08:00');
+  });
+
+  it('keeps the later doses when the first is unmarked', async () => {
+    const { device, firstLog } = await restartTwice();
+    await device.store.dispatch(removeDoseLogs([firstLog]));
+    expect(device.describeDoses('2027-01-01', '2027-03-31')).toEqual([
+      '01-01T08:00 unmarked',
+      '02-05T08:00 done',
+      '03-09T08:00 upcoming',
+    ]);
+  });
+});
+
+it('restarts no schedule from a dose that precedes a marked one', async () => {
+  const device = await launchTreatment({ repeat: 'monthly' });
+  await device.markDose('2027-02-01T08:00');
+  const log = await device.markDose('2027-01-01T08:00', '2027-02-02T08:00', {
+    givenAt: '2027-01-05T10:00',
+  });
+  await device.store.dispatch(restartSchedule(log));
+  expect(findNextDose(device.treatment, device.time).start).toBe('2027-03-01T08:00');
+});

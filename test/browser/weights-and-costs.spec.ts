@@ -86,7 +86,7 @@ test('costs: all pets add up by type and by pet', async ({ page }) => {
   await expect(getField(page, 'Cost')).toHaveValue('149.00');
 });
 
-test('costs: a dose’s cost opens that dose, and the total shows what was paid back', async ({
+test('costs: the range is printed, reimbursements are totaled, and a dose’s cost opens it', async ({
   page,
 }) => {
   const { rows, addPet, addRow, addDoseLog, getLookupId } = createHouseholdBuilder();
@@ -103,7 +103,9 @@ test('costs: a dose’s cost opens that dose, and the total shows what was paid 
   const log = addDoseLog(entry, '2027-01-02T08:00', { cost: 90, reimbursedAmount: 72 });
   await openApp(page, { path: `/pets/${petId}?tab=costs`, rows });
   await pressControl(page, 'This year', 'radio');
-  await expect(page).toHaveURL(/range=thisYear/);
+  await pressControl(page, 'Print a report');
+  await expect(page).toHaveURL(/report\?.*period=thisYear/);
+  await pressControl(page, 'Back');
   await expect(getVisibleText(page, 'Paid back$72.00Out of pocket$18.00')).toBeVisible();
   await pressControl(page, 'Medication $90.00 $72.00 paid back');
   await pressControl(page, /^Librela Dose/);

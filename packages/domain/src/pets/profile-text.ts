@@ -4,8 +4,7 @@ import { formatEnglishMessage } from '../messages/catalogs';
 import type { Pet } from '../tables/tables';
 import { formatAge } from './age';
 
-/** @deprecated Use the messages under `pets.sex`. */
-export const SEX_LABELS = { male: 'Male', female: 'Female', unknown: 'Unknown' };
+/** @deprecated Pass the formatter. */
 const ENGLISH = { formatMessage: formatEnglishMessage } as Formatter;
 
 /** "Female" or "Spayed female"; `null` if nothing is known. */

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
 import { encodeMessage } from '@pet-records/domain/messages/message';
-import { formatDecimalInput, parseDecimal } from '@pet-records/domain/numbers/decimal';
+import { parseDecimal } from '@pet-records/domain/numbers/decimal';
 import { calendarDateSchema } from '@pet-records/domain/schemas/fields';
 import * as v from 'valibot';
 
@@ -44,9 +44,4 @@ export function createPastDateSchema(
     calendarDateSchema,
     v.check((date) => date <= today || date === storedDate, encodeMessage('editor.futureDate')),
   );
-}
-
-/** @deprecated Use `getCostValues`. */
-export function toCostText(cost: number | null | undefined, locale: string): string {
-  return typeof cost === 'number' ? formatDecimalInput(cost, locale, 2) : '';
 }

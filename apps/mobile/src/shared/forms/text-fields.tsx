@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { useFormatter } from '../../store/hooks';
 import { TextInput, type TextInputProps } from '../../ui/inputs/text-input';
 import { type FieldProps, useField } from './use-field';
 
@@ -23,12 +22,4 @@ export function TextField<Values extends FieldValues>({
       {...inputProps}
     />
   );
-}
-
-/** @deprecated Use `CostFields`. */
-export function CostField<Values extends FieldValues>(
-  props: Omit<FieldProps<Values, string>, 'label'>,
-): ReactNode {
-  const { currency } = useFormatter().options;
-  return <TextField label="Cost" prefix={currency} inputMode="decimal" {...props} />;
 }

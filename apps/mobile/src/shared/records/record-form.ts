@@ -42,8 +42,6 @@ export interface RecordForm<
   Fields extends EditableFields<Table> = EditableFields<Table>,
 > {
   table: Table;
-  /** @deprecated The title is the message `tables.<table>.noun`. */
-  title?: string;
   getInitialValues: (context: RecordFormContext<Table>) => Values;
   /** An output with more than the table's fields needs `createRecords` and `updateRecord`. */
   createSchema: (context: RecordFormContext<Table>) => v.GenericSchema<Values, Fields>;

@@ -8,7 +8,7 @@ export function createPhotoBytes(label) {
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
 }
 
-/** One pet with a row in every table, two photos and two reminders. */
+/** One pet with six records, two photos and two reminders. */
 export function buildSmallHousehold() {
   const { rows, addRow, addPet, addDoseLog, getLookupId } = createHouseholdBuilder();
   const pet = addPet('Miso', 'Cat', { groupId: getLookupId('group', 'Indoor'), notes: '味噌 🐈' });
@@ -36,7 +36,7 @@ export function buildSmallHousehold() {
     details: 'Insulin',
     reminderOffsetMin: 0,
   });
-  addDoseLog(entry, entry.start);
+  const log = addDoseLog(entry, entry.start);
   addRow('trainingEntries', { petId, date: '2026-03-02', type: 'Sit', rating: 4, score: 93.5 });
   addRow('weights', { petId, date: '2027-01-04', valueKg: 4.25 });
   const photos = ['Asleep', 'Awake'].map((caption) =>
@@ -44,7 +44,41 @@ export function buildSmallHousehold() {
   );
   pet.photoId = photos[0].id;
   const photoFiles = new Map(photos.map(({ id, caption }) => [id, createPhotoBytes(caption)]));
-  return { rows, addRow, pet, event, photos, photoFiles };
+  return { rows, addRow, addPet, getLookupId, pet, event, entry, log, photos, photoFiles };
+}
+
+/** Every byte value follows the signature. */
+export const PDF_BYTES = Uint8Array.of(
+  ...new TextEncoder().encode('%PDF-1.7\n'),
+  ...Array(256).keys(),
+);
+
+/** The small household with a row in every table of a pet. `photoFiles` includes the PDF. */
+export function buildFullHousehold() {
+  const household = buildSmallHousehold();
+  const { addRow, getLookupId, pet, event, entry, photoFiles } = household;
+  const start = '2027-01-08T08:00';
+  const phase = addRow('schedulePhases', {
+    petId: pet.id,
+    healthEntryId: entry.id,
+    kind: 'step',
+    effectiveFrom: start,
+    firstDose: start,
+    start,
+    repeat: 'daily',
+  });
+  const typeId = getLookupId('observationType', 'Glucose');
+  addRow('observations', { petId: pet.id, typeId, start: '2027-01-06T07:45', value: 190 });
+  const document = addRow('attachments', {
+    petId: pet.id,
+    recordTable: 'events',
+    recordId: event.id,
+    title: 'Blood panel',
+    date: '2026-12-30',
+    mediaType: 'application/pdf',
+  });
+  photoFiles.set(document.id, PDF_BYTES);
+  return { ...household, phase, document };
 }
 
 /** Indexes `{table, row}` entries by id, without the timestamps that a restore advances. */

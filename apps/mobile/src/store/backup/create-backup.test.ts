@@ -1,4 +1,5 @@
-import { hasJpegSignature } from '@pet-records/domain/media/file-signatures';
+import { detectMediaType } from '@pet-records/domain/media/file-signatures';
+import { RECORD_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, it, vi } from 'vitest';
@@ -8,17 +9,18 @@ import { createHouseholdBuilder } from '../../../../../dev/sample-data/household
 import {
   createBackupBytes,
   launchDevice,
-  listTableRows,
+  listContentRows,
   restoreBytes,
 } from '../../../../../test/support/backup';
 import {
+  buildFullHousehold,
   buildSmallHousehold,
   createPhotoBytes,
   indexRowContents,
 } from '../../../../../test/support/backup-household';
 import { FIELD_ARBITRARIES, labelArbitrary } from '../../../../../test/support/field-arbitraries';
 import { deletePet } from '../pets/delete-pet';
-import { createBackup } from './create-backup';
+import { createBackup, recordSavedBackup } from './create-backup';
 import { openBackup } from './restore-backup';
 
 const { pets: petFields, ...recordFields } = FIELD_ARBITRARIES;
@@ -59,7 +61,7 @@ function buildHousehold(pets) {
 async function expectRoundTrip({ rows, photoFiles }) {
   const target = await launchDevice();
   await restoreBytes(target, await createBackupBytes(await launchDevice({ rows, photoFiles })));
-  expect(indexRowContents(listTableRows(target))).toEqual(indexRowContents(rows));
+  expect(indexRowContents(listContentRows(target))).toEqual(indexRowContents(rows));
   const { files } = target.services.mediaStorage;
   expect([...files.keys()]).toEqual([...photoFiles.keys()]);
   for (const [id, bytes] of photoFiles) expect(Buffer.compare(files.get(id), bytes)).toBe(0);
@@ -70,6 +72,14 @@ it('round-trips random households with their photos', async () => {
     expectRoundTrip(buildHousehold(pets)),
   );
   await fc.assert(property, { seed: 20270107, numRuns: 40 });
+});
+
+it('round-trips a row of every table, and a PDF', async () => {
+  const household = buildFullHousehold();
+  expect(household.rows.map(({ table }) => table)).toEqual(
+    expect.arrayContaining(RECORD_TABLE_NAMES),
+  );
+  await expectRoundTrip(household);
 });
 
 it('round-trips a document and a photo that span several chunks', async () => {
@@ -91,7 +101,7 @@ it('writes each photo before it reads the next', async () => {
     return readBytes(id);
   };
   services.files.shareFile = (_file, writeContent) =>
-    writeContent((chunk) => hasJpegSignature(chunk) && operations.push('write'));
+    writeContent((chunk) => detectMediaType(chunk) && operations.push('write'));
   await store.dispatch(createBackup());
   expect(operations).toEqual(['read', 'write', 'read', 'write']);
 });
@@ -137,18 +147,24 @@ it('reports an invalid stored row and unreadable photos, and the rest restores',
     photoFiles: new Map([[photos[0].id, new Uint8Array()]]),
   });
   expect(await source.store.dispatch(createBackup())).toMatchObject({
-    omittedPhotoIds: photos.map(({ id }) => id),
+    omittedFileIds: photos.map(({ id }) => id),
     invalidRows: [{ table: 'events', row: event }],
   });
   const target = await launchDevice();
   await restoreBytes(target, source.services.files.sharedFiles[0].bytes);
-  expect(listTableRows(target)).toHaveLength(rows.length - 1);
+  expect(listContentRows(target)).toHaveLength(rows.length - 1);
 });
 
-it('shares the backup when lastBackupAt cannot be stored', async () => {
+it('records the last backup only once the file is known to be saved', async () => {
   const { store, services } = await launchDevice(buildSmallHousehold());
-  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  vi.spyOn(services.storage, 'writeEntry').mockRejectedValue(new Error('Disk full'));
-  await store.dispatch(createBackup());
+  const getLastBackupAt = () => store.getState().documents.settings.lastBackupAt;
+  const result = await store.dispatch(createBackup());
   expect(services.files.sharedFiles).toMatchObject([{ name: 'pet-records-backup-2027-01-07.zip' }]);
+  expect(getLastBackupAt()).toBeNull();
+
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  vi.spyOn(services.storage, 'writeEntry').mockRejectedValueOnce(new Error('Disk full'));
+  await expect(store.dispatch(recordSavedBackup(result))).resolves.toBeUndefined();
+  await store.dispatch(recordSavedBackup(result));
+  expect(getLastBackupAt()).toBe('2027-01-07T09:00:00.000Z');
 });

@@ -1,17 +1,21 @@
-import { editRow } from '@pet-records/domain/sync/row-versions';
+import { deleteRow, reviveRow } from '@pet-records/domain/sync/row-versions';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { createMemoryMediaStorage, toDataUri } from '../../../../../dev/fakes/memory-media-storage';
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
 import { launchStore } from '../../../../../test/support/store';
+import { ApiError } from '../../services/api-client';
+import { documentsChanged } from '../documents-slice';
 import { formatShardKey } from '../persistence/shard-format';
 import { enqueueWrite } from '../persistence/write-queue';
 import { createPet, PetLimitError } from '../pets/create-pets';
 import { deletePet } from '../pets/delete-pet';
 import { selectPet } from '../pets/pet-selectors';
+import { restoreRecords } from '../tables/delete-records';
 import { selectRow } from '../tables/row-selectors';
-import { addPhoto, savePetWithPhoto } from './add-photo';
-import { deletePhoto } from './delete-photo';
+import { addPhoto, savePetWithPhoto } from '../photos/add-photo';
+import { deleteMedia, UNDO_RETENTION_MS } from './delete-media';
+import { ensureMediaDownloaded } from './download-media';
 
 const BYTES = Uint8Array.of(0xff, 0xd8, 0xff);
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000001';
@@ -37,7 +41,9 @@ async function launchWithPhoto({ photoFields, petCount = 1 } = {}) {
   return { store, services, pet, photo, listFileIds };
 }
 
-afterEach(() => vi.restoreAllMocks());
+const deletePhoto = (row, options) => deleteMedia({ table: 'photos', row }, options);
+
+afterEach(() => vi.restoreAllMocks().useRealTimers());
 
 describe('adding a photo', () => {
   it.each([
@@ -88,11 +94,36 @@ describe('adding a photo', () => {
 });
 
 describe('the cleanup', () => {
-  it('removes the file of a deleted profile photo, which the pet no longer refers to', async () => {
-    const { store, pet, photo, listFileIds } = await launchWithPhoto();
+  it('removes the file of a deleted photo', async () => {
+    const { store, photo, listFileIds } = await launchWithPhoto();
     await store.dispatch(deletePhoto(photo));
     expect(await listFileIds()).toEqual([]);
-    expect(selectPet(store.getState(), pet.id).photoId).toBeNull();
+  });
+
+  it('keeps a file until its latest Undo has lapsed', async () => {
+    const { store, photo, listFileIds } = await launchWithPhoto();
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    const deletedRecords = await store.dispatch(deletePhoto(photo, { allowsUndo: true }));
+    await vi.advanceTimersByTimeAsync(5000);
+    await store.dispatch(restoreRecords(deletedRecords));
+    await store.dispatch(deletePhoto(photo, { allowsUndo: true }));
+    await vi.advanceTimersByTimeAsync(UNDO_RETENTION_MS - 1);
+    expect(await listFileIds()).toEqual([photo.id]);
+    await vi.advanceTimersByTimeAsync(1);
+    expect(await listFileIds()).toEqual([]);
+  });
+
+  it('deletes on full storage by removing the file first, and offers no Undo', async () => {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    const { store, services, photo, listFileIds } = await launchWithPhoto();
+    const { writeEntry } = services.storage;
+    services.storage.writeEntry = (...entry) =>
+      services.mediaStorage.files.size > 0
+        ? Promise.reject(new Error('Disk full'))
+        : writeEntry(...entry);
+    expect(await store.dispatch(deletePhoto(photo, { allowsUndo: true }))).toBeNull();
+    expect(selectRow(store.getState(), 'photos', photo)).toBeUndefined();
+    expect(await listFileIds()).toEqual([]);
   });
 
   it("removes the files of a deleted pet's photos", async () => {
@@ -103,7 +134,7 @@ describe('the cleanup', () => {
 
   it('removes the file of a pulled tombstone', async () => {
     const { store, photo, listFileIds } = await launchWithPhoto();
-    const row = editRow(photo, { deleted: true }, Date.UTC(2026, 0, 1));
+    const row = deleteRow('photos', photo, Date.UTC(2026, 0, 1));
     const storedRow = { row, serverUpdatedAt: row.updatedAt };
     await store.dispatch(
       enqueueWrite((writer) => writer.writeStoredRows([{ table: 'photos', storedRow }])),
@@ -127,26 +158,73 @@ describe('the cleanup', () => {
     expect(await listFileIds()).toEqual(hasUnreadableShard ? [photo.id] : []);
   });
 
-  it('keeps files whose row or pet has not arrived', async () => {
+  it('keeps a file whose pet has not arrived', async () => {
     const { services, photo, listFileIds } = await launchWithPhoto({
       photoFields: { petId: UNKNOWN_ID },
     });
-    await services.mediaStorage.writeBytes(UNKNOWN_ID, BYTES);
     await launchStore(services);
-    expect(await listFileIds()).toEqual([photo.id, UNKNOWN_ID]);
+    expect(await listFileIds()).toEqual([photo.id]);
+  });
+
+  it.each([
+    ['removes a file that a killed process left without its row', false],
+    ['keeps a file whose row may be in an unreadable shard', true],
+  ])('%s', async (_, hasUnreadableShard) => {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    const { services, photo, listFileIds } = await launchWithPhoto();
+    await services.mediaStorage.writeBytes(UNKNOWN_ID, BYTES);
+    if (hasUnreadableShard)
+      await services.storage.writeEntry(formatShardKey('attachments', photo.petId, 1), '{');
+    await launchStore(services);
+    expect(await listFileIds()).toEqual(hasUnreadableShard ? [photo.id, UNKNOWN_ID] : [photo.id]);
   });
 
   it('keeps the file that a restore writes before it replaces the tombstone', async () => {
     const { store, photo, listFileIds } = await launchWithPhoto();
     await store.dispatch(
       enqueueWrite(async ({ services, writeRows, nowMs }) => {
-        const tombstone = editRow(photo, { deleted: true }, nowMs);
+        const tombstone = deleteRow('photos', photo, nowMs);
         await writeRows([{ table: 'photos', row: tombstone }]);
         await services.mediaStorage.writeBytes(photo.id, BYTES);
         await flushTasks();
-        await writeRows([{ table: 'photos', row: editRow(tombstone, { deleted: false }, nowMs) }]);
+        await writeRows([{ table: 'photos', row: reviveRow(photo, tombstone, nowMs) }]);
       }),
     );
     expect(await listFileIds()).toEqual([photo.id]);
+  });
+});
+
+describe('a download that fails once', () => {
+  async function startDownload() {
+    const device = await launchWithPhoto({ photoFields: { remoteKey: 'key' } });
+    const { store, services, photo } = device;
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    vi.spyOn(Math, 'random').mockReturnValue(0);
+    vi.spyOn(services.api, 'downloadMedia')
+      .mockRejectedValueOnce(new ApiError('Timeout'))
+      .mockResolvedValue(BYTES);
+    services.mediaStorage.files.clear();
+    const session = { userId: UNKNOWN_ID, email: 'owner@example.com' };
+    store.dispatch(
+      documentsChanged({ account: { ...store.getState().documents.account, session } }),
+    );
+    return { ...device, download: store.dispatch(ensureMediaDownloaded(photo)) };
+  }
+
+  it('is retried after a delay', async () => {
+    const { photo, download, listFileIds } = await startDownload();
+    await vi.advanceTimersByTimeAsync(999);
+    expect(await listFileIds()).toEqual([]);
+    await vi.advanceTimersByTimeAsync(1);
+    expect(await download).toBe(true);
+    expect(await listFileIds()).toEqual([photo.id]);
+  });
+
+  it('leaves no file if the row is deleted in between', async () => {
+    const { store, services, photo, listFileIds } = await startDownload();
+    await store.dispatch(deletePhoto(photo));
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(services.api.downloadMedia).toHaveBeenCalledTimes(2);
+    expect(await listFileIds()).toEqual([]);
   });
 });

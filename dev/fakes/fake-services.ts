@@ -24,7 +24,6 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     notifications: createFakeNotificationScheduler(),
     photoPicker: createFakePhotoPicker(),
     mediaStorage: createMemoryMediaStorage(),
-    photoStorage: createMemoryMediaStorage(),
     printer: createFakeDocumentPrinter(),
     files: createFakeFileExchange(),
     ...createFakeAccountServices(() => clock.getEpochMs()),

@@ -34,7 +34,6 @@ export function createPlatformServices(): Services {
     notifications: createNotificationScheduler(),
     photoPicker: createPhotoPicker(),
     mediaStorage: createMediaStorage(),
-    photoStorage: createMediaStorage(),
     printer: createDocumentPrinter(),
     files: createFileExchange(),
     ...createAccountServices(),

@@ -17,7 +17,6 @@ export interface Services extends AccountServices {
   notifications: NotificationScheduler;
   photoPicker: PhotoPicker;
   mediaStorage: MediaStorage;
-  photoStorage: MediaStorage;
   printer: DocumentPrinter;
   files: FileExchange;
 }

@@ -30,7 +30,3 @@ export function hasHeifSignature(bytes: Uint8Array): boolean {
 export function hasImageSignature(bytes: Uint8Array): boolean {
   return IMAGE_SIGNATURE.test(readSignature(bytes)) || hasHeifSignature(bytes);
 }
-
-export function hasJpegSignature(bytes: Uint8Array): boolean {
-  return detectMediaType(bytes) === 'image/jpeg';
-}

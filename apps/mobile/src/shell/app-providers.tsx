@@ -2,8 +2,8 @@ import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'reac
 import { Platform } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { ServicesContext } from '../services/services-context';
 import type { Services } from '../services/services';
+import { ServicesContext } from '../services/services-context';
 import type { AppStore } from '../store/create-store';
 import { useFormatter } from '../store/hooks';
 import { KeyboardProvider } from '../ui/keyboard';

@@ -1,7 +1,7 @@
 import type { MessageFormatter } from '../messages/message-formatter';
 import type { LookupKind } from '../tables/definitions/lookup-items';
-import type { LookupItem } from '../tables/tables';
 import { compareBySortIndex } from '../tables/sort-index';
+import type { LookupItem } from '../tables/tables';
 import { findDefaultItemName } from './default-items';
 
 /** All lookup items by id, including removed ones, with their labels in the user's language. */

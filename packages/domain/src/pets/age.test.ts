@@ -1,8 +1,8 @@
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { createTestFormatter } from '../../../../test/support/test-formatter';
-import { formatAge } from './age';
 import { createLocalTime } from '../calendar/local-time';
+import { formatAge } from './age';
 
 const { formatMessage } = createTestFormatter();
 

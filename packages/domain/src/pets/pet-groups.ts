@@ -1,7 +1,7 @@
-import { groupByKey } from '../utilities/group-by-key';
 import { getLookupLabel, type LookupIndex, normalizeLabel } from '../lookups/labels';
-import type { Pet } from '../tables/tables';
 import { compareBySortIndex } from '../tables/sort-index';
+import type { Pet } from '../tables/tables';
+import { groupByKey } from '../utilities/group-by-key';
 
 export interface PetSection {
   id: string;

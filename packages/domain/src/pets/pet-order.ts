@@ -3,8 +3,8 @@ import { compareText } from '../formatting/text';
 import type { LookupIndex } from '../lookups/labels';
 import type { PetSortMode } from '../schemas/settings';
 import type { Sex } from '../tables/definitions/pets';
-import type { Pet } from '../tables/tables';
 import { compareBySortIndex } from '../tables/sort-index';
+import type { Pet } from '../tables/tables';
 
 const SEX_RANKS: Record<Sex, number> = { female: 0, male: 1, unknown: 2 };
 

@@ -9,8 +9,8 @@ import { getTypeIcon } from '../../shared/lookups/type-icons';
 import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { RecordRow } from '../../shared/records/record-row';
 import { PetReminderBanner } from '../../shared/reminders/reminder-banner';
-import { selectNow, selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectNow, selectToday } from '../../store/household/household-time';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Text } from '../../ui/text';
 

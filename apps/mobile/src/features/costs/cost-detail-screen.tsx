@@ -4,10 +4,10 @@ import { joinParts } from '@pet-records/domain/formatting/text';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
-import { RecordRow } from '../../shared/records/record-row';
+import { goBack } from '../../shared/navigation/routes';
 import { useRoutePet } from '../../shared/navigation/use-route-pet';
+import { RecordRow } from '../../shared/records/record-row';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
 import { CardList } from '../../ui/card-list';

@@ -9,10 +9,10 @@ import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
-import { selectToday } from '../../store/household/household-time';
 import { useAppSelector } from '../../store/hooks';
-import { selectSummaryContext } from '../../store/records/summary-context';
+import { selectToday } from '../../store/household/household-time';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
+import { selectSummaryContext } from '../../store/records/summary-context';
 
 /** The parameters of the detail route. An absent id matches every pet or every type. */
 export type CostFilter = { range: CostRange; petId?: string; typeId?: string };

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { resolveAvatarName } from '../../shared/pets/avatar-name';
 import { useField } from '../../shared/forms/use-field';
 import { ProfilePhotoField } from '../../shared/media/profile-photo-field';
+import { resolveAvatarName } from '../../shared/pets/avatar-name';
 import { useAppSelector } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import type { ProfilePhotoChoice } from '../../store/photos/add-photo';

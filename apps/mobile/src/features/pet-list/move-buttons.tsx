@@ -1,5 +1,5 @@
-import type { Pet } from '@pet-records/domain/tables/tables';
 import type { RowMove } from '@pet-records/domain/tables/sort-index';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';

@@ -5,8 +5,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 
 import { PetAvatar } from '../../shared/pets/pet-avatar';
-import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectToday } from '../../store/household/household-time';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Icon } from '../../ui/icon';

@@ -1,5 +1,5 @@
-import type { Pet } from '@pet-records/domain/tables/tables';
 import { compareBySortIndex } from '@pet-records/domain/tables/sort-index';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';

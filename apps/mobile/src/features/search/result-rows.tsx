@@ -1,11 +1,11 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { listRowTexts, summarizeRecord } from '@pet-records/domain/records/record-summaries';
-import type { Pet } from '@pet-records/domain/tables/tables';
 import { findExcerpt } from '@pet-records/domain/search/excerpt';
 import { foldText } from '@pet-records/domain/search/fold-text';
 import type { IndexedRecord } from '@pet-records/domain/search/record-index';
 import { matchesMicrochip } from '@pet-records/domain/search/search-pets';
 import { listMissingTerms, parseTerms } from '@pet-records/domain/search/search-terms';
+import type { Pet } from '@pet-records/domain/tables/tables';
 import { memo, type ReactNode } from 'react';
 
 import { openPet, openRecord } from '../../shared/navigation/routes';

@@ -7,8 +7,8 @@ import { type ReactNode, useState } from 'react';
 
 import { useAction } from '../../shared/actions/use-action';
 import { AddLookupForm } from '../../shared/lookups/add-lookup-form';
-import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
+import { goBack } from '../../shared/navigation/routes';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { removeLookupItem, restoreLookupItem } from '../../store/lookups/edit-lookup-items';
 import { selectLookupOptions } from '../../store/lookups/lookup-selectors';

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../shared/actions/use-action';
-import type { PetTabProps } from '../../shared/records/pet-tab';
 import { MASS_UNIT_OPTIONS } from '../../shared/forms/unit-options';
-import { selectToday } from '../../store/household/household-time';
+import type { PetTabProps } from '../../shared/records/pet-tab';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectToday } from '../../store/household/household-time';
 import { selectPet, selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { updateRow } from '../../store/tables/row-thunks';
 import { Card } from '../../ui/card';

@@ -6,8 +6,8 @@ import {
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { selectNow, selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectNow, selectToday } from '../../store/household/household-time';
 import { DateTimeInput } from '../../ui/inputs/date-time-input';
 import { type FieldProps, useField } from './use-field';
 

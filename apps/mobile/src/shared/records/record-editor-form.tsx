@@ -5,8 +5,9 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useServices } from '../../services/services-context';
-import { useAppDispatch, useFormatter } from '../../store/hooks';
-import { createRecords, updateRow } from '../../store/tables/row-thunks';
+import { useAppDispatch, useAppStore, useFormatter } from '../../store/hooks';
+import { selectPet } from '../../store/pets/pet-selectors';
+import { createRecords, DeletedRowError, updateRow } from '../../store/tables/row-thunks';
 import { useShowToast } from '../../ui/overlays/toast';
 import { EditorLayout } from '../forms/editor-layout';
 import { EditorTextConflicts } from '../forms/editor-text-conflicts';
@@ -46,6 +47,7 @@ export function RecordEditorForm<
   const { table } = recordForm;
   const { pet, savedRecord } = context;
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { formatMessage } = useFormatter();
   const showToast = useShowToast();
   const documentDrafts = useDocumentDrafts();
@@ -75,6 +77,8 @@ export function RecordEditorForm<
     hasExternalChanges: petIds.some((id) => id !== pet.id) || documentDrafts.drafts.length > 0,
     getConfirmation: (fields) => recordForm.getConfirmation?.(fields, context),
     async onSave(fields, changedFields) {
+      // A deleted pet's records are erased after it, so the write alone could still succeed.
+      if (!selectPet(store.getState(), pet.id)) throw new DeletedRowError('pets');
       if (!savedRecord) return addRecords(fields);
       const changes: Partial<EditableFields<Table>> = changedFields;
       await dispatch(

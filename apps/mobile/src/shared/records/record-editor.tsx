@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
 import type { RecordTableName } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
@@ -16,6 +17,18 @@ import { RecordEditorForm, type RecordEditorProps } from './record-editor-form';
 import type { EditableFields, RecordFormContext } from './record-form';
 
 type RouteParams = Record<'petId' | 'recordId', string> & { copyOf?: string; typeId?: string };
+
+/**
+ * A copy records that the same thing happened again, and nothing has been paid back for it yet. A
+ * schedule (`start`) is copied as it is.
+ */
+function createCopy<Source extends object>(record: Source, today: CalendarDate): Source {
+  return {
+    ...record,
+    ...('date' in record && { date: today }),
+    ...('reimbursedAmount' in record && { reimbursedAmount: null }),
+  };
+}
 
 /** `null` if the pet or the record is unknown or deleted. */
 function selectFormContext<Table extends RecordTableName>(
@@ -36,8 +49,7 @@ function selectFormContext<Table extends RecordTableName>(
     formatter,
     pet: records.pet,
     records,
-    // A copy records that the same thing happened again. A schedule (`start`) is copied as it is.
-    record: isNew && record && 'date' in record ? { ...record, date: today } : record,
+    record: isNew && record ? createCopy(record, today) : record,
     savedRecord: isNew ? undefined : record,
     presetTypeId: selectLookupIndex(state).get(typeId)?.id,
     now,

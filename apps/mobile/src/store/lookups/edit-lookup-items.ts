@@ -1,7 +1,7 @@
 import { canRemoveLookupItem, listEqualItems } from '@pet-records/domain/lookups/labels';
-import type { LookupItem } from '@pet-records/domain/tables/tables';
-import { parseRow } from '@pet-records/domain/tables/row-schemas';
 import { editRow, type RowChanges } from '@pet-records/domain/sync/row-versions';
+import { parseRow } from '@pet-records/domain/tables/row-schemas';
+import type { LookupItem } from '@pet-records/domain/tables/tables';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';

@@ -1,7 +1,7 @@
 import { FREE_PET_LIMIT } from '@pet-records/domain/billing/entitlement';
 import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
-import type { NewRowFields } from '@pet-records/domain/tables/tables';
 import { getNextSortIndex, SORT_INDEX_STEP } from '@pet-records/domain/tables/sort-index';
+import type { NewRowFields } from '@pet-records/domain/tables/tables';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';

@@ -1,5 +1,5 @@
-import { type RowMove, planMove } from '@pet-records/domain/tables/sort-index';
 import { editRow } from '@pet-records/domain/sync/row-versions';
+import { type RowMove, planMove } from '@pet-records/domain/tables/sort-index';
 
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';

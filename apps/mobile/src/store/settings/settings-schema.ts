@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@pet-records/domain/messages/languages';
+import { WEIGHT_UNITS } from '@pet-records/domain/numbers/mass-units';
 import {
   allowNull,
   idSchema,
@@ -6,7 +7,6 @@ import {
   optionalLineSchema,
 } from '@pet-records/domain/schemas/fields';
 import { CLOCK_FORMATS, PET_SORT_MODES } from '@pet-records/domain/schemas/settings';
-import { WEIGHT_UNITS } from '@pet-records/domain/numbers/mass-units';
 import * as v from 'valibot';
 
 export const settingsSchema = v.object({

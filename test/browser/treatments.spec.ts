@@ -102,6 +102,23 @@ test('a dose change takes 5 taps, and leaves the earlier doses as they were', as
   await expect(page.getByRole('dialog').getByText('Insulin · 2 units')).toHaveCount(2);
 });
 
+test('a correction says how many given doses it changes before it is saved', async ({ page }) => {
+  await openPet(page, INSULIN);
+  await pressControl(page, 'Health', 'tab');
+  await pressControl(page, /^Insulin/);
+  await pressControl(page, 'Done: Insulin · 2 units, Miso, Today, 8:00 AM');
+  await pressControl(page, 'Edit');
+  await pressControl(page, 'Correct a mistake', 'radio');
+  await fillFields(page, { Amount: '2 1/2' });
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('The amount of 1 dose already given');
+  await pressControl(page, 'Save change');
+  // The weeks of en-US start on Sunday.
+  await expect(getVisibleText(page, 'Jan 3 to Jan 23')).toBeVisible();
+  await pressControl(page, 'History');
+  await expect(page.getByRole('button', { name: /^Insulin · 2.5 units.*Done/ })).toBeVisible();
+});
+
 test('a supply is refilled, and returns with its treatment after a delete', async ({ page }) => {
   await openPet(page, {
     ...INSULIN,

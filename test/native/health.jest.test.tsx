@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { selectRecordsByPetId } from '../../apps/mobile/src/store/pets/pet-selectors';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { enterText, pressControl, renderApp } from './support/render-app';
 import { failNextWrite } from './support/storage-failure';
@@ -13,7 +14,7 @@ async function renderHealthTab(...entries) {
   const typeId = getLookupId('healthType', 'Medication');
   for (const fields of entries) addRow('healthEntries', { petId, typeId, ...fields });
   const { store, services } = await renderApp({ url: `/pets/${petId}?tab=health`, rows });
-  return { services, getRecords: () => selectRecordsByPetId(store.getState(), petId) };
+  return { store, services, getRecords: () => selectRecordsByPetId(store.getState(), petId) };
 }
 
 async function openUpcoming() {
@@ -104,4 +105,44 @@ it('promises no doses or reminders in the editor of an archived pet', async () =
 
   expect(screen.getByText('Reminders are off while this pet is in your archive.')).toBeVisible();
   expect(screen.queryByText(/^Next/)).toBeNull();
+});
+
+it('refuses a change until the user has loaded one that arrived meanwhile', async () => {
+  const { store, getRecords } = await renderHealthTab({
+    ...INSULIN,
+    doseUnit: 'unit',
+    doseAmounts: { '08:00': 2 },
+  });
+  await pressControl(/^Insulin/);
+  await pressControl('Change');
+  await pressControl('More options');
+  await enterText('Every', '2');
+  const [entry] = getRecords().healthEntries;
+  await act(() =>
+    store.dispatch(updateRow('healthEntries', entry, { doseAmounts: { '08:00': 4 } })),
+  );
+  await pressControl('Save change');
+  expect(getRecords().schedulePhases).toEqual([]);
+
+  await pressControl('Show the latest values');
+  await enterText('Every', '2');
+  await pressControl('Save change');
+  expect(getRecords().schedulePhases).toMatchObject([
+    { repeatInterval: 2, doseAmounts: { '08:00': 4 } },
+  ]);
+});
+
+it('logs an as-needed dose from its page', async () => {
+  const { getRecords } = await renderHealthTab({
+    ...INSULIN,
+    details: 'Cerenia',
+    repeat: 'asNeeded',
+    minIntervalHours: 24,
+  });
+  await pressControl(/^Cerenia/);
+  await pressControl('Give now');
+  await pressControl('Save dose');
+  expect(getRecords().healthLogs).toMatchObject([{ occurrenceStart: null, status: 'done' }]);
+  expect(screen.getByText('1 dose given')).toBeVisible();
+  expect(screen.getByText(/^Check before giving/)).toBeVisible();
 });

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services/services';
 import {
   addForegroundListener,
-  getFirstWeekday,
   getLocale,
   listPreferredLocales,
   systemClock,
@@ -12,6 +11,7 @@ import { createAccountServices } from './web/account-services';
 import { getDisplaySettings } from './web/display-settings';
 import { createDocumentPrinter } from './web/document-printer';
 import { createFileExchange } from './web/file-exchange';
+import { getFirstWeekday } from './web/first-weekday';
 import { createKeyValueStorage } from './web/key-value-storage';
 import { createNotificationScheduler } from './web/notification-scheduler';
 import { createPhotoPicker } from './web/photo-picker';

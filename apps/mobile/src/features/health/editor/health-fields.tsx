@@ -20,7 +20,7 @@ import { EditPreview } from '../prescription/edit-preview';
 import { parsePrescription } from '../prescription/prescription-schema';
 import { RepeatFields } from '../prescription/repeat-fields';
 import { StaleNotice } from '../prescription/stale-notice';
-import { useFormValues } from '../prescription/use-form-values';
+import { useFormValues } from '../prescription/use-form-status';
 import { useRouteTreatment } from '../use-route-treatment';
 import { CourseFields } from './course-fields';
 import {

@@ -29,7 +29,7 @@ import {
 } from '../prescription/prescription-values';
 import { RepeatFields } from '../prescription/repeat-fields';
 import { StaleNotice } from '../prescription/stale-notice';
-import { useFormValues } from '../prescription/use-form-values';
+import { useFormValues } from '../prescription/use-form-status';
 
 interface PhaseFieldsProps {
   treatment: Treatment;

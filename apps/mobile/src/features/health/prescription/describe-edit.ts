@@ -31,6 +31,8 @@ export interface EditDescription {
   sentences: string[];
   /** Set if the user can move it. */
   movableDose?: Dose;
+  /** Whether saving replaces a logged amount or a supply count. */
+  overwritesRecords?: boolean;
 }
 
 function describeNextDose(
@@ -87,6 +89,7 @@ function describePlan(plan: EditPlan, context: EditContext): EditDescription {
     const sentences = describeCorrection(plan, context);
     return {
       tone: 'warning',
+      overwritesRecords: plan.logCorrections.length > 0 || plan.resetsSupply,
       sentences: sentences.length > 0 ? [...sentences, ...nextDoseSentences] : [],
     };
   }

@@ -18,6 +18,7 @@ import { describeEdit } from './describe-edit';
 import { parsePrescription } from './prescription-schema';
 import type { PrescriptionValues } from './prescription-values';
 import type { EditProps } from './stale-notice';
+import { useIsSaving } from './use-form-status';
 
 function NextDoseFields({ values: { steps } }: Pick<EditProps, 'values'>): ReactNode {
   const { formatMessage, formatTime } = useFormatter();
@@ -51,6 +52,7 @@ export function EditPreview({ treatment, values }: EditProps): ReactNode {
   const formatter = useFormatter();
   const time = useAppSelector(selectLocalTime);
   const { setValue } = useFormContext<PrescriptionValues>();
+  const isSaving = useIsSaving();
   const isInPlace =
     values.scope === 'fromNow' &&
     !values.steps.every((step) => canChangeFromNow(treatment, step, time));
@@ -68,18 +70,20 @@ export function EditPreview({ treatment, values }: EditProps): ReactNode {
   return (
     <>
       {isMoving && <NextDoseFields values={values} />}
-      {description && description.sentences.length > 0 && (
-        <Banner
-          tone={description.tone}
-          message={description.sentences.join('\n')}
-          action={
-            movableDose && {
-              label: formatter.formatMessage('treatments.edit.moveNextDose'),
-              onPress: () => startMove(movableDose.start),
+      {description &&
+        description.sentences.length > 0 &&
+        !(isSaving && description.tone === 'error') && (
+          <Banner
+            tone={description.tone}
+            message={description.sentences.join('\n')}
+            action={
+              movableDose && {
+                label: formatter.formatMessage('treatments.edit.moveNextDose'),
+                onPress: () => startMove(movableDose.start),
+              }
             }
-          }
-        />
-      )}
+          />
+        )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { Banner } from '../../../ui/banner';
 import { getPrescriptionValues, type PrescriptionValues } from './prescription-values';
+import { useIsSaving } from './use-form-status';
 
 export interface EditProps {
   /** As it is stored now. */
@@ -23,6 +24,7 @@ export function StaleNotice({ treatment, values: { base, scope, details } }: Edi
   const formatter = useFormatter();
   const time = useAppSelector(selectLocalTime);
   const { reset, getValues } = useFormContext<PrescriptionValues>();
+  const isSaving = useIsSaving();
   const editedPhase = findEditedPhase(treatment, { ...base, scope }, time);
   const phase = editedPhase ?? findPrescribedPhase(treatment, time);
   const { prescription } = phase;
@@ -32,7 +34,7 @@ export function StaleNotice({ treatment, values: { base, scope, details } }: Edi
     hasEqualDosing(base.original, prescription) &&
     hasCurrentDetails &&
     (phase.id !== base.phaseId || base.original.start === prescription.start);
-  if (isCurrent || scope === 'newStep') return null;
+  if (isCurrent || isSaving || scope === 'newStep') return null;
 
   const loadLatestValues = (): void =>
     reset(

@@ -1,45 +1,24 @@
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
-import { createEmail, createManualClock, startTestServer } from '../support/server/test-server';
+import { createEmail } from '../support/server/test-server';
+import { signIn, test } from './support/account-driver';
 import {
   chooseOption,
   fillFields,
   getField,
   getVisibleText,
-  NOW,
   openApp,
   pressControl,
   saveEditor,
 } from './support/app-driver';
-import { test as base, expect, WEB_EXPORT_DIRECTORY } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { pickPhotos } from './support/photo-driver';
-
-/** Each test has its own server, with an SMTP listener and a clock that the test can move. */
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async accountServer({}, use) {
-    const clock = createManualClock(`${NOW}Z`);
-    const webExportDirectory = WEB_EXPORT_DIRECTORY;
-    const server = await startTestServer({ clock, useSmtp: true, webExportDirectory });
-    await use({ ...server, clock });
-    await server.close();
-  },
-  baseURL: ({ accountServer }, use) => use(accountServer.url),
-});
 
 const { rows, addPet } = createHouseholdBuilder();
 const [miso] = ['Miso', 'Biscuit', 'Pip', 'Clover'].map((name) => addPet(name, 'Cat'));
 
 const expectText = (page, text) => expect(getVisibleText(page, text)).toBeVisible();
-
-async function signIn(page, server, email) {
-  await fillFields(page, { Email: email });
-  await pressControl(page, 'Send code');
-  await expect(getField(page, 'Code')).toBeFocused();
-  await page.keyboard.type(server.getLatestCode(email));
-  await page.keyboard.press('Enter');
-}
 
 async function openPopup(page, buttonName) {
   const popup = page.context().waitForEvent('page');
@@ -181,15 +160,16 @@ test('sync: an offline edit is counted as pending, and is sent on reconnect', as
   await fillFields(page, { Name: 'Juniper' });
   await chooseOption(page, 'Species', 'Dog');
 
-  const failedUrls = [];
-  page.on('requestfailed', (request) => failedUrls.push(request.url()));
+  const requestedUrls = [];
   await context.setOffline(true);
+  // The waiting pull that was open fails, and no request may follow it.
+  page.on('request', (request) => requestedUrls.push(request.url()));
   await saveEditor(page);
   await page.getByRole('navigation').getByText('Settings').click();
   await pressControl(page, /^Account & Sync/);
   await expectText(page, 'You’re offline');
   await expectText(page, 'Waiting to sync: 1 change');
-  expect(failedUrls.filter((url) => !url.endsWith('favicon.ico'))).toEqual([]);
+  expect(requestedUrls.filter((url) => !url.endsWith('favicon.ico'))).toEqual([]);
 
   await context.setOffline(false);
   await expectText(page, 'Up to date');

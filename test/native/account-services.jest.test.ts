@@ -2,8 +2,8 @@ import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { createAccountServices } from '../../apps/mobile/src/platform/native/account-services';
 import { PageBlockedError } from '../../apps/mobile/src/services/billing';
-import { signOut } from '../../apps/mobile/src/store/account/session';
 import { signIn } from '../../apps/mobile/src/store/account/sign-in';
+import { signOut } from '../../apps/mobile/src/store/account/sign-out';
 import { purchasePlan } from '../../apps/mobile/src/store/entitlement/billing-thunks';
 import { launchStore } from '../support/store';
 
@@ -48,6 +48,7 @@ beforeEach(() => {
   };
   globalThis.fetch = jest.fn(async (url) => ({
     ok: true,
+    headers: new Map([['content-length', '0']]),
     json: async () => responseBodies[url.replace('https://api.test', '')],
   }));
 });
@@ -87,8 +88,13 @@ it('keeps the token only in the secure store, across a restart and until sign-ou
 
   fetch.mockClear();
   const { store } = await launchApp(services);
-  expect(fetch.mock.lastCall[1].headers).toEqual({ authorization: `Bearer ${TOKEN}` });
+  expect(fetch.mock.lastCall[1].headers).toEqual({
+    'accept-language': 'en',
+    authorization: `Bearer ${TOKEN}`,
+  });
   await store.dispatch(signOut());
+  await jest.advanceTimersByTimeAsync(100);
+  expect(fetch.mock.lastCall[0]).toBe('https://api.test/auth/signout');
   expect(mockKeychain.size).toBe(0);
 });
 
@@ -135,4 +141,13 @@ it('counts an unknown connection as online, and contacts no third party to probe
     expect(store.getState().sync.isConnected).toBe(expected);
   }
   expect(fetch).not.toHaveBeenCalled();
+});
+
+it('allows a waiting pull only in the foreground', async () => {
+  const addListener = jest.spyOn(AppState, 'addEventListener');
+  const { store } = await launchApp();
+  for (const status of ['active', 'background']) {
+    addListener.mock.lastCall[1](status);
+    expect(store.getState().sync.isActive).toBe(status === 'active');
+  }
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { ApiError } from '../../apps/mobile/src/services/api-client';
+import { selectPets } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
@@ -78,6 +79,7 @@ it('shows a message for each sign-in failure', async () => {
   await enterText('Code', '654321');
   await pressControl('Sign in');
   expectText(/Sync needs a subscription/);
+  expect(screen.queryByText(/Waiting to sync/)).toBeNull();
 });
 
 it('requests one new code for two taps within one render', async () => {
@@ -95,7 +97,7 @@ it('requests one new code for two taps within one render', async () => {
   expect(requestCode).toHaveBeenCalledTimes(1);
 });
 
-it('shows the last sync, pending changes, failures and refused rows', async () => {
+it('shows the last sync, pending changes, failures and rejected rows', async () => {
   const { store, services } = await openAccountAsSubscriber();
   expectText('Up to date');
   expectText('Last synced: Jan 7, 2027, 9:00 AM');
@@ -107,10 +109,14 @@ it('shows the last sync, pending changes, failures and refused rows', async () =
   expectText(/The server has a problem/);
   expectText('Waiting to sync: 1 change');
 
-  push.mockResolvedValue([{ status: 'invalid', message: 'notes: Too long.' }]);
+  push.mockResolvedValue({
+    results: [
+      { status: 'invalid', issue: { path: 'name', reason: { key: 'validation.nameRequired' } } },
+    ],
+  });
   await pressControl('Sync now');
   expectText('Miso · Profile');
-  expectText('The server didn’t accept it. Too long.');
+  expectText('The server didn’t accept it. Enter a name.');
 
   push.mockRejectedValue(new ApiError('Revoked', { status: 401 }));
   await pressControl('Sync now');
@@ -120,14 +126,14 @@ it('shows the last sync, pending changes, failures and refused rows', async () =
 
 it('shows the progress of an upload', async () => {
   const { store, services } = await openAccountAsSubscriber();
-  const upload = jest.spyOn(services.api, 'uploadPhoto');
+  const upload = jest.spyOn(services.api, 'uploadMedia');
   upload.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000, 'key')));
   for (const photo of photos) {
-    services.photoStorage.files.set(photo.id, Uint8Array.of(1));
+    services.mediaStorage.files.set(photo.id, Uint8Array.of(1));
     await act(() => store.dispatch(updateRow('photos', photo, { remoteKey: null })));
   }
   await advanceTimers(1000);
-  expectText('Uploading photos: 1 of 2');
+  expectText('Uploading files: 1 of 2');
   await advanceTimers(5000);
   expectText('Up to date');
 });
@@ -136,31 +142,47 @@ it('asks before it copies the records to another account', async () => {
   await openAccountAsSubscriber();
   await pressControl('Sign out');
   expectText(/you won’t see 2 photos/);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await advanceTimers();
+  await pressControl('Sign out and keep records here');
 
   await signIn('alex@example.com');
-  expectText(/another account, sam@example.com.*leaves out 2 photos/);
-  await pressControl('Switch and copy');
+  expectText(/They belong to sam@example.com/);
+  expectText(/leaves out 2 photos/);
+  await pressControl('Copy them to my account');
   expectText('alex@example.com');
+});
+
+it('offers a backup before it removes records that exist only on the device', async () => {
+  const { store } = await renderApp({ url: '/settings/account', rows });
+  await signIn();
+  for (const [answer, expectedPetCount] of [
+    ['Cancel', 4],
+    ['Remove anyway', 0],
+  ]) {
+    await pressControl('Sign out');
+    await pressControl('Sign out and remove them here');
+    expectText(/exist only on this device/);
+    expectText('Make a backup');
+    await pressControl(answer);
+    expect(selectPets(store.getState())).toHaveLength(expectedPetCount);
+  }
 });
 
 it('downloads the photos only once the deletion is confirmed, then deletes the account', async () => {
   const { services } = await openAccountAsSubscriber();
-  for (const { id } of photos) await services.api.uploadPhoto(id, Uint8Array.of(1));
+  for (const { id } of photos) await services.api.uploadMedia(id, Uint8Array.of(1));
   const deleteAccount = jest.spyOn(services.api, 'deleteAccount');
   await pressControl('Delete account');
-  expect(services.photoStorage.files.size).toBe(0);
+  expect(services.mediaStorage.files.size).toBe(0);
 
   await pressControl('Delete permanently');
-  expect(services.photoStorage.files.size).toBe(2);
+  expect(services.mediaStorage.files.size).toBe(2);
   expect(deleteAccount).toHaveBeenCalledTimes(1);
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
 });
 
 it('asks again before it deletes an account that this device could not copy', async () => {
   const { services } = await openAccountAsSubscriber();
-  await services.api.uploadPhoto(photos[0].id, Uint8Array.of(1));
+  await services.api.uploadMedia(photos[0].id, Uint8Array.of(1));
   jest.spyOn(services.api, 'pullChanges').mockRejectedValue(new ApiError('Timeout'));
   const deleteAccount = jest.spyOn(services.api, 'deleteAccount');
   for (const [answer, expectedCount] of [
@@ -169,7 +191,7 @@ it('asks again before it deletes an account that this device could not copy', as
   ]) {
     await pressControl('Delete account');
     await pressControl('Delete permanently');
-    expectText(/couldn’t sync just now.*1 photo couldn’t be downloaded/s);
+    expectText(/couldn’t sync just now.*1 photo or document couldn’t be downloaded/s);
     await pressControl(answer);
     expect(deleteAccount).toHaveBeenCalledTimes(expectedCount);
   }

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { expect, it, vi } from 'vitest';
 
+import { deleteAccount } from '../../apps/mobile/src/store/account/delete-account';
 import { signIn } from '../../apps/mobile/src/store/account/sign-in';
 import { signOut } from '../../apps/mobile/src/store/account/sign-out';
 import {
@@ -11,11 +12,15 @@ import {
   restorePurchases,
 } from '../../apps/mobile/src/store/entitlement/billing-thunks';
 import { checkEntitlement } from '../../apps/mobile/src/store/entitlement/check-entitlement';
+import { updateSettings } from '../../apps/mobile/src/store/settings/settings';
+import { selectSyncNotice } from '../../apps/mobile/src/store/sync/sync-notices';
+import { selectSyncSummary } from '../../apps/mobile/src/store/sync/sync-summary';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { submitForm } from '../support/server/http-client';
 import {
   createSinglePetBuilder,
   dropRequest,
+  dropResponse,
   respondWithError,
   runBeforeRequest,
   useSyncServer,
@@ -71,6 +76,7 @@ it('signs out after a 401, keeps the queue, and sends it after the next sign-in'
   await device.services.api.revokeToken(await device.services.tokenStorage.readToken());
   await device.trySync();
   expect(getAccount(device)).toMatchObject({ session: null, expiredEmail: user.email });
+  expect(selectSyncNotice(device.getState())).toBe('sessionExpired');
   expect(await device.services.tokenStorage.readToken()).toBeNull();
   expectPendingEdit(device);
 
@@ -114,6 +120,7 @@ it('switches sync off after a 402, and on again after a restore', async () => {
   server.clock.advanceByMs(32 * MS_PER_DAY);
   expect(await device.trySync()).toBe('denied');
   expect(getEntitlement(device).active).toBe(false);
+  expect(selectSyncNotice(device.getState())).toBe('subscriptionEnded');
   expectPendingEdit(device);
 
   await user.subscribe('yearly');
@@ -140,7 +147,7 @@ it.each([
 it('aborts a running cycle at sign-out, and revokes the token', async () => {
   const { device } = await startWithPendingEdit();
   const token = await device.services.tokenStorage.readToken();
-  device.interceptRequests('GET /sync/pull', async (...request) => {
+  device.interceptRequests('POST /sync/push', async (...request) => {
     await device.dispatch(signOut());
     return waitForAbort(...request);
   });
@@ -193,4 +200,72 @@ it('discards a subscription status that arrives after sign-out', async () => {
   device.interceptRequests('GET /billing/subscription', signOutBeforeRequest);
   await device.dispatch(checkEntitlement());
   expect(getEntitlement(device).active).toBe(false);
+});
+
+it('revokes the token of an offline sign-out on reconnect, also after a restart', async () => {
+  const { device } = await startWithPendingEdit();
+  const { tokenStorage, network } = device.services;
+  const token = await tokenStorage.readToken();
+  const getSessionStatus = async () =>
+    (await server.request('GET', '/auth/session', { token })).status;
+  const stopIntercepting = device.interceptRequests('', dropRequest, Infinity);
+  await device.dispatch(signOut());
+  await device.restart();
+  expect(await getSessionStatus()).toBe(200);
+
+  stopIntercepting();
+  network.setConnected(true);
+  await vi.waitUntil(async () => (await tokenStorage.readToken()) === null, 10_000);
+  expect(await getSessionStatus()).toBe(401);
+});
+
+it('reports a deleted account although the response is lost, and on its other devices', async () => {
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  deviceA.interceptRequests('DELETE /account', dropResponse);
+  await deviceA.dispatch(deleteAccount());
+  expect(getAccount(deviceA)).toMatchObject({
+    session: null,
+    expiredEmail: null,
+    isOwnerDeleted: true,
+  });
+
+  await deviceB.trySync();
+  expect(selectSyncNotice(deviceB.getState())).toBe('accountDeleted');
+  for (const device of [deviceA, deviceB]) expect(device.getRow('pets', pet)).toEqual(pet);
+});
+
+it('stays signed in if the request to delete the account never arrives', async () => {
+  const { user, deviceA } = await startSyncedPair(rows);
+  deviceA.interceptRequests('DELETE /account', dropRequest, Infinity);
+  await expect(deviceA.dispatch(deleteAccount())).rejects.toMatchObject({ status: null });
+  expect(getAccount(deviceA)).toMatchObject({
+    session: { email: user.email },
+    isOwnerDeleted: false,
+  });
+});
+
+it.each([
+  ['overdue', false, 'paymentOverdue', 'paymentOverdue'],
+  ['processing', true, 'offline', 'outOfContact'],
+])(
+  '10 days after its due date, reports a payment that is %s',
+  async (pendingPayment, active, summary, notice) => {
+    const { device } = await startWithPendingEdit();
+    const expiresAt = '2026-12-28T00:00:00.000Z';
+    const status = { productId: 'monthly', expiresAt, active, willRenew: true, pendingPayment };
+    device.interceptRequests('GET /billing/subscription', async () => Response.json(status));
+    await device.dispatch(checkEntitlement());
+    expect(selectSyncSummary(device.getState())).toBe(summary);
+    expect(selectSyncNotice(device.getState())).toBe(notice);
+  },
+);
+
+it('sends the language that the user has chosen', async () => {
+  const device = await addDevice(null);
+  await device.dispatch(updateSettings({ language: 'de' }));
+  await device.restart();
+  const handleRequest = vi.fn((sendRequest) => sendRequest());
+  device.interceptRequests('POST /auth/request-code', handleRequest);
+  await device.services.api.requestCode('owner@example.com');
+  expect(handleRequest.mock.calls[0][1].headers['accept-language']).toBe('de');
 });

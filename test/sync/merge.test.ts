@@ -1,13 +1,23 @@
 import { expect, it, vi } from 'vitest';
 
-import { markDose } from '../../apps/mobile/src/store/care/dose-thunks';
+import {
+  selectCurrency,
+  updateHouseholdSettings,
+} from '../../apps/mobile/src/store/household/household-settings';
+import { selectLocalTime } from '../../apps/mobile/src/store/household/household-time';
 import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import { selectAllPetRecords } from '../../apps/mobile/src/store/pets/pet-selectors';
-import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
+import { restoreRecords } from '../../apps/mobile/src/store/tables/delete-records';
 import { createRecords, updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { createBackupBytes, restoreBytes } from '../support/backup';
+import { buildEditCommand } from '../support/treatment-device';
 import {
   createSinglePetBuilder,
+  deleteRecord,
   dropResponse,
+  getDose,
+  listTriggerTimes,
+  markDose,
   runBeforeRequest,
   setClock,
   syncInOrder,
@@ -17,7 +27,7 @@ import {
 const { server, addDevice, startSyncedPair } = await useSyncServer();
 const { rows, pet, addEvent, addDailyEntry, getLookupId } = createSinglePetBuilder();
 const event = addEvent({ cost: 20 });
-const entry = addDailyEntry({ end: '2027-01-08' });
+const entry = addDailyEntry({ end: '2027-01-08', hasFollowUp: false });
 
 const editPet = (device, changes) => device.dispatch(updateRow('pets', pet, changes));
 
@@ -28,13 +38,8 @@ function expectPet(devices, expectedFields) {
   }
 }
 
-function expectTriggers(device, expectedInstants) {
-  const { pending } = device.services.notifications;
-  return vi.waitFor(() =>
-    expect([...pending.values()].map(({ triggerMs }) => triggerMs).sort()).toEqual(
-      expectedInstants.map(Date.parse),
-    ),
-  );
+function expectTriggers(device, expectedTimes) {
+  return vi.waitFor(() => expect(listTriggerTimes(device)).toEqual(expectedTimes), 10_000);
 }
 
 it('delivers an edit that is pushed after a later sync of another device', async () => {
@@ -84,13 +89,13 @@ it("merges a push that arrives between another device's pull and push", async ()
 
 it('undoes a delete whose response was lost', async () => {
   const { deviceA, deviceB } = await startSyncedPair(rows);
-  await deviceA.dispatch(updateRow('events', event, { deleted: true }));
+  const deletedRecords = await deleteRecord(deviceA, 'events', event);
   deviceA.interceptRequests('POST /sync/push', dropResponse);
   expect(await deviceA.trySync()).toBe('unreachable');
   await deviceB.sync();
   expect(deviceB.getRow('events', event)).toBeUndefined();
 
-  await deviceA.dispatch(updateRow('events', event, { deleted: false }));
+  await deviceA.dispatch(restoreRecords(deletedRecords));
   await syncInOrder(deviceA, deviceB);
   expect(deviceA.getRow('events', event)).toMatchObject({ cost: 20 });
   expect(deviceB.getRowsById()).toEqual(deviceA.getRowsById());
@@ -136,7 +141,10 @@ it('neither duplicates nor reverts a renamed default species on a fresh install'
 it('hides records that are added to a pet while another device deletes it', async () => {
   const { deviceA, deviceB } = await startSyncedPair(rows);
   await deviceA.dispatch(deletePet(pet.id));
-  for (const [table, fields] of Object.entries({ events: event, healthEntries: entry })) {
+  for (const [table, fields] of Object.entries({
+    events: event,
+    healthEntries: { ...entry, reminderOffsetMin: 60 },
+  })) {
     await deviceB.dispatch(createRecords(table, [{ id: deviceB.services.generateId(), fields }]));
   }
   await vi.waitFor(() => expect(deviceB.services.notifications.pending.size).toBe(4));
@@ -149,29 +157,88 @@ it('hides records that are added to a pet while another device deletes it', asyn
   }
 });
 
-it('stores one log for a dose that two devices mark offline', async () => {
+it('keeps both logs of a dose that two devices mark offline', async () => {
   const { deviceA, deviceB } = await startSyncedPair(rows);
-  const dose = { petId: pet.id, healthEntryId: entry.id, occurrenceStart: entry.start };
-  await deviceA.dispatch(markDose(dose, { status: 'done', notes: 'With food' }));
-  setClock(deviceB, '2027-01-07T09:05Z');
-  await deviceB.dispatch(markDose(dose, { status: 'done', cost: 2 }));
+  const logA = await markDose(deviceA, entry, { notes: 'With food' });
+  const logB = await markDose(deviceB, entry, { cost: 2 });
   await syncInOrder(deviceA, deviceB, deviceA);
   for (const device of [deviceA, deviceB]) {
-    expect(listStoredRows(device.getState(), 'healthLogs')).toMatchObject([
-      { row: { status: 'done', notes: 'With food', cost: 2, deleted: false } },
-    ]);
+    const { state, logs } = getDose(device, entry);
+    expect([state, new Set(logs)]).toEqual(['done', new Set([logA, logB])]);
+  }
+});
+
+it.each([
+  [
+    'marks it and undoes',
+    async (device) => deleteRecord(device, 'healthLogs', await markDose(device, entry)),
+  ],
+  ['skips it', (device) => markDose(device, entry, { status: 'skipped' })],
+])('keeps a given dose when an offline device %s later', async (_description, changeDose) => {
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  const log = await markDose(deviceA, entry);
+  setClock(deviceB, '2027-01-07T09:05Z');
+  await changeDose(deviceB);
+  await syncInOrder(deviceA, deviceB, deviceA);
+  for (const device of [deviceA, deviceB]) {
+    expect(getDose(device, entry)).toMatchObject({
+      state: 'done',
+      logs: expect.arrayContaining([log]),
+    });
+  }
+});
+
+it('counts a dose that one device marks while another moves it', async () => {
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  const start = '2027-01-07T21:00';
+  setClock(deviceA, '2027-01-07T19:00Z');
+  const time = selectLocalTime(deviceA.getState());
+  await deviceA.dispatch(buildEditCommand(getDose(deviceA, entry).treatment, time, { start }));
+  setClock(deviceB, '2027-01-07T20:00Z');
+  await markDose(deviceB, entry);
+  await syncInOrder(deviceA, deviceB, deviceA);
+  for (const device of [deviceA, deviceB]) {
+    expect(getDose(device, entry, start).state).toBe('done');
+    await expectTriggers(device, ['01-08T21:00']);
+  }
+});
+
+it('keeps later edits when a new phone restores an old backup and then signs in', async () => {
+  const { user, deviceA } = await startSyncedPair(rows);
+  await editPet(deviceA, { notes: 'Old' });
+  const backupBytes = await createBackupBytes(deviceA);
+  setClock(deviceA, '2027-01-07T10:00Z');
+  await editPet(deviceA, { notes: 'Later' });
+  await deviceA.sync();
+
+  const newPhone = await addDevice(null);
+  setClock(newPhone, '2027-01-07T11:00Z');
+  await restoreBytes(newPhone, backupBytes);
+  await newPhone.signIn(user.email);
+  await syncInOrder(newPhone, deviceA);
+  expectPet([deviceA, newPhone], { notes: 'Later' });
+});
+
+it('gives the chosen currency to a second device, and to one that restores a backup', async () => {
+  const { user, deviceA } = await startSyncedPair(rows);
+  await deviceA.dispatch(updateHouseholdSettings({ currency: '€' }));
+  const [syncedDevice, restoredDevice] = [await addDevice(user), await addDevice(null)];
+  await syncInOrder(deviceA, syncedDevice, deviceA);
+  await restoreBytes(restoredDevice, await createBackupBytes(deviceA));
+  for (const device of [deviceA, syncedDevice, restoredDevice]) {
+    expect(selectCurrency(device.getState())).toBe('€');
   }
 });
 
 it('replaces and cancels notifications after a synced edit and delete', async () => {
   const { deviceA, deviceB } = await startSyncedPair(rows);
-  await expectTriggers(deviceB, ['2027-01-07T20:00Z', '2027-01-08T20:00Z']);
+  await expectTriggers(deviceB, ['01-07T20:00', '01-08T20:00']);
 
   await deviceA.dispatch(updateRow('healthEntries', entry, { reminderOffsetMin: 60 }));
   await syncInOrder(deviceA, deviceB);
-  await expectTriggers(deviceB, ['2027-01-07T19:00Z', '2027-01-08T19:00Z']);
+  await expectTriggers(deviceB, ['01-07T19:00', '01-08T19:00']);
 
-  await deviceA.dispatch(updateRow('healthEntries', entry, { deleted: true }));
+  await deleteRecord(deviceA, 'healthEntries', entry);
   await syncInOrder(deviceA, deviceB);
   await expectTriggers(deviceB, []);
 });

@@ -6,6 +6,7 @@ import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import { listRejectedChanges } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { failWrites } from '../support/fail-writes';
 import { createSinglePetBuilder, dropRequest, syncInOrder, useSyncServer } from './use-sync-server';
 
 const { server, addDevice, startSyncedPair } = await useSyncServer();
@@ -13,16 +14,6 @@ const { server, addDevice, startSyncedPair } = await useSyncServer();
 function buildEvents(eventCount, fields) {
   const { rows, pet, addEvent } = createSinglePetBuilder();
   return { rows, pet, events: Array.from({ length: eventCount }, () => addEvent(fields)) };
-}
-
-/** Rejects the writes for which `shouldFail(key, index)` holds, until the spy is restored. */
-function failWrites({ services: { storage } }, shouldFail) {
-  const { writeEntry } = storage;
-  let writeCount = 0;
-  return vi.spyOn(storage, 'writeEntry').mockImplementation(async (key, value) => {
-    if (shouldFail(key, writeCount++)) throw new Error('Interrupted');
-    await writeEntry(key, value);
-  });
 }
 
 it('pulls each of 2,500 rows with one updatedAt exactly once, across a lost page', async () => {

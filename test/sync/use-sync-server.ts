@@ -1,12 +1,21 @@
+import { findDose } from '@pet-records/domain/treatments/doses';
 import { afterEach, beforeEach, vi } from 'vitest';
 
+import { refreshEnvironment } from '../../apps/mobile/src/store/environment/track-environment';
+import { createHouseholdSettings } from '../../apps/mobile/src/store/household/household-settings';
+import { selectLocalTime } from '../../apps/mobile/src/store/household/household-time';
+import { deleteRecords } from '../../apps/mobile/src/store/tables/delete-records';
+import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
+import { selectTreatment } from '../../apps/mobile/src/store/treatments/treatment-selectors';
+import { createFakeServices } from '../../dev/fakes/fake-services';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { useTestServer } from '../server/use-test-server';
 import { startDevice } from '../support/device';
 
 /** A builder that holds one pet, with functions that add its records. */
-export function createSinglePetBuilder() {
-  const builder = createHouseholdBuilder();
+export function createSinglePetBuilder(createdAtMs) {
+  const builder = createHouseholdBuilder(createdAtMs);
+  builder.addRow('householdSettings', createHouseholdSettings(createFakeServices()));
   const pet = builder.addPet('Miso', 'Cat');
   const addRecord = (table, fields) => builder.addRow(table, { petId: pet.id, ...fields });
   const eventTypeId = builder.getLookupId('eventType', 'Grooming');
@@ -61,6 +70,34 @@ export async function syncInOrder(...devices) {
 
 export function setClock(device, instant) {
   device.services.clock.epochMs = Date.parse(instant);
+  device.dispatch(refreshEnvironment());
+}
+
+export async function markDose(device, entry, statement) {
+  const dose = { petId: entry.petId, healthEntryId: entry.id, occurrenceStart: entry.start };
+  const [log] = await device.dispatch(markDoses([{ ...dose, status: 'done', ...statement }]));
+  return log;
+}
+
+export function getDose(device, entry, start = entry.start) {
+  const state = device.getState();
+  const treatment = selectTreatment(state, { petId: entry.petId, healthEntryId: entry.id });
+  return findDose(treatment, start, selectLocalTime(state));
+}
+
+export function deleteRecord(device, table, { id, petId }) {
+  return device.dispatch(deleteRecords([{ table, id, petId }]));
+}
+
+/** The times of the scheduled notifications, as in "01-07T20:00". */
+export function listTriggerTimes({ services }) {
+  return [...services.notifications.pending.values()]
+    .map(({ triggerMs }) => new Date(triggerMs).toISOString().slice(5, 16))
+    .sort();
+}
+
+export function readStoredText({ services }) {
+  return [...services.storage.entries.values()].join();
 }
 
 // Handlers for `interceptRequests`.

@@ -19,7 +19,7 @@ export function createServerClock(now: Instant): ServerClock {
  * `row` without a timestamp past `maxTimestamp`. The true time of such an edit is unknown, so it gets
  * the earliest possible one: it wins over the version that it changed, and over no other edit.
  *
- * @param baseUpdatedAt The last server version of `row` that the device saw.
+ * @param baseUpdatedAt The last version of `row` that the device has received or sent.
  */
 export function resetFutureTimestamps<ResetRow extends RowMetadata>(
   row: ResetRow,
@@ -45,7 +45,7 @@ export function resetFutureTimestamps<ResetRow extends RowMetadata>(
   );
   return {
     ...row,
-    updatedAt: editedAt > now ? editedAt : now,
+    updatedAt: editedAt,
     fieldUpdatedAt: Object.fromEntries(entries),
   };
 }

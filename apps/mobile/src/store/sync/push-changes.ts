@@ -3,7 +3,7 @@ import {
   type PushChange,
   type PushResponse,
 } from '@pet-records/domain/api/sync';
-import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
+import type { ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
@@ -12,7 +12,7 @@ import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { StoredRowWrite } from '../persistence/write-stored-rows';
 import { selectStoredRow } from '../tables/row-selectors';
-import { applyAcknowledgment } from '../tables/stored-row-versions';
+import { applyAcknowledgment, applyServerClock } from '../tables/stored-row-versions';
 import {
   createRejectedChange,
   getBlockingParentIds,
@@ -34,8 +34,8 @@ function resetPendingTimestamps(serverClock: ServerClock): AppThunk<Promise<void
     writeStoredRows(
       TABLE_NAMES.flatMap((table) =>
         listPendingRows(getState(), table).flatMap((storedRow) => {
-          const row = resetFutureTimestamps(storedRow.row, storedRow.serverUpdatedAt, serverClock);
-          return row === storedRow.row ? [] : { table, storedRow: { ...storedRow, row } };
+          const resetRow = applyServerClock(storedRow, serverClock);
+          return resetRow === storedRow ? [] : { table, storedRow: resetRow };
         }),
       ),
     ),

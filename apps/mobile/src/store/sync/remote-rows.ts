@@ -1,4 +1,4 @@
-import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
+import type { ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
 import { type Row, SCHEMA_VERSION, type TableName } from '@pet-records/domain/tables/tables';
 import { eraseIfDeleted } from '@pet-records/domain/tables/tombstones';
@@ -9,7 +9,7 @@ import type { Writer } from '../persistence/write-queue';
 import type { StoredRowWrite } from '../persistence/write-stored-rows';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
-import { applyRemoteRow } from '../tables/stored-row-versions';
+import { applyRemoteRow, applyServerClock } from '../tables/stored-row-versions';
 
 /** `null` if `input` is invalid, as a row from a newer version of the app can be. */
 export function parseRemoteRow(
@@ -34,10 +34,8 @@ export function buildMergeWrite(
   const storedRow = selectStoredRow(state, table, remoteRow);
   if (!storedRow)
     return { table, storedRow: { row: remoteRow, serverUpdatedAt: remoteRow.updatedAt } };
-  const row = serverClock
-    ? resetFutureTimestamps(storedRow.row, storedRow.serverUpdatedAt, serverClock)
-    : storedRow.row;
-  return { table, storedRow: applyRemoteRow(table, { ...storedRow, row }, remoteRow) };
+  const localRow = serverClock ? applyServerClock(storedRow, serverClock) : storedRow;
+  return { table, storedRow: applyRemoteRow(table, localRow, remoteRow) };
 }
 
 /** Must precede the response's rows, or the device could rely on a state whose loss it cannot detect. */

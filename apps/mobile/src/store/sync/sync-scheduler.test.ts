@@ -9,9 +9,12 @@ import { purchasePlan } from '../entitlement/billing-thunks';
 import { selectIsSubscriber } from '../entitlement/entitlement-selectors';
 import { refreshEnvironment } from '../environment/track-environment';
 import { listStoredRows } from '../tables/row-selectors';
-import { updateRow } from '../tables/row-thunks';
+import { createRecords, updateRow } from '../tables/row-thunks';
 import { selectPendingCount } from './pending-rows';
+import { selectSyncNotice } from './sync-notices';
+import { pullOnce } from './sync-once';
 import { forceSync } from './sync-scheduler';
+import { selectSyncSummary } from './sync-summary';
 
 const advanceTimers = (durationMs) => vi.advanceTimersByTimeAsync(durationMs);
 /** Call it after launch: Redux Toolkit derives listener ids from `Math.random`. */
@@ -34,6 +37,7 @@ async function launchSubscriber(weightCount = 0) {
   return {
     store,
     services,
+    pet,
     weights,
     pullChanges: vi.spyOn(services.api, 'pullChanges'),
     pushChanges: vi.spyOn(services.api, 'pushChanges'),
@@ -67,14 +71,16 @@ it('pauses while offline, and syncs on reconnect, on foreground and at launch', 
   expect(selectPendingCount(store.getState())).toBe(1);
 
   const triggers = [
-    () => services.network.setConnected(true),
-    () => services.device.emitForeground(),
-    () => launchStore(services),
+    // The server's version is read again before the push.
+    [() => services.network.setConnected(true), 2],
+    [() => services.device.emitForeground(), 1],
+    [() => launchStore(services), 1],
   ];
-  for (const [index, emitTrigger] of triggers.entries()) {
+  for (const [emitTrigger, expectedPullCount] of triggers) {
+    pullChanges.mockClear();
     await emitTrigger();
     await advanceTimers(0);
-    expect(pullChanges).toHaveBeenCalledTimes(index + 1);
+    expect(pullChanges).toHaveBeenCalledTimes(expectedPullCount);
   }
   expect(selectPendingCount(store.getState())).toBe(0);
 });
@@ -198,4 +204,75 @@ it('counts and sends an edit without reading the rows of other shards', async ()
   await advanceTimers(MS_PER_HOUR);
   expect(pushChanges).toHaveBeenCalledOnce();
   expect(readRow).not.toHaveBeenCalled();
+});
+
+it('pushes a dose log at once, also during a retry delay', async () => {
+  const { store, services, pet, pullChanges, pushChanges } = await launchSubscriber();
+  pullChanges.mockRejectedValueOnce(new ApiError('Timeout'));
+  await store.dispatch(forceSync());
+  const [id, healthEntryId] = [services.generateId(), services.generateId()];
+  const fields = {
+    petId: pet.id,
+    healthEntryId,
+    occurrenceStart: '2027-01-07T08:00',
+    status: 'done',
+  };
+  await store.dispatch(createRecords('healthLogs', [{ id, fields }]));
+  await advanceTimers(0);
+  expect(pushChanges.mock.calls).toMatchObject([[[{ id }], {}]]);
+});
+
+it('ends a single pull at its timeout, and does not reject after a failure', async () => {
+  const { store, pullChanges } = await launchSubscriber();
+  pullChanges.mockRejectedValueOnce(new ApiError('Timeout'));
+  await store.dispatch(pullOnce(2000));
+
+  pullChanges.mockReturnValue(new Promise(() => {}));
+  const onResolved = vi.fn();
+  store.dispatch(pullOnce(2000)).then(onResolved);
+  await advanceTimers(1999);
+  expect(onResolved).not.toHaveBeenCalled();
+  await advanceTimers(1);
+  expect(onResolved).toHaveBeenCalled();
+});
+
+function setForeground({ network, device }, isActive) {
+  network.setActive(isActive);
+  if (isActive) device.emitForeground();
+}
+
+it('holds a waiting pull only in the foreground, and is up to date only with it', async () => {
+  const { store, services, pullChanges } = await launchSubscriber();
+  setForeground(services, true);
+  expect(selectSyncNotice(store.getState())).toBe('connecting');
+  await advanceTimers(MS_PER_HOUR);
+  const [, { waitSeconds, signal }] = pullChanges.mock.lastCall;
+  expect([waitSeconds, signal.aborted]).toEqual([25, false]);
+  expect(selectSyncSummary(store.getState())).toBe('upToDate');
+
+  setForeground(services, false);
+  await advanceTimers(0);
+  expect([signal.aborted, vi.getTimerCount()]).toEqual([true, 0]);
+  expect(selectSyncSummary(store.getState())).toBe('aboutToSync');
+});
+
+it('polls while a proxy ends each waiting pull, and reports only a server that is down', async () => {
+  const { store, services, pullChanges } = await launchSubscriber();
+  const page = await services.api.pullChanges(null);
+  pullChanges.mockImplementation(async (_cursor, { waitSeconds }) => {
+    if (waitSeconds) throw new ApiError('Gateway timeout', { status: 504 });
+    return page;
+  });
+  setForeground(services, true);
+  await advanceTimers(59_000);
+  expect(pullChanges.mock.calls.filter(([, options]) => options?.waitSeconds)).toHaveLength(12);
+  expect(selectSyncNotice(store.getState())).toBeNull();
+
+  pullChanges.mockRejectedValue(new ApiError('Timeout'));
+  await advanceTimers(5000);
+  expect(selectSyncNotice(store.getState())).toBe('outOfContact');
+  pullChanges.mockReset();
+  await advanceTimers(MS_PER_HOUR);
+  expect(selectSyncSummary(store.getState())).toBe('upToDate');
+  expect(pullChanges.mock.lastCall[1].waitSeconds).toBe(25);
 });

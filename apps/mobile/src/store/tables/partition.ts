@@ -8,6 +8,8 @@ export interface StoredRow<Table extends TableName = TableName> {
   row: Row<Table>;
   /** `updatedAt` of the last server version seen. The row is pending while its own differs. */
   serverUpdatedAt?: Instant;
+  /** `updatedAt` after a reset of future timestamps, until the server has answered its push. */
+  resetUpdatedAt?: Instant;
   /** Set on a locally deleted row until the tombstones of its child rows are written. */
   cascadePending?: true;
   textBases?: TextBases;

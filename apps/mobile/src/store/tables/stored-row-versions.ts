@@ -1,3 +1,4 @@
+import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { mergeRows } from '@pet-records/domain/sync/row-versions';
 import {
   findTextConflicts,
@@ -10,7 +11,7 @@ import type { Row, TableName } from '@pet-records/domain/tables/tables';
 
 import type { StoredRow } from './partition';
 
-// The three ways in which a stored row gets a new version, and what each does to its metadata.
+// The ways in which a stored row gets a new version, and what each does to its metadata.
 
 function listOpenConflicts(
   row: Row,
@@ -41,9 +42,17 @@ export function applyLocalEdit(table: TableName, previous: StoredRow, row: Row):
   return {
     row,
     serverUpdatedAt: previous.serverUpdatedAt,
+    resetUpdatedAt: previous.resetUpdatedAt,
     textBases: editedBases ? { ...editedBases, ...previous.textBases } : previous.textBases,
     textConflicts: listOpenConflicts(row, previous.textConflicts),
   };
+}
+
+/** Returns `storedRow` itself unless a clock that was set ahead has versioned it. */
+export function applyServerClock(storedRow: StoredRow, serverClock: ServerClock): StoredRow {
+  const baseUpdatedAt = storedRow.resetUpdatedAt ?? storedRow.serverUpdatedAt;
+  const row = resetFutureTimestamps(storedRow.row, baseUpdatedAt, serverClock);
+  return row === storedRow.row ? storedRow : { ...storedRow, row, resetUpdatedAt: row.updatedAt };
 }
 
 /** Records that the server has stored `pushedRow`. A row that was edited since stays pending. */
@@ -53,7 +62,12 @@ export function applyAcknowledgment(
   pushedRow: Row,
 ): StoredRow {
   const textBases = rebaseTexts(table, storedRow, pushedRow);
-  return { ...storedRow, serverUpdatedAt: pushedRow.updatedAt, textBases };
+  return {
+    ...storedRow,
+    serverUpdatedAt: pushedRow.updatedAt,
+    resetUpdatedAt: undefined,
+    textBases,
+  };
 }
 
 /** The result is pending if a local field wins. */

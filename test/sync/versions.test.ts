@@ -1,0 +1,109 @@
+import { readFileSync } from 'node:fs';
+
+import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
+import { expect, it } from 'vitest';
+
+import { selectSyncNotice } from '../../apps/mobile/src/store/sync/sync-notices';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import {
+  getDose,
+  markDose,
+  readStoredText,
+  respondWithError,
+  syncInOrder,
+  useSyncServer,
+} from './use-sync-server';
+
+// The fixtures are what the app and the server of schema version 1 sent for one household.
+
+const readFixture = (name) =>
+  JSON.parse(readFileSync(new URL(`../fixtures/sync/v1/${name}`, import.meta.url)));
+const pushes = readFixture('app-pushes.json');
+const pulls = readFixture('server-pulls.json');
+
+const { server, addDevice } = await useSyncServer();
+const findRow = (table) => pushes.firstSync[0].changes.find((change) => change.table === table).row;
+const [pet, event, entry] = ['pets', 'events', 'healthEntries'].map(findRow);
+
+it('loses nothing when an app of version 1 edits, deletes and undoes beside this one', async () => {
+  const user = await server.signInSubscriber();
+  const device = await addDevice(user);
+  async function replayPushes(name) {
+    for (const json of pushes[name]) {
+      const { results } = (await user.request('POST', '/sync/push', { json })).body;
+      expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
+    }
+    // As in the recording, since the next push is based on this device's versions.
+    device.services.clock.epochMs += 60_000;
+    await syncInOrder(device, device);
+  }
+
+  await replayPushes('firstSync');
+  for (const { table, row } of pushes.firstSync[0].changes)
+    expect(device.getRow(table, row)).toMatchObject(row);
+  await device.dispatch(updateRow('pets', pet, { weightUnit: 'lb' }));
+  await device.dispatch(updateRow('events', event, { reimbursedAmount: 5 }));
+  await device.sync();
+
+  for (const name of ['edit', 'deleteEntry', 'undoDelete', 'deletePet']) await replayPushes(name);
+  expect(device.getRow('pets', pet)).toMatchObject({ notes: 'Shy', weightUnit: 'lb' });
+  expect(device.getRow('events', event)).toMatchObject({ cost: 25, reimbursedAmount: 5 });
+  expect(getDose(device, entry)).toMatchObject({ state: 'done', logs: [{ notes: 'With food' }] });
+  expect(readStoredText(device)).not.toContain('Pip');
+});
+
+async function pullFromVersion1(device, page) {
+  device.interceptRequests('GET /sync/pull', async () => Response.json(page));
+  expect(await device.trySync()).toBe('serverOutdated');
+}
+
+it('pushes nothing to a server of version 1, and everything once it is updated', async () => {
+  const user = await server.signInSubscriber();
+  const device = await addDevice(user);
+  await pullFromVersion1(device, pulls.firstPull);
+  expect(JSON.stringify(pulls.firstPull)).toContain('Pip');
+  expect(readStoredText(device)).not.toContain('Pip');
+
+  await device.dispatch(updateRow('events', event, { reimbursedAmount: 5 }));
+  const log = await markDose(device, entry, { amount: 2 });
+  await pullFromVersion1(device, pulls.pullAfterEdit);
+  expect(selectSyncNotice(device.getState())).toBe('serverOutdated');
+  expect(device.requests).not.toContain('POST /sync/push');
+
+  const otherDevice = await addDevice(user);
+  await syncInOrder(device, otherDevice);
+  expect(otherDevice.getRow('events', event)).toMatchObject({ cost: 25, reimbursedAmount: 5 });
+  expect(otherDevice.getRow('healthLogs', log)).toEqual(log);
+});
+
+it('keeps a synced field that the server omits after a downgrade', async () => {
+  const user = await server.signInSubscriber();
+  await user.pushChanges([
+    { table: 'events', id: event.id, row: { ...event, reimbursedAmount: 5 } },
+  ]);
+  const device = await addDevice(user);
+  await device.sync();
+  await pullFromVersion1(device, pulls.pullAfterEdit);
+  expect(device.getRow('events', event)).toMatchObject({ cost: 25, reimbursedAmount: 5 });
+});
+
+it('keeps an edit pending that the server rejects for its schema version', async () => {
+  const user = await server.signInSubscriber();
+  await user.request('POST', '/sync/push', { json: pushes.firstSync[0] });
+  const device = await addDevice(user);
+  await device.sync();
+  await device.dispatch(updateRow('pets', pet, { weightUnit: 'lb' }));
+  device.interceptRequests('POST /sync/push', respondWithError(409, 'unsupported_schema_version'));
+  await pullFromVersion1(device, { ...pulls.firstPull, changes: [] });
+  expect(device.getPendingCount()).toBe(1);
+});
+
+it('says that its doses may be out of date if the server is newer', async () => {
+  const device = await addDevice(await server.signInSubscriber());
+  const raiseVersion = async (sendRequest) =>
+    Response.json({ ...(await (await sendRequest()).json()), schemaVersion: SCHEMA_VERSION + 1 });
+  device.interceptRequests('GET /sync/pull', raiseVersion, Infinity);
+  await device.trySync();
+  expect(selectSyncNotice(device.getState())).toBe('appOutdated');
+  expect(device.getPendingCount()).toBe(0);
+});

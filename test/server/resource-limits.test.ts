@@ -53,7 +53,7 @@ async function listStagedSizes() {
 }
 
 it.each([
-  ['POST', '/sync/push', 'application/json', 8 * MB, 3, 6],
+  ['POST', '/sync/push', 'application/json', 8 * MB, 2, 4],
   ['PUT', `/media/${randomUUID()}`, 'application/pdf', 25 * MB, 5, 40],
 ])(
   'limits the bytes of %s requests per account and in all, before it reads one',

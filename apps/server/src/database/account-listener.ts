@@ -55,7 +55,7 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
       await client.query(`LISTEN ${ACCOUNT_CHANNEL}`);
       wakeAllWatchers();
       for (;;) {
-        await sleep(HEARTBEAT_INTERVAL_MS, null, { signal });
+        await sleep(HEARTBEAT_INTERVAL_MS, null, { signal }).catch(() => signal.throwIfAborted());
         await client.query(`LISTEN ${ACCOUNT_CHANNEL}`);
       }
     } finally {

@@ -6,6 +6,7 @@ import {
 import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
 import type { FastifyInstance } from 'fastify';
 
+import { createAccountQueue } from '../../capacity/task-queue';
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
 import { getRequestLanguage } from '../../http/language';
@@ -16,6 +17,7 @@ import { extendSessionToken, revokeSessionToken } from './tokens';
 
 export function registerAuthRoutes(server: FastifyInstance, context: ServerContext): void {
   const { database, clock } = context;
+  const enqueueDeletion = createAccountQueue(1);
 
   server.post('/auth/request-code', async (request, reply) => {
     const { email } = parseInput(codeRequestSchema, request.body);
@@ -50,7 +52,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
   server.delete(
     '/account',
     createSessionHandler(context, async ({ userId }, _request, reply) => {
-      await deleteAccount(context, userId);
+      await enqueueDeletion(userId, () => deleteAccount(context, userId));
       return reply.code(204).send();
     }),
   );

@@ -29,6 +29,11 @@ function hashValue(value: unknown): string {
   return hash('sha1', JSON.stringify(value ?? null), 'base64url');
 }
 
+/** Two devices can give one field the same timestamp. The hash is too short to reveal an erased value. */
+function getEditKey(row: Row, field: string, timestamp: Instant): string {
+  return `${field} ${timestamp} ${hashValue(getFieldValue(row, field)).slice(0, 3)}`;
+}
+
 /** `row` with the value and timestamp that each of `fields` has in `storedRow`. */
 function revertFields(row: Row, storedRow: Row, fields: readonly string[]): Row {
   if (fields.length === 0) return row;
@@ -80,7 +85,7 @@ export function clampRow(
     .filter(([, timestamp]) => timestamp > limit)
     .map(([field, timestamp]) => ({
       field,
-      key: `${field} ${timestamp} ${hashValue(getFieldValue(row, field))}`,
+      key: getEditKey(row, field, timestamp),
     }));
   const replayedFields = futureEdits
     .filter(({ key }) => knownEditKeys.some((knownKey) => key.startsWith(knownKey)))

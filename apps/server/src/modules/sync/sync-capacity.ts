@@ -11,8 +11,8 @@ const MB = 1024 * KB;
 
 const BODY_LIMITS: BudgetLimits = {
   resource: 'bytes of pushes',
-  maxPerAccount: 24 * MB,
-  maxTotal: 48 * MB,
+  maxPerAccount: 16 * MB,
+  maxTotal: 32 * MB,
 };
 /** Bodies up to this size are not counted, so that large pushes cannot lock out a marked dose. */
 const SMALL_BODY_BYTES = 32 * KB;

@@ -1,59 +1,41 @@
-import { BackgroundTaskStatus, getStatusAsync, registerTaskAsync } from 'expo-background-task';
+import {
+  CAPACITY,
+  createPhoneServices,
+  entry,
+  isAndroid,
+  pet,
+  rows,
+  rowsWithoutReminders,
+} from './support/reminder-phone';
+
 import { startActivityAsync } from 'expo-intent-launcher';
 import { act, screen } from 'expo-router/testing-library';
-import { defineTask } from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
-import { createNotificationScheduler } from '../../apps/mobile/src/platform/native/notification-scheduler';
 import { selectRecordsNewestFirst } from '../../apps/mobile/src/store/pets/pet-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
-import { createFakeClock } from '../../dev/fakes/fake-device';
-import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
-import { launchStore } from '../support/store';
+import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
 import {
   AndroidImportance,
   deliverUntil,
+  killProcess,
   pressNotification,
-  resetSystemState,
+  rebootAt,
   scheduleNotificationAsync,
   systemState,
 } from './doubles/notifications';
 import { pickDateTime } from './support/date-time-picker';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
 
-jest.mock('expo-notifications', () => jest.requireActual('./doubles/notifications'));
-jest.mock('expo-application', () => ({ applicationId: 'app.petrecordmanager' }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
-  getStatusAsync: jest.fn(),
-  registerTaskAsync: jest.fn(),
-}));
-jest.mock('expo-intent-launcher', () => ({
-  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
-  startActivityAsync: jest.fn(),
-}));
+const PACKAGE = { data: 'package:app.petrecordmanager' };
 
-const isAndroid = Platform.OS === 'android';
-const CAPACITY = isAndroid ? 400 : 60;
-
-const { rows, addPet, addRow, getLookupId } = createHouseholdBuilder();
-const pet = addPet('Miso', 'Cat');
-const rowsWithoutReminders = [...rows];
-const entry = addRow('healthEntries', {
-  petId: pet.id,
-  typeId: getLookupId('healthType', 'Medication'),
-  start: '2027-01-01T08:00',
-  additionalTimes: ['20:00'],
-  repeat: 'daily',
-  reminderOffsetMin: 0,
-});
-
-async function launchApp(options) {
-  const app = await renderApp({ rows, ...options, notifications: createNotificationScheduler() });
+async function launchApp({ timeZone, ...options } = {}) {
+  const app = await renderApp({ rows, ...options, ...createPhoneServices(timeZone) });
   await emitForeground(app.services);
-  return app;
+  return {
+    ...app,
+    listLogs: () => selectRecordsNewestFirst(app.store.getState(), 'healthLogs', pet.id),
+  };
 }
 
 async function emitForeground(services) {
@@ -61,39 +43,27 @@ async function emitForeground(services) {
   await advanceTimers(1000);
 }
 
-/** Delivers the first dose's reminder while the app is closed, then presses it. */
-async function launchFromNotification(buttonTitle) {
-  const { services } = await launchApp();
+/** Kills `app`, delivers the 20:00 reminder, and presses it at `pressedAt`. */
+async function relaunchFromNotification(
+  { services },
+  buttonTitle,
+  pressedAt = '2027-01-07T20:03Z',
+) {
   screen.unmount();
-  const [request] = deliverUntil('2027-01-07T20:00Z');
-  services.clock.epochMs = systemState.nowMs;
+  killProcess();
+  const [request] = deliverUntil(pressedAt);
   pressNotification(request, buttonTitle);
-  const { store } = await launchApp(services);
+  const app = await launchApp({ storage: services.storage });
   await advanceTimers(1000);
-  return {
-    request,
-    listLogs: () => selectRecordsNewestFirst(store.getState(), 'healthLogs', pet.id),
-  };
+  return { ...app, request };
 }
-
-beforeAll(() => {
-  jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  if (isAndroid) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-});
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  resetSystemState();
-  systemState.permission = 'granted';
-  getStatusAsync.mockResolvedValue(BackgroundTaskStatus.Available);
-});
 
 it('acceptance check 3: a 1-day reminder arrives a day before the appointment, with the app closed', async () => {
   systemState.permission = 'undetermined';
   const { store } = await launchApp({
     rows: rowsWithoutReminders,
     url: `/pets/${pet.id}?tab=appointments`,
-    clock: createFakeClock('2027-01-07T09:00Z', 'Europe/Berlin'),
+    timeZone: 'Europe/Berlin',
   });
   await pressControl('Add appointment');
   await pressControl('Type: Choose');
@@ -119,12 +89,19 @@ it('acceptance check 3: a 1-day reminder arrives a day before the appointment, w
         title: 'Miso: Check-up',
         body: 'Tomorrow at 3:00 PM · Riverside Vets',
         sound: true,
+        interruptionLevel: 'active',
+        categoryIdentifier: 'reminder',
         data: {
-          table: 'appointments',
-          petId: pet.id,
-          recordId: id,
-          occurrenceStart: '2027-01-09T15:00',
-          offsetMin: 1440,
+          reminders: [
+            {
+              subjectType: 'appointment',
+              kind: 'initial',
+              petId: pet.id,
+              recordId: id,
+              occurrenceStart: '2027-01-09T15:00',
+              offsetMin: 1440,
+            },
+          ],
           triggerMs,
         },
       },
@@ -134,12 +111,14 @@ it('acceptance check 3: a 1-day reminder arrives a day before the appointment, w
   expect(systemState.pendingRequests.size).toBe(0);
 });
 
-it('shows the count and the last date, and sends a test notification', async () => {
+it('shows the count, the last date and the medicine, and sends a test notification', async () => {
   await launchApp({ url: '/settings' });
   await pressControl(/^Reminders/);
   expect(systemState.pendingRequests.size).toBe(CAPACITY);
-  expect(screen.getByText(String(CAPACITY - 1))).toBeVisible();
-  expect(screen.getByText(isAndroid ? 'Jul 26, 2027' : 'Feb 6, 2027')).toBeVisible();
+  // The other five are four follow-ups and the capacity notice.
+  expect(screen.getByText(String(CAPACITY - 5))).toBeVisible();
+  expect(screen.getByText(isAndroid ? 'Jul 24, 2027' : 'Feb 4, 2027')).toBeVisible();
+  expect(screen.getAllByText('Miso: Insulin')).toHaveLength(5);
 
   await pressControl('Send a test notification');
   expect(systemState.displayedRequests.get('test').content.title).toBe('Reminders are working');
@@ -149,6 +128,7 @@ it('leads to the system settings after a refusal, and clears the banner on retur
   Object.assign(systemState, { permission: 'undetermined', promptAnswer: 'denied' });
   const { services } = await launchApp({ url: '/settings/reminders' });
   await advanceTimers(1000);
+  expect(deliverUntil('2027-01-07T20:00Z')).toEqual([]);
   await pressControl('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
@@ -156,25 +136,71 @@ it('leads to the system settings after a refusal, and clears the banner on retur
   await emitForeground(services);
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
   expect(screen.getByText('Allowed')).toBeVisible();
+  expect(deliverUntil('2027-01-07T20:30Z')).toHaveLength(1);
 });
 
-it('opens the entry from a cold start', async () => {
-  await launchFromNotification();
-  expect(screen).toHavePathname(`/pets/${pet.id}/health/${entry.id}`);
+it('opens the dose from a cold start', async () => {
+  const { listLogs } = await relaunchFromNotification(await launchApp());
+  expect(screen).toHavePathname('/upcoming/doses');
+  expect(screen.getByText('Insulin')).toBeVisible();
   expect(systemState.lastResponse).toBeNull();
+  expect(listLogs()).toEqual([]);
 });
 
 it.each([
-  ['Done', 'done', 'Skip'],
-  ['Skip', 'skipped', 'Done'],
-])('marks the dose with the %s button, once', async (buttonTitle, status, otherButtonTitle) => {
-  const { request, listLogs } = await launchFromNotification(buttonTitle);
-  expect(systemState.displayedRequests.size).toBe(0);
+  ['Done', 'done', 'Done at 8:03 PM'],
+  ['Skip', 'skipped', 'Skipped'],
+])(
+  'marks the dose with the %s button from a cold start, once',
+  async (buttonTitle, status, state) => {
+    const { request, listLogs } = await relaunchFromNotification(await launchApp(), buttonTitle);
+    expect(deliverUntil('2027-01-07T20:30Z')).toEqual([]);
 
-  act(() => pressNotification(request, otherButtonTitle));
-  await advanceTimers();
-  expect(screen.getByText(`This dose was already marked ${status}`)).toBeVisible();
-  expect(listLogs()).toMatchObject([{ occurrenceStart: '2027-01-07T20:00', status }]);
+    act(() => pressNotification(request, 'Skip'));
+    await advanceTimers();
+    expect(screen.getByText(`This dose was already marked: ${state}`)).toBeVisible();
+    expect(listLogs()).toMatchObject([{ occurrenceStart: '2027-01-07T20:00', status }]);
+  },
+);
+
+it('snoozes from a cold start, and reminds again after a reboot', async () => {
+  const { listLogs } = await relaunchFromNotification(await launchApp(), 'Snooze');
+  expect(screen.getByText('You’ll be reminded again in 15 minutes')).toBeVisible();
+  screen.unmount();
+  rebootAt('2027-01-07T20:10Z');
+  expect(deliverUntil('2027-01-07T20:17Z')).toEqual([]);
+  expect(deliverUntil('2027-01-07T20:18Z')).toMatchObject([
+    { content: { title: 'Miso: Insulin', categoryIdentifier: 'dose' } },
+  ]);
+  expect(listLogs()).toEqual([]);
+});
+
+it('asks before Done records a dose that is too soon, and keeps the time of the press', async () => {
+  const app = await launchApp();
+  deliverUntil('2027-01-07T19:00Z');
+  const mark = {
+    petId: pet.id,
+    healthEntryId: entry.id,
+    occurrenceStart: '2027-01-07T08:00',
+    status: 'done',
+  };
+  await act(() => app.store.dispatch(markDoses([mark])));
+  const { listLogs } = await relaunchFromNotification(app, 'Done');
+  expect(listLogs()).toHaveLength(1);
+
+  deliverUntil('2027-01-07T23:00Z');
+  await pressControl('Record as given');
+  expect(listLogs()[0].completedLocalDateTime).toBe('2027-01-07T20:03');
+});
+
+it('records nothing unasked when Done is pressed after the next dose is due', async () => {
+  const { listLogs } = await relaunchFromNotification(
+    await launchApp(),
+    'Done',
+    '2027-01-08T08:05Z',
+  );
+  expect(screen.getByRole('button', { name: 'Save dose' })).toBeVisible();
+  expect(listLogs()).toEqual([]);
 });
 
 it('marks no other dose from the notification of one that was edited away', async () => {
@@ -185,26 +211,6 @@ it('marks no other dose from the notification of one that was edited away', asyn
   await advanceTimers();
   expect(screen.getByText('Not marked: this dose has been moved or removed')).toBeVisible();
   expect(selectRecordsNewestFirst(store.getState(), 'healthLogs', pet.id)).toEqual([]);
-});
-
-it('extends the schedule from the background task, with no UI mounted', async () => {
-  const { services } = await launchStore({ rows, notifications: createNotificationScheduler() });
-  const [taskName, runTask] = defineTask.mock.lastCall;
-  expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 360 });
-  await runTask();
-
-  expect(deliverUntil('2027-01-27T09:00Z')).toHaveLength(40);
-  services.clock.epochMs = systemState.nowMs;
-  await runTask();
-  expect(systemState.pendingRequests.size).toBe(CAPACITY);
-  expect(systemState.displayedRequests.size).toBe(40);
-});
-
-it('schedules without the background task where that is restricted, as in Expo Go', async () => {
-  getStatusAsync.mockResolvedValue(BackgroundTaskStatus.Restricted);
-  await launchApp();
-  expect(registerTaskAsync).not.toHaveBeenCalled();
-  expect(systemState.pendingRequests.size).toBe(CAPACITY);
 });
 
 if (isAndroid) {
@@ -218,10 +224,43 @@ if (isAndroid) {
     await advanceTimers(1000);
     expect(startActivityAsync).toHaveBeenCalledWith(
       'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
-      { data: 'package:app.petrecordmanager' },
+      PACKAGE,
     );
     expect(scheduleNotificationAsync).toHaveBeenCalledTimes(CAPACITY);
     expect(screen.queryByText(/up to an hour late/)).toBeNull();
+  });
+
+  it('asks about exact alarms again after a late delivery, and on a restored phone', async () => {
+    systemState.allowsExactAlarms = false;
+    const { services } = await launchApp({ url: '/settings/reminders' });
+    await pressControl('Allow exact times');
+    deliverUntil('2027-01-07T20:45Z');
+    await emitForeground(services);
+    await pressControl('Check the setting');
+    await advanceTimers(1000);
+    expect(screen.queryByText(/arrived late|an hour late/)).toBeNull();
+
+    screen.unmount();
+    systemState.secureStore.clear();
+    await launchApp({ storage: services.storage, url: '/settings/reminders' });
+    expect(screen.getByText(/up to an hour late/)).toBeVisible();
+  });
+
+  it('leads to the hibernation setting once a reminder is months away', async () => {
+    const { store } = await launchApp({ url: '/settings/reminders' });
+    await pressControl('Allow exact times');
+    await advanceTimers(1000);
+    expect(screen.queryByText(/Android cancels/)).toBeNull();
+
+    await act(() => store.dispatch(updateRow('healthEntries', entry, { repeat: 'yearly' })));
+    await advanceTimers(1000);
+    await pressControl('Open app settings');
+    await advanceTimers(1000);
+    expect(startActivityAsync).toHaveBeenLastCalledWith(
+      'android.settings.APPLICATION_DETAILS_SETTINGS',
+      PACKAGE,
+    );
+    expect(screen.queryByText(/Android cancels/)).toBeNull();
   });
 
   it('reports a channel that the user has turned off', async () => {

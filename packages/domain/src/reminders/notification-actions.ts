@@ -4,7 +4,8 @@ export const SNOOZE_MINUTES = 15;
 
 /** One tap marks one dose only: a notification that several doses share opens them instead. */
 export const ACTIONS_BY_CATEGORY = {
-  dose: ['done', 'skipped', 'snooze'],
+  // Chromium shows only the first two.
+  dose: ['done', 'snooze', 'skipped'],
   reminder: ['snooze'],
 } as const;
 

@@ -21,7 +21,11 @@ const reminderDataSchema = v.object({
 /** A reminder as the platform stores it with a notification. */
 export type ReminderData = v.InferOutput<typeof reminderDataSchema>;
 
-export const snoozeSchema = v.object({ ...reminderDataSchema.entries, triggerMs: v.number() });
+/** Holds only ids and times, since it can outlive a deleted record. */
+export const snoozeSchema = v.object({
+  ...v.omit(reminderDataSchema, ['doseSignature']).entries,
+  triggerMs: v.number(),
+});
 export type Snooze = v.InferOutput<typeof snoozeSchema>;
 
 export interface PlannedNotification {

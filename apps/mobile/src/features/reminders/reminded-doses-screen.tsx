@@ -52,6 +52,7 @@ export function RemindedDosesScreen(): ReactNode {
           </DoseActionsProvider>
         )}
         <Button
+          variant="secondary"
           label={formatMessage('reminders.doses.openUpcoming')}
           onPress={() => router.dismissTo('/upcoming')}
         />

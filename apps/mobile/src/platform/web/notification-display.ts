@@ -8,6 +8,7 @@ import {
   parseReminderPayload,
   type PlannedNotification,
 } from '@pet-records/domain/reminders/reminder-data';
+import pLimit from 'p-limit';
 
 import type {
   NotificationEvent,
@@ -48,6 +49,8 @@ export function createNotificationDisplay(): NotificationDisplay {
   const { emitEvent, setListener } = createEventBuffer<NotificationEvent>();
   const pageNotifications = new Map<string, Notification>();
   const inAppNotifications = new Map<string, PlannedNotification>();
+  // Chromium can lose track of a notification if it is asked for the list while showing it.
+  const runExclusively = pLimit(1);
   let formatMessage: MessageFormatter;
 
   function emitResponse({ payload, action, pressedAtMs }: NotificationClickMessage): void {
@@ -66,7 +69,10 @@ export function createNotificationDisplay(): NotificationDisplay {
 
   async function listBrowserNotifications(): Promise<Notification[]> {
     const registration = await findActiveRegistration();
-    return [...pageNotifications.values(), ...((await registration?.getNotifications()) ?? [])];
+    return [
+      ...pageNotifications.values(),
+      ...((await runExclusively(() => registration?.getNotifications())) ?? []),
+    ];
   }
 
   function displayFromPage(notification: PlannedNotification, options: NotificationOptions): void {
@@ -116,9 +122,9 @@ export function createNotificationDisplay(): NotificationDisplay {
       }));
       try {
         const registration = await findActiveRegistration();
-        // TypeScript's DOM types omit `actions`.
+        const workerOptions = { ...options, actions };
         if (registration)
-          await registration.showNotification(title, { ...options, ...{ actions } });
+          await runExclusively(() => registration.showNotification(title, workerOptions));
         else displayFromPage(notification, options);
       } catch {
         // The permission is missing, or a phone's browser has no usable constructor.

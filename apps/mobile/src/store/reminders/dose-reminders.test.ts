@@ -65,8 +65,8 @@ describe('text', () => {
     await device.store.dispatch(updateSettings({ caregiverName: 'Sam' }));
     await device.markDose('2027-01-01T08:00', '2027-01-01T19:00');
     expect(await describePending(device, 3)).toEqual([
-      '01T20:00 | Miso: Insulin · 2 units | Too soon? Last given 1 h ago by Sam, at 7:00 PM · Today at 8:00 PM',
-      '01T20:30 | Miso: Insulin · 2 units | Too soon? Last given 1 h ago by Sam, at 7:00 PM · Still not marked · Today at 8:00 PM',
+      '01T20:00 | Miso: Insulin · 2 units | Check before giving. Last given 1 h ago by Sam, at 7:00 PM · Today at 8:00 PM',
+      '01T20:30 | Miso: Insulin · 2 units | Check before giving. Last given 1 h ago by Sam, at 7:00 PM · Still not marked · Today at 8:00 PM',
       '02T08:00 | Miso: Insulin · 2 units | Today at 8:00 AM',
     ]);
   });

@@ -1,7 +1,12 @@
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import { SNOOZE_MINUTES } from '@pet-records/domain/reminders/notification-actions';
 import { findPendingSubject } from '@pet-records/domain/reminders/reminder';
-import { getSubjectKey, type ReminderData } from '@pet-records/domain/reminders/reminder-data';
+import {
+  getSubjectKey,
+  type ReminderData,
+  snoozeSchema,
+} from '@pet-records/domain/reminders/reminder-data';
+import * as v from 'valibot';
 
 import type { AppThunk } from '../create-store';
 import { getWriteTime } from '../household/household-time';
@@ -14,9 +19,10 @@ export function snoozeReminders(reminders: readonly ReminderData[]): AppThunk<Pr
     const { nowMs } = writer;
     const state = writer.getState();
     const time = getWriteTime(writer);
+    const triggerMs = nowMs + SNOOZE_MINUTES * MS_PER_MINUTE;
     const newSnoozes = reminders
       .filter((data) => findPendingSubject(selectAllPetRecords(state), data, time))
-      .map((data) => ({ ...data, triggerMs: nowMs + SNOOZE_MINUTES * MS_PER_MINUTE }));
+      .map((data) => v.parse(snoozeSchema, { ...data, triggerMs }));
     const replacedKeys = new Set(reminders.map(getSubjectKey));
     const otherSnoozes = state.documents.reminders.snoozes.filter(
       (snooze) => snooze.triggerMs > nowMs && !replacedKeys.has(getSubjectKey(snooze)),

@@ -26,8 +26,8 @@ export default {
     // Sent half an hour after a dose was due, if nobody has said whether it was given.
     followUp: 'Still not marked',
     // Warns that the previous dose was recent. `lastGiven` is "Last given 1 h ago by Sam".
-    tooSoon: 'Too soon? {{lastGiven}}',
-    tooSoonAt: 'Too soon? {{lastGiven}}, at {{time}}',
+    tooSoon: 'Check before giving. {{lastGiven}}',
+    tooSoonAt: 'Check before giving. {{lastGiven}}, at {{time}}',
     // About the stock of a medicine. `when` is "in 7 days" or "tomorrow".
     runOut: 'Your supply runs out {{when}} ({{date}}).',
     capacityTitle: 'Your pets have more coming up',

@@ -52,7 +52,7 @@ export function RemindedDosesScreen(): ReactNode {
           </DoseActionsProvider>
         )}
         <Button
-          variant="secondary"
+          variant="tonal"
           label={formatMessage('reminders.doses.openUpcoming')}
           onPress={() => router.dismissTo('/upcoming')}
         />

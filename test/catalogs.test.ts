@@ -5,12 +5,9 @@ import { loadCatalog } from '@pet-records/domain/messages/catalogs';
 import { LANGUAGES } from '@pet-records/domain/messages/languages';
 import { describe, expect, it } from 'vitest';
 
-const SOURCE_DIRECTORIES = [
-  'apps/mobile/src',
-  'apps/mobile/plugins',
-  'apps/server/src',
-  'packages/domain/src',
-];
+const SOURCE_DIRECTORIES = ['apps/mobile/src', 'apps/server/src', 'packages/domain/src'];
+/** It reads the permission texts. */
+const APP_CONFIG_PATH = path.join(import.meta.dirname, '../apps/mobile/app.config.cjs');
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 
 function flattenMessages(tree, prefix = '') {
@@ -41,10 +38,11 @@ function listKeyPatterns() {
     .flatMap((directory) =>
       readdirSync(directory, { recursive: true }).map((file) => path.join(directory, file)),
     )
-    .filter((file) => /(?<!\.test)\.(tsx?|cjs)$/.test(file) && !file.includes('locales'))
+    .filter((file) => /(?<!\.test)\.tsx?$/.test(file) && !file.includes('locales'))
+    .concat(APP_CONFIG_PATH)
     .map((file) => readFileSync(file, 'utf8'))
     .join('\n');
-  return [...new Set(source.match(/(?<=['`])\w+\.([\w.]|\$\{[^}]+\})+(?=['`])/g))].map(
+  return [...new Set(source.match(/(?<=['"`])\w+\.([\w.]|\$\{[^}]+\})+(?=['"`])/g))].map(
     (literal) => {
       const parts = literal.split(/\$\{[^}]+\}/).map((part) => part.replaceAll('.', '\\.'));
       return new RegExp(`^${parts.join('[^.]*')}$`);

@@ -23,7 +23,7 @@ export function formatAge(
     days: dayCount,
   };
   const formatUnit = (unit: AgeUnit): string =>
-    formatMessage(`pets.age.exact.${unit}`, { count: counts[unit] });
+    formatMessage(`time.duration.${unit}`, { count: counts[unit] });
 
   const unit = (['years', 'months', 'weeks'] as const).find((name) => counts[name] > 0) ?? 'days';
   if (isEstimated) return formatMessage(`pets.age.estimated.${unit}`, { count: counts[unit] });

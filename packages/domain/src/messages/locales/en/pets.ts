@@ -22,16 +22,6 @@ export default {
   noGroup: 'No group',
   // A pet's age, which stands alone, as in "Cat · 2 years".
   age: {
-    exact: {
-      days_one: '{{count}} day',
-      days_other: '{{count}} days',
-      weeks_one: '{{count}} week',
-      weeks_other: '{{count}} weeks',
-      months_one: '{{count}} month',
-      months_other: '{{count}} months',
-      years_one: '{{count}} year',
-      years_other: '{{count}} years',
-    },
     estimated: {
       days_one: 'about {{count}} day',
       days_other: 'about {{count}} days',

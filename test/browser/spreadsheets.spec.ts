@@ -1,5 +1,6 @@
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { createSampleHousehold } from '../../dev/sample-data/sample-household';
+import { buildCompleteHousehold } from '../support/complete-household';
 import { chooseOption, getVisibleText, NOW, openApp, pressControl } from './support/app-driver';
 import { downloadFile, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -8,12 +9,10 @@ async function openPreview(page, content) {
   const { rows, addPet } = createHouseholdBuilder();
   addPet('Miso', 'Cat');
   await openApp(page, { path: '/settings/import', rows });
-  await page.context().setOffline(true);
-  await pickFile(page, 'Choose CSV file', 'sheet.csv', content);
+  await pickFile(page, 'Choose file', 'sheet.csv', content);
 }
 
 async function exportLines(page, title) {
-  await page.context().setOffline(false);
   await page.goto('/settings/export');
   const { bytes } = await downloadFile(page, new RegExp(`^${title} \\d`));
   return bytes.toString().trim().split('\r\n');
@@ -41,7 +40,7 @@ test('import: prompts for ambiguous formats, lists unreadable rows and skips dup
   for (const expectedText of ['won’t be imported: “Mood”', 'Line 3', '“soon”', 'Apr 3, 2020']) {
     await expect(getVisibleText(page, expectedText)).toBeVisible();
   }
-  await pressControl(page, 'Import 2 weights');
+  await pressControl(page, 'Import 2 rows');
   await pickFile(page, 'Import another file', 'sheet.csv', text);
   await answerQuestions();
   await expect(getVisibleText(page, 'Already saved, so skipped2')).toBeVisible();
@@ -56,40 +55,53 @@ test('import: takes the chosen table, columns and encoding, within the pet limit
   page,
 }) => {
   const lines = [
-    'Pet,Especie,Date',
-    ...['Ni\x96o', 'B', 'C', 'D'].map((name) => `${name},Gato,2020-05-07`),
+    'Pet,Bicho,Date',
+    ...['Ni\x96o', 'B', 'C', 'D'].map((name) => `${name},Huron,2020-05-07`),
   ];
   await openPreview(page, Buffer.from(lines.join('\r'), 'latin1'));
   await chooseOption(page, 'Import as', 'Pets');
   await pressControl(page, 'Change columns and formats');
-  await chooseOption(page, 'Species column', 'Especie');
-  await chooseOption(page, 'Date of birth column', 'Date');
+  await chooseOption(page, 'Column for “Species”', 'Bicho');
+  await chooseOption(page, 'Column for “Date of birth”', 'Date');
   await chooseOption(page, 'Text encoding', 'Western (Mac)');
   await expect(getVisibleText(page, 'Subscribe to add “D”')).toBeVisible();
-  await pressControl(page, 'Import 3 pets');
-  await expect(getVisibleText(page, 'Imported 3 pets')).toBeVisible();
+  await pressControl(page, 'Import 3 rows');
+  await expect(getVisibleText(page, 'Imported 3 rows')).toBeVisible();
 
   const exportedLines = await exportLines(page, 'Pets');
   expect(exportedLines).toHaveLength(5);
-  expect(exportedLines[4]).toContain('Niño,Gato,,unknown,No,2020-05-07');
+  expect(exportedLines[4]).toContain('Niño,Huron,,unknown,No,2020-05-07');
 });
 
-test('import: a workbook is refused with conversion instructions', async ({ page }) => {
-  await openPreview(page, 'PK\x03\x04');
-  await expect(page.getByRole('alert')).toContainText('save the sheet as CSV');
+test('a workbook is exported, imported on another device and undone', async ({ page, browser }) => {
+  await openApp(page, { path: '/settings/export', rows: buildCompleteHousehold().rows });
+  const { name, bytes } = await downloadFile(page, /^Workbook/);
+  expect(name).toBe('pet-records-2027-01-07.xlsx');
+
+  const otherPage = await browser.newPage();
+  await openApp(otherPage, { path: '/settings/import' });
+  await pickFile(otherPage, 'Choose file', name, bytes.subarray(0, 2000));
+  await expect(otherPage.getByRole('alert')).toContainText('damaged or incomplete');
+  await pickFile(otherPage, 'Choose file', name, bytes);
+  await pressControl(otherPage, /^Import \d+ rows/);
+  await expect(getVisibleText(otherPage, '3 pets')).toBeVisible();
+  await pressControl(otherPage, 'Undo import');
+  await expect(getVisibleText(otherPage, 'The import is undone.')).toBeVisible();
+  await chooseOption(otherPage, 'Sheet', 'Weights');
+  await expect(getVisibleText(otherPage, 'Add or import your pets first.')).toBeVisible();
+  await otherPage.close();
 });
 
 test('export: archived pets are in the spreadsheets and not in the calendar', async ({ page }) => {
   const { rows, pets } = createSampleHousehold(NOW);
   Object.assign(pets.pip, { name: '=1+1', archivedOn: '2027-01-01' });
   await openApp(page, { path: '/settings/export', rows });
-  await page.context().setOffline(true);
 
   const calendar = await downloadFile(page, 'Calendar file');
   expect(calendar.name).toBe('pet-calendar-2027-01-07.ics');
   expect(calendar.bytes.toString()).toContain('SUMMARY:Biscuit: Check-up');
   expect(calendar.bytes.toString()).not.toContain('=1+1');
   const sheet = await downloadFile(page, /^Appointments/);
-  expect(sheet.name).toBe('appointments-2027-01-07.csv');
+  expect(sheet.name).toBe('Appointments-2027-01-07.csv');
   expect(sheet.bytes.toString()).toMatch(/^\uFEFFPet,.*\r\n'=1\+1,2027-01-19,10:15,Grooming/s);
 });

@@ -38,6 +38,7 @@ export async function loadScenarios() {
     logLevel: 'error',
   });
   const context = createContext({
+    atob,
     clearTimeout,
     console,
     encodeUtf8: (text) => new TextEncoder().encode(text),
@@ -46,6 +47,7 @@ export async function loadScenarios() {
     queueMicrotask,
     setTimeout,
     URL,
+    URLSearchParams,
   });
   runInContext(PRELUDE, context);
   // Expo's Metro configuration prepends this polyfill to each phone bundle.

@@ -46,12 +46,18 @@ it.each([
   ['utf8', ''],
   ['utf16le', '\uFEFF'],
   ['latin1', ''],
-])('imports a CSV file in %s', (encoding, byteOrderMark) => {
+])('imports a CSV file in %s', async (encoding, byteOrderMark) => {
   const text = `${byteOrderMark}Name;Species;Birth date\r\nZoë;Cat;7 May 2020\r\n`;
-  expect(scenarios.parsePetsCsv(Buffer.from(text, encoding))).toMatchObject({
+  expect(await scenarios.parsePetsCsv(Buffer.from(text, encoding))).toMatchObject({
     rows: [{ name: 'Zoë', species: 'Cat', birthDate: '2020-05-07' }],
     errors: [],
   });
+});
+
+it('exports a workbook and imports it', async () => {
+  const [exported, imported] = structuredClone(await scenarios.transferWorkbook());
+  expect(imported).toHaveLength(3);
+  expect(imported).toEqual(exported);
 });
 
 it('exports a CSV file and a calendar', async () => {

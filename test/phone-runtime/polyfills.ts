@@ -7,6 +7,8 @@ import { TextDecoder } from 'expo/src/winter/TextDecoder';
 Object.assign(globalThis, {
   AbortController,
   AbortSignal: installAbortSignalPatch(AbortSignal),
+  // React Native's cannot be made from bytes, so only its existence can be relied on.
+  Blob: class {},
   DOMException,
   TextDecoder,
   HermesInternal: {},

@@ -2,13 +2,18 @@
 import './polyfills';
 import '../../apps/mobile/src/platform/native/intl-polyfills';
 
-import { parseCsvImport } from '@pet-records/domain/csv/parse-import';
+import { parseSpreadsheetImport } from '@pet-records/domain/spreadsheets/parse-import';
 
-import { shareCalendar, shareCsvTable } from '../../apps/mobile/src/features/export/export-files';
 import { ensureMediaDownloaded } from '../../apps/mobile/src/store/media/download-media';
+import {
+  shareCalendar,
+  shareCsvTable,
+} from '../../apps/mobile/src/store/spreadsheets/export-files';
 import { createBackupBytes, launchDevice, listTableRows, restoreBytes } from '../support/backup';
 import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
+import { buildCompleteHousehold } from '../support/complete-household';
 import { startDevice } from '../support/device';
+import { describeHousehold, exportFile, importFile } from '../support/spreadsheets';
 import { createTestFormatter } from '../support/test-formatter';
 
 export { getLocaleConventions } from '@pet-records/domain/numbers/locale-conventions';
@@ -42,7 +47,7 @@ export async function syncHousehold(server, email) {
 }
 
 export function parsePetsCsv(bytes) {
-  return parseCsvImport(Uint8Array.from(bytes), { table: 'pets', locale: 'en-US' });
+  return parseSpreadsheetImport(Uint8Array.from(bytes), { table: 'pets', locale: 'en-US' });
 }
 
 export async function exportFiles() {
@@ -50,6 +55,14 @@ export async function exportFiles() {
   await store.dispatch(shareCsvTable('pets'));
   await store.dispatch(shareCalendar());
   return services.files.sharedFiles.map(({ bytes }) => new TextDecoder().decode(bytes));
+}
+
+/** The weights make a sheet that is large enough for fflate to ask for a worker. */
+export async function transferWorkbook() {
+  const [source, target] = [await launchDevice(buildCompleteHousehold()), await launchDevice()];
+  await importFile(source, `Pet,Date,kg\n${'Hop,2020-01-01,2\n'.repeat(4000)}`);
+  await importFile(target, await exportFile(source));
+  return [source, target].map(describeHousehold);
 }
 
 export async function launchWithReminders() {

@@ -5,6 +5,7 @@ import type { Formatter } from '../formatting/formatter';
 import type { MediaType } from '../media/media-types';
 import type { MassUnit } from '../numbers/mass-units';
 import type { Field } from '../schemas/fields';
+import type { ColumnDefinition } from './column-definition';
 
 export type RowMetadata = {
   id: string;
@@ -48,6 +49,11 @@ export interface TableDefinition<
   textFields: readonly FieldName[];
   /** The field whose first line names a row. Without a value, the row's type names it. */
   titleField?: FieldName;
+  /**
+   * How fields appear in a spreadsheet. An unlisted field has the column of its name, in the format
+   * of its kind; `null` leaves a field out. `id` is listed if other sheets refer to it.
+   */
+  columns?: Partial<Record<FieldName | 'id', ColumnDefinition | null>>;
 }
 
 export interface RecordTableDefinition<
@@ -56,6 +62,8 @@ export interface RecordTableDefinition<
   scope: 'pet';
   /** When the record happened: a date, a local date-time or an instant. */
   getTime(row: InferRow<TableFields>): string;
+  /** The time by which an import recognizes a saved record, if it is not `getTime`. */
+  getIdentifyingTime?(row: InferRow<TableFields>): string;
   /** Names a row by its value, in a table that has no `titleField`. */
   formatValue?(
     row: InferRow<TableFields>,

@@ -1,6 +1,9 @@
 /** A long computation that yields its progress in [0, 1], so that its caller can pause or drop it. */
 export type IncrementalTask<Result> = Generator<number, Result, undefined>;
 
+/** Runs a task to its end, at once or in slices. */
+export type TaskRunner = <Result>(task: IncrementalTask<Result>) => Promise<Result> | Result;
+
 const ITEMS_PER_STEP = 500;
 
 export function* visitIncrementally<Item>(
@@ -13,6 +16,20 @@ export function* visitIncrementally<Item>(
       .slice(start, start + ITEMS_PER_STEP)
       .forEach((item, index) => visitItem(item, start + index));
   }
+}
+
+/** `task` as the part `partIndex` of `partCount` equal parts of a larger task's progress. */
+export function* nestTask<Result>(
+  task: IncrementalTask<Result>,
+  partIndex: number,
+  partCount: number,
+): IncrementalTask<Result> {
+  let step = task.next();
+  while (!step.done) {
+    yield (partIndex + step.value) / partCount;
+    step = task.next();
+  }
+  return step.value;
 }
 
 export function runToCompletion<Result>(task: Iterator<unknown, Result>): Result {

@@ -1,14 +1,17 @@
+import { createMessage } from '@pet-records/domain/messages/message';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useTask } from '../../shared/actions/use-task';
+import { ActionStatus } from '../../shared/actions/action-status';
+import { useAction } from '../../shared/actions/use-action';
 import type { AppThunk } from '../../store/create-store';
-import { useAppDispatch } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
+import type { TimeSlicer } from '../../store/tasks/time-slicer';
 import { Icon } from '../../ui/icon';
 import { IconCircle } from '../../ui/icon-circle';
+import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { SPACING, TONES } from '../../ui/tokens';
 
@@ -16,37 +19,40 @@ interface ExportRowProps {
   title: string;
   /** What the file would hold. If it is empty, the row cannot be pressed. */
   contents: string;
-  command: AppThunk<Promise<void>>;
+  createCommand: (reportProgressAndYield: TimeSlicer) => AppThunk<Promise<void>>;
 }
 
-export function ExportRow({ title, contents, command }: ExportRowProps): ReactNode {
-  const dispatch = useAppDispatch();
+export function ExportRow({ title, contents, createCommand }: ExportRowProps): ReactNode {
+  const { formatMessage } = useFormatter();
   const colors = useColors();
   const tone = contents ? 'info' : 'neutral';
   const { foreground } = TONES[tone];
-  const { startRun, isRunning, errorMessage } = useTask({
-    failureMessage: 'Couldn’t export. Check that this device has free storage, then try again.',
-    isCancelable: false,
+  const action = useAction({
+    describeError: () => createMessage('spreadsheets.export.failed'),
+    showsErrorInline: true,
   });
-  const errorText = errorMessage && (
-    <Text variant="caption" color="error" role="alert">
-      {errorMessage}
-    </Text>
-  );
+  const exportFile = (): void =>
+    action.runAction(({ dispatch, reportProgressAndYield }) =>
+      dispatch(createCommand(reportProgressAndYield)),
+    );
+  const hasStatus = Boolean(action.progress ?? action.errorMessage);
   return (
-    <ListRow
-      title={title}
-      subtitle={errorText || contents || 'Nothing to export yet'}
-      leading={
-        <IconCircle tone={tone} padding={SPACING.sm}>
-          {isRunning ? (
-            <ActivityIndicator aria-hidden color={colors[foreground]} />
-          ) : (
-            <Icon source={Download} color={foreground} />
-          )}
-        </IconCircle>
-      }
-      onPress={contents ? () => startRun(() => dispatch(command)) : undefined}
-    />
+    <VStack style={hasStatus && { paddingBottom: SPACING.md }}>
+      <ListRow
+        title={title}
+        subtitle={contents || formatMessage('spreadsheets.export.nothing')}
+        leading={
+          <IconCircle tone={tone} padding={SPACING.sm}>
+            {action.isRunning ? (
+              <ActivityIndicator aria-hidden color={colors[foreground]} />
+            ) : (
+              <Icon source={Download} color={foreground} />
+            )}
+          </IconCircle>
+        }
+        onPress={contents ? exportFile : undefined}
+      />
+      <ActionStatus action={action} />
+    </VStack>
   );
 }

@@ -1,25 +1,46 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import type { Household } from '@pet-records/domain/records/household';
 import { countRecords } from '@pet-records/domain/records/count-records';
+import type { Household } from '@pet-records/domain/records/household';
 import { RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/tables/tables';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { goBack } from '../../shared/navigation/routes';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectHousehold } from '../../store/spreadsheets/household';
+import { shareCalendar, shareCsvTable, shareWorkbook } from '../../store/spreadsheets/export-files';
+import { selectCalendarHousehold, selectHousehold } from '../../store/spreadsheets/household';
 import { CardRows } from '../../ui/card';
 import { VStack } from '../../ui/layout';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
-import { selectCalendarHousehold, shareCalendar, shareCsvTable } from './export-files';
 import { ExportRow } from './export-row';
 
 const COUNTED_TABLES = ['pets', ...RECORD_TABLE_NAMES] as const;
 
+function ExportSection({
+  title,
+  hints = [],
+  children,
+}: PropsWithChildren<{ title: string; hints?: string[] }>): ReactNode {
+  return (
+    <>
+      <SectionHeading title={title} />
+      <VStack gap="sm">
+        <CardRows>{children}</CardRows>
+        {hints.map((hint) => (
+          <Text key={hint} variant="caption" color="textMuted">
+            {hint}
+          </Text>
+        ))}
+      </VStack>
+    </>
+  );
+}
+
 export function ExportScreen(): ReactNode {
-  const formatter = useFormatter();
+  const { formatMessage } = useFormatter();
   const household = useAppSelector(selectHousehold);
   const calendarHousehold = useAppSelector(selectCalendarHousehold);
 
@@ -29,45 +50,58 @@ export function ExportScreen(): ReactNode {
       table === 'pets'
         ? pets.length
         : pets.reduce((sum, records) => sum + countRecords(records, table), 0);
-    return count === 0 ? '' : formatter.formatMessage(`tables.${table}.count`, { count: count });
+    return count === 0 ? '' : formatMessage(`tables.${table}.count`, { count });
   }
 
   return (
     <Screen>
-      <BackHeader title="Export" onBack={goBack} />
+      <BackHeader title={formatMessage('spreadsheets.export.title')} onBack={goBack} />
       <ScrollContent>
-        <SectionHeading title="Calendar" />
-        <VStack gap="sm">
-          <CardRows>
-            <ExportRow
-              title="Calendar file (.ics)"
-              contents={joinParts(
-                describeRows(calendarHousehold, 'appointments'),
-                describeRows(calendarHousehold, 'healthEntries'),
-              )}
-              command={shareCalendar()}
-            />
-          </CardRows>
-          <Text variant="caption" color="textMuted">
-            For your calendar app, with repeats and reminders. Archived pets are left out.
-          </Text>
-        </VStack>
-        <SectionHeading title="Spreadsheets (.csv)" />
-        <CardRows>
+        <ExportSection
+          title={formatMessage('spreadsheets.export.workbookHeading')}
+          hints={[formatMessage('spreadsheets.export.workbookHint')]}
+        >
+          <ExportRow
+            title={formatMessage('spreadsheets.export.workbook')}
+            contents={
+              household.pets.length > 0 ? formatMessage('spreadsheets.export.workbookContents') : ''
+            }
+            createCommand={shareWorkbook}
+          />
+        </ExportSection>
+        <ExportSection
+          title={formatMessage('spreadsheets.export.calendarHeading')}
+          hints={[
+            formatMessage('spreadsheets.export.calendarHint'),
+            ...(Platform.OS === 'android'
+              ? []
+              : [formatMessage('spreadsheets.export.calendarHintIos')]),
+          ]}
+        >
+          <ExportRow
+            title={formatMessage('spreadsheets.export.calendar')}
+            contents={joinParts(
+              describeRows(calendarHousehold, 'appointments'),
+              describeRows(calendarHousehold, 'healthEntries'),
+            )}
+            createCommand={shareCalendar}
+          />
+        </ExportSection>
+        <ExportSection title={formatMessage('spreadsheets.export.csvHeading')}>
           {COUNTED_TABLES.map((table) => (
             <ExportRow
               key={table}
-              title={formatter.formatMessage(`tables.${table}.title`)}
+              title={formatMessage(`tables.${table}.title`)}
               contents={describeRows(household, table)}
-              command={shareCsvTable(table)}
+              createCommand={(timeSlicer) => shareCsvTable(table, timeSlicer)}
             />
           ))}
           <ExportRow
-            title={formatter.formatMessage('tables.lookupItems.title')}
-            contents="Species, types and groups"
-            command={shareCsvTable('lookupItems')}
+            title={formatMessage('tables.lookupItems.title')}
+            contents={formatMessage('spreadsheets.export.listsContents')}
+            createCommand={(timeSlicer) => shareCsvTable('lookupItems', timeSlicer)}
           />
-        </CardRows>
+        </ExportSection>
       </ScrollContent>
     </Screen>
   );

@@ -1,40 +1,63 @@
-import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
-import { listDailyTimes } from '@pet-records/domain/calendar/recurrence';
-import { formatRepeat, formatTimes } from '@pet-records/domain/care/schedule-text';
-import type { ImportedRow } from '@pet-records/domain/csv/import-types';
+import { isCalendarDate } from '@pet-records/domain/calendar/calendar-date';
 import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
+import type { ParsedRow, Reference } from '@pet-records/domain/spreadsheets/import-types';
+import {
+  getTableDefinition,
+  isRecordTable,
+  type Row,
+  type TableName,
+} from '@pet-records/domain/tables/tables';
+import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
+import { formatPrescription } from '@pet-records/domain/treatments/prescription-text';
 
 import type { ListRowProps } from '../../ui/list-row';
 
-function formatRowDate(
-  row: Exclude<ImportedRow, ImportedRow<'pets'>>,
-  formatter: Formatter,
-): string {
-  if ('date' in row) return formatter.formatDate(row.date);
-  if (!('repeat' in row)) return formatter.formatDateTime(row.start);
-  return `${formatter.formatDate(getDatePart(row.start))}, ${formatTimes(listDailyTimes(row), formatter)}`;
+function listDetails(row: Row, formatter: Formatter): (string | null | false)[] {
+  const { formatMessage, formatDate, formatCost } = formatter;
+  return [
+    'birthDate' in row &&
+      row.birthDate &&
+      formatMessage(`spreadsheets.summary.${row.birthDateEstimated ? 'bornAbout' : 'born'}`, {
+        date: formatDate(row.birthDate),
+      }),
+    'repeat' in row && formatPrescription(row, formatter),
+    'status' in row && formatMessage(`schedule.state.${row.status}`),
+    'amount' in row &&
+      row.amount !== null &&
+      formatDoseAmount({ value: row.amount, unit: row.doseUnit }, formatter),
+    'reimbursedAmount' in row &&
+      row.reimbursedAmount !== null &&
+      formatMessage('spreadsheets.summary.paidBack', { amount: formatCost(row.reimbursedAmount) }),
+  ];
 }
 
 /** Shows the values as they were understood, so that a wrong date order or unit is visible. */
-export function describeRow(row: ImportedRow, formatter: Formatter): ListRowProps {
-  const { formatCost, formatDate, formatWeight } = formatter;
-  if ('species' in row) {
-    const birthText =
-      row.birthDate && `Born ${row.birthDateEstimated ? 'about ' : ''}${formatDate(row.birthDate)}`;
-    return { title: row.name, subtitle: joinParts(row.species, row.breed, birthText) };
-  }
-  const dateText = formatRowDate(row, formatter);
-  if ('valueKg' in row) {
-    return { title: formatWeight(row.valueKg), subtitle: joinParts(row.pet, dateText) };
-  }
+export function describeRow(
+  table: TableName,
+  { values, nextDue }: ParsedRow,
+  formatter: Formatter,
+): ListRowProps {
+  const { formatMessage, formatDate, formatDateTime, formatCost } = formatter;
+  // Apart from its references, a parsed row has the fields of a stored one.
+  const row = values as Row;
+  const getLabel = (name: string): string | null | undefined =>
+    (values[name] as Reference | undefined)?.label;
+  const { titleField, parent } = getTableDefinition(table);
+  const record = isRecordTable(table) ? getTableDefinition(table) : undefined;
+  const time = record?.getTime(row);
   return {
-    title: joinParts(row.type, getFirstLine('details' in row ? row.details : row.comments)),
-    subtitle: joinParts(
-      row.pet,
-      dateText,
-      'repeat' in row && row.repeat !== 'none' && formatRepeat(row),
+    title: joinParts(
+      getLabel(parent?.idField ?? 'typeId'),
+      titleField && getFirstLine(values[titleField] as string | null),
+      record?.formatValue?.(row, formatter, { weightUnit: null }),
     ),
-    value: row.cost === null ? null : formatCost(row.cost),
+    subtitle: joinParts(
+      getLabel(record ? 'petId' : 'speciesId'),
+      time && (isCalendarDate(time) ? formatDate(time) : formatDateTime(time)),
+      ...listDetails(row, formatter),
+      nextDue && formatMessage('spreadsheets.summary.nextDue', { date: formatDate(nextDue) }),
+    ),
+    value: 'cost' in row && row.cost !== null ? formatCost(row.cost) : null,
   };
 }

@@ -1,77 +1,74 @@
-import { CSV_ENCODINGS } from '@pet-records/domain/csv/encodings';
+import type { MessageFormatter } from '@pet-records/domain/messages/message-formatter';
+import { CSV_ENCODINGS } from '@pet-records/domain/spreadsheets/files/encodings';
 import type { ReactNode } from 'react';
 
 import { MASS_UNIT_OPTIONS } from '../../shared/forms/unit-options';
-import type { ImportChoices } from '../../store/spreadsheets/import-csv';
+import { useFormatter } from '../../store/hooks';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import type { Option } from '../../ui/option';
-import { findQuestionText, type PreviewProps } from './preview-props';
+import { formatQuestion, type PreviewProps } from './preview-props';
 
-type FormatName = 'dateOrder' | 'decimalSeparator' | 'unit';
-type FormatField = {
-  [Name in FormatName]: { name: Name; label: string; options: Option<ImportChoices[Name]>[] };
-}[FormatName];
+const FORMAT_NAMES = ['dateOrder', 'decimalSeparator', 'unit'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
-const FORMAT_FIELDS: FormatField[] = [
-  {
-    name: 'dateOrder',
-    label: 'Date order',
-    options: [
-      { value: 'dayFirst', label: 'Day first' },
-      { value: 'monthFirst', label: 'Month first' },
-      { value: 'yearFirst', label: 'Year first' },
+function listOptions(
+  name: (typeof FORMAT_NAMES)[number],
+  formatMessage: MessageFormatter,
+): Option<string | undefined>[] {
+  const optionsByName = {
+    dateOrder: DATE_ORDERS.map((value) => ({
+      value,
+      label: formatMessage(`spreadsheets.options.dateOrders.${value}`),
+    })),
+    decimalSeparator: [
+      { value: '.', label: formatMessage('spreadsheets.options.decimalPoint') },
+      { value: ',', label: formatMessage('spreadsheets.options.decimalComma') },
     ],
-  },
-  {
-    name: 'decimalSeparator',
-    label: 'Decimal mark',
-    options: [
-      { value: '.', label: 'Point (4.25)' },
-      { value: ',', label: 'Comma (4,25)' },
-    ],
-  },
-  {
-    name: 'unit',
-    label: 'Weight unit',
-    options: MASS_UNIT_OPTIONS,
-  },
-];
+    unit: MASS_UNIT_OPTIONS,
+  };
+  const label = formatMessage('spreadsheets.options.automatic');
+  return [{ value: undefined, label }, ...optionsByName[name]];
+}
 
 /** While collapsed, shows the formats that the user must choose or has chosen. */
 export function FormatFields({
-  flow: { choices, changeChoices },
+  flow: { choices, changeChoices, changeEncoding },
   preview,
   isExpanded,
 }: PreviewProps & { isExpanded: boolean }): ReactNode {
-  const fields = FORMAT_FIELDS.filter(
-    ({ name }) =>
-      (name !== 'unit' || preview.parsed.table === 'weights') &&
-      (isExpanded || name in choices || findQuestionText(preview, name)),
+  const { formatMessage } = useFormatter();
+  const { decoding } = preview.source;
+  const names = FORMAT_NAMES.filter(
+    (name) =>
+      (name !== 'unit' || preview.selectedSheet?.mapping.weight !== undefined) &&
+      (isExpanded || name in choices || formatQuestion(preview, name, formatMessage)),
   );
-  const hasEncodingField =
-    isExpanded || preview.decoding.isEncodingUncertain || 'encoding' in choices;
-  if (fields.length === 0 && !hasEncodingField) return null;
+  const hasEncodingField = decoding && (isExpanded || decoding.isEncodingUncertain);
+  if (names.length === 0 && !hasEncodingField) return null;
   return (
     <FieldRow>
-      {fields.map(({ name, label, options }) => (
+      {names.map((name) => (
         <SelectInput
           key={name}
-          label={label}
-          options={[{ value: undefined, label: 'Automatic' }, ...options]}
+          label={formatMessage(`spreadsheets.options.${name}`)}
+          options={listOptions(name, formatMessage)}
           value={choices[name]}
-          error={findQuestionText(preview, name)}
+          error={formatQuestion(preview, name, formatMessage)}
           onChange={(value) => changeChoices({ [name]: value })}
         />
       ))}
       {hasEncodingField && (
         <SelectInput<string>
-          label="Text encoding"
-          options={CSV_ENCODINGS}
-          value={choices.encoding ?? preview.decoding.encoding}
-          unlistedValueText={preview.decoding.encoding.toUpperCase()}
-          hint="Change it if letters look wrong."
-          onChange={(encoding) => changeChoices({ encoding })}
+          label={formatMessage('spreadsheets.options.encoding')}
+          options={CSV_ENCODINGS.map((value) => ({
+            value,
+            label: formatMessage(`spreadsheets.options.encodings.${value}`),
+          }))}
+          value={decoding.encoding}
+          unlistedValueText={decoding.encoding.toUpperCase()}
+          hint={formatMessage('spreadsheets.options.encodingHint')}
+          onChange={changeEncoding}
         />
       )}
     </FieldRow>

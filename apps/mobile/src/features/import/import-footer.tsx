@@ -1,32 +1,40 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TaskStatus } from '../../shared/actions/task-status';
+import { ActionStatus } from '../../shared/actions/action-status';
 import { useFormatter } from '../../store/hooks';
+import { countImportedRows } from '../../store/spreadsheets/preview-import';
 import { Button } from '../../ui/button';
 import { layoutStyles, VStack } from '../../ui/layout';
 import { createStylesHook } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import type { PreviewProps } from './preview-props';
 
+export function FlowStatus({ flow }: Pick<PreviewProps, 'flow'>): ReactNode {
+  return (
+    <>
+      <ActionStatus action={flow.previewAction} />
+      <ActionStatus action={flow.writeAction} />
+    </>
+  );
+}
+
 export function ImportFooter({ flow, preview }: PreviewProps): ReactNode {
-  const formatter = useFormatter();
-  const { previewTask, saveTask } = flow;
-  const { addedCount } = preview.counts;
-  const canSave = addedCount > 0 && preview.questions.length === 0;
+  const { formatMessage } = useFormatter();
+  const count = countImportedRows(preview.plan);
+  const canSave = count > 0 && preview.questions.length === 0;
   return (
     <View style={useStyles().footer}>
       <VStack gap="sm" style={layoutStyles.content}>
-        <TaskStatus task={previewTask} />
-        <TaskStatus task={saveTask} />
+        <FlowStatus flow={flow} />
         <Button
           label={
             canSave
-              ? `Import ${formatter.formatMessage(`tables.${preview.parsed.table}.count`, { count: addedCount })}`
-              : 'Import'
+              ? formatMessage('spreadsheets.import.saveRows', { count })
+              : formatMessage('spreadsheets.import.save')
           }
-          isDisabled={!canSave || previewTask.isRunning}
-          isBusy={saveTask.isRunning}
+          isDisabled={!canSave || flow.previewAction.isRunning}
+          isBusy={flow.writeAction.isRunning}
           onPress={flow.saveRows}
         />
       </VStack>

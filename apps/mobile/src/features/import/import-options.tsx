@@ -1,90 +1,93 @@
-import { IMPORT_TABLE_NAMES } from '@pet-records/domain/csv/columns';
-import { getLookupLabel, listLookupOptions } from '@pet-records/domain/lookups/labels';
+import { IMPORT_TABLE_NAMES } from '@pet-records/domain/spreadsheets/columns';
+import { isRecordTable, type TableName } from '@pet-records/domain/tables/tables';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 
-import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectHousehold } from '../../store/spreadsheets/household';
+import { useFormatter } from '../../store/hooks';
+import type { ImportChoices } from '../../store/spreadsheets/analyze-sheets';
 import { Button } from '../../ui/button';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { ColumnFields } from './column-fields';
 import { FormatFields } from './format-fields';
-import { OtherColumns } from './other-columns';
-import { findQuestionText, type PreviewProps } from './preview-props';
+import { ImportNotices } from './import-notices';
+import { formatQuestion, type PreviewProps } from './preview-props';
+import { ListItemField, PetField } from './reference-fields';
 
-const FROM_FILE_OPTION = { value: undefined, label: 'As in the file' };
+/** The lists and the settings are only ever recognized, in an export. */
+const OFFERED_TABLES = IMPORT_TABLE_NAMES.filter(
+  (table) => table === 'pets' || isRecordTable(table),
+);
 
-function PetField({ flow, preview }: PreviewProps): ReactNode {
-  const { pets, lookupIndex } = useAppSelector(selectHousehold);
-  const options = pets.map(({ pet }) => ({
-    value: pet.id,
-    label: `${pet.name} (${getLookupLabel(lookupIndex, pet.speciesId)})`,
-  }));
-  const hasPetColumn = preview.mapping.pet !== undefined;
+function SheetField({ flow, preview }: PreviewProps): ReactNode {
+  const { formatMessage } = useFormatter();
   return (
-    <SelectInput<string | undefined>
-      label="Pet"
-      options={hasPetColumn ? [FROM_FILE_OPTION, ...options] : options}
-      value={flow.choices.petId}
-      error={
-        pets.length === 0 ? 'Add or import your pets first.' : findQuestionText(preview, 'pet')
-      }
-      onChange={(petId) => flow.changeChoices({ petId })}
+    <SelectInput<ImportChoices['sheetIndex']>
+      label={formatMessage('spreadsheets.options.sheet')}
+      options={[
+        { value: 'all', label: formatMessage('spreadsheets.options.allSheets') },
+        ...preview.source.sheets.map(({ name }, value) => ({ value, label: name ?? '' })),
+      ]}
+      value={flow.choices.sheetIndex}
+      onChange={flow.changeSheet}
     />
   );
 }
 
-function SpeciesField({ flow, preview }: PreviewProps): ReactNode {
-  const { lookupIndex } = useAppSelector(selectHousehold);
-  const options = listLookupOptions(lookupIndex, 'species').map(({ label }) => ({
-    value: label,
-    label,
-  }));
+function TableField({ flow, preview }: PreviewProps): ReactNode {
+  const { formatMessage } = useFormatter();
+  const formatTitle = (table: TableName): string => formatMessage(`tables.${table}.title`);
+  const table = flow.choices.table ?? preview.selectedSheet?.table ?? undefined;
   return (
-    <SelectInput<string | undefined>
-      label="Species"
-      options={preview.mapping.species === undefined ? options : [FROM_FILE_OPTION, ...options]}
-      value={flow.choices.species}
-      error={findQuestionText(preview, 'species')}
-      onChange={(species) => flow.changeChoices({ species })}
+    <SelectInput<TableName | undefined>
+      label={formatMessage('spreadsheets.options.table')}
+      options={OFFERED_TABLES.map((value) => ({ value, label: formatTitle(value) }))}
+      value={table}
+      unlistedValueText={table && formatTitle(table)}
+      error={table ? undefined : formatMessage('spreadsheets.questions.table')}
+      onChange={(value) =>
+        flow.changeChoices({ table: value, mapping: undefined, type: undefined })
+      }
     />
   );
 }
 
 /** Columns and formats are collapsed, except those about which the file raises a question. */
-export function ImportOptions({ flow, preview }: PreviewProps): ReactNode {
+export function ImportOptions(props: PreviewProps): ReactNode {
   const { formatMessage } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { table } = preview.parsed;
+  const { flow, preview } = props;
+  const parsed = preview.selectedSheet?.parsed;
+  const needsType = Boolean(flow.choices.type ?? formatQuestion(preview, 'type', formatMessage));
   return (
     <>
-      <FieldRow>
-        <SelectInput
-          label="Import as"
-          options={IMPORT_TABLE_NAMES.map((value) => ({
-            value,
-            label: formatMessage(`tables.${value}.title`),
-          }))}
-          value={flow.choices.table ?? table}
-          onChange={(nextTable) => flow.changeChoices({ table: nextTable, mapping: undefined })}
-        />
-        {table === 'pets' ? (
-          <SpeciesField flow={flow} preview={preview} />
-        ) : (
-          <PetField flow={flow} preview={preview} />
-        )}
-      </FieldRow>
-      <OtherColumns flow={flow} preview={preview} />
-      <Button
-        variant="tonal"
-        label={isExpanded ? 'Hide columns and formats' : 'Change columns and formats'}
-        icon={isExpanded ? ChevronUp : ChevronDown}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      <ColumnFields flow={flow} preview={preview} isExpanded={isExpanded} />
-      <FormatFields flow={flow} preview={preview} isExpanded={isExpanded} />
+      {preview.source.sheets.length > 1 && <SheetField {...props} />}
+      {preview.selectedSheet && (
+        <FieldRow>
+          <TableField {...props} />
+          {parsed && isRecordTable(parsed.table) && <PetField {...props} parsed={parsed} />}
+          {parsed?.table === 'pets' && (
+            <ListItemField {...props} parsed={parsed} column="species" />
+          )}
+          {parsed && needsType && <ListItemField {...props} parsed={parsed} column="type" />}
+        </FieldRow>
+      )}
+      <ImportNotices {...props} />
+      {parsed && (
+        <>
+          <Button
+            variant="tonal"
+            label={formatMessage(
+              `spreadsheets.options.${isExpanded ? 'hideDetails' : 'showDetails'}`,
+            )}
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+          <ColumnFields {...props} isExpanded={isExpanded} />
+        </>
+      )}
+      <FormatFields {...props} isExpanded={isExpanded && Boolean(parsed)} />
     </>
   );
 }

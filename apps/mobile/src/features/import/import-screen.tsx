@@ -1,67 +1,60 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '../../shared/navigation/routes';
-import { TaskStatus } from '../../shared/actions/task-status';
 import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
-import { ImportFooter } from './import-footer';
+import { FlowStatus, ImportFooter } from './import-footer';
+import { ImportResult } from './import-result';
 import { PreviewList } from './preview-list';
 import { type ImportFlow, useImport } from './use-import';
 
-const INTRODUCTION = {
-  icon: FileSpreadsheet,
-  title: 'Bring in a spreadsheet',
-  message:
-    'Save your pets, weights, events, appointments, health or training as a CSV file, one kind in each file. You’ll see a preview before anything is saved.',
-};
-
 function FileChooser({ flow }: { flow: ImportFlow }): ReactNode {
-  const { resultText, previewTask, chooseFile } = flow;
+  const { formatMessage } = useFormatter();
   return (
     <ScrollContent>
-      <EmptyState {...(resultText ? { icon: CircleCheck, title: resultText } : INTRODUCTION)}>
-        {resultText !== undefined && <Button label="Done" onPress={goBack} />}
+      <EmptyState
+        icon={FileSpreadsheet}
+        title={formatMessage('spreadsheets.import.introductionTitle')}
+        message={formatMessage('spreadsheets.import.introduction')}
+      >
         <Button
-          variant={resultText ? 'text' : 'primary'}
-          label={resultText ? 'Import another file' : 'Choose CSV file'}
-          isBusy={previewTask.isRunning}
-          onPress={chooseFile}
+          label={formatMessage('spreadsheets.import.chooseFile')}
+          isBusy={flow.previewAction.isRunning}
+          onPress={flow.chooseFile}
         />
-        <View style={styles.status}>
-          <TaskStatus task={previewTask} />
-        </View>
       </EmptyState>
+      <FlowStatus flow={flow} />
     </ScrollContent>
   );
 }
 
 export function ImportScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   const flow = useImport();
+  const { preview, savedPlan } = flow;
   // The preview links to the plans, and a purchase admits the pets that it has left out.
   const isSubscriber = useAppSelector(selectIsSubscriber);
-  const refreshPreview = useEffectEvent(() => flow.changeChoices({}));
+  const refreshPreview = useEffectEvent(() => {
+    if (!savedPlan) flow.changeChoices({});
+  });
   useEffect(() => refreshPreview(), [isSubscriber]);
 
   return (
     <Screen>
-      <BackHeader title="Import" onBack={goBack} />
-      {flow.preview ? (
+      <BackHeader title={formatMessage('spreadsheets.import.title')} onBack={goBack} />
+      {!preview && <FileChooser flow={flow} />}
+      {preview && savedPlan && <ImportResult flow={flow} preview={preview} plan={savedPlan} />}
+      {preview && !savedPlan && (
         <>
-          <PreviewList flow={flow} preview={flow.preview} />
-          <ImportFooter flow={flow} preview={flow.preview} />
+          <PreviewList flow={flow} preview={preview} />
+          <ImportFooter flow={flow} preview={preview} />
         </>
-      ) : (
-        <FileChooser flow={flow} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ status: { alignSelf: 'stretch' } });

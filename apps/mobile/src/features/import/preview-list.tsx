@@ -1,5 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
@@ -10,26 +10,30 @@ import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/section-heading';
 import { ImportOptions } from './import-options';
-import { ImportSummary } from './import-summary';
+import { ImportSummary, SampleRows } from './import-summary';
 import type { PreviewProps } from './preview-props';
+import { describeReviewRow, listReviewRows } from './review-rows';
 
-/** The options and the outcome, followed by the rows that cannot be imported, however many. */
+/** The options and the outcome, followed by the rows that need a look, however many. */
 export function PreviewList({ flow, preview }: PreviewProps): ReactNode {
-  const { formatCount } = useFormatter();
-  const { file, sheet, questions, rowErrors } = preview;
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  const { source, includedSheets, questions } = preview;
+  const reviewRows = useMemo(() => listReviewRows(preview), [preview]);
+  const count = source.sheets.reduce((sum, { rows }) => sum + rows.length, 0);
   const header = (
     <>
       <VStack gap="lg">
         <CardRows>
           <ListRow
-            title={file.name}
-            subtitle={formatCount(sheet.rows.length, 'row')}
+            title={source.file.name}
+            subtitle={formatMessage('spreadsheets.import.rowCount', { count })}
             leading={<Icon source={FileSpreadsheet} size={24} color="primary" />}
             trailing={
               <Button
                 variant="text"
-                label="Change"
-                accessibilityLabel="Change file"
+                label={formatMessage('spreadsheets.import.change')}
+                accessibilityLabel={formatMessage('spreadsheets.import.changeFile')}
                 onPress={flow.chooseFile}
               />
             }
@@ -37,15 +41,25 @@ export function PreviewList({ flow, preview }: PreviewProps): ReactNode {
         </CardRows>
         <ImportOptions flow={flow} preview={preview} />
       </VStack>
-      {questions.length === 0 && <ImportSummary preview={preview} />}
-      {rowErrors.length > 0 && <SectionHeading title="Rows left out" color="error" />}
+      {questions.length === 0 && includedSheets.length > 0 && (
+        <>
+          <ImportSummary flow={flow} preview={preview} />
+          <SampleRows preview={preview} />
+        </>
+      )}
+      {reviewRows.length > 0 && (
+        <SectionHeading
+          title={formatMessage('spreadsheets.summary.reviewHeading')}
+          color="warning"
+        />
+      )}
     </>
   );
   return (
     <CardList
-      data={rowErrors}
+      data={reviewRows}
       ListHeaderComponent={header}
-      renderRow={(item) => <ListRow title={`Line ${item.lineNumber}`} subtitle={item.message} />}
+      renderRow={(row) => <ListRow {...describeReviewRow(row, formatter)} />}
     />
   );
 }

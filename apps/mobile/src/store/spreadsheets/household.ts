@@ -13,3 +13,11 @@ export const selectHousehold = createSelector(
     lookupIndex,
   }),
 );
+
+export const selectCalendarHousehold = createSelector(
+  [selectHousehold],
+  ({ pets, lookupIndex }): Household => ({
+    pets: pets.filter(({ pet }) => pet.archivedOn === null),
+    lookupIndex,
+  }),
+);

@@ -28,4 +28,10 @@ export const appointments: RecordTableDefinition<typeof appointmentFields> = {
   getTime: (row) => row.start,
   textFields: ['details', 'location'],
   titleField: 'details',
+  columns: {
+    start: { column: 'date', format: 'dateAndTime' },
+    typeId: { column: 'type', list: 'apptType' },
+    reminderOffsetMin: { format: 'minutes' },
+    durationMin: { format: 'minutesOrEndTime' },
+  },
 };

@@ -28,4 +28,5 @@ export const attachments: RecordTableDefinition<typeof attachmentFields> = {
   getTime: (row) => row.date,
   textFields: ['title'],
   titleField: 'title',
+  columns: { recordTable: null, recordId: null, title: { column: 'document' }, mediaType: null },
 };

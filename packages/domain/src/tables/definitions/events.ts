@@ -21,4 +21,5 @@ export const events: RecordTableDefinition<typeof eventFields> = {
   getTime: (row) => row.date,
   textFields: ['details'],
   titleField: 'details',
+  columns: { typeId: { column: 'type', list: 'eventType' } },
 };

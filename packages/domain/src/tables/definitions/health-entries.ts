@@ -14,6 +14,7 @@ import {
   reminderOffsetSchema,
   supplyAmountSchema,
 } from '../../schemas/schedule-fields';
+import { PRESCRIPTION_COLUMNS } from '../column-definition';
 import type { RecordTableDefinition } from '../table-definition';
 
 export const healthEntryFields = {
@@ -45,4 +46,13 @@ export const healthEntries: RecordTableDefinition<typeof healthEntryFields> = {
   getTime: (row) => row.start,
   textFields: ['details'],
   titleField: 'details',
+  columns: {
+    ...PRESCRIPTION_COLUMNS,
+    id: { column: 'treatmentId' },
+    typeId: { column: 'type', list: 'healthType' },
+    start: { column: 'date', format: 'firstDose' },
+    recurrenceStart: { format: 'recurrenceStart' },
+    reminderOffsetMin: { format: 'minutes' },
+    trackedFrom: { format: 'trackingStart' },
+  },
 };

@@ -13,12 +13,14 @@ import {
 import { doseAmountSchema } from '../../schemas/schedule-fields';
 import type { InferRow, RecordTableDefinition } from '../table-definition';
 
+const LOG_STATUSES = ['done', 'skipped'] as const;
+
 export const healthLogFields = {
   petId: idSchema,
   healthEntryId: idSchema,
   /** `null` for an as-needed or extra dose. */
   occurrenceStart: makeNullable(localDateTimeSchema),
-  status: createChoiceSchema(['done', 'skipped']),
+  status: createChoiceSchema(LOG_STATUSES),
   /** `null` if the dose was skipped, or its time was not recorded. */
   completedLocalDateTime: makeNullable(localDateTimeSchema),
   /** The instant of `completedLocalDateTime`, if it is known. */
@@ -55,5 +57,15 @@ export const healthLogs: RecordTableDefinition<typeof healthLogFields> = {
   getTombstoneValues: () => ({ occurrenceStart: localDateTimeSchema.blankValue }),
   parent: { table: 'healthEntries', idField: 'healthEntryId' },
   getTime: getLogDateTime,
+  getIdentifyingTime: (row) => row.occurrenceStart ?? getLogDateTime(row),
   textFields: ['notes'],
+  columns: {
+    healthEntryId: { column: 'treatment', format: 'parent' },
+    occurrenceStart: { column: 'dueDate', format: 'dueDateAndTime' },
+    status: { choices: LOG_STATUSES },
+    completedLocalDateTime: { column: 'givenAt', isPast: true },
+    completedAt: null,
+    amount: { column: 'dose', format: 'doseAmount' },
+    doseUnit: { format: 'doseUnit' },
+  },
 };

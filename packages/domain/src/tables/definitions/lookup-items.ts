@@ -28,4 +28,5 @@ export const lookupItems: TableDefinition<typeof lookupItemFields> = {
   getTombstoneValues: ({ kind, label, sortIndex }) => ({ kind, label, sortIndex }),
   textFields: [],
   titleField: 'label',
+  columns: { id: { column: 'itemId' }, kind: { column: 'list', format: 'listKind' } },
 };

@@ -30,4 +30,11 @@ export const observations: RecordTableDefinition<typeof observationFields> = {
   formatValue: ({ value, unit }, { formatNumber }) =>
     value === null ? null : `${formatNumber(value)} ${unit ?? ''}`.trim(),
   textFields: ['notes'],
+  columns: {
+    typeId: { column: 'type', list: 'observationType' },
+    start: { column: 'date', format: 'dateAndTime' },
+    value: { format: 'reading' },
+    unit: { format: 'readingUnit' },
+    durationSec: { format: 'seconds' },
+  },
 };

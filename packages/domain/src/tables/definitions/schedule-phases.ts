@@ -4,6 +4,7 @@ import {
   PRESCRIPTION_FIELD_NAMES,
   prescriptionFields,
 } from '../../schemas/schedule-fields';
+import { PRESCRIPTION_COLUMNS } from '../column-definition';
 import type { RecordTableDefinition } from '../table-definition';
 
 /** A `step` is planned ahead. From a `pause` or `stop`, no phase has doses until a `resume`. */
@@ -30,4 +31,10 @@ export const schedulePhases: RecordTableDefinition<typeof schedulePhaseFields> =
   getTime: (row) => row.effectiveFrom,
   textFields: ['details'],
   titleField: 'details',
+  columns: {
+    ...PRESCRIPTION_COLUMNS,
+    healthEntryId: { column: 'treatment', format: 'parent' },
+    kind: { column: 'change', choices: PHASE_KINDS },
+    start: { column: 'scheduleStart' },
+  },
 };

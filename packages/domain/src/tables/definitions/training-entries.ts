@@ -26,4 +26,5 @@ export const trainingEntries: RecordTableDefinition<typeof trainingEntryFields> 
   getTime: (row) => row.date,
   textFields: ['type', 'comments'],
   titleField: 'type',
+  columns: { rating: { format: 'rating' }, score: { format: 'score' } },
 };

@@ -28,4 +28,5 @@ export const weights: RecordTableDefinition<typeof weightFields> = {
   getTime: (row) => row.date,
   formatValue: (row, { formatWeight }, pet) => formatWeight(row.valueKg, pet.weightUnit),
   textFields: [],
+  columns: { date: { isPast: true }, valueKg: { column: 'weight', format: 'weight' } },
 };

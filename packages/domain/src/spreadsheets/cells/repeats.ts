@@ -1,0 +1,85 @@
+import { type Repeat, REPEATS } from '../../calendar/recurrence';
+import { createMessage } from '../../messages/message';
+import { getExcerpt, InputError } from '../errors';
+import { findWord, normalizeTerm, type Vocabulary } from '../vocabulary';
+import { findWeekday } from './calendar-names';
+import { type TokensByWord, translatePhrase } from './phrases';
+
+export interface RepeatCell {
+  repeat: Repeat;
+  interval: number;
+  /** The number of doses on each day of the schedule. */
+  dailyCount: number;
+}
+
+export const REPEAT_UNITS = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+
+const TOKENS_BY_WORD: TokensByWord = {
+  ...Object.fromEntries(REPEAT_UNITS.map((unit) => [unit, unit])),
+  hour: 'hour',
+  times: 'times',
+  filler: 'filler',
+  once: '1 times',
+  twice: '2 times',
+  thrice: '3 times',
+  twiceDaily: '2 times daily',
+  thriceDaily: '3 times daily',
+  alternateDays: '2 daily',
+  fortnight: '2 weekly',
+  quarter: '3 monthly',
+  halfYear: '6 monthly',
+  one: '1',
+  two: '2',
+  three: '3',
+  four: '4',
+  six: '6',
+  eight: '8',
+  twelve: '12',
+};
+
+/** Groups: dose count, interval, unit, and the dose count where it follows, as in "1日2回". */
+const PHRASE_PATTERN = /^(?:([1-9]) times )?(?:(\d+) )?([a-z]+)(?: ([1-9]) times)?$/;
+
+/** "2 a day", "2/day" and "2 daily" count doses or tablets, and never mean every 2 days. */
+function isRate(text: string, phrase: string, { listTermsByLanguage }: Vocabulary): boolean {
+  const words = normalizeTerm(text).split(' ');
+  const hasAdverb = listTermsByLanguage('columns.words.daily').some(([adverb = '']) =>
+    words.includes(adverb),
+  );
+  return /\d filler/.test(phrase) || /\d ?\//.test(text) || (hasAdverb && /\d daily/.test(phrase));
+}
+
+function findRepeat(phrase: string): RepeatCell | null {
+  const [, leadingCount, intervalText = '1', unit, trailingCount] =
+    PHRASE_PATTERN.exec(phrase.replace(/filler ?/g, '').trim()) ?? [];
+  const interval = Number(intervalText);
+  const dailyCount = Number(leadingCount ?? trailingCount ?? 1);
+  if (unit === 'hour' && dailyCount === 1 && interval >= 4 && 24 % interval === 0) {
+    return { repeat: 'daily', interval: 1, dailyCount: 24 / interval };
+  }
+  const repeat = REPEAT_UNITS.find((name) => name === unit);
+  const isEveryDay = repeat === 'daily' && interval === 1;
+  return repeat && (dailyCount === 1 || isEveryDay) ? { repeat, interval, dailyCount } : null;
+}
+
+/** Reads "monthly", "every 12 wks", "twice a day" and "q12h". A bare number is in `defaultUnit`. */
+export function parseRepeat(
+  text: string,
+  defaultUnit: Repeat | null,
+  vocabulary: Vocabulary,
+): RepeatCell {
+  const repeat = findWord(text, REPEATS, vocabulary);
+  if (repeat) return { repeat, interval: 1, dailyCount: 1 };
+  const phrase = translatePhrase(text, TOKENS_BY_WORD, vocabulary) ?? '';
+  if (phrase === '1 times') return { repeat: 'none', interval: 1, dailyCount: 1 };
+  const cell = findRepeat(phrase.replace(/^\d+$/, `$& ${defaultUnit ?? ''}`));
+  if (cell && !isRate(text, phrase, vocabulary)) return cell;
+  throw new InputError(createMessage('spreadsheets.cell.notRepeat', { text: getExcerpt(text) }));
+}
+
+/** Reads "Mon, Wed, Fri" as [1, 3, 5]. */
+export function parseWeekdays(text: string, locale: string): number[] {
+  const weekdays = (text.match(/[^\s,;/&、・]+/g) ?? []).map((name) => findWeekday(name, locale));
+  if (weekdays.every((weekday) => weekday !== undefined)) return weekdays;
+  throw new InputError(createMessage('spreadsheets.cell.notWeekdays', { text: getExcerpt(text) }));
+}

@@ -1,0 +1,79 @@
+import { createMessage } from '../../messages/message';
+import type { TaskRunner } from '../../utilities/incremental-task';
+import { InputError } from '../errors';
+import type { Vocabulary } from '../vocabulary';
+import type { Decoding } from './decode-text';
+import type { Sheet } from './sheet';
+
+const MAX_MEGABYTES = 20;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+/** The container of .xls files, and of .xlsx files that have a password. */
+const COMPOUND_FILE_SIGNATURE = '\xD0\xCF\x11\xE0';
+const RICH_TEXT_SIGNATURE = '{\\rt';
+const DIRECTORY_ENTRY_BYTE_COUNT = 128;
+/** In UTF-16LE. */
+const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].flatMap((letter) => [
+  letter.charCodeAt(0),
+  0,
+]);
+
+export interface Spreadsheet {
+  /** Without the empty ones. */
+  sheets: [Sheet, ...Sheet[]];
+  /** `null` for a workbook. */
+  decoding: Decoding | null;
+}
+
+interface ReadOptions {
+  locale: string;
+  vocabulary: Vocabulary;
+  /** The WHATWG name of a CSV file's encoding, which is otherwise detected. */
+  encoding?: string;
+}
+
+/** Throws `InputError` above the size limit. Callable before the file is read into memory. */
+export function assertFileSize(byteCount: number): void {
+  if (byteCount > MAX_MEGABYTES * 1024 ** 2) {
+    throw new InputError(createMessage('spreadsheets.file.tooLarge', { max: MAX_MEGABYTES }));
+  }
+}
+
+function hasEncryptedStream(bytes: Uint8Array): boolean {
+  for (let offset = 0; offset < bytes.length; offset += DIRECTORY_ENTRY_BYTE_COUNT) {
+    if (ENCRYPTED_STREAM_NAME.every((byte, index) => bytes[offset + index] === byte)) return true;
+  }
+  return false;
+}
+
+function listNonEmptySheets(sheets: readonly Sheet[]): Spreadsheet['sheets'] {
+  const [firstSheet = sheets.find(({ headers }) => headers.length > 0), ...otherSheets] =
+    sheets.filter(({ rows }) => rows.length > 0);
+  if (!firstSheet) throw new InputError(createMessage('spreadsheets.file.empty'));
+  return [firstSheet, ...otherSheets];
+}
+
+/** Reads a CSV file or an .xlsx workbook. Rejects with an `InputError` for any other file. */
+export async function readSpreadsheet(
+  bytes: Uint8Array,
+  { locale, vocabulary, encoding }: ReadOptions,
+  runTask: TaskRunner,
+): Promise<Spreadsheet> {
+  assertFileSize(bytes.length);
+  const signature = String.fromCharCode(...bytes.subarray(0, 4));
+  if (signature === '') throw new InputError(createMessage('spreadsheets.file.empty'));
+  if (signature === RICH_TEXT_SIGNATURE) {
+    throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
+  }
+  if (signature === COMPOUND_FILE_SIGNATURE) {
+    const key = hasEncryptedStream(bytes) ? 'encrypted' : 'xls';
+    throw new InputError(createMessage(`spreadsheets.file.${key}`));
+  }
+
+  const { decodeText, readCsv, readWorkbook } = await import('./libraries');
+  if (signature === ZIP_SIGNATURE) {
+    const sheets = await readWorkbook(bytes, vocabulary, runTask);
+    return { sheets: listNonEmptySheets(sheets), decoding: null };
+  }
+  const { text, ...decoding } = decodeText(bytes, locale, encoding);
+  return { sheets: listNonEmptySheets([await runTask(readCsv(text, vocabulary))]), decoding };
+}

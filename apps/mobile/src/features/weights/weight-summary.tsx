@@ -11,7 +11,7 @@ import { selectToday } from '../../store/household/household-time';
 import { selectPet, selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { updateRow } from '../../store/tables/row-thunks';
 import { Card } from '../../ui/card';
-import { HStack } from '../../ui/layout';
+import { HStack, layoutStyles } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
@@ -30,7 +30,7 @@ export function WeightSummary({ petId }: PetTabProps): ReactNode {
   return (
     <Card style={styles.card}>
       <HStack gap="sm" style={styles.header}>
-        <View>
+        <View style={layoutStyles.shrink}>
           <Text variant="title">{formatWeight(newestWeight.valueKg, petUnit)}</Text>{' '}
           <Text variant="caption" color="textMuted">
             {previousWeight

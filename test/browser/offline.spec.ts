@@ -178,6 +178,9 @@ test('offline: the service worker shows a reminder, whose buttons snooze and mar
   await pressNotification('');
   await expect(getVisibleText(page, 'Overdue since 8:00 PM')).toBeVisible();
   await page.clock.fastForward('15:00');
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('Already open in another tab')).toBeVisible();
   await pressNotification('done');
   await expect(getVisibleText(page, /Done at 8:3\d PM/).first()).toBeVisible();
 });

@@ -11,7 +11,7 @@ const HASHED_PATH_PATTERN = /^\/(_expo\/static|assets)\//;
 export function registerPrecache(
   scope: ServiceWorkerGlobalScope,
   entries: PrecacheEntry[],
-  appPathSegments: string[],
+  appPathPattern: RegExp,
 ): void {
   const precache = new PrecacheController();
   precache.addToCacheList(entries);
@@ -44,8 +44,7 @@ export function registerPrecache(
         options.event.waitUntil(deleteEarlierReleases(options.event as FetchEvent));
         return serveAppShell(options);
       },
-      // Any other path can be one of the server's own pages.
-      { allowlist: [new RegExp(`^/(${appPathSegments.join('|')})?([/?]|$)`)] },
+      { allowlist: [appPathPattern] },
     ),
   );
 }

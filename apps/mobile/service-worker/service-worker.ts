@@ -7,5 +7,8 @@ declare const self: ServiceWorkerGlobalScope;
 declare const PRECACHE_ENTRIES: Parameters<typeof registerPrecache>[1];
 declare const APP_PATH_SEGMENTS: string[];
 
-registerPrecache(self, PRECACHE_ENTRIES, APP_PATH_SEGMENTS);
-registerNotificationClicks(self);
+/** Any other path can be one of the server's own pages. */
+const appPathPattern = new RegExp(`^/(${APP_PATH_SEGMENTS.join('|')})?([/?]|$)`);
+
+registerPrecache(self, PRECACHE_ENTRIES, appPathPattern);
+registerNotificationClicks(self, appPathPattern);

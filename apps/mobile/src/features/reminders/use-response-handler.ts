@@ -3,6 +3,7 @@ import { SNOOZE_MINUTES } from '@pet-records/domain/reminders/notification-actio
 import type { ReminderData } from '@pet-records/domain/reminders/reminder-data';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { formatDoseState } from '@pet-records/domain/treatments/dose-text';
+import { getDoseAmount } from '@pet-records/domain/treatments/doses';
 import pLimit from 'p-limit';
 import { useState } from 'react';
 
@@ -33,8 +34,10 @@ export function useResponseHandler(): (response: NotificationResponse) => void {
   ): Promise<void> {
     const check = await dispatch(checkDoseAction(data, status, pressedAtMs));
     if (check.outcome === 'accepted') {
-      // The time of the press, since a question can stay unanswered for hours.
-      await recordDoses([{ ...getDoseReference(check.dose), status, givenAt: check.pressedAt }]);
+      // The time and the amount are those of the press, since a question can stay open for hours.
+      const { dose, pressedAt: givenAt } = check;
+      const amount = getDoseAmount(dose)?.value ?? null;
+      await recordDoses([{ ...getDoseReference(dose), status, givenAt, amount }]);
     } else if (check.outcome === 'overtaken') openSheet(getDoseReference(check.dose));
     else if (check.outcome === 'alreadyMarked') {
       const state = formatDoseState(check.dose, formatter);

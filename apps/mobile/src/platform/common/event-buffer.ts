@@ -1,5 +1,6 @@
-export interface EventBuffer<Event> {
+interface EventBuffer<Event> {
   emitEvent: (event: Event) => void;
+  hasListener: () => boolean;
   /** Returns a function that removes the listener. */
   setListener: (listener: (event: Event) => void) => () => void;
 }
@@ -11,6 +12,7 @@ export function createEventBuffer<Event>(): EventBuffer<Event> {
   let handleEvent = enqueueEvent;
   return {
     emitEvent: (event) => handleEvent(event),
+    hasListener: () => handleEvent !== enqueueEvent,
     setListener(listener) {
       handleEvent = listener;
       for (const event of pendingEvents.splice(0)) listener(event);

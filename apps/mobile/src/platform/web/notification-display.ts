@@ -46,7 +46,7 @@ function toPlannedNotification({ tag, title, body, data }: Notification): Planne
 
 /** Only a service worker's notifications have buttons, outlive the page and show on phones. */
 export function createNotificationDisplay(): NotificationDisplay {
-  const { emitEvent, setListener } = createEventBuffer<NotificationEvent>();
+  const { emitEvent, hasListener, setListener } = createEventBuffer<NotificationEvent>();
   const pageNotifications = new Map<string, Notification>();
   const inAppNotifications = new Map<string, PlannedNotification>();
   // Chromium can lose track of a notification if it is asked for the list while showing it.
@@ -93,8 +93,11 @@ export function createNotificationDisplay(): NotificationDisplay {
   }
 
   if ('serviceWorker' in navigator) {
-    navigator.serviceWorker.onmessage = ({ data }) =>
-      emitResponse(data as NotificationClickMessage);
+    navigator.serviceWorker.onmessage = ({ data, ports: [replyPort] }) => {
+      // A message with a port asks which tab has the records open.
+      if (!replyPort) emitResponse(data as NotificationClickMessage);
+      else if (hasListener()) replyPort.postMessage(null);
+    };
   }
 
   return {

@@ -73,14 +73,18 @@ test('backup: offline, a fresh profile gets the same rows, photo bytes and remin
   await expect(getVisibleText(sourcePage, 'No backup yet')).toBeVisible();
   const { name, bytes } = await downloadFile(sourcePage, 'Back up now');
   expect(name).toBe('pet-records-backup-2027-01-07.zip');
+  await expect(getVisibleText(sourcePage, 'No backup yet')).toBeVisible();
+  await pressControl(sourcePage, 'Yes, it’s saved');
   await expect(getVisibleText(sourcePage, 'Last backup Jan 7, 2027')).toBeVisible();
   const expectedReminders = await deliverReminders(sourcePage, listSourceNotifications);
   expect(expectedReminders.join()).toMatch(/Insulin.*Check-up/s);
+  const expectedProfile = await readProfile(sourcePage);
+  expect(expectedProfile).toMatchObject({ ...household, rows: indexRowContents(household.rows) });
   await sourcePage.close();
 
   const listNotifications = await openProfile(page);
   await restoreFile(page, bytes);
-  expect(await readProfile(page)).toEqual({ ...household, rows: indexRowContents(household.rows) });
+  expect(await readProfile(page)).toEqual(expectedProfile);
   expect(await deliverReminders(page, listNotifications)).toEqual(expectedReminders);
 });
 

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import {
   chooseOption,
@@ -8,6 +10,7 @@ import {
   pressControl,
   saveEditor,
 } from './support/app-driver';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import {
   createCameraFile,
@@ -60,6 +63,31 @@ test('photos: a camera JPEG is stored upright without GPS tags, and survives a r
     { width: 1365, height: 2048, isUpright: true, hasExif: false },
     { width: 400, height: 600, isUpright: true, hasExif: false },
   ]);
+});
+
+test('photos: a HEIC file is stored and shared as a JPEG, and a damaged one is named', async ({
+  page,
+}) => {
+  const buffer = readFileSync(new URL('../fixtures/media/red-above-blue.heic', import.meta.url));
+  await openAlbum(page);
+  await pressControl(page, 'Add photos');
+  await pickPhotos(page, 'Choose photos', [
+    { name: 'IMG_1.HEIC', mimeType: '', buffer },
+    { name: 'cut.heic', mimeType: '', buffer: buffer.subarray(0, 100) },
+  ]);
+  await expect(page.getByRole('alert')).toContainText('“cut.heic” isn’t a photo');
+  await saveEditor(page);
+  expect((await inspectPhotoFiles(page))[0]).toEqual({
+    width: 640,
+    height: 480,
+    isUpright: true,
+    hasExif: false,
+  });
+
+  await pressControl(page, /^Photo, /);
+  const { name, bytes } = await downloadFile(page, 'Share photo');
+  expect(name).toMatch(/^Miso .+\.jpg$/);
+  expect(bytes.subarray(0, 3).toString('hex')).toBe('ffd8ff');
 });
 
 test('photos: a file that is no image is named and left out of a selection', async ({ page }) => {
@@ -124,6 +152,9 @@ test('photos: an edit is shown, and a confirmed delete removes the files', async
   await openAlbum(page, 2);
   await pressControl(page, /^Photo 1, /);
   await pressControl(page, 'Edit photo');
+  await fillFields(page, { 'Date taken': '2027-12-01' });
+  await pressControl(page, 'Save');
+  await expect(getVisibleText(page, 'Not saved yet')).toBeVisible();
   await fillFields(page, { Caption: 'As a kitten', 'Date taken': '2016-03-01' });
   await saveEditor(page);
   await expectViewerTitle(page, '2 of 2');

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import { RECORD_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { strToU8, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
 import {
@@ -180,6 +180,7 @@ describe('pet limit', () => {
 describe('interruption', () => {
   /** Rejects every write after the first `writeCount`. Returns a function that undoes this. */
   function limitWrites({ storage, mediaStorage }, writeCount, canRemove) {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
     const originalServices = [{ ...storage }, { ...mediaStorage }];
     const limitOperation =
       (runOperation) =>

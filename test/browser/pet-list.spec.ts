@@ -3,7 +3,6 @@ import { createSampleHousehold } from '../../dev/sample-data/sample-household';
 import {
   chooseOption,
   fillFields,
-  getField,
   getVisibleText,
   NOW,
   openApp,

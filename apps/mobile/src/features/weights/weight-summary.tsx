@@ -31,7 +31,7 @@ export function WeightSummary({ petId }: PetTabProps): ReactNode {
     <Card style={styles.card}>
       <HStack gap="sm" style={styles.header}>
         <View style={layoutStyles.shrink}>
-          <Text variant="title">{formatWeight(newestWeight.valueKg, petUnit)}</Text>{' '}
+          <Text variant="title">{formatWeight(newestWeight.valueKg, petUnit)}</Text>
           <Text variant="caption" color="textMuted">
             {previousWeight
               ? describeWeightChange(newestWeight, previousWeight, today, formatter, petUnit)

@@ -1,4 +1,3 @@
-import type { RowChanges } from '@pet-records/domain/sync/row-versions';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import type { RecordTableName, Row } from '@pet-records/domain/tables/tables';
 import { type ReactNode, useState } from 'react';
@@ -80,10 +79,9 @@ export function RecordEditorForm<
       // A deleted pet's records are erased after it, so the write alone could still succeed.
       if (!selectPet(store.getState(), pet.id)) throw new DeletedRowError('pets');
       if (!savedRecord) return addRecords(fields);
-      const changes: Partial<EditableFields<Table>> = changedFields;
       await dispatch(
         recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
-          updateRow(table, savedRecord, changes as RowChanges<Row<Table>>),
+          updateRow<RecordTableName>(table, savedRecord, changedFields),
       );
       await documentDrafts.saveDrafts(table, [savedRecord]);
     },

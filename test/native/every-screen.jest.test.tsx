@@ -11,6 +11,12 @@ const REDIRECTS = {
 
 const rows = createHouseholdRows();
 
+/** A phone throws on a string outside a `Text`, which the test renderer and browsers accept. */
+function listUnwrappedStrings(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listUnwrappedStrings);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 it.each(Object.entries(TABLE_PRESENTATIONS))('covers a record of %s', (table, { segment }) => {
@@ -29,5 +35,6 @@ it.each(SCREEN_PATTERNS)('renders %s without a console error', async (pattern) =
   const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
   expect(headings).not.toContain('Something went wrong');
   expect(headings.includes('Not found')).toBe(pattern === '/+not-found');
+  expect([screen.toJSON()].flat().flatMap(listUnwrappedStrings)).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
-import type { CalendarDate, DateRange, LocalDateTime } from '../calendar/calendar-date';
+import type { DateRange } from '../calendar/calendar-date';
 
-/** A date stands for its first minute. */
-export type ChartTime = CalendarDate | LocalDateTime;
+/** A `LocalDateTime`, or a `CalendarDate`, which stands for its first minute. */
+export type ChartTime = string;
 
 /** An event that a chart marks with a vertical line. */
 export interface Annotation {

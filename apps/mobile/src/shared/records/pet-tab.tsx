@@ -104,7 +104,7 @@ export function createRecordTab<Table extends RecordTableName>({
   return {
     ...tab,
     name: TABLE_PRESENTATIONS[table].segment,
-    labelKey: `tables.${table as RecordTableName}.title`,
+    labelKey: `tables.${table}.title`,
     Action: AddButton,
     list: {
       selectItems: (state, petId) => selectRecordsNewestFirst(state, table, petId),

@@ -3,6 +3,7 @@ import { toEpochMs } from '../calendar/time-zone';
 import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { HealthLog, PetRecords } from '../tables/tables';
 import { groupByKey } from '../utilities/group-by-key';
+import { type IncrementalTask, mapIncrementally } from '../utilities/incremental-task';
 import { memoizeWeakly } from '../utilities/memoize';
 
 // Logs are indexed per stored chunk, so that marking a dose reads one chunk again, not a lifetime.
@@ -45,12 +46,19 @@ const groupChunk = memoizeWeakly((chunk: readonly HealthLog[]): LogGroup[] =>
   }),
 );
 
+function listLogChunks(records: PetRecords): readonly (readonly HealthLog[])[] {
+  return records.listChunks?.('healthLogs') ?? [records.healthLogs];
+}
+
 export const indexLogGroups = memoizeWeakly(
-  (records: PetRecords): ReadonlyMap<string, readonly LogGroup[]> => {
-    const chunks = records.listChunks?.('healthLogs') ?? [records.healthLogs];
-    return groupByKey(chunks.flatMap(groupChunk), (group) => group.entryId);
-  },
+  (records: PetRecords): ReadonlyMap<string, readonly LogGroup[]> =>
+    groupByKey(listLogChunks(records).flatMap(groupChunk), (group) => group.entryId),
 );
+
+/** Does the work of a first `indexLogGroups` call in steps. */
+export function* prepareLogIndex(records: PetRecords): IncrementalTask<void> {
+  yield* mapIncrementally(listLogChunks(records), groupChunk, 1);
+}
 
 /** The logs for which `getTime` is in [`from`, `until`), in no particular order. */
 export function listLogsBetween(

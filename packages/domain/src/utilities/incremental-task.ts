@@ -18,6 +18,20 @@ export function* visitIncrementally<Item>(
   }
 }
 
+/** For a `mapItem` that formats or searches, of which few calls fit in a step. */
+export function* mapIncrementally<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+  itemsPerStep = 20,
+): IncrementalTask<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.length % itemsPerStep === 0) yield results.length / items.length;
+    results.push(mapItem(item, results.length));
+  }
+  return results;
+}
+
 /** `task` as the part `partIndex` of `partCount` equal parts of a larger task's progress. */
 export function* nestTask<Result>(
   task: IncrementalTask<Result>,
@@ -30,6 +44,18 @@ export function* nestTask<Result>(
     step = task.next();
   }
   return step.value;
+}
+
+/** Runs `tasks` in order, each as an equal part of the progress, and concatenates their results. */
+export function* concatTasks<Item>(
+  tasks: readonly IncrementalTask<readonly Item[]>[],
+): IncrementalTask<Item[]> {
+  const results: (readonly Item[])[] = [];
+  for (const task of tasks) {
+    yield results.length / tasks.length;
+    results.push(yield* nestTask(task, results.length, tasks.length));
+  }
+  return results.flat();
 }
 
 export function runToCompletion<Result>(task: Iterator<unknown, Result>): Result {

@@ -27,7 +27,7 @@ import { Sheet } from '../../../ui/overlays/sheet';
 import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
 import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './calendar-day';
-import { formatCounts } from './format-counts';
+import { formatDoseCounts } from '../../../../../../packages/domain/src/treatments/dose-count-text';
 import { HistoryLink } from './history-link';
 
 /** Seven touch targets, the card's border and the screen's margins. */
@@ -49,7 +49,7 @@ export function DoseCalendar({ treatment }: { treatment: Treatment }): ReactNode
   );
   const doses = listDoses(treatment, { startDate, endDate }, time);
   const dosesByDate = groupByKey(doses, ({ start }) => getDatePart(start));
-  const { summary, breakdown } = formatCounts(countDoses(doses, time.now), formatter);
+  const { summary, breakdown } = formatDoseCounts(countDoses(doses, time.now), formatter);
   const centeredStyle = [layoutStyles.fill, layoutStyles.centeredText];
 
   return (

@@ -21,7 +21,7 @@ import { ListRow } from '../../../ui/list-row';
 import { BackHeader, Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/status-views';
 import { useRouteTreatment } from '../use-route-treatment';
-import { formatCounts } from './format-counts';
+import { formatDoseCounts } from '../../../../../../packages/domain/src/treatments/dose-count-text';
 
 /** A schedule can have millions of past occurrences, so they are listed as the user scrolls. */
 const PAGE_SIZE = 100;
@@ -41,7 +41,7 @@ function HistoryHeader({ treatment }: { treatment: Treatment }): ReactNode {
     }),
   );
   useEffect(() => startCount(), [treatment, time]);
-  const texts = counts && formatCounts(counts, formatter);
+  const texts = counts && formatDoseCounts(counts, formatter);
   return (
     <ListRow
       leading={<PetAvatar pet={treatment.pet} size={DOSE_AVATAR_SIZE} />}

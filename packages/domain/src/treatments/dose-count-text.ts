@@ -3,7 +3,7 @@ import { joinParts } from '@pet-records/domain/formatting/text';
 import type { DoseCounts } from '@pet-records/domain/treatments/dose-counts';
 
 /** "33 of 35 doses given", and "1 skipped · 1 not marked". */
-export function formatCounts(
+export function formatDoseCounts(
   { dueCount, givenCount, skippedCount, unmarkedCount, unscheduledCount }: DoseCounts,
   { formatMessage }: Formatter,
 ): { summary: string; breakdown: string } {

@@ -22,7 +22,11 @@ interface FakePaymentPagesOptions {
   sendWebhook: (customerId: string) => Promise<void>;
 }
 
-function sendCheckoutPage(reply: FastifyReply, plan: Plan, isDeclined: boolean): FastifyReply {
+function sendCheckoutPage(
+  reply: FastifyReply,
+  plan: Plan,
+  isDeclined: boolean,
+): Promise<FastifyReply> {
   const declinedNotice = html`<p class="notice warning" role="alert">Your card was declined.</p>`;
   const content = html`
     <p>This page stands in for the payment provider. No money changes hands.</p>

@@ -28,7 +28,9 @@ export function signEvent(type: Stripe.Event.Type, object: object, signatureOpti
 export async function startFakeStripe(clock: Clock) {
   const objects = createStripeObjects();
   const { api, checkoutFieldsById, deletedCustomerIds } = createStripeApi(objects, clock);
-  const controls = { isAvailable: true, beforeResponse: async (_url: string) => {} };
+  const controls: { isAvailable: boolean; beforeResponse?: (url: string) => Promise<void> } = {
+    isAvailable: true,
+  };
   api.addHook('onRequest', async (_request, reply) => {
     if (controls.isAvailable) return;
     return reply
@@ -36,7 +38,7 @@ export async function startFakeStripe(clock: Clock) {
       .header('stripe-should-retry', 'false')
       .send({ error: { type: 'api_error', message: 'Outage' } });
   });
-  api.addHook('onSend', async (request) => void (await controls.beforeResponse(request.url)));
+  api.addHook('onSend', async (request) => void (await controls.beforeResponse?.(request.url)));
   const { hostname, port } = new URL(await api.listen({ host: '127.0.0.1', port: 0 }));
 
   const getSubscription = (invoice: Invoice) =>
@@ -117,7 +119,7 @@ export async function startFakeStripe(clock: Clock) {
       Number(fields['subscription_data[billing_cycle_anchor]']);
     const subscription = objects.create('subscription', {
       customer: session.customer,
-      status: anchor ? 'active' : trialEnd ? 'trialing' : 'incomplete',
+      status: trialEnd ? 'trialing' : 'incomplete',
       default_payment_method: 'pm_checkout',
       cancel_at: null,
       cancel_at_period_end: false,
@@ -131,7 +133,10 @@ export async function startFakeStripe(clock: Clock) {
         ],
       },
     });
-    if (anchor) return { session, subscription };
+    if (anchor) {
+      subscription.status = 'active';
+      return { session, subscription };
+    }
     const invoice = startPeriod(subscription, trialEnd);
     invoice.billing_reason = 'subscription_create';
     return { session, subscription, invoice };

@@ -50,7 +50,7 @@ export async function applyChanges(state: PushState, batch: TableBatch): Promise
   const writtenIds = await writeRows(state, table, encodedChanges);
   const clampedIds = await writeClampedRows(state, table, changesByClock.get('future') ?? []);
 
-  // `stale` gives a client the corrected timestamps. Version 1 would reject them and push for ever.
+  // `stale` gives a client the corrected timestamps. Version 1 would keep its own and push again.
   const appliedIds = new Set([...writtenIds, ...(state.schemaVersion < 2 ? clampedIds : [])]);
   for (const change of latestChanges) {
     const { id } = change;

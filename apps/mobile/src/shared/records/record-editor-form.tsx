@@ -89,7 +89,7 @@ export function RecordEditorForm<
 
   const hasPetsInput = recordForm.allowsMultiplePets && !savedRecord;
   const isCopy = context.record && !savedRecord;
-  const title = formatMessage(`tables.${table as RecordTableName}.noun`);
+  const title = formatMessage<`tables.${RecordTableName}.noun`>(`tables.${table}.noun`);
   return (
     <EditorLayout
       title={isCopy ? formatMessage('editor.copyTitle', { title }) : title}

@@ -4,7 +4,10 @@ import { indexRowContents } from '../support/backup-household';
 import { getVisibleText, openApp, pressControl } from './support/app-driver';
 import { downloadFile, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { recordNotifications } from './support/notifications';
+import { waitForServiceWorker } from './support/service-worker';
+
+// Offline, the service worker supplies the chunk of the ZIP library.
+test.use({ serviceWorkers: 'allow' });
 
 const FIXTURE_DIRECTORY = new URL('../fixtures/backup/v1/', import.meta.url);
 const fixtureBytes = readFileSync(new URL('backup.zip', FIXTURE_DIRECTORY));
@@ -41,11 +44,18 @@ async function readProfile(page) {
   return { rows: indexRowContents(rows), photoFiles: Object.fromEntries(photoFiles) };
 }
 
+/** Resolves to a function that lists `[title, body]` of each notification. */
 async function openProfile(page) {
-  const listNotifications = await recordNotifications(page);
+  await page.context().grantPermissions(['notifications']);
+  await page.addInitScript(() => {
+    window.notifications = [];
+    ServiceWorkerRegistration.prototype.showNotification = async (title, { body }) =>
+      void window.notifications.push([title, body]);
+  });
   await openApp(page, { path });
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
-  return listNotifications;
+  return () => page.evaluate(() => window.notifications);
 }
 
 async function restoreFile(page, bytes) {

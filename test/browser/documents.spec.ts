@@ -15,7 +15,7 @@ const petPath = `/pets/${pet.id}`;
 
 test('documents: a PDF on a new record reaches an adopter unchanged', async ({ page, browser }) => {
   await openApp(page, { rows, path: `${petPath}/weights/new` });
-  await page.getByRole('textbox', { name: /^Weight/ }).fill('4.3');
+  await page.getByRole('textbox', { name: /^Weight/ }).fill('9.4');
   await pressControl(page, 'Attach a document');
   await pickFile(page, 'Choose file', 'Blood panel.pdf', PDF_BYTES);
   await fillFields(page, { 'Document title': 'Blood panel, January' });

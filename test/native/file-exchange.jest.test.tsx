@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { render, screen } from 'expo-router/testing-library';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -33,6 +34,7 @@ import { failNextWrite } from './support/storage-failure';
 jest.mock('expo-document-picker', () => jest.requireActual('./doubles/file-dialogs'));
 jest.mock('expo-sharing', () => jest.requireActual('./doubles/file-dialogs'));
 jest.mock('@react-native-documents/viewer', () => jest.requireActual('./doubles/file-dialogs'));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const files = createFileExchange();
@@ -87,6 +89,7 @@ it('moves a household to another phone through the share sheet and the picker', 
   await pressControl('Yes, it’s saved');
   expect(screen.getByText('Last backup Jan 7, 2027, 9:00 AM')).toBeVisible();
   screen.unmount();
+  resetFileSystem();
 
   const target = await renderApp({ url: '/settings/backup', files });
   queuePickedFile(sharedFiles[0].name, sharedFiles[0].bytes);
@@ -100,9 +103,10 @@ it('moves a household to another phone through the share sheet and the picker', 
   await pressControl('Restore');
   expect(indexRowContents(listContentRows(target))).toEqual(indexRowContents(rows));
   expect(target.services.mediaStorage.files).toEqual(photoFiles);
-  expect(target.services.notifications.pending.size).toBe(2);
+  // The appointment, the dose and its follow-up.
+  expect(target.services.notifications.pending.size).toBe(3);
   expect(target.services.notifications.pending).toEqual(source.services.notifications.pending);
-  expect(listFilePaths(Paths.cache)).toEqual([`shared/${sharedFiles[0].name}`]);
+  expect(listFilePaths(Paths.cache)).toEqual([]);
 });
 
 it('records a backup only once it is in the chosen directory, and replaces no earlier one', async () => {
@@ -208,7 +212,10 @@ it('stores a PDF, and nothing after a canceled, failed or rejected pick or a ful
   await pressControl(/^Blood panel/);
   await pressControl('Share Blood panel');
   const expectedFile = { name: 'Blood panel.pdf', mimeType: 'application/pdf', bytes: PDF_BYTES };
-  expect([...viewedFiles, ...sharedFiles]).toEqual([expectedFile, expectedFile]);
+  expect([viewedFiles, sharedFiles]).toEqual([[expectedFile], [expectedFile]]);
+  isRunningInExpoGo.mockReturnValueOnce(true);
+  await pressControl(/^Blood panel/);
+  expect(sharedFiles).toEqual([expectedFile, expectedFile]);
 });
 
 it('reports a missing viewer and a failed share sheet', async () => {

@@ -111,6 +111,17 @@ describe('adding photos', () => {
     expect(screen.getByText(/haven’t been added yet/)).toBeVisible();
   });
 
+  it('reports a failed picker, and not a canceled one', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await renderPet('/photos/new');
+    ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Cannot load the asset'));
+    await pressControl('Choose photos');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t get that from your library/);
+    ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+    await pressControl('Choose photos');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('leaves nothing when canceled', async () => {
     await renderPet('?tab=photos');
     await choosePhotos(undefined);

@@ -21,7 +21,7 @@ import {
   useSyncServer,
 } from './use-sync-server';
 
-const { server, addDevice, startSyncedPair } = await useSyncServer();
+const { addDevice, startSyncedPair } = await useSyncServer();
 
 const createJpeg = (marker) => Uint8Array.of(0xff, 0xd8, 0xff, marker);
 const getFiles = (device) => device.services.mediaStorage.files;

@@ -24,18 +24,26 @@ const MESSAGE_KEYS = {
     title: 'backup.restore.title',
     createdAt: 'backup.restore.createdAt',
     effect: 'backup.restore.effect',
+    omittedFiles: 'backup.restore.omittedFiles',
     button: 'backup.restore.button',
   },
   pet: {
     title: 'backup.receive.title',
     createdAt: 'backup.receive.createdAt',
     effect: 'backup.receive.effect',
+    omittedFiles: 'backup.receive.omittedFiles',
     button: 'backup.receive.button',
   },
 } as const;
 
 /** Shows what `backup` holds and restores it. It stays open while the restore runs. */
-export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactNode {
+export function RestoreSheet({
+  backup,
+  onClose,
+}: {
+  backup: Backup;
+  onClose: () => void;
+}): ReactNode {
   const { scope, tables, createdAt } = backup;
   const showToast = useShowToast();
   const { formatMessage, formatList } = useFormatter();
@@ -50,7 +58,10 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
   });
   const keys = MESSAGE_KEYS[scope];
   const isSharedPet = scope === 'pet';
-  const name = formatList(tables.pets.map((pet) => pet.name), MAX_NAME_COUNT);
+  const name = formatList(
+    tables.pets.map((pet) => pet.name),
+    MAX_NAME_COUNT,
+  );
   const omittedCount = listMediaRows(tables).length - backup.files.length;
 
   function startRestore(): void {
@@ -58,7 +69,9 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
       await dispatch(restoreBackup(backup, reportProgressAndYield));
       onClose();
       showToast({
-        message: isSharedPet ? formatMessage('backup.receive.done', { name }) : formatMessage('backup.restore.done'),
+        message: isSharedPet
+          ? formatMessage('backup.receive.done', { name })
+          : formatMessage('backup.restore.done'),
       });
     });
   }
@@ -74,7 +87,11 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
       {petLimitMessage ? (
         <Button label={formatMessage('backup.restore.seePlans')} onPress={openSubscriptions} />
       ) : (
-        <Button label={formatMessage(keys.button)} isBusy={action.isRunning} onPress={startRestore} />
+        <Button
+          label={formatMessage(keys.button)}
+          isBusy={action.isRunning}
+          onPress={startRestore}
+        />
       )}
     </>
   );
@@ -95,10 +112,16 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
         )}
       </VStack>
       <Card>
-        <BackupContents petCount={isSharedPet ? undefined : tables.pets.length} tableSets={[tables]} />
+        <BackupContents
+          petCount={isSharedPet ? undefined : tables.pets.length}
+          tableSets={[tables]}
+        />
       </Card>
       {omittedCount > 0 && (
-        <Banner tone="warning" message={formatMessage('backup.restore.omittedFiles', { count: omittedCount })} />
+        <Banner
+          tone="warning"
+          message={formatMessage(keys.omittedFiles, { count: omittedCount })}
+        />
       )}
       {isSharedPet && tables.pets.some((pet) => pet.archivedOn !== null) && (
         <Banner tone="info" message={formatMessage('backup.receive.archived', { name })} />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useServices } from '../../services/services-context';
@@ -8,7 +8,8 @@ export function InterruptedPickRedirect(): null {
   const { photoPicker } = useServices();
   useEffect(() => {
     void photoPicker.getInterruptedScreenPath().then((path) => {
-      if (path !== null) router.navigate(path);
+      // The path is one of the app's own routes, stored when the pick began.
+      if (path !== null) router.navigate(path as Href);
     });
   }, [photoPicker]);
   return null;

@@ -43,7 +43,7 @@ export function selectPetLimitExcess(
 function* planRows(state: RootState, backup: Backup, nowMs: number): IncrementalTask<TableRow[]> {
   const tables =
     backup.scope === 'pet'
-      ? yield* adaptSharedPet(backup.tables, selectLookupIndex(state), selectPets(state))
+      ? yield* adaptSharedPet(backup, selectLookupIndex(state), selectPets(state))
       : backup.tables;
   return yield* planRestore({ ...backup, tables }, (table) => listStoredRows(state, table), nowMs);
 }

@@ -141,3 +141,10 @@ it('erases nothing when the sender restores the file', async () => {
   await restoreBytes(sender, await createSharedPetBytes(sender, pet));
   expect(indexRowContents(listTableRows(sender))).toEqual(expectedRows);
 });
+
+it('adds no document whose file the sender lacks', async () => {
+  const { sender, document, getRecords, transferPet } = await launchHouseholds();
+  sender.services.mediaStorage.files.delete(document.id);
+  await transferPet();
+  expect(getRecords().attachments).toEqual([]);
+});

@@ -27,8 +27,10 @@ export default {
     web: 'Your records, photos and documents are kept in this browser. Clearing its site data erases them.',
   },
   omissions: {
-    files_one: 'The file lacks {{count}} photo or document that isn’t on this device. Sign in, go online and try again for a complete one.',
-    files_other: 'The file lacks {{count}} photos or documents that aren’t on this device. Sign in, go online and try again for a complete one.',
+    files_one:
+      'The file lacks {{count}} photo or document that isn’t on this device. Sign in, go online and try again for a complete one.',
+    files_other:
+      'The file lacks {{count}} photos or documents that aren’t on this device. Sign in, go online and try again for a complete one.',
     rows_one: '{{count}} record is damaged on this device and won’t be restored.',
     rows_other: '{{count}} records are damaged on this device and won’t be restored.',
     shards:
@@ -47,8 +49,10 @@ export default {
       'Couldn’t finish restoring. Nothing was lost. Check that this device has free storage, then try again.',
     heading: 'Restore',
     noPets: 'No pets',
-    omittedFiles_one: '{{count}} photo or document isn’t in this file. If it’s in your account, it downloads once you sign in.',
-    omittedFiles_other: '{{count}} photos or documents aren’t in this file. Those in your account download once you sign in.',
+    omittedFiles_one:
+      '{{count}} photo or document isn’t in this file. If it’s in your account, it downloads once you sign in.',
+    omittedFiles_other:
+      '{{count}} photos or documents aren’t in this file. Those in your account download once you sign in.',
     petLimit:
       'This file and this device have {{petCount}} pets between them, and the free plan holds {{limit}}. Subscribe to combine them, or restore on a device that has no other pets.',
     petLimitTitle: 'Too many pets to restore',
@@ -62,6 +66,10 @@ export default {
     createdAt: 'Shared {{time}}',
     done: '{{name}}’s record was added',
     effect: 'Your own pets, lists and settings stay as they are.',
+    omittedFiles_one:
+      '{{count}} photo or document is missing from this file. Ask the sender for a complete one.',
+    omittedFiles_other:
+      '{{count}} photos or documents are missing from this file. Ask the sender for a complete one.',
     title: 'Add this pet’s record?',
   },
   share: {

@@ -106,3 +106,17 @@ it('finds no conflict in edits that follow each other, or in a repeated push', a
   await syncInOrder(deviceB, deviceA, deviceB);
   for (const device of [deviceA, deviceB]) expect(listTexts(device)).toEqual(['Second']);
 });
+
+it('does not repeat the lines with which both texts start', async () => {
+  const { deviceB } = await startWithConflict('09:02', ['Diabetic\nDeaf', 'Diabetic\nBlind']);
+  await deviceB.dispatch(keepConflictingText('pets', pet, listConflicts(deviceB)[0]));
+  expect(listTexts(deviceB)).toEqual(['Diabetic\nBlind\nDeaf']);
+});
+
+it('keeps a text that is pulled while an editor of the same field is open', async () => {
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  await deviceA.dispatch(updateRow('pets', pet, { medicalAlerts: 'No penicillin', notes: 'Shy' }));
+  await syncInOrder(deviceA, deviceB);
+  await deviceB.dispatch(updateRow('pets', pet, { medicalAlerts: 'Diabetic' }, pet));
+  expect(listTexts(deviceB)).toEqual(['Diabetic', 'No penicillin']);
+});

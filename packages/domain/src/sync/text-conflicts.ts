@@ -71,12 +71,30 @@ export function findTextConflicts(
     .filter((conflict) => isTextMissing(mergedRow, conflict));
 }
 
-/** Compares whole lines, since "2 units" is a substring of "12 units". */
-export function isTextMissing(row: Row, { field, text }: TextConflict): boolean {
-  return text !== '' && !`\n${getFieldText(row, field)}\n`.includes(`\n${text}\n`);
+/** The texts of `row` that differ from those of its earlier version `baseRow`. */
+export function listChangedTexts(table: TableName, row: Row, baseRow: Row): TextConflict[] {
+  return listMultilineFields(table)
+    .map((field) => ({ field, text: getFieldText(row, field) }))
+    .filter(({ field, text }) => text !== getFieldText(baseRow, field));
 }
 
-/** The value of a field after the user keeps `keptText` as well. */
+function splitLines(text: string | null): string[] {
+  return text ? text.split('\n') : [];
+}
+
+/** Looks for whole lines, in their order, since "2 units" is a substring of "12 units". */
+export function isTextMissing(row: Row, { field, text }: TextConflict): boolean {
+  const lines = splitLines(text);
+  let foundCount = 0;
+  for (const line of splitLines(getFieldText(row, field))) {
+    if (line === lines[foundCount]) foundCount += 1;
+  }
+  return foundCount < lines.length;
+}
+
+/** The value of a field after the user keeps `keptText` as well. A common start is not repeated. */
 export function appendKeptText(currentText: string | null, keptText: string): string {
-  return currentText ? `${currentText}\n${keptText}` : keptText;
+  const [lines, keptLines] = [splitLines(currentText), splitLines(keptText)];
+  const startIndex = keptLines.findIndex((line, index) => line !== lines[index]);
+  return lines.concat(startIndex === -1 ? [] : keptLines.slice(startIndex)).join('\n');
 }

@@ -3,6 +3,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
   signInCodeSchema,
 } from '@pet-records/domain/api/auth';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import { toAsciiDigits } from '@pet-records/domain/numbers/decimal';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -64,7 +65,7 @@ export function CodeForm({ email, onCancel }: CodeFormProps): ReactNode {
         if (!isSignedIn) onCancel();
       } catch (error) {
         if (!hasStatus(error, 401)) throw toSubmitError(error);
-        const message = formatMessage('account.signIn.wrongCode');
+        const message = encodeMessage('account.signIn.wrongCode');
         setError('code', { message }, { shouldFocus: true });
       }
     },

@@ -1,4 +1,5 @@
 import { codeRequestSchema } from '@pet-records/domain/api/auth';
+import { encodeMessage } from '@pet-records/domain/messages/message';
 import type { ReactNode } from 'react';
 
 import { hasStatus } from '../../services/api-client';
@@ -27,7 +28,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         onCodeSent(email);
       } catch (error) {
         if (!hasStatus(error, 400)) throw toSubmitError(error);
-        const message = formatMessage('account.signIn.emailRejected');
+        const message = encodeMessage('account.signIn.emailRejected');
         setError('email', { message }, { shouldFocus: true });
       }
     },

@@ -1,4 +1,4 @@
-import type { TableRow } from '@pet-records/domain/tables/tables';
+import type { Row, TableRow } from '@pet-records/domain/tables/tables';
 
 import type { Services } from '../../services/services';
 import type { AppDispatch, AppThunk } from '../create-store';
@@ -19,8 +19,13 @@ export interface Writer {
   services: Services;
   /** The time at which the task started. */
   nowMs: number;
-  /** Stores local edits. They keep their last server version, and so become pending. */
-  writeRows: (rows: readonly TableRow[]) => Promise<void>;
+  /**
+   * Stores local edits. They keep their last server version, and so become pending.
+   *
+   * @param openedRow One of `rows` as its editor read it. A text that has been pulled since, and that
+   * this write replaces, is kept as a conflict.
+   */
+  writeRows: (rows: readonly TableRow[], openedRow?: Row) => Promise<void>;
   /** Stores rows together with their device-only metadata. */
   writeStoredRows: (rowWrites: readonly StoredRowWrite[]) => Promise<void>;
   writeDocument: <Name extends keyof Documents>(
@@ -37,9 +42,12 @@ export function enqueueWrite<Result>(
   task: (writer: Writer) => Promise<Result>,
 ): AppThunk<Promise<Result>> {
   return (dispatch, getState, { services, writeQueue }) => {
-    function toRowWrite({ table, row }: TableRow): StoredRowWrite {
+    function toRowWrite({ table, row }: TableRow, openedRow?: Row): StoredRowWrite {
       const previous = selectStoredRow(getState(), table, row);
-      return { table, storedRow: previous ? applyLocalEdit(table, previous, row) : { row } };
+      return {
+        table,
+        storedRow: previous ? applyLocalEdit(table, previous, row, openedRow) : { row },
+      };
     }
 
     return writeQueue(() =>
@@ -48,7 +56,8 @@ export function enqueueWrite<Result>(
         getState,
         services,
         nowMs: services.clock.getEpochMs(),
-        writeRows: (rows) => dispatch(writeStoredRows(rows.map(toRowWrite))),
+        writeRows: (rows, openedRow) =>
+          dispatch(writeStoredRows(rows.map((row) => toRowWrite(row, openedRow)))),
         writeStoredRows: (rowWrites) => dispatch(writeStoredRows(rowWrites)),
         async writeDocument(name, changes) {
           const document = { ...getState().documents[name], ...changes };

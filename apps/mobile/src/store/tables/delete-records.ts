@@ -1,4 +1,4 @@
-import { deleteRow, reviveRow } from '@pet-records/domain/sync/row-versions';
+import { reviveRow } from '@pet-records/domain/sync/row-versions';
 import {
   getTableDefinition,
   type RecordTableName,
@@ -7,7 +7,7 @@ import {
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
-import { enqueueWrite, type Writer } from '../persistence/write-queue';
+import { enqueueWrite } from '../persistence/write-queue';
 import { createTimeSlicer, type TimeSlicer } from '../tasks/time-slicer';
 import { deleteWithChildren, ROWS_PER_BATCH } from './cascade';
 import { selectStoredRow } from './row-selectors';
@@ -21,10 +21,6 @@ export interface RecordReference {
 
 /** The content that a delete erased. It exists only in memory, for Undo. */
 export type DeletedRecords = readonly TableRow<RecordTableName>[];
-
-export function buildTombstones({ nowMs }: Writer, rows: readonly TableRow[]): TableRow[] {
-  return rows.map(({ table, row }) => ({ table, row: deleteRow(table, row, nowMs) }) as TableRow);
-}
 
 /** Erases the records that exist among `references`, and the rows that are part of them. */
 export function deleteRecords(

@@ -76,11 +76,14 @@ export function createRecords<Table extends RecordTableName>(
   });
 }
 
-/** Applies `changes` to the row's current version. */
+/** Applies `changes` to the row's current version. An editor also passes the version that it read. */
 export function updateRow<Table extends TableName>(
   table: Table,
   reference: RowReference,
   changes: RowChanges<Row<Table>>,
+  openedRow?: Row<Table>,
 ): AppThunk<Promise<void>> {
-  return enqueueWrite((writer) => writer.writeRows(buildUpdate(writer, table, reference, changes)));
+  return enqueueWrite((writer) =>
+    writer.writeRows(buildUpdate(writer, table, reference, changes), openedRow),
+  );
 }

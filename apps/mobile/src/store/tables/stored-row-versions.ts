@@ -4,6 +4,7 @@ import {
   findTextConflicts,
   getTextBases,
   isTextMissing,
+  listChangedTexts,
   type TextBases,
   type TextConflict,
 } from '@pet-records/domain/sync/text-conflicts';
@@ -15,7 +16,7 @@ import type { StoredRow } from './partition';
 
 function listOpenConflicts(
   row: Row,
-  conflicts: readonly TextConflict[] = [],
+  conflicts: readonly TextConflict[],
 ): TextConflict[] | undefined {
   const openConflicts = conflicts.filter(
     (conflict, index) =>
@@ -36,7 +37,15 @@ function rebaseTexts(
   return textBases && getTextBases(table, row, serverRow, Object.keys(textBases));
 }
 
-export function applyLocalEdit(table: TableName, previous: StoredRow, row: Row): StoredRow {
+/** @param openedRow The version that the user saw, if it can be older than `previous`. */
+export function applyLocalEdit(
+  table: TableName,
+  previous: StoredRow,
+  row: Row,
+  openedRow?: Row,
+): StoredRow {
+  const unseenTexts =
+    openedRow?.id === row.id ? listChangedTexts(table, previous.row, openedRow) : [];
   const editedBases =
     row.deleted || previous.row.deleted ? undefined : getTextBases(table, row, previous.row);
   return {
@@ -44,7 +53,7 @@ export function applyLocalEdit(table: TableName, previous: StoredRow, row: Row):
     serverUpdatedAt: previous.serverUpdatedAt,
     resetUpdatedAt: previous.resetUpdatedAt,
     textBases: editedBases ? { ...editedBases, ...previous.textBases } : previous.textBases,
-    textConflicts: listOpenConflicts(row, previous.textConflicts),
+    textConflicts: listOpenConflicts(row, [...(previous.textConflicts ?? []), ...unseenTexts]),
   };
 }
 

@@ -62,13 +62,13 @@ export default {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Sync and unlimited pets are off here until you sign in again. Your account and subscription don’t change.\n\nIf you keep the records, anyone who uses this device can see them.',
+      'Sync and unlimited pets are off here until you sign in again. Your account and subscription don’t change.\n\nAnyone who uses this device can see the records that you keep on it. Removing them deletes nothing from your account.',
     missingFiles_one:
       'While signed out, you won’t see {{count}} photo or document that this device hasn’t downloaded.',
     missingFiles_other:
       'While signed out, you won’t see {{count}} photos or documents that this device hasn’t downloaded.',
-    keepRecords: 'Sign out and keep records here',
-    removeRecords: 'Sign out and remove them here',
+    keepRecords: 'Sign out and keep records',
+    removeRecords: 'Sign out and remove records',
   },
   deletion: {
     action: 'Delete account',

@@ -40,7 +40,7 @@ export function PetEditor({ pet }: { pet?: Pet }): ReactNode {
     initialValues: getPetValues(pet, filterGroup?.isRemoved === false ? filterGroup.id : null),
     onSave: (fields, { photo, ...changedFields }) =>
       pet
-        ? dispatch(savePetWithPhoto(pet.id, photo, updateRow('pets', pet, changedFields)))
+        ? dispatch(savePetWithPhoto(pet.id, photo, updateRow('pets', pet, changedFields, pet)))
         : addPet(fields),
   });
 

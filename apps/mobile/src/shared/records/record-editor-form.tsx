@@ -81,7 +81,7 @@ export function RecordEditorForm<
       if (!savedRecord) return addRecords(fields);
       await dispatch(
         recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
-          updateRow<RecordTableName>(table, savedRecord, changedFields),
+          updateRow<RecordTableName>(table, savedRecord, changedFields, savedRecord),
       );
       await documentDrafts.saveDrafts(table, [savedRecord]);
     },

@@ -5,14 +5,14 @@ import { encodeMessage } from '@pet-records/domain/messages/message';
 import { calendarDateSchema, clockTimeSchema } from '@pet-records/domain/schemas/fields';
 import { healthLogFields } from '@pet-records/domain/tables/definitions/health-logs';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
-import { formatDoseValue, parseDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
+import { formatDoseValue } from '@pet-records/domain/treatments/dose-amounts';
 import { isOvertaken } from '@pet-records/domain/treatments/dose-warnings';
 import { getScheduledAmount } from '@pet-records/domain/treatments/prescriptions';
 import * as v from 'valibot';
 
 import type { DoseStatement } from '../../store/treatments/mark-doses';
 import { type CostValues, createCostEntries, getCostValues } from '../forms/cost-form';
-import { fromOptionalText } from '../forms/form-schemas';
+import { fromAmountText, fromOptionalText } from '../forms/form-schemas';
 import type { ResolvedDose } from './resolve-dose';
 
 export interface DoseValues extends CostValues {
@@ -61,13 +61,7 @@ export function createDoseSchema(
   const futureMessage = encodeMessage('schedule.futureTime');
   const detailEntries = {
     status: healthLogFields.status,
-    amount: v.pipe(
-      v.string(),
-      v.transform((text): number | null | undefined =>
-        text.trim() === '' ? null : (parseDoseAmount(text, options.locale) ?? NaN),
-      ),
-      healthLogFields.amount,
-    ),
+    amount: fromAmountText(healthLogFields.amount, options.locale),
     notes: fromOptionalText(healthLogFields.notes),
     ...createCostEntries({ ...options, record: log }),
   };

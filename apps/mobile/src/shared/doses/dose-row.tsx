@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/household/household-time';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Icon } from '../../ui/icon';
 import { IconCircle } from '../../ui/icon-circle';
 import { HStack, layoutStyles } from '../../ui/layout';
@@ -35,10 +36,11 @@ export function ControlledRow({
   children,
   ...rowProps
 }: ListRowProps & { children: ReactNode }): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
     <HStack style={layoutStyles.wrap}>
-      <View style={styles.content}>
-        <ListRow {...rowProps} />
+      <View style={[styles.content, isStacked && styles.stackedContent]}>
+        <ListRow {...rowProps} {...(isStacked && { leading: null })} />
       </View>
       <HStack style={styles.controls}>{children}</HStack>
     </HStack>
@@ -107,6 +109,7 @@ export function DoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps):
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  stackedContent: { flexBasis: '100%' },
   controls: { marginLeft: 'auto', marginRight: -SPACING.lg, paddingVertical: SPACING.xs },
   menuIcon: { paddingHorizontal: SPACING.md },
 });

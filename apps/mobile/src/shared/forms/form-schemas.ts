@@ -2,6 +2,7 @@ import type { CalendarDate } from '@pet-records/domain/calendar/calendar-date';
 import { encodeMessage } from '@pet-records/domain/messages/message';
 import { parseDecimal } from '@pet-records/domain/numbers/decimal';
 import { calendarDateSchema } from '@pet-records/domain/schemas/fields';
+import { parseDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
 import * as v from 'valibot';
 
 // Adapters from the text of an input to the domain schema of its field.
@@ -43,5 +44,17 @@ export function createPastDateSchema(
   return v.pipe(
     calendarDateSchema,
     v.check((date) => date <= today || date === storedDate, encodeMessage('editor.futureDate')),
+  );
+}
+
+/** Like `fromDecimalText`, but it also reads fractions. */
+export function fromAmountText<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  locale: string,
+): v.GenericSchema<string, Output> {
+  return v.pipe(
+    v.string(),
+    v.transform((text): unknown => (text.trim() ? (parseDoseAmount(text, locale) ?? NaN) : null)),
+    schema,
   );
 }

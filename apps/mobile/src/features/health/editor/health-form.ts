@@ -42,11 +42,11 @@ import {
 import {
   buildPrescriptionSchema,
   createDependentSchema,
-  fromAmountText,
   ignoreInput,
   parsePrescription,
   type PrescriptionOutput,
 } from '../prescription/prescription-schema';
+import { fromAmountText } from '../../../shared/forms/form-schemas';
 import {
   getPrescriptionValues,
   type PrescriptionValues,

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector, useFormatter } from '../../../store/hoo
 import { selectLocalTime } from '../../../store/household/household-time';
 import { countSupply } from '../../../store/treatments/count-supply';
 import { AmountField } from '../prescription/amount-field';
-import { fromAmountText } from '../prescription/prescription-schema';
+import { fromAmountText } from '../../../shared/forms/form-schemas';
 
 interface SupplySheetProps {
   treatment: Treatment;

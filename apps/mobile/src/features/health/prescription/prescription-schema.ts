@@ -22,12 +22,15 @@ import {
   type CourseStep,
   MAX_STEP_LENGTH,
 } from '@pet-records/domain/treatments/course';
-import { parseDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
 import type { PrescriptionEdit } from '@pet-records/domain/treatments/plan-edit';
 import { isRepeating, normalizePrescription } from '@pet-records/domain/treatments/prescriptions';
 import * as v from 'valibot';
 
-import { fromDecimalText, fromOptionalText } from '../../../shared/forms/form-schemas';
+import {
+  fromAmountText,
+  fromDecimalText,
+  fromOptionalText,
+} from '../../../shared/forms/form-schemas';
 import { type PrescriptionValues, type StepValues, UNCHOSEN_UNIT } from './prescription-values';
 
 export interface PrescriptionOutput {
@@ -49,18 +52,6 @@ export function ignoreInput<Output>(output: Output): v.GenericSchema<unknown, Ou
   return v.pipe(
     v.unknown(),
     v.transform(() => output),
-  );
-}
-
-/** Like `fromDecimalText`, but it also reads fractions. */
-export function fromAmountText<Output>(
-  schema: v.GenericSchema<unknown, Output>,
-  locale: string,
-): v.GenericSchema<string, Output> {
-  return v.pipe(
-    v.string(),
-    v.transform((text): unknown => (text.trim() ? (parseDoseAmount(text, locale) ?? NaN) : null)),
-    schema,
   );
 }
 

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  event: '{{pet}}: {{title}}',
+  marked: { done: '{{title}} (gegeben)', skipped: '{{title}} (ausgelassen)' },
+  canceled: 'Nicht mehr geplant',
+};

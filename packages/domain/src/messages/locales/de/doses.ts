@@ -1,1 +1,57 @@
-export default {};
+export default {
+  markDone: 'Gegeben: {{dose}}',
+  addDetails: 'Auslassen oder Details ergänzen: {{dose}}',
+  changeDetails: 'Ändern: {{dose}}',
+  timeInZone: '{{time}} (Ortszeit {{city}})',
+  soonAfterLast: 'Vor dem Geben prüfen\n{{lastGiven}}',
+  markedTwice: 'Mehrfach als gegeben eingetragen',
+  extra: 'Zusätzliche Gabe',
+  changed: 'Diese Gabe wurde geändert oder entfernt. Es wurde nichts eingetragen.',
+  notSaved: 'Nicht gespeichert. Prüfe die Uhrzeit.',
+  sheet: {
+    status: 'Status',
+    dateGiven: 'Gegeben am',
+    timeGiven: 'Gegeben um',
+    timeNotRecorded: 'Uhrzeit nicht erfasst',
+    amount: 'Menge',
+    note: 'Notiz',
+    save: 'Gabe speichern',
+    unmark: 'Eintrag entfernen',
+    otherMarks: 'Ebenfalls eingetragen',
+    removeMark: 'Entfernen: {{statement}}',
+  },
+  warning: {
+    title: {
+      alreadyDone: 'Diese Gabe ist schon als gegeben eingetragen',
+      tooSoon: 'Eine andere Gabe liegt erst kurz zurück',
+      tooEarly: 'Diese Gabe ist noch nicht fällig',
+    },
+    alreadyDone: '{{dose}}: {{statement}}.',
+    tooSoon: '{{dose}}: Die vorige Gabe war nur {{duration}} früher ({{statement}}).',
+    tooEarly: '{{dose}}: Das ist {{duration}} vor der Fälligkeit.',
+    confirm: 'Als gegeben eintragen',
+  },
+  overtaken: {
+    title: 'Sind diese Gaben erfolgt?',
+    message:
+      'Inzwischen ist eine spätere Gabe fällig geworden. Die früheren werden ohne Uhrzeit als gegeben gespeichert.',
+  },
+  restart: {
+    title: 'Nächste Gabe verschieben?',
+    message:
+      'Diese Gabe war verspätet. Wird ab dem Tag gerechnet, an dem sie erfolgt ist, bleibt der übliche Abstand zwischen den Gaben erhalten.',
+    move: 'Auf {{date}} verschieben',
+    keep: '{{date}} beibehalten',
+  },
+  toast: {
+    marked: '{{dose}} für {{pet}}: {{statement}}',
+    done_one: '{{count}} Gabe als gegeben eingetragen',
+    done_other: '{{count}} Gaben als gegeben eingetragen',
+    doneAt_one: '{{count}} Gabe eingetragen: gegeben um {{time}}',
+    doneAt_other: '{{count}} Gaben eingetragen: gegeben um {{time}}',
+    skipped_one: '{{count}} Gabe ausgelassen',
+    skipped_other: '{{count}} Gaben ausgelassen',
+    corrected: 'Gabe geändert',
+    unmarked: 'Eintrag entfernt',
+  },
+};

@@ -1,1 +1,80 @@
-export default {};
+export default {
+  appointments: {
+    title: 'Termine',
+    noun: 'Termin',
+    count_one: '{{count}} Termin',
+    count_other: '{{count}} Termine',
+  },
+  attachments: {
+    title: 'Dokumente',
+    noun: 'Dokument',
+    count_one: '{{count}} Dokument',
+    count_other: '{{count}} Dokumente',
+  },
+  events: {
+    title: 'Ereignisse',
+    noun: 'Ereignis',
+    count_one: '{{count}} Ereignis',
+    count_other: '{{count}} Ereignisse',
+  },
+  healthEntries: {
+    title: 'Gesundheit',
+    noun: 'Gesundheitseintrag',
+    count_one: '{{count}} Gesundheitseintrag',
+    count_other: '{{count}} Gesundheitseinträge',
+  },
+  healthLogs: {
+    title: 'Gaben',
+    noun: 'Gabe',
+    count_one: '{{count}} Gabe',
+    count_other: '{{count}} Gaben',
+  },
+  householdSettings: {
+    title: 'Haushalt',
+    noun: 'Haushaltseinstellung',
+    count_one: '{{count}} Haushaltseinstellung',
+    count_other: '{{count}} Haushaltseinstellungen',
+  },
+  lookupItems: {
+    title: 'Listen',
+    noun: 'Listeneintrag',
+    count_one: '{{count}} Listeneintrag',
+    count_other: '{{count}} Listeneinträge',
+  },
+  observations: {
+    title: 'Beobachtungen',
+    noun: 'Beobachtung',
+    count_one: '{{count}} Beobachtung',
+    count_other: '{{count}} Beobachtungen',
+  },
+  pets: {
+    title: 'Tiere',
+    noun: 'Tier',
+    count_one: '{{count}} Tier',
+    count_other: '{{count}} Tiere',
+  },
+  photos: {
+    title: 'Fotos',
+    noun: 'Foto',
+    count_one: '{{count}} Foto',
+    count_other: '{{count}} Fotos',
+  },
+  schedulePhases: {
+    title: 'Behandlungsänderungen',
+    noun: 'Behandlungsänderung',
+    count_one: '{{count}} Behandlungsänderung',
+    count_other: '{{count}} Behandlungsänderungen',
+  },
+  trainingEntries: {
+    title: 'Training',
+    noun: 'Training',
+    count_one: '{{count}} Trainingseintrag',
+    count_other: '{{count}} Trainingseinträge',
+  },
+  weights: {
+    title: 'Gewicht',
+    noun: 'Gewicht',
+    count_one: '{{count}} Wiegung',
+    count_other: '{{count}} Wiegungen',
+  },
+};

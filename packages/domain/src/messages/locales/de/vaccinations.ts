@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Impfungen',
+  add: 'Impfung hinzufügen',
+  addDate: 'Datum angeben',
+  addDateFor: 'Datum angeben: {{name}}',
+  print: 'Impfübersicht drucken',
+  share: 'Impfübersicht teilen',
+  emptyTitle: 'Noch keine Impfungen',
+  emptyMessage:
+    'Trage jede Impfung mit Datum und Nachweis ein. So hast du sie für Tierpension oder Tierarzt zur Hand.',
+  givenOn: 'Gegeben am {{date}}',
+  nextDue: 'Fällig am {{date}}',
+  wasDue: 'War fällig am {{date}}',
+  status: {
+    overdue: 'Überfällig',
+    upToDate: 'Aktuell',
+    unknown: 'Letzte Gabe nicht erfasst',
+    planned: 'Noch nicht gegeben',
+    given: 'Keine Wiederholung festgelegt',
+    lapsed: 'Abgelaufen',
+    notGiven: 'Nicht gegeben',
+  },
+  summary: {
+    overdue: '{{name}} überfällig seit {{date}}',
+    severalOverdue: 'Überfällig: {{names}}',
+    unknown: 'Letzte Gabe nicht erfasst: {{names}}',
+    next: '{{name}} fällig am {{date}}',
+    nonePlanned: 'Keine Auffrischung geplant',
+  },
+};

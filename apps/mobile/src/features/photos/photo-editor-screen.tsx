@@ -3,7 +3,7 @@ import { toEpochMs, toInstant, toLocalDateTime } from '@pet-records/domain/calen
 import { photoFields } from '@pet-records/domain/tables/definitions/photos';
 import type { Photo } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
 import { EditorLayout } from '../../shared/forms/editor-layout';
@@ -23,23 +23,31 @@ import { Thumbnail } from '../../shared/media/thumbnail';
 function PhotoEditor({ photo }: { photo: Photo }): ReactNode {
   const dispatch = useAppDispatch();
   const { formatMessage } = useFormatter();
+  const [openedPhoto] = useState(photo);
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
   const takenDateTime = toLocalDateTime(Date.parse(photo.takenAt), timeZone);
   const form = useEditorForm({
     schema: v.object({
- caption: fromOptionalText(photoFields.caption), date: createPastDateSchema(today, getDatePart(takenDateTime)) }),
+      caption: fromOptionalText(photoFields.caption),
+      date: createPastDateSchema(today, getDatePart(takenDateTime)),
+    }),
     initialValues: { caption: photo.caption ?? '', date: getDatePart(takenDateTime) },
     onSave(_fields, { caption, date }) {
       const takenAt =
         date && toInstant(toEpochMs(`${date}T${getTimePart(takenDateTime)}`, timeZone));
-      return dispatch(updateRow('photos', photo, { caption, takenAt }));
+      return dispatch(updateRow('photos', photo, { caption, takenAt }, openedPhoto));
     },
   });
   return (
     <EditorLayout title={formatMessage('tables.photos.noun')} form={form}>
       <Thumbnail row={photo} size={160} />
-      <TextField control={form.control} name="caption" label={formatMessage('photos.caption')} multiline />
+      <TextField
+        control={form.control}
+        name="caption"
+        label={formatMessage('photos.caption')}
+        multiline
+      />
       <DateField control={form.control} name="date" label={formatMessage('photos.dateTaken')} />
     </EditorLayout>
   );

@@ -9,7 +9,6 @@ export const showPage: ShowPage = async (loadUrl) => {
   if (!tab) throw new PageBlockedError('window.open returned null');
   // The `noopener` feature would withhold the handle that tells when the tab is closed.
   tab.opener = null;
-  tab.document.title = 'Loading…';
   try {
     const url = await loadUrl();
     if (!tab.closed) tab.location.replace(url);

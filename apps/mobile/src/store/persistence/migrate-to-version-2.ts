@@ -3,7 +3,7 @@ import { allowNull } from '@pet-records/domain/schemas/fields';
 import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
 import { editRow } from '@pet-records/domain/sync/row-versions';
 import { inferTextBases } from '@pet-records/domain/sync/text-conflicts';
-import { getTableDefinition, type Row, type TableName } from '@pet-records/domain/tables/tables';
+import { getTableDefinition, type TableName } from '@pet-records/domain/tables/tables';
 import { eraseIfDeleted } from '@pet-records/domain/tables/tombstones';
 import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
 import * as v from 'valibot';
@@ -41,7 +41,7 @@ const getBlankFields = memoizeByValue((table: TableName) =>
 );
 
 function upgradeRow(table: TableName, storedRow: StoredRow, isSyncing: boolean): StoredRow {
-  const row = eraseIfDeleted(table, { ...getBlankFields(table), ...storedRow.row } as Row);
+  const row = eraseIfDeleted(table, { ...getBlankFields(table), ...storedRow.row });
   // Version 1 kept the logs of a deleted entry. A device that syncs erases those of a synced deletion
   // after its next pull, which can restore the entry.
   const needsCascade =

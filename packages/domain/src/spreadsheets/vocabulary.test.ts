@@ -9,6 +9,7 @@ const parseText = (table, text) =>
 it.each([
   'Tier;Datum;Gewicht (kg)\nRex;05. Mrz 20;4,2\nSumme;;4,2',
   'Tier;Wiegedatum;Gewicht in Gramm\nRex;Do, 05.03.2020;4200\nDurchschnitt:;;4200 g',
+  'Tier;Datum;Gewicht\n;;[g]\nRex;5.3.2020;4200',
   'Mascota;Fecha;Peso (kg)\nRex;jueves, 5 de marzo de 2020;4,2\nTotal;;4,2',
   'Animal;Date;Poids en kg\nRex;jeu. 5 mars 2020;4,2\nMoyenne;;4,2',
   'Animale;Data;Peso\nRex;5-mar-20;4,2 chili\nTotale;;4,2',

@@ -68,6 +68,13 @@ it('reads a log with a column for each kind of reading', async () => {
   });
 });
 
+it('makes no observation of a cell that says there was none', async () => {
+  const lines = ['1', '-', 'no', 'none'].map((cell) => `\nMiso,2020-01-01,${cell}`);
+  expect((await previewSheet(`Pet,Date,Seizure${lines.join('')}`)).values).toMatchObject([
+    { value: 1 },
+  ]);
+});
+
 it.each([
   ['Batch', {}, 'Insulin\nBatch: 2'],
   ['Batch', { keepsOtherColumns: false }, 'Insulin'],
@@ -121,13 +128,20 @@ it('previews the chosen sheet of a workbook, whose name can be that of its pet',
         ['2020-01-01', 4],
       ],
     },
+    {
+      sheet: 'Kitten',
+      data: [
+        ['Date', 'kg'],
+        ['2020-01-01', 1],
+      ],
+    },
   ]).toBuffer();
   expect(await previewSheet(bytes)).toMatchObject({ sheet: { name: 'Shopping' }, table: null });
   expect((await previewSheet(bytes, { sheetIndex: 1 })).values).toMatchObject([
     { petId: { label: 'Miso' } },
   ]);
   expect(await previewFile(device, bytes, { sheetIndex: 'all' })).toMatchObject({
-    skippedSheets: [{ sheet: { name: 'Shopping' } }],
+    skippedSheets: [{ sheet: { name: 'Shopping' } }, { sheet: { name: 'Kitten' } }],
     plan: { outcomes: [{ table: 'weights', addedCount: 1 }] },
   });
 });

@@ -1,6 +1,6 @@
 import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import type { ImportIssue } from '@pet-records/domain/spreadsheets/errors';
-import type { ParsedSheet } from '@pet-records/domain/spreadsheets/import-types';
+import type { ParsedSheet, Reference } from '@pet-records/domain/spreadsheets/import-types';
 import { planImport } from '@pet-records/domain/spreadsheets/planning/plan-import';
 import type { ImportPlan } from '@pet-records/domain/spreadsheets/planning/import-plan';
 
@@ -60,6 +60,15 @@ export function planSheets(
   };
 }
 
+function listQuestions({ issues }: { issues: ImportIssue[] }): ImportIssue[] {
+  return issues.filter(({ question }) => question);
+}
+
+function needsChoice(parsed: ParsedSheet): boolean {
+  const firstPet = parsed.rows[0]?.values.petId as Reference | undefined;
+  return firstPet?.label === null || listQuestions(parsed).length > 0;
+}
+
 /** Computes what an import would save, and changes nothing. */
 export function previewImport(
   source: ImportSource,
@@ -75,11 +84,8 @@ export function previewImport(
       reportProgressAndYield,
     );
     const selectedSheet = sheetIndex === 'all' ? undefined : analyses[0];
-    const listQuestions = ({ issues }: { issues: ImportIssue[] }): ImportIssue[] =>
-      issues.filter(({ question }) => question);
     const isIncluded = (analysis: SheetAnalysis): analysis is ReadableSheet =>
-      analysis.parsed !== null &&
-      (analysis === selectedSheet || listQuestions(analysis.parsed).length === 0);
+      analysis.parsed !== null && (analysis === selectedSheet || !needsChoice(analysis.parsed));
     const includedSheets = analyses.filter(isIncluded);
     const selection = { source, choices, includedSheets };
     const plan = await dispatch(planSheets(selection, reportProgressAndYield));

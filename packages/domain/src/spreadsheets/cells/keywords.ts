@@ -4,6 +4,12 @@ import type { Sex } from '../../tables/definitions/pets';
 import { getExcerpt, InputError } from '../errors';
 import { containsWord, findWord, type Vocabulary } from '../vocabulary';
 
+/** Whether `text` is empty, or what people and programs write for no value, such as "-" or "n/a". */
+export function isPlaceholder(text: string, vocabulary: Vocabulary): boolean {
+  if (/\d/.test(text)) return false;
+  return /^[-–—?\s]*$/.test(text) || Boolean(findWord(text, ['empty', 'unknown'], vocabulary));
+}
+
 export function parseChoice<Word extends WordName>(
   text: string,
   choices: readonly Word[],

@@ -17,13 +17,13 @@ export const REPEAT_UNITS = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 const TOKENS_BY_WORD: TokensByWord = {
   ...Object.fromEntries(REPEAT_UNITS.map((unit) => [unit, unit])),
   hour: 'hour',
-  times: 'times',
+  times: 'x',
   filler: 'filler',
-  once: '1 times',
-  twice: '2 times',
-  thrice: '3 times',
-  twiceDaily: '2 times daily',
-  thriceDaily: '3 times daily',
+  once: '1 x',
+  twice: '2 x',
+  thrice: '3 x',
+  twiceDaily: '2 x 1 daily',
+  thriceDaily: '3 x 1 daily',
   alternateDays: '2 daily',
   fortnight: '2 weekly',
   quarter: '3 monthly',
@@ -38,7 +38,7 @@ const TOKENS_BY_WORD: TokensByWord = {
 };
 
 /** Groups: dose count, interval, unit, and the dose count where it follows, as in "1日2回". */
-const PHRASE_PATTERN = /^(?:([1-9]) times )?(?:(\d+) )?([a-z]+)(?: ([1-9]) times)?$/;
+const PHRASE_PATTERN = /^(?:([1-9]) x )?(?:(\d+) )?([a-z]+)(?: ([1-9]) x)?$/;
 
 /** "2 a day", "2/day" and "2 daily" count doses or tablets, and never mean every 2 days. */
 function isRate(text: string, phrase: string, { listTermsByLanguage }: Vocabulary): boolean {
@@ -71,7 +71,7 @@ export function parseRepeat(
   const repeat = findWord(text, REPEATS, vocabulary);
   if (repeat) return { repeat, interval: 1, dailyCount: 1 };
   const phrase = translatePhrase(text, TOKENS_BY_WORD, vocabulary) ?? '';
-  if (phrase === '1 times') return { repeat: 'none', interval: 1, dailyCount: 1 };
+  if (phrase === '1 x') return { repeat: 'none', interval: 1, dailyCount: 1 };
   const cell = findRepeat(phrase.replace(/^\d+$/, `$& ${defaultUnit ?? ''}`));
   if (cell && !isRate(text, phrase, vocabulary)) return cell;
   throw new InputError(createMessage('spreadsheets.cell.notRepeat', { text: getExcerpt(text) }));

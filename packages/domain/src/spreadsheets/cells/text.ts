@@ -57,6 +57,8 @@ export function parseText(cell: string): string | null {
 export function parseMicrochip(cell: string): string | null {
   const text = cell.normalize('NFKC').trim();
   if (SCIENTIFIC_PATTERN.test(text)) {
+    const [digits = '', exponent] = text.replace(/[.,]/, '').split(/E/i);
+    if (digits.length === Number(exponent) + 1) return digits;
     throw new InputError(createMessage('spreadsheets.cell.rounded', { text: getExcerpt(text) }));
   }
   return FORMATTED_INTEGER_PATTERN.test(text) ? text.replace(/[.,]00?$|\D/g, '') : parseText(cell);

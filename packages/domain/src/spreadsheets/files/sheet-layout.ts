@@ -1,13 +1,15 @@
 import { createMessage } from '../../messages/message';
+import { MASS_UNITS } from '../../numbers/mass-units';
 import { type IncrementalTask, visitIncrementally } from '../../utilities/incremental-task';
 import { isAmount } from '../cells/numbers';
-import { countKnownHeaders } from '../headers';
+import { countKnownHeaders, splitHeader } from '../headers';
 import { findWord, type Vocabulary } from '../vocabulary';
 import { assertRowCount, type Cell, isNonBlank, type Sheet, type SheetRow } from './sheet';
 
 export const SAMPLE_ROW_COUNT = 30;
 const MAX_COLUMN_COUNT = 500;
 const DATE_PATTERN = /^\s*(\d{1,4}[-/. ]+\w{1,12}[-/. ]+\d|[a-z]+\.? \d+,? \d{4})/i;
+const UNIT_PATTERN = /^([([][^\d\s]+[)\]]|[a-z]+\/d?l|°[CF]|[$£¥€%]|min)$/i;
 
 interface HeaderRow {
   /** The index of the header, or else of the first data row. */
@@ -51,6 +53,17 @@ function isTotalRow(cells: readonly Cell[], vocabulary: Vocabulary): boolean {
   return Boolean(isTotalLabel) && amounts.every(isAmount);
 }
 
+/** Whether `cells` are the second line of a header, which holds units such as "kg" and "(mg/dL)". */
+function isUnitRow(cells: readonly Cell[], vocabulary: Vocabulary): boolean {
+  const texts = cells.filter(isNonBlank).map((cell) => String(cell).trim());
+  return texts.every((text) => UNIT_PATTERN.test(text) || findWord(text, MASS_UNITS, vocabulary));
+}
+
+function addUnit(header: string, unitCell: Cell = ''): string {
+  const unit = String(unitCell).replace(/[()[\]\s]/g, '');
+  return unit && !splitHeader(header).remark ? `${header} (${unit})` : header;
+}
+
 /** Separates the header and the data in `allRows`, none of which is blank. */
 export function* buildSheet(
   source: Pick<Sheet, 'name' | 'delimiter'>,
@@ -60,15 +73,20 @@ export function* buildSheet(
   const sampleRows = allRows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => cells);
   const { rowIndex, hasHeader } = findHeaderRow(sampleRows, vocabulary);
   const firstCells = sampleRows[rowIndex]?.slice(0, MAX_COLUMN_COUNT) ?? [];
-  const headers = firstCells.map((cell) => (hasHeader ? String(cell).trim() : ''));
+  const nextCells = sampleRows[rowIndex + 1] ?? [];
+  const unitCells =
+    hasHeader && nextCells.length > 1 && isUnitRow(nextCells, vocabulary) ? nextCells : [];
+  const headers = firstCells.map((cell, column) =>
+    hasHeader ? addUnit(String(cell).trim(), unitCells[column]) : '',
+  );
   const sheet: Sheet = { ...source, headers, rows: [], sampleCells: [] };
 
   yield* visitIncrementally(allRows, (row, index) => {
     const { cells } = row;
     // Joined files repeat their header.
     const isHeader = hasHeader && firstCells.every((cell, column) => cell === cells[column]);
-    if (index < rowIndex || (!row.syntaxError && (isHeader || isTotalRow(cells, vocabulary))))
-      return;
+    if (index < rowIndex || cells === unitCells) return;
+    if (!row.syntaxError && (isHeader || isTotalRow(cells, vocabulary))) return;
     cells.forEach((cell, column) => {
       if (sheet.sampleCells[column] !== undefined || !isNonBlank(cell)) return;
       if (column < headers.length) sheet.sampleCells[column] = String(cell).trim();

@@ -57,7 +57,10 @@ function* reshapeLog(
     const series = listSeriesColumns(sheet, isSeriesName, vocabulary);
     const mapping = suggestColumnMapping(sheet, table, vocabulary);
     if (series.length > 0 && !columns.some((column) => column in mapping)) {
-      return { table, sheet: yield* unpivotSheet(sheet, series, columns, formatMessage) };
+      return {
+        table,
+        sheet: yield* unpivotSheet(sheet, series, columns, { formatMessage, vocabulary }),
+      };
     }
   }
   return null;

@@ -2,8 +2,9 @@ import type { MessageFormatter } from '../../messages/message-formatter';
 import { MASS_UNITS } from '../../numbers/mass-units';
 import type { ColumnName } from '../../tables/column-definition';
 import { type IncrementalTask, visitIncrementally } from '../../utilities/incremental-task';
+import { isPlaceholder } from '../cells/keywords';
 import { formatHeader } from '../columns';
-import { assertRowCount, type Cell, isNonBlank, type Sheet, type SheetRow } from '../files/sheet';
+import { assertRowCount, type Cell, type Sheet, type SheetRow } from '../files/sheet';
 import { splitHeader } from '../headers';
 import { findWord, type Vocabulary } from '../vocabulary';
 
@@ -39,7 +40,7 @@ export function* unpivotSheet(
   sheet: Sheet,
   series: readonly SeriesColumn[],
   columns: readonly [ColumnName, ColumnName],
-  formatMessage: MessageFormatter,
+  { formatMessage, vocabulary }: { formatMessage: MessageFormatter; vocabulary: Vocabulary },
 ): IncrementalTask<Sheet> {
   const otherIndexes = [...sheet.headers.keys()].filter((index) =>
     series.every((column) => column.index !== index),
@@ -52,10 +53,13 @@ export function* unpivotSheet(
     if (row.syntaxError) rows.push(row);
     for (const { index, name, unit } of row.syntaxError ? [] : series) {
       const cell = row.cells[index] ?? '';
-      // With the unit beside it, 4,250 kg cannot be read as thousands.
-      const value = unit === 'kg' && /\d\s*$/.test(String(cell)) ? `${cell} kg` : cell;
-      if (isNonBlank(cell)) {
-        rows.push({ ...row, cells: [name, value, unit, ...listOtherCells(row.cells)] });
+      const text = String(cell);
+      // "No" under "Seizure" says that there was none.
+      if (
+        !isPlaceholder(text, vocabulary) &&
+        (text === '0' || !findWord(text, ['no'], vocabulary))
+      ) {
+        rows.push({ ...row, cells: [name, cell, unit, ...listOtherCells(row.cells)] });
       }
     }
     assertRowCount(rows.length);

@@ -1,6 +1,6 @@
 import { FREE_PET_LIMIT } from '../../billing/entitlement';
 import { createMessage, decodeMessage } from '../../messages/message';
-import { getTableDefinition, type HealthEntry, type Row } from '../../tables/tables';
+import { getTableDefinition, type HealthEntry } from '../../tables/tables';
 import {
   type IncrementalTask,
   nestTask,
@@ -70,7 +70,7 @@ export function* planSheet(
   function updateRow(fileRow: FileRow, { savedRow, differences }: RowMatch): void {
     const changes = getChanges(sheet, fileRow, differences);
     const { rule } = getTableDefinition(table);
-    if (rule && !rule.isSatisfied({ ...savedRow, ...changes } as Row)) {
+    if (rule && !rule.isSatisfied({ ...savedRow, ...changes })) {
       outcome.issues.push({
         lineNumber: fileRow.row.lineNumber,
         reason: decodeMessage(rule.message),

@@ -1,8 +1,9 @@
 import { getCurrencyDecimalCount } from '../../numbers/currency-decimals';
 import { roundToDecimals } from '../../numbers/decimal';
-import { MASS_UNITS } from '../../numbers/mass-units';
+import { MASS_UNITS, type MassUnit } from '../../numbers/mass-units';
 import { costSchema, MAX_COST_DECIMAL_COUNT } from '../../schemas/fields';
 import type { ColumnName } from '../../tables/column-definition';
+import { memoizeByValue } from '../../utilities/memoize';
 import { parseMoney, parseNumber, parseRating, parseScore, splitQuantity } from '../cells/numbers';
 import { addOunces, convertWeight, parseMassUnit, parseWeight } from '../cells/weights';
 import { splitHeader } from '../headers';
@@ -36,21 +37,23 @@ const createPlainNumberReader: ReaderFactory = (context, { column }) =>
 const createWeightReader: ReaderFactory = (context, { column }) => {
   const { vocabulary } = context;
   const defaultUnit = context.unit ?? findHeaderUnit(context, column, MASS_UNITS);
-  const columnUnit = context.mapping.unit === undefined ? defaultUnit : null;
-  const readWeight = createNumberReader(context, column, (text, separator) =>
-    parseWeight(text, separator, columnUnit, vocabulary),
+  const getWeightReader = memoizeByValue((unit: MassUnit | undefined) =>
+    createNumberReader(context, column, (text, separator) =>
+      parseWeight(text, separator, unit ?? null, vocabulary),
+    ),
   );
   const readOunces = createNumberReader(context, 'ounces', (text, separator) =>
     parseWeight(text, separator, null, vocabulary),
   );
   const readUnit = createValueReader(context, 'unit', (text) => parseMassUnit(text, vocabulary));
   return (cells) => {
+    const readWeight = getWeightReader(readUnit(cells) ?? defaultUnit ?? undefined);
     const weight = readWeight(cells) ?? (readOunces(cells) && { amount: 0, unit: 'lb' as const });
     if (!weight) return null;
-    const unit = weight.unit ?? readUnit(cells) ?? defaultUnit;
+    const { amount, unit } = weight;
     // Beside any unit but pounds, ounces can only be the same weight again.
     const ounces = unit === 'lb' ? readOunces(cells) : null;
-    return convertWeight(ounces ? addOunces(weight.amount, ounces.amount) : weight.amount, unit);
+    return convertWeight(ounces ? addOunces(amount, ounces.amount) : amount, unit);
   };
 };
 

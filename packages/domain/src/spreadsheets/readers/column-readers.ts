@@ -5,12 +5,12 @@ import { toAsciiDigits } from '../../numbers/decimal';
 import { getFirstIssue } from '../../schemas/issues';
 import type { ColumnName } from '../../tables/column-definition';
 import type { DateContext } from '../cells/dates';
+import { isPlaceholder } from '../cells/keywords';
 import type { DecimalSeparator } from '../cells/numbers';
 import { parseText } from '../cells/text';
 import type { SheetField } from '../columns';
 import { catchInputError, getExcerpt, InputError } from '../errors';
 import type { Cell } from '../files/sheet';
-import { findWord } from '../vocabulary';
 import {
   MAX_VALUE_LENGTH,
   resolveDateOrder,
@@ -31,7 +31,6 @@ export type ReaderFactory = (
   field: SheetField,
 ) => (cells: readonly Cell[], earlierValues: never) => unknown;
 
-const BLANK_PATTERN = /^[-–—?]*$/;
 /** The forms of ASCII characters that East Asian keyboards type. */
 const FULLWIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 /** Zero-width characters and direction marks, which come with pasted text. */
@@ -90,8 +89,7 @@ function getValueText(cell: Cell, { vocabulary }: SheetContext): string | null {
   if (text.length > MAX_VALUE_LENGTH) {
     throw new InputError(createMessage('spreadsheets.cell.tooLong', { text: getExcerpt(text) }));
   }
-  const isPlaceholder = !/\d/.test(text) && findWord(text, ['empty', 'unknown'], vocabulary);
-  return isPlaceholder || BLANK_PATTERN.test(text) ? null : text;
+  return isPlaceholder(text, vocabulary) ? null : text;
 }
 
 export function createValueReader<Value>(

@@ -20,7 +20,7 @@ export default {
     workbook: 'Workbook (.xlsx)',
     workbookContents: 'A sheet for each kind of record',
     workbookHint:
-      'Opens in Excel, Numbers, Google Sheets and LibreOffice, and imports back into this app. Photos and documents are only listed: a backup holds their files.',
+      'For your spreadsheet program, or to import into this app. Photos and documents are only listed: a backup holds their files.',
     calendarHeading: 'Calendar',
     calendar: 'Calendar file (.ics)',
     calendarHint: 'For your calendar app, with repeats and reminders. Archived pets are left out.',

@@ -1,1 +1,52 @@
-export default {};
+export default {
+  markDone: '投薬済み：{{dose}}',
+  addDetails: 'スキップまたは詳細を追加：{{dose}}',
+  changeDetails: '変更：{{dose}}',
+  timeInZone: '{{time}}（{{city}}時間）',
+  soonAfterLast: '投薬前に確認してください\n{{lastGiven}}',
+  markedTwice: '投薬済みの記録が複数あります',
+  extra: '追加の投薬',
+  changed: 'この投薬は変更または削除されています。何も記録されませんでした。',
+  notSaved: '保存できませんでした。時刻を確認してください。',
+  sheet: {
+    status: '状態',
+    dateGiven: '投薬日',
+    timeGiven: '投薬時刻',
+    timeNotRecorded: '時刻の記録なし',
+    amount: '用量',
+    note: 'メモ',
+    save: '記録を保存',
+    unmark: '記録を取り消す',
+    otherMarks: 'ほかの記録',
+    removeMark: '削除：{{statement}}',
+  },
+  warning: {
+    title: {
+      alreadyDone: 'すでに投薬済みと記録されています',
+      tooSoon: '前回の投薬から間がありません',
+      tooEarly: 'まだ投薬の予定時刻ではありません',
+    },
+    alreadyDone: '{{dose}}：{{statement}}。',
+    tooSoon: '{{dose}}：前回の投薬からの間隔は{{duration}}しかありません。前回：{{statement}}。',
+    tooEarly: '{{dose}}：予定より{{duration}}早くなります。',
+    confirm: '投薬済みとして記録',
+  },
+  overtaken: {
+    title: 'これらの投薬は行いましたか？',
+    message: 'その後の投薬の予定時刻をすでに迎えています。時刻なしで投薬済みとして保存します。',
+  },
+  restart: {
+    title: '次回の投薬日を変更しますか？',
+    message: '今回の投薬は予定より遅れました。投薬した日から数え直すと、いつもの間隔になります。',
+    move: '{{date}}に変更',
+    keep: '{{date}}のまま',
+  },
+  toast: {
+    marked: '{{pet}}の{{dose}}：{{statement}}',
+    done_other: '{{count}}回分を投薬済みにしました',
+    doneAt_other: '{{count}}回分を{{time}}に投薬済みとして記録しました',
+    skipped_other: '{{count}}回分をスキップしました',
+    corrected: '投薬の記録を変更しました',
+    unmarked: '記録を取り消しました',
+  },
+};

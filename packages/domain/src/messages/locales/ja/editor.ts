@@ -1,1 +1,27 @@
-export default {};
+export default {
+  copyTitle: '{{title}}（コピー）',
+  forPet: '{{name}}の記録',
+  forPets: '対象のペット',
+  savedForPets_other: '{{count}}匹分を保存しました',
+  invalidFields: 'まだ保存されていません。エラーのある項目を確認してください。',
+  futureDate: '未来の日付は指定できません。',
+  duplicate: '複製',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容は保存されていません。',
+    confirm: '破棄',
+    cancel: '編集を続ける',
+  },
+  deleted: {
+    appointments: '予約を削除しました',
+    attachments: '書類を削除しました',
+    events: 'イベントを削除しました',
+    healthEntries: '健康記録を削除しました',
+    healthLogs: '投薬の記録を削除しました',
+    observations: '観察記録を削除しました',
+    photos: '写真を削除しました',
+    schedulePhases: '治療の変更を削除しました',
+    trainingEntries: 'しつけの記録を削除しました',
+    weights: '体重の記録を削除しました',
+  },
+};

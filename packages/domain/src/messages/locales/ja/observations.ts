@@ -1,1 +1,74 @@
-export default {};
+export default {
+  add: '観察記録を追加',
+  addReading: '測定値を追加',
+  emptyMessage: '測定値、症状、発作を記録すると、治療に伴う変化を確認できます。',
+  emptyPeriod: 'この期間の記録はありません。より長い期間を選んでください。',
+  lastTime: '前回：{{when}}',
+  period: '期間',
+  periods: { day: '日', month: '月', year: '年', all: 'すべて' },
+  pager: { previousDate: '記録のある前の日', nextDate: '記録のある次の日' },
+  statistics: {
+    min: '最低',
+    mean: '平均',
+    max: '最高',
+    count: '合計回数',
+    maxCount: { week: '週の最多', month: '月の最多' },
+    longest: '最長',
+  },
+  editor: {
+    value: '値',
+    unit: '単位',
+    minutes: '分',
+    seconds: '秒',
+    addValue: '値を追加',
+    addDuration: '持続時間を追加',
+    durationTooLong: '持続時間は7日以内で入力してください。',
+    futureTime: '未来の時刻は指定できません。',
+    valueRequired: '数値を入力するか、数値がない理由をメモに書いてください。',
+  },
+  timer: {
+    start: '計測を開始',
+    startSeizure: '発作の時間を計る',
+    stop: '停止',
+    stopFirst: '計測を停止してから保存してください。',
+    notSaved: '未保存',
+    review: '確認',
+    discard: '破棄',
+    discardTitle: 'この計測を破棄しますか？',
+    discardMessage: '時刻と持続時間は記録されません。',
+  },
+  afterDose: {
+    sameTime: '{{name}}と同時刻',
+    minutes: '{{name}}の{{minutes}}分後',
+    hours: '{{name}}の{{hours}}時間後',
+  },
+  changes: {
+    amount: '{{name}} {{amount}}',
+    start: '{{name}} 開始',
+    change: '{{name}}に変更',
+    pause: '{{name}} 一時停止',
+    stop: '{{name}} 中止',
+    end: '{{name}} 終了',
+  },
+  chart: {
+    bucket: '{{start}}から{{end}}まで：{{total}}回',
+    change: '{{label}}（{{date}}）',
+    changes: '治療の変更：{{changes}}。',
+    singleReading: '{{type}}のグラフ：測定値1件。{{lastDate}}に{{last}}。',
+    readings_other:
+      '{{type}}のグラフ：測定値{{count}}件。{{firstDate}}の{{first}}から{{lastDate}}の{{last}}まで。最低{{lowest}}、最高{{highest}}。',
+    singleWeight: '体重のグラフ：記録1件。{{lastDate}}に{{last}}。',
+    weights_other:
+      '体重のグラフ：記録{{count}}件。{{firstDate}}の{{first}}から{{lastDate}}の{{last}}まで。最低{{lowest}}、最高{{highest}}。',
+    counts: {
+      week: '{{type}}のグラフ：{{firstDate}}から{{lastDate}}までに{{total}}回。1週間の最多は{{highest}}回。',
+      month:
+        '{{type}}のグラフ：{{firstDate}}から{{lastDate}}までに{{total}}回。1か月の最多は{{highest}}回。',
+    },
+  },
+  duration: {
+    seconds: '{{seconds}}秒',
+    minutes: '{{minutes}}分',
+    minutesAndSeconds: '{{minutes}}分{{seconds}}秒',
+  },
+};

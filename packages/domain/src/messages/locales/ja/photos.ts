@@ -1,1 +1,56 @@
-export default {};
+export default {
+  add: '写真を追加',
+  adding: {
+    progress: '{{total}}枚中{{number}}枚目',
+    stop: '停止',
+    stopped: '以下の写真はまだ追加されていません。',
+    title: '写真を追加中',
+  },
+  caption: 'キャプション',
+  numberedCaption: 'キャプション{{number}}',
+  dateTaken: '撮影日',
+  delete: {
+    button: '写真を削除',
+    message: '写真とキャプションを{{name}}のアルバムから削除します。元には戻せません。',
+    profileMessage:
+      '写真とキャプションを{{name}}のアルバムとプロフィールから削除します。元には戻せません。',
+    title: 'この写真を削除しますか？',
+  },
+  edit: '写真を編集',
+  emptyAlbum: '写真を追加してアルバムを作りましょう。',
+  noneChosenMessage: '何枚でも選べます。撮影場所は保存されません。',
+  noneChosenTitle: '写真が選択されていません',
+  picker: {
+    cameraFailed: '撮影できませんでした。もう一度試すか、ライブラリから選んでください。',
+    choosePhoto: '写真を選択',
+    choosePhotos: '写真を選択',
+    libraryFailed: 'ライブラリから取得できませんでした。接続と空き容量を確認してください。',
+    noCameraForAlbum: 'カメラの使用が許可されていません。ライブラリの写真は選択できます。',
+    noCameraForProfile: 'カメラの使用が許可されていません。写真やアバターは選択できます。',
+    openSettings: '設定を開く',
+    takePhoto: '写真を撮る',
+  },
+  profile: {
+    cleared: 'プロフィール写真を解除しました',
+    remove: '写真を外す',
+    set: 'プロフィール写真に設定しました',
+    use: 'プロフィール写真にする',
+  },
+  removeNumbered: '写真{{number}}を外す',
+  share: '写真を共有',
+  unreadable_other:
+    'ファイル{{count}}件は、この端末で開ける写真ではありません。JPEGまたはPNGを選択してください。',
+  unreadableNamed:
+    '「{{name}}」はこの端末で開ける写真ではありません。JPEGまたはPNGを選択してください。',
+  viewer: {
+    damaged: 'この写真のファイルは破損しています',
+    downloading: '写真をダウンロード中',
+    empty: '写真がありません',
+    missing: 'この写真はまだ端末にありません',
+    next: '次の写真',
+    notDownloaded: 'オンラインでログインするとダウンロードされます。',
+    notUploaded: '追加した端末が同期すると表示されます。',
+    position: '{{number}} / {{total}}',
+    previous: '前の写真',
+  },
+};

@@ -1,1 +1,15 @@
-export default {};
+export default {
+  appointments: { title: '予約', noun: '予約', count_other: '予約{{count}}件' },
+  attachments: { title: '書類', noun: '書類', count_other: '書類{{count}}件' },
+  events: { title: 'イベント', noun: 'イベント', count_other: 'イベント{{count}}件' },
+  healthEntries: { title: '健康', noun: '健康記録', count_other: '健康記録{{count}}件' },
+  healthLogs: { title: '投薬', noun: '投薬', count_other: '投薬{{count}}件' },
+  householdSettings: { title: '共通設定', noun: '共通設定', count_other: '共通設定{{count}}件' },
+  lookupItems: { title: 'リスト', noun: 'リスト項目', count_other: 'リスト項目{{count}}件' },
+  observations: { title: '観察記録', noun: '観察記録', count_other: '観察記録{{count}}件' },
+  pets: { title: 'ペット', noun: 'ペット', count_other: 'ペット{{count}}匹' },
+  photos: { title: '写真', noun: '写真', count_other: '写真{{count}}枚' },
+  schedulePhases: { title: '治療の変更', noun: '治療の変更', count_other: '治療の変更{{count}}件' },
+  trainingEntries: { title: 'しつけ', noun: 'しつけ', count_other: 'しつけの記録{{count}}件' },
+  weights: { title: '体重', noun: '体重', count_other: '体重の記録{{count}}件' },
+};

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  am: '午前{{time}}',
+  pm: '午後{{time}}',
+  dateAndTime: '{{date}} {{time}}',
+  range: '{{start}}〜{{end}}',
+  day: { yesterday: '昨日', today: '今日', tomorrow: '明日' },
+  relative: {
+    yesterday: '昨日',
+    today: '今日',
+    tomorrow: '明日',
+    justNow: 'たった今',
+    minutesAgo: '{{minutes}}分前',
+    hoursAgo: '{{hours}}時間前',
+    daysAgo_other: '{{count}}日前',
+    monthsAgo_other: '{{count}}か月前',
+    yearsAgo_other: '{{count}}年前',
+    daysAhead_other: '{{count}}日後',
+    monthsAhead_other: '{{count}}か月後',
+    yearsAhead_other: '{{count}}年後',
+  },
+  duration: {
+    minutes_other: '{{count}}分',
+    hours_other: '{{count}}時間',
+    days_other: '{{count}}日',
+    weeks_other: '{{count}}週',
+    months_other: '{{count}}か月',
+    // Only a pet's age is counted in years, so this has the counter for ages.
+    years_other: '{{count}}歳',
+    pair: '{{larger}}{{smaller}}',
+  },
+};

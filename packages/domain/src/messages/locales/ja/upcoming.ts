@@ -1,1 +1,40 @@
-export default {};
+export default {
+  title: '予定',
+  exportCalendar: 'カレンダーにエクスポート',
+  sections: { overdue: '予定超過', today: '今日', tomorrow: '明日', later: 'それ以降' },
+  overdueAfterTitle: '予定超過',
+  empty: {
+    title: '今後30日間の予定はありません',
+    message: 'ペットに予約や健康記録を追加すると、ここに表示されます。',
+    action: 'ペットの一覧へ',
+  },
+  nothingLeftToday: '今日の予定はもうありません',
+  doneCount: '投薬済み{{number}}件',
+  skippedCount: 'スキップ{{number}}件',
+  dailyDoses_other: '毎日の投薬{{count}}件',
+  groupProgress: '{{total}}匹中{{done}}匹が完了',
+  groupTooSoon: '投薬前に確認してください。{{pets}}には投薬したばかりです',
+  eachPet: 'ペットごとに表示：{{dose}}',
+  reminderSet: 'リマインダー設定済み',
+  runsOut: '{{name}}がなくなります',
+  refill: '補充',
+  review: {
+    summary_other: '以前の投薬{{count}}回分が未記録',
+    open: '確認',
+    title: '未記録の投薬',
+    explanation: '確かなものだけを選んでください。投薬済みにした分は時刻なしで保存されます。',
+    selectAll: 'すべての投薬',
+    markGiven: '投薬済みにする',
+    markSkipped: 'スキップにする',
+  },
+  zone: {
+    title: '{{newCity}}時間に切り替えますか？',
+    explanation:
+      'ペットの予定は{{city}}時間で管理されています。切り替えると、投薬と予約は同じ時刻のまま、すべての端末で{{newCity}}時間が基準になります。',
+    gap: '{{city}}時間：次回の投薬は前回の{{duration}}後',
+    move: '{{city}}時間に切り替える',
+    stay: '{{city}}時間のまま',
+    notice: '時刻は{{city}}時間です。現地は今、{{time}}です。',
+    change: '変更',
+  },
+};

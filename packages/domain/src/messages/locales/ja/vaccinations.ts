@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'ワクチン接種',
+  add: 'ワクチン接種を追加',
+  addDate: '日付を追加',
+  addDateFor: '日付を追加：{{name}}',
+  print: '接種記録を印刷',
+  share: '接種記録を共有',
+  emptyTitle: '接種記録はまだありません',
+  emptyMessage:
+    'ワクチンごとに接種日と証明書を追加しておくと、ペットホテルや獣医師にすぐ見せられます。',
+  givenOn: '接種日：{{date}}',
+  nextDue: '次回予定：{{date}}',
+  wasDue: '{{date}}の予定でした',
+  status: {
+    overdue: '予定超過',
+    upToDate: '期限内',
+    unknown: '前回の接種の記録なし',
+    planned: '未接種（予定）',
+    given: '次回の設定なし',
+    lapsed: '期限切れ',
+    notGiven: '未接種',
+  },
+  summary: {
+    overdue: '{{name}}：{{date}}から予定超過',
+    severalOverdue: '予定超過：{{names}}',
+    unknown: '前回の接種の記録なし：{{names}}',
+    next: '{{name}}：{{date}}に接種予定',
+    nonePlanned: '追加接種の予定なし',
+  },
+};

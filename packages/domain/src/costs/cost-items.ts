@@ -12,23 +12,40 @@ import {
   type RecordTableName,
   type Row,
 } from '../tables/tables';
+import { type IncrementalTask, mapIncrementally } from '../utilities/incremental-task';
 import { memoizeWeakly } from '../utilities/memoize';
 
 /** `cost` is 0 for a record that has only a `reimbursedAmount`. */
 export type CostItem = RecordSummary & { table: CostTableName; cost: number };
 
+interface CostChunk {
+  table: CostTableName;
+  rows: readonly Row<RecordTableName>[];
+}
+
 const listRowsWithAmount = memoizeWeakly((rows: readonly Row<RecordTableName>[]) =>
   rows.filter((row) => 'cost' in row && (row.cost ?? row.reimbursedAmount) !== null),
 );
 
+function listCostChunks(records: PetRecords): CostChunk[] {
+  return COST_TABLE_NAMES.flatMap((table) =>
+    listRowChunks(records, table).map((rows) => ({ table, rows })),
+  );
+}
+
+function listChunkItems(
+  records: PetRecords,
+  { table, rows }: CostChunk,
+  context: SummaryContext,
+): CostItem[] {
+  return listRowsWithAmount(rows)
+    .flatMap((row) => summarizeRecord(records, table, row, context) ?? [])
+    .map((summary) => Object.assign(summary, { table, cost: summary.cost ?? 0 }));
+}
+
 const getPetItemLookup = memoizeWeakly((context: SummaryContext) =>
   memoizeWeakly((records: PetRecords): CostItem[] =>
-    COST_TABLE_NAMES.flatMap((table) =>
-      listRowChunks(records, table)
-        .flatMap(listRowsWithAmount)
-        .flatMap((row) => summarizeRecord(records, table, row, context) ?? [])
-        .map((summary) => Object.assign(summary, { table, cost: summary.cost ?? 0 })),
-    ),
+    listCostChunks(records).flatMap((chunk) => listChunkItems(records, chunk, context)),
   ),
 );
 
@@ -45,6 +62,17 @@ export function listCostItems(
   return pets.flatMap((records) =>
     listPetItems(records).filter((item) => isInRange(item.date, range)),
   );
+}
+
+/** `listCostItems` for one pet, in steps. */
+export function* collectCostItems(
+  records: PetRecords,
+  context: SummaryContext,
+  range: DateRange,
+): IncrementalTask<CostItem[]> {
+  const listItems = (chunk: CostChunk): CostItem[] =>
+    listChunkItems(records, chunk, context).filter((item) => isInRange(item.date, range));
+  return (yield* mapIncrementally(listCostChunks(records), listItems, 1)).flat();
 }
 
 /** Returns a copy of `items`, newest first. */

@@ -7,13 +7,6 @@ import {
   UNBOUNDED_RANGE,
 } from '../calendar/calendar-date';
 
-/** @deprecated Use `COST_RANGES` and the messages under `costs.ranges`. */
-export const COST_RANGE_OPTIONS = [
-  { value: 'allTime', label: 'All time' },
-  { value: 'twelveMonths', label: '12 months' },
-  { value: 'thisYear', label: 'This year' },
-] as const;
-
 export const COST_RANGES = ['allTime', 'twelveMonths', 'thisYear'] as const;
 export type CostRange = (typeof COST_RANGES)[number];
 

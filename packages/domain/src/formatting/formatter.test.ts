@@ -34,11 +34,13 @@ it("follows the locale's separators and field order", () => {
 });
 
 it.each([
-  [1, 'en-US', '1 change'],
-  [20_000, 'en-US', '20,000 changes'],
-  [20_000, 'de-DE', '20.000 changes'],
+  [1, 'en-US', '1 weight'],
+  [20_000, 'en-US', '20,000 weights'],
+  [20_000, 'de-DE', '20.000 weights'],
 ])('formats a count of %d in %s as %s', (count, locale, expected) => {
-  expect(createTestFormatter({ locale }).formatCount(count, 'change')).toBe(expected);
+  expect(createTestFormatter({ locale }).formatMessage('tables.weights.count', { count })).toBe(
+    expected,
+  );
 });
 
 it.each([

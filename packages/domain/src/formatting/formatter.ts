@@ -12,7 +12,6 @@ import {
 import type { DisplaySettings } from '../schemas/settings';
 import { memoizeByValue } from '../utilities/memoize';
 import { createDateFormatter, type DateFormatter } from './date-formatter';
-import { pluralizeNoun } from './text';
 
 export interface FormatOptions extends DisplaySettings {
   /** Supplies the words. */
@@ -31,8 +30,6 @@ export interface Formatter extends DateFormatter {
   formatList: (items: readonly string[], maxCount?: number) => string;
   /** Exactly `decimalCount` decimals; without it, as many as `value` has, up to 6. */
   formatNumber: (value: number, decimalCount?: number) => string;
-  /** @deprecated Use a message with plural forms. */
-  formatCount: (count: number, singular: string, plural?: string) => string;
   formatCost: (cost: number, decimalCount?: number) => string;
   /** Without a `unit`, such as a pet's, it uses one that suits the magnitude and the device. */
   formatWeight: (valueKg: number, unit?: MassUnit | null) => string;
@@ -74,8 +71,6 @@ export function createFormatter(options: FormatOptions): Formatter {
     formatMessage,
     formatList,
     formatNumber,
-    formatCount: (count, singular, plural) =>
-      `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`,
     formatCost(cost, decimalCount = chooseAmountDecimalCount(cost, currencyDecimalCount)) {
       const amount = formatNumber(cost, decimalCount);
       return isCurrencyLast ? `${amount} ${currency}` : currencyPrefix + amount;

@@ -1,12 +1,3 @@
-export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
-  return count === 1 ? singular : plural;
-}
-
-/** Formats "1 week" or "2 weeks". A count that can reach 1,000 needs `Formatter.formatCount`. */
-export function formatCount(count: number, singular: string): string {
-  return `${count} ${pluralizeNoun(count, singular)}`;
-}
-
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
 
 /**
@@ -20,18 +11,6 @@ export function isolateDirection(text: string): string {
 /** Joins the non-empty parts, as in "Cat · 11 years". */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
   return parts.flatMap((part) => (part ? isolateDirection(part) : [])).join(' · ');
-}
-
-/** Formats "a", "a and b" or "a, b and c". Hermes has no `Intl.ListFormat`. */
-export function formatList(items: readonly string[]): string {
-  if (items.length < 2) return items.join('');
-  return `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
-}
-
-/** Formats the first `maxCount` items and counts the rest, as in "a, b and 3 more". */
-export function formatTruncatedList(items: readonly string[], maxCount: number): string {
-  if (items.length <= maxCount) return formatList(items);
-  return formatList([...items.slice(0, maxCount), `${items.length - maxCount} more`]);
 }
 
 /** The first non-blank line of `text`, or `null` if there is none. */

@@ -1,17 +1,10 @@
 import type { CalendarDate } from '../calendar/calendar-date';
 import type { Formatter } from '../formatting/formatter';
-import { formatEnglishMessage } from '../messages/catalogs';
 import type { Pet } from '../tables/tables';
 import { formatAge } from './age';
 
-/** @deprecated Pass the formatter. */
-const ENGLISH = { formatMessage: formatEnglishMessage } as Formatter;
-
 /** "Female" or "Spayed female"; `null` if nothing is known. */
-export function formatPetSex(
-  { sex, neutered }: Pet,
-  { formatMessage }: Formatter = ENGLISH,
-): string | null {
+export function formatPetSex({ sex, neutered }: Pet, { formatMessage }: Formatter): string | null {
   if (neutered) return formatMessage(`pets.neutered.${sex}`);
   return sex === 'unknown' ? null : formatMessage(`pets.sex.${sex}`);
 }
@@ -20,7 +13,7 @@ export function formatPetSex(
 export function formatPetAge(
   pet: Pet,
   today: CalendarDate,
-  { formatMessage }: Formatter = ENGLISH,
+  { formatMessage }: Formatter,
 ): string | null {
   if (pet.birthDate === null || pet.archivedOn !== null) return null;
   return formatAge(pet.birthDate, today, formatMessage, pet.birthDateEstimated);

@@ -1,88 +1,80 @@
-import type { Formatter } from '../formatting/formatter';
-import { formatCount, formatList, joinParts, truncateText } from '../formatting/text';
 import type { PetRecords } from '../tables/tables';
+import { prepareLogIndex } from '../treatments/dose-logs';
+import { concatTasks, type IncrementalTask, nestTask } from '../utilities/incremental-task';
 import { paginateBlocks } from './layout/paginate';
-import { choosePaper } from './layout/paper';
-import type { Report, ReportContext } from './report-model';
+import { formatReportNames } from './page-text';
+import type { Report, ReportBlock, ReportContext } from './report-model';
+import type { ReportSection } from './report-sections';
 import { createNotes } from './sections/common-blocks';
 import { createCostBlocks } from './sections/costs';
+import { formatPeriod } from './sections/date-text';
 import { createHealthBlocks } from './sections/health';
 import { createIdentityBlock } from './sections/identity';
+import { createObservationBlocks } from './sections/observations';
 import {
   createAppointmentBlocks,
   createEventBlocks,
   createTrainingBlocks,
 } from './sections/record-lists';
-import { createSitterSheetBlocks } from './sections/sitter-sheet';
+import { createPetIndexTables, createSitterSheetBlocks } from './sections/sitter-sheet';
+import { createVaccinationRecordBlocks } from './sections/vaccination-record';
 import { createVetSummaryBlocks } from './sections/vet-summary';
 import { createWeightBlocks } from './sections/weights';
 
-/** A section that has a tab in Pet Detail has that tab's name. */
-const SECTIONS = {
-  vetSummary: { title: 'Vet summary', createBlocks: createVetSummaryBlocks },
-  sitterSheet: { title: 'Sitter sheet', createBlocks: createSitterSheetBlocks },
-  events: { title: 'Events report', createBlocks: createEventBlocks },
-  appointments: { title: 'Appointments report', createBlocks: createAppointmentBlocks },
-  health: { title: 'Health report', createBlocks: createHealthBlocks },
-  training: { title: 'Training report', createBlocks: createTrainingBlocks },
-  weights: { title: 'Weights report', createBlocks: createWeightBlocks },
-  costs: { title: 'Costs report', createBlocks: createCostBlocks },
+const BLOCK_FACTORIES: Record<
+  ReportSection,
+  (records: PetRecords, context: ReportContext) => IncrementalTask<ReportBlock[]>
+> = {
+  vetSummary: createVetSummaryBlocks,
+  sitterSheet: createSitterSheetBlocks,
+  vaccinationRecord: createVaccinationRecordBlocks,
+  observations: createObservationBlocks,
+  events: createEventBlocks,
+  appointments: createAppointmentBlocks,
+  health: createHealthBlocks,
+  training: createTrainingBlocks,
+  weights: createWeightBlocks,
+  costs: createCostBlocks,
 };
 
-export type ReportSection = keyof typeof SECTIONS;
-export const REPORT_SECTIONS = Object.keys(SECTIONS) as ReportSection[];
-
-/** Keeps the footer on one line, and a file name under 255 bytes. */
-const MAX_SUBJECT_LENGTH = 25;
-/** Characters that a file system or a file URI reserves. */
-// eslint-disable-next-line no-control-regex -- Control characters are among them.
-const RESERVED_CHARACTERS_PATTERN = /[\u0000-\u0020"#%*./:<>?[\\\]^`{|}]+/g;
-
-/** "Miso", "Miso and Pip" or "6 pets". */
-function formatSubject(pets: readonly PetRecords[]): string {
-  const names = formatList(pets.map(({ pet }) => pet.name));
-  return pets.length > 1 && names.length > MAX_SUBJECT_LENGTH
-    ? formatCount(pets.length, 'pet')
-    : truncateText(names, MAX_SUBJECT_LENGTH);
-}
-
-/** Puts a no-break space before AM and PM, so that no table cell wraps within a time. */
-function preventTimeBreaks(formatter: Formatter): Formatter {
-  const replaceSpace = (text: string): string => text.replace(/ (?=[AP]M$)/, '\u00a0');
-  return {
-    ...formatter,
-    formatTime: (time) => replaceSpace(formatter.formatTime(time)),
-    formatDateTime: (dateTime) => replaceSpace(formatter.formatDateTime(dateTime)),
+function* createPetBlocks(
+  section: ReportSection,
+  records: PetRecords,
+  context: ReportContext,
+): IncrementalTask<[ReportBlock[]]> {
+  const { formatter, range, time } = context;
+  const { formatMessage, formatDate } = formatter;
+  yield* nestTask(prepareLogIndex(records), 0, 2);
+  const blocks = yield* nestTask(BLOCK_FACTORIES[section](records, context), 1, 2);
+  const masthead = {
+    title: formatMessage(`reports.sections.${section}.title`),
+    period:
+      section === 'vaccinationRecord'
+        ? formatMessage('reports.dates.asOf', { date: formatDate(time.today) })
+        : formatPeriod(range, formatter),
   };
+  const emptyText = blocks.length === 0 ? formatMessage('reports.page.empty') : null;
+  return [
+    [
+      createIdentityBlock(records, masthead, context),
+      ...blocks,
+      ...createNotes(formatMessage('reports.page.emptyHeading'), emptyText),
+    ],
+  ];
 }
 
-export function createReport(
+export function* createReport(
   section: ReportSection,
   pets: readonly PetRecords[],
   context: ReportContext,
-): Report {
-  const { formatter, time } = context;
-  const { title, createBlocks } = SECTIONS[section];
-  const blocksByPet = pets.map((records) => {
-    const blocks = createBlocks(records, { ...context, formatter: preventTimeBreaks(formatter) });
-    const emptyText = blocks.length === 0 ? 'There are no records for these dates.' : null;
-    return [
-      createIdentityBlock(records, title, context),
-      ...blocks,
-      ...createNotes('Nothing recorded', emptyText),
-    ];
-  });
-  const subject = formatSubject(pets);
-  const paper = choosePaper(formatter.options.locale);
-  return {
-    title: `${subject} – ${title}`,
-    fileName: `${subject} ${title} ${time.today}`.replace(RESERVED_CHARACTERS_PATTERN, ' ').trim(),
-    footer: joinParts(subject, title, `Created ${formatter.formatDate(time.today)}`),
-    paper,
-    pages: paginateBlocks(blocksByPet, paper),
-  };
-}
-
-export function formatPageNumber(report: Report, pageIndex: number): string {
-  return `Page ${pageIndex + 1} of ${report.pages.length}`;
+): IncrementalTask<Report> {
+  const { formatter, paper } = context;
+  const petTasks = pets.map((records) => createPetBlocks(section, records, context));
+  const blocksByPet = yield* nestTask(concatTasks(petTasks), 0, 3);
+  if (section === 'sitterSheet' && pets.length > 1) {
+    blocksByPet[0]?.unshift(...(yield* nestTask(createPetIndexTables(pets, context), 1, 3)));
+  }
+  const pages = yield* nestTask(paginateBlocks(blocksByPet, context), 2, 3);
+  const title = formatter.formatMessage(`reports.sections.${section}.title`);
+  return { ...formatReportNames(title, pets, context), paper, formatter, pages };
 }

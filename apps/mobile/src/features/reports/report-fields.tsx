@@ -1,69 +1,123 @@
-import type { ReportSection } from '@pet-records/domain/reports/create-report';
-import type { ReactNode } from 'react';
+import { LANGUAGE_NAMES, LANGUAGES } from '@pet-records/domain/messages/languages';
+import type { ReportSection } from '@pet-records/domain/reports/report-sections';
+import { type ReactNode, useState } from 'react';
 
-import { SegmentedField } from '../../shared/forms/choice-fields';
+import { CheckboxField, SegmentedField } from '../../shared/forms/choice-fields';
 import { DateField } from '../../shared/forms/date-time-fields';
 import type { ValidatedForm } from '../../shared/forms/use-validated-form';
 import { PetsInput } from '../../shared/pets/pets-input';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/household/household-time';
-import { useAppSelector } from '../../store/hooks';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
+import { ObservationTypeInput } from './observation-type-input';
 import { resolvePetIds, selectReportPets } from './report-pets';
 import {
   getDefaultDates,
   hasCustomDates,
-  PERIOD_OPTIONS,
+  hasPeriod,
+  PERIODS,
   type ReportRequest,
 } from './report-request';
 import { SectionPicker } from './section-picker';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function ReportFields({
   form: { control, watch, setValue, clearErrors },
 }: {
   form: ValidatedForm<ReportRequest, ReportRequest>;
 }): ReactNode {
+  const { formatMessage, options } = useFormatter();
   const today = useAppSelector(selectToday);
   const pets = useAppSelector(selectReportPets);
   const request = watch();
+  const { section } = request;
   const petIds = resolvePetIds(request, pets);
-  const isSitterSheet = request.section === 'sitterSheet';
+  const [petId = ''] = petIds;
+  const isSitterSheet = section === 'sitterSheet';
+  const [inactivePetIds, setInactivePetIds] = useState(isSitterSheet ? petIds : []);
 
-  function changeSection(section: ReportSection): void {
-    setValue('section', section);
-    // A sitter sheet looks ahead and the other reports look back, so dates do not carry over.
-    if (isSitterSheet === (section === 'sitterSheet')) return;
-    const { startDate, endDate } = getDefaultDates(section, today);
+  function changeSection(newSection: ReportSection): void {
+    setValue('section', newSection);
+    // A sitter sheet looks ahead and starts with every pet, so neither dates nor pets carry over.
+    if (isSitterSheet === (newSection === 'sitterSheet')) return;
+    const { startDate, endDate } = getDefaultDates(newSection, today);
     setValue('startDate', startDate);
     setValue('endDate', endDate);
+    setValue('petIds', inactivePetIds);
+    setInactivePetIds(request.petIds);
     clearErrors();
   }
 
   return (
     <>
-      <SectionPicker value={request.section} onChange={changeSection} />
+      <SectionPicker value={section} onChange={changeSection} />
       {isSitterSheet ? (
-        <PetsInput label="Pets" petIds={petIds} onChange={(ids) => setValue('petIds', ids)} />
+        <PetsInput
+          label={formatMessage('tables.pets.title')}
+          petIds={petIds}
+          onChange={(ids) => setValue('petIds', ids)}
+        />
       ) : (
         <SelectInput
-          label="Pet"
+          label={formatMessage('tables.pets.noun')}
           options={pets.map(({ id, name, archivedOn }) => ({
             value: id,
-            label: archivedOn === null ? name : `${name} (archived)`,
+            label: archivedOn === null ? name : formatMessage('reports.form.archivedPet', { name }),
           }))}
-          value={petIds[0] ?? ''}
+          value={petId}
           onChange={(id) => setValue('petIds', [id])}
         />
       )}
-      {!isSitterSheet && (
-        <SegmentedField control={control} name="period" label="Dates" options={PERIOD_OPTIONS} />
+      {section === 'observations' && (
+        <ObservationTypeInput
+          petId={petId}
+          typeId={request.typeId}
+          onChange={(typeId) => setValue('typeId', typeId)}
+        />
+      )}
+      {hasPeriod(section) && (
+        <SegmentedField
+          control={control}
+          name="period"
+          label={formatMessage('reports.form.period')}
+          options={PERIODS.map((value) => ({
+            value,
+            label: formatMessage(
+              value === 'custom' ? 'reports.form.customPeriod' : `costs.ranges.${value}`,
+            ),
+          }))}
+        />
       )}
       {hasCustomDates(request) && (
         <FieldRow>
-          <DateField control={control} name="startDate" label="First day" />
-          <DateField control={control} name="endDate" label="Last day" />
+          <DateField
+            control={control}
+            name="startDate"
+            label={formatMessage('reports.form.startDate')}
+          />
+          <DateField
+            control={control}
+            name="endDate"
+            label={formatMessage('reports.form.endDate')}
+          />
         </FieldRow>
       )}
+      {section === 'health' && (
+        <CheckboxField
+          control={control}
+          name="listsDoses"
+          label={formatMessage('reports.form.listDoses')}
+        />
+      )}
+      <SelectInput
+        label={formatMessage('reports.form.language')}
+        hint={request.language && formatMessage('reports.form.languageHint')}
+        options={LANGUAGE_OPTIONS}
+        value={request.language ?? options.catalog.language}
+        onChange={(language) => setValue('language', language)}
+      />
     </>
   );
 }

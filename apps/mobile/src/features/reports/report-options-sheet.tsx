@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/overlays/sheet';
 import { ReportFields } from './report-fields';
@@ -14,15 +15,16 @@ export function ReportOptionsSheet({
   request: ReportRequest;
   onClose: () => void;
 }): ReactNode {
+  const { formatMessage } = useFormatter();
   const form = useReportForm(request, (parameters) => {
     router.setParams(parameters);
     onClose();
   });
   return (
     <Sheet
-      title="Report options"
+      title={formatMessage('reports.preview.options')}
       onClose={onClose}
-      footer={<Button label="Update preview" onPress={form.submitForm} />}
+      footer={<Button label={formatMessage('reports.preview.update')} onPress={form.submitForm} />}
     >
       <ReportFields form={form} />
     </Sheet>

@@ -1,3 +1,5 @@
+import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
+import { decodeMessage } from '@pet-records/domain/messages/message';
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
 
@@ -26,7 +28,11 @@ it.each([
 ])('refuses %j in the form, and replaces it in a link', (dates, expectedErrors) => {
   const defaults = parseReportRequest({ section: 'sitterSheet' }, TODAY);
   const { issues } = v.safeParse(reportRequestSchema, { ...defaults, ...dates });
-  expect(v.flatten(issues).nested).toEqual(expectedErrors);
+  const formattedIssues = issues.map((issue) => ({
+    ...issue,
+    message: formatEnglishMessage(decodeMessage(issue.message)),
+  }));
+  expect(v.flatten(formattedIssues).nested).toEqual(expectedErrors);
   expect(parseReportRequest({ section: 'sitterSheet', ...dates }, TODAY)).toMatchObject({
     startDate: TODAY,
     endDate: '2027-01-13',

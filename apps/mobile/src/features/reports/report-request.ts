@@ -5,15 +5,17 @@ import {
   type DateRange,
   isCalendarDate,
 } from '@pet-records/domain/calendar/calendar-date';
-import { COST_RANGE_OPTIONS, getCostDateRange } from '@pet-records/domain/costs/cost-ranges';
-import { REPORT_SECTIONS, type ReportSection } from '@pet-records/domain/reports/create-report';
-import { MAX_SITTER_DAY_COUNT } from '@pet-records/domain/reports/sections/sitter-sheet';
+import { COST_RANGES, getCostDateRange } from '@pet-records/domain/costs/cost-ranges';
+import { type Language, LANGUAGES } from '@pet-records/domain/messages/languages';
+import { encodeMessage } from '@pet-records/domain/messages/message';
+import {
+  MAX_SITTER_DAY_COUNT,
+  REPORT_SECTIONS,
+  type ReportSection,
+} from '@pet-records/domain/reports/report-sections';
 import * as v from 'valibot';
 
-export const PERIOD_OPTIONS = [
-  ...COST_RANGE_OPTIONS,
-  { value: 'custom', label: 'Custom' },
-] as const;
+export const PERIODS = [...COST_RANGES, 'custom'] as const;
 const DEFAULT_SITTER_DAY_COUNT = 7;
 
 /** What the user chooses. The dates apply only if `hasCustomDates`. */
@@ -23,16 +25,26 @@ export type ReportRequest = {
   section: ReportSection;
   /** Only a sitter sheet uses more than the first. */
   petIds: string[];
-  period: (typeof PERIOD_OPTIONS)[number]['value'];
+  period: (typeof PERIODS)[number];
+  /** Only an Observations report reads it. It is empty for all types. */
+  typeId: string;
+  /** Only a Health report reads it. */
+  listsDoses: boolean;
+  /** `undefined` for the app's language. */
+  language?: Language;
 };
 
 export type ReportParameters = Partial<Record<keyof ReportRequest | 'petId', string>>;
+
+export function hasPeriod(section: ReportSection): boolean {
+  return section !== 'sitterSheet' && section !== 'vaccinationRecord';
+}
 
 export function hasCustomDates({
   section,
   period,
 }: Pick<ReportRequest, 'section' | 'period'>): boolean {
-  return section === 'sitterSheet' || period === 'custom';
+  return section === 'sitterSheet' || (hasPeriod(section) && period === 'custom');
 }
 
 /** The coming week for a sitter sheet, and the past 12 months otherwise. */
@@ -52,12 +64,14 @@ export function getDateRange(request: ReportRequest, today: CalendarDate): DateR
 function findDateError(request: ReportRequest, field: keyof DateRange): string | null {
   const { section, startDate, endDate } = request;
   if (!hasCustomDates(request)) return null;
-  if (!isCalendarDate(request[field])) return 'Choose a valid date between 1800 and 2199.';
+  if (!isCalendarDate(request[field])) return encodeMessage('reports.form.invalidDate');
   if (field === 'startDate' || !isCalendarDate(startDate)) return null;
-  if (endDate < startDate) return 'Choose a date on or after the first day.';
+  if (endDate < startDate) return encodeMessage('reports.form.endBeforeStart');
   const isTooLong =
     section === 'sitterSheet' && countDaysBetween(startDate, endDate) >= MAX_SITTER_DAY_COUNT;
-  return isTooLong ? `A sitter sheet covers up to ${MAX_SITTER_DAY_COUNT} days.` : null;
+  return isTooLong
+    ? encodeMessage('reports.form.sitterLimit', { count: MAX_SITTER_DAY_COUNT })
+    : null;
 }
 
 function checkDate(field: keyof DateRange): v.GenericValidation<ReportRequest> {
@@ -77,7 +91,10 @@ export const reportRequestSchema: v.GenericSchema<ReportRequest> = v.pipe(
   v.object({
     section: v.picklist(REPORT_SECTIONS),
     petIds: v.array(v.string()),
-    period: v.picklist(PERIOD_OPTIONS.map(({ value }) => value)),
+    period: v.picklist(PERIODS),
+    typeId: v.string(),
+    listsDoses: v.boolean(),
+    language: v.optional(v.picklist(LANGUAGES)),
     startDate: dateTextSchema,
     endDate: dateTextSchema,
   }),
@@ -94,7 +111,10 @@ export function parseReportRequest(
   const defaults: ReportRequest = {
     section,
     petIds: String(parameters.petIds ?? parameters.petId ?? '').split(','),
-    period: PERIOD_OPTIONS.find(({ value }) => value === parameters.period)?.value ?? 'allTime',
+    period: PERIODS.find((period) => period === parameters.period) ?? 'allTime',
+    typeId: String(parameters.typeId ?? ''),
+    listsDoses: parameters.listsDoses === 'true',
+    language: LANGUAGES.find((language) => language === parameters.language),
     ...getDefaultDates(section, today),
   };
   const { startDate = defaults.startDate, endDate = defaults.endDate } = parameters;

@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
 import { selectToday } from '../../store/household/household-time';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPets } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
@@ -18,6 +18,7 @@ import { parseReportRequest } from './report-request';
 import { useReportForm } from './use-report-form';
 
 function ReportsContent(): ReactNode {
+  const { formatMessage } = useFormatter();
   const today = useAppSelector(selectToday);
   const form = useReportForm(parseReportRequest({}, today), (params) =>
     router.navigate({ pathname: '/reports/preview', params }),
@@ -25,12 +26,16 @@ function ReportsContent(): ReactNode {
   return (
     <ScrollContent gap="lg">
       <ReportFields form={form} />
-      <Button icon={FileText} label="Preview report" onPress={form.submitForm} />
+      <Button
+        icon={FileText}
+        label={formatMessage('reports.screen.preview')}
+        onPress={form.submitForm}
+      />
       <CardRows>
         <ListRow
           leading={<Icon source={ChartBar} color="primary" />}
-          title="Costs for all pets"
-          subtitle="Totals by type and by pet"
+          title={formatMessage('costs.allPetsTitle')}
+          subtitle={formatMessage('reports.screen.allCostsHint')}
           hasChevron
           onPress={() => router.navigate('/costs')}
         />
@@ -40,19 +45,23 @@ function ReportsContent(): ReactNode {
 }
 
 export function ReportsScreen(): ReactNode {
+  const { formatMessage } = useFormatter();
   const hasPets = useAppSelector((state) => selectPets(state).length > 0);
   return (
     <Screen>
-      <LargeHeader title="Reports" />
+      <LargeHeader title={formatMessage('reports.screen.title')} />
       {hasPets ? (
         <ReportsContent />
       ) : (
         <EmptyState
           icon={FileText}
-          title="No reports yet"
-          message="Add a pet, then print or share its records for a vet or a sitter."
+          title={formatMessage('reports.screen.emptyTitle')}
+          message={formatMessage('reports.screen.emptyMessage')}
         >
-          <Button label="Add pet" onPress={() => router.navigate('/pets/new')} />
+          <Button
+            label={formatMessage('reports.screen.addPet')}
+            onPress={() => router.navigate('/pets/new')}
+          />
         </EmptyState>
       )}
     </Screen>

@@ -1,15 +1,19 @@
-import { REPORT_SECTIONS, type ReportSection } from '@pet-records/domain/reports/create-report';
+import { estimateTextWidth } from '@pet-records/domain/charts/chart-model';
+import { REPORT_SECTIONS, type ReportSection } from '@pet-records/domain/reports/report-sections';
+import Activity from 'lucide-react-native/icons/activity';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Syringe from 'lucide-react-native/icons/syringe';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useFormatter } from '../../store/hooks';
 import { Icon, type IconSource } from '../../ui/icon';
 import { FieldFrame } from '../../ui/inputs/field-frame';
 import { layoutStyles } from '../../ui/layout';
@@ -19,30 +23,21 @@ import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFontScale } from '../../ui/use-font-scale';
 
-/** The window width at which the longest label fits half a row, at the default text size. */
-const TWO_COLUMN_MIN_WIDTH = 320;
+/** What half a row needs besides a label: the screen's margin, the gap, the icon and its padding. */
+const TILE_FRAME_WIDTH = 58;
+const LABEL_FONT_SIZE = 14;
 
-const SECTION_TILES: Record<ReportSection, { label: string; icon: IconSource; hint: string }> = {
-  vetSummary: {
-    label: 'Vet summary',
-    icon: Stethoscope,
-    hint: 'Alerts, treatments, weight and recent history.',
-  },
-  sitterSheet: {
-    label: 'Sitter sheet',
-    icon: ClipboardCheck,
-    hint: 'Care instructions and a checkbox for each dose.',
-  },
-  events: { label: 'Events', icon: NotebookPen, hint: 'Every event, with its details and cost.' },
-  appointments: {
-    label: 'Appointments',
-    icon: CalendarClock,
-    hint: 'Every appointment, with its location and cost.',
-  },
-  health: { label: 'Health', icon: HeartPulse, hint: 'Every health entry, and the dose history.' },
-  training: { label: 'Training', icon: GraduationCap, hint: 'Ratings, scores and comments.' },
-  weights: { label: 'Weights', icon: Weight, hint: 'The chart, and every weight with its change.' },
-  costs: { label: 'Costs', icon: Wallet, hint: 'Totals by type, and every cost.' },
+const SECTION_ICONS: Record<ReportSection, IconSource> = {
+  vetSummary: Stethoscope,
+  sitterSheet: ClipboardCheck,
+  vaccinationRecord: Syringe,
+  observations: Activity,
+  events: NotebookPen,
+  appointments: CalendarClock,
+  health: HeartPulse,
+  training: GraduationCap,
+  weights: Weight,
+  costs: Wallet,
 };
 
 interface SectionPickerProps {
@@ -52,11 +47,19 @@ interface SectionPickerProps {
 
 export function SectionPicker({ value, onChange }: SectionPickerProps): ReactNode {
   const styles = useStyles();
-  const isSingleColumn = useWindowDimensions().width / useFontScale() < TWO_COLUMN_MIN_WIDTH;
+  const { formatMessage } = useFormatter();
+  const label = formatMessage('reports.form.section');
+  const formatTileLabel = (section: ReportSection): string =>
+    formatMessage(`reports.sections.${section}.label`);
+  const fontSize = LABEL_FONT_SIZE * useFontScale();
+  const maxWordWidth = useWindowDimensions().width / 2 - TILE_FRAME_WIDTH;
+  const isSingleColumn = REPORT_SECTIONS.flatMap((section) =>
+    formatTileLabel(section).split(/[ -]/),
+  ).some((word) => estimateTextWidth(word, fontSize) > maxWordWidth);
   const flexBasis = isSingleColumn ? '100%' : '40%';
   return (
-    <FieldFrame label="Report" hint={SECTION_TILES[value].hint}>
-      <View role="radiogroup" aria-label="Report" style={styles.grid}>
+    <FieldFrame label={label} hint={formatMessage(`reports.sections.${value}.hint`)}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
         {REPORT_SECTIONS.map((section) => {
           const isSelected = section === value;
           return (
@@ -72,12 +75,13 @@ export function SectionPicker({ value, onChange }: SectionPickerProps): ReactNod
                 isSelected && styles.selectedTile,
               ]}
             >
-              <Icon
-                source={SECTION_TILES[section].icon}
-                color={isSelected ? 'onPrimary' : 'primary'}
-              />
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
-                {SECTION_TILES[section].label}
+              <Icon source={SECTION_ICONS[section]} color={isSelected ? 'onPrimary' : 'primary'} />
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'text'}
+                style={layoutStyles.shrink}
+              >
+                {formatTileLabel(section)}
               </Text>
             </Touchable>
           );

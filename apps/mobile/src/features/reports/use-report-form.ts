@@ -13,7 +13,11 @@ export function useReportForm(
     schema: reportRequestSchema,
     initialValues,
     onSubmit(request) {
-      onSubmit({ ...request, petIds: resolvePetIds(request, pets).join(',') });
+      onSubmit({
+        ...request,
+        petIds: resolvePetIds(request, pets).join(','),
+        listsDoses: String(request.listsDoses),
+      });
       return Promise.resolve();
     },
   });

@@ -1,21 +1,17 @@
+import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import { renderReportHtml } from '@pet-records/domain/reports/html/render-html';
 import type { Report } from '@pet-records/domain/reports/report-model';
 import { useState } from 'react';
 import type { View } from 'react-native';
 
-import { useServices } from '../../services/services-context';
-import { useExclusiveAction } from '../../shared/actions/use-exclusive-action';
 import type { PrintableDocument } from '../../services/document-printer';
+import { useServices } from '../../services/services-context';
+import { type Action, useAction } from '../../shared/actions/use-action';
 import { useFormatter } from '../../store/hooks';
+import { runIncrementalTask, type TimeSlicer } from '../../store/tasks/time-slicer';
 import { useShowToast } from '../../ui/overlays/toast';
 
-const ERROR_MESSAGES = {
-  print: 'Couldn’t print this report. Try again.',
-  pdf: 'Couldn’t make the PDF. Check that this device has free storage, then try again.',
-  image: 'Couldn’t make the image. Try again.',
-};
-
-type ActionName = keyof typeof ERROR_MESSAGES;
+type OutputKind = 'print' | 'pdf' | 'image';
 
 /** A page to mount at paper size. `onReady` must receive its view once that is laid out. */
 export interface PageCapture {
@@ -24,7 +20,8 @@ export interface PageCapture {
 }
 
 interface ReportOutput {
-  runningAction: ActionName | null;
+  action: Action;
+  runningOutput: OutputKind | null;
   capture: PageCapture | null;
   pdfLabel: string;
   printReport: () => void;
@@ -32,39 +29,73 @@ interface ReportOutput {
   sharePageImage: (pageIndex: number) => void;
 }
 
-/** Prints and shares `report`, one action at a time. A failure shows in a toast. */
+/** Prints and shares `report`, one output at a time. A failure shows in a toast. */
 export function useReportOutput(report: Report): ReportOutput {
   const { printer } = useServices();
-  const formatter = useFormatter();
+  const { formatMessage } = useFormatter();
   const showToast = useShowToast();
+  const action = useAction();
+  const [runningOutput, setRunningOutput] = useState<OutputKind | null>(null);
   const [capture, setCapture] = useState<PageCapture | null>(null);
-  const { runningAction, runAction } = useExclusiveAction<ActionName>((error, name) => {
-    console.warn(`The report action ${name} failed`, error);
-    showToast({ message: ERROR_MESSAGES[name] });
-  });
 
-  function renderDocument(): PrintableDocument {
-    return { html: renderReportHtml(report, formatter), paper: report.paper };
+  function runOutput(
+    kind: OutputKind,
+    work: (reportProgressAndYield: TimeSlicer) => Promise<void>,
+  ): void {
+    action.runAction(async ({ reportProgressAndYield }) => {
+      setRunningOutput(kind);
+      try {
+        await work(reportProgressAndYield);
+      } catch (error) {
+        console.warn(`The report output ${kind} failed`, error);
+        throw new UserFacingError(createMessage(`reports.preview.errors.${kind}`), {
+          cause: error,
+        });
+      } finally {
+        setRunningOutput(null);
+        setCapture(null);
+      }
+    });
   }
 
-  function exportPdf(): Promise<void> {
-    if (printer.sharePdf) return printer.sharePdf(renderDocument(), `${report.fileName}.pdf`);
-    showToast({ message: 'Choose “Save as PDF” as the printer.' });
-    return printer.printDocument(renderDocument());
+  async function renderDocument(reportProgressAndYield: TimeSlicer): Promise<PrintableDocument> {
+    const html = await runIncrementalTask(
+      renderReportHtml(report),
+      'reports.preview.preparing',
+      reportProgressAndYield,
+    );
+    return { html, paper: report.paper };
+  }
+
+  async function printReport(reportProgressAndYield: TimeSlicer): Promise<void> {
+    await printer.printDocument(await renderDocument(reportProgressAndYield));
+  }
+
+  async function exportPdf(reportProgressAndYield: TimeSlicer): Promise<void> {
+    const document = await renderDocument(reportProgressAndYield);
+    if (printer.sharePdf) return printer.sharePdf(document, `${report.fileName}.pdf`);
+    showToast({ message: formatMessage('reports.preview.savePdfHint') });
+    return printer.printDocument(document);
   }
 
   async function sharePageImage(pageIndex: number): Promise<void> {
     const view = await new Promise<View>((onReady) => setCapture({ pageIndex, onReady }));
-    const fileName = `${report.fileName} page ${pageIndex + 1}.png`;
-    await printer.shareImage(view, fileName).finally(() => setCapture(null));
+    const baseName = report.formatter.formatMessage('reports.preview.imageName', {
+      name: report.fileName,
+      number: String(pageIndex + 1),
+    });
+    await printer.shareImage(view, `${baseName}.png`);
   }
 
   return {
-    runningAction,
+    action,
+    runningOutput,
     capture,
-    pdfLabel: printer.sharePdf ? 'Share PDF' : 'Save PDF',
-    printReport: () => runAction('print', () => printer.printDocument(renderDocument())),
-    exportPdf: () => runAction('pdf', exportPdf),
-    sharePageImage: (pageIndex) => runAction('image', () => sharePageImage(pageIndex)),
+    pdfLabel: formatMessage(
+      printer.sharePdf ? 'reports.preview.sharePdf' : 'reports.preview.savePdf',
+    ),
+    printReport: () => runOutput('print', printReport),
+    exportPdf: () => runOutput('pdf', exportPdf),
+    sharePageImage: (pageIndex) => runOutput('image', () => sharePageImage(pageIndex)),
   };
 }

@@ -1,43 +1,63 @@
-import { createReport } from '@pet-records/domain/reports/create-report';
+import { createMessage } from '@pet-records/domain/messages/message';
 import type { Report } from '@pet-records/domain/reports/report-model';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
-import { selectLocalTime } from '../../store/household/household-time';
-import { selectToday } from '../../store/household/household-time';
+import { type Action, useAction } from '../../shared/actions/use-action';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
-import {
-  getDateRange,
-  parseReportRequest,
-  type ReportParameters,
-  type ReportRequest,
-} from './report-request';
+import { selectNow, selectToday } from '../../store/household/household-time';
+import { selectStoredLookupItems } from '../../store/lookups/lookup-selectors';
+import { buildReport, selectRequestedPets } from './build-report';
+import { parseReportRequest, type ReportParameters, type ReportRequest } from './report-request';
 
-/** The report that the route describes. `report` is `null` if none of its pets exists. */
-export function useRouteReport(): { request: ReportRequest; report: Report | null } {
-  const { petId, petIds, section, period, startDate, endDate } =
-    useLocalSearchParams<ReportParameters>();
-  const today = useAppSelector(selectToday);
-  const request = useMemo(
-    () => parseReportRequest({ petId, petIds, section, period, startDate, endDate }, today),
-    [petId, petIds, section, period, startDate, endDate, today],
+export interface RouteReport {
+  request: ReportRequest;
+  /** False if none of the requested pets exists. */
+  hasPets: boolean;
+  /** `null` until the report for `request` is made. It stays while changed records are read again. */
+  report: Report | null;
+  action: Action;
+  retry: () => void;
+}
+
+/** Makes the report that the route describes, and again whenever its content changes. */
+export function useRouteReport(): RouteReport {
+  const request = parseReportRequest(
+    useLocalSearchParams<ReportParameters>(),
+    useAppSelector(selectToday),
   );
-  // Only the vet summary reads the time of day, so a long report is not rebuilt every minute.
-  const time = useAppSelector(selectLocalTime, (previous, next) =>
-    request.section === 'vetSummary' ? previous === next : previous.today === next.today,
-  );
-  const pets = useAppSelector(
-    (state) => request.petIds.flatMap((id) => selectRecordsByPetId(state, id) ?? []),
-    shallowEqual,
-  );
-  const lookupIndex = useAppSelector(selectLookupIndex);
+  const requestKey = JSON.stringify(request);
+  // The other reports can be long, and say nothing that a minute makes false.
+  const readsTimeOfDay = request.section === 'vetSummary' || request.section === 'sitterSheet';
+  const timeKey = useAppSelector(readsTimeOfDay ? selectNow : selectToday);
+  const pets = useAppSelector((state) => selectRequestedPets(state, request), shallowEqual);
+  const lookupItems = useAppSelector(selectStoredLookupItems);
   const formatter = useFormatter();
-  const report = useMemo(() => {
-    const context = { lookupIndex, formatter, time, range: getDateRange(request, time.today) };
-    return pets.length > 0 ? createReport(request.section, pets, context) : null;
-  }, [request, pets, lookupIndex, formatter, time]);
-  return { request, report };
+  const [result, setResult] = useState<{ requestKey: string; report: Report }>();
+  const action = useAction({
+    describeError: () => createMessage('reports.preview.failed'),
+    showsErrorInline: true,
+    isCancelable: true,
+  });
+
+  function refreshReport(): void {
+    action.runAction(async ({ dispatch, reportProgressAndYield }) => {
+      setResult({
+        requestKey,
+        report: await dispatch(buildReport(request, reportProgressAndYield)),
+      });
+    });
+  }
+
+  const handleInputChange = useEffectEvent(refreshReport);
+  useEffect(() => handleInputChange(), [requestKey, timeKey, pets, lookupItems, formatter]);
+
+  return {
+    request,
+    hasPets: pets.length > 0,
+    report: result?.requestKey === requestKey ? result.report : null,
+    action,
+    retry: refreshReport,
+  };
 }

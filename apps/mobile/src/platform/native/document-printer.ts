@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
@@ -24,10 +23,10 @@ function toPrintOptions({
   };
 }
 
-/** Renames the temporary file, since the recipient sees its name. */
-async function shareTemporaryFile(uri: string, fileName: string, mimeType: string): Promise<void> {
+/** Writes a new file: the recipient sees its name, and Expo Go on Android may not read a module's own. */
+async function shareBase64(content: string, fileName: string, mimeType: string): Promise<void> {
   const sharedFile = allocateSharedFile(fileName);
-  await new File(uri).move(sharedFile);
+  sharedFile.write(content, { encoding: 'base64' });
   await shareAsync(sharedFile.uri, { mimeType, dialogTitle: fileName });
 }
 
@@ -41,14 +40,18 @@ export function createDocumentPrinter(): DocumentPrinter {
       }
     },
     async sharePdf(document, fileName) {
-      const { uri } = await printToFileAsync(toPrintOptions(document));
-      await shareTemporaryFile(uri, fileName, 'application/pdf');
+      const { base64 } = await printToFileAsync({ ...toPrintOptions(document), base64: true });
+      if (!base64) throw new Error('printToFileAsync returned no base64 content');
+      await shareBase64(base64, fileName, 'application/pdf');
     },
     async shareImage(view, fileName) {
       // The default iOS strategy can return a blank image of a view that is not fully on screen.
-      const location = await captureRef(view, { format: 'png', useRenderInContext: true });
-      // iOS returns a path, and Android a URI.
-      await shareTemporaryFile(location.replace(/^\//, 'file:///'), fileName, 'image/png');
+      const base64 = await captureRef(view, {
+        format: 'png',
+        result: 'base64',
+        useRenderInContext: true,
+      });
+      await shareBase64(base64, fileName, 'image/png');
     },
   };
 }

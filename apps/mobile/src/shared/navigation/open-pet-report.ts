@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 
-/** `section` names the report. `typeId` limits it to one type, and `period` to a range of dates. */
+/**
+ * `section` names the report, or a tab, which without one gets the vet summary.
+ * `typeId` limits it to one type, and `period` to a range of dates.
+ */
 export function openPetReport(
   petId: string,
   parameters: { section: string; typeId?: string; period?: string },

@@ -26,7 +26,7 @@ export function createStyleSheet({ width, height, margin }: Paper): string {
 @supports not (-webkit-touch-callout: none) {
   @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
 }
-:root { --text: #1e2422; --muted: #5c6561; --rule: #dcdfdc; --accent: #0f6b5c; }
+:root { --text: #1e2422; --muted: #5c6561; --rule: #dcdfdc; --accent: #0f6b5c; --warning: #7f5200; }
 * { box-sizing: border-box; margin: 0; }
 body {
   font: ${FONT_SIZE}px/${LINE_HEIGHT}px "Helvetica Neue", Roboto, Arial, sans-serif;
@@ -37,14 +37,15 @@ body {
 p, th, td { white-space: pre-wrap; }
 h1 { font-size: ${NAME_FONT_SIZE}px; line-height: ${NAME_LINE_HEIGHT}px; letter-spacing: -0.01em; }
 h2 { font-size: ${HEADING_FONT_SIZE}px; line-height: ${HEADING_LINE_HEIGHT}px; break-after: avoid; }
-dt, th, footer { font-size: ${SMALL_FONT_SIZE}px; color: var(--muted); }
+dt, th, footer, figcaption { font-size: ${SMALL_FONT_SIZE}px; color: var(--muted); }
 
 .page { position: relative; min-height: 99vh; padding-bottom: ${FOOTER_HEIGHT}px; }
 .page + .page { break-before: page; }
 .page > * + section { margin-top: ${BLOCK_GAP}px; }
 .page > * + header { margin-top: ${2 * BLOCK_GAP}px; }
-.masthead, footer { display: flex; justify-content: space-between; }
-footer { position: absolute; right: 0; bottom: 0; left: 0; }
+.masthead, footer { display: flex; justify-content: space-between; gap: ${COLUMN_GAP}px; }
+footer { position: absolute; right: 0; bottom: 0; left: 0; white-space: nowrap; }
+footer :first-child { overflow: hidden; text-overflow: ellipsis; }
 
 .masthead { margin-bottom: ${BOX_PADDING}px; padding-bottom: ${BOX_PADDING - 4}px; border-bottom: 2px solid var(--accent); }
 .masthead strong { font-size: ${HEADING_FONT_SIZE}px; color: var(--accent); }
@@ -54,17 +55,17 @@ dl > div { flex: 1; }
 dd, .emphasized, .total { font-weight: 600; }
 
 .alert { padding: ${BOX_PADDING - 1}px; border: 1px solid #b98a2e; border-radius: 6px; background: #fdf4e1; }
-.alert h2 { color: #7f5200; }
+.alert h2 { color: var(--warning); }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 th, td { padding: ${CELL_PADDING}px ${COLUMN_GAP}px ${CELL_PADDING}px 0; text-align: left; vertical-align: top; }
-th { border-bottom: 1px solid var(--text); vertical-align: bottom; }
+th { border-bottom: 1px solid var(--text); vertical-align: bottom; -webkit-hyphens: auto; hyphens: auto; }
 td { border-bottom: 1px solid var(--rule); }
 .total td { border-top: 1px solid var(--text); border-bottom: 0; }
 .right { padding-right: 0; text-align: right; }
 .center { padding-right: 0; text-align: center; }
 .bar { height: ${LINE_HEIGHT - 6}px; margin-top: 3px; border-radius: 2px; background: var(--accent); }
-.checkbox {
+.emptyBox, .checkedBox {
   width: ${LINE_HEIGHT}px; height: ${LINE_HEIGHT}px; margin: auto; line-height: ${LINE_HEIGHT - 2}px;
   border: 1px solid var(--text); border-radius: 3px;
 }
@@ -73,6 +74,9 @@ svg { display: block; width: 100%; }
 svg text { fill: var(--muted); }
 svg .grid { stroke: var(--rule); }
 svg .line { fill: none; stroke: var(--accent); stroke-width: 1.5; stroke-linejoin: round; }
+svg .bars { fill: var(--accent); }
+svg .annotations path { stroke: var(--warning); stroke-dasharray: 3 3; }
+svg .annotations text { fill: var(--warning); }
 svg circle { fill: #fff; stroke: var(--accent); stroke-width: 1.5; }
 `;
 }

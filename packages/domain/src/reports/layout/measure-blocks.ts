@@ -1,4 +1,6 @@
-import type { IdentityBlock, NoteBlock, TableCell, TableColumn } from '../report-model';
+import type { Formatter } from '../../formatting/formatter';
+import type { ChartBlock, IdentityBlock, NoteBlock, TableColumn, TableRow } from '../report-model';
+import { getPrintedChartSize, layoutReportChart } from './layout-chart';
 import {
   BOX_PADDING,
   CELL_PADDING,
@@ -8,6 +10,7 @@ import {
   LINE_HEIGHT,
   NAME_FONT_SIZE,
   NAME_LINE_HEIGHT,
+  SMALL_FONT_SIZE,
 } from './metrics';
 import { countLines } from './wrap-text';
 
@@ -22,16 +25,30 @@ export function measureHeading(heading: string, width: number): number {
 }
 
 export function measureIdentity(
-  { name, description, facts }: IdentityBlock,
+  { title, period, name, description, facts }: IdentityBlock,
   width: number,
 ): number {
   const factWidth = (width / facts.length - COLUMN_GAP) * BOLD_WIDTH_RATIO;
-  const factLineCount = Math.max(0, ...facts.map(({ value }) => 1 + countLines(value, factWidth)));
+  const factLineCount = Math.max(
+    0,
+    ...facts.map(({ label, value }) => countLines(`${label}\n${value}`, factWidth)),
+  );
+  const titleLineCount = countLines(`${title} ${period}`, width, HEADING_FONT_SIZE);
   return (
     countLines(name, width * BOLD_WIDTH_RATIO, NAME_FONT_SIZE) * NAME_LINE_HEIGHT +
-    (1 + countLines(description, width) + factLineCount) * LINE_HEIGHT +
+    (titleLineCount + countLines(description, width) + factLineCount) * LINE_HEIGHT +
     3 * BOX_PADDING
   );
+}
+
+export function measureChart(
+  { heading, series }: ChartBlock,
+  width: number,
+  formatter: Formatter,
+): number {
+  const { geometry, caption } = layoutReportChart(series, getPrintedChartSize(width), formatter);
+  const captionLineCount = caption ? countLines(caption, width, SMALL_FONT_SIZE) : 0;
+  return measureHeading(heading, width) + geometry.height + captionLineCount * LINE_HEIGHT;
 }
 
 /** The padding around a note, summed over two opposite sides. */
@@ -47,11 +64,11 @@ export function getTextWidths(columns: readonly TableColumn[], tableWidth: numbe
   });
 }
 
-export function measureRow(cells: readonly TableCell[], textWidths: readonly number[]): number {
+export function measureRow({ cells, isTotal }: TableRow, textWidths: readonly number[]): number {
   const lineCount = textWidths.reduce((maxCount, width, index) => {
     const cell = cells[index];
     return cell && typeof cell === 'string'
-      ? Math.max(maxCount, countLines(cell, width))
+      ? Math.max(maxCount, countLines(cell, isTotal ? width * BOLD_WIDTH_RATIO : width))
       : maxCount;
   }, 1);
   return lineCount * LINE_HEIGHT + ROW_FRAME_HEIGHT;

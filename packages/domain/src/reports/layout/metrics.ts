@@ -9,11 +9,11 @@ export const NAME_FONT_SIZE = 28;
 export const NAME_LINE_HEIGHT = 36;
 export const HEADING_FONT_SIZE = 15;
 export const HEADING_LINE_HEIGHT = 24;
-export const BLOCK_GAP = 18;
+export const BLOCK_GAP = 14;
 export const BOX_PADDING = 10;
 export const CELL_PADDING = 4;
 export const COLUMN_GAP = 10;
-export const CHART_HEIGHT = 160;
+export const CHART_HEIGHT = 140;
 export const FOOTER_HEIGHT = 28;
 
 /** WebKit prints 1.25 pixels per point and Chromium 1.33, so a page that fits the former fits both. */

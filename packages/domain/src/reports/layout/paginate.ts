@@ -1,14 +1,16 @@
+import { type IncrementalTask, mapIncrementally, nestTask } from '../../utilities/incremental-task';
 import type { NoteBlock, ReportBlock, TableBlock, TableCell, TableRow } from '../report-model';
 import {
   getNotePadding,
   getTextWidths,
+  measureChart,
   measureHeading,
   measureIdentity,
   measureRow,
   ROW_FRAME_HEIGHT,
 } from './measure-blocks';
-import { BLOCK_GAP, CHART_HEIGHT, getContentSize, LINE_HEIGHT } from './metrics';
-import type { Paper } from './paper';
+import { BLOCK_GAP, LINE_HEIGHT } from './metrics';
+import { type PageOptions, PageWriter } from './page-writer';
 import { countLines, splitText } from './wrap-text';
 
 // Pages are broken here because WebKit repeats no table header and prints no page number, and so
@@ -18,38 +20,6 @@ import { countLines, splitText } from './wrap-text';
 /** A note or row of up to this many lines is never split, and a longer one begins with as many. */
 const MIN_SPLIT_LINE_COUNT = 6;
 const MIN_SPLIT_HEIGHT = MIN_SPLIT_LINE_COUNT * LINE_HEIGHT;
-
-class PageWriter {
-  readonly pages: ReportBlock[][] = [[]];
-  readonly width: number;
-  readonly pageHeight: number;
-  remainingHeight: number;
-
-  constructor(paper: Paper) {
-    const { width, height } = getContentSize(paper);
-    this.width = width;
-    // Every block's height includes a gap, although the first on a page has none.
-    this.pageHeight = height + BLOCK_GAP;
-    this.remainingHeight = this.pageHeight;
-  }
-
-  /** Starts a page unless `height` remains on the current one. */
-  reserveHeight(height: number): void {
-    if (height <= this.remainingHeight || this.remainingHeight === this.pageHeight) return;
-    this.pages.push([]);
-    this.remainingHeight = this.pageHeight;
-  }
-
-  appendBlock(block: ReportBlock, height: number): void {
-    this.reserveHeight(height);
-    this.pages.at(-1)?.push(block);
-    this.remainingHeight -= height;
-  }
-
-  countRemainingLines(frameHeight: number): number {
-    return Math.max(1, Math.floor((this.remainingHeight - frameHeight) / LINE_HEIGHT));
-  }
-}
 
 function writeNote(writer: PageWriter, note: NoteBlock): void {
   const textWidth = writer.width - getNotePadding(note);
@@ -65,7 +35,7 @@ function writeNote(writer: PageWriter, note: NoteBlock): void {
         ? frameHeight + countLines(head, textWidth) * LINE_HEIGHT
         : writer.remainingHeight;
     writer.appendBlock({ ...note, heading, text: head }, height);
-    heading = `${note.heading} (continued)`;
+    heading = writer.formatContinuedHeading(note.heading);
     text = tail;
   }
 }
@@ -85,18 +55,16 @@ function splitRow(
   ];
 }
 
-function writeTable(writer: PageWriter, table: TableBlock): void {
+function* writeTable(writer: PageWriter, table: TableBlock): IncrementalTask<void> {
   const textWidths = getTextWidths(table.columns, writer.width);
-  const headerHeight = measureRow(
-    table.columns.map(({ label }) => label),
-    textWidths,
-  );
+  // A header's font is bold but smaller, so its text is no wider than that of a cell.
+  const headerHeight = measureRow({ cells: table.columns.map(({ label }) => label) }, textWidths);
   let pageRows: TableRow[] | null = null;
 
   /** Returns the row list of a page on which `height` remains below the table's header. */
   function reserveRows(height: number): TableRow[] {
     if (pageRows && height <= writer.remainingHeight) return pageRows;
-    const heading = pageRows ? `${table.heading} (continued)` : table.heading;
+    const heading = pageRows ? writer.formatContinuedHeading(table.heading) : table.heading;
     const frameHeight = BLOCK_GAP + measureHeading(heading, writer.width) + headerHeight;
     pageRows = [];
     writer.reserveHeight(frameHeight + height);
@@ -105,7 +73,7 @@ function writeTable(writer: PageWriter, table: TableBlock): void {
   }
 
   function writeRow(row: TableRow, trailingHeight: number): void {
-    const height = measureRow(row.cells, textWidths);
+    const height = measureRow(row, textWidths);
     const rows = reserveRows(
       Math.min(height, MIN_SPLIT_HEIGHT + ROW_FRAME_HEIGHT) + trailingHeight,
     );
@@ -121,46 +89,61 @@ function writeTable(writer: PageWriter, table: TableBlock): void {
   }
 
   // The last row, which is often a total, stays on the page of the row before it.
-  const lastRowHeight = measureRow(table.rows.at(-1)?.cells ?? [], textWidths);
-  for (const row of table.rows) writeRow(row, row === table.rows.at(-2) ? lastRowHeight : 0);
+  const lastRowHeight = measureRow(table.rows.at(-1) ?? { cells: [] }, textWidths);
+  yield* mapIncrementally(table.rows, (row, index) =>
+    writeRow(row, index === table.rows.length - 2 ? lastRowHeight : 0),
+  );
 }
 
-function writeBlock(writer: PageWriter, block: ReportBlock): void {
+function* writeBlock(writer: PageWriter, block: ReportBlock): IncrementalTask<void> {
+  const { width, formatter } = writer;
+  yield 0;
   switch (block.kind) {
     case 'identity':
-      return writer.appendBlock(block, BLOCK_GAP + measureIdentity(block, writer.width));
+      // A pet is a double gap below whatever precedes it.
+      if (!writer.isPageEmpty) writer.remainingHeight -= BLOCK_GAP;
+      return writer.appendBlock(block, BLOCK_GAP + measureIdentity(block, width));
     case 'chart':
-      return writer.appendBlock(
-        block,
-        BLOCK_GAP + measureHeading(block.heading, writer.width) + CHART_HEIGHT,
-      );
+      return writer.appendBlock(block, BLOCK_GAP + measureChart(block, width, formatter));
     case 'note':
       return writeNote(writer, block);
     case 'table':
-      return writeTable(writer, block);
+      return yield* writeTable(writer, block);
+  }
+}
+
+function* writeBlocks(writer: PageWriter, blocks: readonly ReportBlock[]): IncrementalTask<void> {
+  for (const [index, block] of blocks.entries()) {
+    yield* nestTask(writeBlock(writer, block), index, blocks.length);
   }
 }
 
 /** `Infinity` if `blocks` need several pages. */
-function measureBlocks(blocks: readonly ReportBlock[], paper: Paper): number {
-  const writer = new PageWriter(paper);
-  for (const block of blocks) writeBlock(writer, block);
+function measureBlocks(blocks: readonly ReportBlock[], options: PageOptions): number {
+  const writer = new PageWriter(options);
+  const task = writeBlocks(writer, blocks);
+  while (writer.pages.length === 1 && !task.next().done);
   return writer.pages.length === 1 ? writer.pageHeight - writer.remainingHeight : Infinity;
 }
 
-/** A pet shares a page with the previous one only if all of its blocks fit there. */
-export function paginateBlocks(
+/**
+ * A pet shares a page with the previous one only if all of its blocks fit there. Among several pets,
+ * every page names its own, so that one pet's medicine is never read as another's.
+ */
+export function* paginateBlocks(
   blocksByPet: readonly ReportBlock[][],
-  paper: Paper,
-): ReportBlock[][] {
-  const writer = new PageWriter(paper);
-  blocksByPet.forEach((blocks, index) => {
-    if (index > 0) {
-      // Pets are a double gap apart.
-      writer.remainingHeight -= BLOCK_GAP;
-      writer.reserveHeight(measureBlocks(blocks, paper));
+  options: PageOptions,
+): IncrementalTask<ReportBlock[][]> {
+  const writer = new PageWriter(options);
+  for (const [index, blocks] of blocksByPet.entries()) {
+    writer.runningHeader = null;
+    if (index > 0) writer.reserveHeight(BLOCK_GAP + measureBlocks(blocks, options));
+    const identity = blocks.find((block) => block.kind === 'identity');
+    if (identity && blocksByPet.length > 1) {
+      const name = writer.formatContinuedHeading(identity.name);
+      writer.runningHeader = { ...identity, name, facts: [] };
     }
-    for (const block of blocks) writeBlock(writer, block);
-  });
+    yield* nestTask(writeBlocks(writer, blocks), index, blocksByPet.length);
+  }
   return writer.pages;
 }

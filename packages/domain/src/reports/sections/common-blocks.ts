@@ -1,47 +1,32 @@
-import {
-  type DateRange,
-  getDatePart,
-  getTimePart,
-  isInRange,
-  type LocalDateTime,
-} from '../../calendar/calendar-date';
-import { sumCosts } from '../../costs/cost-totals';
 import type { Formatter } from '../../formatting/formatter';
-import { sortRowsNewestFirst } from '../../records/sort-rows';
-import type { NoteBlock, TableBlock, TableCell, TableColumn, TableRow } from '../report-model';
+import type { PlainMessageKey } from '../../messages/message-types';
+import type { Pet } from '../../tables/tables';
+import type { NoteBlock, TableBlock, TableColumn, TableRow } from '../report-model';
 
-export const DATE_COLUMN: TableColumn = { label: 'Date', widthPercent: 16 };
-export const TYPE_COLUMN: TableColumn = { label: 'Type', widthPercent: 19, isEmphasized: true };
-export const DETAILS_COLUMN: TableColumn = { label: 'Details', widthPercent: 51, isStacked: true };
-const COST_COLUMN: TableColumn = { label: 'Cost', widthPercent: 14, align: 'right' };
+export type ColumnDefinition = Omit<TableColumn, 'label'> & { labelKey: PlainMessageKey };
 
-/** For a list of records without costs. */
-export const RECORD_COLUMNS: TableColumn[] = [
-  DATE_COLUMN,
-  TYPE_COLUMN,
-  { ...DETAILS_COLUMN, widthPercent: 65 },
-];
-
-/** The `rows` within `range`, newest first. `getStart` returns a date or a local date-time. */
-export function listRowsInRange<Row extends { createdAt: string }>(
-  rows: readonly Row[],
-  range: DateRange,
-  getStart: (row: Row) => string,
-): Row[] {
-  const rowsInRange = rows.filter((row) => isInRange(getDatePart(getStart(row)), range));
-  return sortRowsNewestFirst(rowsInRange, getStart);
-}
+export const DATE_COLUMN: ColumnDefinition = { labelKey: 'common.date', widthPercent: 18 };
+export const TYPE_COLUMN: ColumnDefinition = {
+  labelKey: 'common.type',
+  widthPercent: 22,
+  isEmphasized: true,
+};
+export const DETAILS_COLUMN: ColumnDefinition = {
+  labelKey: 'common.details',
+  widthPercent: 60,
+  isStacked: true,
+};
+export const RECORD_COLUMNS = [DATE_COLUMN, TYPE_COLUMN, DETAILS_COLUMN];
+export const TREATMENT_COLUMN: ColumnDefinition = {
+  labelKey: 'reports.columns.treatment',
+  widthPercent: 30,
+  isEmphasized: true,
+  isStacked: true,
+};
 
 /** Puts each non-empty part on a line of its own. */
-export function joinLines(...parts: (string | null | false)[]): string {
+export function joinLines(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join('\n');
-}
-
-export function formatDateTimeLines(
-  dateTime: LocalDateTime,
-  { formatDate, formatTime }: Formatter,
-): string {
-  return joinLines(formatDate(getDatePart(dateTime)), formatTime(getTimePart(dateTime)));
 }
 
 /** No block if `text` is blank. */
@@ -49,41 +34,53 @@ export function createNotes(heading: string, text: string | null, isAlert = fals
   return text?.trim() ? [{ kind: 'note', heading, text: text.trim(), isAlert }] : [];
 }
 
+/** One note for each of the profile's `fields` that is filled. */
+export function createProfileNotes(
+  pet: Pet,
+  fields: readonly ('medicalAlerts' | 'careInstructions' | 'vetContact')[],
+  { formatMessage }: Formatter,
+): NoteBlock[] {
+  return fields.flatMap((field) =>
+    createNotes(formatMessage(`pets.editor.${field}`), pet[field], field === 'medicalAlerts'),
+  );
+}
+
 /** No block if `rows` is empty. */
 export function createTables(
   heading: string,
-  columns: TableColumn[],
+  definitions: readonly (ColumnDefinition | TableColumn)[],
   rows: TableRow[],
+  { formatMessage }: Formatter,
 ): TableBlock[] {
+  const columns = definitions.map((definition): TableColumn => {
+    if ('label' in definition) return definition;
+    const { labelKey, ...column } = definition;
+    return { ...column, label: formatMessage(labelKey) };
+  });
   return rows.length > 0 ? [{ kind: 'table', heading, columns, rows }] : [];
 }
 
-function expandWidestColumn(columns: readonly TableColumn[], addedPercent: number): TableColumn[] {
-  const widestColumn = columns.reduce((widest, column) =>
-    column.widthPercent > widest.widthPercent ? column : widest,
-  );
-  return columns.map((column) =>
-    column === widestColumn
-      ? { ...column, widthPercent: column.widthPercent + addedPercent }
-      : column,
-  );
+interface TruncatedTable<Item> {
+  heading: string;
+  columns: readonly ColumnDefinition[];
+  /** Newest first. */
+  items: readonly Item[];
+  maxRowCount: number;
+  createRow: (item: Item) => TableRow;
 }
 
-/** Adds the cost column and a total. If no item has a cost, the widest column takes that width. */
-export function createCostTables(
-  heading: string,
-  columns: TableColumn[],
-  items: readonly { cells: TableCell[]; cost: number | null }[],
-  { formatCost }: Formatter,
+/** A table of the newest items, whose heading says so if it leaves any out. */
+export function createTruncatedTables<Item>(
+  { heading, columns, items, maxRowCount, createRow }: TruncatedTable<Item>,
+  formatter: Formatter,
 ): TableBlock[] {
-  if (items.every(({ cost }) => cost === null)) {
-    const rows = items.map(({ cells }) => ({ cells }));
-    return createTables(heading, expandWidestColumn(columns, COST_COLUMN.widthPercent), rows);
-  }
-  const rows: TableRow[] = items.map(({ cells, cost }) => ({
-    cells: [...cells, cost === null ? '' : formatCost(cost)],
-  }));
-  const emptyCells = columns.slice(1).map(() => '');
-  rows.push({ cells: ['Total', ...emptyCells, formatCost(sumCosts(items))], isTotal: true });
-  return createTables(heading, [...columns, COST_COLUMN], rows);
+  const counts = { number: maxRowCount, total: items.length };
+  return createTables(
+    items.length > maxRowCount
+      ? formatter.formatMessage('reports.page.truncated', { heading, ...counts })
+      : heading,
+    columns,
+    items.slice(0, maxRowCount).map(createRow),
+    formatter,
+  );
 }

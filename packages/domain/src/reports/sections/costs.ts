@@ -1,38 +1,57 @@
 import { layoutBars } from '../../charts/bar-chart';
-import { listCostItems, sortCostItems } from '../../costs/cost-items';
-import { groupCostsByType } from '../../costs/cost-totals';
+import { collectCostItems } from '../../costs/cost-items';
+import { computeCostTotals, groupCostsByType } from '../../costs/cost-totals';
 import type { PetRecords } from '../../tables/tables';
-import type { ReportBlock, ReportContext, TableColumn } from '../report-model';
-import { createCostTables, DATE_COLUMN, DETAILS_COLUMN, TYPE_COLUMN } from './common-blocks';
+import { concatTasks, type IncrementalTask, nestTask } from '../../utilities/incremental-task';
+import type { ReportBlock, ReportContext } from '../report-model';
+import { mapRowsInRange } from './collect-rows';
+import { type ColumnDefinition, DATE_COLUMN, DETAILS_COLUMN, TYPE_COLUMN } from './common-blocks';
+import { type CostRow, createCostTables } from './cost-tables';
 
-const BAR_COLUMNS: TableColumn[] = [
+const BAR_COLUMNS: ColumnDefinition[] = [
   { ...TYPE_COLUMN, widthPercent: 26 },
-  { label: 'Share', widthPercent: 60, isStacked: true },
+  { labelKey: 'reports.columns.share', widthPercent: 74, isStacked: true },
 ];
 
-const ITEM_COLUMNS: TableColumn[] = [DATE_COLUMN, TYPE_COLUMN, { ...DETAILS_COLUMN, label: 'For' }];
+const ITEM_COLUMNS: ColumnDefinition[] = [
+  DATE_COLUMN,
+  TYPE_COLUMN,
+  { ...DETAILS_COLUMN, labelKey: 'reports.columns.purpose' },
+];
 
-export function createCostBlocks(
+export function* createCostBlocks(
   records: PetRecords,
-  { range, lookupIndex, formatter, time }: ReportContext,
-): ReportBlock[] {
-  const costItems = sortCostItems(
-    listCostItems([records], { lookupIndex, formatter, timeZone: time.timeZone }, range),
+  { range, lookupIndex, formatter, time: { timeZone } }: ReportContext,
+): IncrementalTask<ReportBlock[]> {
+  const { formatDate, formatMessage } = formatter;
+  const costItems = yield* nestTask(
+    collectCostItems(records, { lookupIndex, formatter, timeZone }, range),
+    0,
+    3,
   );
-  const bars = layoutBars(groupCostsByType(costItems)).map(({ label, fraction, total }) => ({
-    cells: [label, { barFraction: fraction }],
-    cost: total,
+  const itemTask = mapRowsInRange(
+    costItems,
+    range,
+    ({ date }) => date,
+    ({ date, typeLabel, title, table, cost, reimbursedAmount }): CostRow => ({
+      cells: [
+        formatDate(date),
+        typeLabel,
+        title === typeLabel ? formatMessage(`tables.${table}.noun`) : title,
+      ],
+      cost,
+      reimbursedAmount,
+    }),
+  );
+  const items = yield* nestTask(itemTask, 1, 3);
+  const bars = layoutBars(groupCostsByType(costItems)).map((bar): CostRow => ({
+    cells: [bar.label, { barFraction: bar.fraction }],
+    cost: bar.total,
+    reimbursedAmount: computeCostTotals(bar.items).reimbursedAmount || null,
   }));
-  const items = costItems.map(({ date, typeLabel, title, table, cost }) => ({
-    cells: [
-      formatter.formatDate(date),
-      typeLabel,
-      title === typeLabel ? formatter.formatMessage(`tables.${table}.noun`) : title,
-    ],
-    cost,
-  }));
-  return [
-    ...createCostTables('Costs by type', BAR_COLUMNS, bars, formatter),
-    ...createCostTables('All costs', ITEM_COLUMNS, items, formatter),
+  const tableTasks = [
+    createCostTables(formatMessage('reports.costs.byType'), BAR_COLUMNS, bars, formatter),
+    createCostTables(formatMessage('reports.costs.all'), ITEM_COLUMNS, items, formatter),
   ];
+  return yield* nestTask(concatTasks(tableTasks), 2, 3);
 }

@@ -1,81 +1,190 @@
 import {
   addDays,
+  addMonths,
   compareChronologically,
   getDatePart,
   type LocalDateTime,
 } from '../../calendar/calendar-date';
-import type { LocalTime } from '../../calendar/local-time';
-import { canBeOverdue } from '../../care/active-records';
-import { getLogDateTime } from '../../tables/definitions/health-logs';
-import { listDoses } from '../../care/doses';
-import { getEntryStatus } from '../../care/entry-status';
-import type { HealthEntry, PetRecords } from '../../tables/tables';
-import type { ReportContext, TableBlock, TableColumn } from '../report-model';
-import { createTables, joinLines } from './common-blocks';
-import { formatCourse, formatTreatment } from './treatments';
+import { joinParts } from '../../formatting/text';
+import type { PetRecords } from '../../tables/tables';
+import { countDoses } from '../../treatments/dose-counts';
+import { listDoses } from '../../treatments/doses';
+import type { PhaseSpan } from '../../treatments/phase-spans';
+import { isSuspension, type Phase } from '../../treatments/phases';
+import { isRepeating, isWeeklyOrRarer } from '../../treatments/prescriptions';
+import { findLastGivenLog, type Treatment } from '../../treatments/treatment';
+import {
+  findNextDose,
+  findOverdueDose,
+  findOverdueSince,
+  findPrescribedPhase,
+  getTreatmentStatus,
+  isLastDoseUnknown,
+  type TreatmentStatus,
+} from '../../treatments/treatment-status';
+import type { IncrementalTask } from '../../utilities/incremental-task';
+import { isVaccination } from '../../vaccinations/vaccinations';
+import type { ReportContext, TableBlock } from '../report-model';
+import { type ColumnDefinition, createTables, joinLines, TREATMENT_COLUMN } from './common-blocks';
+import { formatSpanDates } from './date-text';
+import { formatDeviations } from './dose-summaries';
+import { flatMapTreatments, listTreatmentSpans } from './treatment-spans';
+import { formatPhase, formatTimeGiven, formatTreatment } from './treatment-text';
 
+/** The messages under `reports.treatments` state these lengths. */
 const ADHERENCE_DAY_COUNT = 14;
+const ADHERENCE_MONTH_COUNT = 12;
+/** In the order of the table. */
+const LISTED_STATUSES: TreatmentStatus[] = ['current', 'planned', 'paused'];
 
-const COLUMNS: TableColumn[] = [
-  { label: 'Treatment', widthPercent: 28, isEmphasized: true, isStacked: true },
-  { label: 'Schedule', widthPercent: 25, isStacked: true },
-  { label: 'Last done', widthPercent: 25 },
-  { label: 'Next due', widthPercent: 22 },
+const COLUMNS: ColumnDefinition[] = [
+  { ...TREATMENT_COLUMN, widthPercent: 20 },
+  { labelKey: 'reports.columns.schedule', widthPercent: 38, isStacked: true, hasHeadline: true },
+  { labelKey: 'reports.columns.lastGiven', widthPercent: 25, hasHeadline: true },
+  { labelKey: 'reports.columns.nextDue', widthPercent: 17 },
 ];
 
-/** `null` unless several doses were due. Unmarked doses from before the entry existed are not counted. */
-function formatAdherence(records: PetRecords, entry: HealthEntry, time: LocalTime): string | null {
-  const range = { startDate: addDays(time.today, 1 - ADHERENCE_DAY_COUNT), endDate: time.today };
-  const doses = listDoses(records, entry, range).filter(
-    ({ occurrenceStart, log }) =>
-      log !== null || (occurrenceStart < time.now && canBeOverdue(entry, occurrenceStart, time)),
+/** What `phase` prescribes and since when, what preceded it, and what is planned after it. */
+function formatPlan(treatment: Treatment, phase: Phase, context: ReportContext): string {
+  const { formatter, time } = context;
+  const { formatDate, formatMessage } = formatter;
+  const { phases } = treatment;
+  const spans = listTreatmentSpans(treatment, time).filter(({ state }) => state !== 'onHold');
+  const getOffset = (span: PhaseSpan): number => phases.indexOf(span.phase) - phases.indexOf(phase);
+  const earlierSpans = spans.filter((span) => getOffset(span) < 0);
+  const laterSpans = spans.filter((span) => getOffset(span) > 0);
+  const ownSpan = spans.find((span) => span.phase === phase);
+  const pause = spans.find((span) => isSuspension(span.phase) && span.state === 'current');
+  const previousSpan = earlierSpans.findLast((span) => span !== pause);
+  const [firstSpan] = earlierSpans;
+
+  function formatOtherSpan(relation: 'earlier' | 'planned', span: PhaseSpan): string {
+    const { details } = span.phase.prescription;
+    const hasOwnDetails = !isSuspension(span.phase) && details !== phase.prescription.details;
+    return formatMessage(`reports.treatments.${relation}`, {
+      dates: formatSpanDates(span, context),
+      plan: joinParts(hasOwnDetails && details, formatPhase(span.phase, formatter)),
+    });
+  }
+
+  return joinLines(
+    pause && formatMessage('treatments.status.pause', { date: formatDate(pause.startDate) }),
+    formatPhase(phase, formatter),
+    ownSpan && formatSpanDates(ownSpan, context),
+    previousSpan && formatOtherSpan('earlier', previousSpan),
+    previousSpan &&
+      firstSpan &&
+      firstSpan !== previousSpan &&
+      formatMessage('reports.treatments.firstStarted', { date: formatDate(firstSpan.startDate) }),
+    ...laterSpans
+      .filter(({ state }) => state === 'planned')
+      .map((span) => formatOtherSpan('planned', span)),
   );
-  const doneCount = doses.filter(({ log }) => log?.status === 'done').length;
-  return doses.length > 1
-    ? `${doneCount} of ${doses.length} doses in the last ${ADHERENCE_DAY_COUNT} days`
-    : null;
 }
 
-/** `null` if the entry is not overdue, not due again and not waiting for its end date. */
-function createTreatmentRow(
+/** Empty if the date of the last dose says all that a count would. */
+function formatAdherence(
+  treatment: Treatment,
+  { prescription }: Phase,
+  { time, formatter }: ReportContext,
+): string {
+  const { today, now } = time;
+  const isRare = isWeeklyOrRarer(prescription);
+  const precedingDate = isRare
+    ? addMonths(today, -ADHERENCE_MONTH_COUNT)
+    : addDays(today, -ADHERENCE_DAY_COUNT);
+  const doses = listDoses(
+    treatment,
+    { startDate: addDays(precedingDate, 1), endDate: today },
+    time,
+  );
+  const { dueCount, givenCount, unscheduledCount } = countDoses(doses, now);
+  const deviations = formatDeviations(doses, now, formatter);
+  if (prescription.repeat === 'asNeeded') {
+    const count = givenCount + unscheduledCount;
+    return joinLines(
+      formatter.formatMessage('reports.treatments.recentUse', { count }),
+      deviations,
+    );
+  }
+  const summary = formatter.formatMessage(
+    `reports.treatments.adherence.${isRare ? 'months' : 'days'}`,
+    {
+      givenCount,
+      count: dueCount,
+    },
+  );
+  return joinLines((dueCount > 1 || givenCount < dueCount) && summary, deviations);
+}
+
+function formatLastGiven(
+  treatment: Treatment,
+  { prescription }: Phase,
+  { formatter }: ReportContext,
+): string {
+  const log = findLastGivenLog(treatment);
+  if (!log) return formatter.formatMessage('reports.treatments.notRecorded');
+  return log.completedLocalDateTime && isWeeklyOrRarer(prescription)
+    ? formatter.formatDate(getDatePart(log.completedLocalDateTime))
+    : formatTimeGiven(log, formatter);
+}
+
+function formatNextDue(
+  treatment: Treatment,
+  { prescription }: Phase,
+  { time, formatter }: ReportContext,
+): string {
+  const { formatDate, formatDateTime, formatMessage } = formatter;
+  const formatStart = (start: LocalDateTime): string =>
+    isWeeklyOrRarer(prescription) ? formatDate(getDatePart(start)) : formatDateTime(start);
+  const overdueDose = findOverdueDose(treatment, time);
+  if (overdueDose) {
+    const date = formatStart(findOverdueSince(overdueDose, time));
+    return formatMessage('schedule.overdueSinceDate', { date });
+  }
+  if (isLastDoseUnknown(treatment, time)) return formatMessage('common.unknown');
+  const nextDose = findNextDose(treatment, time);
+  return nextDose ? formatStart(nextDose.start) : '–';
+}
+
+/** Frequent medicines come before as-needed and single ones, and those before rare ones. */
+function getFrequencyRank({ prescription }: Phase): number {
+  if (!isRepeating(prescription)) return 1;
+  return isWeeklyOrRarer(prescription) ? 2 : 0;
+}
+
+/** Independent of the report's date range. Vaccinations have a table of their own. */
+export function* createCurrentTreatmentTables(
   records: PetRecords,
-  entry: HealthEntry,
-  { time, lookupIndex, formatter }: ReportContext,
-): { cells: string[]; sortKey: string } | null {
-  const { overdueOccurrence, nextOccurrence, lastDoneLog } = getEntryStatus(records, entry, time);
-  const sortKey = overdueOccurrence ?? nextOccurrence ?? entry.end;
-  if (sortKey === null || (overdueOccurrence === null && sortKey < time.today)) return null;
-
-  const formatDate = (dateTime: LocalDateTime): string =>
-    formatter.formatDate(getDatePart(dateTime));
-  const formatOccurrence = entry.repeat === 'daily' ? formatter.formatDateTime : formatDate;
-  const schedule = joinLines(
-    formatCourse(entry, formatter),
-    entry.repeat !== 'none' && `From ${formatDate(entry.start)}`,
+  context: ReportContext,
+): IncrementalTask<TableBlock[]> {
+  const { time, lookupIndex, formatter } = context;
+  const rows = yield* flatMapTreatments(records, (treatment) => {
+    const statusRank = LISTED_STATUSES.indexOf(getTreatmentStatus(treatment, time));
+    if (statusRank < 0 || isVaccination(treatment.entry)) return [];
+    const phase = findPrescribedPhase(treatment, time);
+    const cells = [
+      formatTreatment(treatment, phase, lookupIndex),
+      formatPlan(treatment, phase, context),
+      joinLines(
+        formatLastGiven(treatment, phase, context),
+        formatAdherence(treatment, phase, context),
+      ),
+      formatNextDue(treatment, phase, context),
+    ];
+    return [{ cells, statusRank, phase, start: treatment.entry.start }];
+  });
+  rows.sort(
+    (first, second) =>
+      first.statusRank - second.statusRank ||
+      getFrequencyRank(first.phase) - getFrequencyRank(second.phase) ||
+      compareChronologically(first.start, second.start),
   );
-  const lastDone =
-    lastDoneLog &&
-    joinLines(formatOccurrence(getLogDateTime(lastDoneLog)), formatAdherence(records, entry, time));
-  const nextDue = overdueOccurrence
-    ? joinLines('Overdue since', formatOccurrence(overdueOccurrence))
-    : nextOccurrence && formatOccurrence(nextOccurrence);
-  return {
-    sortKey,
-    cells: [
-      formatTreatment(entry, lookupIndex),
-      schedule || 'Once',
-      lastDone ?? 'Not recorded',
-      nextDue ?? 'None',
-    ],
-  };
-}
-
-/** Most urgent first, and independent of the report's date range. An archived pet has none. */
-export function createTreatmentTables(records: PetRecords, context: ReportContext): TableBlock[] {
-  if (records.pet.archivedOn !== null) return [];
-  const rows = records.healthEntries
-    .flatMap((entry) => createTreatmentRow(records, entry, context) ?? [])
-    .sort((first, second) => compareChronologically(first.sortKey, second.sortKey))
-    .map(({ cells }) => ({ cells }));
-  return createTables('Current treatments', COLUMNS, rows);
+  const heading = formatter.formatMessage('reports.treatments.current');
+  return createTables(
+    heading,
+    COLUMNS,
+    rows.map(({ cells }) => ({ cells })),
+    formatter,
+  );
 }

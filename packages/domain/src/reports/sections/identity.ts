@@ -1,53 +1,51 @@
-import { UNBOUNDED_RANGE } from '../../calendar/calendar-date';
+import { pickLater } from '../../calendar/calendar-date';
 import { joinParts } from '../../formatting/text';
 import { getLookupLabel } from '../../lookups/labels';
 import { formatPetAge, formatPetSex } from '../../pets/profile-text';
-import type { PetRecords } from '../../tables/tables';
+import { sortRowsNewestFirst } from '../../records/sort-rows';
+import type { PetRecords, Weight } from '../../tables/tables';
 import type { IdentityBlock, ReportContext } from '../report-model';
-import { listRowsInRange } from './common-blocks';
 
-function formatPeriod({
-  range: { startDate, endDate },
-  formatter: { formatDate },
-}: ReportContext): string {
-  const hasEnd = endDate !== UNBOUNDED_RANGE.endDate;
-  if (startDate === UNBOUNDED_RANGE.startDate) {
-    return hasEnd ? `Until ${formatDate(endDate)}` : 'All time';
-  }
-  if (!hasEnd) return `From ${formatDate(startDate)}`;
-  return startDate === endDate
-    ? formatDate(startDate)
-    : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+function findLatestWeight(weights: readonly Weight[]): Weight | undefined {
+  const latestDate = weights.reduce((latest, { date }) => pickLater(latest, date), '');
+  const candidates = weights.filter(({ date }) => date === latestDate);
+  return sortRowsNewestFirst(candidates, ({ date }) => date)[0];
 }
 
 export function createIdentityBlock(
   { pet, weights }: PetRecords,
-  title: string,
-  context: ReportContext,
+  masthead: Pick<IdentityBlock, 'title' | 'period'>,
+  { formatter, lookupIndex, time }: ReportContext,
 ): IdentityBlock {
-  const { formatDate, formatWeight } = context.formatter;
-  const [weight] = listRowsInRange(weights, UNBOUNDED_RANGE, ({ date }) => date);
+  const { formatDate, formatMessage, formatWeight } = formatter;
+  const weight = findLatestWeight(weights);
   const facts = [
     {
-      label: pet.birthDateEstimated ? 'Born (estimated)' : 'Born',
+      label: formatMessage(
+        pet.birthDateEstimated ? 'reports.identity.bornEstimated' : 'reports.identity.born',
+      ),
       value: pet.birthDate && formatDate(pet.birthDate),
     },
-    { label: 'Microchip', value: pet.microchip },
+    { label: formatMessage('reports.identity.microchip'), value: pet.microchip },
     {
-      label: 'Latest weight',
-      value: weight && `${formatWeight(weight.valueKg)} on ${formatDate(weight.date)}`,
+      label: formatMessage('reports.identity.weight'),
+      value:
+        weight &&
+        formatMessage('reports.identity.weightOnDate', {
+          weight: formatWeight(weight.valueKg, pet.weightUnit),
+          date: formatDate(weight.date),
+        }),
     },
   ];
   return {
     kind: 'identity',
-    title,
-    period: formatPeriod(context),
+    ...masthead,
     name: pet.name,
     description: joinParts(
-      getLookupLabel(context.lookupIndex, pet.speciesId),
+      getLookupLabel(lookupIndex, pet.speciesId),
       pet.breed,
-      formatPetSex(pet),
-      formatPetAge(pet, context.time.today),
+      formatPetSex(pet, formatter),
+      formatPetAge(pet, time.today, formatter),
     ),
     facts: facts.flatMap(({ label, value }) => (value ? [{ label, value }] : [])),
   };

@@ -1,111 +1,102 @@
-import {
-  addDays,
-  type CalendarDate,
-  compareChronologically,
-  countDaysBetween,
-  type DateRange,
-  getDatePart,
-  getDayOfMonth,
-  getTimePart,
-} from '../../calendar/calendar-date';
-import { type Dose, listDoses } from '../../care/doses';
-import type { Formatter } from '../../formatting/formatter';
-import { groupByKey } from '../../utilities/group-by-key';
+import { joinParts } from '../../formatting/text';
+import { getLookupLabel } from '../../lookups/labels';
 import type { PetRecords } from '../../tables/tables';
-import type {
-  ReportBlock,
-  ReportContext,
-  TableBlock,
-  TableCell,
-  TableColumn,
-} from '../report-model';
-import { createNotes, createTables, joinLines, RECORD_COLUMNS } from './common-blocks';
-import { listAppointmentItems } from './record-lists';
-import { formatTreatment } from './treatments';
+import { listDoses } from '../../treatments/doses';
+import { getTreatmentName } from '../../treatments/prescription-text';
+import { findOverdueDose } from '../../treatments/treatment-status';
+import { concatTasks, type IncrementalTask, nestTask } from '../../utilities/incremental-task';
+import type { ReportBlock, ReportContext, TableBlock, TableRow } from '../report-model';
+import { mapRowsInRange } from './collect-rows';
+import {
+  type ColumnDefinition,
+  createNotes,
+  createProfileNotes,
+  createTables,
+  RECORD_COLUMNS,
+} from './common-blocks';
+import { createAppointmentCells } from './record-lists';
+import { createDoseTables } from './sitter-doses';
+import {
+  createOverdueNotes,
+  createPausedNotes,
+  createUnscheduledTables,
+  listUnscheduledSpans,
+} from './sitter-instructions';
+import { flatMapTreatments } from './treatment-spans';
 
-export const MAX_SITTER_DAY_COUNT = 92;
-const DAYS_PER_TABLE = 7;
+const INDEX_COLUMNS: ColumnDefinition[] = [
+  { labelKey: 'tables.pets.noun', widthPercent: 30, isEmphasized: true },
+  { labelKey: 'reports.sitter.petTreatments', widthPercent: 70 },
+];
 
-function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
-  return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_value, index) =>
-    addDays(startDate, index),
-  );
-}
-
-function formatDayLabel(date: CalendarDate, formatter: Formatter): string {
-  return joinLines(formatter.formatDateAs(date, 'shortWeekday'), String(getDayOfMonth(date)));
-}
-
-/** A dose that is already marked must not read as one to give. */
-function createDoseCell(dose: Dose | undefined, formatter: Formatter): TableCell {
-  if (!dose) return '';
-  if (dose.log?.status === 'skipped') return 'Skip';
-  return { isChecked: dose.log !== null, label: formatter.formatDateTime(dose.occurrenceStart) };
-}
-
-/** One row per treatment and time of day, and one column per date of `week`. */
-function createDoseTables(
-  records: PetRecords,
-  week: DateRange,
-  { lookupIndex, formatter, time }: ReportContext,
-): TableBlock[] {
-  // A partial week keeps its empty columns, so that the tables of all weeks align.
-  const dates = listDates({ ...week, endDate: addDays(week.startDate, DAYS_PER_TABLE - 1) });
-  const rows = records.healthEntries
-    .flatMap((entry) =>
-      [
-        ...groupByKey(listDoses(records, entry, week), (dose) => getTimePart(dose.occurrenceStart)),
-      ].map(([clockTime, doses]) => ({ entry, clockTime, doses })),
-    )
-    .sort((first, second) => compareChronologically(first.clockTime, second.clockTime))
-    .map(({ entry, clockTime, doses }) => ({
-      cells: [
-        formatTreatment(entry, lookupIndex),
-        formatter.formatTime(clockTime),
-        ...dates.map((date) =>
-          createDoseCell(
-            doses.find((dose) => getDatePart(dose.occurrenceStart) === date),
-            formatter,
-          ),
-        ),
-      ],
-    }));
-  const columns: TableColumn[] = [
-    { label: 'Treatment', widthPercent: 38, isEmphasized: true, isStacked: true },
-    { label: 'Time', widthPercent: 13, isStacked: true },
-    ...dates.map((date) => ({
-      label: date <= week.endDate ? formatDayLabel(date, formatter) : '',
-      widthPercent: 7,
-      align: 'center' as const,
-    })),
+function* createIndexRow(records: PetRecords, context: ReportContext): IncrementalTask<[TableRow]> {
+  const { range, time, lookupIndex, formatter } = context;
+  const { name, speciesId } = records.pet;
+  const treatmentNames = yield* flatMapTreatments(records, (treatment) => {
+    const items = [
+      ...listDoses(treatment, range, time).filter(({ state }) => state === 'upcoming'),
+      ...listUnscheduledSpans(treatment, context),
+      findOverdueDose(treatment, time),
+    ];
+    const phases = new Set(items.flatMap((item) => item?.phase ?? []));
+    return [...phases].map((phase) => getTreatmentName(treatment, phase, lookupIndex));
+  });
+  const treatmentList = formatter.formatList([...new Set(treatmentNames)]);
+  return [
+    { cells: [joinParts(name, getLookupLabel(lookupIndex, speciesId)), treatmentList || '–'] },
   ];
-  const period = [...new Set([week.startDate, week.endDate])].map((date) =>
-    formatter.formatShortDate(date, time.today),
-  );
-  return createTables(`Doses for ${records.pet.name}, ${period.join(' – ')}`, columns, rows);
 }
 
-export function createSitterSheetBlocks(
+/** Begins a sheet for several pets, so that the sitter overlooks none on a later page. */
+export function* createPetIndexTables(
+  pets: readonly PetRecords[],
+  context: ReportContext,
+): IncrementalTask<TableBlock[]> {
+  const { formatter } = context;
+  const rows = yield* concatTasks(pets.map((records) => createIndexRow(records, context)));
+  return createTables(
+    formatter.formatMessage('reports.sitter.pets'),
+    INDEX_COLUMNS,
+    rows,
+    formatter,
+  );
+}
+
+export function* createSitterSheetBlocks(
   records: PetRecords,
   context: ReportContext,
-): ReportBlock[] {
-  const { pet } = records;
-  const dates = listDates(context.range);
-  const doseTables = dates.flatMap((startDate, index) => {
-    if (index % DAYS_PER_TABLE > 0 || pet.archivedOn !== null) return [];
-    const endDate = dates[index + DAYS_PER_TABLE - 1] ?? context.range.endDate;
-    return createDoseTables(records, { startDate, endDate }, context);
-  });
-  const appointmentRows = listAppointmentItems(records, context)
-    .map(({ cells }) => ({ cells }))
-    .reverse();
+): IncrementalTask<ReportBlock[]> {
+  const { pet, appointments } = records;
+  const { range, formatter } = context;
+  const { formatMessage } = formatter;
+  const treatmentTasks = [
+    createOverdueNotes,
+    createDoseTables,
+    createUnscheduledTables,
+    createPausedNotes,
+  ].map((createBlocks) => createBlocks(records, context));
+  const treatmentBlocks = yield* nestTask(
+    concatTasks<ReportBlock>(pet.archivedOn === null ? treatmentTasks : []),
+    0,
+    2,
+  );
+  const appointmentTask = mapRowsInRange(
+    appointments,
+    range,
+    ({ start }) => start,
+    (appointment) => ({ cells: createAppointmentCells(appointment, context) }),
+  );
+  const appointmentRows = (yield* nestTask(appointmentTask, 1, 2)).reverse();
+  const emptyText = treatmentBlocks.length === 0 ? formatMessage('reports.sitter.noDoses') : null;
   return [
-    ...createNotes('Medical alerts', pet.medicalAlerts, true),
-    ...createNotes('Care instructions', pet.careInstructions),
-    ...createNotes('Vet contact', pet.vetContact),
-    ...(doseTables.length > 0
-      ? doseTables
-      : createNotes('Doses', 'No doses are due on these dates.')),
-    ...createTables(`Appointments for ${pet.name}`, RECORD_COLUMNS, appointmentRows),
+    ...createProfileNotes(pet, ['medicalAlerts', 'careInstructions', 'vetContact'], formatter),
+    ...treatmentBlocks,
+    ...createNotes(formatMessage('reports.columns.doses'), emptyText),
+    ...createTables(
+      formatMessage('reports.sitter.appointments', { name: pet.name }),
+      RECORD_COLUMNS,
+      appointmentRows,
+      formatter,
+    ),
   ];
 }

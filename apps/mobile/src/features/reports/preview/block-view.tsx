@@ -1,10 +1,13 @@
-import type { TimeSeries } from '@pet-records/domain/charts/chart-model';
-import { layoutLineChart } from '@pet-records/domain/charts/line-chart';
-import type { IdentityBlock, ReportBlock } from '@pet-records/domain/reports/report-model';
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
+import { layoutReportChart } from '@pet-records/domain/reports/layout/layout-chart';
+import type {
+  ChartBlock,
+  IdentityBlock,
+  ReportBlock,
+} from '@pet-records/domain/reports/report-model';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFormatter } from '../../../store/hooks';
 import { Chart } from '../../../ui/charts/chart';
 import { LabeledValue } from '../../../ui/labeled-value';
 import { HStack, layoutStyles, VStack } from '../../../ui/layout';
@@ -14,6 +17,13 @@ import { RADIUS, SPACING } from '../../../ui/tokens';
 import { TableView } from './table-view';
 
 const CHART_SIZE = { height: 170, fontSize: 12 };
+
+interface BlockViewProps<Block> {
+  block: Block;
+  width: number;
+  /** The report's, which can be in another language than the app's. */
+  formatter: Formatter;
+}
 
 function IdentityView({ block }: { block: IdentityBlock }): ReactNode {
   const styles = useStyles();
@@ -46,12 +56,21 @@ function IdentityView({ block }: { block: IdentityBlock }): ReactNode {
   );
 }
 
-function ChartView({ series, width }: { series: TimeSeries; width: number }): ReactNode {
-  const geometry = layoutLineChart(series, { ...CHART_SIZE, width }, useFormatter());
-  return <Chart description={series.description} geometry={geometry} />;
+function ChartView({ block: { series }, width, formatter }: BlockViewProps<ChartBlock>): ReactNode {
+  const { geometry, caption } = layoutReportChart(series, { ...CHART_SIZE, width }, formatter);
+  return (
+    <>
+      <Chart description={series.description} geometry={geometry} />
+      {caption !== '' && (
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      )}
+    </>
+  );
 }
 
-export function BlockView({ block, width }: { block: ReportBlock; width: number }): ReactNode {
+export function BlockView({ block, width, formatter }: BlockViewProps<ReportBlock>): ReactNode {
   const styles = useStyles();
   if (block.kind === 'identity') return <IdentityView block={block} />;
   const isAlert = block.kind === 'note' && block.isAlert;
@@ -61,7 +80,7 @@ export function BlockView({ block, width }: { block: ReportBlock; width: number 
         {block.heading}
       </Text>
       {block.kind === 'note' && <Text variant="caption">{block.text}</Text>}
-      {block.kind === 'chart' && <ChartView series={block.series} width={width} />}
+      {block.kind === 'chart' && <ChartView block={block} width={width} formatter={formatter} />}
       {block.kind === 'table' && <TableView table={block} width={width} />}
     </View>
   );

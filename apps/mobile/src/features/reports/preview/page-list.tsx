@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFormatter } from '../../../store/hooks';
 import { Button } from '../../../ui/button';
 import { VirtualList } from '../../../ui/scroll-containers';
 import { createStylesHook } from '../../../ui/theme';
@@ -22,6 +23,7 @@ interface PageListProps {
 /** The pages of the printout, each reflowed to the screen's width so that it stays legible. */
 export function PageList({ report, busyPageIndex, onSharePage }: PageListProps): ReactNode {
   const styles = useStyles();
+  const { formatMessage } = useFormatter();
   const { left, right } = useSafeAreaInsets();
   const width =
     Math.min(useWindowDimensions().width - left - right, CONTENT_MAX_WIDTH) - 2 * SIDE_MARGIN;
@@ -46,7 +48,7 @@ export function PageList({ report, busyPageIndex, onSharePage }: PageListProps):
           <Button
             variant="text"
             icon={ImageIcon}
-            label={`Share page ${index + 1} as an image`}
+            label={formatMessage('reports.preview.sharePage', { number: index + 1 })}
             isBusy={index === busyPageIndex}
             onPress={() => onSharePage(index)}
             style={styles.shareButton}

@@ -1,4 +1,4 @@
-import { formatPageNumber } from '@pet-records/domain/reports/create-report';
+import { formatPageNumber } from '@pet-records/domain/reports/page-text';
 import type { Report } from '@pet-records/domain/reports/report-model';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +28,12 @@ export const ReportPage = memo(function ReportPage({
     <ThemeProvider themeName="light">
       <VStack gap="lg" style={[styles.page, { width, minHeight, padding: margin }]}>
         {report.pages[pageIndex]?.map((block, index) => (
-          <BlockView key={index} block={block} width={width - 2 * margin} />
+          <BlockView
+            key={index}
+            block={block}
+            formatter={report.formatter}
+            width={width - 2 * margin}
+          />
         ))}
         <HStack style={styles.footer}>
           <Text variant="caption" color="textMuted" style={layoutStyles.shrink}>

@@ -1,15 +1,14 @@
+import { splitHeadline } from '@pet-records/domain/reports/page-text';
 import type { TableBlock, TableCell, TableColumn } from '@pet-records/domain/reports/report-model';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Bar } from '../../../ui/charts/bar';
-import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { useFontScale } from '../../../ui/use-font-scale';
+import { DoseSymbol } from './dose-symbol';
 
 /** Below this width, stacked columns leave the row. */
 const FULL_TABLE_MIN_WIDTH = 560;
@@ -33,6 +32,7 @@ function CellContent({
 }): ReactNode {
   const styles = useStyles();
   if (typeof cell === 'string') {
+    const [headline, details] = splitHeadline(cell, column);
     return (
       <Text
         variant="caption"
@@ -42,7 +42,12 @@ function CellContent({
           (rowKind === 'total' || (rowKind === 'body' && column.isEmphasized)) && styles.emphasized,
         ]}
       >
-        {cell}
+        {headline}
+        {details !== '' && (
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
+        )}
       </Text>
     );
   }
@@ -51,14 +56,7 @@ function CellContent({
       <Bar fraction={cell.barFraction} />
     </View>
   ) : (
-    <View
-      accessible
-      role="img"
-      aria-label={`${cell.label}: ${cell.isChecked ? 'done' : 'to give'}`}
-      style={styles.checkbox}
-    >
-      <Icon source={cell.isChecked ? SquareCheck : Square} color="textMuted" />
-    </View>
+    <DoseSymbol {...cell} />
   );
 }
 
@@ -91,8 +89,10 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
     const index = columns.indexOf(column);
     const cell = cells[index];
     const isMuted =
-      rowKind === 'header' || (stackedColumns.includes(column) && !column.isEmphasized);
-    return cell ? (
+      rowKind === 'header' ||
+      (stackedColumns.includes(column) && !column.isEmphasized && !column.hasHeadline);
+    const isBlank = typeof cell === 'string' && cell.trim() === '';
+    return cell && !isBlank ? (
       <CellContent key={index} cell={cell} column={column} rowKind={rowKind} isMuted={isMuted} />
     ) : null;
   }
@@ -169,5 +169,4 @@ const useStyles = createStylesHook((colors) => ({
   paddedCell: { paddingRight: SPACING.sm },
   emphasized: { fontWeight: '600' },
   bar: { paddingVertical: SPACING.xs },
-  checkbox: { alignSelf: 'center' },
 }));

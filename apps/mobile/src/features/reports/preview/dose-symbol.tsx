@@ -1,0 +1,27 @@
+import { DOSE_SYMBOLS, type DoseSymbolName } from '@pet-records/domain/reports/dose-symbols';
+import type { DoseCell } from '@pet-records/domain/reports/report-model';
+import Minus from 'lucide-react-native/icons/minus';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconSource } from '../../../ui/icon';
+
+const ICONS: Record<DoseSymbolName, IconSource> = {
+  emptyBox: Square,
+  checkedBox: SquareCheck,
+  cross: X,
+  dash: Minus,
+};
+
+export function DoseSymbol({ doseState, label }: DoseCell): ReactNode {
+  return (
+    <View accessible role="img" aria-label={label} style={styles.symbol}>
+      <Icon source={ICONS[DOSE_SYMBOLS[doseState]]} color="textMuted" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ symbol: { alignSelf: 'center' } });

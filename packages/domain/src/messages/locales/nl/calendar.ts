@@ -1,1 +1,5 @@
-export default {};
+export default {
+  event: '{{pet}}: {{title}}',
+  marked: { done: '{{title}} (gegeven)', skipped: '{{title}} (overgeslagen)' },
+  canceled: 'Niet meer gepland',
+};

@@ -1,1 +1,57 @@
-export default {};
+export default {
+  markDone: 'Gegeven: {{dose}}',
+  addDetails: 'Overslaan of details toevoegen: {{dose}}',
+  changeDetails: 'Wijzigen: {{dose}}',
+  timeInZone: '{{time}} (tijd in {{city}})',
+  soonAfterLast: 'Controleer voor het geven\n{{lastGiven}}',
+  markedTwice: 'Meer dan eens ingevuld als gegeven',
+  extra: 'Extra dosis',
+  changed: 'Deze dosis is gewijzigd of verwijderd. Er is niets ingevuld.',
+  notSaved: 'Niet opgeslagen. Controleer de tijd.',
+  sheet: {
+    status: 'Status',
+    dateGiven: 'Gegeven op',
+    timeGiven: 'Gegeven om',
+    timeNotRecorded: 'Tijd niet vastgelegd',
+    amount: 'Hoeveelheid',
+    note: 'Notitie',
+    save: 'Dosis opslaan',
+    unmark: 'Status wissen',
+    otherMarks: 'Ook ingevuld',
+    removeMark: 'Verwijderen: {{statement}}',
+  },
+  warning: {
+    title: {
+      alreadyDone: 'Deze dosis is al ingevuld als gegeven',
+      tooSoon: 'Er is kort geleden al een dosis gegeven',
+      tooEarly: 'Het is nog geen tijd voor deze dosis',
+    },
+    alreadyDone: '{{dose}}: {{statement}}.',
+    tooSoon: '{{dose}}: de vorige dosis was maar {{duration}} eerder ({{statement}}).',
+    tooEarly: '{{dose}}: dat is {{duration}} vóór het geplande moment.',
+    confirm: 'Invullen als gegeven',
+  },
+  overtaken: {
+    title: 'Zijn deze doses gegeven?',
+    message:
+      'Intussen is het al tijd geweest voor een latere dosis. De eerdere worden zonder tijd opgeslagen als gegeven.',
+  },
+  restart: {
+    title: 'Volgende dosis verplaatsen?',
+    message:
+      'Deze dosis was te laat. Als je telt vanaf de dag waarop je die gaf, blijft de gebruikelijke tijd tussen de doses gelijk.',
+    move: 'Naar {{date}} verplaatsen',
+    keep: '{{date}} aanhouden',
+  },
+  toast: {
+    marked: '{{dose}} voor {{pet}}: {{statement}}',
+    done_one: '{{count}} dosis ingevuld als gegeven',
+    done_other: '{{count}} doses ingevuld als gegeven',
+    doneAt_one: '{{count}} dosis ingevuld als gegeven om {{time}}',
+    doneAt_other: '{{count}} doses ingevuld als gegeven om {{time}}',
+    skipped_one: '{{count}} dosis overgeslagen',
+    skipped_other: '{{count}} doses overgeslagen',
+    corrected: 'Dosis gewijzigd',
+    unmarked: 'Status gewist',
+  },
+};

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  copyTitle: '{{title}} (kopie)',
+  forPet: 'Voor {{name}}',
+  forPets: 'Voor',
+  savedForPets_one: 'Opgeslagen voor {{count}} huisdier',
+  savedForPets_other: 'Opgeslagen voor {{count}} huisdieren',
+  invalidFields: 'Nog niet opgeslagen. Controleer de gemarkeerde velden.',
+  futureDate: 'De datum mag niet in de toekomst liggen.',
+  duplicate: 'Dupliceren',
+  discard: {
+    title: 'Wijzigingen weggooien?',
+    message: 'Wat je hier hebt ingevuld, is niet opgeslagen.',
+    confirm: 'Weggooien',
+    cancel: 'Verder bewerken',
+  },
+  deleted: {
+    appointments: 'Afspraak verwijderd',
+    attachments: 'Document verwijderd',
+    events: 'Gebeurtenis verwijderd',
+    healthEntries: 'Gezondheidsitem verwijderd',
+    healthLogs: 'Dosis verwijderd',
+    observations: 'Observatie verwijderd',
+    photos: 'Foto verwijderd',
+    schedulePhases: 'Behandelwijziging verwijderd',
+    trainingEntries: 'Training verwijderd',
+    weights: 'Gewicht verwijderd',
+  },
+};

@@ -1,1 +1,80 @@
-export default {};
+export default {
+  appointments: {
+    title: 'Afspraken',
+    noun: 'Afspraak',
+    count_one: '{{count}} afspraak',
+    count_other: '{{count}} afspraken',
+  },
+  attachments: {
+    title: 'Documenten',
+    noun: 'Document',
+    count_one: '{{count}} document',
+    count_other: '{{count}} documenten',
+  },
+  events: {
+    title: 'Gebeurtenissen',
+    noun: 'Gebeurtenis',
+    count_one: '{{count}} gebeurtenis',
+    count_other: '{{count}} gebeurtenissen',
+  },
+  healthEntries: {
+    title: 'Gezondheid',
+    noun: 'Gezondheidsitem',
+    count_one: '{{count}} gezondheidsitem',
+    count_other: '{{count}} gezondheidsitems',
+  },
+  healthLogs: {
+    title: 'Doses',
+    noun: 'Dosis',
+    count_one: '{{count}} dosis',
+    count_other: '{{count}} doses',
+  },
+  householdSettings: {
+    title: 'Huishouden',
+    noun: 'Huishoudinstelling',
+    count_one: '{{count}} huishoudinstelling',
+    count_other: '{{count}} huishoudinstellingen',
+  },
+  lookupItems: {
+    title: 'Lijsten',
+    noun: 'Lijstitem',
+    count_one: '{{count}} lijstitem',
+    count_other: '{{count}} lijstitems',
+  },
+  observations: {
+    title: 'Observaties',
+    noun: 'Observatie',
+    count_one: '{{count}} observatie',
+    count_other: '{{count}} observaties',
+  },
+  pets: {
+    title: 'Huisdieren',
+    noun: 'Huisdier',
+    count_one: '{{count}} huisdier',
+    count_other: '{{count}} huisdieren',
+  },
+  photos: {
+    title: 'Foto’s',
+    noun: 'Foto',
+    count_one: '{{count}} foto',
+    count_other: '{{count}} foto’s',
+  },
+  schedulePhases: {
+    title: 'Behandelwijzigingen',
+    noun: 'Behandelwijziging',
+    count_one: '{{count}} behandelwijziging',
+    count_other: '{{count}} behandelwijzigingen',
+  },
+  trainingEntries: {
+    title: 'Training',
+    noun: 'Training',
+    count_one: '{{count}} training',
+    count_other: '{{count}} trainingen',
+  },
+  weights: {
+    title: 'Gewicht',
+    noun: 'Gewicht',
+    count_one: '{{count}} weging',
+    count_other: '{{count}} wegingen',
+  },
+};

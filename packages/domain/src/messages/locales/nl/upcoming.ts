@@ -1,1 +1,43 @@
-export default {};
+export default {
+  title: 'Planning',
+  exportCalendar: 'Naar een agenda exporteren',
+  sections: { overdue: 'Over tijd', today: 'Vandaag', tomorrow: 'Morgen', later: 'Later' },
+  overdueAfterTitle: 'over tijd',
+  empty: {
+    title: 'Niets gepland in de komende 30 dagen',
+    message: 'Voeg bij een huisdier een afspraak of gezondheidsitem toe, dan zie je het hier.',
+    action: 'Naar je huisdieren',
+  },
+  nothingLeftToday: 'Vandaag niets meer',
+  doneCount: '{{number}} gegeven',
+  skippedCount: '{{number}} overgeslagen',
+  dailyDoses_one: '{{count}} dagelijkse dosis',
+  dailyDoses_other: '{{count}} dagelijkse doses',
+  groupProgress: '{{done}} van {{total}} gegeven',
+  groupTooSoon: 'Controleer voor het geven. Kort geleden gegeven aan {{pets}}',
+  eachPet: 'Per huisdier: {{dose}}',
+  reminderSet: 'Herinnering ingesteld',
+  runsOut: '{{name}} raakt op',
+  refill: 'Aanvullen',
+  review: {
+    summary_one: '{{count}} eerdere dosis niet ingevuld',
+    summary_other: '{{count}} eerdere doses niet ingevuld',
+    open: 'Bekijken',
+    title: 'Niet ingevulde doses',
+    explanation:
+      'Kies de doses waar je zeker van bent. Gegeven doses worden zonder tijd opgeslagen.',
+    selectAll: 'Alle doses',
+    markGiven: 'Invullen als gegeven',
+    markSkipped: 'Invullen als overgeslagen',
+  },
+  zone: {
+    title: 'Overstappen op de tijd in {{newCity}}?',
+    explanation:
+      'De schema’s van je huisdieren volgen de tijd in {{city}}. Als je overstapt, houden doses en afspraken hun kloktijden en volgen ze op al je apparaten de tijd in {{newCity}}.',
+    gap: 'Tijd in {{city}}: volgende dosis {{duration}} na de vorige',
+    move: 'Tijd in {{city}} gebruiken',
+    stay: 'Tijd in {{city}} behouden',
+    notice: 'De tijden gelden voor {{city}}, waar het nu {{time}} is.',
+    change: 'Wijzigen',
+  },
+};

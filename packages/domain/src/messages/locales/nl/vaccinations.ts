@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Vaccinaties',
+  add: 'Vaccinatie toevoegen',
+  addDate: 'Datum invullen',
+  addDateFor: 'Datum invullen: {{name}}',
+  print: 'Vaccinatieoverzicht afdrukken',
+  share: 'Vaccinatieoverzicht delen',
+  emptyTitle: 'Nog geen vaccinaties',
+  emptyMessage:
+    'Voeg elk vaccin toe met de datum en het bewijs, dan heb je ze bij de hand voor een pension of dierenarts.',
+  givenOn: 'Gegeven op {{date}}',
+  nextDue: 'Volgende op {{date}}',
+  wasDue: 'Stond gepland op {{date}}',
+  status: {
+    overdue: 'Over tijd',
+    upToDate: 'Actueel',
+    unknown: 'Laatste dosis niet vastgelegd',
+    planned: 'Nog niet gegeven',
+    given: 'Geen herhaling ingesteld',
+    lapsed: 'Verlopen',
+    notGiven: 'Niet gegeven',
+  },
+  summary: {
+    overdue: '{{name}} over tijd sinds {{date}}',
+    severalOverdue: 'Over tijd: {{names}}',
+    unknown: 'Laatste dosis niet vastgelegd: {{names}}',
+    next: '{{name}} gepland op {{date}}',
+    nonePlanned: 'Geen herhaling gepland',
+  },
+};

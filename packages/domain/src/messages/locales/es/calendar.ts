@@ -1,1 +1,5 @@
-export default {};
+export default {
+  event: '{{pet}}: {{title}}',
+  marked: { done: '{{title}} (dosis administrada)', skipped: '{{title}} (dosis omitida)' },
+  canceled: 'Ya no está programado',
+};

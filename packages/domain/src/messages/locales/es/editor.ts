@@ -1,1 +1,29 @@
-export default {};
+export default {
+  copyTitle: '{{title}} (copia)',
+  forPet: 'Para {{name}}',
+  forPets: 'Para',
+  savedForPets_one: 'Se guardó para {{count}} mascota',
+  savedForPets_many: 'Se guardó para {{count}} mascotas',
+  savedForPets_other: 'Se guardó para {{count}} mascotas',
+  invalidFields: 'Aún no se ha guardado. Revisa los campos señalados.',
+  futureDate: 'La fecha no puede ser futura.',
+  duplicate: 'Duplicar',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  deleted: {
+    appointments: 'Cita eliminada',
+    attachments: 'Documento eliminado',
+    events: 'Evento eliminado',
+    healthEntries: 'Registro de salud eliminado',
+    healthLogs: 'Dosis eliminada',
+    observations: 'Observación eliminada',
+    photos: 'Foto eliminada',
+    schedulePhases: 'Cambio de tratamiento eliminado',
+    trainingEntries: 'Entrenamiento eliminado',
+    weights: 'Peso eliminado',
+  },
+};

@@ -1,1 +1,120 @@
-export default {};
+export default {
+  title: 'Recordatorios',
+  openAppNotice: 'En un navegador, los recordatorios solo llegan mientras la app está abierta.',
+  requestFailed: 'No funcionó. Revisa las notificaciones de esta app en tus ajustes.',
+  offset: {
+    none: 'Ninguno',
+    atTime: 'A la hora prevista',
+    minutes_one: '{{count}} minuto antes',
+    minutes_many: '{{count}} minutos antes',
+    minutes_other: '{{count}} minutos antes',
+    hours_one: '{{count}} hora antes',
+    hours_many: '{{count}} horas antes',
+    hours_other: '{{count}} horas antes',
+    days_one: '{{count}} día antes',
+    days_many: '{{count}} días antes',
+    days_other: '{{count}} días antes',
+    weeks_one: '{{count}} semana antes',
+    weeks_many: '{{count}} semanas antes',
+    weeks_other: '{{count}} semanas antes',
+  },
+  notification: {
+    title: '{{pets}}: {{subject}}',
+    sharedTitle_one: '{{count}} dosis: {{names}}',
+    sharedTitle_many: '{{count}} dosis: {{names}}',
+    sharedTitle_other: '{{count}} dosis: {{names}}',
+    dayAtTime: '{{day}}, {{time}}',
+    followUp: 'Sigue sin registrar',
+    tooSoon: 'Revisa antes de administrar. {{lastGiven}}',
+    tooSoonAt: 'Revisa antes de administrar. {{lastGiven}} ({{time}})',
+    runOut: 'Tus existencias se agotan {{when}} ({{date}}).',
+    capacityTitle: 'Tus mascotas tienen más cuidados programados',
+    capacityBody: 'Abre la app para ver qué toca y seguir recibiendo recordatorios.',
+    testTitle: 'Los recordatorios funcionan',
+    testBody: 'Así se verán los recordatorios de tus mascotas.',
+  },
+  channelDescription: 'Citas, medicación y otros cuidados programados',
+  action: { done: 'Administrada', skipped: 'Omitir', snooze: 'Posponer' },
+  response: {
+    snoozed_one: 'Te lo recordaremos de nuevo en {{count}} minuto',
+    snoozed_many: 'Te lo recordaremos de nuevo en {{count}} minutos',
+    snoozed_other: 'Te lo recordaremos de nuevo en {{count}} minutos',
+    notSnoozed: 'No se pospuso: ya no está pendiente',
+    alreadyMarked: 'Esta dosis ya estaba registrada: {{state}}',
+    removed: 'No se registró: esta dosis se movió o se quitó',
+    changed:
+      'Aún sin registrar: esta dosis cambió después del recordatorio. Revisa qué se administró.',
+    interrupted: 'Aún sin registrar. La app se interrumpió, así que revisa esta dosis.',
+  },
+  doses: {
+    title: 'Recordatorio',
+    emptyTitle: 'Esta dosis ya no está programada',
+    emptyMessage: 'Su tratamiento se cambió o se quitó después de enviar el recordatorio.',
+    openUpcoming: 'Ver todo lo pendiente',
+  },
+  inApp: {
+    title_one: 'Recordatorio',
+    title_many: 'Recordatorios',
+    title_other: 'Recordatorios',
+    close: 'Aceptar',
+  },
+  prompt: {
+    title: 'Recibe los recordatorios a tiempo',
+    message:
+      'Android puede retrasar un recordatorio hasta una hora. Para evitarlo, permite “Alarmas y recordatorios” en la siguiente pantalla.',
+    confirm: 'Continuar',
+  },
+  problem: {
+    prompt: 'No recibirás recordatorios hasta que permitas las notificaciones.',
+    denied: 'Las notificaciones están desactivadas, así que no recibirás recordatorios.',
+    blocked:
+      'Las notificaciones están bloqueadas. Para recibir recordatorios, permítelas en la configuración de sitios de tu navegador.',
+    failed: 'No se pudieron programar algunos recordatorios.',
+    inexact:
+      'Los recordatorios pueden llegar hasta una hora tarde mientras no permitas “Alarmas y recordatorios”.',
+    late: 'Un recordatorio llegó tarde. Comprueba que el permiso “Alarmas y recordatorios” esté activado.',
+    hibernation:
+      'Faltan meses para uno de tus recordatorios, y Android cancela los de las apps que no se usan. Para conservarlo, desactiva “Pausar actividad de la aplicación si no se usa”.',
+  },
+  remedy: {
+    prompt: 'Permitir notificaciones',
+    denied: 'Abrir ajustes',
+    blocked: 'Volver a comprobar',
+    failed: 'Reintentar',
+    inexact: 'Permitir horas exactas',
+    late: 'Revisar el ajuste',
+    hibernation: 'Abrir ajustes de la app',
+  },
+  status: {
+    notifications: 'Notificaciones',
+    permission: {
+      granted: 'Permitidas',
+      prompt: 'Aún sin permiso',
+      denied: 'Desactivadas',
+      unsupported: 'Dentro de la app',
+    },
+    setting: { exactAlarms: 'Horas exactas', hibernation: 'Recordatorios para dentro de meses' },
+    settingHint: {
+      exactAlarms:
+        'Requieren permitir “Alarmas y recordatorios”. La app no puede ver si lo hiciste.',
+      hibernation:
+        'Requieren desactivar “Pausar actividad de la aplicación si no se usa”. La app no puede ver si lo hiciste.',
+    },
+    scheduled: 'Programados',
+    upTo: 'Hasta',
+    truncated:
+      'Los recordatorios posteriores se añaden cada vez que abres la app. Recibirás una notificación si se acaban.',
+    empty: 'Elige un recordatorio en una cita o un registro de salud y aparecerá aquí.',
+    sendTest: 'Enviar notificación de prueba',
+    testSent: 'Notificación de prueba enviada',
+    testNotSent: 'No se envió. Permite antes las notificaciones.',
+    next: 'Próximos recordatorios',
+    snoozed: 'Pospuesto',
+  },
+  usageDescription: {
+    NSCameraUsageDescription: 'Toma fotos de tus mascotas y de sus documentos.',
+    NSPhotoLibraryUsageDescription: 'Elige fotos de tus mascotas y de sus documentos.',
+    NSPhotoLibraryAddUsageDescription:
+      'Guarda las fotos y los informes de tus mascotas en tu fototeca.',
+  },
+};

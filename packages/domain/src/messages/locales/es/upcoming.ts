@@ -1,1 +1,45 @@
-export default {};
+export default {
+  title: 'Agenda',
+  exportCalendar: 'Exportar a un calendario',
+  sections: { overdue: 'Atrasadas', today: 'Hoy', tomorrow: 'Mañana', later: 'Más adelante' },
+  overdueAfterTitle: 'con atraso',
+  empty: {
+    title: 'Nada previsto en los próximos 30 días',
+    message: 'Añade una cita o un registro de salud a una mascota y aparecerá aquí.',
+    action: 'Ir a tus mascotas',
+  },
+  nothingLeftToday: 'Nada más por hoy',
+  doneCount: 'Administradas: {{number}}',
+  skippedCount: 'Omitidas: {{number}}',
+  dailyDoses_one: '{{count}} dosis diaria',
+  dailyDoses_many: '{{count}} dosis diarias',
+  dailyDoses_other: '{{count}} dosis diarias',
+  groupProgress: 'Administradas: {{done}} de {{total}}',
+  groupTooSoon: 'Revisa antes de administrar. Se administró hace poco a {{pets}}',
+  eachPet: 'Cada mascota: {{dose}}',
+  reminderSet: 'Con recordatorio',
+  runsOut: 'Se agota {{name}}',
+  refill: 'Reponer',
+  review: {
+    summary_one: '{{count}} dosis anterior sin registrar',
+    summary_many: '{{count}} dosis anteriores sin registrar',
+    summary_other: '{{count}} dosis anteriores sin registrar',
+    open: 'Revisar',
+    title: 'Dosis sin registrar',
+    explanation:
+      'Elige las dosis de las que no tengas dudas. Las administradas se guardan sin hora.',
+    selectAll: 'Todas las dosis',
+    markGiven: 'Registrar como administradas',
+    markSkipped: 'Registrar como omitidas',
+  },
+  zone: {
+    title: '¿Cambiar a la hora de {{newCity}}?',
+    explanation:
+      'Los horarios de tus mascotas siguen la hora de {{city}}. Si cambias, las dosis y las citas mantienen su hora de reloj y pasan a seguir la de {{newCity}}, en todos tus dispositivos.',
+    gap: 'Hora de {{city}}: próxima dosis {{duration}} después de la última',
+    move: 'Cambiar a la hora de {{city}}',
+    stay: 'Mantener la hora de {{city}}',
+    notice: 'Los horarios siguen la hora de {{city}} (ahora: {{time}}).',
+    change: 'Cambiar',
+  },
+};

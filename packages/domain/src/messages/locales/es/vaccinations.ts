@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Vacunación',
+  add: 'Añadir vacunación',
+  addDate: 'Añadir fecha',
+  addDateFor: 'Añadir fecha: {{name}}',
+  print: 'Imprimir registro de vacunación',
+  share: 'Compartir registro de vacunación',
+  emptyTitle: 'Aún no hay vacunaciones',
+  emptyMessage:
+    'Añade cada vacuna con su fecha y su certificado, y tenlos a mano para una guardería o un veterinario.',
+  givenOn: 'Administrada el {{date}}',
+  nextDue: 'Próxima dosis: {{date}}',
+  wasDue: 'Tocaba el {{date}}',
+  status: {
+    overdue: 'Atrasada',
+    upToDate: 'Al día',
+    unknown: 'No consta la última dosis',
+    planned: 'Aún no administrada',
+    given: 'Sin repetición definida',
+    lapsed: 'Vencida',
+    notGiven: 'No administrada',
+  },
+  summary: {
+    overdue: '{{name}}: atrasada desde el {{date}}',
+    severalOverdue: 'Atrasadas: {{names}}',
+    unknown: 'No consta la última dosis: {{names}}',
+    next: '{{name}}: toca el {{date}}',
+    nonePlanned: 'Sin refuerzo previsto',
+  },
+};

@@ -62,13 +62,13 @@ export default {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Bis du dich wieder anmeldest, wird hier nicht synchronisiert, und die Zahl der Tiere ist begrenzt. Konto und Abo bleiben unverändert.\n\nWenn du die Einträge behältst, sind sie für alle sichtbar, die dieses Gerät benutzen.',
+      'Bis du dich wieder anmeldest, wird hier nicht synchronisiert, und die Zahl der Tiere ist begrenzt. Konto und Abo bleiben unverändert.\n\nEinträge, die du auf diesem Gerät behältst, sind für alle sichtbar, die es benutzen. Entfernst du sie, wird in deinem Konto nichts gelöscht.',
     missingFiles_one:
       'Solange du abgemeldet bist, fehlt {{count}} Foto oder Dokument, das dieses Gerät nicht heruntergeladen hat.',
     missingFiles_other:
       'Solange du abgemeldet bist, fehlen {{count}} Fotos oder Dokumente, die dieses Gerät nicht heruntergeladen hat.',
-    keepRecords: 'Abmelden, Einträge hier behalten',
-    removeRecords: 'Abmelden, Einträge hier entfernen',
+    keepRecords: 'Abmelden, Einträge behalten',
+    removeRecords: 'Abmelden, Einträge entfernen',
   },
   deletion: {
     action: 'Konto löschen',

@@ -64,6 +64,10 @@ export default {
     createdAt: 'Geteilt am {{time}}',
     done: 'Die Akte von {{name}} wurde hinzugefügt',
     effect: 'Deine eigenen Tiere, Listen und Einstellungen bleiben, wie sie sind.',
+    omittedFiles_one:
+      '{{count}} Foto oder Dokument fehlt in dieser Datei. Bitte den Absender um eine vollständige.',
+    omittedFiles_other:
+      '{{count}} Fotos oder Dokumente fehlen in dieser Datei. Bitte den Absender um eine vollständige.',
     title: 'Akte dieses Tiers hinzufügen?',
   },
   share: {

@@ -20,7 +20,7 @@ export default {
     workbook: 'Arbeitsmappe (.xlsx)',
     workbookContents: 'Ein Blatt pro Eintragsart',
     workbookHint:
-      'Lässt sich in Excel, Numbers, Google Tabellen und LibreOffice öffnen und wieder in diese App importieren. Fotos und Dokumente werden nur aufgelistet: Ihre Dateien sicherst du mit einem Backup.',
+      'Für dein Tabellenprogramm oder zum Import in diese App. Fotos und Dokumente werden nur aufgelistet: Ihre Dateien sicherst du mit einem Backup.',
     calendarHeading: 'Kalender',
     calendar: 'Kalenderdatei (.ics)',
     calendarHint:

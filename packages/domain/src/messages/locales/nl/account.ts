@@ -61,13 +61,13 @@ export default {
     action: 'Uitloggen',
     title: 'Uitloggen?',
     message:
-      'Tot je weer inlogt, wordt hier niet gesynchroniseerd en is het aantal huisdieren beperkt. Je account en abonnement veranderen niet.\n\nAls je de gegevens bewaart, kan iedereen die dit apparaat gebruikt ze zien.',
+      'Tot je weer inlogt, wordt hier niet gesynchroniseerd en is het aantal huisdieren beperkt. Je account en abonnement veranderen niet.\n\nIedereen die dit apparaat gebruikt, kan de gegevens zien die je erop bewaart. Als je ze wist, verdwijnt er niets uit je account.',
     missingFiles_one:
       'Zolang je bent uitgelogd, ontbreekt {{count}} foto of document dat niet naar dit apparaat is gedownload.',
     missingFiles_other:
       'Zolang je bent uitgelogd, ontbreken {{count}} foto’s of documenten die niet naar dit apparaat zijn gedownload.',
-    keepRecords: 'Uitloggen, gegevens hier bewaren',
-    removeRecords: 'Uitloggen, gegevens hier wissen',
+    keepRecords: 'Uitloggen, gegevens bewaren',
+    removeRecords: 'Uitloggen, gegevens wissen',
   },
   deletion: {
     action: 'Account verwijderen',

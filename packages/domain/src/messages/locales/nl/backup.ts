@@ -63,6 +63,10 @@ export default {
     createdAt: 'Gedeeld op {{time}}',
     done: 'Het dossier van {{name}} is toegevoegd',
     effect: 'Je eigen huisdieren, lijsten en instellingen blijven zoals ze zijn.',
+    omittedFiles_one:
+      'In dit bestand ontbreekt {{count}} foto of document. Vraag de afzender om een volledig bestand.',
+    omittedFiles_other:
+      'In dit bestand ontbreken {{count}} foto’s of documenten. Vraag de afzender om een volledig bestand.',
     title: 'Dossier van dit huisdier toevoegen?',
   },
   share: {

@@ -20,7 +20,7 @@ export default {
     workbook: 'Werkmap (.xlsx)',
     workbookContents: 'Een blad voor elke soort gegevens',
     workbookHint:
-      'Te openen in Excel, Numbers, Google Spreadsheets en LibreOffice, en weer te importeren in deze app. Foto’s en documenten worden alleen vermeld: de bestanden zelf zitten in een back-up.',
+      'Voor je spreadsheetprogramma, of om in deze app te importeren. Foto’s en documenten worden alleen vermeld: de bestanden zelf zitten in een back-up.',
     calendarHeading: 'Agenda',
     calendar: 'Agendabestand (.ics)',
     calendarHint:

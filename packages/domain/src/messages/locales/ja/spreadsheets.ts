@@ -19,7 +19,7 @@ export default {
     workbook: 'ブック（.xlsx）',
     workbookContents: '記録の種類ごとに1シート',
     workbookHint:
-      'Excel、Numbers、Googleスプレッドシート、LibreOfficeで開けて、このアプリにもインポートできます。写真と書類は一覧のみで、ファイル自体はバックアップに含まれます。',
+      '表計算ソフトで開いたり、このアプリにインポートしたりできます。写真と書類は一覧のみで、ファイル自体はバックアップに含まれます。',
     calendarHeading: 'カレンダー',
     calendar: 'カレンダーファイル（.ics）',
     calendarHint:

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  event: '{{pet}}: {{title}}',
+  marked: { done: '{{title}} (podano)', skipped: '{{title}} (pominięto)' },
+  canceled: 'Termin nieaktualny',
+};

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  copyTitle: '{{title}} (kopia)',
+  forPet: 'Dotyczy: {{name}}',
+  forPets: 'Dotyczy',
+  savedForPets_one: 'Zapisano dla {{count}} zwierzęcia',
+  savedForPets_few: 'Zapisano dla {{count}} zwierząt',
+  savedForPets_many: 'Zapisano dla {{count}} zwierząt',
+  savedForPets_other: 'Zapisano dla {{count}} zwierzęcia',
+  invalidFields: 'Jeszcze nie zapisano. Sprawdź zaznaczone pola.',
+  futureDate: 'Data nie może być w przyszłości.',
+  duplicate: 'Duplikuj',
+  discard: {
+    title: 'Odrzucić zmiany?',
+    message: 'Wpisane tu dane nie zostały zapisane.',
+    confirm: 'Odrzuć',
+    cancel: 'Edytuj dalej',
+  },
+  deleted: {
+    appointments: 'Usunięto wizytę',
+    attachments: 'Usunięto dokument',
+    events: 'Usunięto zdarzenie',
+    healthEntries: 'Usunięto wpis o zdrowiu',
+    healthLogs: 'Usunięto dawkę',
+    observations: 'Usunięto obserwację',
+    photos: 'Usunięto zdjęcie',
+    schedulePhases: 'Usunięto zmianę leczenia',
+    trainingEntries: 'Usunięto trening',
+    weights: 'Usunięto pomiar wagi',
+  },
+};

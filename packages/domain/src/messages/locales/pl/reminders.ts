@@ -1,1 +1,128 @@
-export default {};
+export default {
+  title: 'Przypomnienia',
+  openAppNotice: 'W przeglądarce przypomnienia przychodzą tylko wtedy, gdy aplikacja jest otwarta.',
+  requestFailed: 'Nie udało się. Sprawdź powiadomienia tej aplikacji w ustawieniach.',
+  offset: {
+    none: 'Brak',
+    atTime: 'O czasie',
+    minutes_one: '{{count}} minutę wcześniej',
+    minutes_few: '{{count}} minuty wcześniej',
+    minutes_many: '{{count}} minut wcześniej',
+    minutes_other: '{{count}} minuty wcześniej',
+    hours_one: '{{count}} godzinę wcześniej',
+    hours_few: '{{count}} godziny wcześniej',
+    hours_many: '{{count}} godzin wcześniej',
+    hours_other: '{{count}} godziny wcześniej',
+    days_one: '{{count}} dzień wcześniej',
+    days_few: '{{count}} dni wcześniej',
+    days_many: '{{count}} dni wcześniej',
+    days_other: '{{count}} dnia wcześniej',
+    weeks_one: '{{count}} tydzień wcześniej',
+    weeks_few: '{{count}} tygodnie wcześniej',
+    weeks_many: '{{count}} tygodni wcześniej',
+    weeks_other: '{{count}} tygodnia wcześniej',
+  },
+  notification: {
+    title: '{{pets}}: {{subject}}',
+    sharedTitle_one: '{{count}} dawka: {{names}}',
+    sharedTitle_few: '{{count}} dawki: {{names}}',
+    sharedTitle_many: '{{count}} dawek: {{names}}',
+    sharedTitle_other: '{{count}} dawki: {{names}}',
+    dayAtTime: '{{day}} o {{time}}',
+    followUp: 'Nadal nie oznaczono',
+    tooSoon: 'Sprawdź przed podaniem. {{lastGiven}}',
+    tooSoonAt: 'Sprawdź przed podaniem. {{lastGiven}}, o {{time}}',
+    runOut: 'Zapas skończy się {{when}} ({{date}}).',
+    capacityTitle: 'Twoje zwierzęta mają kolejne terminy',
+    capacityBody: 'Otwórz aplikację, aby je zobaczyć i dalej otrzymywać przypomnienia.',
+    testTitle: 'Przypomnienia działają',
+    testBody: 'Tak będą wyglądać przypomnienia dotyczące Twoich zwierząt.',
+  },
+  channelDescription: 'Terminy wizyt, leków i innych zabiegów',
+  action: { done: 'Podano', skipped: 'Pomiń', snooze: 'Odłóż' },
+  response: {
+    snoozed_one: 'Przypomnimy ponownie za {{count}} minutę',
+    snoozed_few: 'Przypomnimy ponownie za {{count}} minuty',
+    snoozed_many: 'Przypomnimy ponownie za {{count}} minut',
+    snoozed_other: 'Przypomnimy ponownie za {{count}} minuty',
+    notSnoozed: 'Nie odłożono: ten termin jest już nieaktualny',
+    alreadyMarked: 'Ta dawka była już oznaczona: {{state}}',
+    removed: 'Nie oznaczono: tę dawkę przesunięto lub usunięto',
+    changed:
+      'Jeszcze nie oznaczono: dawka zmieniła się od czasu przypomnienia. Sprawdź, co podano.',
+    interrupted:
+      'Jeszcze nie oznaczono. Działanie aplikacji zostało przerwane, więc sprawdź tę dawkę.',
+  },
+  doses: {
+    title: 'Przypomnienie',
+    emptyTitle: 'Tej dawki nie ma już w planie',
+    emptyMessage: 'Leczenie zmieniono lub usunięto po wysłaniu przypomnienia.',
+    openUpcoming: 'Zobacz wszystkie terminy',
+  },
+  inApp: {
+    title_one: 'Przypomnienie',
+    title_few: 'Przypomnienia',
+    title_many: 'Przypomnienia',
+    title_other: 'Przypomnienia',
+    close: 'OK',
+  },
+  prompt: {
+    title: 'Otrzymuj przypomnienia na czas',
+    message:
+      'Android może opóźnić przypomnienie nawet o godzinę. Aby temu zapobiec, włącz „Alarmy i przypomnienia” na następnym ekranie.',
+    confirm: 'Dalej',
+  },
+  problem: {
+    prompt: 'Przypomnienia nie dotrą, dopóki nie zezwolisz na powiadomienia.',
+    denied: 'Powiadomienia są wyłączone, więc przypomnienia nie dotrą.',
+    blocked:
+      'Powiadomienia są zablokowane. Aby otrzymywać przypomnienia, zezwól na nie w ustawieniach witryny w przeglądarce.',
+    failed: 'Nie udało się zaplanować niektórych przypomnień.',
+    inexact:
+      'Przypomnienia mogą spóźniać się nawet o godzinę, dopóki nie włączysz opcji „Alarmy i przypomnienia”.',
+    late: 'Przypomnienie dotarło z opóźnieniem. Sprawdź, czy opcja „Alarmy i przypomnienia” jest włączona.',
+    hibernation:
+      'Jedno z przypomnień przypada za wiele miesięcy, a Android anuluje przypomnienia nieużywanych aplikacji. Aby je zachować, wyłącz opcję „Wstrzymuj aktywność w aplikacji, jeśli jest nieużywana”.',
+  },
+  remedy: {
+    prompt: 'Zezwól na powiadomienia',
+    denied: 'Otwórz ustawienia',
+    blocked: 'Sprawdź ponownie',
+    failed: 'Spróbuj ponownie',
+    inexact: 'Zezwól na dokładne godziny',
+    late: 'Sprawdź ustawienie',
+    hibernation: 'Otwórz ustawienia aplikacji',
+  },
+  status: {
+    notifications: 'Powiadomienia',
+    permission: {
+      granted: 'Dozwolone',
+      prompt: 'Jeszcze bez zgody',
+      denied: 'Wyłączone',
+      unsupported: 'W aplikacji',
+    },
+    setting: { exactAlarms: 'Dokładne godziny', hibernation: 'Odległe przypomnienia' },
+    settingHint: {
+      exactAlarms:
+        'Wymagają włączenia opcji „Alarmy i przypomnienia”. Aplikacja nie widzi jej stanu.',
+      hibernation:
+        'Wymagają wyłączenia opcji „Wstrzymuj aktywność w aplikacji, jeśli jest nieużywana”. Aplikacja nie widzi jej stanu.',
+    },
+    scheduled: 'Zaplanowane',
+    upTo: 'Do dnia',
+    truncated:
+      'Dalsze przypomnienia są dodawane przy każdym otwarciu aplikacji. Jeśli się skończą, dostaniesz powiadomienie.',
+    empty: 'Ustaw przypomnienie w wizycie lub wpisie o zdrowiu, a pojawi się tutaj.',
+    sendTest: 'Wyślij powiadomienie testowe',
+    testSent: 'Wysłano powiadomienie testowe',
+    testNotSent: 'Nie wysłano. Najpierw zezwól na powiadomienia.',
+    next: 'Najbliższe przypomnienia',
+    snoozed: 'Odłożono',
+  },
+  usageDescription: {
+    NSCameraUsageDescription: 'Rób zdjęcia swoich zwierząt i ich dokumentów.',
+    NSPhotoLibraryUsageDescription: 'Wybieraj zdjęcia swoich zwierząt i ich dokumentów.',
+    NSPhotoLibraryAddUsageDescription:
+      'Zapisuj zdjęcia i raporty swoich zwierząt w bibliotece zdjęć.',
+  },
+};

@@ -1,1 +1,264 @@
-export default {};
+export default {
+  labeledText: '{{header}}: {{text}}',
+  quotedText: '„{{text}}”',
+  unnamedColumn: 'Kolumna {{number}}',
+  progress: {
+    comparing: 'Szukanie duplikatów',
+    reading: 'Odczytywanie pliku',
+    checking: 'Sprawdzanie wierszy',
+    saving: 'Zapisywanie',
+    undoing: 'Cofanie importu',
+    collecting: 'Zbieranie wpisów',
+    writing: 'Zapisywanie pliku',
+  },
+  export: {
+    title: 'Eksport',
+    failed: 'Eksport się nie udał. Sprawdź wolne miejsce na urządzeniu i spróbuj ponownie.',
+    nothing: 'Nie ma jeszcze czego eksportować',
+    workbookHeading: 'Wszystko w jednym pliku',
+    workbook: 'Skoroszyt (.xlsx)',
+    workbookContents: 'Osobny arkusz na każdy rodzaj wpisów',
+    workbookHint:
+      'Do arkusza kalkulacyjnego lub do importu w tej aplikacji. Zdjęcia i dokumenty są tylko wymienione: ich pliki zawiera kopia zapasowa.',
+    calendarHeading: 'Kalendarz',
+    calendar: 'Plik kalendarza (.ics)',
+    calendarHint:
+      'Do Twojego kalendarza, z powtórzeniami i przypomnieniami. Bez zwierząt z archiwum.',
+    calendarHintIos:
+      'Na iPhonie i iPadzie Kalendarza nie ma na liście udostępniania. Wyślij plik do siebie e-mailem, otwórz go w aplikacji Poczta (Mail) i stuknij w „Dodaj wszystkie”.',
+    csvHeading: 'Jeden rodzaj wpisów (.csv)',
+    listsContents: 'Gatunki, rodzaje i grupy',
+    workbookName: 'zwierzeta-wpisy-{{date}}',
+    calendarName: 'zwierzeta-kalendarz-{{date}}',
+    csvName: '{{table}}-{{date}}',
+  },
+  import: {
+    title: 'Import',
+    introductionTitle: 'Wczytaj arkusz',
+    introduction:
+      'Wybierz skoroszyt Excela (.xlsx) lub plik CSV ze zwierzętami, wagą, pomiarami, szczepieniami, wizytami albo innymi wpisami. Przed zapisaniem zobaczysz podgląd.',
+    chooseFile: 'Wybierz plik',
+    change: 'Zmień',
+    changeFile: 'Zmień plik',
+    rowCount_one: '{{count}} wiersz',
+    rowCount_few: '{{count}} wiersze',
+    rowCount_many: '{{count}} wierszy',
+    rowCount_other: '{{count}} wiersza',
+    readFailed: 'Nie udało się odczytać pliku. Skopiuj go na to urządzenie i spróbuj ponownie.',
+    saveFailed:
+      'Nie udało się zapisać wszystkich wierszy. Sprawdź wolne miejsce na urządzeniu i spróbuj ponownie. Żaden wiersz nie zapisze się dwa razy.',
+    petDeleted: 'To zwierzę zostało usunięte. Wybierz inne.',
+    save: 'Importuj',
+    saveRows_one: 'Importuj {{count}} wiersz',
+    saveRows_few: 'Importuj {{count}} wiersze',
+    saveRows_many: 'Importuj {{count}} wierszy',
+    saveRows_other: 'Importuj {{count}} wiersza',
+    imported_one: 'Zaimportowano {{count}} wiersz',
+    imported_few: 'Zaimportowano {{count}} wiersze',
+    imported_many: 'Zaimportowano {{count}} wierszy',
+    imported_other: 'Zaimportowano {{count}} wiersza',
+    done: 'Gotowe',
+    undo: 'Cofnij import',
+    undone: 'Cofnięto import.',
+    anotherFile: 'Importuj inny plik',
+    anotherSheet: 'Importuj inny arkusz',
+  },
+  options: {
+    sheet: 'Arkusz',
+    allSheets: 'Wszystkie arkusze',
+    table: 'Importuj jako',
+    fromFile: 'Jak w pliku',
+    petWithSpecies: '{{name}} ({{species}})',
+    noPets: 'Najpierw dodaj lub zaimportuj zwierzęta.',
+    showDetails: 'Zmień kolumny i formaty',
+    hideDetails: 'Ukryj kolumny i formaty',
+    columnFor: 'Kolumna dla pola „{{header}}”',
+    columnExample: 'Np. „{{text}}”',
+    columnMissing: 'Wybierz kolumnę albo dodaj ją do pliku.',
+    automatic: 'Automatycznie',
+    dateOrder: 'Kolejność w dacie',
+    dateOrders: {
+      dayFirst: 'Najpierw dzień',
+      monthFirst: 'Najpierw miesiąc',
+      yearFirst: 'Najpierw rok',
+    },
+    decimalSeparator: 'Separator dziesiętny',
+    decimalPoint: 'Kropka (4.25)',
+    decimalComma: 'Przecinek (4,25)',
+    unit: 'Jednostka wagi',
+    encoding: 'Kodowanie tekstu',
+    encodingHint: 'Zmień je, jeśli litery wyglądają źle.',
+    encodings: {
+      'utf-8': 'Unicode (UTF-8)',
+      'utf-16le': 'Unicode (UTF-16)',
+      'windows-1252': 'Zachodnie (Windows)',
+      macintosh: 'Zachodnie (Mac)',
+      'windows-1250': 'Środkowoeuropejskie',
+      'windows-1251': 'Cyrylica',
+      'windows-1253': 'Greckie',
+      'windows-1254': 'Tureckie',
+      shift_jis: 'Japońskie',
+      gb18030: 'Chińskie uproszczone',
+      big5: 'Chińskie tradycyjne',
+      'euc-kr': 'Koreańskie',
+    },
+    differencePolicy: 'Gdy plik się różni',
+    differencePolicies: {
+      keep: 'Zachowaj zapisane dane',
+      update: 'Użyj wartości z pliku',
+      add: 'Zachowaj obie wersje',
+    },
+  },
+  notices: {
+    columnsDropped_one: 'Ta kolumna nie zostanie zaimportowana: {{headers}}.',
+    columnsDropped_few: 'Te kolumny nie zostaną zaimportowane: {{headers}}.',
+    columnsDropped_many: 'Te kolumny nie zostaną zaimportowane: {{headers}}.',
+    columnsDropped_other: 'Te kolumny nie zostaną zaimportowane: {{headers}}.',
+    keepColumns: 'Zachowaj jako notatki',
+    columnsKept_one: 'Ta kolumna trafi do notatek: {{headers}}.',
+    columnsKept_few: 'Te kolumny trafią do notatek: {{headers}}.',
+    columnsKept_many: 'Te kolumny trafią do notatek: {{headers}}.',
+    columnsKept_other: 'Te kolumny trafią do notatek: {{headers}}.',
+    dropColumns: 'Pomiń',
+    petMissing_one: 'W {{count}} wierszu nie wskazano zwierzęcia.',
+    petMissing_few: 'W {{count}} wierszach nie wskazano zwierzęcia.',
+    petMissing_many: 'W {{count}} wierszach nie wskazano zwierzęcia.',
+    petMissing_other: 'W {{count}} wiersza nie wskazano zwierzęcia.',
+    fillPetDown: 'Użyj zwierzęcia z wiersza wyżej',
+    petFilled_one: 'W {{count}} wierszu zostanie użyte zwierzę z wiersza wyżej.',
+    petFilled_few: 'W {{count}} wierszach zostanie użyte zwierzę z wiersza wyżej.',
+    petFilled_many: 'W {{count}} wierszach zostanie użyte zwierzę z wiersza wyżej.',
+    petFilled_other: 'W {{count}} wiersza zostanie użyte zwierzę z wiersza wyżej.',
+    omitRows: 'Pomiń takie wiersze',
+    cellsMoved_one: 'Nie można odczytać {{count}} komórki, więc trafi do notatek swojego wiersza.',
+    cellsMoved_few: 'Nie można odczytać {{count}} komórek, więc trafią do notatek swoich wierszy.',
+    cellsMoved_many: 'Nie można odczytać {{count}} komórek, więc trafią do notatek swoich wierszy.',
+    cellsMoved_other:
+      'Nie można odczytać {{count}} komórki, więc trafią do notatek swoich wierszy.',
+    partialRowsOmitted: 'Wiersze z nieczytelną komórką zostaną pominięte.',
+    keepPartialRows: 'Importuj je z komórką w notatkach',
+    sheetsSkipped_one:
+      'Ten arkusz zostanie pominięty: {{names}}. Aby go zaimportować, wybierz go w polu „Arkusz”.',
+    sheetsSkipped_few:
+      'Te arkusze zostaną pominięte: {{names}}. Aby któryś zaimportować, wybierz go w polu „Arkusz”.',
+    sheetsSkipped_many:
+      'Te arkusze zostaną pominięte: {{names}}. Aby któryś zaimportować, wybierz go w polu „Arkusz”.',
+    sheetsSkipped_other:
+      'Te arkusze zostaną pominięte: {{names}}. Aby któryś zaimportować, wybierz go w polu „Arkusz”.',
+    mediaOnly:
+      'Arkusz wymienia zdjęcia i dokumenty bez ich plików, więc nie można ich zaimportować. Aby je odzyskać, przywróć kopię zapasową.',
+    currencyAdopted: 'Waluta będzie taka jak w pliku: {{currency}}.',
+    timeZoneAdopted: 'Godziny będą w strefie czasowej pliku: {{timeZone}}.',
+    overLimit_one:
+      'Limit zwierząt w planie bezpłatnym to {{max}}, więc import pominie {{count}} zwierzę.',
+    overLimit_few:
+      'Limit zwierząt w planie bezpłatnym to {{max}}, więc import pominie {{count}} zwierzęta.',
+    overLimit_many:
+      'Limit zwierząt w planie bezpłatnym to {{max}}, więc import pominie {{count}} zwierząt.',
+    overLimit_other:
+      'Limit zwierząt w planie bezpłatnym to {{max}}, więc import pominie {{count}} zwierzęcia.',
+    seePlans: 'Zobacz plany',
+  },
+  summary: {
+    heading: 'Podsumowanie',
+    nothingNew: 'Nic nowego',
+    newItems: 'Nowe pozycje list',
+    duplicates: 'Już zapisane, więc pominięte',
+    differing: 'Zapisane z innymi wartościami',
+    leftOut: 'Pominięte',
+    sampleHeading: 'Tak odczytano pierwsze wiersze',
+    born: 'Ur. {{date}}',
+    bornAbout: 'Ur. ok. {{date}}',
+    nextDue: 'Następny termin: {{date}}',
+    paidBack: 'Zwrócono {{amount}}',
+    reviewHeading: 'Wiersze do sprawdzenia',
+    line: 'Wiersz {{number}}',
+    sheetLine: '{{sheet}}, wiersz {{number}}',
+    cellInNotes: 'W notatkach',
+    differs: 'Różni się',
+    difference: '{{header}}: zapisano {{saved}}, a w pliku jest {{file}}.',
+    addition: '{{header}}: nic nie zapisano, a w pliku jest {{file}}.',
+  },
+  questions: {
+    table: 'Z nagłówków nie wynika, co zawiera ten arkusz. Wybierz rodzaj wpisów.',
+    mapping: 'Nie znaleziono kolumny dla pola {{header}}. Wybierz ją albo dodaj do pliku.',
+    pet: 'Ten plik nie wskazuje zwierzęcia. Wybierz, którego dotyczy.',
+    species: 'W pliku nie ma kolumny „Gatunek”. Wybierz jeden gatunek dla wszystkich zwierząt.',
+    type: 'W pliku nie ma kolumny „Rodzaj”. Wybierz jeden rodzaj dla wszystkich wierszy.',
+    dayOrMonthFirst:
+      'Wybierz, czy w datach takich jak „{{text}}” pierwszy jest dzień, czy miesiąc.',
+    dayMonthOrYearFirst:
+      'Wybierz, czy w datach takich jak „{{text}}” pierwszy jest dzień, miesiąc, czy rok.',
+    decimalSeparator:
+      '„{{text}}” może oznaczać {{integer}} albo ułamek dziesiętny. Wybierz separator dziesiętny używany w pliku.',
+    unit: 'Waga {{amount}} nie ma jednostki. Wybierz jednostkę używaną w pliku.',
+  },
+  file: {
+    empty: 'Ten plik jest pusty.',
+    unknownFormat:
+      'To nie jest plik CSV ani skoroszyt Excela. Zapisz arkusz jako .xlsx lub CSV i wybierz nowy plik.',
+    damaged:
+      'Ten skoroszyt jest uszkodzony lub niepełny. Otwórz go, zapisz ponownie i wybierz nowy plik.',
+    encrypted: 'Ten skoroszyt jest chroniony hasłem. Zapisz kopię bez hasła i wybierz nowy plik.',
+    xls: 'To plik Excela w formacie .xls lub .xlsb. Otwórz go, zapisz jako .xlsx i wybierz nowy plik.',
+    ods: 'To plik OpenDocument (.ods). Otwórz go, zapisz jako .xlsx i wybierz nowy plik.',
+    numbers: 'To plik Numbers. Wyeksportuj go w Numbers do formatu Excel i wybierz nowy plik.',
+    backup:
+      'To kopia zapasowa, a nie arkusz. Przywróć ją w Ustawieniach, na ekranie „Kopia zapasowa”.',
+    tooLarge: 'Ten plik ma ponad {{max}} MB. Podziel go na mniejsze.',
+    unpackedTooLarge:
+      'Po rozpakowaniu ten skoroszyt ma ponad {{max}} MB. Podziel go na mniejsze pliki.',
+    tooManyCells:
+      'Ten skoroszyt obejmuje ponad {{max}} komórek. Usuń zbędne komórki położone daleko od tabel albo go podziel.',
+    tooManyRows: 'Ten plik ma ponad {{max}} wierszy. Podziel go na mniejsze.',
+  },
+  row: {
+    quoteInLine:
+      'Brakuje cudzysłowu (") lub jest on w złym miejscu, więc nie można odczytać tego wiersza.',
+    quoteInLines:
+      'Brakuje cudzysłowu (") lub jest on w złym miejscu, więc nie można odczytać wierszy od {{first}} do {{last}}.',
+    extraCells:
+      'Ten wiersz ma więcej wartości, niż jest kolumn. Wartość zawierającą separator ujmij w cudzysłów.',
+    undecodable:
+      'Nie można odczytać niektórych liter w tym wierszu. Wybierz inne kodowanie tekstu albo wpisz je ponownie.',
+    petLimit:
+      'Limit zwierząt w planie bezpłatnym to {{max}}. Kup subskrypcję, aby dodać zwierzę „{{name}}”.',
+    leftOut: 'Ten wiersz należy do pominiętej pozycji „{{name}}”.',
+    unknownPet:
+      'Nie masz zwierzęcia o imieniu „{{name}}” albo chodzi o inne. Najpierw je dodaj lub zaimportuj.',
+    ambiguousPet:
+      'Imię „{{name}}” nosi kilka zwierząt ({{total}}). Zmień imię jednego z nich albo wybierz zwierzę dla tego pliku.',
+    unknownTreatment: 'To zwierzę nie ma leczenia „{{name}}”. Najpierw zaimportuj leczenie.',
+    ambiguousTreatment:
+      'Leczenie „{{name}}” występuje u tego zwierzęcia {{total}} razy, a wiersz nie wskazuje, o które chodzi.',
+  },
+  cell: {
+    empty: 'To pole nie może być puste.',
+    tooLong: 'Tekst „{{text}}” jest za długi dla tej kolumny.',
+    notNumber: '„{{text}}” nie jest liczbą.',
+    notDate: '„{{text}}” nie jest datą. Sprawdź dzień, miesiąc i rok albo użyj zapisu 2020-05-27.',
+    serialDate:
+      '„{{text}}” nie jest datą. Sformatuj kolumnę w arkuszu jako daty i zapisz go ponownie.',
+    futureDate: 'Ta data nie może być w przyszłości.',
+    dueTooEarly: 'Termin następnej dawki musi przypadać po tej dawce.',
+    hasOffset: '„{{text}}” zawiera strefę czasową. Wpisz czas lokalny bez niej.',
+    notTime: '„{{text}}” nie jest godziną. Wpisz np. 8:30 lub 20:30.',
+    timeMissing: 'Ta data wymaga godziny.',
+    endBeforeStart: 'Godzina zakończenia nie może być wcześniejsza niż godzina rozpoczęcia.',
+    notDuration: '„{{text}}” nie jest czasem trwania. Wpisz np. 45 s, 30 min lub 1 dzień.',
+    notRepeat:
+      'Zamiast „{{text}}” wpisz „codziennie”, „co tydzień”, „co miesiąc”, „co roku” lub np. „co 3 miesiące”.',
+    timesMissing: 'Wypisz wszystkie pory ({{total}}) w kolumnie „Godzina”, np. 8:00, 14:00, 20:00.',
+    notWeekdays: 'Zamiast „{{text}}” wypisz dni tygodnia, np. pon., śr., pt.',
+    notBoolean: 'Zamiast „{{text}}” wpisz „Tak” lub „Nie”.',
+    notSex: 'Zamiast „{{text}}” wpisz „Samiec”, „Samica” lub „Nieznana”.',
+    notChoice: '„{{text}}” nie jest wartością dozwoloną w tej kolumnie.',
+    notMassUnit: '„{{text}}” nie jest jednostką. Użyj kg, g, lb lub oz.',
+    poundsAndOunces:
+      '{{pounds}} lb i {{ounces}} oz nie tworzą jednej wagi. Podaj pełne funty i mniej niż 16 uncji.',
+    weightRange:
+      'Zamiast {{amount}} {{unit}} wpisz wagę większą od 0 i nie większą niż {{max}} {{unit}}.',
+    rounded:
+      'Arkusz skrócił ten numer do „{{text}}”. Sformatuj kolumnę jako tekst i wpisz numer ponownie.',
+  },
+};

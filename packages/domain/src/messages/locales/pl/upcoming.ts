@@ -1,1 +1,47 @@
-export default {};
+export default {
+  title: 'Terminy',
+  exportCalendar: 'Eksportuj do kalendarza',
+  sections: { overdue: 'Po terminie', today: 'Dzisiaj', tomorrow: 'Jutro', later: 'Później' },
+  overdueAfterTitle: 'po terminie',
+  empty: {
+    title: 'Brak terminów w najbliższych 30 dniach',
+    message: 'Dodaj zwierzęciu wizytę lub wpis o zdrowiu, a termin pojawi się tutaj.',
+    action: 'Przejdź do zwierząt',
+  },
+  nothingLeftToday: 'Na dziś to wszystko',
+  doneCount: 'Podano: {{number}}',
+  skippedCount: 'Pominięto: {{number}}',
+  dailyDoses_one: '{{count}} codzienna dawka',
+  dailyDoses_few: '{{count}} codzienne dawki',
+  dailyDoses_many: '{{count}} codziennych dawek',
+  dailyDoses_other: '{{count}} codziennej dawki',
+  groupProgress: 'Podano {{done}} z {{total}}',
+  groupTooSoon: 'Sprawdź przed podaniem. Niedawno podano dawkę: {{pets}}',
+  eachPet: 'Każde zwierzę osobno: {{dose}}',
+  reminderSet: 'Ustawiono przypomnienie',
+  runsOut: '{{name}}: koniec zapasu',
+  refill: 'Uzupełnij',
+  review: {
+    summary_one: 'Nie oznaczono {{count}} wcześniejszej dawki',
+    summary_few: 'Nie oznaczono {{count}} wcześniejszych dawek',
+    summary_many: 'Nie oznaczono {{count}} wcześniejszych dawek',
+    summary_other: 'Nie oznaczono {{count}} wcześniejszej dawki',
+    open: 'Przejrzyj',
+    title: 'Nieoznaczone dawki',
+    explanation:
+      'Wybierz dawki, co do których masz pewność. Podane dawki zostaną zapisane bez godziny.',
+    selectAll: 'Wszystkie dawki',
+    markGiven: 'Oznacz jako podane',
+    markSkipped: 'Oznacz jako pominięte',
+  },
+  zone: {
+    title: 'Przejść na strefę {{newCity}}?',
+    explanation:
+      'Harmonogramy Twoich zwierząt działają w strefie czasowej {{city}}. Po zmianie dawki i wizyty zachowają swoje godziny, ale w strefie {{newCity}}, na wszystkich Twoich urządzeniach.',
+    gap: 'Strefa {{city}}: odstęp między ostatnią a następną dawką to {{duration}}',
+    move: 'Przejdź na strefę {{city}}',
+    stay: 'Zostaw strefę {{city}}',
+    notice: 'Godziny są w strefie {{city}}, gdzie jest teraz {{time}}.',
+    change: 'Zmień',
+  },
+};

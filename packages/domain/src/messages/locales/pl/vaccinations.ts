@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Szczepienia',
+  add: 'Dodaj szczepienie',
+  addDate: 'Dodaj datę',
+  addDateFor: 'Dodaj datę: {{name}}',
+  print: 'Drukuj kartę szczepień',
+  share: 'Udostępnij kartę szczepień',
+  emptyTitle: 'Nie ma jeszcze szczepień',
+  emptyMessage:
+    'Dodaj każdą szczepionkę z datą i zaświadczeniem, aby mieć je pod ręką w hotelu dla zwierząt lub u weterynarza.',
+  givenOn: 'Podano {{date}}',
+  nextDue: 'Następne: {{date}}',
+  wasDue: 'Termin minął {{date}}',
+  status: {
+    overdue: 'Po terminie',
+    upToDate: 'Aktualne',
+    unknown: 'Brak zapisu ostatniej dawki',
+    planned: 'Jeszcze nie podano',
+    given: 'Nie ustawiono powtórki',
+    lapsed: 'Wygasło',
+    notGiven: 'Nie podano',
+  },
+  summary: {
+    overdue: '{{name}}: po terminie od {{date}}',
+    severalOverdue: 'Po terminie: {{names}}',
+    unknown: 'Brak zapisu ostatniej dawki: {{names}}',
+    next: '{{name}}: termin {{date}}',
+    nonePlanned: 'Nie zaplanowano dawki przypominającej',
+  },
+};

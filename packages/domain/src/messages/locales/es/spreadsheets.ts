@@ -20,7 +20,7 @@ export default {
     workbook: 'Libro (.xlsx)',
     workbookContents: 'Una hoja por cada clase de registro',
     workbookHint:
-      'Se abre en Excel, Numbers, Hojas de cálculo de Google y LibreOffice, y se puede volver a importar en esta app. Las fotos y los documentos solo se enumeran: sus archivos van en la copia de seguridad.',
+      'Para tu programa de hojas de cálculo o para importarlo en esta app. Las fotos y los documentos solo se enumeran: sus archivos van en la copia de seguridad.',
     calendarHeading: 'Calendario',
     calendar: 'Archivo de calendario (.ics)',
     calendarHint:

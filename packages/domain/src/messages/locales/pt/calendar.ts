@@ -1,1 +1,5 @@
-export default {};
+export default {
+  event: '{{pet}}: {{title}}',
+  marked: { done: '{{title}} (dose administrada)', skipped: '{{title}} (dose pulada)' },
+  canceled: 'Não está mais agendado',
+};

@@ -1,1 +1,60 @@
-export default {};
+export default {
+  markDone: 'Administrada: {{dose}}',
+  addDetails: 'Pular ou adicionar detalhes: {{dose}}',
+  changeDetails: 'Alterar: {{dose}}',
+  timeInZone: '{{time}} (horário de {{city}})',
+  soonAfterLast: 'Confira antes de administrar\n{{lastGiven}}',
+  markedTwice: 'Registrada como administrada mais de uma vez',
+  extra: 'Dose extra',
+  changed: 'Esta dose foi alterada ou removida. Nada foi registrado.',
+  notSaved: 'Não foi salvo. Confira o horário.',
+  sheet: {
+    status: 'Situação',
+    dateGiven: 'Dia em que foi dada',
+    timeGiven: 'Hora em que foi dada',
+    timeNotRecorded: 'Horário não registrado',
+    amount: 'Quantidade',
+    note: 'Nota',
+    save: 'Salvar dose',
+    unmark: 'Remover marcação',
+    otherMarks: 'Outros registros desta dose',
+    removeMark: 'Remover: {{statement}}',
+  },
+  warning: {
+    title: {
+      alreadyDone: 'Esta dose já consta como administrada',
+      tooSoon: 'Outra dose foi administrada há pouco tempo',
+      tooEarly: 'Ainda não é hora desta dose',
+    },
+    alreadyDone: '{{dose}}: {{statement}}.',
+    tooSoon: '{{dose}}: a dose anterior foi apenas {{duration}} antes ({{statement}}).',
+    tooEarly: '{{dose}}: seria {{duration}} antes do previsto.',
+    confirm: 'Registrar como administrada',
+  },
+  overtaken: {
+    title: 'Estas doses foram administradas?',
+    message:
+      'Desde então, já chegou a hora de uma dose posterior. Elas são salvas como administradas, sem horário.',
+  },
+  restart: {
+    title: 'Remarcar a próxima dose?',
+    message:
+      'Esta dose foi administrada com atraso. Contar a partir do dia em que você a deu mantém o intervalo habitual entre as doses.',
+    move: 'Remarcar: {{date}}',
+    keep: 'Manter: {{date}}',
+  },
+  toast: {
+    marked: '{{dose}} de {{pet}}: {{statement}}',
+    done_one: '{{count}} dose registrada como administrada',
+    done_many: '{{count}} doses registradas como administradas',
+    done_other: '{{count}} doses registradas como administradas',
+    doneAt_one: '{{count}} dose registrada como administrada às {{time}}',
+    doneAt_many: '{{count}} doses registradas como administradas às {{time}}',
+    doneAt_other: '{{count}} doses registradas como administradas às {{time}}',
+    skipped_one: '{{count}} dose pulada',
+    skipped_many: '{{count}} doses puladas',
+    skipped_other: '{{count}} doses puladas',
+    corrected: 'Dose alterada',
+    unmarked: 'Marcação removida',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  copyTitle: '{{title}} (cópia)',
+  forPet: 'Para {{name}}',
+  forPets: 'Para',
+  savedForPets_one: 'Salvo para {{count}} pet',
+  savedForPets_many: 'Salvo para {{count}} pets',
+  savedForPets_other: 'Salvo para {{count}} pets',
+  invalidFields: 'Ainda não foi salvo. Confira os campos destacados.',
+  futureDate: 'A data não pode estar no futuro.',
+  duplicate: 'Duplicar',
+  discard: {
+    title: 'Descartar alterações?',
+    message: 'O que você preencheu aqui não foi salvo.',
+    confirm: 'Descartar',
+    cancel: 'Continuar editando',
+  },
+  deleted: {
+    appointments: 'Consulta excluída',
+    attachments: 'Documento excluído',
+    events: 'Evento excluído',
+    healthEntries: 'Registro de saúde excluído',
+    healthLogs: 'Dose excluída',
+    observations: 'Observação excluída',
+    photos: 'Foto excluída',
+    schedulePhases: 'Alteração de tratamento excluída',
+    trainingEntries: 'Treino excluído',
+    weights: 'Pesagem excluída',
+  },
+};

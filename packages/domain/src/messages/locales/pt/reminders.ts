@@ -1,1 +1,115 @@
-export default {};
+export default {
+  title: 'Lembretes',
+  openAppNotice: 'No navegador, os lembretes só chegam enquanto o app está aberto.',
+  requestFailed: 'Não deu certo. Verifique as notificações deste app nas suas configurações.',
+  offset: {
+    none: 'Nenhum',
+    atTime: 'No horário',
+    minutes_one: '{{count}} minuto antes',
+    minutes_many: '{{count}} minutos antes',
+    minutes_other: '{{count}} minutos antes',
+    hours_one: '{{count}} hora antes',
+    hours_many: '{{count}} horas antes',
+    hours_other: '{{count}} horas antes',
+    days_one: '{{count}} dia antes',
+    days_many: '{{count}} dias antes',
+    days_other: '{{count}} dias antes',
+    weeks_one: '{{count}} semana antes',
+    weeks_many: '{{count}} semanas antes',
+    weeks_other: '{{count}} semanas antes',
+  },
+  notification: {
+    title: '{{pets}}: {{subject}}',
+    sharedTitle_one: '{{count}} dose: {{names}}',
+    sharedTitle_many: '{{count}} doses: {{names}}',
+    sharedTitle_other: '{{count}} doses: {{names}}',
+    dayAtTime: '{{day}}, {{time}}',
+    followUp: 'Ainda sem registro',
+    tooSoon: 'Confira antes de administrar. {{lastGiven}}',
+    tooSoonAt: 'Confira antes de administrar. {{lastGiven}} ({{time}})',
+    runOut: 'Seu estoque acaba {{when}} ({{date}}).',
+    capacityTitle: 'Seus pets têm mais cuidados agendados',
+    capacityBody: 'Abra o app para ver o que está previsto e continuar recebendo lembretes.',
+    testTitle: 'Os lembretes estão funcionando',
+    testBody: 'É assim que os lembretes dos seus pets vão aparecer.',
+  },
+  channelDescription: 'Consultas, medicação e outros cuidados agendados',
+  action: { done: 'Administrada', skipped: 'Pular', snooze: 'Adiar' },
+  response: {
+    snoozed_one: 'Você receberá outro lembrete em {{count}} minuto',
+    snoozed_many: 'Você receberá outro lembrete em {{count}} minutos',
+    snoozed_other: 'Você receberá outro lembrete em {{count}} minutos',
+    notSnoozed: 'Não foi adiado: não está mais pendente',
+    alreadyMarked: 'Esta dose já estava registrada: {{state}}',
+    removed: 'Nada foi registrado: esta dose foi remarcada ou removida',
+    changed:
+      'Ainda sem registro: esta dose mudou depois do lembrete. Confira o que foi administrado.',
+    interrupted: 'Ainda sem registro. O app foi interrompido, então confira esta dose.',
+  },
+  doses: {
+    title: 'Lembrete',
+    emptyTitle: 'Esta dose não está mais agendada',
+    emptyMessage: 'O tratamento foi alterado ou removido depois do envio do lembrete.',
+    openUpcoming: 'Ver tudo o que está previsto',
+  },
+  inApp: { title_one: 'Lembrete', title_many: 'Lembretes', title_other: 'Lembretes', close: 'OK' },
+  prompt: {
+    title: 'Receba lembretes na hora certa',
+    message:
+      'O Android pode atrasar um lembrete em até uma hora. Para evitar isso, permita “Alarmes e lembretes” na próxima tela.',
+    confirm: 'Continuar',
+  },
+  problem: {
+    prompt: 'Você não receberá lembretes até permitir as notificações.',
+    denied: 'As notificações estão desativadas, então você não receberá lembretes.',
+    blocked:
+      'As notificações estão bloqueadas. Para receber lembretes, permita-as nas configurações do site no navegador.',
+    failed: 'Não foi possível agendar alguns lembretes.',
+    inexact:
+      'Os lembretes podem atrasar até uma hora enquanto você não permitir “Alarmes e lembretes”.',
+    late: 'Um lembrete chegou atrasado. Verifique se a permissão “Alarmes e lembretes” está ativada.',
+    hibernation:
+      'Faltam meses para um dos seus lembretes, e o Android cancela os lembretes de apps que não são usados. Para mantê-lo, desative “Pausar atividade no app quando não usado”.',
+  },
+  remedy: {
+    prompt: 'Permitir notificações',
+    denied: 'Abrir configurações',
+    blocked: 'Verificar de novo',
+    failed: 'Tentar novamente',
+    inexact: 'Permitir horários exatos',
+    late: 'Verificar a permissão',
+    hibernation: 'Abrir configurações do app',
+  },
+  status: {
+    notifications: 'Notificações',
+    permission: {
+      granted: 'Permitidas',
+      prompt: 'Ainda sem permissão',
+      denied: 'Desativadas',
+      unsupported: 'Dentro do app',
+    },
+    setting: { exactAlarms: 'Horários exatos', hibernation: 'Lembretes para daqui a meses' },
+    settingHint: {
+      exactAlarms:
+        'É preciso permitir “Alarmes e lembretes”. O app não consegue ver se isso foi feito.',
+      hibernation:
+        'É preciso desativar “Pausar atividade no app quando não usado”. O app não consegue ver se isso foi feito.',
+    },
+    scheduled: 'Agendados',
+    upTo: 'Até',
+    truncated:
+      'Os lembretes seguintes são adicionados sempre que você abre o app. Você receberá uma notificação se eles acabarem.',
+    empty: 'Escolha um lembrete em uma consulta ou em um registro de saúde, e ele aparecerá aqui.',
+    sendTest: 'Enviar notificação de teste',
+    testSent: 'Notificação de teste enviada',
+    testNotSent: 'Não foi enviada. Permita as notificações primeiro.',
+    next: 'Próximos lembretes',
+    snoozed: 'Adiado',
+  },
+  usageDescription: {
+    NSCameraUsageDescription: 'Tire fotos dos seus pets e dos documentos deles.',
+    NSPhotoLibraryUsageDescription: 'Escolha fotos dos seus pets e dos documentos deles.',
+    NSPhotoLibraryAddUsageDescription:
+      'Salve as fotos e os relatórios dos seus pets na sua fototeca.',
+  },
+};

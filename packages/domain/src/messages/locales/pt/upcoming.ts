@@ -1,1 +1,45 @@
-export default {};
+export default {
+  title: 'Agenda',
+  exportCalendar: 'Exportar para um calendário',
+  sections: { overdue: 'Atrasadas', today: 'Hoje', tomorrow: 'Amanhã', later: 'Mais adiante' },
+  overdueAfterTitle: 'em atraso',
+  empty: {
+    title: 'Nada previsto nos próximos 30 dias',
+    message: 'Adicione uma consulta ou um registro de saúde a um pet para que apareça aqui.',
+    action: 'Ir para seus pets',
+  },
+  nothingLeftToday: 'Nada mais para hoje',
+  doneCount: 'Administradas: {{number}}',
+  skippedCount: 'Puladas: {{number}}',
+  dailyDoses_one: '{{count}} dose diária',
+  dailyDoses_many: '{{count}} doses diárias',
+  dailyDoses_other: '{{count}} doses diárias',
+  groupProgress: 'Administradas: {{done}} de {{total}}',
+  groupTooSoon: 'Confira antes de administrar. Administrada há pouco tempo a {{pets}}',
+  eachPet: 'Cada pet: {{dose}}',
+  reminderSet: 'Com lembrete',
+  runsOut: 'Fim do estoque de {{name}}',
+  refill: 'Repor',
+  review: {
+    summary_one: '{{count}} dose anterior sem registro',
+    summary_many: '{{count}} doses anteriores sem registro',
+    summary_other: '{{count}} doses anteriores sem registro',
+    open: 'Revisar',
+    title: 'Doses sem registro',
+    explanation:
+      'Escolha as doses de que você tem certeza. As administradas são salvas sem horário.',
+    selectAll: 'Todas as doses',
+    markGiven: 'Registrar como administradas',
+    markSkipped: 'Registrar como puladas',
+  },
+  zone: {
+    title: 'Mudar para o horário de {{newCity}}?',
+    explanation:
+      'A agenda dos seus pets segue o horário de {{city}}. Se você mudar, doses e consultas mantêm a mesma hora no relógio e passam a seguir o horário de {{newCity}}, em todos os seus dispositivos.',
+    gap: 'Horário de {{city}}: próxima dose {{duration}} após a última',
+    move: 'Mudar para o horário de {{city}}',
+    stay: 'Manter o horário de {{city}}',
+    notice: 'Os horários seguem o fuso de {{city}} (agora: {{time}}).',
+    change: 'Alterar',
+  },
+};

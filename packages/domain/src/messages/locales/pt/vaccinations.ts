@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Vacinação',
+  add: 'Adicionar vacinação',
+  addDate: 'Adicionar data',
+  addDateFor: 'Adicionar data: {{name}}',
+  print: 'Imprimir registro de vacinação',
+  share: 'Compartilhar registro de vacinação',
+  emptyTitle: 'Nenhuma vacinação ainda',
+  emptyMessage:
+    'Adicione cada vacina com a data e o certificado, para ter tudo à mão no hotel para pets ou no veterinário.',
+  givenOn: 'Administrada em {{date}}',
+  nextDue: 'Próxima dose: {{date}}',
+  wasDue: 'Estava prevista para {{date}}',
+  status: {
+    overdue: 'Atrasada',
+    upToDate: 'Em dia',
+    unknown: 'Última dose não registrada',
+    planned: 'Ainda não administrada',
+    given: 'Sem repetição definida',
+    lapsed: 'Vencida',
+    notGiven: 'Não administrada',
+  },
+  summary: {
+    overdue: '{{name}}: atrasada desde {{date}}',
+    severalOverdue: 'Atrasadas: {{names}}',
+    unknown: 'Última dose não registrada: {{names}}',
+    next: '{{name}}: prevista para {{date}}',
+    nonePlanned: 'Nenhum reforço planejado',
+  },
+};

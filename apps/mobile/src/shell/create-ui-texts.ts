@@ -13,7 +13,13 @@ export function createUiTexts({ formatMessage }: Formatter): UiTexts {
     done: formatMessage('shell.controls.done'),
     loading: formatMessage('shell.controls.loading'),
     none: formatMessage('common.none'),
+    photo: formatMessage('tables.photos.noun'),
+    photos: formatMessage('tables.photos.title'),
+    zoomIn: formatMessage('shell.controls.zoomIn'),
+    zoomOut: formatMessage('shell.controls.zoomOut'),
     formatClearField: (label) => formatMessage('shell.controls.clearField', { label }),
+    formatPhotoPosition: (number, total) =>
+      formatMessage('photos.viewer.position', { number, total }),
     formatStarCount: (count) => formatMessage('shell.controls.stars', { count }),
     formatSuggestions: (label) => formatMessage('shell.controls.suggestions', { label }),
   };

@@ -11,7 +11,12 @@ export interface UiTexts {
   done: string;
   loading: string;
   none: string;
+  photo: string;
+  photos: string;
+  zoomIn: string;
+  zoomOut: string;
   formatClearField: (label: string) => string;
+  formatPhotoPosition: (number: string, total: string) => string;
   formatStarCount: (count: number) => string;
   formatSuggestions: (label: string) => string;
 }

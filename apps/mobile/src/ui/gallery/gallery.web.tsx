@@ -8,6 +8,7 @@ import Zoom from 'yet-another-react-lightbox/plugins/zoom';
 
 import { layoutStyles } from '../layout';
 import { SPACING } from '../tokens';
+import { useUiTexts } from '../ui-texts';
 import { type GalleryProps, MAX_ZOOM } from './gallery-props';
 
 declare module 'yet-another-react-lightbox' {
@@ -29,6 +30,7 @@ export function Gallery<Item extends { id: string }>({
   onIndexChange,
   renderItem,
 }: GalleryProps<Item>): ReactNode {
+  const texts = useUiTexts();
   const slides = useMemo(() => items.map((item) => ({ type: 'item' as const, item })), [items]);
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
@@ -51,6 +53,15 @@ export function Gallery<Item extends { id: string }>({
         plugins={PLUGINS}
         slides={slides}
         index={index}
+        labels={{
+          // With an empty role description, a screen reader names the role in its own language.
+          Carousel: '',
+          Slide: texts.photo,
+          'Photo gallery': texts.photos,
+          '{index} of {total}': texts.formatPhotoPosition('{index}', '{total}'),
+          'Zoom in': texts.zoomIn,
+          'Zoom out': texts.zoomOut,
+        }}
         on={{ view: (view) => view.index !== index && onIndexChange(view.index) }}
         carousel={{ finite: true, preload: 1, padding: 0, spacing: SPACING.lg }}
         zoom={{ supports: ['item'], maxZoom: MAX_ZOOM, scrollToZoom: true }}

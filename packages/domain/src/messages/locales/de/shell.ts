@@ -9,6 +9,8 @@ export default {
     stars_one: '{{count}} Stern',
     stars_other: '{{count}} Sterne',
     suggestions: 'Vorschläge: {{label}}',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
   },
   notFound: {
     header: 'Nicht gefunden',

@@ -14,6 +14,8 @@ export default {
     stars_other: '{{count}} stars',
     // For screen readers. `label` is a field's label.
     suggestions: 'Suggestions: {{label}}',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
   },
   notFound: {
     header: 'Not found',

@@ -14,6 +14,8 @@ export default {
     stars_one: '{{count}} ster',
     stars_other: '{{count}} sterren',
     suggestions: 'Suggesties: {{label}}',
+    zoomIn: 'Inzoomen',
+    zoomOut: 'Uitzoomen',
   },
   notFound: {
     header: 'Niet gevonden',

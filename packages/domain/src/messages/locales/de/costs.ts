@@ -12,7 +12,7 @@ export default {
   remainder: 'Eigenanteil',
   surplus: 'Überschuss',
   period: 'Zeitraum',
-  ranges: { allTime: 'Gesamt', twelveMonths: '12 Monate', thisYear: 'Dieses Jahr' },
+  ranges: { allTime: 'Alle Daten', twelveMonths: '12 Monate', thisYear: 'Dieses Jahr' },
   breakdown: 'Aufteilung',
   byType: 'Nach Art',
   byPet: 'Nach Tier',
@@ -24,7 +24,7 @@ export default {
     },
     period: {
       title: 'Keine Kosten in diesem Zeitraum',
-      message: 'Wähle „Gesamt“, um alle Kosten zu sehen.',
+      message: 'Wähle „Alle Daten“, um alle Kosten zu sehen.',
     },
   },
 };

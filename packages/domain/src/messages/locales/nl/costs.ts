@@ -12,7 +12,7 @@ export default {
   remainder: 'Zelf betaald',
   surplus: 'Overschot',
   period: 'Periode',
-  ranges: { allTime: 'Alles', twelveMonths: '12 maanden', thisYear: 'Dit jaar' },
+  ranges: { allTime: 'Alle datums', twelveMonths: '12 maanden', thisYear: 'Dit jaar' },
   breakdown: 'Verdeling',
   byType: 'Per soort',
   byPet: 'Per huisdier',
@@ -24,7 +24,7 @@ export default {
     },
     period: {
       title: 'Geen kosten in deze periode',
-      message: 'Kies ‘Alles’ om alle kosten te zien.',
+      message: 'Kies ‘Alle datums’ om alle kosten te zien.',
     },
   },
 };

@@ -78,7 +78,7 @@ export default {
     Medication: 'Medicatie',
     Milestone: 'Mijlpaal',
     Other: 'Overig',
-    'Parasite control': 'Parasietenbestrijding',
+    'Parasite control': 'Parasietenmiddel',
     Reptile: 'Reptiel',
     Seizure: 'Aanval',
     Supplement: 'Supplement',

@@ -1,6 +1,6 @@
 export default {
   tab: {
-    add: 'Gezondheidsitem toevoegen',
+    add: 'Item toevoegen',
     empty: 'Houd medicatie, vaccinaties en symptomen bij.',
     sections: { current: 'Lopend', planned: 'Gepland', past: 'Eerder' },
   },

@@ -47,3 +47,20 @@ function findLayoutViolations(minTouchSize) {
 export function listLayoutViolations(page) {
   return page.evaluate(findLayoutViolations, 44);
 }
+
+/** Describes each word in Latin script that is too long for its line and wraps between letters. */
+export function listWordBreakViolations(page) {
+  return page.evaluate(() => {
+    const violations = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    while (walker.nextNode()) {
+      for (const { 0: word, index } of walker.currentNode.data.matchAll(/\p{Script=Latin}+/gu)) {
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + word.length);
+        if (range.getClientRects().length > 1) violations.push(`"${word}" spans several lines`);
+      }
+    }
+    return violations;
+  });
+}

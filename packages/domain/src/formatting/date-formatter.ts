@@ -59,12 +59,15 @@ export function createDateFormatter(
   const formatDateAs: DateFormatter['formatDateAs'] = (date, style) =>
     getStyleFormatter(style)(date);
 
+  // Japanese counts the hours of a half day from 0, where "午前12:30" could be read as after noon.
+  const firstHour = locale.startsWith('ja') ? 0 : 12;
+
   /** Uses the catalog's pattern, since `Intl` hour formats differ between platforms. */
   function formatTime(time: ClockTime): string {
     if (clock === '24h') return time;
     const hour = Number(time.slice(0, 2));
     return formatMessage(hour < 12 ? 'time.am' : 'time.pm', {
-      time: `${hour % 12 || 12}${time.slice(2)}`,
+      time: `${hour % 12 || firstHour}${time.slice(2)}`,
     });
   }
 

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createTestFormatter } from '../../../../test/support/test-formatter';
+import { loadCatalog } from '../messages/catalogs';
 import { toKilograms } from '../numbers/mass-units';
 
 it.each([
@@ -10,6 +11,14 @@ it.each([
   ['15:00', '24h', '15:00'],
 ])('formats %s on the %s clock as %s', (time, clock, expected) => {
   expect(createTestFormatter({ clock }).formatTime(time)).toBe(expected);
+});
+
+it.each([
+  ['00:05', '午前0:05'],
+  ['12:05', '午後0:05'],
+  ['15:00', '午後3:00'],
+])('formats %s on the Japanese 12h clock as %s', async (time, expected) => {
+  expect(createTestFormatter({ catalog: await loadCatalog('ja') }).formatTime(time)).toBe(expected);
 });
 
 it.each([

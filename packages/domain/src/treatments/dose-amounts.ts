@@ -65,8 +65,9 @@ export function formatDoseAmount(
   const amount = formatDoseValue(value, unit, formatter);
   const namedUnit = findNamedUnit(unit);
   if (!namedUnit) return unit ? `${amount} ${unit}` : amount;
-  // A proper fraction, written as one, takes the singular.
-  const count = value < 1 && amount.length === 1 ? 1 : value;
+  // A proper fraction, written as one, takes the singular. In Polish, it takes the form of a decimal.
+  const isProperFraction = value < 1 && amount.length === 1;
+  const count = isProperFraction && formatter.options.catalog.language !== 'pl' ? 1 : value;
   return formatter.formatMessage(`schedule.amounts.${namedUnit}`, { amount, count });
 }
 

@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
 
 import { buildEntry, formatter } from '../../../../test/support/row-builders';
-import { parseDoseAmount } from './dose-amounts';
+import { createTestFormatter } from '../../../../test/support/test-formatter';
+import { loadCatalog } from '../messages/catalogs';
+import { formatDoseAmount, parseDoseAmount } from './dose-amounts';
 import { formatPrescription } from './prescription-text';
 
 const twiceDaily = { additionalTimes: ['20:00'], doseUnit: 'unit' };
@@ -43,4 +45,15 @@ it.each([
   ['two', null],
 ])('parses the amount %s as %s', (text, expectedAmount) => {
   expect(parseDoseAmount(text, 'en-US')).toBe(expectedAmount);
+});
+
+it.each([
+  [0.5, '½ tabletki'],
+  [1, '1 tabletka'],
+  [2, '2 tabletki'],
+  [5, '5 tabletek'],
+  [5.5, '5½ tabletki'],
+])('formats %d tablets in Polish as %s', async (value, expected) => {
+  const polishFormatter = createTestFormatter({ catalog: await loadCatalog('pl') });
+  expect(formatDoseAmount({ value, unit: 'tablet' }, polishFormatter)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
@@ -21,12 +21,6 @@ const { rows, pets } = createSampleHousehold('2027-01-07T09:00');
 const openUrl = (url) => renderApp({ url, rows, printer: createDocumentPrinter() });
 const openEventsReport = () => openUrl(`/pets/${pets.pip.id}/report?section=events`);
 
-function writeCacheFile(name, content) {
-  const file = new File(Paths.cache, name);
-  file.write(content);
-  return file.uri;
-}
-
 async function emitLayout(componentType) {
   const layout = { x: 0, y: 0, width: 320, height: 200 };
   fireEvent(screen.UNSAFE_getByType(componentType).children[0], 'layout', {
@@ -43,6 +37,17 @@ function readSharedFile() {
     content: new File(uri).textSync(),
   };
 }
+
+// The modules' own files are unreadable, as in Expo Go on Android.
+beforeEach(() => {
+  printToFileAsync.mockImplementation(async ({ base64 }) => ({
+    uri: 'file:///unreadable/5F1C.pdf',
+    ...(base64 && { base64: btoa('PDF') }),
+  }));
+  captureRef.mockImplementation(async (_view, { result }) =>
+    result === 'base64' ? btoa('PNG') : 'file:///unreadable/9A2B.png',
+  );
+});
 
 afterEach(() => {
   for (const mock of [printAsync, printToFileAsync, shareAsync, captureRef]) mock.mockReset();
@@ -71,22 +76,34 @@ it('acceptance check 12: a Health report is previewed and sent to expo-print', a
   }
 });
 
-it('reports a failed print job, but not a closed print sheet', async () => {
+it('reports a failed print job, PDF or image, but not a closed print sheet', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   await openEventsReport();
-  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  // Android resolves as soon as its print sheet opens.
+  if (Platform.OS === 'ios') printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await pressControl('Print');
   expect(screen.queryByText(/Couldn’t print/)).toBeNull();
 
   printAsync.mockRejectedValueOnce({ code: 'ERR_PDF_NOT_RENDERED' });
   await pressControl('Print');
   expect(screen.getByText(/Couldn’t print/)).toBeVisible();
+
+  printToFileAsync.mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressControl('Share PDF');
+  expect(screen.getByText(/Couldn’t make the PDF/)).toBeVisible();
+
+  captureRef.mockRejectedValueOnce(new Error('Failed to snapshot view'));
+  await pressControl('Share page 1 as an image');
+  await emitLayout(CapturedPage);
+  expect(screen.getByText(/Couldn’t make the image/)).toBeVisible();
+  expect(screen.UNSAFE_queryByType(CapturedPage)).toBeNull();
+  expect(shareAsync).not.toHaveBeenCalled();
   warn.mockRestore();
 });
 
 it("shares the PDF and a page's image under the report's name", async () => {
   await openEventsReport();
-  printToFileAsync.mockResolvedValue({ uri: writeCacheFile('5F1C.pdf', 'PDF') });
+
   await pressControl('Share PDF');
   expect(printToFileAsync.mock.lastCall[0].html).toContain('Flight cage');
   expect(readSharedFile()).toEqual({
@@ -95,8 +112,6 @@ it("shares the PDF and a page's image under the report's name", async () => {
     content: 'PDF',
   });
 
-  const imageUri = writeCacheFile('9A2B.png', 'PNG');
-  captureRef.mockResolvedValue(Platform.OS === 'ios' ? imageUri.replace('file://', '') : imageUri);
   await pressControl('Share page 1 as an image');
   expect(captureRef).not.toHaveBeenCalled();
   await emitLayout(CapturedPage);
@@ -110,7 +125,7 @@ it("shares the PDF and a page's image under the report's name", async () => {
 
 it('adds a weight in grams, and shows a tapped point', async () => {
   await openUrl(`/pets/${pets.pip.id}?tab=weights`);
-  await pressControl('kg', 'radio');
+  await pressControl(/^g$/, 'radio');
   await pressControl('Add weight');
   expect(screen.getByLabelText('Weight').props).toMatchObject({
     autoFocus: true,

@@ -63,7 +63,7 @@ it('exports a workbook and imports it', async () => {
 it('exports a CSV file and a calendar', async () => {
   const [csvText, calendarText] = await scenarios.exportFiles();
   expect(csvText).toContain('味噌 🐈');
-  expect(calendarText).toContain('DTSTART:20270108T150000');
+  expect(calendarText).toContain('DTSTART;TZID=UTC:20270108T150000');
 });
 
 it('schedules reminders after a cancelled run', async () => {

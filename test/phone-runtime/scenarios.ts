@@ -4,11 +4,9 @@ import '../../apps/mobile/src/platform/native/intl-polyfills';
 
 import { parseSpreadsheetImport } from '@pet-records/domain/spreadsheets/parse-import';
 
+import { shareCalendar } from '../../apps/mobile/src/store/calendar/share-calendar';
 import { ensureMediaDownloaded } from '../../apps/mobile/src/store/media/download-media';
-import {
-  shareCalendar,
-  shareCsvTable,
-} from '../../apps/mobile/src/store/spreadsheets/export-files';
+import { shareCsvTable } from '../../apps/mobile/src/store/spreadsheets/export-files';
 import { createBackupBytes, launchDevice, listTableRows, restoreBytes } from '../support/backup';
 import { buildSmallHousehold, indexRowContents } from '../support/backup-household';
 import { buildCompleteHousehold } from '../support/complete-household';

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { accountSchema } from './account/account-schema';
+import { calendarSchema } from './calendar/calendar-schema';
 import { remindersSchema } from './reminders/reminders-schema';
 import { settingsSchema } from './settings/settings-schema';
 
@@ -12,6 +13,7 @@ const documentSchemas = {
   entitlement: entitlementSchema,
   account: accountSchema,
   reminders: remindersSchema,
+  calendar: calendarSchema,
 };
 
 export type Documents = {
@@ -40,6 +42,7 @@ export const documentsSlice = createSlice({
       entitlement: {},
       account: {},
       reminders: {},
+      calendar: {},
     }),
   reducers: {
     documentsChanged(state, action: PayloadAction<Partial<Documents>>) {

@@ -1,32 +1,29 @@
 import fc from 'fast-check';
-import ICAL from 'ical.js';
 import { rrulestr } from 'rrule';
 import { describe, expect, it } from 'vitest';
 
+import { expandEvents, parseEvents } from '../../../../test/support/calendar-file';
+import {
+  buildAppointment,
+  buildEntry,
+  buildLocalTime,
+  buildPetRecords,
+  formatter,
+  lookupIndex,
+} from '../../../../test/support/row-builders';
 import { addDays } from '../calendar/calendar-date';
 import { listOccurrences, REPEATS } from '../calendar/recurrence';
+import { toEpochMs } from '../calendar/time-zone';
+import { getDefaultItemId } from '../lookups/default-items';
+import { runToCompletion } from '../utilities/incremental-task';
 import { exportCalendar } from './export-calendar';
 
-const BASE_RECORD = {
-  id: 'record',
-  typeId: 'type',
-  createdAt: '2027-01-07T10:00:00.000Z',
-  updatedAt: '2027-01-07T10:00:00.000Z',
-  details: null,
-  reminderOffsetMin: null,
-};
-
-function exportRecord(table, fields) {
-  const records = { appointments: [], healthEntries: [], [table]: [{ ...BASE_RECORD, ...fields }] };
-  return exportCalendar({
-    pets: [{ pet: { name: 'Rex' }, ...records }],
-    lookupIndex: new Map([['type', { label: 'Dental' }]]),
-  });
+function exportRecords(records, time = buildLocalTime('2027-01-07T10:00', 'UTC')) {
+  const household = { pets: [buildPetRecords(records)], lookupIndex };
+  return runToCompletion(exportCalendar(household, { formatter, time, exportedStarts: {} })).text;
 }
 
-const parseEvents = (file) => ICAL.Component.fromString(file).getAllSubcomponents('vevent');
-
-/** Shares no code with the export. rrule represents floating times as UTC. */
+/** Shares no code with the export. The file's zone is UTC, which is rrule's default. */
 function expandWithRrule(file, endDate) {
   return file
     .replaceAll('\r\n ', '')
@@ -34,34 +31,21 @@ function expandWithRrule(file, endDate) {
     .slice(1)
     .flatMap((event) => {
       const rule = /^RRULE:.*/m.exec(event)?.[0] ?? 'RRULE:FREQ=DAILY;COUNT=1';
-      return rrulestr(`${/^DTSTART:.*/m.exec(event)[0]}\n${rule}`)
+      return rrulestr(`DTSTART:${/^DTSTART;TZID=UTC:(.*)/m.exec(event)[1]}\n${rule}`)
         .between(new Date(0), new Date(`${endDate}T23:59:59Z`))
         .map((date) => date.toISOString().slice(0, 16));
     });
 }
 
-function expandWithIcalJs(file, endDate) {
-  return parseEvents(file).flatMap((event) => {
-    const iterator = new ICAL.Event(event).iterator();
-    const occurrences = [];
-    for (
-      let time = iterator.next();
-      time && String(time).slice(0, 10) <= endDate;
-      time = iterator.next()
-    ) {
-      occurrences.push(String(time).slice(0, 16));
-    }
-    return occurrences;
-  });
-}
-
 function expectSameOccurrences(schedule) {
   const startDate = schedule.start.slice(0, 10);
   const endDate = addDays(startDate, { daily: 90, weekly: 400 }[schedule.repeat] ?? 3300);
-  const file = exportRecord('healthEntries', schedule);
+  const file = exportRecords({
+    healthEntries: [{ ...buildEntry({ start: schedule.start }), ...schedule }],
+  });
   const expectedOccurrences = listOccurrences(schedule, { startDate, endDate });
   expect(expandWithRrule(file, endDate).sort()).toEqual(expectedOccurrences);
-  expect(expandWithIcalJs(file, endDate).sort()).toEqual(expectedOccurrences);
+  expect(expandEvents(file, endDate).map(({ start }) => start)).toEqual(expectedOccurrences);
 }
 
 const time = fc.constantFrom('00:00', '02:30', '08:00', '23:59');
@@ -76,9 +60,10 @@ const schedules = fc
     startTime: time,
     delayDays: fc.oneof(fc.constant(0), fc.integer({ min: 28, max: 33 }), fc.nat(3)),
     lengthDays: fc.option(fc.nat(2000), { freq: 2 }),
-    repeat: fc.constantFrom(...REPEATS, 'monthly'),
+    repeat: fc.constantFrom(...REPEATS, 'monthly', 'weekly'),
     repeatInterval: fc.oneof(fc.constant(1), fc.integer({ min: 2, max: 18 })),
     additionalTimes: fc.array(time, { maxLength: 2 }),
+    weekdays: fc.option(fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }), { freq: 3 }),
   })
   .map(({ date, startTime, delayDays, lengthDays, ...fields }) => ({
     ...fields,
@@ -100,20 +85,28 @@ describe('exportCalendar', () => {
     fc.assert(fc.property(schedules, expectSameOccurrences), { seed: 6, numRuns: 150 });
   });
 
-  it('writes an appointment in floating time, with its alarm and escaped text', () => {
+  it('writes an appointment in the zone of the household, with its alarm and escaped text', () => {
     const details = `Fasting; no food,\r\nEND:VEVENT ${'🐕'.repeat(40)} C:\\new`;
-    const file = exportRecord('appointments', {
-      start: '2027-03-28T23:30',
-      durationMin: 45,
-      location: 'Main St, 4',
-      details,
-      reminderOffsetMin: 1440,
-    });
+    const file = exportRecords(
+      {
+        appointments: [
+          {
+            ...buildAppointment(),
+            start: '2027-03-28T23:30',
+            durationMin: 45,
+            location: 'Main St, 4',
+            details,
+            reminderOffsetMin: 1440,
+          },
+        ],
+      },
+      buildLocalTime(),
+    );
     expect(file.split('\r\n')).toEqual(
       expect.arrayContaining([
-        'SUMMARY:Rex: Dental',
-        'DTSTART:20270328T233000',
-        'DTEND:20270329T001500',
+        'SUMMARY:Miso: Check-up',
+        'DTSTART;TZID=Europe/Berlin:20270328T233000',
+        'DTEND;TZID=Europe/Berlin:20270329T001500',
         'LOCATION:Main St\\, 4',
         'TRIGGER:-P1D',
       ]),
@@ -124,19 +117,41 @@ describe('exportCalendar', () => {
   });
 
   it('keeps the UIDs and raises the sequence after an edit', () => {
-    const listVersions = (fields) =>
-      parseEvents(
-        exportRecord('healthEntries', { repeat: 'daily', additionalTimes: ['20:00'], ...fields }),
-      ).map((event) => ['uid', 'sequence'].map((name) => event.getFirstPropertyValue(name)));
-    expect(listVersions({ start: '2027-01-07T08:00' })).toEqual([
-      ['record', 0],
-      ['record-1', 0],
-    ]);
-    expect(
-      listVersions({ start: '2027-01-08T07:30', updatedAt: '2027-01-07T10:01:00.000Z' }),
-    ).toEqual([
-      ['record', 60],
-      ['record-1', 60],
+    const entry = buildEntry({ additionalTimes: ['20:00'] });
+    const listVersions = (start, now) =>
+      parseEvents(exportRecords({ healthEntries: [{ ...entry, start }] }, buildLocalTime(now))).map(
+        (event) => ['uid', 'sequence'].map((name) => event.getFirstPropertyValue(name)),
+      );
+    const versions = listVersions('2027-01-07T08:00', '2027-01-07T10:00');
+    expect(versions.map(([uid]) => uid)).toEqual([entry.id, `${entry.id}-1`]);
+    expect(listVersions('2027-01-08T07:30', '2027-01-07T10:01')).toEqual(
+      versions.map(([uid, sequence]) => [uid, sequence + 60]),
+    );
+  });
+
+  it.each(['America/New_York', 'Australia/Lord_Howe', 'Africa/Casablanca', 'Asia/Kathmandu'])(
+    'gives doses the instants that they have in %s',
+    (timeZone) => {
+      const entry = buildEntry({
+        start: '2026-06-01T00:00',
+        additionalTimes: ['08:00', '23:59'],
+        end: '2027-06-30',
+      });
+      const file = exportRecords({ healthEntries: [entry] }, buildLocalTime(undefined, timeZone));
+      const starts = listOccurrences(entry, { startDate: '2026-01-01', endDate: '2028-01-01' });
+      expect(expandEvents(file, '2028-01-01').map(({ epochMs }) => epochMs)).toEqual(
+        starts.map((start) => toEpochMs(start, timeZone)),
+      );
+    },
+  );
+
+  it('writes a symptom as one event without an alarm', () => {
+    const entry = buildEntry({
+      typeId: getDefaultItemId('healthType', 'Symptom'),
+      reminderOffsetMin: 0,
+    });
+    expect(expandEvents(exportRecords({ healthEntries: [entry] }), '2027-12-31')).toMatchObject([
+      { start: entry.start, hasAlarm: false },
     ]);
   });
 });

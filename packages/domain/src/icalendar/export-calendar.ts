@@ -1,27 +1,36 @@
 import ICAL from 'ical.js';
 
-import { addMinutes, type LocalDateTime, MINUTES_PER_DAY } from '../calendar/calendar-date';
-import { getFirstLine, joinParts } from '../formatting/text';
+import {
+  getYear,
+  type LocalDateTime,
+  MINUTES_PER_DAY,
+  pickEarlier,
+} from '../calendar/calendar-date';
+import type { LocalTime } from '../calendar/local-time';
+import { toInstant } from '../calendar/time-zone';
 import type { Household } from '../records/household';
-import { getPlainLabel } from '../lookups/labels';
-import type { Appointment, HealthEntry } from '../tables/tables';
-import { listSeries, type Series } from './series';
-
-// Components and properties are in jCal form (RFC 7265). ical.js escapes and folds them.
-type Property = [name: string, parameters: object, type: string, value: unknown];
-type Component = [name: string, properties: Property[], components: Component[]];
+import {
+  concatTasks,
+  type IncrementalTask,
+  mapIncrementally,
+  nestTask,
+} from '../utilities/incremental-task';
+import { type CalendarEvent, collectPetEvents, type EventContext } from './calendar-events';
+import { type Component, createTextProperty, type Property } from './jcal';
+import { createZoneComponent } from './zone-component';
 
 const PRODUCT_ID = '-//Pet Record Manager//Calendar export//EN';
+/** Keeps SEQUENCE, which counts seconds, within the 32 bits of RFC 5545 until 2088. */
+const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0);
+const ZONE_YEARS_AHEAD = 10;
+const MAX_ZONE_YEARS_BACK = 30;
 
-/** RFC 5545 text allows no control character but the tab and the escaped line feed. */
-function createTextProperty(name: string, text: string): Property {
-  // eslint-disable-next-line no-control-regex -- These are the characters to remove.
-  return [name, {}, 'text', text.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0B-\x1F\x7F]/g, '')];
-}
+/** The start of each exported event that repeated or lay ahead, by UID. */
+export type ExportedStarts = Record<string, LocalDateTime>;
 
-/** A value without a zone is floating: it keeps its clock time in every time zone. */
-function createFloatingProperty(name: string, dateTime: LocalDateTime): Property {
-  return [name, {}, 'date-time', `${dateTime}:00`];
+interface ExportOptions extends Omit<EventContext, 'lookupIndex'> {
+  /** The result of the previous export. Its events that no longer exist are canceled. */
+  exportedStarts: ExportedStarts;
 }
 
 function createAlarm(offsetMin: number, summary: string): Component {
@@ -36,59 +45,92 @@ function createAlarm(offsetMin: number, summary: string): Component {
   return ['valarm', properties, []];
 }
 
-function listAppointmentProperties({ start, durationMin, location }: Appointment): Property[] {
-  const properties = location ? [createTextProperty('location', location)] : [];
-  // DTEND must be later than DTSTART. Without it, an event takes no time.
-  if (durationMin > 0) {
-    properties.push(createFloatingProperty('dtend', addMinutes(start, durationMin)));
-  }
-  return properties;
-}
-
-function createEvent(
-  record: Appointment | HealthEntry,
-  summary: string,
-  { start, rule }: Series,
-  seriesIndex: number,
-): Component {
-  const { id, createdAt, updatedAt, details, reminderOffsetMin } = record;
-  // A calendar replaces an event that it already has only if SEQUENCE has grown.
-  const sequence = Math.max(0, Math.ceil((Date.parse(updatedAt) - Date.parse(createdAt)) / 1000));
-  const properties: Property[] = [
-    createTextProperty('uid', seriesIndex === 0 ? id : `${id}-${seriesIndex}`),
-    ['dtstamp', {}, 'date-time', `${updatedAt.slice(0, 19)}Z`],
-    ['sequence', {}, 'integer', sequence],
-    createTextProperty('summary', summary),
-    createFloatingProperty('dtstart', start),
+function createEventComponent(event: CalendarEvent, { nowMs, timeZone }: LocalTime): Component {
+  const {
+    uid,
+    summary,
+    start,
+    end,
+    description,
+    location,
+    rule,
+    excludedStarts = [],
+    alarmOffsetMin = null,
+  } = event;
+  const createTimeProperty = (name: string, dateTime: LocalDateTime): Property => [
+    name,
+    { tzid: timeZone },
+    'date-time',
+    `${dateTime}:00`,
   ];
-  if ('durationMin' in record) properties.push(...listAppointmentProperties(record));
+  const properties: Property[] = [
+    createTextProperty('uid', uid),
+    ['dtstamp', {}, 'date-time', `${toInstant(nowMs).slice(0, 19)}Z`],
+    // A calendar replaces an event only if SEQUENCE has grown. An event depends on rows that can
+    // be deleted, such as logs and phases, so no row's timestamp would grow with every change.
+    ['sequence', {}, 'integer', Math.max(0, Math.floor((nowMs - SEQUENCE_EPOCH_MS) / 1000))],
+    createTextProperty('summary', summary),
+    createTimeProperty('dtstart', start),
+  ];
+  if (end) properties.push(createTimeProperty('dtend', end));
   if (rule) properties.push(['rrule', {}, 'recur', rule]);
-  if (details) properties.push(createTextProperty('description', details));
+  properties.push(...excludedStarts.map((dateTime) => createTimeProperty('exdate', dateTime)));
+  if (location) properties.push(createTextProperty('location', location));
+  if (description) properties.push(createTextProperty('description', description));
+  if (event.isCanceled) properties.push(createTextProperty('status', 'CANCELLED'));
   return [
     'vevent',
     properties,
-    reminderOffsetMin === null ? [] : [createAlarm(reminderOffsetMin, summary)],
+    alarmOffsetMin === null ? [] : [createAlarm(alarmOffsetMin, summary)],
   ];
 }
 
-/** The text of an .ics file with the appointments and health entries of `pets`, to be saved as UTF-8. */
-export function exportCalendar({ pets, lookupIndex }: Household): string {
-  const events = pets.flatMap(({ pet, appointments, healthEntries }) => {
-    const getTitle = (typeId: string): string =>
-      `${pet.name}: ${getPlainLabel(lookupIndex, typeId)}`;
-    return [
-      ...appointments.map((row) =>
-        createEvent(row, getTitle(row.typeId), { start: row.start, rule: null }, 0),
-      ),
-      ...healthEntries.flatMap((row) => {
-        const summary = joinParts(getTitle(row.typeId), getFirstLine(row.details));
-        return listSeries(row).map((series, index) => createEvent(row, summary, series, index));
-      }),
-    ];
-  });
+/** An import keeps the events that a file omits, so one that is gone is replaced, without its rule and alarm. */
+function listCanceledEvents(
+  events: readonly CalendarEvent[],
+  { exportedStarts, formatter }: ExportOptions,
+): CalendarEvent[] {
+  const uids = new Set(events.map(({ uid }) => uid));
+  const summary = formatter.formatMessage('calendar.canceled');
+  return Object.entries(exportedStarts)
+    .filter(([uid]) => !uids.has(uid))
+    .map(([uid, start]) => ({ uid, start, summary, isCanceled: true }));
+}
+
+/** `text` is an .ics file with the appointments and health entries of `pets`, to be saved as UTF-8. */
+export function* exportCalendar(
+  { pets, lookupIndex }: Household,
+  options: ExportOptions,
+): IncrementalTask<{ text: string; exportedStarts: ExportedStarts }> {
+  const { time } = options;
+  const petTasks = pets.map((records) => collectPetEvents(records, { ...options, lookupIndex }));
+  const events = yield* nestTask(concatTasks(petTasks), 0, 3);
+  const year = getYear(time.today);
+  const firstYear = getYear(
+    events.reduce((earliest, { start }) => pickEarlier(earliest, start), time.now),
+  );
+  const zoneTask = createZoneComponent(
+    time.timeZone,
+    Math.max(firstYear, year - MAX_ZONE_YEARS_BACK),
+    year + ZONE_YEARS_AHEAD,
+  );
+  const zone = yield* nestTask(zoneTask, 1, 3);
+  const componentTask = mapIncrementally(
+    [...events, ...listCanceledEvents(events, options)],
+    (event) => createEventComponent(event, time),
+  );
+  const components = yield* nestTask(componentTask, 2, 3);
   const properties = [
     createTextProperty('version', '2.0'),
     createTextProperty('prodid', PRODUCT_ID),
   ];
-  return ICAL.stringify(['vcalendar', properties, events]);
+  const pendingEvents = events.filter(({ rule, start }) => rule ?? start >= time.now);
+  return {
+    text: ICAL.stringify(['vcalendar', properties, [zone, ...components]]),
+    // Canceled events stay, because the user may never import this file.
+    exportedStarts: {
+      ...options.exportedStarts,
+      ...Object.fromEntries(pendingEvents.map(({ uid, start }) => [uid, start])),
+    },
+  };
 }

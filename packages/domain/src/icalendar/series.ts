@@ -1,27 +1,44 @@
-import { addMonths, getDayOfMonth, getMonth, type LocalDateTime } from '../calendar/calendar-date';
 import {
-  getOriginDate,
-  listDailyTimes,
-  listNextOccurrences,
-  type Schedule,
-} from '../calendar/recurrence';
+  addDays,
+  addMonths,
+  getDatePart,
+  getDayOfMonth,
+  getMonth,
+  getTimePart,
+  joinDateTime,
+  type LocalDateTime,
+  MAX_DATE,
+  MAX_DATE_TIME,
+  MIN_DATE_TIME,
+  pickEarlier,
+} from '../calendar/calendar-date';
+import { getOriginDate, listDailyTimes, listWeekdays, type Schedule } from '../calendar/recurrence';
+import { toEpochMs, toInstant } from '../calendar/time-zone';
+import { listPhaseOccurrences } from '../treatments/occurrences';
+import type { Phase } from '../treatments/phases';
+import { isRepeating } from '../treatments/prescriptions';
 
 /** An RRULE value in jCal form (RFC 7265). */
-interface RecurrenceRule {
+export interface RecurrenceRule {
   freq: string;
   interval: number;
+  byday?: string[];
+  wkst?: string;
   bymonth?: number;
   bymonthday?: number;
   until?: string;
 }
 
 /** The part of a schedule that one VEVENT expresses. */
-export interface Series {
+interface Series {
   /** The first occurrence. */
   start: LocalDateTime;
   rule: RecurrenceRule | null;
+  /** Whether an occurrence of the same phase belongs to this series. */
+  hasOccurrence: (occurrence: LocalDateTime) => boolean;
 }
 
+const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const FEBRUARY = 2;
 const MONTHS_PER_YEAR = 12;
 const LAST_DAY_OF_MONTH = -1;
@@ -47,8 +64,14 @@ function listOccurrenceMonths(originDate: string, monthCount: number): number[] 
  */
 function planRules(schedule: Schedule): RulePlan {
   const { repeat } = schedule;
-  if (repeat === 'none') return { seriesCount: 1, getRule: () => null };
+  if (!isRepeating(schedule)) return { seriesCount: 1, getRule: () => null };
   const rule = { freq: repeat.toUpperCase(), interval: schedule.repeatInterval ?? 1 };
+  const weekdays = listWeekdays(schedule);
+  if (weekdays.length > 0) {
+    const byday = WEEKDAY_CODES.filter((_code, index) => weekdays.includes(index + 1));
+    return { seriesCount: 1, getRule: () => ({ ...rule, byday, wkst: 'MO' }) };
+  }
+
   const plainPlan = { seriesCount: 1, getRule: () => rule };
   const originDate = getOriginDate(schedule);
   const day = getDayOfMonth(originDate);
@@ -70,20 +93,33 @@ function planRules(schedule: Schedule): RulePlan {
   };
 }
 
-/** Splits `schedule` into series. Each time of day has its own, as calendar apps ignore BYHOUR. */
-export function listSeries(schedule: Schedule): Series[] {
-  const { seriesCount, getRule } = planRules(schedule);
+/** RFC 5545 requires UNTIL in UTC. `null` if the series that begins at `start` has no end. */
+function formatUntil(
+  { prescription, effectiveUntil }: Phase,
+  start: LocalDateTime,
+  timeZone: string,
+): string | null {
+  if (prescription.end === null && effectiveUntil === MAX_DATE_TIME) return null;
+  const isDueOnLastDay = getTimePart(start) < getTimePart(effectiveUntil);
+  const lastPhaseDate = addDays(getDatePart(effectiveUntil), isDueOnLastDay ? 0 : -1);
+  const lastDate = pickEarlier(prescription.end ?? MAX_DATE, lastPhaseDate);
+  return `${toInstant(toEpochMs(joinDateTime(lastDate, '23:59'), timeZone)).slice(0, 16)}:59Z`;
+}
+
+/** Splits the doses of `phase` into series. Each time of day has its own, as calendar apps ignore BYHOUR. */
+export function listSeries(phase: Phase, timeZone: string): Series[] {
+  const { seriesCount, getRule } = planRules(phase.prescription);
   // Occurrences cycle through the times and the months, so the first ones each start a series.
-  const starts = listNextOccurrences(
-    schedule,
-    schedule.start,
-    seriesCount * listDailyTimes(schedule).length,
-  );
-  return starts.map((start) => {
+  const maxCount = seriesCount * listDailyTimes(phase.prescription).length;
+  return listPhaseOccurrences([phase], MIN_DATE_TIME, MAX_DATE_TIME, maxCount).map(({ start }) => {
     const rule = getRule(start);
+    const until = rule && formatUntil(phase, start, timeZone);
     return {
       start,
-      rule: rule && schedule.end ? { ...rule, until: `${schedule.end}T23:59:59` } : rule,
+      rule: rule && until ? { ...rule, until } : rule,
+      hasOccurrence: (occurrence) =>
+        getTimePart(occurrence) === getTimePart(start) &&
+        (seriesCount === 1 || getMonth(occurrence) === getMonth(start)),
     };
   });
 }

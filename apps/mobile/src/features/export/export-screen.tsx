@@ -6,8 +6,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { goBack } from '../../shared/navigation/routes';
+import { shareCalendar } from '../../store/calendar/share-calendar';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { shareCalendar, shareCsvTable, shareWorkbook } from '../../store/spreadsheets/export-files';
+import { shareCsvTable, shareWorkbook } from '../../store/spreadsheets/export-files';
 import { selectCalendarHousehold, selectHousehold } from '../../store/spreadsheets/household';
 import { CardRows } from '../../ui/card';
 import { VStack } from '../../ui/layout';

@@ -1,4 +1,3 @@
-import { exportCalendar } from '@pet-records/domain/icalendar/export-calendar';
 import { formatFileName } from '@pet-records/domain/media/file-names';
 import { exportTable, exportTables } from '@pet-records/domain/spreadsheets/export/export-table';
 import type { TableName } from '@pet-records/domain/tables/tables';
@@ -8,7 +7,7 @@ import { selectTimeZone } from '../household/household-settings';
 import { selectToday } from '../household/household-time';
 import { selectFormatter } from '../settings/settings';
 import { ignoreProgress, runIncrementalTask } from '../tasks/time-slicer';
-import { selectCalendarHousehold, selectHousehold } from './household';
+import { selectHousehold } from './household';
 
 const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -54,19 +53,5 @@ export function shareCsvTable(
     const baseName = formatter.formatMessage('spreadsheets.export.csvName', parameters);
     const file = { name: formatFileName(baseName, 'csv'), mimeType: 'text/csv' };
     await services.files.shareFile(file, (writeChunk) => writeChunk(text));
-  };
-}
-
-export function shareCalendar(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { services }) => {
-    const state = getState();
-    const { formatMessage } = selectFormatter(state);
-    const baseName = formatMessage('spreadsheets.export.calendarName', {
-      date: selectToday(state),
-    });
-    await services.files.shareFile(
-      { name: formatFileName(baseName, 'ics'), mimeType: 'text/calendar' },
-      (writeChunk) => writeChunk(exportCalendar(selectCalendarHousehold(state))),
-    );
   };
 }

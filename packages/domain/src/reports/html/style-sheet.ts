@@ -62,7 +62,7 @@ th, td { padding: ${CELL_PADDING}px ${COLUMN_GAP}px ${CELL_PADDING}px 0; text-al
 th { border-bottom: 1px solid var(--text); vertical-align: bottom; -webkit-hyphens: auto; hyphens: auto; }
 td { border-bottom: 1px solid var(--rule); }
 .total td { border-top: 1px solid var(--text); border-bottom: 0; }
-.right { padding-right: 0; text-align: right; }
+.right { padding-right: 0; padding-left: ${CELL_PADDING}px; text-align: right; }
 .center { padding-right: 0; text-align: center; }
 .bar { height: ${LINE_HEIGHT - 6}px; margin-top: 3px; border-radius: 2px; background: var(--accent); }
 .emptyBox, .checkedBox {

@@ -17,6 +17,8 @@ import { countLines } from './wrap-text';
 /** The width of regular text relative to bold text. */
 const BOLD_WIDTH_RATIO = 0.92;
 
+const CELL_INSETS = { left: COLUMN_GAP, center: 0, right: CELL_PADDING };
+
 /** The padding and the rule of a table row. */
 export const ROW_FRAME_HEIGHT = 2 * CELL_PADDING + 1;
 
@@ -59,7 +61,7 @@ export function getNotePadding({ isAlert }: NoteBlock): number {
 /** The width at which the text of each column wraps. */
 export function getTextWidths(columns: readonly TableColumn[], tableWidth: number): number[] {
   return columns.map(({ widthPercent, align, isEmphasized }) => {
-    const width = (tableWidth * widthPercent) / 100 - (align ? 0 : COLUMN_GAP);
+    const width = (tableWidth * widthPercent) / 100 - CELL_INSETS[align ?? 'left'];
     return isEmphasized ? width * BOLD_WIDTH_RATIO : width;
   });
 }

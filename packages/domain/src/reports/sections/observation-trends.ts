@@ -88,13 +88,17 @@ function createFigureTables<Item>(
   const hasChanges = periods.some(({ changes }) => changes.length > 0);
   const changeColumn: ColumnDefinition = {
     labelKey: 'reports.trends.change',
-    widthPercent: 27,
+    widthPercent: 25,
     isStacked: true,
   };
   const columns: ColumnDefinition[] = [
     ...(hasChanges ? [changeColumn] : []),
-    { labelKey: 'reports.columns.dates', widthPercent: hasChanges ? 29 : 56, isStacked: true },
-    ...labelKeys.map((labelKey) => ({ labelKey, widthPercent: 11, align: 'right' as const })),
+    { labelKey: 'reports.columns.dates', widthPercent: hasChanges ? 29 : 54, isStacked: true },
+    ...labelKeys.map((labelKey, index) => ({
+      labelKey,
+      widthPercent: index < 2 ? 10.5 : 12.5,
+      align: 'right' as const,
+    })),
   ];
   const tables = createTruncatedTables(
     {

@@ -1,1 +1,61 @@
-export default {};
+export default {
+  markDone: 'Prise donnée\u00A0: {{dose}}',
+  addDetails: 'Sauter ou ajouter des détails\u00A0: {{dose}}',
+  changeDetails: 'Modifier\u00A0: {{dose}}',
+  timeInZone: '{{time}} (fuseau {{city}})',
+  soonAfterLast: 'Vérifiez avant de donner\n{{lastGiven}}',
+  markedTwice: 'Marquée plusieurs fois comme donnée',
+  extra: 'Prise supplémentaire',
+  changed: 'Cette prise a été modifiée ou retirée. Rien n’a été renseigné.',
+  notSaved: 'Non enregistré. Vérifiez l’heure.',
+  sheet: {
+    status: 'Statut',
+    dateGiven: 'Donnée le',
+    timeGiven: 'Donnée à',
+    timeNotRecorded: 'Heure non notée',
+    amount: 'Quantité',
+    note: 'Note',
+    save: 'Enregistrer la prise',
+    unmark: 'Retirer le statut',
+    otherMarks: 'Autres saisies',
+    removeMark: 'Retirer\u00A0: {{statement}}',
+  },
+  warning: {
+    title: {
+      alreadyDone: 'Cette prise est déjà marquée comme donnée',
+      tooSoon: 'Une autre prise a été donnée récemment',
+      tooEarly: 'Cette prise est prévue plus tard',
+    },
+    alreadyDone: '{{dose}}\u00A0: {{statement}}.',
+    tooSoon:
+      '{{dose}}\u00A0: la prise précédente a eu lieu seulement {{duration}} plus tôt ({{statement}}).',
+    tooEarly: '{{dose}}\u00A0: c’est {{duration}} avant le moment prévu.',
+    confirm: 'Marquer comme donnée',
+  },
+  overtaken: {
+    title: 'Ces prises ont-elles été données\u00A0?',
+    message:
+      'L’heure d’une autre prise est arrivée depuis. Elles seront enregistrées comme données, sans heure.',
+  },
+  restart: {
+    title: 'Décaler la prochaine prise\u00A0?',
+    message:
+      'Cette prise a été donnée en retard. Compter à partir du jour où vous l’avez donnée conserve l’intervalle habituel entre les prises.',
+    move: 'Décaler au {{date}}',
+    keep: 'Garder le {{date}}',
+  },
+  toast: {
+    marked: '{{dose}} pour {{pet}}\u00A0: {{statement}}',
+    done_one: '{{count}} prise marquée comme donnée',
+    done_many: '{{count}} prises marquées comme données',
+    done_other: '{{count}} prises marquées comme données',
+    doneAt_one: '{{count}} prise marquée comme donnée à {{time}}',
+    doneAt_many: '{{count}} prises marquées comme données à {{time}}',
+    doneAt_other: '{{count}} prises marquées comme données à {{time}}',
+    skipped_one: '{{count}} prise sautée',
+    skipped_many: '{{count}} prises sautées',
+    skipped_other: '{{count}} prises sautées',
+    corrected: 'Prise modifiée',
+    unmarked: 'Statut retiré',
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  copyTitle: '{{title}} (copie)',
+  forPet: 'Pour {{name}}',
+  forPets: 'Pour',
+  savedForPets_one: 'Enregistré pour {{count}} animal',
+  savedForPets_many: 'Enregistré pour {{count}} animaux',
+  savedForPets_other: 'Enregistré pour {{count}} animaux',
+  invalidFields: 'Pas encore enregistré. Vérifiez les champs signalés.',
+  futureDate: 'La date ne peut pas être dans le futur.',
+  duplicate: 'Dupliquer',
+  discard: {
+    title: 'Abandonner les modifications\u00A0?',
+    message: 'Ce que vous avez saisi ici n’a pas été enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
+  deleted: {
+    appointments: 'Rendez-vous supprimé',
+    attachments: 'Document supprimé',
+    events: 'Événement supprimé',
+    healthEntries: 'Fiche santé supprimée',
+    healthLogs: 'Prise supprimée',
+    observations: 'Observation supprimée',
+    photos: 'Photo supprimée',
+    schedulePhases: 'Changement de traitement supprimé',
+    trainingEntries: 'Séance supprimée',
+    weights: 'Pesée supprimée',
+  },
+};

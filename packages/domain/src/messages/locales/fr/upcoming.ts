@@ -1,1 +1,45 @@
-export default {};
+export default {
+  title: 'À venir',
+  exportCalendar: 'Exporter vers un calendrier',
+  sections: { overdue: 'En retard', today: 'Aujourd’hui', tomorrow: 'Demain', later: 'Plus tard' },
+  overdueAfterTitle: 'en retard',
+  empty: {
+    title: 'Rien de prévu ces 30 prochains jours',
+    message: 'Les rendez-vous et les fiches santé que vous ajoutez à un animal apparaissent ici.',
+    action: 'Voir vos animaux',
+  },
+  nothingLeftToday: 'Plus rien aujourd’hui',
+  doneCount: 'Donné\u00A0: {{number}}',
+  skippedCount: 'Sauté\u00A0: {{number}}',
+  dailyDoses_one: '{{count}} prise quotidienne',
+  dailyDoses_many: '{{count}} prises quotidiennes',
+  dailyDoses_other: '{{count}} prises quotidiennes',
+  groupProgress: 'Donné\u00A0: {{done}} sur {{total}}',
+  groupTooSoon: 'Vérifiez avant de donner. Prise donnée récemment à {{pets}}',
+  eachPet: 'Par animal\u00A0: {{dose}}',
+  reminderSet: 'Rappel activé',
+  runsOut: '{{name}}\u00A0: fin du stock',
+  refill: 'Compléter',
+  review: {
+    summary_one: '{{count}} prise passée non renseignée',
+    summary_many: '{{count}} prises passées non renseignées',
+    summary_other: '{{count}} prises passées non renseignées',
+    open: 'Vérifier',
+    title: 'Prises non renseignées',
+    explanation:
+      'Choisissez les prises pour lesquelles vous n’avez aucun doute. Les prises données sont enregistrées sans heure.',
+    selectAll: 'Toutes les prises',
+    markGiven: 'Marquer comme données',
+    markSkipped: 'Marquer comme sautées',
+  },
+  zone: {
+    title: 'Passer au fuseau horaire {{newCity}}\u00A0?',
+    explanation:
+      'Les horaires de vos animaux suivent le fuseau {{city}}. Si vous changez, les prises et rendez-vous gardent l’heure affichée et suivent le fuseau {{newCity}}, sur tous vos appareils.',
+    gap: 'Fuseau {{city}}\u00A0: prochaine prise {{duration}} après la dernière',
+    move: 'Passer au fuseau {{city}}',
+    stay: 'Garder le fuseau {{city}}',
+    notice: 'Les heures suivent le fuseau {{city}}, où il est actuellement {{time}}.',
+    change: 'Modifier',
+  },
+};

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Vaccinations',
+  add: 'Ajouter une vaccination',
+  addDate: 'Ajouter la date',
+  addDateFor: 'Ajouter la date\u00A0: {{name}}',
+  print: 'Imprimer le relevé des vaccinations',
+  share: 'Partager le relevé',
+  emptyTitle: 'Aucune vaccination enregistrée',
+  emptyMessage:
+    'Ajoutez chaque vaccin avec sa date et son certificat, pour les avoir sous la main à la pension ou chez le vétérinaire.',
+  givenOn: 'Administré le {{date}}',
+  nextDue: 'Prochain le {{date}}',
+  wasDue: 'Était prévu le {{date}}',
+  status: {
+    overdue: 'En retard',
+    upToDate: 'À jour',
+    unknown: 'Dernière dose non notée',
+    planned: 'Pas encore administré',
+    given: 'Échéance non définie',
+    lapsed: 'Expiré',
+    notGiven: 'Non administré',
+  },
+  summary: {
+    overdue: '{{name}}\u00A0: en retard depuis le {{date}}',
+    severalOverdue: 'En retard\u00A0: {{names}}',
+    unknown: 'Dernière dose non notée\u00A0: {{names}}',
+    next: '{{name}}\u00A0: prévu le {{date}}',
+    nonePlanned: 'Aucun rappel de vaccin prévu',
+  },
+};

@@ -1,1 +1,60 @@
-export default {};
+export default {
+  markDone: 'Dose somministrata: {{dose}}',
+  addDetails: 'Salta o aggiungi dettagli: {{dose}}',
+  changeDetails: 'Modifica: {{dose}}',
+  timeInZone: '{{time}} (ora di {{city}})',
+  soonAfterLast: 'Controlla prima di somministrare\n{{lastGiven}}',
+  markedTwice: 'Registrata più volte come somministrata',
+  extra: 'Dose extra',
+  changed: 'Questa dose è stata modificata o rimossa. Non è stato registrato nulla.',
+  notSaved: 'Non salvato. Controlla l’ora.',
+  sheet: {
+    status: 'Stato',
+    dateGiven: 'Data effettiva',
+    timeGiven: 'Ora effettiva',
+    timeNotRecorded: 'Ora non indicata',
+    amount: 'Quantità',
+    note: 'Nota',
+    save: 'Salva dose',
+    unmark: 'Rimuovi registrazione',
+    otherMarks: 'Altre registrazioni',
+    removeMark: 'Rimuovi: {{statement}}',
+  },
+  warning: {
+    title: {
+      alreadyDone: 'Questa dose risulta già somministrata',
+      tooSoon: 'Un’altra dose è stata somministrata da poco',
+      tooEarly: 'Questa dose è prevista più avanti',
+    },
+    alreadyDone: '{{dose}}: {{statement}}.',
+    tooSoon: '{{dose}}: la dose precedente è di appena {{duration}} prima ({{statement}}).',
+    tooEarly: '{{dose}}: è in anticipo di {{duration}} sul previsto.',
+    confirm: 'Registra come somministrata',
+  },
+  overtaken: {
+    title: 'Queste dosi sono state somministrate?',
+    message:
+      'Nel frattempo è arrivata l’ora di una dose successiva. Verranno salvate come somministrate, senza orario.',
+  },
+  restart: {
+    title: 'Spostare la prossima dose?',
+    message:
+      'Questa dose è stata somministrata in ritardo. Contando dal giorno in cui l’hai data, l’intervallo tra le dosi resta quello abituale.',
+    move: 'Sposta: {{date}}',
+    keep: 'Mantieni: {{date}}',
+  },
+  toast: {
+    marked: '{{dose}} per {{pet}}: {{statement}}',
+    done_one: '{{count}} dose registrata come somministrata',
+    done_many: '{{count}} dosi registrate come somministrate',
+    done_other: '{{count}} dosi registrate come somministrate',
+    doneAt_one: '{{count}} dose registrata come somministrata alle {{time}}',
+    doneAt_many: '{{count}} dosi registrate come somministrate alle {{time}}',
+    doneAt_other: '{{count}} dosi registrate come somministrate alle {{time}}',
+    skipped_one: '{{count}} dose saltata',
+    skipped_many: '{{count}} dosi saltate',
+    skipped_other: '{{count}} dosi saltate',
+    corrected: 'Dose modificata',
+    unmarked: 'Registrazione rimossa',
+  },
+};

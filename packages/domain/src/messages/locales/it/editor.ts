@@ -1,1 +1,29 @@
-export default {};
+export default {
+  copyTitle: '{{title}} (copia)',
+  forPet: 'Per {{name}}',
+  forPets: 'Per',
+  savedForPets_one: 'Salvato per {{count}} animale',
+  savedForPets_many: 'Salvato per {{count}} animali',
+  savedForPets_other: 'Salvato per {{count}} animali',
+  invalidFields: 'Non ancora salvato. Controlla i campi evidenziati.',
+  futureDate: 'La data non può essere nel futuro.',
+  duplicate: 'Duplica',
+  discard: {
+    title: 'Scartare le modifiche?',
+    message: 'Ciò che hai inserito qui non è stato salvato.',
+    confirm: 'Scarta',
+    cancel: 'Continua a modificare',
+  },
+  deleted: {
+    appointments: 'Appuntamento eliminato',
+    attachments: 'Documento eliminato',
+    events: 'Evento eliminato',
+    healthEntries: 'Voce sanitaria eliminata',
+    healthLogs: 'Dose eliminata',
+    observations: 'Osservazione eliminata',
+    photos: 'Foto eliminata',
+    schedulePhases: 'Modifica della terapia eliminata',
+    trainingEntries: 'Sessione eliminata',
+    weights: 'Peso eliminato',
+  },
+};

@@ -1,1 +1,119 @@
-export default {};
+export default {
+  title: 'Promemoria',
+  openAppNotice: 'Nel browser i promemoria arrivano solo mentre l’app è aperta.',
+  requestFailed: 'Non ha funzionato. Controlla le notifiche di questa app nelle impostazioni.',
+  offset: {
+    none: 'Nessuno',
+    atTime: 'All’ora prevista',
+    minutes_one: '{{count}} minuto prima',
+    minutes_many: '{{count}} minuti prima',
+    minutes_other: '{{count}} minuti prima',
+    hours_one: '{{count}} ora prima',
+    hours_many: '{{count}} ore prima',
+    hours_other: '{{count}} ore prima',
+    days_one: '{{count}} giorno prima',
+    days_many: '{{count}} giorni prima',
+    days_other: '{{count}} giorni prima',
+    weeks_one: '{{count}} settimana prima',
+    weeks_many: '{{count}} settimane prima',
+    weeks_other: '{{count}} settimane prima',
+  },
+  notification: {
+    title: '{{pets}}: {{subject}}',
+    sharedTitle_one: '{{count}} dose: {{names}}',
+    sharedTitle_many: '{{count}} dosi: {{names}}',
+    sharedTitle_other: '{{count}} dosi: {{names}}',
+    dayAtTime: '{{day}} alle {{time}}',
+    followUp: 'Dose non ancora registrata',
+    tooSoon: 'Controlla prima di somministrare. {{lastGiven}}',
+    tooSoonAt: 'Controlla prima di somministrare. {{lastGiven}}, alle {{time}}',
+    runOut: 'La scorta finisce {{when}} ({{date}}).',
+    capacityTitle: 'Ci sono altri impegni per i tuoi animali',
+    capacityBody: 'Apri l’app per vedere cosa è in programma e continuare a ricevere i promemoria.',
+    testTitle: 'I promemoria funzionano',
+    testBody: 'Ecco come appariranno i promemoria per i tuoi animali.',
+  },
+  channelDescription: 'Appuntamenti, farmaci e altre cure in programma',
+  action: { done: 'Fatto', skipped: 'Salta', snooze: 'Posticipa' },
+  response: {
+    snoozed_one: 'Nuovo promemoria tra {{count}} minuto',
+    snoozed_many: 'Nuovo promemoria tra {{count}} minuti',
+    snoozed_other: 'Nuovo promemoria tra {{count}} minuti',
+    notSnoozed: 'Promemoria non posticipato: non è più da fare',
+    alreadyMarked: 'Questa dose era già registrata: {{state}}',
+    removed: 'Non registrata: questa dose è stata spostata o rimossa',
+    changed:
+      'Non ancora registrata: questa dose è cambiata dopo il promemoria. Controlla cosa è stato somministrato.',
+    interrupted: 'Non ancora registrata. L’app si è interrotta: controlla questa dose.',
+  },
+  doses: {
+    title: 'Promemoria',
+    emptyTitle: 'Questa dose non è più in programma',
+    emptyMessage: 'La sua terapia è stata modificata o rimossa dopo l’invio del promemoria.',
+    openUpcoming: 'Vedi tutta l’agenda',
+  },
+  inApp: {
+    title_one: 'Promemoria',
+    title_many: 'Promemoria',
+    title_other: 'Promemoria',
+    close: 'OK',
+  },
+  prompt: {
+    title: 'Ricevi promemoria puntuali',
+    message:
+      'Android può ritardare un promemoria fino a un’ora. Per evitarlo, consenti “Sveglie e promemoria” nella prossima schermata.',
+    confirm: 'Continua',
+  },
+  problem: {
+    prompt: 'Non riceverai promemoria finché non consenti le notifiche.',
+    denied: 'Le notifiche sono disattivate, quindi non ricevi i promemoria.',
+    blocked:
+      'Le notifiche sono bloccate. Per ricevere i promemoria, consentile nelle impostazioni dei siti del browser.',
+    failed: 'Non è stato possibile programmare alcuni promemoria.',
+    inexact:
+      'I promemoria possono tardare fino a un’ora finché non consenti “Sveglie e promemoria”.',
+    late: 'Un promemoria è arrivato in ritardo. Controlla l’autorizzazione “Sveglie e promemoria”.',
+    hibernation:
+      'Uno dei tuoi promemoria è tra diversi mesi, e Android annulla i promemoria delle app inutilizzate. Per mantenerlo, disattiva “Sospendi attività app se inutilizzata”.',
+  },
+  remedy: {
+    prompt: 'Consenti le notifiche',
+    denied: 'Apri le impostazioni',
+    blocked: 'Controlla di nuovo',
+    failed: 'Riprova',
+    inexact: 'Consenti orari esatti',
+    late: 'Controlla l’impostazione',
+    hibernation: 'Apri le impostazioni dell’app',
+  },
+  status: {
+    notifications: 'Notifiche',
+    permission: {
+      granted: 'Consentite',
+      prompt: 'Non ancora consentite',
+      denied: 'Disattivate',
+      unsupported: 'Nell’app',
+    },
+    setting: { exactAlarms: 'Orari esatti', hibernation: 'Promemoria tra diversi mesi' },
+    settingHint: {
+      exactAlarms: 'Occorre consentire “Sveglie e promemoria”. L’app non può verificarlo.',
+      hibernation:
+        'Occorre disattivare “Sospendi attività app se inutilizzata”. L’app non può verificarlo.',
+    },
+    scheduled: 'Programmati',
+    upTo: 'Fino al',
+    truncated:
+      'I promemoria successivi vengono aggiunti ogni volta che apri l’app. Se finiscono, riceverai una notifica.',
+    empty: 'Scegli un promemoria in un appuntamento o in una voce sanitaria e comparirà qui.',
+    sendTest: 'Invia una notifica di prova',
+    testSent: 'Notifica di prova inviata',
+    testNotSent: 'Non inviata. Prima consenti le notifiche.',
+    next: 'Prossimi promemoria',
+    snoozed: 'Posticipato',
+  },
+  usageDescription: {
+    NSCameraUsageDescription: 'Scatta foto dei tuoi animali e dei loro documenti.',
+    NSPhotoLibraryUsageDescription: 'Scegli foto dei tuoi animali e dei loro documenti.',
+    NSPhotoLibraryAddUsageDescription:
+      'Salva le foto e i report dei tuoi animali nella libreria foto.',
+  },
+};

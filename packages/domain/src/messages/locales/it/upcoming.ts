@@ -1,1 +1,45 @@
-export default {};
+export default {
+  title: 'Agenda',
+  exportCalendar: 'Esporta in un calendario',
+  sections: { overdue: 'In ritardo', today: 'Oggi', tomorrow: 'Domani', later: 'Più avanti' },
+  overdueAfterTitle: 'in ritardo',
+  empty: {
+    title: 'Nulla in programma nei prossimi 30 giorni',
+    message: 'Gli appuntamenti e le voci sanitarie che aggiungi a un animale compaiono qui.',
+    action: 'Vai ai tuoi animali',
+  },
+  nothingLeftToday: 'Nient’altro per oggi',
+  doneCount: 'Somministrate: {{number}}',
+  skippedCount: 'Saltate: {{number}}',
+  dailyDoses_one: '{{count}} dose giornaliera',
+  dailyDoses_many: '{{count}} dosi giornaliere',
+  dailyDoses_other: '{{count}} dosi giornaliere',
+  groupProgress: 'Somministrate: {{done}} su {{total}}',
+  groupTooSoon: 'Controlla prima di somministrare. Dose somministrata da poco a {{pets}}',
+  eachPet: 'Per animale: {{dose}}',
+  reminderSet: 'Promemoria impostato',
+  runsOut: '{{name}}: fine della scorta',
+  refill: 'Rifornisci',
+  review: {
+    summary_one: '{{count}} dose precedente non registrata',
+    summary_many: '{{count}} dosi precedenti non registrate',
+    summary_other: '{{count}} dosi precedenti non registrate',
+    open: 'Controlla',
+    title: 'Dosi non registrate',
+    explanation:
+      'Scegli le dosi su cui non hai dubbi. Quelle somministrate vengono salvate senza orario.',
+    selectAll: 'Tutte le dosi',
+    markGiven: 'Registra come somministrate',
+    markSkipped: 'Registra come saltate',
+  },
+  zone: {
+    title: 'Passare all’ora di {{newCity}}?',
+    explanation:
+      'Gli orari dei tuoi animali seguono l’ora di {{city}}. Se cambi, dosi e appuntamenti mantengono l’orario indicato e seguono l’ora di {{newCity}}, su tutti i tuoi dispositivi.',
+    gap: 'Ora di {{city}}: prossima dose {{duration}} dopo l’ultima',
+    move: 'Passa all’ora di {{city}}',
+    stay: 'Mantieni l’ora di {{city}}',
+    notice: 'Gli orari seguono l’ora di {{city}}, dove adesso sono le {{time}}.',
+    change: 'Cambia',
+  },
+};

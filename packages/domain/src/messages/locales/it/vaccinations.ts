@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Vaccinazioni',
+  add: 'Aggiungi vaccinazione',
+  addDate: 'Aggiungi data',
+  addDateFor: 'Aggiungi data: {{name}}',
+  print: 'Stampa il registro delle vaccinazioni',
+  share: 'Condividi il registro',
+  emptyTitle: 'Nessuna vaccinazione registrata',
+  emptyMessage:
+    'Aggiungi ogni vaccino con data e certificato, per averli a portata di mano in pensione o dal veterinario.',
+  givenOn: 'Somministrato: {{date}}',
+  nextDue: 'Prossima dose: {{date}}',
+  wasDue: 'Era previsto: {{date}}',
+  status: {
+    overdue: 'In ritardo',
+    upToDate: 'In regola',
+    unknown: 'Ultima dose non indicata',
+    planned: 'Non ancora somministrato',
+    given: 'Richiamo non impostato',
+    lapsed: 'Scaduto',
+    notGiven: 'Non somministrato',
+  },
+  summary: {
+    overdue: '{{name}}: in ritardo dal {{date}}',
+    severalOverdue: 'In ritardo: {{names}}',
+    unknown: 'Ultima dose non indicata: {{names}}',
+    next: '{{name}}: scadenza {{date}}',
+    nonePlanned: 'Nessun richiamo in programma',
+  },
+};

@@ -10,7 +10,7 @@ export default {
   delete: 'Eliminar',
   details: 'Detalles',
   edit: 'Editar',
-  none: 'Ninguno',
+  none: 'Sin definir',
   notNow: 'Ahora no',
   notes: 'Notas',
   petDeleted: 'No se guardó: esta mascota se eliminó en otro dispositivo.',

@@ -40,8 +40,8 @@ export default {
   },
   afterDose: {
     sameTime: 'A la misma hora que {{name}}',
-    minutes: '{{minutes}} min después de {{name}}',
-    hours: '{{hours}} h después de {{name}}',
+    minutes: '{{minutes}} min tras {{name}}',
+    hours: '{{hours}} h tras {{name}}',
   },
   changes: {
     amount: '{{name}} {{amount}}',

@@ -74,7 +74,7 @@ export default {
       'Los recordatorios pueden llegar hasta una hora tarde mientras no permitas “Alarmas y recordatorios”.',
     late: 'Un recordatorio llegó tarde. Comprueba que el permiso “Alarmas y recordatorios” esté activado.',
     hibernation:
-      'Faltan meses para uno de tus recordatorios, y Android cancela los de las apps que no se usan. Para conservarlo, desactiva “Pausar actividad de la aplicación si no se usa”.',
+      'Faltan meses para uno de tus recordatorios, y Android cancela los de las apps que no se usan. Para conservarlo, desactiva “Pausar actividad de la app si no se usa”.',
   },
   remedy: {
     prompt: 'Permitir notificaciones',
@@ -98,7 +98,7 @@ export default {
       exactAlarms:
         'Requieren permitir “Alarmas y recordatorios”. La app no puede ver si lo hiciste.',
       hibernation:
-        'Requieren desactivar “Pausar actividad de la aplicación si no se usa”. La app no puede ver si lo hiciste.',
+        'Requieren desactivar “Pausar actividad de la app si no se usa”. La app no puede ver si lo hiciste.',
     },
     scheduled: 'Programados',
     upTo: 'Hasta',

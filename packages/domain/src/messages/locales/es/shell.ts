@@ -10,6 +10,8 @@ export default {
     stars_many: '{{count}} estrellas',
     stars_other: '{{count}} estrellas',
     suggestions: 'Sugerencias: {{label}}',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
   },
   notFound: {
     header: 'No encontrado',

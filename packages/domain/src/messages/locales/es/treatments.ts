@@ -53,7 +53,7 @@ export default {
       'Se cuenta una vez, en la fecha de inicio. Puedes añadir un costo a cualquier dosis al registrarla.',
   },
   steps: {
-    add: 'Añadir una etapa',
+    add: 'Añadir etapa',
     title: 'Etapa {{number}}',
     remove: 'Quitar etapa {{number}}',
     dayCount: 'Número de días',

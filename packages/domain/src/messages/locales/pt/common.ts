@@ -10,7 +10,7 @@ export default {
   delete: 'Excluir',
   details: 'Detalhes',
   edit: 'Editar',
-  none: 'Nenhum',
+  none: 'Não há',
   notNow: 'Agora não',
   notes: 'Notas',
   petDeleted: 'Não foi salvo: este pet foi excluído em outro dispositivo.',

@@ -10,6 +10,8 @@ export default {
     stars_many: '{{count}} estrelas',
     stars_other: '{{count}} estrelas',
     suggestions: 'Sugestões: {{label}}',
+    zoomIn: 'Aumentar zoom',
+    zoomOut: 'Diminuir zoom',
   },
   notFound: {
     header: 'Não encontrado',

@@ -65,6 +65,16 @@ it.each([
   });
 });
 
+it.each(['2 diaria', '2 diariamente', '2 quotidiennement', '2 dziennie', '2 tgl.', '2daily'])(
+  'does not read the rate %j as an interval of 2 days',
+  async (rate) => {
+    expect(await parseText('healthEntries', `Date;Repeat\n2020-03-05;${rate}`)).toMatchObject({
+      rows: [{ repeat: 'none' }],
+      errors: [{ message: expect.stringContaining('Use Daily') }],
+    });
+  },
+);
+
 it.each(LANGUAGES)('reads every month and weekday as Intl writes it in %s', async (language) => {
   const dates = Array.from({ length: 12 }, (_, index) => new Date(Date.UTC(2020, index, 7)));
   for (const style of ['long', 'short']) {

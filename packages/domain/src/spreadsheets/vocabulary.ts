@@ -4,12 +4,15 @@ import type { Catalog, MessageTree, PlainMessageKey } from '../messages/message-
 import type { WordName } from '../tables/column-definition';
 import { memoizeByValue } from '../utilities/memoize';
 
+/** The key of a message, or of one of its plural forms, that has no placeholder. */
+type TermsKey = PlainMessageKey | `${string}_${Intl.LDMLPluralRule}`;
+
 /** The messages of every language, for reading a file whatever the language of the app. */
 export interface Vocabulary {
   /** For each language, the normalized terms of a comma-separated message. */
-  listTermsByLanguage: (key: PlainMessageKey) => string[][];
+  listTermsByLanguage: (key: TermsKey) => string[][];
   /** The normalized terms of all languages, each language's first terms first. */
-  getTerms: (key: PlainMessageKey) => ReadonlySet<string>;
+  getTerms: (key: TermsKey) => ReadonlySet<string>;
 }
 
 /** White space, and ASCII, general and Japanese punctuation. */
@@ -46,10 +49,10 @@ function splitTerms(message: string): string[] {
 }
 
 function createVocabulary(catalogs: readonly Catalog[]): Vocabulary {
-  const listTermsByLanguage = memoizeByValue((key: PlainMessageKey) =>
+  const listTermsByLanguage = memoizeByValue((key: TermsKey) =>
     catalogs.map((catalog) => splitTerms(findMessage(catalog, key))),
   );
-  const getTerms = memoizeByValue((key: PlainMessageKey) => {
+  const getTerms = memoizeByValue((key: TermsKey) => {
     const rankedTerms = listTermsByLanguage(key).flatMap((terms) => [...terms.entries()]);
     return new Set(rankedTerms.sort(([first], [second]) => first - second).map(([, term]) => term));
   });

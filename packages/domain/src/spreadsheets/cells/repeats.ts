@@ -14,6 +14,8 @@ export interface RepeatCell {
 
 export const REPEAT_UNITS = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 
+const PLURAL_FORMS = ['one', 'few', 'many', 'other'] as const;
+
 const TOKENS_BY_WORD: TokensByWord = {
   ...Object.fromEntries(REPEAT_UNITS.map((unit) => [unit, unit])),
   hour: 'hour',
@@ -40,12 +42,18 @@ const TOKENS_BY_WORD: TokensByWord = {
 /** Groups: dose count, interval, unit, and the dose count where it follows, as in "1日2回". */
 const PHRASE_PATTERN = /^(?:([1-9]) x )?(?:(\d+) )?([a-z]+)(?: ([1-9]) x)?$/;
 
-/** "2 a day", "2/day" and "2 daily" count doses or tablets, and never mean every 2 days. */
-function isRate(text: string, phrase: string, { listTermsByLanguage }: Vocabulary): boolean {
-  const words = normalizeTerm(text).split(' ');
-  const hasAdverb = listTermsByLanguage('columns.words.daily').some(([adverb = '']) =>
-    words.includes(adverb),
+/** Whether `word` is a term for "daily" other than the noun "day" or a one-letter symbol. */
+function isDailyAdverb(word: string, { getTerms }: Vocabulary): boolean {
+  const isNoun = PLURAL_FORMS.some((form) =>
+    getTerms(`treatments.form.intervalUnit.daily_${form}`).has(word),
   );
+  return getTerms('columns.words.daily').has(word) && !isNoun && word.length > 1;
+}
+
+/** "2 a day", "2/day" and "2 daily" count doses or tablets, and never mean every 2 days. */
+function isRate(text: string, phrase: string, vocabulary: Vocabulary): boolean {
+  const words = normalizeTerm(text).split(/[ \d]+/);
+  const hasAdverb = words.some((word) => isDailyAdverb(word, vocabulary));
   return /\d filler/.test(phrase) || /\d ?\//.test(text) || (hasAdverb && /\d daily/.test(phrase));
 }
 

@@ -11,7 +11,8 @@ export function createMemoryStorage(
   return {
     entries,
     openStorage: () => Promise.resolve(),
-    readEntries: () => Promise.resolve(new Map(entries)),
+    readEntries: (keys = [...entries.keys()]) =>
+      Promise.resolve(new Map(keys.map((key) => [key, entries.get(key) ?? null]))),
     removeEntries: (keys) => Promise.resolve(keys.forEach((key) => entries.delete(key))),
     writeEntry(key, value) {
       entries.set(key, value);

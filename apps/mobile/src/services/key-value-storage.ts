@@ -5,8 +5,8 @@ export interface KeyValueStorage {
    * second browser tab, holds the storage.
    */
   openStorage: (onBlocked: () => void) => Promise<void>;
-  /** Every entry. The value is `null` for a key that exists but cannot be read. */
-  readEntries: () => Promise<Map<string, string | null>>;
+  /** The entries of `keys`, by default all. A value that is absent or cannot be read is `null`. */
+  readEntries: (keys?: string[]) => Promise<Map<string, string | null>>;
   writeEntry: (key: string, value: string) => Promise<void>;
   /** Ignores absent keys. */
   removeEntries: (keys: string[]) => Promise<void>;

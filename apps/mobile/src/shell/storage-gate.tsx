@@ -14,18 +14,27 @@ import { EmptyState, LoadingState, ProgressBar } from '../ui/status-views';
 
 const ICONS_BY_STATUS = { blocked: AppWindow, newerFormat: CircleArrowUp, failed: TriangleAlert };
 
+interface StorageGateProps {
+  /** Whether `children` can render from the launch snapshot. */
+  acceptsSnapshot?: boolean;
+}
+
 /** Renders `children` once the store has loaded, and until then the reason why it has not. */
-export function StorageGate({ children }: PropsWithChildren): ReactNode {
+export function StorageGate({
+  acceptsSnapshot = false,
+  children,
+}: PropsWithChildren<StorageGateProps>): ReactNode {
   const { formatMessage } = useFormatter();
   const dispatch = useAppDispatch();
-  const { status, loadingFraction } = useAppSelector((state) => state.storage);
+  const { status, isSnapshotLoaded, loadingFraction } = useAppSelector((state) => state.storage);
 
-  const hasContent = status !== 'loading' || loadingFraction !== null;
+  const isOpen = status === 'ready' || (acceptsSnapshot && isSnapshotLoaded);
+  const hasContent = isOpen || status !== 'loading' || loadingFraction !== null;
   useEffect(() => {
     if (hasContent) hideSplashScreen();
   }, [hasContent]);
 
-  if (status === 'ready') return children;
+  if (isOpen) return children;
   if (status === 'loading') {
     return (
       <Screen>

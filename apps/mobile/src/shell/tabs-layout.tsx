@@ -39,7 +39,9 @@ export function TabsLayout(): ReactNode {
     <HasBottomBarContext value={!isWide}>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
-        screenLayout={({ children }) => <StorageGate>{children}</StorageGate>}
+        screenLayout={({ route, children }) => (
+          <StorageGate acceptsSnapshot={route.name === 'index'}>{children}</StorageGate>
+        )}
         screenOptions={({ navigation, route }) => {
           const { routes, index } = navigation.getState();
           return {

@@ -24,6 +24,8 @@ export function formatDocumentKey(name: string): string {
   return `documents/${name}`;
 }
 
+export const DOCUMENT_KEYS = Object.keys(documentSchemas).map(formatDocumentKey);
+
 /** Omits documents that are absent or invalid. */
 export function parseDocuments(entries: ReadonlyMap<string, string | null>): Partial<Documents> {
   const parsedEntries = Object.entries(documentSchemas).flatMap(([name, schema]) => {

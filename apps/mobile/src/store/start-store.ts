@@ -10,7 +10,10 @@ import { startSync } from './sync/start-sync';
 import { startTrackingResets } from './treatments/reset-future-tracking';
 
 /** Creates the store, attaches its listeners and begins loading. It needs no mounted UI. */
-export function startStore(services: Services): { store: AppStore; loading: Promise<void> } {
+export function startStore(
+  services: Services,
+  waitForFirstFrame?: () => Promise<void>,
+): { store: AppStore; loading: Promise<void> } {
   const store = createStore(services);
   store.dispatch(startForegroundTracking());
   store.dispatch(startLanguageTracking());
@@ -19,5 +22,5 @@ export function startStore(services: Services): { store: AppStore; loading: Prom
   store.dispatch(startReminders());
   store.dispatch(startSync());
   store.dispatch(startMediaCleanup());
-  return { store, loading: store.dispatch(loadStore()) };
+  return { store, loading: store.dispatch(loadStore(waitForFirstFrame)) };
 }

@@ -67,7 +67,7 @@ export function listDosePhases(treatment: Treatment, { timeZone }: LocalTime): r
 }
 
 /** The logs that can mark an occurrence in [`from`, `until`), and those that compete with them. */
-function listNearbyLogs(
+export function listNearbyLogs(
   { phases, logGroups }: Treatment,
   from: LocalDateTime,
   until: LocalDateTime,

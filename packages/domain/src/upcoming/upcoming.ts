@@ -15,6 +15,7 @@ import { findRunOutDate } from '../treatments/supply';
 import type { Treatment } from '../treatments/treatment';
 import { findOverdueDose, listRecentUnmarkedDoses } from '../treatments/treatment-status';
 import { groupByKey } from '../utilities/group-by-key';
+import { memoizeWeakly } from '../utilities/memoize';
 import { listActiveTreatments } from './active-treatments';
 import { type DueAppointment, getUpcomingRange } from './due-items';
 
@@ -54,36 +55,43 @@ export function listCarriedOverDoses(treatment: Treatment, time: LocalTime): Dos
   );
 }
 
+/** Per pet and minute, so that a write recomputes and renders the items of one pet. */
+const getPetItemLookup = memoizeWeakly((time: LocalTime) => {
+  const range = getUpcomingRange(time.today);
+  return memoizeWeakly((records: PetRecords) => ({
+    treatmentItems: listActiveTreatments(records, time).map((treatment) => ({
+      treatment,
+      carriedOverDoses: listCarriedOverDoses(treatment, time),
+      doses: listDoses(treatment, range, time),
+      unmarkedDoses: listRecentUnmarkedDoses(treatment, time),
+      runOutDate: findRunOutDate(treatment, time, range.endDate),
+    })),
+    appointments: records.appointments
+      .filter(({ start }) => isInRange(getDatePart(start), range))
+      .map((appointment) => ({ start: appointment.start, pet: records.pet, appointment })),
+  }));
+});
+
 /** Items of one minute are in the order of their creation, on every device. */
 export function listUpcoming(pets: readonly PetRecords[], time: LocalTime): Upcoming {
-  const range = getUpcomingRange(time.today);
-  const treatments = pets
-    .flatMap((records) => listActiveTreatments(records, time))
+  const petItems = pets.filter(({ pet }) => pet.archivedOn === null).map(getPetItemLookup(time));
+  const items = petItems
+    .flatMap(({ treatmentItems }) => treatmentItems)
     .sort(
-      ({ entry: first }, { entry: second }) =>
+      ({ treatment: { entry: first } }, { treatment: { entry: second } }) =>
         compareChronologically(first.createdAt, second.createdAt) ||
         (first.id < second.id ? -1 : 1),
     );
-  const appointments = pets
-    .filter(({ pet }) => pet.archivedOn === null)
-    .flatMap(({ pet, appointments: rows }) =>
-      rows
-        .filter(({ start }) => isInRange(getDatePart(start), range))
-        .map((appointment) => ({ start: appointment.start, pet, appointment })),
-    );
-  const runOuts = treatments.flatMap((treatment) => {
-    const date = findRunOutDate(treatment, time, range.endDate);
-    return date === null ? [] : [{ start: joinDateTime(date, '00:00'), treatment }];
-  });
+  const runOuts = items.flatMap(({ treatment, runOutDate }) =>
+    runOutDate === null ? [] : [{ start: joinDateTime(runOutDate, '00:00'), treatment }],
+  );
   return {
     doses: sortByStart([
-      ...treatments.flatMap((treatment) => listCarriedOverDoses(treatment, time)),
-      ...treatments.flatMap((treatment) => listDoses(treatment, range, time)),
+      ...items.flatMap(({ carriedOverDoses }) => carriedOverDoses),
+      ...items.flatMap(({ doses }) => doses),
     ]),
-    unmarkedDoses: sortByStart(
-      treatments.flatMap((treatment) => listRecentUnmarkedDoses(treatment, time)),
-    ),
-    appointments: sortByStart(appointments),
+    unmarkedDoses: sortByStart(items.flatMap(({ unmarkedDoses }) => unmarkedDoses)),
+    appointments: sortByStart(petItems.flatMap(({ appointments }) => appointments)),
     runOuts: sortByStart(runOuts),
   };
 }

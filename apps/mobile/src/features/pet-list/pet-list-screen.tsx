@@ -29,11 +29,12 @@ import { selectPetSections } from './pet-sections';
 function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
   const { formatMessage } = useFormatter();
   const group = useAppSelector(selectFilterGroup);
+  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
   const hasUnreadableShards = useAppSelector((state) => state.storage.unreadableKeys.length > 0);
   return (
     <VStack gap="sm" style={styles.notices}>
       <LanguageNotice />
-      <SyncNotice />
+      {isStoreLoaded && <SyncNotice />}
       {hasUnreadableShards && (
         <Banner
           tone="error"
@@ -61,6 +62,7 @@ function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
   );
 }
 
+/** It renders from the launch snapshot first, so `pickPetCardRows` must cover the records it reads. */
 export function PetListScreen(): ReactNode {
   const { formatMessage } = useFormatter();
   const sections = useAppSelector(selectPetSections);

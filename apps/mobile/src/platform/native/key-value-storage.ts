@@ -14,8 +14,8 @@ export function createKeyValueStorage(): KeyValueStorage {
   return {
     // A phone runs one process per app, so there is no other writer to wait for.
     openStorage: () => Promise.resolve(),
-    async readEntries() {
-      const keys = await AsyncStorage.getAllKeys();
+    async readEntries(requestedKeys) {
+      const keys = requestedKeys ?? (await AsyncStorage.getAllKeys());
       // One unreadable value fails the whole batch; reading each key on its own isolates it.
       const entries = await AsyncStorage.multiGet(keys).catch(() =>
         Promise.all(

@@ -1,4 +1,4 @@
-import { createStore, delMany, entries, set } from 'idb-keyval';
+import { createStore, delMany, entries, getMany, set } from 'idb-keyval';
 
 import type { KeyValueStorage } from '../../services/key-value-storage';
 
@@ -30,7 +30,11 @@ export function createKeyValueStorage(): KeyValueStorage {
       // Not awaited: a browser may ask the user, and the app works with either answer.
       void navigator.storage.persist();
     },
-    readEntries: async () => new Map(await entries<string, string>(objectStore)),
+    async readEntries(keys) {
+      if (!keys) return new Map(await entries<string, string>(objectStore));
+      const values = await getMany<string | undefined>(keys, objectStore);
+      return new Map(keys.map((key, index) => [key, values[index] ?? null]));
+    },
     writeEntry: (key, value) => set(key, value, objectStore),
     removeEntries: (keys) => delMany(keys, objectStore),
   };

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 
-import { DoseActionsContext, type DoseTarget } from './dose-actions-context';
+import { DoseActionsContext, type DoseTarget, IsThrottledContext } from './dose-actions-context';
 import { DoseSheet } from './dose-sheet';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -13,8 +13,8 @@ export function DoseActionsProvider({ children }: PropsWithChildren): ReactNode 
   const [target, setTarget] = useState<DoseTarget>();
   const [isThrottled, setIsThrottled] = useState(false);
   const actions = useMemo(
-    () => ({ openSheet: setTarget, isThrottled, startThrottle: () => setIsThrottled(true) }),
-    [isThrottled],
+    () => ({ openSheet: setTarget, startThrottle: () => setIsThrottled(true) }),
+    [],
   );
 
   useEffect(() => {
@@ -25,7 +25,7 @@ export function DoseActionsProvider({ children }: PropsWithChildren): ReactNode 
 
   return (
     <DoseActionsContext value={actions}>
-      {children}
+      <IsThrottledContext value={isThrottled}>{children}</IsThrottledContext>
       {target && (
         <DoseSheet
           key={JSON.stringify(target)}

@@ -1,7 +1,7 @@
 import type { Dose } from '@pet-records/domain/treatments/doses';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { getDoseReference, useDoseActions } from './dose-actions-context';
+import { getDoseReference, IsThrottledContext, useDoseActions } from './dose-actions-context';
 import { useMarkDoses } from './use-mark-doses';
 
 const RING_SIZE = 32;
@@ -21,11 +21,17 @@ interface DoseRingProps {
   description: string;
 }
 
+/** Apart from `DoseRing`, so that the throttle renders one view per row. */
+function ThrottledView({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return <View style={use(IsThrottledContext) && styles.throttled}>{children}</View>;
+}
+
 export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useFormatter();
   const markDoses = useMarkDoses();
-  const { isThrottled, startThrottle } = useDoseActions();
+  const { startThrottle } = useDoseActions();
 
   function handlePress(): void {
     startThrottle();
@@ -33,15 +39,16 @@ export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
   }
 
   return (
-    <Touchable
-      aria-label={formatMessage('doses.markDone', { dose: description })}
-      onPress={handlePress}
-      style={isThrottled && styles.throttled}
-    >
-      <View
-        style={[styles.ring, doses.some(({ state }) => state === 'overdue') && styles.overdue]}
-      />
-    </Touchable>
+    <ThrottledView>
+      <Touchable
+        aria-label={formatMessage('doses.markDone', { dose: description })}
+        onPress={handlePress}
+      >
+        <View
+          style={[styles.ring, doses.some(({ state }) => state === 'overdue') && styles.overdue]}
+        />
+      </Touchable>
+    </ThrottledView>
   );
 }
 

@@ -1,20 +1,73 @@
+import { prepareLogIndex } from '@pet-records/domain/treatments/dose-logs';
+import {
+  type IncrementalTask,
+  runToCompletion,
+} from '@pet-records/domain/utilities/incremental-task';
+
 import { removeDeviceRecords } from '../account/device-records';
 import type { AppThunk } from '../create-store';
 import { documentsChanged, parseDocuments } from '../documents-slice';
 import { loadLanguage } from '../language/load-language';
+import { selectPetRecords, selectPets } from '../pets/pet-selectors';
 import { completePendingCascades } from '../tables/cascade';
-import { tablesLoaded } from '../tables/tables-reducer';
-import { createTimeSlicer } from '../tasks/time-slicer';
+import { createEmptyTables, tablesLoaded, type TablesState } from '../tables/tables-reducer';
+import { createTimeSlicer, runIncrementalTask, type TimeSlicer } from '../tasks/time-slicer';
 import { writeMissingDefaults } from './default-rows';
+import { loadSnapshot } from './launch-snapshot';
 import { NewerFormatError, readMigratedEntries } from './migrations';
 import { hasReserve, writeReserve } from './reserved-space';
-import { parseTables } from './shard-format';
+import { type ParsedTables, parseTables } from './shard-format';
 import { loadingProgressed, storageUnavailable, storeLoaded } from './storage-slice';
 import { registerUnreadableShards } from './unreadable-shards';
-import { enqueueWrite } from './write-queue';
+import { enqueueWrite, type Writer } from './write-queue';
 
-/** Reports its outcome through `state.storage.status` and never rejects. */
-export function loadStore(): AppThunk<Promise<void>> {
+/** Pet List needs the log indexes as soon as `tables` replace the snapshot. */
+function* indexLogs(tables: TablesState): IncrementalTask<void> {
+  for (const pet of selectPets({ tables }))
+    yield* prepareLogIndex(selectPetRecords({ tables }, pet));
+}
+
+async function parseTablesInSlices(
+  entries: ReadonlyMap<string, string | null>,
+): Promise<ParsedTables> {
+  const yieldToEventLoop = createTimeSlicer();
+  const result = await runIncrementalTask(
+    parseTables(entries),
+    'shell.controls.loading',
+    yieldToEventLoop,
+  );
+  await runIncrementalTask(indexLogs(result.tables), 'shell.controls.loading', yieldToEventLoop);
+  return result;
+}
+
+/** Resolves to whether the reserve is stored. */
+async function loadEntries(writer: Writer, reportProgressAndYield: TimeSlicer): Promise<boolean> {
+  const { dispatch, getState, services } = writer;
+  const entries = await readMigratedEntries(services, reportProgressAndYield);
+  const { tables, unreadableKeys } = getState().storage.isSnapshotLoaded
+    ? await parseTablesInSlices(entries)
+    : runToCompletion(parseTables(entries));
+  const documents = parseDocuments(entries);
+  dispatch(documentsChanged(documents));
+  dispatch(tablesLoaded(tables));
+
+  await registerUnreadableShards(writer, unreadableKeys);
+  if (documents.account?.isRemovalPending) await removeDeviceRecords(writer);
+  await writeMissingDefaults(writer);
+  // Stored once, so that a later change of region changes no unit.
+  if (!documents.settings) {
+    const { clock, weightUnit } = services.device.getDisplaySettings();
+    await writer.writeDocument('settings', { clock, weightUnit });
+  }
+  return hasReserve(entries);
+}
+
+/**
+ * Reports its outcome through `state.storage.status` and never rejects.
+ *
+ * @param waitForFirstFrame With it, Pet List paints the launch snapshot before the shards are read.
+ */
+export function loadStore(waitForFirstFrame?: () => Promise<void>): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     dispatch(storageUnavailable('loading'));
     try {
@@ -25,26 +78,20 @@ export function loadStore(): AppThunk<Promise<void>> {
       const reportProgressAndYield = createTimeSlicer(undefined, ({ fraction }) =>
         dispatch(loadingProgressed(fraction)),
       );
-      const entries = await readMigratedEntries(services, reportProgressAndYield);
-      const { tables, unreadableKeys } = parseTables(entries);
-      const documents = parseDocuments(entries);
-      dispatch(documentsChanged(documents));
-      dispatch(tablesLoaded(tables));
-
-      await dispatch(
+      const isReserveStored = await dispatch(
         enqueueWrite(async (writer) => {
-          await registerUnreadableShards(writer, unreadableKeys);
-          if (documents.account?.isRemovalPending) await removeDeviceRecords(writer);
-          await writeMissingDefaults(writer);
-          // Stored once, so that a later change of region changes no unit.
-          if (!documents.settings) {
-            const { clock, weightUnit } = services.device.getDisplaySettings();
-            await writer.writeDocument('settings', { clock, weightUnit });
+          try {
+            if (waitForFirstFrame && (await loadSnapshot(writer))) await waitForFirstFrame();
+            return await loadEntries(writer, reportProgressAndYield);
+          } catch (error) {
+            // A write that Pet List has queued would otherwise replace shards with the snapshot's rows.
+            dispatch(tablesLoaded(createEmptyTables()));
+            throw error;
           }
         }),
       );
       await dispatch(completePendingCascades(reportProgressAndYield));
-      if (!hasReserve(entries)) await writeReserve(services.storage);
+      if (!isReserveStored) await writeReserve(services.storage);
     } catch (error) {
       console.warn('Loading the store failed', error);
       dispatch(storageUnavailable(error instanceof NewerFormatError ? 'newerFormat' : 'failed'));

@@ -1,4 +1,5 @@
 import { isRecordTable, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
+import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
 
 import { removeDuplicateRows, type Shard, type StoredRow } from '../tables/partition';
 import { createEmptyTables, type TablesState } from '../tables/tables-reducer';
@@ -46,23 +47,29 @@ export function parseShard(
   }
 }
 
-export function parseTables(entries: ReadonlyMap<string, string | null>): {
+export interface ParsedTables {
   tables: TablesState;
   unreadableKeys: string[];
-} {
+}
+
+export function* parseTables(
+  entries: ReadonlyMap<string, string | null>,
+): IncrementalTask<ParsedTables> {
   const tables = createEmptyTables();
   const unreadableKeys: string[] = [];
-  entries.forEach((value, key) => {
+  for (const [entryIndex, [key, value]] of [...entries].entries()) {
     const location = parseShardKey(key);
-    if (!location) return;
+    if (!location) continue;
+    yield entryIndex / entries.size;
     const { table, partitionKey, index } = location;
     const rows = parseShard(location, value);
     if (rows) ((tables[table][partitionKey] ??= []) as Shard[]).push({ index, rows });
     else unreadableKeys.push(key);
-  });
+  }
 
   for (const partitions of Object.values(tables)) {
     for (const [partitionKey, shards] of Object.entries(partitions)) {
+      yield 1;
       const sortedShards = [...shards].sort((first, second) => first.index - second.index);
       partitions[partitionKey] = removeDuplicateRows(sortedShards);
     }

@@ -4,6 +4,8 @@ type UnavailableStorageStatus = 'loading' | 'blocked' | 'newerFormat' | 'failed'
 
 interface StorageState {
   status: UnavailableStorageStatus | 'ready';
+  /** While it is true, Pet List can render, and `tables` can lack every row that it does not show. */
+  isSnapshotLoaded: boolean;
   /** Keys of shards that could not be read, and whose rows no pull has replaced. */
   unreadableKeys: string[];
   /** In [0, 1] while loading upgrades the format or completes a deletion, and otherwise `null`. */
@@ -14,6 +16,7 @@ interface StorageState {
 
 const initialState: StorageState = {
   status: 'loading',
+  isSnapshotLoaded: false,
   unreadableKeys: [],
   loadingFraction: null,
   deletionFraction: null,
@@ -25,6 +28,10 @@ export const storageSlice = createSlice({
   reducers: {
     storageUnavailable(state, action: PayloadAction<UnavailableStorageStatus>) {
       state.status = action.payload;
+      state.isSnapshotLoaded = false;
+    },
+    snapshotLoaded(state) {
+      state.isSnapshotLoaded = true;
     },
     unreadableShardsFound(state, action: PayloadAction<string[]>) {
       state.unreadableKeys = action.payload;
@@ -38,6 +45,7 @@ export const storageSlice = createSlice({
     storeLoaded(state) {
       state.loadingFraction = null;
       state.status = 'ready';
+      state.isSnapshotLoaded = false;
     },
   },
 });
@@ -45,6 +53,7 @@ export const storageSlice = createSlice({
 export const {
   deletionProgressed,
   loadingProgressed,
+  snapshotLoaded,
   storageUnavailable,
   unreadableShardsFound,
   storeLoaded,

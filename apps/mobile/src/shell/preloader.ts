@@ -1,0 +1,51 @@
+import { listCostItems } from '@pet-records/domain/costs/cost-items';
+import { UNBOUNDED_RANGE } from '@pet-records/domain/calendar/calendar-date';
+import { listObservationHistories } from '@pet-records/domain/observations/observation-history';
+import { listRecentRecords } from '@pet-records/domain/records/recent-records';
+import { iterateSearchSteps } from '@pet-records/domain/search/search';
+import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
+import { useEffect } from 'react';
+
+import { selectUpcomingSections } from '../features/upcoming/upcoming-selectors';
+import { useAppSelector, useAppStore } from '../store/hooks';
+import { selectLocalTime } from '../store/household/household-time';
+import { selectAllPetRecords } from '../store/pets/pet-selectors';
+import type { RootState } from '../store/root-reducer';
+import { createTimeSlicer, runIncrementalTask } from '../store/tasks/time-slicer';
+import { selectSummaryContext } from '../store/records/summary-context';
+
+type RouteContext = ReturnType<typeof require.context>;
+
+function* preloadScreens(routes: RouteContext, getState: () => RootState): IncrementalTask<void> {
+  for (const path of routes.keys()) {
+    yield 0;
+    routes(path);
+  }
+  selectUpcomingSections(getState());
+  const pets = selectAllPetRecords(getState());
+  const context = selectSummaryContext(getState());
+  yield* iterateSearchSteps(pets, '', context);
+  for (const records of pets) {
+    listObservationHistories(records, context.lookupIndex);
+    yield 1;
+    listRecentRecords(records, selectLocalTime(getState()), context);
+    yield 1;
+    listCostItems([records], context, UNBOUNDED_RANGE);
+    yield 1;
+  }
+}
+
+/** After a launch, evaluates the screens' modules and builds their indexes, in time slices. */
+export function Preloader({ routes }: { routes: RouteContext }): null {
+  const store = useAppStore();
+  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
+  useEffect(() => {
+    if (!isStoreLoaded) return;
+    runIncrementalTask(
+      preloadScreens(routes, store.getState),
+      'shell.controls.loading',
+      createTimeSlicer(),
+    ).catch((error: unknown) => console.warn('Preloading the screens failed', error));
+  }, [isStoreLoaded, routes, store]);
+  return null;
+}

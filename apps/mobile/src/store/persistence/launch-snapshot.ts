@@ -1,0 +1,125 @@
+import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
+import { createLocalTime } from '@pet-records/domain/calendar/local-time';
+import {
+  isRecordTable,
+  RECORD_TABLE_NAMES,
+  type Row,
+  SCHEMA_VERSION,
+  TABLE_NAMES,
+  type TableName,
+} from '@pet-records/domain/tables/tables';
+import { pickPetCardRows } from '@pet-records/domain/upcoming/pet-card-rows';
+import * as v from 'valibot';
+
+import type { KeyValueStorage } from '../../services/key-value-storage';
+import { addAppListener, type AppThunk } from '../create-store';
+import { DOCUMENT_KEYS, documentsChanged, parseDocuments } from '../documents-slice';
+import { selectTimeZone } from '../household/household-settings';
+import { loadLanguage } from '../language/load-language';
+import { selectAllPetRecords } from '../pets/pet-selectors';
+import type { RootState } from '../root-reducer';
+import { SHARED_PARTITION_KEY } from '../tables/partition';
+import { listLiveRows, selectPartition } from '../tables/row-selectors';
+import { createEmptyTables, tablesLoaded, type TablesState } from '../tables/tables-reducer';
+import { parseShardKey } from './shard-format';
+import { snapshotLoaded, storeLoaded } from './storage-slice';
+import { enqueueWrite, type Writer } from './write-queue';
+
+// The launch snapshot is a copy of the few rows that Pet List shows, so that it can open before the
+// shards are read. It is removed before any shard changes, and so is either current or absent.
+
+export const SNAPSHOT_KEY = 'launchSnapshot';
+const WRITE_DELAY_MS = 500;
+/** Android cannot read a value of over 2 MB, and a character takes up to 3 bytes. */
+const MAX_SNAPSHOT_LENGTH = 600_000;
+
+const snapshotSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    schemaVersion: v.literal(SCHEMA_VERSION),
+    validFromMs: v.number(),
+    tables: v.custom<TablesState>(Boolean),
+  }),
+);
+
+function createSnapshot(state: RootState): v.InferOutput<typeof snapshotSchema> {
+  // A day covers the end of daylight saving time, which sets the local time back.
+  const validFromMs = state.environment.nowMs - MS_PER_DAY;
+  const time = createLocalTime(validFromMs, selectTimeZone(state));
+  const tables = createEmptyTables();
+  function addPartition(table: TableName, partitionKey: string, rows: readonly Row[] = []): void {
+    if (rows.length === 0) return;
+    tables[table][partitionKey] = [{ index: 0, rows: rows.map((row) => ({ row })) }];
+  }
+
+  for (const table of TABLE_NAMES.filter((name) => !isRecordTable(name))) {
+    addPartition(table, SHARED_PARTITION_KEY, listLiveRows(selectPartition(state, table)));
+  }
+  for (const records of selectAllPetRecords(state)) {
+    const rowsByTable = pickPetCardRows(records, time);
+    for (const table of RECORD_TABLE_NAMES) addPartition(table, records.pet.id, rowsByTable[table]);
+  }
+  return { schemaVersion: SCHEMA_VERSION, validFromMs, tables };
+}
+
+async function writeSnapshot({ getState, services }: Writer): Promise<void> {
+  const value = JSON.stringify(createSnapshot(getState()));
+  if (value.length <= MAX_SNAPSHOT_LENGTH) await services.storage.writeEntry(SNAPSHOT_KEY, value);
+}
+
+/**
+ * Puts the snapshot into `state.tables`, and resolves to whether there was a valid one. The caller
+ * must replace those tables before its task ends, so that no write computes from them.
+ */
+export async function loadSnapshot({ dispatch, getState, services }: Writer): Promise<boolean> {
+  const entries = await services.storage.readEntries([SNAPSHOT_KEY, ...DOCUMENT_KEYS]);
+  const { success, output: snapshot } = v.safeParse(snapshotSchema, entries.get(SNAPSHOT_KEY));
+  if (!success || snapshot.validFromMs > getState().environment.nowMs) return false;
+  dispatch(documentsChanged(parseDocuments(entries)));
+  dispatch(tablesLoaded(snapshot.tables));
+  await dispatch(loadLanguage());
+  dispatch(snapshotLoaded());
+  return true;
+}
+
+/** Wraps `storage` to remove the snapshot before a shard is written or removed. */
+export function addSnapshotInvalidation(storage: KeyValueStorage): KeyValueStorage {
+  let removal: Promise<void> | null = null;
+
+  async function prepareChange(keys: readonly string[]): Promise<void> {
+    if (keys.includes(SNAPSHOT_KEY)) removal = null;
+    if (!keys.some(parseShardKey)) return;
+    await (removal ??= storage.removeEntries([SNAPSHOT_KEY]).catch((error: unknown) => {
+      removal = null;
+      throw error;
+    }));
+  }
+
+  return {
+    ...storage,
+    writeEntry: (key, value) => prepareChange([key]).then(() => storage.writeEntry(key, value)),
+    removeEntries: (keys) => prepareChange(keys).then(() => storage.removeEntries(keys)),
+  };
+}
+
+/** Stores the snapshot after a launch without one, and after writes. It requires the invalidation. */
+export function startSnapshotWrites(): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      addAppListener({
+        predicate: (action, state, previousState) =>
+          storeLoaded.match(action)
+            ? !previousState.storage.isSnapshotLoaded
+            : state.storage.status === 'ready' && state.tables !== previousState.tables,
+        async effect(_action, listener) {
+          listener.cancelActiveListeners();
+          await listener.delay(WRITE_DELAY_MS);
+          await dispatch(enqueueWrite(writeSnapshot)).catch((error: unknown) =>
+            console.warn('Writing the launch snapshot failed', error),
+          );
+        },
+      }),
+    );
+  };
+}

@@ -6,7 +6,7 @@ export default {
     title: 'Se connecter',
     introTitle: 'Vos animaux sur tous vos appareils',
     intro:
-      'Votre compte conserve votre abonnement et synchronise vos appareils. Avec ou sans compte existant, saisissez votre e-mail et nous vous enverrons un code.',
+      'Votre compte conserve votre abonnement et synchronise vos appareils. Que vous en ayez déjà un ou non, saisissez votre e-mail et nous vous enverrons un code.',
     email: 'E-mail',
     sendCode: 'Envoyer le code',
     emailRejected: 'Impossible d’écrire à cette adresse. Vérifiez son orthographe.',

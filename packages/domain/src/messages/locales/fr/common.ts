@@ -10,7 +10,7 @@ export default {
   delete: 'Supprimer',
   details: 'Détails',
   edit: 'Modifier',
-  none: 'Aucun',
+  none: 'Aucun choix',
   notNow: 'Plus tard',
   notes: 'Notes',
   petDeleted: 'Non enregistré\u00A0: cet animal a été supprimé sur un autre appareil.',

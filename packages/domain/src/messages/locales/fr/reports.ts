@@ -88,7 +88,7 @@ export default {
     languageFailed: 'Impossible de charger cette langue. Vérifiez votre connexion, puis réessayez.',
     print: 'Imprimer',
     sharePdf: 'Partager le PDF',
-    savePdf: 'Créer un PDF',
+    savePdf: 'Enregistrer en PDF',
     sharePage: 'Partager la page {{number}} en image',
     savePdfHint: 'Choisissez «\u00A0Enregistrer au format PDF\u00A0» comme imprimante.',
     imageName: '{{name}} page {{number}}',

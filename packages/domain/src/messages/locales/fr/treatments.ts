@@ -205,7 +205,7 @@ export default {
     dosesLeft_one: 'Il reste {{count}} prise',
     dosesLeft_many: 'Il reste {{count}} prises',
     dosesLeft_other: 'Il reste {{count}} prises',
-    runsOut: 'Sera épuisé le {{date}}',
+    runsOut: 'Épuisement le {{date}}',
     recount: 'Stock à recompter',
     recountHint: 'L’unité a changé depuis le dernier comptage.',
     refill: 'Compléter',

@@ -9,7 +9,7 @@ export default {
   emptyMessage:
     'Ajoutez chaque vaccin avec sa date et son certificat, pour les avoir sous la main à la pension ou chez le vétérinaire.',
   givenOn: 'Administré le {{date}}',
-  nextDue: 'Prochain le {{date}}',
+  nextDue: 'Prochaine dose le {{date}}',
   wasDue: 'Était prévu le {{date}}',
   status: {
     overdue: 'En retard',

@@ -10,7 +10,7 @@ export default {
   delete: 'Elimina',
   details: 'Dettagli',
   edit: 'Modifica',
-  none: 'Nessuno',
+  none: 'Nessuna scelta',
   notNow: 'Non ora',
   notes: 'Note',
   petDeleted: 'Non salvato: questo animale è stato eliminato su un altro dispositivo.',

@@ -83,7 +83,7 @@ export default {
     Seizure: 'Crisi convulsiva',
     Supplement: 'Integratore',
     Supplies: 'Accessori',
-    Surgery: 'Intervento chirurgico',
+    Surgery: 'Chirurgia',
     Symptom: 'Sintomo',
     Temperature: 'Temperatura',
     Vaccination: 'Vaccinazione',

@@ -10,12 +10,12 @@ export default {
   },
   sections: {
     vetSummary: {
-      label: 'Sintesi veterinaria',
+      label: 'Veterinario',
       title: 'Sintesi per il veterinario',
       hint: 'Terapie, misurazioni, vaccinazioni, peso e storia recente.',
     },
     sitterSheet: {
-      label: 'Scheda pet sitter',
+      label: 'Pet sitter',
       title: 'Scheda pet sitter',
       hint: 'Istruzioni per la cura e una casella per ogni dose.',
     },

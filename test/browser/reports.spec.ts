@@ -53,6 +53,8 @@ test('reports: a sitter sheet starts with every pet, also from one pet’s repor
   for (const { name } of Object.values(pets)) {
     await expect(getVisibleText(page, new RegExp(`^${name} · `))).toBeVisible();
   }
+  const asNeededTitle = await page.getByText('Medication: Cerenia').boundingBox();
+  expect(asNeededTitle.width).toBeGreaterThan(200);
 });
 
 test('reports: costs are printed for the period that was on screen', async ({ page }) => {

@@ -19,6 +19,7 @@ import { type CalendarEvent, collectPetEvents, type EventContext } from './calen
 import { type Component, createTextProperty, type Property } from './jcal';
 import { createZoneComponent } from './zone-component';
 
+// eslint-disable-next-line project/no-literal-text -- Only programs read it.
 const PRODUCT_ID = '-//Pet Record Manager//Calendar export//EN';
 /** Keeps SEQUENCE, which counts seconds, within the 32 bits of RFC 5545 until 2088. */
 const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { selectToday } from '../../store/household/household-time';
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -9,10 +10,12 @@ import { selectPets } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { layoutStyles } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { LargeHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
+import { SPACING } from '../../ui/tokens';
 import { ReportFields } from './report-fields';
 import { parseReportRequest } from './report-request';
 import { useReportForm } from './use-report-form';
@@ -24,23 +27,27 @@ function ReportsContent(): ReactNode {
     router.navigate({ pathname: '/reports/preview', params }),
   );
   return (
-    <ScrollContent gap="lg">
-      <ReportFields form={form} />
-      <Button
-        icon={FileText}
-        label={formatMessage('reports.screen.preview')}
-        onPress={form.submitForm}
-      />
-      <CardRows>
-        <ListRow
-          leading={<Icon source={ChartBar} color="primary" />}
-          title={formatMessage('costs.allPetsTitle')}
-          subtitle={formatMessage('reports.screen.allCostsHint')}
-          hasChevron
-          onPress={() => router.navigate('/costs')}
+    <>
+      <ScrollContent gap="lg">
+        <ReportFields form={form} />
+        <CardRows>
+          <ListRow
+            leading={<Icon source={ChartBar} color="primary" />}
+            title={formatMessage('costs.allPetsTitle')}
+            subtitle={formatMessage('reports.screen.allCostsHint')}
+            hasChevron
+            onPress={() => router.navigate('/costs')}
+          />
+        </CardRows>
+      </ScrollContent>
+      <View style={[layoutStyles.content, styles.footer]}>
+        <Button
+          icon={FileText}
+          label={formatMessage('reports.screen.preview')}
+          onPress={form.submitForm}
         />
-      </CardRows>
-    </ScrollContent>
+      </View>
+    </>
   );
 }
 
@@ -67,3 +74,5 @@ export function ReportsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingVertical: SPACING.sm } });

@@ -84,6 +84,7 @@ export async function removeDeviceRecords(writer: Writer): Promise<void> {
     lastBackupAt: null,
     observationTimers: [],
   });
+  await writeDocument('calendar', { exportedStarts: {} });
   await writeDocument('account', NO_ACCOUNT);
   await writeMissingDefaults(writer);
 }

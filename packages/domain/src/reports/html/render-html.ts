@@ -49,7 +49,7 @@ function renderCell(cell: TableCell, column: TableColumn): HtmlValue {
 
 function renderTable({ columns, rows }: TableBlock): Html {
   const classNames = columns.map(({ align = '', isEmphasized }) =>
-    isEmphasized ? `${align} emphasized` : align,
+    [align, isEmphasized ? 'emphasized' : ''].join(' '),
   );
   const headerCells = columns.map(
     ({ label, widthPercent, align = '' }) =>

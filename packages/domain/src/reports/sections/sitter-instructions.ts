@@ -32,7 +32,7 @@ import { formatPhase, formatTimeGiven, formatTreatment } from './treatment-text'
 
 const UNSCHEDULED_COLUMNS: ColumnDefinition[] = [
   TREATMENT_COLUMN,
-  { labelKey: 'reports.columns.schedule', widthPercent: 42, isStacked: true },
+  { labelKey: 'reports.columns.schedule', widthPercent: 42, isStacked: true, hasHeadline: true },
   { labelKey: 'reports.sitter.givenAt', widthPercent: 28, isStacked: true },
 ];
 

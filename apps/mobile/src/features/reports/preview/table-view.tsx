@@ -38,7 +38,7 @@ function CellContent({
         variant="caption"
         color={isMuted ? 'textMuted' : 'text'}
         style={[
-          column.align ? { textAlign: column.align } : styles.paddedCell,
+          styles[column.align ?? 'left'],
           (rowKind === 'total' || (rowKind === 'body' && column.isEmphasized)) && styles.emphasized,
         ]}
       >
@@ -110,7 +110,7 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
   return (
     <View style={[styles.inlineCells, styles.row, styles[rowKind]]}>
       {leadingColumns.map(renderInlineCell)}
-      <View style={{ flex: Math.max(sumWidths(bodyColumns), minBodyWidth) }}>
+      <View style={{ flex: Math.max(1, sumWidths(bodyColumns), minBodyWidth) }}>
         {isStackedFirst && stackedCells}
         <View style={styles.inlineCells}>{bodyColumns.map(renderInlineCell)}</View>
         {!isStackedFirst && stackedCells}
@@ -166,7 +166,9 @@ const useStyles = createStylesHook((colors) => ({
   body: { borderBottomWidth: 1, borderColor: colors.border },
   total: { marginTop: -1, borderTopWidth: 1, borderColor: colors.text },
   inlineCells: { flexDirection: 'row' },
-  paddedCell: { paddingRight: SPACING.sm },
+  left: { paddingRight: SPACING.sm },
+  center: { textAlign: 'center' },
+  right: { paddingLeft: SPACING.xs, textAlign: 'right' },
   emphasized: { fontWeight: '600' },
   bar: { paddingVertical: SPACING.xs },
 }));

@@ -9,8 +9,13 @@ import {
 import { Text } from '../text';
 import { textStyles } from '../text-styles';
 import { useColors } from '../theme';
+import { SPACING } from '../tokens';
+import { useFontScale } from '../use-font-scale';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { useInputStyles } from './input-styles';
+
+/** Fits "0.25". A long suffix wraps below instead, since a clipped number reads as another one. */
+const MIN_VALUE_WIDTH = 36;
 
 export interface TextInputProps
   extends FieldFrameProps, Omit<NativeTextInputProps, 'style' | 'onFocus'> {
@@ -30,12 +35,14 @@ export function TextInput({
 }: TextInputProps): ReactNode {
   const colors = useColors();
   const inputStyles = useInputStyles();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <View
         style={[
           inputStyles.box,
+          Boolean(suffix) && styles.suffixedBox,
           isFocused && inputStyles.focusedBox,
           Boolean(error) && inputStyles.invalidBox,
         ]}
@@ -55,11 +62,15 @@ export function TextInput({
             inputStyles.value,
             inputStyles.textInput,
             props.multiline && styles.multiline,
-            { color: colors.text },
+            { color: colors.text, minWidth: MIN_VALUE_WIDTH * fontScale },
           ]}
           {...props}
         />
-        {Boolean(suffix) && <Text color="textMuted">{suffix}</Text>}
+        {Boolean(suffix) && (
+          <Text color="textMuted" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
       </View>
     </FieldFrame>
   );
@@ -67,4 +78,6 @@ export function TextInput({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 72, maxHeight: 240, textAlignVertical: 'top' },
+  suffixedBox: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  suffix: { paddingVertical: SPACING.xs },
 });

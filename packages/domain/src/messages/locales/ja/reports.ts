@@ -136,7 +136,7 @@ export default {
       days_other: '過去14日間で{{count}}回中{{givenCount}}回投薬済み',
       months_other: '過去12か月で{{count}}回中{{givenCount}}回投薬済み',
     },
-    recentUse_other: '過去14日間で{{count}}回投薬済み',
+    recentUse_other: '過去14日間の投薬は{{count}}回',
     extra_other: '追加の投薬{{count}}回',
     otherAmount_other: '異なる用量で{{count}}回',
     counted: '集計期間：{{dates}}',

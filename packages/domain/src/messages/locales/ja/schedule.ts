@@ -54,7 +54,7 @@ export default {
   doneOn: '{{date}} {{time}}に投薬済み',
   doneWithoutTime: '投薬済み・時刻の記録なし',
   byCaregiver: '{{statement}}（担当：{{name}}）',
-  lastGiven: '前回の投薬は{{when}}',
+  lastGiven: '前回投薬 {{when}}',
   lastDoseUnknown: '前回の投薬の記録なし',
   overdueSinceTime: '{{time}}から予定超過',
   overdueSinceDate: '{{date}}から予定超過',

@@ -6,6 +6,8 @@ export default {
     clearSearch: '検索をクリア',
     done: '完了',
     loading: '読み込み中',
+    zoomIn: '拡大',
+    zoomOut: '縮小',
     stars_other: '星{{count}}つ',
     suggestions: '候補：{{label}}',
   },

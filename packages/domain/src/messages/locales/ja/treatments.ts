@@ -45,7 +45,7 @@ export default {
       '開始日に1回だけ計上されます。投薬を記録するときに、その回の費用も追加できます。',
   },
   steps: {
-    add: 'ステップを追加',
+    add: 'ステップ追加',
     title: 'ステップ{{number}}',
     remove: 'ステップ{{number}}を削除',
     dayCount: '日数',

@@ -12,7 +12,7 @@ export default {
   doneCount: '投薬済み{{number}}件',
   skippedCount: 'スキップ{{number}}件',
   dailyDoses_other: '毎日の投薬{{count}}件',
-  groupProgress: '{{total}}匹中{{done}}匹が完了',
+  groupProgress: '{{total}}匹中{{done}}匹に投薬済み',
   groupTooSoon: '投薬前に確認してください。{{pets}}には投薬したばかりです',
   eachPet: 'ペットごとに表示：{{dose}}',
   reminderSet: 'リマインダー設定済み',

@@ -33,7 +33,7 @@ export default {
     device: 'Jak na urządzeniu ({{language}})',
     loadFailed: 'Nie udało się wczytać języka: {{language}}. Sprawdź połączenie.',
   },
-  clock: { title: 'Zegar', '12h': '12-godzinny', '24h': '24-godzinny' },
+  clock: { title: 'Zegar', '12h': '12 godz.', '24h': '24 godz.' },
   weightUnit: {
     title: 'Jednostka wagi',
     hint: 'Do pierwszego ważenia. Potem każde zwierzę zachowuje własną.',

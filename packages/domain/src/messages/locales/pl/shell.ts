@@ -6,6 +6,8 @@ export default {
     clearSearch: 'Wyczyść wyszukiwanie',
     done: 'Gotowe',
     loading: 'Wczytywanie',
+    zoomIn: 'Powiększ',
+    zoomOut: 'Pomniejsz',
     stars_one: '{{count}} gwiazdka',
     stars_few: '{{count}} gwiazdki',
     stars_many: '{{count}} gwiazdek',

@@ -58,7 +58,8 @@ export function listWordBreakViolations(page) {
       for (const { 0: word, index } of walker.currentNode.data.matchAll(/\p{Script=Latin}+/gu)) {
         range.setStart(walker.currentNode, index);
         range.setEnd(walker.currentNode, index + word.length);
-        if (range.getClientRects().length > 1) violations.push(`"${word}" spans several lines`);
+        const lineCount = new Set([...range.getClientRects()].map(({ top }) => top)).size;
+        if (lineCount > 1) violations.push(`"${word}" spans several lines`);
       }
     }
     return violations;

@@ -183,7 +183,7 @@ export default {
     summary: '{{type}}: Zusammenfassung',
     list: '{{type}}: alle Einträge',
     change: 'Nach dieser Änderung',
-    readingCount: 'Messwerte',
+    readingCount: 'Werte',
     dayCount: 'Tage',
     count: 'Anzahl',
     rate: 'Pro 30 Tage',

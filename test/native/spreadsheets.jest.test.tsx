@@ -1,3 +1,5 @@
+import '../../apps/mobile/src/platform/native/text-decoder-polyfill';
+
 import { screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 

@@ -1,6 +1,7 @@
 // Runs inside the context that load-scenarios.ts creates.
 import './polyfills';
 import '../../apps/mobile/src/platform/native/intl-polyfills';
+import '../../apps/mobile/src/platform/native/text-decoder-polyfill';
 
 import { parseSpreadsheetImport } from '@pet-records/domain/spreadsheets/parse-import';
 
@@ -55,7 +56,7 @@ export async function exportFiles() {
   return services.files.sharedFiles.map(({ bytes }) => new TextDecoder().decode(bytes));
 }
 
-/** The weights make a sheet that is large enough for fflate to ask for a worker. */
+/** The weights make a sheet that spans many chunks. */
 export async function transferWorkbook() {
   const [source, target] = [await launchDevice(buildCompleteHousehold()), await launchDevice()];
   await importFile(source, `Pet,Date,kg\n${'Hop,2020-01-01,2\n'.repeat(4000)}`);

@@ -1,4 +1,5 @@
 import './native/intl-polyfills';
+import './native/text-decoder-polyfill';
 
 import { randomUUID } from 'expo-crypto';
 

@@ -14,9 +14,6 @@ export type BackupScope = (typeof BACKUP_SCOPES)[number];
 
 export type BackupTables = { [Table in TableName]: readonly Row<Table>[] };
 
-/** Receives a fraction in [0, 1]. The work waits for the promise, and stops if it rejects. */
-export type ProgressListener = (fraction: number) => Promise<void>;
-
 export function mapTables<Value>(getValue: (table: TableName) => Value): Record<TableName, Value> {
   const entries = TABLE_NAMES.map((table) => [table, getValue(table)]);
   return Object.fromEntries(entries) as Record<TableName, Value>;
@@ -27,18 +24,11 @@ export function countRows(tables: BackupTables): number {
 }
 
 export function listMediaRows(tables: BackupTables): MediaTableRow[] {
-  return MEDIA_TABLE_NAMES.flatMap((table) => tables[table].map((row) => ({ table, row }) as MediaTableRow));
+  return MEDIA_TABLE_NAMES.flatMap((table) =>
+    tables[table].map((row) => ({ table, row }) as MediaTableRow),
+  );
 }
 
 export function formatEntryName(media: MediaTableRow): string {
   return `${media.table}/${media.row.id}.${FILE_EXTENSIONS[getMediaType(media)]}`;
-}
-
-/** Maps the progress of one step to its range within the whole. */
-export function scaleProgress(
-  onProgress: ProgressListener,
-  start: number,
-  end: number,
-): ProgressListener {
-  return (fraction) => onProgress(start + fraction * (end - start));
 }

@@ -5,6 +5,7 @@ import { getMediaType } from '../media/media-rows';
 import { FILE_EXTENSIONS, type MediaType } from '../media/media-types';
 import type { MessageFormatter } from '../messages/message-formatter';
 import type { Row } from '../tables/tables';
+import { type ProgressListener, scaleProgress } from '../utilities/incremental-task';
 import { BackupError } from './errors';
 import {
   type BackupTables,
@@ -12,17 +13,11 @@ import {
   formatEntryName,
   listMediaRows,
   mapTables,
-  type ProgressListener,
-  scaleProgress,
 } from './format';
 import { assertWithinLimit } from './limits';
 import { type BackupDocument, createDocumentParser, type DocumentParser } from './parse-document';
 import type { RandomAccessFile } from './range-reader';
-import {
-  listZipEntries,
-  readEntryBytes,
-  visitEntryChunks,
-} from './read-zip';
+import { listZipEntries, readEntryBytes, visitEntryChunks } from './read-zip';
 
 interface BackupFile {
   id: string;
@@ -79,7 +74,8 @@ async function readMediaFile(
 /** A restore deletes nothing but lookup items, whatever the file holds. */
 function omitDeletedRows(tables: BackupTables): BackupTables {
   const petIds = new Set(tables.pets.filter((pet) => !pet.deleted).map((pet) => pet.id));
-  const isLive = (row: Row): boolean => !row.deleted && (!('petId' in row) || petIds.has(row.petId));
+  const isLive = (row: Row): boolean =>
+    !row.deleted && (!('petId' in row) || petIds.has(row.petId));
   const liveTables = mapTables((table) => tables[table].filter(isLive)) as BackupTables;
   return { ...liveTables, lookupItems: tables.lookupItems };
 }

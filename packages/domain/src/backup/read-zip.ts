@@ -4,11 +4,11 @@ import {
   ZipReader,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import type { ProgressListener } from '../utilities/incremental-task';
+import { READER_OPTIONS } from '../utilities/zip-options';
 import { BackupError } from './errors';
-import type { ProgressListener } from './format';
 import { assertWithinLimit } from './limits';
 import { type RandomAccessFile, RangeReader } from './range-reader';
-import { CODEC_OPTIONS } from './zip-options';
 
 // zip.js parses the archive. This module adds the limits and puts its errors in the user's words.
 
@@ -29,17 +29,11 @@ async function createDirectoryError(file: RandomAccessFile): Promise<Error> {
 }
 
 /** Checks the entry count and the declared unpacked size without reading any entry. */
-export async function listZipEntries(file: RandomAccessFile, onEntry: () => Promise<void>): Promise<FileEntry[]> {
-  const zipReader = new ZipReader(createFileReader(file), {
-    ...CODEC_OPTIONS,
-    checkCrc32: true,
-    // Some writers disagree with their own directory, whose size and CRC-32 are what is verified.
-    checkLocalDirectory: false,
-    // A name is only ever compared with expected names, never used as a path.
-    filenameValidation: 'tolerant',
-    // Some Windows programs separate directories with backslashes.
-    normalizeFilename: (name) => name.replaceAll('\\', '/'),
-  });
+export async function listZipEntries(
+  file: RandomAccessFile,
+  onEntry: () => Promise<void>,
+): Promise<FileEntry[]> {
+  const zipReader = new ZipReader(createFileReader(file), READER_OPTIONS);
   const entries: FileEntry[] = [];
   let entryCount = 0;
   let unpackedByteCount = 0;
@@ -69,7 +63,10 @@ function throwEntryError(entry: FileEntry, error: unknown): never {
 }
 
 /** Rejects with a `BackupError` unless the size and CRC-32 are those of the directory. */
-export async function readEntryBytes(entry: FileEntry, onProgress?: ProgressListener): Promise<Uint8Array<ArrayBuffer>> {
+export async function readEntryBytes(
+  entry: FileEntry,
+  onProgress?: ProgressListener,
+): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = new Uint8Array(entry.uncompressedSize);
   await visitEntryChunks(entry, (chunk, offset) => bytes.set(chunk, offset), onProgress);
   return bytes;

@@ -5,7 +5,10 @@ import { detectMediaType } from '../media/file-signatures';
 import { getMediaType } from '../media/media-rows';
 import type { FieldIssue } from '../schemas/issues';
 import { type Row, TABLE_NAMES, type TableName } from '../tables/tables';
+import { encodeTexts } from '../utilities/encode-texts';
+import { type ProgressListener, scaleProgress } from '../utilities/incremental-task';
 import { splitIntoBatches } from '../utilities/split-into-batches';
+import { WRITER_OPTIONS } from '../utilities/zip-options';
 import { createRowCollector, MISSING_PET_ISSUE } from './collect-rows';
 import {
   type BackupScope,
@@ -16,12 +19,9 @@ import {
   FORMAT_VERSION,
   formatEntryName,
   listMediaRows,
-  type ProgressListener,
-  scaleProgress,
 } from './format';
 import { assertWithinLimit } from './limits';
 import { RangeReader } from './range-reader';
-import { CODEC_OPTIONS } from './zip-options';
 
 /** The number of rows that are processed between two progress reports. */
 const ROW_BATCH_SIZE = 100;
@@ -80,21 +80,6 @@ function* serializeDocument(header: object, tables: BackupTables): Generator<str
   yield '}}\n';
 }
 
-function encodeTexts(
-  texts: Iterator<string, void>,
-  onChunk: (chunk: Uint8Array) => Promise<void>,
-): ReadableStream<Uint8Array> {
-  return new ReadableStream({
-    async pull(controller) {
-      const { done, value: text } = texts.next();
-      if (done) return controller.close();
-      const chunk = new TextEncoder().encode(text);
-      await onChunk(chunk);
-      controller.enqueue(chunk);
-    },
-  });
-}
-
 /** Streams the ZIP file to `writeChunk`, one file at a time. Rejects with `BackupError` past a limit. */
 export async function writeBackup(
   { scope, createdAt, readFile, tables: sourceTables }: BackupSource,
@@ -110,9 +95,8 @@ export async function writeBackup(
   const { tables, invalidRows } = await validateTables(sourceTables, onValidationProgress);
 
   const zipWriter = new ZipWriter(new WritableStream({ write: writeChunk }), {
-    ...CODEC_OPTIONS,
+    ...WRITER_OPTIONS,
     lastModDate: new Date(createdAt),
-    level: 1,
   });
   let unpackedByteCount = 0;
 
@@ -147,7 +131,10 @@ export async function writeBackup(
   }
 
   if (invalidRows.length > 0) {
-    await zipWriter.add('invalid-rows.json', encodeTexts(serializeArray(invalidRows), countTextChunk));
+    await zipWriter.add(
+      'invalid-rows.json',
+      encodeTexts(serializeArray(invalidRows), countTextChunk),
+    );
   }
   // The document is last, because it lists the files that could not be read.
   const identity = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION };

@@ -70,7 +70,7 @@ export async function parseSpreadsheetImport(
   const vocabulary = await loadVocabulary();
   const context = { ...options, vocabulary, formatMessage: formatEnglishMessage };
   try {
-    const spreadsheet = await readSpreadsheet(bytes, context, runToCompletion);
+    const spreadsheet = await readSpreadsheet(bytes, context, () => Promise.resolve());
     const { sheet, mapping } = runToCompletion(
       classifySheet(selectSheet(spreadsheet, options, vocabulary), context),
     );

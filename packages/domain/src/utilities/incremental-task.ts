@@ -1,8 +1,8 @@
 /** A long computation that yields its progress in [0, 1], so that its caller can pause or drop it. */
 export type IncrementalTask<Result> = Generator<number, Result, undefined>;
 
-/** Runs a task to its end, at once or in slices. */
-export type TaskRunner = <Result>(task: IncrementalTask<Result>) => Promise<Result> | Result;
+/** Receives a fraction in [0, 1], and is awaited so that it can pause the work or reject to end it. */
+export type ProgressListener = (fraction: number) => Promise<void>;
 
 const ITEMS_PER_STEP = 500;
 
@@ -62,4 +62,25 @@ export function runToCompletion<Result>(task: Iterator<unknown, Result>): Result
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value;
+}
+
+export async function runWithProgress<Result>(
+  task: IncrementalTask<Result>,
+  onProgress: ProgressListener,
+): Promise<Result> {
+  let step = task.next();
+  while (!step.done) {
+    await onProgress(step.value);
+    step = task.next();
+  }
+  return step.value;
+}
+
+/** A listener that maps the progress of one part of the work to [`start`, `end`] of the whole. */
+export function scaleProgress(
+  onProgress: ProgressListener,
+  start: number,
+  end: number,
+): ProgressListener {
+  return (fraction) => onProgress(start + fraction * (end - start));
 }

@@ -61,7 +61,7 @@ function exportBackup(
     let result: BackupResult | null = null;
     const file = { name: formatFileName(baseName, 'zip'), mimeType: 'application/zip' };
     await (exportFile ?? files.shareFile)(file, async (writeChunk) => {
-      const { writeBackup } = await import('@pet-records/domain/backup/archive');
+      const { writeBackup } = await import('@pet-records/domain/zip-formats');
       await dispatch(downloadMissingMedia(onDownloadProgress, petId));
       const createdAt = toInstant(clock.getEpochMs());
       const task = collectTables(getState());

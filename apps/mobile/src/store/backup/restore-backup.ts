@@ -24,7 +24,7 @@ export async function openBackup(
   reportProgressAndYield = ignoreProgress,
   formatMessage = formatEnglishMessage,
 ): Promise<Backup> {
-  const { readBackup } = await import('@pet-records/domain/backup/archive');
+  const { readBackup } = await import('@pet-records/domain/zip-formats');
   return readBackup(file, formatMessage, (fraction) =>
     reportProgressAndYield('backup.progress.checking', fraction),
   );

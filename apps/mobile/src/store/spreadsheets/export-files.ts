@@ -9,8 +9,6 @@ import { selectFormatter } from '../settings/settings';
 import { ignoreProgress, runIncrementalTask } from '../tasks/time-slicer';
 import { selectHousehold } from './household';
 
-const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 export function shareWorkbook(reportProgressAndYield = ignoreProgress): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
     const state = getState();
@@ -20,14 +18,15 @@ export function shareWorkbook(reportProgressAndYield = ignoreProgress): AppThunk
       'spreadsheets.progress.collecting',
       reportProgressAndYield,
     );
-    const { writeWorkbook } = await import('@pet-records/domain/spreadsheets/files/libraries');
-    const bytes = await writeWorkbook(sheets, (task) =>
-      runIncrementalTask(task, 'spreadsheets.progress.writing', reportProgressAndYield),
-    );
+    const { WORKBOOK_MEDIA_TYPE, writeWorkbook } = await import('@pet-records/domain/zip-formats');
     const date = selectToday(state);
     const baseName = formatter.formatMessage('spreadsheets.export.workbookName', { date });
-    const file = { name: formatFileName(baseName, 'xlsx'), mimeType: WORKBOOK_MIME_TYPE };
-    await services.files.shareFile(file, (writeChunk) => writeChunk(bytes));
+    const file = { name: formatFileName(baseName, 'xlsx'), mimeType: WORKBOOK_MEDIA_TYPE };
+    await services.files.shareFile(file, (writeChunk) =>
+      writeWorkbook(sheets, writeChunk, (fraction) =>
+        reportProgressAndYield('spreadsheets.progress.writing', fraction),
+      ),
+    );
   };
 }
 
@@ -43,7 +42,7 @@ export function shareCsvTable(
       'spreadsheets.progress.collecting',
       reportProgressAndYield,
     );
-    const { writeCsv } = await import('@pet-records/domain/spreadsheets/files/libraries');
+    const { writeCsv } = await import('@pet-records/domain/spreadsheets/files/csv-format');
     const text = await runIncrementalTask(
       writeCsv(sheet, formatter),
       'spreadsheets.progress.writing',

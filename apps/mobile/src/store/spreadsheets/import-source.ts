@@ -7,7 +7,7 @@ import { loadVocabulary, type Vocabulary } from '@pet-records/domain/spreadsheet
 
 import type { PickedFile } from '../../services/file-exchange';
 import type { AppThunk } from '../create-store';
-import { ignoreProgress, runIncrementalTask } from '../tasks/time-slicer';
+import { ignoreProgress } from '../tasks/time-slicer';
 
 interface ImportFile {
   name: string;
@@ -39,8 +39,8 @@ export function openImportSource(
   return async (_dispatch, getState) => {
     const vocabulary = await loadVocabulary();
     const options = { locale: getState().environment.locale, vocabulary, encoding };
-    const spreadsheet = await readSpreadsheet(file.bytes, options, (task) =>
-      runIncrementalTask(task, 'spreadsheets.progress.reading', reportProgressAndYield),
+    const spreadsheet = await readSpreadsheet(file.bytes, options, (fraction) =>
+      reportProgressAndYield('spreadsheets.progress.reading', fraction),
     );
     return { ...spreadsheet, file, vocabulary };
   };

@@ -1,5 +1,8 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
-import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
+import {
+  type IncrementalTask,
+  runWithProgress,
+} from '@pet-records/domain/utilities/incremental-task';
 
 /** Leaves room for one more step within the 50 ms after which a user notices a blocked thread. */
 const TIME_SLICE_MS = 12;
@@ -32,15 +35,10 @@ export function createTimeSlicer(
   };
 }
 
-export async function runIncrementalTask<Result>(
+export function runIncrementalTask<Result>(
   task: IncrementalTask<Result>,
   labelKey: PlainMessageKey,
   reportProgressAndYield: TimeSlicer,
 ): Promise<Result> {
-  let step = task.next();
-  while (!step.done) {
-    await reportProgressAndYield(labelKey, step.value);
-    step = task.next();
-  }
-  return step.value;
+  return runWithProgress(task, (fraction) => reportProgressAndYield(labelKey, fraction));
 }

@@ -8,8 +8,8 @@ import { createTestFormatter } from '../../../../../test/support/test-formatter'
 import { parseSpreadsheetImport } from '../../index';
 import { countRecords } from '../../records/count-records';
 import { runToCompletion } from '../../utilities/incremental-task';
+import { writeWorkbook } from '../files/workbook/write-workbook';
 import { writeCsv } from '../files/write-csv';
-import { writeWorkbook } from '../files/write-workbook';
 import { exportTable } from './export-table';
 
 const TIME_ZONE = 'Europe/Berlin';
@@ -52,6 +52,16 @@ function exportCsvTable(table, household, settings) {
   return runToCompletion(writeCsv(exportSheet(table, household, formatter), formatter));
 }
 
+async function exportWorkbook(sheet) {
+  const chunks = [];
+  await writeWorkbook(
+    [sheet],
+    (chunk) => void chunks.push(chunk),
+    () => Promise.resolve(),
+  );
+  return Buffer.concat(chunks);
+}
+
 describe('exportTable', () => {
   it.each(['pets', 'weights', 'events', 'appointments', 'healthEntries', 'trainingEntries'])(
     'round-trips %s between locales, in both formats and without formulas',
@@ -68,7 +78,7 @@ describe('exportTable', () => {
           const sheet = exportSheet(table, createHousehold(name, { [table]: rows }), formatter);
           const text = runToCompletion(writeCsv(sheet, formatter));
           const labels = table === 'pets' ? { species: name, group: name } : { pet: name };
-          for (const bytes of [Buffer.from(text), await writeWorkbook([sheet], runToCompletion)]) {
+          for (const bytes of [Buffer.from(text), await exportWorkbook(sheet)]) {
             const parsed = await parseSpreadsheetImport(bytes, { table, locale: importLocale });
             expect(parsed.errors).toEqual([]);
             expect(parsed.rows).toHaveLength(rows.length);

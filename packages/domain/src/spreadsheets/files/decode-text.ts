@@ -1,12 +1,9 @@
-import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import { chardet } from 'jschardet';
 
 import { createMessage } from '../../messages/message';
 import { InputError } from '../errors';
 import { getCodePage } from './encodings';
-
-// jschardet needs a global decoder of legacy encodings, and Expo's reads only UTF-8.
-Object.assign(globalThis, { TextDecoder });
 
 const UNICODE_ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
 

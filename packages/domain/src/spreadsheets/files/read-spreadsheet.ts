@@ -1,5 +1,5 @@
 import { createMessage } from '../../messages/message';
-import type { TaskRunner } from '../../utilities/incremental-task';
+import { type ProgressListener, runWithProgress } from '../../utilities/incremental-task';
 import { InputError } from '../errors';
 import type { Vocabulary } from '../vocabulary';
 import type { Decoding } from './decode-text';
@@ -56,7 +56,7 @@ function listNonEmptySheets(sheets: readonly Sheet[]): Spreadsheet['sheets'] {
 export async function readSpreadsheet(
   bytes: Uint8Array,
   { locale, vocabulary, encoding }: ReadOptions,
-  runTask: TaskRunner,
+  onProgress: ProgressListener,
 ): Promise<Spreadsheet> {
   assertFileSize(bytes.length);
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
@@ -69,11 +69,17 @@ export async function readSpreadsheet(
     throw new InputError(createMessage(`spreadsheets.file.${key}`));
   }
 
-  const { decodeText, readCsv, readWorkbook } = await import('./libraries');
   if (signature === ZIP_SIGNATURE) {
-    const sheets = await readWorkbook(bytes, vocabulary, runTask);
+    const { readWorkbook } = await import('../../zip-formats');
+    const sheets = await readWorkbook(bytes, vocabulary, onProgress);
     return { sheets: listNonEmptySheets(sheets), decoding: null };
   }
+  const [{ decodeText }, { readCsv }] = await Promise.all([
+    import('./decode-text'),
+    import('./csv-format'),
+  ]);
+  await onProgress(0);
   const { text, ...decoding } = decodeText(bytes, locale, encoding);
-  return { sheets: listNonEmptySheets([await runTask(readCsv(text, vocabulary))]), decoding };
+  const sheet = await runWithProgress(readCsv(text, vocabulary), onProgress);
+  return { sheets: listNonEmptySheets([sheet]), decoding };
 }

@@ -84,7 +84,8 @@ export function* buildSheet(
   yield* visitIncrementally(allRows, (row, index) => {
     const { cells } = row;
     // Joined files repeat their header.
-    const isHeader = hasHeader && firstCells.every((cell, column) => cell === cells[column]);
+    const isHeader =
+      hasHeader && firstCells.every((cell, column) => cell === (cells[column] ?? ''));
     if (index < rowIndex || cells === unitCells) return;
     if (!row.syntaxError && (isHeader || isTotalRow(cells, vocabulary))) return;
     cells.forEach((cell, column) => {

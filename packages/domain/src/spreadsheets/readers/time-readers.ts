@@ -81,12 +81,12 @@ const createLengthReader: ReaderFactory = (context, { column }) => {
   };
 };
 
-/** Reads a column whose cells have a time. In a workbook, a cell of midnight can look like a date. */
+/** Reads a column whose cells must have a time. */
 function createTimestampReader(
   context: SheetContext,
   { column }: SheetField,
 ): Reader<LocalDateTime | null> {
-  return createDateTimeReader(context, column, undefined, context.sheet.delimiter ? null : '00:00');
+  return createDateTimeReader(context, column, undefined, null);
 }
 
 export const TIME_READERS = {

@@ -171,7 +171,8 @@ export default {
     empty: 'This file is empty.',
     unknownFormat:
       'This isn’t a CSV file or an Excel workbook. Save your spreadsheet as .xlsx or CSV and choose that file.',
-    damaged: 'This workbook is damaged or incomplete. Open it, save it again and choose that file.',
+    damaged:
+      'This Excel workbook is damaged or incomplete. Open it, save it again and choose that file.',
     encrypted: 'This workbook has a password. Save a copy without one and choose that file.',
     xls: 'This is an Excel file in the .xls or .xlsb format. Open it, save it as .xlsx and choose that file.',
     ods: 'This is an OpenDocument file (.ods). Open it, save it as .xlsx and choose that file.',

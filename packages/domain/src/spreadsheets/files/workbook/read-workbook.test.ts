@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 
-import { parseSpreadsheetImport } from '../../index';
+import { parseSpreadsheetImport } from '../../../index';
 
 const WORKBOOK = await writeXlsxFile([
   {
@@ -73,6 +73,68 @@ it('reads the 1904 date system', async () => {
   expect((await parseVisits(bytes)).rows[0].start).toBe('2024-03-05T14:30');
 });
 
+async function parseCell(
+  table,
+  header,
+  cell,
+  otherCells = { Pet: 'Rex', Date: '2020-03-04', Type: 'Other' },
+) {
+  const data = [
+    [...Object.keys(otherCells), header],
+    [...Object.values(otherCells), cell],
+  ];
+  const options = { table, locale: 'de-DE' };
+  return parseSpreadsheetImport(await writeXlsxFile(data).toBuffer(), options);
+}
+
+it.each([
+  ['events', 'Notes', 0.8, '0%', { details: '80%' }],
+  ['events', 'Notes', 0.5, '# ?/?', { details: '1/2' }],
+  ['events', 'Cost', 1.234, '#,##0.00\\ "EUR"', { cost: 1.234 }],
+  ['trainingEntries', 'Score', 0.575, '0.0%', { score: 57.5 }],
+  ['weights', 'Weight', 1.125, '0.000 "lb"', { valueKg: 0.510292 }],
+  ['healthEntries', 'Dose', 2.5, '0.0\\ "mg"', { doseUnit: 'mg', doseAmounts: { '09:00': 2.5 } }],
+  ['observations', 'Duration', 1.5 / 24, 'h:mm', { durationSec: 90 }],
+  ['observations', 'Duration', 90 / 86_400, 'mm:ss', { durationSec: 90 }],
+  ['appointments', 'Duration', 26 / 24, '[h]:mm', { durationMin: 1560 }],
+])('reads in %s the %s %d as its format %s shows it', async (table, header, value, format, row) => {
+  expect(await parseCell(table, header, { value, format })).toMatchObject({
+    rows: [row],
+    errors: [],
+  });
+});
+
+it('reads a birth date that shows no day as an estimate', async () => {
+  const cell = { value: new Date('2019-03-01'), format: 'mmm-yy' };
+  const { rows } = await parseCell('pets', 'Born', cell, { Name: 'Rex', Species: 'Dog' });
+  expect(rows).toMatchObject([{ birthDate: '2019-03-01', birthDateEstimated: true }]);
+});
+
+it('does not take a date for a dose at midnight', async () => {
+  const cell = { value: new Date('2020-03-04'), format: 'dd/mm/yy' };
+  const otherCells = { Pet: 'Rex', Treatment: 'Insulin', Status: 'given' };
+  expect(await parseCell('healthLogs', 'Given at', cell, otherCells)).toMatchObject({
+    rows: [],
+    errors: [{ lineNumber: 2 }],
+  });
+});
+
+it.each([
+  ['a pronunciation', 't="inlineStr"><is><t>注射</t><rPh><t>チュウシャ</t></rPh></is>', '注射'],
+  ['styled runs', 't="inlineStr"><is><r><t>not </t></r> <r><t>given</t></r></is>', 'not given'],
+  ['escapes', 't="inlineStr"><is><t>&#128021;&amp;_x000A__x005F_x0041_</t></is>', '🐕&\n_x0041_'],
+  ['the result of a formula', 't="str"><f>A1</f><v>ok</v>', 'ok'],
+  ['the empty result of a formula', 't="str"><f>""</f><v></v>', null],
+  ['a formula without a result', '><f>A1*2</f><v/>', '=A1*2'],
+  ['an error', 't="e"><v>#DIV/0!</v>', '#DIV/0!'],
+])('reads a cell with %s', async (_, xml, notes) => {
+  const bytes = editWorkbook('xl/worksheets/sheet1.xml', (text) =>
+    text.replace(/<c r="F2".*?<\/c>/, `<c r="F2" ${xml}</c>`),
+  );
+  const { rows } = await parseSpreadsheetImport(bytes, { table: 'pets', locale: 'en-US' });
+  expect(rows).toMatchObject([{ notes }]);
+});
+
 function createCompoundFile(streamName) {
   const bytes = Buffer.alloc(2048);
   bytes.write('d0cf11e0a1b11ae1', 'hex');
@@ -92,14 +154,22 @@ it.each([
   ],
   ['damaged', () => WORKBOOK.subarray(0, WORKBOOK.length / 2)],
   [
+    'damaged or incomplete',
+    () => {
+      const bytes = Buffer.from(zipSync(unzipSync(WORKBOOK), { level: 0 }));
+      bytes.write('9', bytes.indexOf('1.234'));
+      return bytes;
+    },
+  ],
+  [
     'unpacks to more than 100 MB',
-    () => zipSync({ 'xl/a.xml': new Uint8Array(101 * 1024 ** 2) }, { level: 1 }),
+    () => zipSync({ 'xl/workbook.xml': new Uint8Array(101 * 1024 ** 2) }, { level: 1 }),
   ],
   [
     'spans more than 5,000,000 cells',
     () =>
       editWorkbook('xl/worksheets/sheet1.xml', (text) =>
-        text.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&'),
+        text.replace('</sheetData>', `${'<row><c r="XFD1"><v>1</v></c></row>'.repeat(306)}$&`),
       ),
   ],
 ])('names the cause: %s', async (cause, createBytes) => {

@@ -189,7 +189,7 @@ export default {
     unknownFormat:
       'Ce n’est ni un fichier CSV ni un classeur Excel. Enregistrez votre feuille de calcul en .xlsx ou en CSV et choisissez ce fichier.',
     damaged:
-      'Ce classeur est endommagé ou incomplet. Ouvrez-le, réenregistrez-le et choisissez le nouveau fichier.',
+      'Ce classeur Excel est endommagé ou incomplet. Ouvrez-le, réenregistrez-le et choisissez le nouveau fichier.',
     encrypted:
       'Ce classeur a un mot de passe. Enregistrez une copie sans mot de passe et choisissez-la.',
     xls: 'C’est un fichier Excel au format .xls ou .xlsb. Ouvrez-le, enregistrez-le en .xlsx et choisissez le nouveau fichier.',

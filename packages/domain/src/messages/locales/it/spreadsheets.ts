@@ -187,7 +187,7 @@ export default {
     unknownFormat:
       'Questo non è un file CSV né una cartella di lavoro Excel. Salva il foglio di calcolo come .xlsx o CSV e scegli quel file.',
     damaged:
-      'Questa cartella di lavoro è danneggiata o incompleta. Aprila, salvala di nuovo e scegli quel file.',
+      'Questa cartella di lavoro Excel è danneggiata o incompleta. Aprila, salvala di nuovo e scegli quel file.',
     encrypted:
       'Questa cartella di lavoro ha una password. Salvane una copia senza password e scegli quel file.',
     xls: 'Questo è un file Excel in formato .xls o .xlsb. Aprilo, salvalo come .xlsx e scegli quel file.',

@@ -15,6 +15,12 @@ test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's s
   page,
 }) => {
   await openApp(page);
+  // In English, the device's region still selects the formats.
+  await pressControl(page, 'Einstellungen', 'tab');
+  await pressControl(page, /^Sprache/);
+  await pressControl(page, 'English', 'radio');
+  await pressControl(page, 'Pets', 'tab');
+
   await pressControl(page, 'Add pet');
   await pressControl(page, 'Alerts, vet and care');
   await fillFields(page, {
@@ -27,13 +33,14 @@ test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's s
   await pressControl(page, /^Bubi/);
 
   await pressControl(page, 'Weights', 'tab');
-  // The first weight is in kilograms. The editor then offers grams.
-  for (const [weight, date] of [
-    ['0,035', '2026-12-24'],
+  // The pet keeps the unit of its first weight.
+  for (const [weight, date, unit] of [
+    ['35', '2026-12-24', 'g'],
     ['31', '2027-01-01'],
     ['34,5', '2027-01-07'],
   ]) {
     await pressControl(page, 'Add weight');
+    if (unit) await pressControl(page, unit, 'radio');
     await fillFields(page, { Weight: weight, Date: date });
     await saveEditor(page);
   }
@@ -51,11 +58,11 @@ test("daily care: a 35 g budgie in de-DE gets weights with commas and a week's s
   await pressControl(page, 'Reports', 'tab');
   await pressControl(page, 'Sitter sheet', 'radio');
   await pressControl(page, 'Preview report');
-  await expect(page.getByRole('img', { name: '18:30: to give' })).toHaveCount(7);
+  await expect(page.getByRole('img', { name: 'Not due yet' })).toHaveCount(7);
 
   const html = await printReport(page);
   expect(html).toContain('size: 595pt 842pt');
-  expect(html.match(/class="checkbox"/g)).toHaveLength(7);
+  expect(html.match(/class="emptyBox"/g)).toHaveLength(7);
   const pdfPages = await readPdfPages(page, html);
   expect(pdfPages).toHaveLength(1);
   for (const text of [

@@ -198,7 +198,7 @@ export default {
     unknownFormat:
       'To nie jest plik CSV ani skoroszyt Excela. Zapisz arkusz jako .xlsx lub CSV i wybierz nowy plik.',
     damaged:
-      'Ten skoroszyt jest uszkodzony lub niepełny. Otwórz go, zapisz ponownie i wybierz nowy plik.',
+      'Ten skoroszyt Excela jest uszkodzony lub niepełny. Otwórz go, zapisz ponownie i wybierz nowy plik.',
     encrypted: 'Ten skoroszyt jest chroniony hasłem. Zapisz kopię bez hasła i wybierz nowy plik.',
     xls: 'To plik Excela w formacie .xls lub .xlsb. Otwórz go, zapisz jako .xlsx i wybierz nowy plik.',
     ods: 'To plik OpenDocument (.ods). Otwórz go, zapisz jako .xlsx i wybierz nowy plik.',

@@ -3,7 +3,7 @@ import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { createHttpServices } from '../../apps/mobile/src/platform/http/http-services';
 import { signIn } from '../../apps/mobile/src/store/account/sign-in';
 import { selectPendingCount } from '../../apps/mobile/src/store/sync/pending-rows';
-import { cancelSync } from '../../apps/mobile/src/store/sync/sync-runtime';
+import { cancelSync } from '../../apps/mobile/src/store/sync/sync-control';
 import { forceSync } from '../../apps/mobile/src/store/sync/sync-scheduler';
 import { selectSyncStatus } from '../../apps/mobile/src/store/sync/sync-selectors';
 import { listStoredRows, selectRow } from '../../apps/mobile/src/store/tables/row-selectors';

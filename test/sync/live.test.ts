@@ -61,3 +61,29 @@ it('pushes before it pulls', async () => {
   await deviceA.sync();
   expect(deviceA.requests).toEqual(['POST /sync/push', 'GET /sync/pull']);
 });
+
+it('pushes first after a return to the foreground, and pulls first after a disconnect', async () => {
+  const { deviceA } = await startSyncedPair(rows);
+  async function getFirstRequest(notes) {
+    await deviceA.dispatch(updateRow('pets', pet, { notes }));
+    deviceA.requests.length = 0;
+    await deviceA.sync();
+    return deviceA.requests[0];
+  }
+  deviceA.services.network.setActive(true);
+  expect(await getFirstRequest('Shy')).toBe('POST /sync/push');
+  deviceA.services.network.setConnected(false);
+  expect(await getFirstRequest('Bold')).toBe('GET /sync/pull');
+});
+
+it('pushes a debounced edit when the app leaves the foreground', async () => {
+  const { deviceA, deviceB } = await startLivePair();
+  await deviceA.dispatch(updateRow('healthEntries', entry, { details: '3 units' }));
+  // As on a phone, the debounce timer does not fire.
+  deviceA.dispatch((_dispatch, _getState, { syncRuntime }) => clearTimeout(syncRuntime.timer));
+  deviceA.services.network.setActive(false);
+  await vi.waitFor(
+    () => expect(deviceB.getRow('healthEntries', entry).details).toBe('3 units'),
+    10_000,
+  );
+});

@@ -2,7 +2,7 @@ import { expect, it, vi } from 'vitest';
 
 import { checkDoseAction } from '../../apps/mobile/src/store/reminders/check-dose-action';
 import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
-import { createSinglePetBuilder, useSyncServer } from './use-sync-server';
+import { createSinglePetBuilder, getDose, markDose, useSyncServer } from './use-sync-server';
 
 const { startSyncedPair } = await useSyncServer();
 const { rows, pet, addDailyEntry } = createSinglePetBuilder();
@@ -31,4 +31,29 @@ it('pulls before a notification’s button marks a dose', async () => {
   const [data] = services.notifications.pending.get(identifier).reminders;
   const { outcome } = await dispatch(checkDoseAction(data, 'skipped', services.clock.epochMs));
   expect(outcome).toBe('alreadyMarked');
+});
+
+it('pushes a dose that was marked offline in the background task', async () => {
+  const { deviceA, deviceB } = await startSyncedPair(rows);
+  await markDose(deviceA, entry);
+  await deviceA.services.notifications.runBackgroundTask();
+  await deviceB.sync();
+  expect(getDose(deviceB, entry).state).toBe('done');
+});
+
+it('pushes a dose that a notification marks on a cold start with the next request', async () => {
+  const { deviceA } = await startSyncedPair(rows);
+  const { network, notifications, clock } = deviceA.services;
+  await vi.waitUntil(() => notifications.pending.has(identifier));
+  const [data] = notifications.pending.get(identifier).reminders;
+  network.addConnectivityListener = (listener) => listener(true);
+  await deviceA.restart();
+  await deviceA.dispatch(checkDoseAction(data, 'done', clock.epochMs));
+  await vi.waitUntil(() => deviceA.getSyncStatus() === 'idle', 10_000);
+
+  deviceA.requests.length = 0;
+  await markDose(deviceA, entry);
+  deviceA.dispatch((_dispatch, _getState, { syncRuntime }) => clearTimeout(syncRuntime.timer));
+  await vi.waitUntil(() => deviceA.getPendingCount() === 0, 10_000);
+  expect(deviceA.requests[0]).toBe('POST /sync/push');
 });

@@ -4,7 +4,7 @@ import { NO_ENTITLEMENT } from '@pet-records/domain/billing/entitlement';
 import { hasStatus, isAccountDeletedError } from '../../services/api-client';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
-import { cancelSync } from '../sync/sync-runtime';
+import { cancelSync } from '../sync/sync-control';
 import type { Account } from './account-schema';
 import { selectSession } from './account-selectors';
 

@@ -5,7 +5,7 @@ import { checkEntitlement } from '../entitlement/check-entitlement';
 import { listMissingMedia } from '../media/download-media';
 import { enqueueWrite } from '../persistence/write-queue';
 import { prepareFullMerge } from '../sync/full-merge';
-import { runBetweenCycles } from '../sync/sync-runtime';
+import { runBetweenCycles } from '../sync/sync-control';
 import { selectAccount } from './account-selectors';
 import {
   checkForUnsyncedRecords,

@@ -2,7 +2,7 @@ import { hasStatus } from '../../services/api-client';
 import { addAppListener, type AppThunk } from '../create-store';
 import { storeLoaded } from '../persistence/storage-slice';
 import { enqueueWrite, type Writer } from '../persistence/write-queue';
-import { runBetweenCycles } from '../sync/sync-runtime';
+import { runBetweenCycles } from '../sync/sync-control';
 import { isForegroundOrReconnect } from '../sync/triggers';
 import { selectSession } from './account-selectors';
 import { removeDeviceRecords } from './device-records';

@@ -8,13 +8,13 @@ import { appForegrounded } from '../environment/track-environment';
 import { storeLoaded } from '../persistence/storage-slice';
 import type { RootState } from '../root-reducer';
 import { selectFormatter } from '../settings/settings';
-import { pullOnce } from '../sync/sync-once';
+import { pullOnce, pushOnce } from '../sync/sync-once';
 import { applyReminderPlan } from './apply-reminder-plan';
 import { rescheduleRequested } from './reminder-thunks';
 
 /** Lets the screen that follows a save or a launch render first, and batches a burst of writes. */
 const DEBOUNCE_DELAY_MS = 100;
-const BACKGROUND_PULL_TIMEOUT_MS = 10_000;
+const BACKGROUND_SYNC_TIMEOUT_MS = 10_000;
 
 const PLAN_INPUT_TABLES: readonly TableName[] = [
   'pets',
@@ -88,10 +88,12 @@ export function startReminders(): AppThunk {
       return dispatch(applyReminderPlan(reschedulesAll));
     }
 
-    async function pullAndApplyPlan(): Promise<void> {
+    async function syncAndApplyPlan(): Promise<void> {
       await dispatch(waitUntilLoadSettles());
-      await dispatch(pullOnce(BACKGROUND_PULL_TIMEOUT_MS));
+      await dispatch(pullOnce(BACKGROUND_SYNC_TIMEOUT_MS));
       await applyPlan();
+      // A dose that was marked offline must not wait until the app is opened again.
+      await dispatch(pushOnce(BACKGROUND_SYNC_TIMEOUT_MS));
     }
 
     dispatch(
@@ -111,7 +113,7 @@ export function startReminders(): AppThunk {
     );
 
     services.notifications
-      .registerBackgroundTask?.(() => runQueue(pullAndApplyPlan))
+      .registerBackgroundTask?.(() => runQueue(syncAndApplyPlan))
       .catch((error: unknown) => console.warn('Registering the background task failed', error));
   };
 }

@@ -85,6 +85,7 @@ export function enqueueExchange(
         await dispatch(exchange(signal)).catch(recoverAndRetry);
         return getVersionMismatch(syncRuntime.serverState?.schemaVersion);
       } catch (error) {
+        syncRuntime.serverState = null;
         dispatch(contactLost());
         throw error;
       }

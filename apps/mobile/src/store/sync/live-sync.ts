@@ -51,7 +51,16 @@ function createPromptPush(failureCount: number): Exchange {
     };
 }
 
-/** Keeps a waiting pull open while the app is active, and pushes dose logs at once. */
+function needsPromptPush(state: RootState, previousState: RootState): boolean {
+  // A phone stops the debounce timer of an app that has left the foreground.
+  if (previousState.sync.isActive && !state.sync.isActive) return selectPendingCount(state) > 0;
+  return (
+    state.tables[UNDEBOUNCED_TABLE] !== previousState.tables[UNDEBOUNCED_TABLE] &&
+    selectPendingCount(state, [UNDEBOUNCED_TABLE]) > 0
+  );
+}
+
+/** Keeps a waiting pull open while the app is active, and pushes the rows that cannot wait. */
 export function startLiveSync(): AppThunk {
   return (dispatch, getState, { syncRuntime }) => {
     dispatch(
@@ -72,9 +81,7 @@ export function startLiveSync(): AppThunk {
     dispatch(
       addAppListener({
         predicate: (_action, state, previousState) =>
-          state.tables[UNDEBOUNCED_TABLE] !== previousState.tables[UNDEBOUNCED_TABLE] &&
-          selectIsAutoSyncEnabled(state) &&
-          selectPendingCount(state, [UNDEBOUNCED_TABLE]) > 0,
+          selectIsAutoSyncEnabled(state) && needsPromptPush(state, previousState),
         effect: () => dispatch(attemptExchange(createPromptPush(syncRuntime.failureCount))),
       }),
     );

@@ -13,15 +13,11 @@ import { isForegroundOrReconnect } from './triggers';
 
 function startConnectionTracking(): AppThunk {
   return (dispatch, getState, { services: { api, network }, syncRuntime }) => {
-    network.addConnectivityListener((isConnected) => dispatch(connectivityChanged(isConnected)));
+    network.addConnectivityListener((isConnected) => {
+      if (!isConnected) syncRuntime.serverState = null;
+      dispatch(connectivityChanged(isConnected));
+    });
     network.addActivityListener((isActive) => dispatch(activityChanged(isActive)));
-    dispatch(
-      addAppListener({
-        predicate: (_action, state, previousState) =>
-          previousState.sync.isCurrent && !state.sync.isCurrent,
-        effect: () => void (syncRuntime.serverState = null),
-      }),
-    );
 
     api.setLanguage(selectLanguage(getState()));
     dispatch(

@@ -1,9 +1,14 @@
+import { addMinutes } from '@pet-records/domain/calendar/calendar-date';
+import { buildCourse } from '@pet-records/domain/treatments/course';
 import { countDoses } from '@pet-records/domain/treatments/dose-counts';
+import { getDoseAmount } from '@pet-records/domain/treatments/doses';
 import { planStep } from '@pet-records/domain/treatments/plan-change';
+import { normalizePrescription } from '@pet-records/domain/treatments/prescriptions';
 import {
   findCurrentPhase,
   getTreatmentStatus,
 } from '@pet-records/domain/treatments/treatment-status';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { archivePet, unarchivePet } from '../../apps/mobile/src/store/treatments/archive-pet';
@@ -104,6 +109,7 @@ it.each([
   ['2027-01-03T07:00', '2027-01-06T09:00'],
   ['2027-01-03T09:00', '2027-01-06T07:00'],
   ['2027-01-05T09:00', '2027-01-06T09:00'],
+  ['2027-01-05T09:00', '2027-01-07T08:00'],
   ['2027-01-11T09:00', '2027-01-14T07:00'],
 ])('keeps each dose of a taper that is paused from %s to %s', async (pauseTime, resumeTime) => {
   const device = await launchTaper();
@@ -141,4 +147,44 @@ it('continues with the step that the calendar has reached, after a change to an 
   await device.changeFromNow('2027-01-07T12:00', { doseAmounts: { '08:00': 15 } });
   await device.store.dispatch(resumeTreatment(device.reference, false));
   expect(device.describeDoses('2027-01-04', '2027-01-08')).toEqual(['01-08T08:00 upcoming 10']);
+});
+
+it('keeps each dose of any course that is paused and moved', async () => {
+  const cadenceArbitrary = fc.constantFrom(
+    { repeat: 'daily', repeatInterval: 3 },
+    { repeat: 'daily', additionalTimes: ['20:00'] },
+    { repeat: 'weekly', weekdays: [1, 3, 5], additionalTimes: ['20:00'] },
+    { repeat: 'weekly', repeatInterval: 2, weekdays: [2, 7] },
+    { repeat: 'monthly' },
+  );
+  const hourArbitrary = fc.integer({ min: 1, max: 60 * 24 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom('2027-01-15T08:00', '2027-01-28T08:00', '2027-01-31T08:00'),
+      fc.array(cadenceArbitrary, { minLength: 1, maxLength: 3 }),
+      hourArbitrary,
+      hourArbitrary,
+      async (start, cadences, activeHours, pausedHours) => {
+        const [fields, ...steps] = buildCourse(
+          cadences.map((cadence, index) => ({
+            prescription: normalizePrescription(
+              buildEntry({ start, ...cadence, doseAmounts: { '08:00': index + 1, '20:00': 9 } }),
+            ),
+            length: 6,
+          })),
+        );
+        const device = await launchTreatment(fields, {
+          steps: steps.map((step) => planStep(step)),
+        });
+        const listAmounts = () => device.listDoses('2027-01-01', '2030-12-31').map(getDoseAmount);
+        const expectedAmounts = listAmounts();
+        device.setTime(addMinutes(start, activeHours * 60));
+        await device.store.dispatch(suspendTreatment(device.reference, 'pause'));
+        device.setTime(addMinutes(start, (activeHours + pausedHours) * 60));
+        await device.store.dispatch(resumeTreatment(device.reference, true));
+        expect(listAmounts()).toEqual(expectedAmounts);
+      },
+    ),
+    { seed: 11, numRuns: 60 },
+  );
 });

@@ -5,11 +5,14 @@ import {
   getDatePart,
   joinDateTime,
   type LocalDateTime,
+  MAX_DATE_TIME,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
+import { findPreviousOccurrence, listNextOccurrences } from '../calendar/recurrence';
 import { deriveId } from '../tables/derive-id';
 import { type Dose, iterateDoses } from './doses';
-import { createPhasePlan, findFirstPlannedDose, type PhasePlan } from './plan-change';
+import { createPhasePlan, type PhasePlan } from './plan-change';
+import { moveRun } from './postpone-doses';
 import { anchorPrescription, isWeeklyOrRarer } from './prescriptions';
 import { findCurrentPhase, getEditTime } from './treatment-status';
 
@@ -39,14 +42,15 @@ export function planRestart(
   const nextDose = iterateDoses(treatment, addMinutes(start, 1), time).next().value;
   if (nextDose?.state !== 'upcoming' || nextDose.phase !== phase) return null;
 
-  const plan = createPhasePlan(
-    'change',
-    anchorPrescription({ ...phase.prescription, weekdays: null }, givenDate),
-    getEditTime(treatment, time),
-    joinDateTime(addDays(givenDate, 1), '00:00'),
-  );
-  const firstDose = findFirstPlannedDose(plan);
-  return firstDose !== null && firstDose !== nextDose.start
-    ? { plan, plannedDose: nextDose.start }
-    : null;
+  const moved = anchorPrescription({ ...phase.prescription, weekdays: null, end: null }, givenDate);
+  const [firstDose] = listNextOccurrences(moved, joinDateTime(addDays(givenDate, 1), '00:00'), 1);
+  if (firstDose === undefined || firstDose === nextDose.start) return null;
+  const { prescription } = moveRun({ ...phase, firstDose: nextDose.start }, moved, firstDose);
+  // A later step keeps its date, and must not cut off a dose of the course.
+  const lastDose = prescription.end && findPreviousOccurrence(prescription, MAX_DATE_TIME);
+  if ((lastDose ?? firstDose) >= phase.effectiveUntil) return null;
+  return {
+    plan: createPhasePlan('change', prescription, getEditTime(treatment, time), firstDose),
+    plannedDose: nextDose.start,
+  };
 }

@@ -4,15 +4,16 @@ import {
   countMinutesBetween,
   getDatePart,
   type LocalDateTime,
+  MAX_DATE_TIME,
   MINUTES_PER_DAY,
   pickEarlier,
   pickLater,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { listNextOccurrences } from '../calendar/recurrence';
-import type { Prescription } from '../schemas/schedule-fields';
 import { findPhaseAt, type Phase } from './phases';
 import { createPhasePlan, type PhasePlan } from './plan-change';
+import { type DoseRun, type PostponedRun, postponeRun, shiftDateTime } from './postpone-doses';
 import type { Treatment } from './treatment';
 import { getEditTime } from './treatment-status';
 
@@ -55,13 +56,15 @@ export function findSuspension(treatment: Treatment, time: LocalTime): Suspensio
   const { prescription, firstDose } = interruptedPhase;
   const suspendedPhases = phases.slice(index + 1);
   const nextStep = suspendedPhases.find(({ kind }) => kind === 'step');
-  const [pendingDose = nextStep?.firstDose ?? since] = listNextOccurrences(
+  // A step takes effect a minute after the resumption at the earliest.
+  const stepDose = nextStep && addMinutes(nextStep.firstDose, -1);
+  const [pendingDose = stepDose ?? since] = listNextOccurrences(
     prescription,
     pickLater(since, firstDose),
     1,
   );
   const delayMinutes = countMinutesBetween(
-    pickEarlier(pendingDose, nextStep?.firstDose ?? pendingDose),
+    pickEarlier(pendingDose, stepDose ?? pendingDose),
     resumeTime,
   );
   return {
@@ -85,43 +88,30 @@ export function canShiftCourse({
   return dayCount > 0 && (hasEndAhead || suspendedPhases.some(({ kind }) => kind === 'step'));
 }
 
-function shiftPhase(
-  kind: PhasePlan['kind'],
-  phase: Phase,
+/** Postpones exactly the doses that were held back, so that none is due twice or left out. */
+function continueRun(
+  run: DoseRun,
+  { interruptedPhase, since }: Suspension,
   dayCount: number,
-  effectiveFrom: LocalDateTime,
-): PhasePlan {
-  const shiftTime = (dateTime: LocalDateTime): LocalDateTime =>
-    addMinutes(dateTime, dayCount * MINUTES_PER_DAY);
-  const { start, recurrenceStart, end } = phase.prescription;
-  const prescription: Prescription = {
-    ...phase.prescription,
-    start: shiftTime(start),
-    recurrenceStart: recurrenceStart && shiftTime(recurrenceStart),
-    end: end && addDays(end, dayCount),
-  };
-  return createPhasePlan(
-    kind,
-    prescription,
-    effectiveFrom,
-    pickLater(effectiveFrom, shiftTime(phase.firstDose)),
-  );
-}
-
-/** Shifts exactly the doses that were held back, so that none is due twice or left out. */
-function continuePhase(
-  phase: Phase,
-  { interruptedPhase, since, resumeTime }: Suspension,
-  dayCount: number,
-): PhasePlan {
-  const { prescription } = phase;
+): PostponedRun {
+  const { prescription, firstDose } = run;
   if (dayCount > 0 && prescription.start === interruptedPhase.prescription.start) {
-    const firstDose = pickLater(interruptedPhase.firstDose, since);
-    return shiftPhase('resume', { ...phase, firstDose }, dayCount, resumeTime);
+    return postponeRun(
+      { ...run, firstDose: pickLater(interruptedPhase.firstDose, since) },
+      dayCount,
+    );
   }
   // A schedule that was timed anew during the suspension already counts from then.
   const end = prescription.end && addDays(prescription.end, dayCount);
-  return shiftPhase('resume', { ...phase, prescription: { ...prescription, end } }, 0, resumeTime);
+  return { prescription: { ...prescription, end }, firstDose, dayCount };
+}
+
+function planRun(
+  kind: PhasePlan['kind'],
+  { prescription, firstDose }: PostponedRun,
+  effectiveFrom: LocalDateTime,
+): PhasePlan {
+  return createPhasePlan(kind, prescription, effectiveFrom, pickLater(effectiveFrom, firstDose));
 }
 
 /**
@@ -141,12 +131,19 @@ export function planResume(suspension: Suspension, shiftsCourse: boolean): Resum
   const resumedPhase =
     startedPhases.findLast(isRunning) ?? startedPhases.at(-1) ?? interruptedPhase;
   const steps = dayCount === 0 ? [] : suspendedPhases.filter(({ kind }) => kind === 'step');
-  return {
-    resumePhase: continuePhase(resumedPhase, suspension, dayCount),
-    shiftedSteps: steps.map((step) => {
-      const shiftedTime = addMinutes(step.effectiveFrom, dayCount * MINUTES_PER_DAY);
-      const effectiveFrom = pickLater(shiftedTime, addMinutes(resumeTime, 1));
-      return { id: step.id, plan: shiftPhase('step', step, dayCount, effectiveFrom) };
-    }),
-  };
+  // A pause or a change among the steps ends a phase, but not the run of its doses.
+  const getRun = (phase: Phase, nextStepIndex: number): DoseRun => ({
+    ...phase,
+    effectiveUntil: steps[nextStepIndex]?.effectiveFrom ?? MAX_DATE_TIME,
+  });
+  let run = continueRun(getRun(resumedPhase, 0), suspension, dayCount);
+  const resumePhase = planRun('resume', run, resumeTime);
+  const shiftedSteps: ResumePlan['shiftedSteps'] = [];
+  for (const [index, step] of steps.entries()) {
+    const shiftedTime = shiftDateTime(step.effectiveFrom, run.dayCount);
+    const effectiveFrom = pickLater(shiftedTime, addMinutes(resumeTime, 1));
+    run = postponeRun(getRun(step, index + 1), run.dayCount);
+    shiftedSteps.push({ id: step.id, plan: planRun('step', run, effectiveFrom) });
+  }
+  return { resumePhase, shiftedSteps };
 }

@@ -3,7 +3,8 @@ import { joinParts } from '@pet-records/domain/formatting/text';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { formatDoseTitle } from '@pet-records/domain/treatments/dose-text';
 import { type Dose, getDoseKey } from '@pet-records/domain/treatments/doses';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionStatus } from '../../shared/actions/action-status';
 import { useAction } from '../../shared/actions/use-action';
@@ -15,8 +16,11 @@ import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/inputs/checkbox';
 import { FieldRow } from '../../ui/inputs/field-row';
-import { Sheet } from '../../ui/overlays/sheet';
+import { VStack } from '../../ui/layout';
+import { ListSheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { toggleKey } from './toggle-key';
 
 /** Marks several unmarked doses at once. None is selected at first, so none is marked by default. */
 export function ReviewSheet({
@@ -32,8 +36,8 @@ export function ReviewSheet({
   const lookupIndex = useAppSelector(selectLookupIndex);
   const { recordDoses } = useDoseCommands();
   const action = useAction({ showsErrorInline: true });
-  const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
-  const selectedDoses = doses.filter((dose) => selectedKeys.includes(getDoseKey(dose)));
+  const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(new Set());
+  const selectedDoses = doses.filter((dose) => selectedKeys.has(getDoseKey(dose)));
   const areAllSelected = selectedDoses.length === doses.length;
   const isDisabled = selectedDoses.length === 0;
 
@@ -46,8 +50,25 @@ export function ReviewSheet({
     });
   }
 
+  function renderDose({ item: dose }: { item: Dose }): ReactElement {
+    const key = getDoseKey(dose);
+    return (
+      <View style={styles.row}>
+        <Checkbox
+          label={formatDoseTitle(dose, lookupIndex, formatter)}
+          description={joinParts(
+            formatDayAndTime(dose.start, today, formatter),
+            dose.treatment.pet.name,
+          )}
+          isChecked={selectedKeys.has(key)}
+          onChange={() => setSelectedKeys((keys) => toggleKey(keys, key))}
+        />
+      </View>
+    );
+  }
+
   return (
-    <Sheet
+    <ListSheet
       title={formatMessage('upcoming.review.title')}
       onClose={onClose}
       footer={
@@ -68,34 +89,25 @@ export function ReviewSheet({
           </FieldRow>
         </>
       }
-    >
-      <Text color="textMuted">{formatMessage('upcoming.review.explanation')}</Text>
-      {doses.length > 1 && (
-        <Checkbox
-          label={formatMessage('upcoming.review.selectAll')}
-          isChecked={areAllSelected}
-          onChange={(isChecked) => setSelectedKeys(isChecked ? doses.map(getDoseKey) : [])}
-        />
-      )}
-      {doses.map((dose) => {
-        const key = getDoseKey(dose);
-        return (
-          <Checkbox
-            key={key}
-            label={formatDoseTitle(dose, lookupIndex, formatter)}
-            description={joinParts(
-              formatDayAndTime(dose.start, today, formatter),
-              dose.treatment.pet.name,
-            )}
-            isChecked={selectedKeys.includes(key)}
-            onChange={(isChecked) =>
-              setSelectedKeys((keys) =>
-                isChecked ? [...keys, key] : keys.filter((other) => other !== key),
-              )
-            }
-          />
-        );
-      })}
-    </Sheet>
+      data={doses}
+      keyExtractor={getDoseKey}
+      renderItem={renderDose}
+      ListHeaderComponent={
+        <VStack gap="md" style={styles.row}>
+          <Text color="textMuted">{formatMessage('upcoming.review.explanation')}</Text>
+          {doses.length > 1 && (
+            <Checkbox
+              label={formatMessage('upcoming.review.selectAll')}
+              isChecked={areAllSelected}
+              onChange={(isChecked) =>
+                setSelectedKeys(new Set(isChecked ? doses.map(getDoseKey) : []))
+              }
+            />
+          )}
+        </VStack>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.xs } });

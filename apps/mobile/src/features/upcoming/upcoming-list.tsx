@@ -16,6 +16,7 @@ import { DoseGroupRow, RoutineRow, UpcomingHeading } from './folded-rows';
 import { type ListItem, listUpcomingItems } from './list-items';
 import { AppointmentRow, RunOutRow, UpcomingDoseRow } from './record-rows';
 import { ReviewSheet } from './review-sheet';
+import { toggleKey } from './toggle-key';
 import type { UpcomingSections } from './upcoming-selectors';
 import { ZoneBanner } from './zone-notices';
 
@@ -56,15 +57,9 @@ export const UpcomingList = memo(function UpcomingList({
   const [isReviewOpen, setIsReviewOpen] = useState(false);
   const items = useMemo(() => listUpcomingItems(upcoming, expandedKeys), [upcoming, expandedKeys]);
 
-  function toggleItem({ key }: ListItem): void {
-    const nextKeys = new Set(expandedKeys);
-    if (!nextKeys.delete(key)) nextKeys.add(key);
-    setExpandedKeys(nextKeys);
-  }
-
   function renderContent(item: ListItem): ReactElement {
     const { key, ...props } = item;
-    const onToggle = (): void => toggleItem(item);
+    const onToggle = (): void => setExpandedKeys((keys) => toggleKey(keys, key));
     switch (props.kind) {
       case 'heading':
         return <UpcomingHeading {...props} onToggle={onToggle} />;

@@ -7,7 +7,15 @@ import {
   useEffect,
   useId,
 } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '../breakpoints';
@@ -19,6 +27,7 @@ import { Text } from '../text';
 import { createStylesHook } from '../theme';
 import { SPACING } from '../tokens';
 import { useUiTexts } from '../ui-texts';
+import { useViewportRowCount } from '../viewport-rows';
 import { useCloseOnHistoryChange } from './use-close-on-history-change';
 
 interface SheetStack {
@@ -38,11 +47,7 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/**
- * A modal panel that is open while mounted: at the bottom on a phone, centered on a wide screen.
- * iOS cannot present sibling modals, so a sheet that opens another must render it as a child.
- */
-export function Sheet({
+function SheetFrame({
   title,
   onClose,
   footer,
@@ -84,9 +89,7 @@ export function Sheet({
             </Text>
             <IconButton icon={X} label={texts.close} color="textMuted" onPress={onClose} />
           </HStack>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {children}
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
         {/* After the panel, so that initial focus goes to a visible control. */}
@@ -99,6 +102,41 @@ export function Sheet({
       </KeyboardAvoidingView>
       {topSheetId === sheetId && dialog}
     </Modal>
+  );
+}
+
+/**
+ * A modal panel that is open while mounted: at the bottom on a phone, centered on a wide screen.
+ * iOS cannot present sibling modals, so a sheet that opens another must render it as a child.
+ */
+export function Sheet({ children, ...frameProps }: PropsWithChildren<SheetProps>): ReactNode {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </SheetFrame>
+  );
+}
+
+/** A `Sheet` whose content is a list that mounts only the rows near the viewport. */
+export function ListSheet<Item>({
+  title,
+  onClose,
+  footer,
+  ...listProps
+}: SheetProps & FlatListProps<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <SheetFrame title={title} onClose={onClose} footer={footer}>
+      <FlatList
+        initialNumToRender={useViewportRowCount()}
+        windowSize={3}
+        contentContainerStyle={styles.listContent}
+        {...listProps}
+      />
+    </SheetFrame>
   );
 }
 
@@ -118,4 +156,5 @@ const useStyles = createStylesHook((colors) => ({
   widePanel: { borderRadius: SPACING.xl },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  listContent: { paddingHorizontal: SPACING.lg },
 }));

@@ -1,5 +1,11 @@
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
-import { fillFields, getVisibleText, openApp, pressControl } from './support/app-driver';
+import {
+  fillFields,
+  getVisibleText,
+  openApp,
+  pressControl,
+  saveEditor,
+} from './support/app-driver';
 import { listAxeViolations } from './support/axe-violations';
 import { expect, test } from './support/fixtures';
 
@@ -138,4 +144,32 @@ test('a supply is refilled, and returns with its treatment after a delete', asyn
   await pressControl(page, 'Undo');
   await pressControl(page, /^Insulin/);
   await expect(getVisibleText(page, '50 units left')).toBeVisible();
+});
+
+test('a course with steps is saved for a litter, with the type that the link names', async ({
+  page,
+}) => {
+  const { rows, addPet, getLookupId } = createHouseholdBuilder();
+  const groupId = getLookupId('group', 'Litter');
+  const [acorn, ember] = ['Acorn', 'Ember'].map((name) => addPet(name, 'Cat', { groupId }));
+  const typeId = getLookupId('healthType', 'Parasite control');
+  await openApp(page, { rows, path: `/pets/${acorn.id}/health/new?typeId=${typeId}` });
+  await pressControl(page, /^For: /);
+  await pressControl(page, 'Litter', 'checkbox');
+  await pressControl(page, 'Choose 2 pets');
+  await pressControl(page, 'Daily', 'radio');
+  await fillFields(page, { Time: '10:00', 'End date': '2027-01-09' });
+  await pressControl(page, 'Add a step');
+  await page.getByRole('group', { name: 'Step 2' }).getByRole('radio', { name: 'Weekly' }).click();
+  await saveEditor(page);
+
+  await page.goto('/upcoming');
+  await pressControl(page, /^Done: Parasite control · 2 pets/);
+  await expect(page.getByRole('status')).toContainText('2 doses marked as given');
+  for (const { id } of [acorn, ember]) {
+    await page.goto(`/pets/${id}?tab=health`);
+    await pressControl(page, /^Parasite control/);
+    await expect(getVisibleText(page, '1 of 1 dose given')).toBeVisible();
+    await expect(getVisibleText(page, 'From Jan 16')).toBeVisible();
+  }
 });

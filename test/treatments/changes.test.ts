@@ -115,6 +115,21 @@ it.each([
   },
 );
 
+it.each([
+  ['08:00', '07:45', '07:30', 'daily'],
+  ['23:45', '23:45', '20:00', 'weekly'],
+])(
+  'keeps a very first dose at %s due if at %s it moves to %s, %s',
+  async (oldTime, editTime, newTime, repeat) => {
+    const device = await launchTreatment({
+      ...buildTimes(oldTime),
+      trackedFrom: '2027-01-01T07:40',
+    });
+    await device.changeFromNow(`2027-01-01T${editTime}`, { ...buildTimes(newTime), repeat });
+    expect(device.describeDoses()).toEqual([`01-01T${newTime} overdue`]);
+  },
+);
+
 it('keeps the day of the month when only the amount changes after a short month', async () => {
   const device = await launchTreatment({ start: '2027-01-31T08:00', repeat: 'monthly' });
   await device.changeFromNow('2027-02-10T09:00', { doseAmounts: { '08:00': 2 } });

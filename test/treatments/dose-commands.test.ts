@@ -3,8 +3,11 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { refreshEnvironment } from '../../apps/mobile/src/store/environment/track-environment';
 import { deleteRecords } from '../../apps/mobile/src/store/tables/delete-records';
+import { selectStoredRow } from '../../apps/mobile/src/store/tables/row-selectors';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import {
   correctDoseLog,
+  getLogStatement,
   removeDoseLogs,
   restartSchedule,
 } from '../../apps/mobile/src/store/treatments/mark-doses';
@@ -44,6 +47,18 @@ it('keeps the instant of a corrected log unless its time changes', async () => {
   expect(await correctLog({ status: 'skipped' })).toMatchObject([
     { completedAt: null, amount: null, cost: 5 },
   ]);
+});
+
+it('keeps what arrives for a log while it is being corrected', async () => {
+  const device = await launchTreatment({ doseUnit: 'unit', doseAmounts: { '08:00': 2 } });
+  const { dispatch, getState } = device.store;
+  const log = await device.markDose('2027-01-01T08:00');
+  await dispatch(updateRow('healthLogs', log, { amount: 1, notes: 'Ate half' }));
+  await dispatch(correctDoseLog(log, { ...getLogStatement(log), notes: 'Left flank' }));
+  expect(selectStoredRow(getState(), 'healthLogs', log)).toMatchObject({
+    row: { amount: 1, notes: 'Left flank' },
+    textConflicts: [{ field: 'notes', text: 'Ate half' }],
+  });
 });
 
 it('writes no log for a deleted entry', async () => {
@@ -98,4 +113,20 @@ it('restarts no schedule from a dose that precedes a marked one', async () => {
   });
   await device.store.dispatch(restartSchedule(log));
   expect(findNextDose(device.treatment, device.time).start).toBe('2027-03-01T08:00');
+});
+
+it('keeps the last dose of a series that late doses move', async () => {
+  const device = await launchTreatment({ repeat: 'weekly', repeatInterval: 3, end: '2027-02-12' });
+  for (const [dueDay, givenDay] of [
+    ['01', '04'],
+    ['25', '27'],
+  ]) {
+    const log = await device.markDose(`2027-01-${dueDay}T08:00`, `2027-01-${givenDay}T10:00`);
+    await device.store.dispatch(restartSchedule(log));
+  }
+  expect(device.describeDoses('2027-01-01', '2027-12-31')).toEqual([
+    '01-01T08:00 done',
+    '01-25T08:00 done',
+    '02-17T08:00 upcoming',
+  ]);
 });

@@ -118,6 +118,20 @@ it.each(['fromNow', 'correction'])(
   },
 );
 
+it.each(['fromNow', 'correction'])(
+  'overwrites no details that arrive while a %s edit of them is open',
+  async (scope) => {
+    const device = await launchInsulin();
+    const editor = openEditor(device);
+    await openEditor(device).saveInput({ scope, details: 'Insulin\nAfter food' });
+    await expect(editor.saveInput({ scope, details: 'Caninsulin' })).rejects.toThrow(
+      EditConflictError,
+    );
+    await editor.saveInput({ scope, step: THREE_UNITS });
+    expect(device.listDoses().at(-1).phase.prescription.details).toBe('Insulin\nAfter food');
+  },
+);
+
 it('keeps a planned step through a change, and passes on a new name', async () => {
   const device = await launchInsulin();
   await expect(addStep(device, { start: '2027-01-02T08:00' })).rejects.toThrow('stepTooEarly');

@@ -1,4 +1,9 @@
-import { getDatePart, getTimePart, joinDateTime } from '@pet-records/domain/calendar/calendar-date';
+import {
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  pickLater,
+} from '@pet-records/domain/calendar/calendar-date';
 import type { LocalTime } from '@pet-records/domain/calendar/local-time';
 import type { Formatter } from '@pet-records/domain/formatting/formatter';
 import { encodeMessage } from '@pet-records/domain/messages/message';
@@ -54,11 +59,14 @@ export function getInitialDoseValues(
 }
 
 export function createDoseSchema(
-  { now, today }: LocalTime,
+  { now }: LocalTime,
   log: HealthLog | undefined,
   { options }: Formatter,
 ): v.GenericSchema<DoseValues, Required<DoseStatement>> {
   const futureMessage = encodeMessage('schedule.futureTime');
+  // A logged time is ahead of `now` after the clocks go back or the household moves west.
+  const latestTime = pickLater(now, log?.completedLocalDateTime ?? now);
+  const latestDate = getDatePart(latestTime);
   const detailEntries = {
     status: healthLogFields.status,
     amount: fromAmountText(healthLogFields.amount, options.locale),
@@ -68,13 +76,13 @@ export function createDoseSchema(
   const timedSchema = v.pipe(
     v.object({
       ...detailEntries,
-      date: v.pipe(calendarDateSchema, v.maxValue(today, futureMessage)),
+      date: v.pipe(calendarDateSchema, v.maxValue(latestDate, futureMessage)),
       time: clockTimeSchema,
     }),
     v.forward(
       v.partialCheck(
         [['date'], ['time']],
-        ({ date, time }) => date !== today || time <= getTimePart(now),
+        ({ date, time }) => date !== latestDate || time <= getTimePart(latestTime),
         futureMessage,
       ),
       ['time'],

@@ -13,6 +13,7 @@ import {
   correctDoseLog,
   type DoseReference,
   type DoseStatement,
+  getLogStatement,
   listRevocableRestarts,
   markDoses,
   removeDoseLogs,
@@ -63,22 +64,24 @@ export function useDoseCommands(): DoseCommands {
         });
   }
 
-  /** A schedule that counted from the dose's old date is asked about again. */
+  /**
+   * Resolves to the command that reverts the correction. A schedule that counted from the dose's
+   * old date is asked about again.
+   */
   async function applyCorrection(
-    reference: HealthLog,
+    openedLog: HealthLog,
     statement: Required<DoseStatement>,
-  ): Promise<void> {
-    const previousLog = selectRow(store.getState(), 'healthLogs', reference);
-    await store.dispatch(correctDoseLog(reference, statement));
-    const log = selectRow(store.getState(), 'healthLogs', reference);
-    if (
-      !log ||
-      !previousLog ||
-      getDatePart(getLogDateTime(log)) === getDatePart(getLogDateTime(previousLog))
-    )
-      return;
-    await store.dispatch(deleteRecords(listRevocableRestarts(store.getState(), log)));
-    if (await confirmRestart(log)) await store.dispatch(restartSchedule(log));
+  ): Promise<() => Promise<unknown>> {
+    const readLog = (): HealthLog =>
+      selectRow(store.getState(), 'healthLogs', openedLog) ?? openedLog;
+    const previousLog = readLog();
+    await store.dispatch(correctDoseLog(openedLog, statement));
+    const log = readLog();
+    if (getDatePart(getLogDateTime(log)) !== getDatePart(getLogDateTime(previousLog))) {
+      await store.dispatch(deleteRecords(listRevocableRestarts(store.getState(), log)));
+      if (await confirmRestart(log)) await store.dispatch(restartSchedule(log));
+    }
+    return () => applyCorrection(log, getLogStatement(previousLog));
   }
 
   return {
@@ -97,18 +100,7 @@ export function useDoseCommands(): DoseCommands {
     },
     async correctLog(log, statement) {
       if (!(await confirmWarnings([{ ...log, ...statement, log }]))) return false;
-      await applyCorrection(log, statement);
-      const {
-        status,
-        amount,
-        notes,
-        cost,
-        reimbursedAmount,
-        completedLocalDateTime: givenAt,
-      } = log;
-      offerUndo(formatMessage('doses.toast.corrected'), () =>
-        applyCorrection(log, { status, amount, notes, cost, reimbursedAmount, givenAt }),
-      );
+      offerUndo(formatMessage('doses.toast.corrected'), await applyCorrection(log, statement));
       return true;
     },
     async removeLog(log) {

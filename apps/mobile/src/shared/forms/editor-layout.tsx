@@ -12,6 +12,7 @@ import { ScrollContent } from '../../ui/scroll-containers';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useFontScale } from '../../ui/use-font-scale';
+import { ActionStatus } from '../actions/action-status';
 import { goBack } from '../navigation/routes';
 import type { ValidatedForm } from './use-validated-form';
 
@@ -39,7 +40,7 @@ function useIsTitleTooWide(title: string, buttonLabels: string[]): boolean {
 export function EditorLayout<Values extends FieldValues, Fields>({
   title,
   subtitle,
-  form: { control, submitForm, submitError },
+  form: { control, submitForm, submitError, submitProgress },
   errorAction,
   children,
 }: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
@@ -77,6 +78,7 @@ export function EditorLayout<Values extends FieldValues, Fields>({
           <VStack style={layoutStyles.fill}>{!isStacked && heading}</VStack>
           <Button label={saveLabel} isDisabled={isSubmitting} onPress={submitForm} />
         </HStack>
+        <ActionStatus action={{ isRunning: isSubmitting, progress: submitProgress }} />
         {errorMessage !== null && (
           <Banner
             tone="error"

@@ -6,6 +6,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { Sheet } from '../../ui/overlays/sheet';
+import { ActionStatus } from '../actions/action-status';
 import type { ValidatedForm } from './use-validated-form';
 
 /** A destructive action. With `question`, the sheet asks before it calls `onPress`. */
@@ -27,7 +28,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
 /** A sheet that holds a form, and asks before its input is discarded. */
 export function FormSheet<Values extends FieldValues, Output>({
   title,
-  form: { control, submitForm, submitError },
+  form: { control, submitForm, submitError, submitProgress },
   saveLabel,
   secondaryAction,
   onClose,
@@ -46,6 +47,8 @@ export function FormSheet<Values extends FieldValues, Output>({
   };
 
   function requestAction(action: SheetAction): void {
+    // A running save cannot be discarded.
+    if (isSubmitting) return;
     if (action.question) setPendingAction(action);
     else action.onPress();
   }
@@ -64,6 +67,7 @@ export function FormSheet<Values extends FieldValues, Output>({
     </>
   ) : (
     <>
+      <ActionStatus action={{ isRunning: isSubmitting, progress: submitProgress }} />
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       <FieldRow>
         {secondaryAction && (

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import * as v from 'valibot';
 
+import { ignoreProgress, type TimeSlicer } from '../../store/tasks/time-slicer';
 import { useLeaveGuard } from '../../ui/leave-guard/use-leave-guard';
 import { type Confirmation, useConfirm } from '../../ui/overlays/confirm';
 import { goBack } from '../navigation/routes';
@@ -22,7 +23,11 @@ interface EditorFormOptions<Values extends FieldValues, Fields> extends Omit<
    * An existing row should receive only `changedFields`, so that an edit which sync delivered while
    * the editor was open survives.
    */
-  onSave: (fields: Fields, changedFields: Partial<Fields>) => Promise<void>;
+  onSave: (
+    fields: Fields,
+    changedFields: Partial<Fields>,
+    reportProgressAndYield: TimeSlicer,
+  ) => Promise<void>;
   /** A question to ask before `onSave`. If the user declines, the editor stays open. */
   getConfirmation?: (fields: Fields) => Confirmation | null | undefined;
   /** Whether the user has changed input that the form's values do not hold. */
@@ -60,18 +65,22 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     leaveScreen();
   }
 
-  function saveFields(fields: Fields): Promise<void> {
+  function saveFields(fields: Fields, reportProgressAndYield = ignoreProgress): Promise<void> {
     const { success, output } = v.safeParse(schema, initialValues);
-    return onSave(fields, success ? pickChangedFields(output, fields) : fields);
+    return onSave(
+      fields,
+      success ? pickChangedFields(output, fields) : fields,
+      reportProgressAndYield,
+    );
   }
 
   const form = useValidatedForm({
     schema,
     initialValues,
-    async onSubmit(fields) {
+    async onSubmit(fields, reportProgressAndYield) {
       const confirmation = getConfirmation?.(fields);
       if (confirmation && !(await requestConfirmation(confirmation))) return;
-      await saveFields(fields);
+      await saveFields(fields, reportProgressAndYield);
       closeEditor();
     },
   });

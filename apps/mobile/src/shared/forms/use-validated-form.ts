@@ -2,6 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 
+import type { Progress, TimeSlicer } from '../../store/tasks/time-slicer';
 import { useAction } from '../actions/use-action';
 
 export interface ValidatedFormOptions<Values extends FieldValues, Output> {
@@ -9,7 +10,7 @@ export interface ValidatedFormOptions<Values extends FieldValues, Output> {
   /** Read on the first render only. */
   initialValues: Values;
   /** A `UserFacingError` that it throws replaces the default `submitError`. */
-  onSubmit: (output: Output) => Promise<void>;
+  onSubmit: (output: Output, reportProgressAndYield: TimeSlicer) => Promise<void>;
 }
 
 export interface ValidatedForm<Values extends FieldValues, Output> extends UseFormReturn<
@@ -21,6 +22,8 @@ export interface ValidatedForm<Values extends FieldValues, Output> extends UseFo
   submitForm: () => void;
   /** Set if `onSubmit` rejected. The input is kept. */
   submitError: string | null;
+  /** Set while a long `onSubmit` reports it. */
+  submitProgress: Progress | undefined;
 }
 
 export function useValidatedForm<Values extends FieldValues, Output>({
@@ -32,7 +35,10 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     resolver: valibotResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  const { runAction, errorMessage } = useAction({ showsErrorInline: true });
-  const submitValues = (): Promise<void> => form.handleSubmit((output) => onSubmit(output))();
-  return { ...form, submitForm: () => runAction(submitValues), submitError: errorMessage ?? null };
+  const { runAction, errorMessage, progress } = useAction({ showsErrorInline: true });
+  const submitForm = (): void =>
+    runAction(({ reportProgressAndYield }) =>
+      form.handleSubmit((output) => onSubmit(output, reportProgressAndYield))(),
+    );
+  return { ...form, submitForm, submitError: errorMessage ?? null, submitProgress: progress };
 }

@@ -75,12 +75,12 @@ export function RecordEditorForm<
     initialValues,
     hasExternalChanges: petIds.some((id) => id !== pet.id) || documentDrafts.drafts.length > 0,
     getConfirmation: (fields) => recordForm.getConfirmation?.(fields, context),
-    async onSave(fields, changedFields) {
+    async onSave(fields, changedFields, reportProgressAndYield) {
       // A deleted pet's records are erased after it, so the write alone could still succeed.
       if (!selectPet(store.getState(), pet.id)) throw new DeletedRowError('pets');
       if (!savedRecord) return addRecords(fields);
       await dispatch(
-        recordForm.updateRecord?.(savedRecord, fields, changedFields) ??
+        recordForm.updateRecord?.(savedRecord, fields, changedFields, reportProgressAndYield) ??
           updateRow<RecordTableName>(table, savedRecord, changedFields, savedRecord),
       );
       await documentDrafts.saveDrafts(table, [savedRecord]);

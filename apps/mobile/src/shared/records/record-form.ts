@@ -11,6 +11,7 @@ import type { FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
 
 import type { AppThunk } from '../../store/create-store';
+import type { TimeSlicer } from '../../store/tasks/time-slicer';
 import type { Confirmation } from '../../ui/overlays/confirm';
 
 /** A snapshot from the time at which the editor opened. */
@@ -54,6 +55,7 @@ export interface RecordForm<
     record: Row<Table>,
     fields: Fields,
     changedFields: Partial<Fields>,
+    reportProgressAndYield: TimeSlicer,
   ) => AppThunk<Promise<unknown>>;
   /** Whether one new record can be saved for several pets. */
   allowsMultiplePets?: boolean;

@@ -6,7 +6,7 @@ import {
 import type { LocalTime } from '@pet-records/domain/calendar/local-time';
 import { toEpochMs, toInstant } from '@pet-records/domain/calendar/time-zone';
 import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
-import { createRow } from '@pet-records/domain/sync/row-versions';
+import { createRow, pickChangedFields } from '@pet-records/domain/sync/row-versions';
 import { getLogDateTime } from '@pet-records/domain/tables/definitions/health-logs';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { findDose, findLoggedDose } from '@pet-records/domain/treatments/doses';
@@ -91,14 +91,26 @@ export function markDoses(
   });
 }
 
-/** Corrects a log. Its instant stays unless the stated time changes. */
+export function getLogStatement(log: HealthLog): Required<DoseStatement> {
+  const { status, amount, notes, cost, reimbursedAmount, completedLocalDateTime: givenAt } = log;
+  return { status, amount, notes, cost, reimbursedAmount, givenAt };
+}
+
+/**
+ * Applies what `editedStatement` changes in `openedLog`, the version that the user saw, so that an
+ * edit which sync has delivered since survives. The instant stays unless the stated time changes.
+ */
 export function correctDoseLog(
-  reference: RowReference,
-  statement: Required<DoseStatement>,
+  openedLog: HealthLog,
+  editedStatement: Required<DoseStatement>,
 ): AppThunk<Promise<void>> {
   return enqueueWrite((writer) => {
-    const log = selectRow(writer.getState(), 'healthLogs', reference);
+    const log = selectRow(writer.getState(), 'healthLogs', openedLog);
     if (!log) throw new DeletedRowError('healthLogs');
+    const statement = {
+      ...getLogStatement(log),
+      ...pickChangedFields(getLogStatement(openedLog), editedStatement),
+    };
     const { givenAt, amount, ...fields } = statement;
     const time = getWriteTime(writer);
     const treatment = requireTreatment(writer, log);
@@ -112,6 +124,7 @@ export function correctDoseLog(
         ...(isTimeChanged && resolveCompletion(statement, time)),
         ...(hasAmount ? { amount, doseUnit } : { amount: null, doseUnit: null }),
       }),
+      openedLog,
     );
   });
 }

@@ -5,18 +5,23 @@ import { deriveId } from '@pet-records/domain/tables/derive-id';
 import type { HealthEntry } from '@pet-records/domain/tables/tables';
 import type { Course } from '@pet-records/domain/treatments/course';
 import type { LastGivenAnswer } from '@pet-records/domain/treatments/last-given';
-import { planStep } from '@pet-records/domain/treatments/plan-change';
+import type { LogCorrection } from '@pet-records/domain/treatments/log-corrections';
+import { planChange, planStep } from '@pet-records/domain/treatments/plan-change';
 import { planEdit, type PrescriptionEdit } from '@pet-records/domain/treatments/plan-edit';
-import { hasEqualTiming } from '@pet-records/domain/treatments/prescriptions';
-import { findLastGivenLog, isSymptom } from '@pet-records/domain/treatments/treatment';
+import { hasEqualTiming, isRepeating } from '@pet-records/domain/treatments/prescriptions';
+import {
+  findLastGivenLog,
+  isSymptom,
+  type Treatment,
+} from '@pet-records/domain/treatments/treatment';
 import { hasDoseHistory } from '@pet-records/domain/treatments/treatment-status';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
 import { getWriteTime } from '../household/household-time';
-import { enqueueWrite } from '../persistence/write-queue';
+import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import { assertPetExists, buildUpdate, buildUpsert } from '../tables/row-thunks';
-import { createTimeSlicer } from '../tasks/time-slicer';
+import { ignoreProgress, type TimeSlicer } from '../tasks/time-slicer';
 import { buildSupplyFields } from './count-supply';
 import { buildPhase } from './edit-phases';
 import { writeLastDose } from './record-last-dose';
@@ -60,6 +65,18 @@ function getTrackedFrom(
   return repeat === 'none' ? now : pickEarlier(openedAt, now);
 }
 
+/** As for a new entry, except that a pending dose which moves to a passed time stays due. */
+function getRestartedTrackedFrom(
+  treatment: Treatment,
+  edited: Prescription,
+  tracking: TrackingInput,
+  time: LocalTime,
+): LocalDateTime {
+  const trackedFrom = getTrackedFrom(edited, tracking, time);
+  if (!isRepeating(edited) || tracking.lastGiven !== null) return trackedFrom;
+  return pickEarlier(trackedFrom, planChange(treatment, edited, time).firstDose);
+}
+
 /** All ids derive from each entry's, so that repeating a failed save adds no row. */
 export function createTreatments(
   references: readonly TreatmentReference[],
@@ -91,28 +108,45 @@ export function createTreatments(
   });
 }
 
-/** Applies `edit` to the treatment as it is stored now. Only changed `settings` should be passed. */
+async function writeLogCorrections(
+  writer: Writer,
+  corrections: readonly LogCorrection[],
+  reportProgressAndYield: TimeSlicer,
+): Promise<void> {
+  const batches = corrections.flatMap(({ logs, changes }) =>
+    splitIntoBatches(logs, LOG_BATCH_SIZE).map((batch) => ({ logs: batch, changes })),
+  );
+  for (const [index, { logs, changes }] of batches.entries()) {
+    await reportProgressAndYield('treatments.edit.correctingDoses', index / batches.length);
+    await writer.writeRows(logs.flatMap((log) => buildUpdate(writer, 'healthLogs', log, changes)));
+  }
+}
+
+interface EditOptions {
+  /** Only those that the user changed. */
+  settings?: Partial<EntrySettings>;
+  tracking?: TrackingInput;
+  reportProgressAndYield?: TimeSlicer;
+}
+
+/** Merges `edit` into the stored treatment. Throws `EditConflictError` rather than overwrite it. */
 export function editTreatment(
   reference: TreatmentReference,
   edit: PrescriptionEdit,
-  settings: Partial<EntrySettings> = {},
-  trackingInput?: TrackingInput,
+  options: EditOptions = {},
 ): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer) => {
     const time = getWriteTime(writer);
-    const tracking = trackingInput ?? { openedAt: time.now, lastGiven: null };
+    const {
+      settings = {},
+      tracking = { openedAt: time.now, lastGiven: null },
+      reportProgressAndYield = ignoreProgress,
+    } = options;
     const treatment = requireTreatment(writer, reference);
     const { entry } = treatment;
     const plan = planEdit(treatment, edit, time);
-
     // The logs first: until the phase is corrected, a repeated save still finds those that are left.
-    const yieldToEventLoop = createTimeSlicer();
-    for (const batch of splitIntoBatches(plan.logCorrections, LOG_BATCH_SIZE)) {
-      await writer.writeRows(
-        batch.flatMap(({ log, changes }) => buildUpdate(writer, 'healthLogs', log, changes)),
-      );
-      await yieldToEventLoop('common.save', 0);
-    }
+    await writeLogCorrections(writer, plan.logCorrections, reportProgressAndYield);
 
     // Without a history, an entry that gains doses is tracked as a new one would be.
     const edited = { ...entry, ...settings, ...plan.entryChanges };
@@ -128,7 +162,9 @@ export function editTreatment(
         ...pickSettings(settings),
         ...plan.entryChanges,
         ...(plan.resetsSupply && buildSupplyFields(writer, null)),
-        ...(restartsTracking && { trackedFrom: getTrackedFrom(edited, tracking, time) }),
+        ...(restartsTracking && {
+          trackedFrom: getRestartedTrackedFrom(treatment, edited, tracking, time),
+        }),
       }),
     ]);
     const { lastGiven } = tracking;

@@ -32,7 +32,7 @@ import {
 import * as v from 'valibot';
 
 import { type CostValues, createCostEntries, getCostValues } from '../../../shared/forms/cost-form';
-import { createPastDateSchema } from '../../../shared/forms/form-schemas';
+import { createPastDateSchema, fromAmountText } from '../../../shared/forms/form-schemas';
 import type { RecordForm, RecordFormContext } from '../../../shared/records/record-form';
 import {
   createTreatments,
@@ -46,7 +46,6 @@ import {
   parsePrescription,
   type PrescriptionOutput,
 } from '../prescription/prescription-schema';
-import { fromAmountText } from '../../../shared/forms/form-schemas';
 import {
   getPrescriptionValues,
   type PrescriptionValues,
@@ -192,7 +191,11 @@ export function createHealthForm(
         records.map(({ id, fields: { petId } }) => ({ petId, healthEntryId: id })),
         fields,
       ),
-    updateRecord: ({ id, petId }, fields, changedFields) =>
-      editTreatment({ petId, healthEntryId: id }, fields.edit, changedFields, fields),
+    updateRecord: ({ id, petId }, fields, settings, reportProgressAndYield) =>
+      editTreatment({ petId, healthEntryId: id }, fields.edit, {
+        settings,
+        tracking: fields,
+        reportProgressAndYield,
+      }),
   };
 }

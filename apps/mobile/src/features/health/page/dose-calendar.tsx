@@ -6,6 +6,7 @@ import {
 } from '@pet-records/domain/calendar/calendar-date';
 import { formatDayHeading } from '@pet-records/domain/formatting/relative-time';
 import { CALENDAR_DAY_COUNT, getCalendarStart } from '@pet-records/domain/treatments/dose-calendar';
+import { formatDoseCounts } from '@pet-records/domain/treatments/dose-count-text';
 import { countDoses } from '@pet-records/domain/treatments/dose-counts';
 import { getDoseKey, listDoses } from '@pet-records/domain/treatments/doses';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
@@ -27,7 +28,6 @@ import { Sheet } from '../../../ui/overlays/sheet';
 import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
 import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './calendar-day';
-import { formatDoseCounts } from '../../../../../../packages/domain/src/treatments/dose-count-text';
 import { HistoryLink } from './history-link';
 
 /** Seven touch targets, the card's border and the screen's margins. */

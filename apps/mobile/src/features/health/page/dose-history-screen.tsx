@@ -1,4 +1,5 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
+import { formatDoseCounts } from '@pet-records/domain/treatments/dose-count-text';
 import type { DoseCounts } from '@pet-records/domain/treatments/dose-counts';
 import { countAllDoses, listDoseHistory } from '@pet-records/domain/treatments/dose-history';
 import { getDoseKey } from '@pet-records/domain/treatments/doses';
@@ -21,7 +22,6 @@ import { ListRow } from '../../../ui/list-row';
 import { BackHeader, Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/status-views';
 import { useRouteTreatment } from '../use-route-treatment';
-import { formatDoseCounts } from '../../../../../../packages/domain/src/treatments/dose-count-text';
 
 /** A schedule can have millions of past occurrences, so they are listed as the user scrolls. */
 const PAGE_SIZE = 100;

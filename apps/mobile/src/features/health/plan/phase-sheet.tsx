@@ -92,8 +92,10 @@ export function PhaseSheet({ onRemove, onClose, ...props }: PhaseSheetProps): Re
       buildPrescriptionSchema(values, options.locale),
     ),
     initialValues: getPrescriptionValues(phase, scope, options.locale),
-    async onSubmit({ edit }) {
-      await dispatch(editTreatment(getTreatmentReference(treatment), edit));
+    async onSubmit({ edit }, reportProgressAndYield) {
+      await dispatch(
+        editTreatment(getTreatmentReference(treatment), edit, { reportProgressAndYield }),
+      );
       onClose();
     },
   });

@@ -6,7 +6,7 @@ import {
 } from '@pet-records/domain/calendar/calendar-date';
 import { canChangeFromNow } from '@pet-records/domain/treatments/plan-edit';
 import { isRepeating } from '@pet-records/domain/treatments/prescriptions';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { SegmentedField } from '../../../shared/forms/choice-fields';
@@ -48,11 +48,14 @@ function NextDoseFields({ values: { steps } }: Pick<EditProps, 'values'>): React
 }
 
 /** Names the next dose and what else saving would change, and lets the user move that dose. */
-export function EditPreview({ treatment, values }: EditProps): ReactNode {
+export function EditPreview({ treatment: storedTreatment, values }: EditProps): ReactNode {
   const formatter = useFormatter();
   const time = useAppSelector(selectLocalTime);
   const { setValue } = useFormContext<PrescriptionValues>();
   const isSaving = useIsSaving();
+  // A running save changes the stored treatment, which the preview must not take for another edit.
+  const [treatment, setTreatment] = useState(storedTreatment);
+  if (!isSaving && treatment !== storedTreatment) setTreatment(storedTreatment);
   const isInPlace =
     values.scope === 'fromNow' &&
     !values.steps.every((step) => canChangeFromNow(treatment, step, time));
@@ -70,20 +73,18 @@ export function EditPreview({ treatment, values }: EditProps): ReactNode {
   return (
     <>
       {isMoving && <NextDoseFields values={values} />}
-      {description &&
-        description.sentences.length > 0 &&
-        !(isSaving && description.tone === 'error') && (
-          <Banner
-            tone={description.tone}
-            message={description.sentences.join('\n')}
-            action={
-              movableDose && {
-                label: formatter.formatMessage('treatments.edit.moveNextDose'),
-                onPress: () => startMove(movableDose.start),
-              }
+      {description && description.sentences.length > 0 && (
+        <Banner
+          tone={description.tone}
+          message={description.sentences.join('\n')}
+          action={
+            movableDose && {
+              label: formatter.formatMessage('treatments.edit.moveNextDose'),
+              onPress: () => startMove(movableDose.start),
             }
-          />
-        )}
+          }
+        />
+      )}
     </>
   );
 }

@@ -112,6 +112,8 @@ export default {
     rewritesSpan: 'This rewrites the record of the doses from {{start}} to {{end}}.',
     correctsLogs_one: 'The amount of {{count}} dose already given will be corrected too.',
     correctsLogs_other: 'The amounts of {{count}} doses already given will be corrected too.',
+    // Above a progress bar.
+    correctingDoses: 'Correcting doses',
     resetsSupply: 'The supply will need a new count, because its unit changes.',
     nextStep: 'The next step still starts on {{date}}.',
     moveNextDose: 'Move the next dose',

@@ -109,6 +109,7 @@ export default {
     correctsLogs_one: 'También se corregirá la cantidad de {{count}} dosis ya administrada.',
     correctsLogs_many: 'También se corregirá la cantidad de {{count}} dosis ya administradas.',
     correctsLogs_other: 'También se corregirá la cantidad de {{count}} dosis ya administradas.',
+    correctingDoses: 'Corrigiendo las dosis',
     resetsSupply: 'Habrá que volver a contar las existencias, porque cambia su unidad.',
     nextStep: 'La siguiente etapa mantiene su inicio el {{date}}.',
     moveNextDose: 'Mover la próxima dosis',

@@ -109,6 +109,7 @@ export default {
     correctsLogs_one: 'A quantidade de {{count}} dose já administrada também será corrigida.',
     correctsLogs_many: 'A quantidade de {{count}} doses já administradas também será corrigida.',
     correctsLogs_other: 'A quantidade de {{count}} doses já administradas também será corrigida.',
+    correctingDoses: 'Corrigindo as doses',
     resetsSupply: 'Será preciso contar o estoque de novo, porque a unidade muda.',
     nextStep: 'A próxima etapa começa em {{date}}, como previsto.',
     moveNextDose: 'Remarcar a próxima dose',

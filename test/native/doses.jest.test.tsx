@@ -1,0 +1,128 @@
+import { addDays } from '@pet-records/domain/calendar/calendar-date';
+import { deriveId } from '@pet-records/domain/tables/derive-id';
+import { act, screen } from 'expo-router/testing-library';
+
+import { selectRecordsByPetId } from '../../apps/mobile/src/store/pets/pet-selectors';
+import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { buildEntry, buildLog, buildPet } from '../support/row-builders';
+import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
+
+const pet = buildPet();
+const INSULIN = {
+  details: 'Insulin',
+  start: '2026-09-01T08:00',
+  additionalTimes: ['20:00'],
+  doseUnit: 'unit',
+  doseAmounts: { '08:00': 2, '20:00': 2 },
+};
+const entry = buildEntry(INSULIN);
+const TREATMENT_URL = `/pets/${pet.id}/health/${entry.id}/treatment`;
+
+function buildGivenLog(occurrenceStart, completedLocalDateTime = occurrenceStart) {
+  return buildLog(entry, occurrenceStart, { completedLocalDateTime, amount: 2, doseUnit: 'unit' });
+}
+
+async function renderDoses(url, { healthEntries = [entry], healthLogs = [] } = {}) {
+  const rows = Object.entries({ pets: [pet], healthEntries, healthLogs }).flatMap(
+    ([table, tableRows]) => tableRows.map((row) => ({ table, row })),
+  );
+  const { store, services } = await renderApp({ url, rows });
+  const getLogs = () => selectRecordsByPetId(store.getState(), pet.id).healthLogs;
+  return { store, services, getLogs };
+}
+
+function renderLog(log) {
+  return renderDoses(`/pets/${pet.id}/doses/${log.id}`, { healthLogs: [log] });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('marks a dose in its row, asks before the next one, and corrects and unmarks it in its sheet', async () => {
+  const { getLogs } = await renderDoses('/upcoming');
+  await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 AM');
+  await advanceTimers(300);
+  await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 PM');
+  expect(screen.getByText(/that is 11 hours before it is due/)).toBeVisible();
+  await pressControl('Cancel');
+  expect(getLogs()).toMatchObject([{ completedLocalDateTime: '2027-01-07T09:00', amount: 2 }]);
+
+  await pressControl('1 done');
+  await pressControl(/^Change: Insulin/);
+  await enterText('Amount', '1 1/2');
+  await pressControl('Save dose');
+  expect(screen.getByText('Insulin · 1.5 units')).toBeVisible();
+  await pressControl('Undo');
+  expect(getLogs()).toMatchObject([{ amount: 2 }]);
+
+  await pressControl(/^Change: Insulin/);
+  await pressControl('Unmark');
+  expect(getLogs()).toEqual([]);
+});
+
+it('reverts nothing that sync delivers while the editor of a log is open, nor does Undo', async () => {
+  const log = buildGivenLog('2027-01-07T08:00');
+  const { store, getLogs } = await renderLog(log);
+  await enterText('Note', 'Left flank');
+  await act(() => store.dispatch(updateRow('healthLogs', log, { amount: 1 })));
+  await pressControl('Save');
+  expect(getLogs()).toMatchObject([{ amount: 1, notes: 'Left flank' }]);
+  await pressControl('Undo');
+  expect(getLogs()).toMatchObject([{ amount: 1, notes: null }]);
+});
+
+it('edits a log whose time is ahead of the clock, as after a move west', async () => {
+  const { getLogs } = await renderLog(buildGivenLog('2027-01-07T08:00', '2027-01-07T11:00'));
+  await enterText('Note', 'At the airport');
+  await pressControl('Save');
+  expect(getLogs()).toMatchObject([
+    { completedLocalDateTime: '2027-01-07T11:00', notes: 'At the airport' },
+  ]);
+});
+
+it('unmarks a dose from the editor of its log', async () => {
+  const { getLogs } = await renderLog(buildGivenLog('2027-01-07T08:00'));
+  await pressControl('Unmark');
+  expect(getLogs()).toEqual([]);
+  expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+it('mounts a few of 280 unmarked doses for review, and marks them all', async () => {
+  const healthEntries = Array.from({ length: 20 }, (_value, index) =>
+    buildEntry({ ...INSULIN, id: deriveId(String(index)) }),
+  );
+  const { getLogs } = await renderDoses('/upcoming', {
+    healthEntries,
+    healthLogs: healthEntries.map((row) => buildLog(row, '2027-01-07T08:00')),
+  });
+  await pressControl('Review');
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(40);
+  await pressControl('All doses', 'checkbox');
+  await pressControl('Mark as given');
+  expect(screen.getByText('280 doses marked as given')).toBeVisible();
+  expect(getLogs()).toHaveLength(300);
+});
+
+it('shows the progress of a correction of many doses', async () => {
+  const healthLogs = Array.from({ length: 120 }, (_value, index) =>
+    buildGivenLog(`${addDays('2026-09-01', index)}T08:00`),
+  );
+  const { services, getLogs } = await renderDoses(TREATMENT_URL, { healthLogs });
+  const { writeEntry } = services.storage;
+  jest.spyOn(services.storage, 'writeEntry').mockImplementation(async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return writeEntry(key, value);
+  });
+  await pressControl('Change');
+  await pressControl('Correct a mistake', 'radio');
+  await enterText('Amount', '3');
+  expect(screen.getByText(/The amounts of 120 doses already given/)).toBeVisible();
+  await pressControl('Save change');
+  await screen.findByRole(
+    'progressbar',
+    { name: 'Correcting doses' },
+    { timeout: 10_000, interval: 500 },
+  );
+  await advanceTimers(10_000);
+  expect(getLogs().map(({ amount }) => amount)).toEqual(Array(120).fill(3));
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});

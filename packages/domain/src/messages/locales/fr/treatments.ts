@@ -110,6 +110,7 @@ export default {
     correctsLogs_one: 'La quantité de {{count}} prise déjà donnée sera aussi corrigée.',
     correctsLogs_many: 'La quantité de {{count}} prises déjà données sera aussi corrigée.',
     correctsLogs_other: 'La quantité de {{count}} prises déjà données sera aussi corrigée.',
+    correctingDoses: 'Correction des prises',
     resetsSupply: 'Le stock devra être recompté, car son unité change.',
     nextStep: 'Le début du palier suivant ne change pas ({{date}}).',
     moveNextDose: 'Décaler la prochaine prise',

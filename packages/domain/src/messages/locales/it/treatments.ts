@@ -109,6 +109,7 @@ export default {
     correctsLogs_one: 'Verrà corretta anche la quantità di {{count}} dose già somministrata.',
     correctsLogs_many: 'Verrà corretta anche la quantità di {{count}} dosi già somministrate.',
     correctsLogs_other: 'Verrà corretta anche la quantità di {{count}} dosi già somministrate.',
+    correctingDoses: 'Correzione delle dosi',
     resetsSupply: 'La scorta andrà ricontata, perché cambia la sua unità.',
     nextStep: 'L’inizio della prossima fase non cambia ({{date}}).',
     moveNextDose: 'Sposta la prossima dose',

@@ -173,7 +173,7 @@ export default {
     unknownFormat:
       'Das ist weder eine CSV-Datei noch eine Excel-Arbeitsmappe. Speichere deine Tabelle als .xlsx oder CSV und wähle diese Datei.',
     damaged:
-      'Diese Arbeitsmappe ist beschädigt oder unvollständig. Öffne sie, speichere sie erneut und wähle die neue Datei.',
+      'Diese Excel-Arbeitsmappe ist beschädigt oder unvollständig. Öffne sie, speichere sie erneut und wähle die neue Datei.',
     encrypted:
       'Diese Arbeitsmappe hat ein Passwort. Speichere eine Kopie ohne Passwort und wähle diese.',
     xls: 'Das ist eine Excel-Datei im Format .xls oder .xlsb. Öffne sie, speichere sie als .xlsx und wähle die neue Datei.',

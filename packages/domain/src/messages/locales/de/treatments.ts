@@ -103,6 +103,7 @@ export default {
     rewritesSpan: 'Die Aufzeichnung der Gaben vom {{start}} bis {{end}} wird damit überschrieben.',
     correctsLogs_one: 'Auch die Menge von {{count}} bereits erfolgten Gabe wird korrigiert.',
     correctsLogs_other: 'Auch die Mengen von {{count}} bereits erfolgten Gaben werden korrigiert.',
+    correctingDoses: 'Gaben werden korrigiert',
     resetsSupply: 'Der Vorrat muss neu gezählt werden, weil sich die Maßeinheit ändert.',
     nextStep: 'Die nächste Stufe fängt weiterhin am {{date}} an.',
     moveNextDose: 'Nächste Gabe verschieben',

@@ -173,7 +173,7 @@ export default {
     unknownFormat:
       'Dit is geen CSV-bestand of Excel-werkmap. Sla je spreadsheet op als .xlsx of CSV en kies dat bestand.',
     damaged:
-      'Deze werkmap is beschadigd of onvolledig. Open hem, sla hem opnieuw op en kies dat bestand.',
+      'Deze Excel-werkmap is beschadigd of onvolledig. Open hem, sla hem opnieuw op en kies dat bestand.',
     encrypted:
       'Deze werkmap heeft een wachtwoord. Sla een kopie zonder wachtwoord op en kies dat bestand.',
     xls: 'Dit is een Excel-bestand in de indeling .xls of .xlsb. Open het, sla het op als .xlsx en kies dat bestand.',

@@ -104,6 +104,7 @@ export default {
       'De registratie van de doses van {{start}} t/m {{end}} wordt hiermee overschreven.',
     correctsLogs_one: 'Ook de hoeveelheid van {{count}} al gegeven dosis wordt gecorrigeerd.',
     correctsLogs_other: 'Ook de hoeveelheden van {{count}} al gegeven doses worden gecorrigeerd.',
+    correctingDoses: 'Doses worden gecorrigeerd',
     resetsSupply: 'De voorraad moet opnieuw worden geteld, omdat de eenheid verandert.',
     nextStep: 'De volgende stap begint nog steeds op {{date}}.',
     moveNextDose: 'Volgende dosis verplaatsen',

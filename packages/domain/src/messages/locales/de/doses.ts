@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Gegeben: {{dose}}',
+  markDone: 'Erledigt: {{dose}}',
   addDetails: 'Auslassen oder Details ergänzen: {{dose}}',
   changeDetails: 'Ändern: {{dose}}',
   timeInZone: '{{time}} (Ortszeit {{city}})',

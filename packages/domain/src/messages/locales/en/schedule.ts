@@ -46,6 +46,7 @@ export default {
     sachet_one: '{{amount}} sachet',
     sachet_other: '{{amount}} sachets',
   },
+  // "Done" is said of a dose and of a surgery alike, so it must not be translated as "given".
   state: {
     done: 'Done',
     skipped: 'Skipped',

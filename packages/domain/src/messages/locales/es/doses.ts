@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Administrada: {{dose}}',
+  markDone: 'Completada: {{dose}}',
   addDetails: 'Omitir o añadir detalles: {{dose}}',
   changeDetails: 'Cambiar: {{dose}}',
   timeInZone: '{{time}} (hora de {{city}})',

@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Prise donnée\u00A0: {{dose}}',
+  markDone: 'Effectuée\u00A0: {{dose}}',
   addDetails: 'Sauter ou ajouter des détails\u00A0: {{dose}}',
   changeDetails: 'Modifier\u00A0: {{dose}}',
   timeInZone: '{{time}} (fuseau {{city}})',

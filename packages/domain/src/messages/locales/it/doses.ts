@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Dose somministrata: {{dose}}',
+  markDone: 'Effettuata: {{dose}}',
   addDetails: 'Salta o aggiungi dettagli: {{dose}}',
   changeDetails: 'Modifica: {{dose}}',
   timeInZone: '{{time}} (ora di {{city}})',

@@ -1,5 +1,5 @@
 export default {
-  markDone: '投薬済み：{{dose}}',
+  markDone: '完了：{{dose}}',
   addDetails: 'スキップまたは詳細を追加：{{dose}}',
   changeDetails: '変更：{{dose}}',
   timeInZone: '{{time}}（{{city}}時間）',

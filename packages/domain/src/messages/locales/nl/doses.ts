@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Gegeven: {{dose}}',
+  markDone: 'Gedaan: {{dose}}',
   addDetails: 'Overslaan of details toevoegen: {{dose}}',
   changeDetails: 'Wijzigen: {{dose}}',
   timeInZone: '{{time}} (tijd in {{city}})',

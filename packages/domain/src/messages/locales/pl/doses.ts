@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Podano: {{dose}}',
+  markDone: 'Wykonano: {{dose}}',
   addDetails: 'Pomiń lub dodaj szczegóły: {{dose}}',
   changeDetails: 'Zmień: {{dose}}',
   timeInZone: '{{time}} (strefa {{city}})',

@@ -1,5 +1,5 @@
 export default {
-  markDone: 'Administrada: {{dose}}',
+  markDone: 'Concluída: {{dose}}',
   addDetails: 'Pular ou adicionar detalhes: {{dose}}',
   changeDetails: 'Alterar: {{dose}}',
   timeInZone: '{{time}} (horário de {{city}})',

@@ -19,7 +19,7 @@ import type { Phase } from '../treatments/phases';
 import { formatPrescription, getTreatmentName } from '../treatments/prescription-text';
 import { getScheduledAmount, hasEqualTiming, isRepeating } from '../treatments/prescriptions';
 import { getTreatment, isSymptom, type Treatment } from '../treatments/treatment';
-import { isVaccination } from '../vaccinations/vaccinations';
+import { isVaccination } from '../vaccinations/vaccination-types';
 
 interface TreatmentChange {
   kind: 'start' | 'change' | 'pause' | 'stop' | 'end';
@@ -101,7 +101,7 @@ export function listTreatmentChanges(
   { lookupIndex, formatter }: { lookupIndex: LookupIndex; formatter: Formatter },
 ): Annotation[] {
   return records.healthEntries
-    .filter((entry) => !isSymptom(entry) && !isVaccination(entry))
+    .filter((entry) => !isSymptom(entry) && !isVaccination(entry, lookupIndex))
     .map((entry) => getTreatment(records, entry))
     .flatMap((treatment) =>
       [...iterateChanges(treatment)]

@@ -12,6 +12,8 @@ import {
   lookupIndex,
 } from '../../../../test/support/row-builders';
 import { getDefaultItemId } from '../lookups/default-items';
+import { createLookupIndex } from '../lookups/labels';
+import { deriveId } from '../tables/derive-id';
 import { createPhasePlan, planStep } from '../treatments/plan-change';
 import { summarizeVaccinations } from './vaccination-text';
 import { listVaccinations } from './vaccinations';
@@ -201,6 +203,24 @@ it('does not extend a dose while its pet is archived', () => {
   expect(assessVaccines([buildGiven('2025-06-01')], { pet })).toMatchObject([
     { status: 'lapsed', dueDate: '2026-06-01' },
   ]);
+});
+
+it.each([
+  ['Vaccines', 1],
+  ['Impfung', 1],
+  ['予防接種', 1],
+  ['Vaccine reaction', 0],
+  ['Réaction au vaccin', 0],
+])('lists an entry of the added type "%s" %i times', (label, expectedCount) => {
+  const typeId = deriveId(label);
+  const index = createLookupIndex(
+    [{ id: typeId, kind: 'healthType', label }],
+    formatter.formatMessage,
+  );
+  const records = buildPetRecords({
+    healthEntries: [buildVaccine('2027-02-01', { typeId }).entry],
+  });
+  expect(listVaccinations(records, TIME, index)).toHaveLength(expectedCount);
 });
 
 it('keeps entries without a name apart', () => {

@@ -6,10 +6,9 @@ import {
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { compareText, getFirstLine } from '../formatting/text';
-import { getDefaultItemId } from '../lookups/default-items';
 import { type LookupIndex, normalizeLabel } from '../lookups/labels';
 import { sortRowsNewestFirst } from '../records/sort-rows';
-import type { Attachment, HealthEntry, PetRecords } from '../tables/tables';
+import type { Attachment, PetRecords } from '../tables/tables';
 import { findNextOccurrence } from '../treatments/occurrences';
 import { findPhaseAt } from '../treatments/phases';
 import { getTreatmentName } from '../treatments/prescription-text';
@@ -18,6 +17,7 @@ import { findNextDose, findOverdueDose, isLastDoseUnknown } from '../treatments/
 import { groupByKey } from '../utilities/group-by-key';
 import { type Booster, findBooster } from './booster';
 import { type GivenDose, listGivenDoses } from './given-doses';
+import { isVaccination } from './vaccination-types';
 
 /**
  * In the order of the list. Only `upToDate` claims that a recorded dose covers today. `unknown`
@@ -52,10 +52,6 @@ export interface Vaccination {
 type Assessment = Pick<Vaccination, 'status' | 'treatment' | 'dueDate'>;
 /** Newest first. */
 type Treatments = readonly [Treatment, ...Treatment[]];
-
-export function isVaccination({ typeId }: Pick<HealthEntry, 'typeId'>): boolean {
-  return typeId === getDefaultItemId('healthType', 'Vaccination');
-}
 
 function hasPendingDose(treatment: Treatment, time: LocalTime): boolean {
   return (findOverdueDose(treatment, time) ?? findNextDose(treatment, time)) !== null;
@@ -122,7 +118,7 @@ export function listVaccinations(
   lookupIndex: LookupIndex,
 ): Vaccination[] {
   const entries = sortRowsNewestFirst(
-    records.healthEntries.filter(isVaccination),
+    records.healthEntries.filter((entry) => isVaccination(entry, lookupIndex)),
     ({ start }) => start,
   );
   const treatmentsByName = groupByKey(

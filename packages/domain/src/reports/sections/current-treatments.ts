@@ -23,7 +23,7 @@ import {
   type TreatmentStatus,
 } from '../../treatments/treatment-status';
 import type { IncrementalTask } from '../../utilities/incremental-task';
-import { isVaccination } from '../../vaccinations/vaccinations';
+import { isVaccination } from '../../vaccinations/vaccination-types';
 import type { ReportContext, TableBlock } from '../report-model';
 import { type ColumnDefinition, createTables, joinLines, TREATMENT_COLUMN } from './common-blocks';
 import { formatSpanDates } from './date-text';
@@ -161,7 +161,7 @@ export function* createCurrentTreatmentTables(
   const { time, lookupIndex, formatter } = context;
   const rows = yield* flatMapTreatments(records, (treatment) => {
     const statusRank = LISTED_STATUSES.indexOf(getTreatmentStatus(treatment, time));
-    if (statusRank < 0 || isVaccination(treatment.entry)) return [];
+    if (statusRank < 0 || isVaccination(treatment.entry, lookupIndex)) return [];
     const phase = findPrescribedPhase(treatment, time);
     const cells = [
       formatTreatment(treatment, phase, lookupIndex),

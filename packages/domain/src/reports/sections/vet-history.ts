@@ -20,7 +20,7 @@ import {
   mapIncrementally,
   nestTask,
 } from '../../utilities/incremental-task';
-import { isVaccination } from '../../vaccinations/vaccinations';
+import { isVaccination } from '../../vaccinations/vaccination-types';
 import type { ReportContext, TableBlock } from '../report-model';
 import { collectRowsInRange } from './collect-rows';
 import { createTruncatedTables, RECORD_COLUMNS } from './common-blocks';
@@ -78,7 +78,7 @@ function createDoseItem(dose: Dose, { lookupIndex, formatter }: ReportContext): 
 function listEntryItems({ treatment, doses }: DoseSummary, context: ReportContext): HistoryItem[] {
   const { entry } = treatment;
   const items = doses.filter(isNoteworthy).map((dose) => createDoseItem(dose, context));
-  if (hasPlan(treatment) || isVaccination(entry)) return items;
+  if (hasPlan(treatment) || isVaccination(entry, context.lookupIndex)) return items;
   const { typeId, details } = entry;
   const { start, facts } = describeSingleEntry(treatment, context);
   const listName = chooseListName('healthType', typeId);
@@ -134,10 +134,10 @@ function getSortDate({ phase, startDate, endDate }: PhaseSpan): string {
 /** The phases that have begun, those that are running or ended last first. */
 function createPhaseTables(
   summaries: readonly DoseSummary[],
-  { formatter }: ReportContext,
+  { lookupIndex, formatter }: ReportContext,
 ): TableBlock[] {
   const items = summaries
-    .filter(({ treatment }) => !isVaccination(treatment.entry))
+    .filter(({ treatment }) => !isVaccination(treatment.entry, lookupIndex))
     .flatMap(({ phaseRows }) => phaseRows.filter(({ span }) => span.state !== 'planned'))
     .sort(({ span: first }, { span: second }) =>
       compareChronologically(getSortDate(second), getSortDate(first)),

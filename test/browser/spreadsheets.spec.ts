@@ -70,7 +70,7 @@ test('import: takes the chosen table, columns and encoding, within the pet limit
 
   const exportedLines = await exportLines(page, 'Pets');
   expect(exportedLines).toHaveLength(5);
-  expect(exportedLines[4]).toContain('Niño,Huron,,unknown,No,2020-05-07');
+  expect(exportedLines[2]).toContain('Niño,Huron,,unknown,No,2020-05-07');
 });
 
 test('a workbook is exported, imported on another device and undone', async ({ page, browser }) => {

@@ -26,7 +26,7 @@ function addTreatments({ addRow, addDoseLog, getLookupId }, pet) {
       repeat: 'daily',
     },
     ...{ doseUnit: 'unit', doseAmounts: { '08:00': 2, '20:00': 2 }, reminderOffsetMin: 0 },
-    ...{ supplyAmount: 400, supplyCountedAt: '2027-01-02T15:00:00.000Z', hasFollowUp: false },
+    ...{ supplyAmount: 400, supplyCountedAt: '2027-01-02T15:00:41.500Z', hasFollowUp: false },
     trackedFrom: '2027-01-01T12:00',
   });
   addPhase(insulin, 'change', '2027-01-03T12:00', { doseAmounts: { '08:00': 3, '20:00': 2.125 } });
@@ -34,7 +34,11 @@ function addTreatments({ addRow, addDoseLog, getLookupId }, pet) {
   for (const kind of ['pause', 'resume', 'stop', 'resume'])
     addPhase(insulin, kind, '2027-01-04T12:00');
   const dose = { amount: 2, doseUnit: 'unit', caregiverName: 'Sam', cost: 1.5 };
-  addDoseLog(insulin, '2027-01-02T08:00', { ...dose, completedLocalDateTime: '2027-01-02T08:10' });
+  addDoseLog(insulin, '2027-01-02T08:00', {
+    ...dose,
+    completedLocalDateTime: '2027-01-02T08:10',
+    completedAt: '2027-01-02T11:40:05.250Z',
+  });
   addDoseLog(insulin, '2027-01-02T20:00', { status: 'skipped', completedLocalDateTime: null });
   addDoseLog(insulin, '2027-01-03T08:00', { completedLocalDateTime: null, notes: '1/2' });
 
@@ -66,8 +70,8 @@ export function buildCompleteHousehold() {
     ...{ sex: 'male', neutered: true, birthDate: '2019-03-01', birthDateEstimated: true },
     ...{ microchip: '085112004567890', groupId: getLookupId('group', 'Fosters'), weightUnit: 'lb' },
   });
-  const namesake = addPet('Max', 'Dog', { archivedOn: '2026-05-01', archivedTime: '14:30' });
   addPet('Hop', 'Rabbit', { sex: 'female' });
+  const namesake = addPet('Max', 'Dog', { archivedOn: '2026-05-01', archivedTime: '14:30' });
   const addRecord = (table, fields) => addRow(table, { petId: pet.id, ...fields });
 
   addTreatments(builder, pet);

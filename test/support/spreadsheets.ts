@@ -1,5 +1,6 @@
 import { getPlainLabel } from '@pet-records/domain/lookups/labels';
 import { IMPORT_TABLE_NAMES, listSheetFields } from '@pet-records/domain/spreadsheets/columns';
+import { compareBySortIndex } from '@pet-records/domain/tables/sort-index';
 import { isRecordTable } from '@pet-records/domain/tables/tables';
 import { getDoseAmount, listDoses } from '@pet-records/domain/treatments/doses';
 import { getTreatment } from '@pet-records/domain/treatments/treatment';
@@ -74,12 +75,13 @@ export function describeHousehold(device) {
     return Object.fromEntries(entries);
   }
 
-  return sortValues(
-    pets.map((records) => [
+  const comparePets = (first, second) => compareBySortIndex(first.pet, second.pet);
+  return [...pets]
+    .sort(comparePets)
+    .map((records) => [
       describeRow(records, 'pets', records.pet),
       ...IMPORT_TABLE_NAMES.filter(isRecordTable).map((table) =>
         sortValues(records[table].map((row) => describeRow(records, table, row))),
       ),
-    ]),
-  );
+    ]);
 }

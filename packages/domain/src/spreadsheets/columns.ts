@@ -37,6 +37,7 @@ const SECOND_COLUMNS: Partial<Record<CellFormat, ColumnName>> = {
 
 /** The column that a format also reads. People keep it, and no export has it. */
 const READ_ONLY_COLUMNS: Partial<Record<CellFormat, ColumnName>> = {
+  endDate: 'courseLength',
   firstDose: 'nextDue',
   minutesOrEndTime: 'endTime',
   weight: 'ounces',

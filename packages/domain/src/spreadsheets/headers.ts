@@ -19,6 +19,8 @@ const UNIT_WORDS = [
   'yearly',
 ] as const;
 export const CURRENCY_WORD_PATTERN = /[$£¥€円]|\b(usd|eur|gbp|chf|pln|brl|jpy)\b|zł/i;
+/** As in "N° de puce". */
+const NUMERO_SIGN_PATTERN = /^n\.?[º°]/i;
 /** Groups: name, remark. As in "Glucose (mg/dL)". */
 const REMARK_PATTERN = /^(.*?\S)\s?[([（]([^)\]）]*).*$/s;
 
@@ -37,20 +39,21 @@ export function splitHeader(header: string): { name: string; remark: string | nu
  * a unit.
  */
 export function listHeaderKeys(header: string, vocabulary: Vocabulary): string[] {
-  const name = normalizeHeader(splitHeader(header).name);
+  const name = normalizeHeader(splitHeader(header).name.replace(NUMERO_SIGN_PATTERN, ''));
   const nameWithoutUnit = name.replace(/ (?:in |en |em |w )?(\S+)$/, (suffix, word: string) =>
     CURRENCY_WORD_PATTERN.test(word) || findWord(word, UNIT_WORDS, vocabulary) ? '' : suffix,
   );
-  return [normalizeHeader(header), name, nameWithoutUnit].map(removeSpaces);
+  return [normalizeHeader(header), name, nameWithoutUnit].map(toHeaderKey);
 }
 
-function removeSpaces(text: string): string {
-  return text.replaceAll(' ', '');
+/** Without spaces and without the particles that headers often omit, as in "Fecha (de) fin". */
+function toHeaderKey(text: string): string {
+  return text.replace(/\b(of|de|del|di|do|da) | /g, '');
 }
 
 /** The terms of a message, in the form of `listHeaderKeys`. */
 export function listTermKeys(key: PlainMessageKey, { getTerms }: Vocabulary): string[] {
-  return [...getTerms(key)].map(removeSpaces);
+  return [...getTerms(key)].map(toHeaderKey);
 }
 
 const getKnownKeys = memoizeWeakly((vocabulary: Vocabulary) => {

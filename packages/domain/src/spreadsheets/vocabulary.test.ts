@@ -65,6 +65,77 @@ it.each([
   });
 });
 
+it.each([
+  ['Start;Frequency;End', 'q12h;2020-03-18'],
+  ['From;Frequency;Duration', 'BID;2 weeks'],
+  ['Started;Frequency;Duration (days)', 'BID;14'],
+  ['von;Häufigkeit;bis', '2x täglich;18.03.2020'],
+  ['ab;Häufigkeit;Dauer', '2x täglich;14 Tage'],
+  ['Fecha inicio;Pauta;Fecha fin', 'cada 12 horas;18/03/2020'],
+  ['Du;Fréquence;Au', 'matin et soir;18/03/2020'],
+  ['Data inizio;Frequenza;Data fine', 'ogni 12 ore;18/03/2020'],
+  ['Vanaf;Hoe vaak;T/m', '2dd;18-3-2020'],
+  ['Od;Częstotliwość;Do', '2 razy dziennie;18.03.2020'],
+  ['Início;Frequência;Duração', 'de 12 em 12 horas;14 dias'],
+  ['Data início;Frequência;Data fim', '12/12h;18/03/2020'],
+  ['開始;頻度;期間', '朝晩;14日間'],
+])('ends the course under %s', async (header, cells) => {
+  expect(await parseText('healthEntries', `${header}\n2020-03-05;${cells}`)).toMatchObject({
+    rows: [{ start: '2020-03-05T09:00', additionalTimes: ['21:00'], end: '2020-03-18' }],
+    errors: [],
+  });
+});
+
+it.each(['until better', '14'])(
+  'does not repeat a course of the length %j without end',
+  async (length) => {
+    const text = `Date;Repeat;Duration\n2020-03-05;daily;${length}`;
+    expect(await parseText('healthEntries', text)).toMatchObject({
+      rows: [{ repeat: 'none', details: `Duration: ${length}\nRepeat: daily` }],
+      errors: [{ isRowKept: true }],
+    });
+  },
+);
+
+it('does not end a vaccination with its protection', async () => {
+  const text = 'Vaccine;Date;Duration;Next due\nRabies;2020-03-05;12 months;2021-03-05';
+  expect((await parseText('healthEntries', text)).rows).toMatchObject([
+    { repeat: 'yearly', end: null },
+  ]);
+});
+
+it.each(['Name;Geb.-Datum;Chip-Nr.', 'Nombre;Fecha nacimiento;Nº chip', 'Nom;Né(e) le;N° de puce'])(
+  'reads the abbreviated headers %s',
+  async (header) => {
+    expect(await parseText('pets', `${header};Species\nRex;2020-03-05;985;Dog`)).toMatchObject({
+      rows: [{ birthDate: '2020-03-05', microchip: '985' }],
+    });
+  },
+);
+
+it.each(['1,5 comprimé', '1 Tablette', '5 tabletek'])('reads %s as tablets', async (dose) => {
+  const { rows } = await parseText('healthEntries', `Date;Dose\n2020-03-05;${dose}`);
+  expect(rows).toMatchObject([{ doseUnit: 'tablet' }]);
+});
+
+it.each([
+  ['2020-03-05;8 h 30 et 20 h', '08:30', ['20:00']],
+  ['2020-03-05;8h 20h', '08:00', ['20:00']],
+  ['5 mars 2020 à 8 h 30;', '08:30', []],
+])('reads the French times in %j', async (line, time, additionalTimes) => {
+  expect(await parseText('healthEntries', `Date;Heure;Fréquence\n${line};daily`)).toMatchObject({
+    rows: [{ start: `2020-03-05T${time}`, additionalTimes }],
+    errors: [],
+  });
+});
+
+it('reads a half hour, and the yen sign of Shift_JIS', async () => {
+  expect(await parseText('appointments', '日付;時間;費用\n2020/3/5;10時半;\\550')).toMatchObject({
+    rows: [{ start: '2020-03-05T10:30', cost: 550 }],
+    errors: [],
+  });
+});
+
 it.each(['2 diaria', '2 diariamente', '2 quotidiennement', '2 dziennie', '2 tgl.', '2daily'])(
   'does not read the rate %j as an interval of 2 days',
   async (rate) => {

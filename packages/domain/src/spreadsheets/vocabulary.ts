@@ -4,7 +4,7 @@ import type { Catalog, MessageTree, PlainMessageKey } from '../messages/message-
 import type { WordName } from '../tables/column-definition';
 import { memoizeByValue } from '../utilities/memoize';
 
-/** The key of a message, or of one of its plural forms, that has no placeholder. */
+/** The key of a message, or of one of its plural forms. Placeholders are ignored. */
 type TermsKey = PlainMessageKey | `${string}_${Intl.LDMLPluralRule}`;
 
 /** The messages of every language, for reading a file whatever the language of the app. */
@@ -44,7 +44,10 @@ function findMessage({ messages }: Catalog, key: string): string {
 
 /** A term with a bracketed remark, such as "Duration (minutes)", also counts without it. */
 function splitTerms(message: string): string[] {
-  const terms = message.split(',').flatMap((term) => [term, term.replace(/[(（].*/, '')]);
+  const terms = message
+    .replace(/\{\{\w+\}\}/g, '')
+    .split(',')
+    .flatMap((term) => [term, term.replace(/[(（].*/, '')]);
   return [...new Set(terms.map(normalizeTerm))].filter(Boolean);
 }
 

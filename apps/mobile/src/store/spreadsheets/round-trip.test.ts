@@ -1,4 +1,5 @@
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
+import { listLookupOptions } from '@pet-records/domain/lookups/labels';
 import { ENGLISH_CATALOG, loadCatalog } from '@pet-records/domain/messages/catalogs';
 import { LANGUAGES } from '@pet-records/domain/messages/languages';
 import { IMPORT_TABLE_NAMES } from '@pet-records/domain/spreadsheets/columns';
@@ -18,6 +19,7 @@ import {
 import { launchStore } from '../../../../../test/support/store';
 import { selectHouseholdSettings, updateHouseholdSettings } from '../household/household-settings';
 import { catalogLoaded } from '../language/catalog-slice';
+import { selectLookupIndex } from '../lookups/lookup-selectors';
 import { updateRow } from '../tables/row-thunks';
 import { undoImport } from './save-import';
 
@@ -91,6 +93,31 @@ it('gives an empty household the settings and the renamed items of the file, and
 
   await importFile(target, bytes);
   expect(describeHousehold(target)).toEqual(describeHousehold(source));
+});
+
+it('gives an empty household the order of the lists, also of a renamed item', async () => {
+  const { source, renamedItemId: id } = await exportCustomizedWorkbook();
+  await source.store.dispatch(updateRow('lookupItems', { id }, { sortIndex: 1e9 }));
+  await importFile(source, 'Pet,Date,Health type,Dose\nHop,2027-01-01,Drops,1');
+  const { row: addedItem } = listTableRows(source).find(({ row }) => row.label === 'Drops');
+  await source.store.dispatch(updateRow('lookupItems', addedItem, { sortIndex: -1 }));
+  const target = await launchStore();
+  await importFile(target, await exportFile(source));
+
+  const listLabels = ({ store }) =>
+    listLookupOptions(selectLookupIndex(store.getState()), 'healthType').map(({ label }) => label);
+  expect(listLabels(target).join()).toMatch(/^Drops,.+,Meds$/);
+  expect(listLabels(target)).toEqual(listLabels(source));
+});
+
+it('drops the instant of a dose whose time was edited in the sheet', async () => {
+  const device = await launchStore({ rows });
+  const text = new TextDecoder().decode(await exportFile(device, 'healthLogs'));
+  expect(text).toContain('2027-01-02T08:10:05.250-03:30');
+  await importFile(device, text.replace('02 08:10', '02 09:10'), { differencePolicy: 'update' });
+  expect(listPetRecords(device).flatMap(({ healthLogs }) => healthLogs)).toContainEqual(
+    expect.objectContaining({ completedLocalDateTime: '2027-01-02T09:10', completedAt: null }),
+  );
 });
 
 it('keeps the settings and the lists of a household that has pets', async () => {

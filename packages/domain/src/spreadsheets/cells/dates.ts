@@ -37,7 +37,7 @@ const PARTIAL_DATE_PATTERNS = [
 ];
 /** Groups: time, UTC offset. A zone's abbreviation, such as CST, is ambiguous and is dropped. */
 const TIME_SUFFIX_PATTERN =
-  /(?:T|\s(?:(?:at|um|om|o|alle|a las|às?) )?)((?:午[前後])?\d\d?[:h時]\d\d[\d:.分]*(?:\s?(?:[ap]\.?\s?m\.?|uhr|uur))?|\d\d?\s?[ap]\.?m\.?)\s?(?:(Z|UTC|GMT|(?:(?:UTC|GMT)[+-]\d|(?:UTC|GMT)?[+-](?:0\d|1[0-4]))(?::?[0-5]\d)?)|[A-Z]{2,3}T)?$/i;
+  /(?:T|\s(?:(?:at|um|om|o|alle|a las|às?) )?)((?:午[前後])?\d\d?(?:[:時]| ?h ?)\d\d[\d:.分]*(?:\s?(?:[ap]\.?\s?m\.?|uhr|uur))?|\d\d?\s?[ap]\.?m\.?)\s?(?:(Z|UTC|GMT|(?:(?:UTC|GMT)[+-]\d|(?:UTC|GMT)?[+-](?:0\d|1[0-4]))(?::?[0-5]\d)?)|[A-Z]{2,3}T)?$/i;
 
 /** The day, the month and the year in their written order, without a weekday or a particle. */
 function splitDate(text: string, locale: string): string[] {

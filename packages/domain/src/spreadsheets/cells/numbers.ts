@@ -15,7 +15,8 @@ const SIGNIFICANT_DECIMAL_COUNT = 6;
 /** Groups: amount, unit. As in "190 mg/dL" and "1½ tablets". */
 const QUANTITY_PATTERN = /^([-−+]?[\d.,'’/¼-¾⅐-⅞\s]*[\d¼-¾⅐-⅞])\s*([^\d\s¼-¾⅐-⅞.,][^\d\s]*)$/;
 
-const CURRENCY = String.raw`(?:[A-Z]{0,2}[$¢£¥￥円元฿\u20A0-\u20BF]|[A-Z]{3}|KD|[Ee]uros?|[Kk]r\.?|S?Fr\.?|Rs?\.?|zł|Kč|Ft|lei)`;
+/** Shift_JIS has the yen sign at the code of the backslash. */
+const CURRENCY = String.raw`(?:[A-Z]{0,2}[\\$¢£¥￥円元฿\u20A0-\u20BF]|[A-Z]{3}|KD|[Ee]uros?|[Kk]r\.?|S?Fr\.?|Rs?\.?|zł|Kč|Ft|lei)`;
 const CURRENCY_PATTERN = new RegExp(`^([-−+]?)${CURRENCY}\\s*|${CURRENCY}$`);
 
 /** The decimal separator of the first number in `cell`; `null` if it is absent or ambiguous. */

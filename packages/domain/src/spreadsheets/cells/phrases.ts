@@ -32,6 +32,10 @@ export function translatePhrase(
       (lexicons[index] ??= []).push(...terms.map((term) => [term, tokens] as const));
     });
   }
+  const normalizedText = normalizeTerm(text);
+  // A term such as "1 jour sur 2" holds numbers of its own.
+  const [, termTokens] = lexicons.flat().find(([term]) => term === normalizedText) ?? [];
+  if (termTokens && /\d/.test(text)) return termTokens;
   // The numbers are at the odd indexes.
   const parts = text.split(/(\d+(?:[.,]\d+)?)/);
   for (const lexicon of lexicons) {

@@ -1,3 +1,4 @@
+import { addDays, addMonths, type CalendarDate } from '../../calendar/calendar-date';
 import { type Repeat, REPEATS } from '../../calendar/recurrence';
 import { createMessage } from '../../messages/message';
 import { getExcerpt, InputError } from '../errors';
@@ -54,7 +55,9 @@ function isDailyAdverb(word: string, { getTerms }: Vocabulary): boolean {
 function isRate(text: string, phrase: string, vocabulary: Vocabulary): boolean {
   const words = normalizeTerm(text).split(/[ \d]+/);
   const hasAdverb = words.some((word) => isDailyAdverb(word, vocabulary));
-  return /\d filler/.test(phrase) || /\d ?\//.test(text) || (hasAdverb && /\d daily/.test(phrase));
+  return (
+    /\d filler/.test(phrase) || /\d ?\/(?!\d)/.test(text) || (hasAdverb && /\d daily/.test(phrase))
+  );
 }
 
 function findRepeat(phrase: string): RepeatCell | null {
@@ -83,6 +86,30 @@ export function parseRepeat(
   const cell = findRepeat(phrase.replace(/^\d+$/, `$& ${defaultUnit ?? ''}`));
   if (cell && !isRate(text, phrase, vocabulary)) return cell;
   throw new InputError(createMessage('spreadsheets.cell.notRepeat', { text: getExcerpt(text) }));
+}
+
+/** The last day of a course of "10 days" or "2 weeks". A bare number is in `defaultUnit`. */
+export function parseCourseEnd(
+  text: string,
+  startDate: CalendarDate,
+  defaultUnit: Repeat | null,
+  vocabulary: Vocabulary,
+): CalendarDate {
+  const phrase = translatePhrase(text, TOKENS_BY_WORD, vocabulary) ?? '';
+  const [, countText, unit = defaultUnit] = /^([1-9]\d{0,2})(?: ([a-z]+))?$/.exec(phrase) ?? [];
+  const count = Number(countText);
+  switch (countText && unit) {
+    case 'daily':
+      return addDays(startDate, count - 1);
+    case 'weekly':
+      return addDays(startDate, 7 * count - 1);
+    case 'monthly':
+      return addDays(addMonths(startDate, count), -1);
+    default:
+      throw new InputError(
+        createMessage('spreadsheets.cell.notDuration', { text: getExcerpt(text) }),
+      );
+  }
 }
 
 /** Reads "Mon, Wed, Fri" as [1, 3, 5]. */

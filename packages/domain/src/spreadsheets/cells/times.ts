@@ -5,12 +5,13 @@ import { findWord, type Vocabulary } from '../vocabulary';
 
 /** Groups: hour, minute, "a" or "p". */
 const TIME_PATTERN =
-  /^(\d{1,2})(?:[:.hu時](\d\d)分?(?::\d\d(?:[.,]\d+)?)?)?\s*(?:([ap])\.?(?:\s?m\.?)?)?$/i;
+  /^(\d{1,2})(?:(?:[:.u時]| ?h ?)(\d\d)分?(?::\d\d(?:[.,]\d+)?)?)?\s*(?:([ap])\.?(?:\s?m\.?)?)?$/i;
 
 /** Reads "15:00", "15.00", "1500", "15h", "noon", "3 PM" and "午後3時". Seconds are dropped. */
 export function parseTime(text: string): ClockTime {
   const plainText = text
     .replace(/^(12 ?)?(noon|midday)$/i, '12:00')
+    .replace(/時半$/, ':30')
     .replace(
       /(\d)([:.]\d\d)? ?(?:h|uhr|uur|時)$/i,
       (_match, hour: string, minute?: string) => hour + (minute ?? ':00'),
@@ -32,6 +33,7 @@ export function parseTime(text: string): ClockTime {
 
 export function parseTimeList(text: string, vocabulary: Vocabulary): ClockTime[] {
   return text
+    .replace(/(\d) ?h ?(\d\d)(?! ?h|[\d:])/gi, '$1h$2')
     .replace(/ [a-z]+ /gi, (word) => (findWord(word, ['filler'], vocabulary) ? ',' : word))
     .split(/[,;|/&、]|\s(?=\d)/)
     .map((part) => part.trim())

@@ -15,11 +15,18 @@ import { getRecordTitle } from '../../records/record-summaries';
 import type { Prescription } from '../../schemas/schedule-fields';
 import type { CellFormat, WordName } from '../../tables/column-definition';
 import type { LookupKind } from '../../tables/definitions/lookup-items';
-import { getFieldValue, type HealthEntry, type PetRecords, type Weight } from '../../tables/tables';
+import {
+  getFieldValue,
+  type HealthEntry,
+  type HealthLog,
+  type PetRecords,
+  type Weight,
+} from '../../tables/tables';
 import { formatDoseUnit } from '../../treatments/dose-amounts';
 import { formatWeekday } from '../../treatments/prescription-text';
 import { getScheduledAmount } from '../../treatments/prescriptions';
 import { memoizeWeakly } from '../../utilities/memoize';
+import { formatExactTime } from '../cells/exact-times';
 import { formatWord, type SheetField } from '../columns';
 import type { OutputCell } from '../files/sheet';
 
@@ -90,9 +97,15 @@ const CELL_WRITERS: Partial<Record<CellFormat, CellWriter>> = {
   date: writeDate,
   dateAndTime: writeDateAndTime,
   doseAmounts: (amounts, _context, row) => [writeDoseAmounts(amounts, row)],
+  doseInstant: (value: string, _context, { completedLocalDateTime }: HealthLog) => [
+    completedLocalDateTime && formatExactTime(value, completedLocalDateTime),
+  ],
   doseUnit: (unit: string, { formatter }) => [formatDoseUnit(unit, formatter)],
   dueDateAndTime: writeDateAndTime,
   endDate: writeDate,
+  exactInstant: (value: string, { timeZone }) => [
+    formatExactTime(value, toLocalDateTime(Date.parse(value), timeZone)),
+  ],
   firstDose: writeDateAndTime,
   instant: (value: string, { timeZone }) =>
     writeDateTime(toLocalDateTime(Date.parse(value), timeZone)),

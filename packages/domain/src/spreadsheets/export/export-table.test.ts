@@ -110,7 +110,7 @@ describe('exportTable', () => {
     });
     const [, ...lines] = exportCsvTable('healthLogs', household).trim().split('\r\n');
 
-    expect(lines).toEqual(['Rex,Insulin,2020-05-07,08:00,skipped,,,,,,2.5,,healthEntries0']);
+    expect(lines).toEqual(['Rex,Insulin,2020-05-07,08:00,skipped,,,,,,2.5,,,healthEntries0']);
     expect(countRecords(household.pets[0], 'healthLogs')).toBe(1);
   });
 
@@ -157,7 +157,7 @@ describe('exportTable', () => {
   it.each([
     [
       'healthLogs',
-      "Rex,Insulin,2020-05-07,08:00,done,2020-05-07 08:10,,,,'=1+1,2.5,,healthEntries0",
+      "Rex,Insulin,2020-05-07,08:00,done,2020-05-07 08:10,,,,'=1+1,2.5,,,healthEntries0",
     ],
     ['photos', 'Rex,Asleep,2020-05-08 00:30'],
     ['lookupItems', 'Health types,Rex,lookupItems0'],

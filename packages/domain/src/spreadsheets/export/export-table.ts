@@ -4,6 +4,7 @@ import type { Household } from '../../records/household';
 import { findParentRecord } from '../../records/parent-records';
 import type { ColumnName } from '../../tables/column-definition';
 import { LOOKUP_KINDS } from '../../tables/definitions/lookup-items';
+import { compareBySortIndex } from '../../tables/sort-index';
 import {
   getTableDefinition,
   isRecordTable,
@@ -27,14 +28,16 @@ import { writeCells, type WriteContext } from './cell-writers';
 export type ExportOptions = Pick<WriteContext, 'formatter' | 'timeZone'>;
 
 const LEADING_COLUMNS: ColumnName[] = ['pet', 'date', 'time', 'type'];
+/** These are for an import, and not for a person. */
+const TRAILING_COLUMNS: ColumnName[] = ['exactTime', ...ID_COLUMNS];
 
 /** In the order of the table's fields, except that ids come last and an amount precedes its unit. */
 function listExportColumns(table: TableName): ColumnName[] {
   const columns = listSheetFields(table).flatMap(listWrittenColumns);
   const middleColumns = columns
-    .filter((column) => !ID_COLUMNS.includes(column))
+    .filter((column) => !TRAILING_COLUMNS.includes(column))
     .flatMap((column): ColumnName[] => (column === 'doseUnit' ? ['dose', column] : [column]));
-  const orderedColumns = new Set([...LEADING_COLUMNS, ...middleColumns, ...ID_COLUMNS]);
+  const orderedColumns = new Set([...LEADING_COLUMNS, ...middleColumns, ...TRAILING_COLUMNS]);
   return [...orderedColumns].filter((column) => columns.includes(column));
 }
 
@@ -74,7 +77,7 @@ function listHouseholdRows(
     case 'lookupItems':
       return LOOKUP_KINDS.flatMap((kind) => listLookupOptions(lookupIndex, kind));
     case 'pets':
-      return pets.map(({ pet }) => pet);
+      return pets.map(({ pet }) => pet).sort(compareBySortIndex);
   }
 }
 

@@ -18,6 +18,9 @@ const BORROWED_TERMS: Partial<Record<ColumnName, PlainMessageKey[]>> = {
   name: ['columns.names.pet'],
   species: ['columns.names.type'],
   pet: ['columns.names.name', 'columns.words.animal'],
+  date: ['columns.words.from'],
+  end: ['columns.names.endTime'],
+  courseLength: ['columns.names.durationMin'],
   details: ['columns.names.notes'],
   comments: ['columns.names.notes'],
   weight: [
@@ -71,6 +74,9 @@ function isExcluded(
       return hasWord('notWeight');
     case 'ounces':
       return !hasWord('oz') || !sheet.headers.some((text) => isPoundsHeader(text, vocabulary));
+    case 'courseLength':
+      // Beside a vaccine or a due date, a duration is that of the protection.
+      return hasWord('second') || hasWord('minute') || isVaccinationLog(sheet, vocabulary);
     case 'dose':
       return CURRENCY_WORD_PATTERN.test(`${header} ${sampleCell ?? ''}`);
     case 'rating':
@@ -78,6 +84,11 @@ function isExcluded(
     default:
       return ID_COLUMNS.includes(column) && !v.is(v.optional(idSchema), sampleCell);
   }
+}
+
+function isVaccinationLog({ headers }: Sheet, vocabulary: Vocabulary): boolean {
+  const keys = ['columns.words.vaccine', 'columns.names.nextDue'] as const;
+  return keys.some((key) => containsStem(headers.map(normalizeHeader).join(' '), key, vocabulary));
 }
 
 function isPoundsHeader(header: string, vocabulary: Vocabulary): boolean {

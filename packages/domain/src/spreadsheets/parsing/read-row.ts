@@ -17,6 +17,7 @@ const SCHEDULE_COLUMNS: ColumnName[] = [
   'time',
   'additionalTimes',
   'end',
+  'courseLength',
   'recurrenceStart',
   'repeatInterval',
   'weekdays',

@@ -49,16 +49,17 @@ export function createRowComparer(
     });
 }
 
-/** The file's values of the differing fields. A field without a column that depends on one is cleared. */
+/** The file's values of the differing fields. The instant of a dose goes with its time. */
 export function getChanges(
   { table }: ParsedSheet,
   { fields }: FileRow,
   differences: readonly FieldDifference[],
 ): FieldValues {
   const names = differences.map(({ name }) => name);
+  const instantField = listSheetFields(table).find(({ format }) => format === 'doseInstant');
   const dependentNames = (getTableDefinition(table).mergeGroups ?? [])
     .filter((group) => group.some((name) => names.includes(name)))
-    .flatMap((group) => group.filter((name) => !(name in fields)));
+    .flatMap((group) => group.filter((name) => name === instantField?.name));
   return Object.fromEntries(
     [...names, ...dependentNames].map((name) => [name, fields[name] ?? null]),
   );

@@ -1,20 +1,24 @@
 import { findDefaultItemName } from '../../lookups/default-items';
 import { normalizeLabel } from '../../lookups/labels';
-import type { LookupKind } from '../../tables/definitions/lookup-items';
+import { LOOKUP_KINDS, type LookupKind } from '../../tables/definitions/lookup-items';
 import { compareBySortIndex, getNextSortIndex, SORT_INDEX_STEP } from '../../tables/sort-index';
-import type { RowFields } from '../../tables/tables';
+import type { LookupItem, RowFields } from '../../tables/tables';
+import { type IncrementalTask, mapIncrementally } from '../../utilities/incremental-task';
 import { memoizeByValue } from '../../utilities/memoize';
 import { findDefaultItem } from '../default-labels';
 import type { Reference } from '../import-types';
 import { addNewRow, type ImportPlan, type PlanOptions } from './import-plan';
+
+/** Its id tells a default item that was renamed. */
+export type FileItem = Pick<LookupItem, 'kind' | 'label'> & { id: string | null };
 
 export interface LookupResolver {
   /** The id of the item that `reference` names. The item need not exist yet. */
   resolveId: (kind: LookupKind, reference: Reference) => string;
   /** Adds the item to the plan if it is missing or removed. */
   ensureItem: (id: string) => void;
-  /** Takes a row of an export's sheet of lists, whose id tells a default item that was renamed. */
-  importItem: (kind: LookupKind, label: string, id: string | null) => void;
+  /** Takes an export's sheet of lists. A household without pets also takes its labels and order. */
+  importItems: (items: readonly FileItem[]) => IncrementalTask<void>;
 }
 
 export function createLookupResolver(plan: ImportPlan, options: PlanOptions): LookupResolver {
@@ -64,7 +68,14 @@ export function createLookupResolver(plan: ImportPlan, options: PlanOptions): Lo
     addNewRow(plan, { table: 'lookupItems', id, fields });
   }
 
-  function importItem(kind: LookupKind, label: string, fileId: string | null): void {
+  function updateItem(savedRow: LookupItem, changes: Partial<LookupItem>): void {
+    const update = plan.updates.find((candidate) => candidate.savedRow === savedRow);
+    if (update) Object.assign(update.changes, changes);
+    else plan.updates.push({ table: 'lookupItems', savedRow, changes });
+  }
+
+  /** Returns the saved item, or the fields of the new one. */
+  function importItem({ kind, label, id: fileId }: FileItem): RowFields<'lookupItems'> | undefined {
     const savedRow = storedItems.get(fileId ?? '');
     if (savedRow?.kind === kind && !idsByKey.has(getKey(kind, label))) {
       const isRenamedDefault =
@@ -73,13 +84,33 @@ export function createLookupResolver(plan: ImportPlan, options: PlanOptions): Lo
       // Renaming the item of a household that has pets would relabel their records.
       if (!isRenamedDefault || pets.length === 0) {
         idsByKey.set(getKey(kind, label), savedRow.id);
-        if (isRenamedDefault)
-          plan.updates.push({ table: 'lookupItems', savedRow, changes: { label } });
+        if (isRenamedDefault) updateItem(savedRow, { label });
       }
     }
     const id = resolveId(kind, { label, id: null });
+    const item = storedItems.get(id) ?? missingItems.get(id);
     if (!storedItems.has(id)) ensureItem(id);
+    return item;
   }
 
-  return { resolveId, ensureItem, importItem };
+  /** Permutes the sort indexes of `items`, so that a list that is already in order is not written. */
+  function applyOrder(items: readonly (LookupItem | RowFields<'lookupItems'>)[]): void {
+    const sortIndexes = items
+      .map(({ sortIndex }) => sortIndex)
+      .sort((first, second) => first - second);
+    for (const [index, item] of items.entries()) {
+      const sortIndex = sortIndexes[index] ?? item.sortIndex;
+      if (!('id' in item)) item.sortIndex = sortIndex;
+      else if (sortIndex !== item.sortIndex) updateItem(item, { sortIndex });
+    }
+  }
+
+  function* importItems(fileItems: readonly FileItem[]): IncrementalTask<void> {
+    const items = [...new Set(yield* mapIncrementally(fileItems, importItem))];
+    if (pets.length > 0) return;
+    for (const kind of LOOKUP_KINDS)
+      applyOrder(items.flatMap((item) => (item?.kind === kind ? item : [])));
+  }
+
+  return { resolveId, ensureItem, importItems };
 }

@@ -1,13 +1,9 @@
 import { pickChangedFields } from '../../sync/row-versions';
-import { type LookupItem, TABLE_NAMES } from '../../tables/tables';
-import {
-  type IncrementalTask,
-  nestTask,
-  visitIncrementally,
-} from '../../utilities/incremental-task';
+import { TABLE_NAMES } from '../../tables/tables';
+import { type IncrementalTask, nestTask } from '../../utilities/incremental-task';
 import type { ParsedSheet } from '../import-types';
 import { type FileSettings, readSettings } from '../parsing/read-settings';
-import { createLookupResolver } from './lookup-resolver';
+import { createLookupResolver, type FileItem } from './lookup-resolver';
 import { planSheet } from './plan-sheet';
 import type { ImportPlan, PlanOptions, SheetOutcome } from './import-plan';
 import { createReferenceResolver } from './resolve-references';
@@ -46,10 +42,7 @@ export function* planImport(
     if (sheet.table === 'householdSettings') {
       plan.settings = planSettings(sheet, options);
     } else if (sheet.table === 'lookupItems') {
-      yield* visitIncrementally(sheet.rows, ({ values }) => {
-        const { kind, label, id } = values as LookupItem;
-        lookupResolver.importItem(kind, label, id);
-      });
+      yield* lookupResolver.importItems(sheet.rows.map(({ values }) => values as FileItem));
       outcome.addedCount = plan.newRows.lookupItems?.length ?? 0;
     } else {
       yield* nestTask(planSheet(sheet, outcome, context), index, orderedSheets.length);

@@ -34,7 +34,15 @@ export interface SheetContext extends ParseOptions {
 
 /** No date, number or list of times is longer. */
 export const MAX_VALUE_LENGTH = 600;
-const TEXT_FORMATS: CellFormat[] = ['line', 'multilineText', 'listItem', 'pet', 'parent', 'id'];
+const TEXT_FORMATS: CellFormat[] = [
+  'line',
+  'multilineText',
+  'listItem',
+  'pet',
+  'parent',
+  'id',
+  'doseInstant',
+];
 /** Spreadsheets delimit with semicolons exactly where the comma is the decimal separator. */
 const SEPARATOR_BY_DELIMITER: Partial<Record<string, DecimalSeparator>> = { ',': '.', ';': ',' };
 

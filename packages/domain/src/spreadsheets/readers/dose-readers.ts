@@ -15,6 +15,8 @@ import {
 } from './column-readers';
 import { getHeader } from './conventions';
 
+const PLURAL_FORMS = ['one', 'few', 'many', 'other'] as const;
+
 /** Reads "08:00 = 3; 20:00 = 2.5". */
 function parseAmountsByTime(text: string): Record<ClockTime, number> {
   const entries = text.split(';').map((entry) => {
@@ -27,7 +29,12 @@ function parseAmountsByTime(text: string): Record<ClockTime, number> {
 /** The stored name of a unit that the app translates, such as "Tabletten"; otherwise `text`. */
 function toStoredUnit(text: string, { getTerms }: Vocabulary): string {
   const term = normalizeTerm(text);
-  return NAMED_DOSE_UNITS.find((unit) => getTerms(`schedule.units.${unit}`).has(term)) ?? text;
+  const namedUnit = NAMED_DOSE_UNITS.find(
+    (unit) =>
+      getTerms(`schedule.units.${unit}`).has(term) ||
+      PLURAL_FORMS.some((form) => getTerms(`schedule.amounts.${unit}_${form}`).has(term)),
+  );
+  return namedUnit ?? text;
 }
 
 export const DOSE_READERS = {

@@ -1,4 +1,9 @@
-import { type ClockTime, getDatePart, getTimePart } from '../../calendar/calendar-date';
+import {
+  type CalendarDate,
+  type ClockTime,
+  getDatePart,
+  getTimePart,
+} from '../../calendar/calendar-date';
 import { createMessage } from '../../messages/message';
 import {
   isValidEndDate,
@@ -7,9 +12,16 @@ import {
 } from '../../schemas/schedule-fields';
 import type { ColumnName } from '../../tables/column-definition';
 import { suggestAdditionalTime } from '../../treatments/daily-times';
+import { memoizeByValue } from '../../utilities/memoize';
 import { parseDate } from '../cells/dates';
 import { parseNumber } from '../cells/numbers';
-import { parseRepeat, parseWeekdays, REPEAT_UNITS, type RepeatCell } from '../cells/repeats';
+import {
+  parseCourseEnd,
+  parseRepeat,
+  parseWeekdays,
+  REPEAT_UNITS,
+  type RepeatCell,
+} from '../cells/repeats';
 import { parseTimeList } from '../cells/times';
 import { InputError } from '../errors';
 import { findWord } from '../vocabulary';
@@ -40,6 +52,19 @@ function createRepeatReader(context: SheetContext): Reader<RepeatCell | null> {
   });
 }
 
+function createCourseEndReader(
+  context: SheetContext,
+  startDate: CalendarDate,
+): Reader<CalendarDate | null> {
+  const { vocabulary } = context;
+  const defaultUnit = findHeaderUnit(context, 'courseLength', REPEAT_UNITS);
+  return createValueReader(context, 'courseLength', (text) =>
+    findWord(text, ['ongoing'], vocabulary)
+      ? null
+      : parseCourseEnd(text, startDate, defaultUnit, vocabulary),
+  );
+}
+
 /** Two doses a day are 12 hours apart. The spacing of more doses is not guessed. */
 function completeDoseTimes(
   startTime: ClockTime,
@@ -65,11 +90,18 @@ export const SCHEDULE_READERS = {
     return (cells, { start }: Prescription) => readDateTime(cells) ?? start;
   },
   endDate(context, { column }) {
-    const readEnd = createDateReader(context, column, (text, dateContext) =>
+    const readDate = createDateReader(context, column, (text, dateContext) =>
       findWord(text, ['ongoing'], context.vocabulary) ? null : parseDate(text, dateContext),
     );
+    const getCourseEndReader = memoizeByValue((startDate: CalendarDate) =>
+      createCourseEndReader(context, startDate),
+    );
+    const hasCourseLength = context.mapping.courseLength !== undefined;
     return (cells, { start }: Prescription) => {
-      if (isValidEndDate(getDatePart(start), readEnd(cells))) return readEnd(cells);
+      const startDate = getDatePart(start);
+      const endDate =
+        readDate(cells) ?? (hasCourseLength ? getCourseEndReader(startDate)(cells) : null);
+      if (isValidEndDate(startDate, endDate)) return endDate;
       throw new InputError(createMessage('validation.endBeforeStart'), { column });
     };
   },

@@ -2,6 +2,7 @@ import {
   type ClockTime,
   countMinutesBetween,
   getDatePart,
+  type Instant,
   joinDateTime,
   type LocalDateTime,
 } from '../../calendar/calendar-date';
@@ -10,8 +11,10 @@ import { createMessage } from '../../messages/message';
 import { minuteCountSchema } from '../../schemas/schedule-fields';
 import type { ColumnName } from '../../tables/column-definition';
 import { DEFAULT_DURATION_MIN } from '../../tables/definitions/appointments';
+import type { HealthLog } from '../../tables/tables';
 import { parseDate, parseDateTime } from '../cells/dates';
 import { DURATION_UNITS, parseDuration } from '../cells/durations';
+import { findExactTime } from '../cells/exact-times';
 import { parseTime } from '../cells/times';
 import type { SheetField } from '../columns';
 import { InputError } from '../errors';
@@ -89,6 +92,14 @@ function createTimestampReader(
   return createDateTimeReader(context, column, undefined, null);
 }
 
+const createInstantReader: ReaderFactory = (context, field) => {
+  const readExactTime = createValueReader(context, field.column, findExactTime);
+  const readDateTime = createTimestampReader(context, field);
+  const convertDateTime = (dateTime: LocalDateTime | null): Instant | null =>
+    dateTime && toInstant(toEpochMs(dateTime, context.timeZone ?? 'UTC'));
+  return (cells) => readExactTime(cells) ?? convertDateTime(readDateTime(cells));
+};
+
 export const TIME_READERS = {
   date: (context, { column }) => createDateReader(context, column, parseDate),
   clockTime: (context, { column }) => createValueReader(context, column, parseTime),
@@ -99,11 +110,16 @@ export const TIME_READERS = {
   // A default time would mark another dose than the one that was given.
   dueDateAndTime: (context, { column }) =>
     createDateTimeReader(context, column, createValueReader(context, 'dueTime', parseTime), null),
-  instant(context, field) {
-    const readDateTime = createTimestampReader(context, field);
-    return (cells) => {
-      const dateTime = readDateTime(cells);
-      return dateTime && toInstant(toEpochMs(dateTime, context.timeZone ?? 'UTC'));
+  instant: createInstantReader,
+  exactInstant: createInstantReader,
+  /** The instant no longer applies once the dose's local time has been edited. */
+  doseInstant(context, { column }) {
+    const readText = createValueReader(context, column, (text) => text);
+    return (cells, { completedLocalDateTime }: HealthLog) => {
+      const text = readText(cells);
+      return completedLocalDateTime && text?.startsWith(completedLocalDateTime)
+        ? findExactTime(text)
+        : null;
     };
   },
   minutes: (context, { column }) => createDurationReader(context, column, 'minute'),

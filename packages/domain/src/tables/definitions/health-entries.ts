@@ -54,5 +54,6 @@ export const healthEntries: RecordTableDefinition<typeof healthEntryFields> = {
     recurrenceStart: { format: 'recurrenceStart' },
     reminderOffsetMin: { format: 'minutes' },
     trackedFrom: { format: 'trackingStart' },
+    supplyCountedAt: { format: 'exactInstant' },
   },
 };

@@ -64,7 +64,7 @@ export const healthLogs: RecordTableDefinition<typeof healthLogFields> = {
     occurrenceStart: { column: 'dueDate', format: 'dueDateAndTime' },
     status: { choices: LOG_STATUSES },
     completedLocalDateTime: { column: 'givenAt', isPast: true },
-    completedAt: null,
+    completedAt: { column: 'exactTime', format: 'doseInstant' },
     amount: { column: 'dose', format: 'doseAmount' },
     doseUnit: { format: 'doseUnit' },
   },

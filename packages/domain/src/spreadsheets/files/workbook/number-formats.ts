@@ -18,6 +18,8 @@ function roundToShownDigits(value: number): number {
 
 function formatDateCell(value: number, info: FormatDateInfo, dateSystem: DateSystem): string {
   const [date = '#', time = ''] = formatSerialNumber(value, dateSystem)?.split('T') ?? [];
+  // Day 0 is no date: the cell holds only a time, or a formula that refers to an empty cell.
+  if (value >= 0 && value < 1) return time.slice(0, 5);
   if (info.hours || !time.startsWith('00:00')) return `${date} ${time.slice(0, 5)}`;
   // A typed "Mar-19" is stored as the first of the month, and shown without a day.
   return info.day ? date : date.replace(/-01$/, '');

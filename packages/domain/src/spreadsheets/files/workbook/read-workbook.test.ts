@@ -110,6 +110,14 @@ it('reads a birth date that shows no day as an estimate', async () => {
   expect(rows).toMatchObject([{ birthDate: '2019-03-01', birthDateEstimated: true }]);
 });
 
+it('does not take the serial number 0 for a date', async () => {
+  const cell = { value: 0, format: 'dd/mm/yy' };
+  expect(await parseCell('events', 'Date', cell, { Pet: 'Rex' })).toMatchObject({
+    rows: [],
+    errors: [{ message: expect.stringContaining('isn’t a date') }],
+  });
+});
+
 it('does not take a date for a dose at midnight', async () => {
   const cell = { value: new Date('2020-03-04'), format: 'dd/mm/yy' };
   const otherCells = { Pet: 'Rex', Treatment: 'Insulin', Status: 'given' };

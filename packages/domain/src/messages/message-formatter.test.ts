@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { formatter } from '../../../../test/support/row-builders';
+import { loadCatalog } from './catalogs';
 import { combineLocale, negotiateLanguage } from './languages';
 import { decodeMessage, encodeMessage } from './message';
+import { createMessageFormatter } from './message-formatter';
 
 const { formatMessage } = formatter;
 
@@ -17,6 +19,37 @@ it.each(['{{item}}', '$t(common.save)', "$& $1 $'", '<b>'])(
     expect(formatter.formatList([text, 'Bo'])).toBe(`${text} and Bo`);
   },
 );
+
+it.each([
+  ['es', 'schedule.doneAt', { time: '1:00 p. m.' }, 'Administrada a la 1:00 p. m.'],
+  ['es', 'schedule.doneAt', { time: '11:00' }, 'Administrada a las 11:00'],
+  ['es', 'schedule.overdueSinceTime', { time: '01:30' }, 'Atrasada desde la 01:30'],
+  ['pt', 'schedule.amountAtTimes', { amount: '1 mg', times: '01:00' }, '1 mg à 01:00'],
+  ['pt', 'schedule.amountAtTimes', { amount: '1 mg', times: '10:00' }, '1 mg às 10:00'],
+  [
+    'it',
+    'schedule.doneOn',
+    { date: '8 gen', time: '1:00 PM' },
+    'Somministrata l’8 gen all’1:00 PM',
+  ],
+  [
+    'it',
+    'schedule.doneOn',
+    { date: '18 gen', time: '11:00' },
+    'Somministrata il 18 gen alle 11:00',
+  ],
+  ['it', 'reports.dates.since', { date: '11 gen' }, 'Dall’11 gen'],
+  ['it', 'reports.dates.until', { date: '1 gen' }, 'Fino all’1 gen'],
+])('inflects the article in %s %s for %j', async (language, key, parameters, expectedText) => {
+  expect(createMessageFormatter(await loadCatalog(language))(key, parameters)).toBe(expectedText);
+});
+
+it.each([
+  ['8 de jan.', 'Step 2 starts on 8 de jan.'],
+  ['8 de jan. de 2027', 'Step 2 starts on 8 de jan. de 2027.'],
+])('ends a sentence with one period after %s', (date, expectedText) => {
+  expect(formatMessage('treatments.preview.step', { number: 2, date })).toBe(expectedText);
+});
 
 it('formats an encoded message, and hides a technical one', () => {
   const encodedMessage = encodeMessage('validation.numberRange', { min: 1, max: 999 });

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import { memoizeByValue } from '../utilities/memoize';
+import { inflectArticle } from './article-agreement';
 import type { Message } from './message';
 import type { Catalog, MessageKey, ParameterArguments, ParameterValues } from './message-types';
 
@@ -10,7 +11,8 @@ export interface MessageFormatter {
   <Key extends MessageKey>(key: Key, ...parameters: ParameterArguments<Key>): string;
 }
 
-const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
+/** Groups: the preceding word with its space, the parameter name, a period that ends the sentence. */
+const PLACEHOLDER_PATTERN = /([^\s{}]+ |)\{\{(\w+)\}\}(\.(?!\S)|)/g;
 
 export function createMessageFormatter(
   { language, messages }: Catalog,
@@ -37,9 +39,15 @@ export function createMessageFormatter(
     const { count } = parameters;
     const template =
       typeof count === 'number' ? selectTemplate(key, count) : getUncountedTemplate(key);
-    return template.replace(PLACEHOLDER_PATTERN, (placeholder, name: string) => {
-      const value = parameters[name] ?? placeholder;
-      return typeof value === 'number' ? formatNumber(value) : value;
-    });
+    return template.replace(
+      PLACEHOLDER_PATTERN,
+      (match, word: string, name: string, period: string) => {
+        const value = parameters[name];
+        if (value === undefined) return match;
+        const text = typeof value === 'number' ? formatNumber(value) : value;
+        // The period of an abbreviation, such as "jan." or "p. m.", also ends the sentence.
+        return inflectArticle(word, text, language) + text + (text.endsWith('.') ? '' : period);
+      },
+    );
   };
 }

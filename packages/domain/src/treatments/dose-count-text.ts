@@ -1,6 +1,6 @@
-import type { Formatter } from '@pet-records/domain/formatting/formatter';
-import { joinParts } from '@pet-records/domain/formatting/text';
-import type { DoseCounts } from '@pet-records/domain/treatments/dose-counts';
+import type { Formatter } from '../formatting/formatter';
+import { joinParts } from '../formatting/text';
+import type { DoseCounts } from './dose-counts';
 
 /** "33 of 35 doses given", and "1 skipped · 1 not marked". */
 export function formatDoseCounts(

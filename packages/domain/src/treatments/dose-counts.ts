@@ -1,4 +1,5 @@
-import type { LocalDateTime } from '../calendar/calendar-date';
+import { getDatePart, type LocalDateTime } from '../calendar/calendar-date';
+import { getOriginDate } from '../calendar/recurrence';
 import type { Dose } from './doses';
 
 export interface DoseCounts {
@@ -12,10 +13,19 @@ export interface DoseCounts {
   unscheduledCount: number;
 }
 
+/** Also true of a dose whose occurrence is gone because the entry now counts from a later date. */
+function wasScheduled({ isScheduled, start, phase, logs: [log] }: Dose): boolean {
+  if (isScheduled) return true;
+  const hadOccurrence = phase.kind === 'first' && log?.occurrenceStart !== null;
+  return hadOccurrence && getDatePart(start) <= getOriginDate(phase.prescription);
+}
+
 /** An untracked dose is not counted, nor is one that is skipped ahead of its time. */
 export function countDoses(doses: Iterable<Dose>, now: LocalDateTime): DoseCounts {
   const counts = { givenCount: 0, skippedCount: 0, unmarkedCount: 0, unscheduledCount: 0 };
-  for (const { state, start, isScheduled } of doses) {
+  for (const dose of doses) {
+    const { state, start } = dose;
+    const isScheduled = wasScheduled(dose);
     if (state === 'done') counts[isScheduled ? 'givenCount' : 'unscheduledCount'] += 1;
     else if (state === 'skipped' && isScheduled && start <= now) counts.skippedCount += 1;
     else if (state === 'overdue' || state === 'unmarked') counts.unmarkedCount += 1;

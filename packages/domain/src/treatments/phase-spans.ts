@@ -9,6 +9,7 @@ import {
   pickLater,
 } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
+import { getOriginDate } from '../calendar/recurrence';
 import { findNextOccurrence } from './occurrences';
 import { findPreviousPhaseDose, isSuspension, type Phase } from './phases';
 import { findSuspension } from './plan-suspension';
@@ -34,8 +35,11 @@ function getDoseDates(phase: Phase): SpanDates | null {
     prescription.end ?? MAX_DATE,
     getDatePart(addMinutes(effectiveUntil, -1)),
   );
+  // An entry that counts from a late dose has no occurrences before it, yet began at its start.
+  const isRestarted =
+    phase.kind === 'first' && getOriginDate(prescription) > getDatePart(firstDose);
   const start =
-    prescription.repeat === 'asNeeded' && !phase.suspendedBy
+    isRestarted || (prescription.repeat === 'asNeeded' && !phase.suspendedBy)
       ? firstDose
       : findNextOccurrence([phase], MIN_DATE_TIME)?.start;
   if (start === undefined) return null;

@@ -42,6 +42,20 @@ it('counts the doses of each phase, and lists none unless asked', () => {
   ]);
 });
 
+it('counts the doses before a recurrenceStart as scheduled ones, since the start', () => {
+  const { builder, addEntry, readTables } = createReportFixture();
+  const entry = addEntry('Wormer', '2026-10-05T08:00', {
+    repeat: 'monthly',
+    recurrenceStart: '2026-11-20T08:00',
+  });
+  builder.addDoseLog(entry, '2026-10-05T08:00');
+  builder.addDoseLog(entry, '2026-11-05T08:00', { completedLocalDateTime: '2026-11-20T10:00' });
+  builder.addDoseLog(entry, '2026-12-20T08:00');
+  expect(readTables('health')['Treatment history']).toEqual([
+    'Medication: Wormer|Monthly|Since 5 Oct 2026|3 of 3 doses given Last given: 20 Dec 2026',
+  ]);
+});
+
 it('lists a course that began before the range without its cost, with the doses in the range', () => {
   const { builder, addEntry, addInsulin, readTables } = createReportFixture();
   addEntry('Dental', '2026-06-01T09:00');

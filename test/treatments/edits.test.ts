@@ -89,6 +89,17 @@ it('corrects a later phase without touching the one before it', async () => {
   expect(device.describeDoses('2027-01-02')).toEqual(['01-02T08:00 done 2', '01-02T21:30 done 3']);
 });
 
+it.each(['20:00', '21:00'])(
+  'keeps evening doses given when 08:00 is corrected to %s',
+  async (time) => {
+    const device = await launchTreatment();
+    await device.markDose('2027-01-01T08:00', '2027-01-01T20:05');
+    await device.markDose('2027-01-02T08:00', '2027-01-02T19:50');
+    await openEditor(device).saveInput({ scope: 'correction', step: buildStep({ [time]: '' }) });
+    expect(device.describeDoses()).toEqual([`01-01T${time} done`, `01-02T${time} done`]);
+  },
+);
+
 it('voids a supply that was counted in doses when a correction gives it a unit', async () => {
   const device = await launchInsulin({
     doseAmounts: null,

@@ -4,6 +4,7 @@ import {
   type LocalDateTime,
 } from '../calendar/calendar-date';
 import { listNextOccurrences } from '../calendar/recurrence';
+import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { HealthLog } from '../tables/tables';
 import { groupByKey } from '../utilities/group-by-key';
 import { compareByTimeGiven, getLogDueTime } from './dose-logs';
@@ -34,9 +35,13 @@ function compareByRank(first: HealthLog, second: HealthLog): number {
   );
 }
 
-/** The occurrences on either side of the vanished one of `logs` that are under half a gap away. */
+/**
+ * The occurrences on either side of the vanished one of `logs` that are under half a gap away from
+ * it, or within a quarter of the time given, as when 08:00 is corrected to 20:00.
+ */
 function listCandidates(phases: readonly Phase[], logs: DoseLogs): Candidate[] {
   const dueTime = getLogDueTime(logs[0]);
+  const givenTime = getLogDateTime(logs[0]);
   // A dose that a later phase removed cannot change the history before that phase.
   const originIndex = phases.findLastIndex(
     ({ prescription, firstDose }) =>
@@ -45,8 +50,11 @@ function listCandidates(phases: readonly Phase[], logs: DoseLogs): Candidate[] {
   return [findLastOccurrence(phases, dueTime), findNextOccurrence(phases, dueTime)].flatMap(
     (occurrence) => {
       if (!occurrence || phases.indexOf(occurrence.phase) <= originIndex) return [];
-      const distance = Math.abs(countMinutesBetween(dueTime, occurrence.start));
-      const isNear = distance < getGapMinutes(phases, occurrence) / 2;
+      const gap = getGapMinutes(phases, occurrence);
+      const dueDistance = Math.abs(countMinutesBetween(dueTime, occurrence.start));
+      const givenDistance = Math.abs(countMinutesBetween(givenTime, occurrence.start));
+      const isNear = dueDistance < gap / 2 || givenDistance <= gap / 4;
+      const distance = Math.min(dueDistance, givenDistance);
       return isNear ? [{ logs, start: occurrence.start, distance }] : [];
     },
   );

@@ -59,6 +59,23 @@ it('marks a dose in its row, asks before the next one, and corrects and unmarks 
   expect(getLogs()).toEqual([]);
 });
 
+it('offers one tap for a dose that is due soon, and says if its date is a guess', async () => {
+  const healthEntries = [
+    buildEntry({ details: 'Wormer', start: '2027-01-09T08:00', repeat: 'monthly' }),
+    buildEntry({ details: 'Spot-on', start: '2027-01-29T08:00', repeat: 'monthly' }),
+    buildEntry({
+      details: 'FeLV',
+      start: '2025-01-20T08:00',
+      repeat: 'yearly',
+      trackedFrom: '2027-01-01T08:00',
+    }),
+  ];
+  await renderDoses('/upcoming', { healthEntries });
+  expect(screen.getByRole('button', { name: /^Done: Wormer/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Done: Spot-on/ })).toBeNull();
+  expect(screen.getByText(/Jan 20, 8:00 AM\s+Last dose not recorded/)).toBeVisible();
+});
+
 it('reverts nothing that sync delivers while the editor of a log is open, nor does Undo', async () => {
   const log = buildGivenLog('2027-01-07T08:00');
   const { store, getLogs } = await renderLog(log);

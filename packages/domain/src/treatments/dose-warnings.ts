@@ -1,4 +1,9 @@
-import { addMinutes, MS_PER_MINUTE } from '../calendar/calendar-date';
+import {
+  addMinutes,
+  countMinutesBetween,
+  getDatePart,
+  MS_PER_MINUTE,
+} from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { toEpochMs, toLocalDateTime } from '../calendar/time-zone';
 import type { HealthLog } from '../tables/tables';
@@ -71,6 +76,16 @@ export function findRecentDose(
     : null;
 }
 
+function getMaxEarlyMinutes(dose: Dose): number {
+  return getGapMinutes(dose.treatment.phases, dose) / 4;
+}
+
+/** Whether `dose` is due by today, or so soon that giving it now would not be too early. */
+export function isDueSoon(dose: Dose, { now, today }: LocalTime): boolean {
+  const { start } = dose;
+  return getDatePart(start) <= today || countMinutesBetween(now, start) <= getMaxEarlyMinutes(dose);
+}
+
 /** What to ask about before recording `dose` as given at `epochMs`, the most serious first. */
 export function listDoseWarnings(
   treatment: Treatment,
@@ -85,8 +100,7 @@ export function listDoseWarnings(
   if (recentDose) warnings.push({ kind: 'tooSoon', ...recentDose });
   if (dose?.isScheduled) {
     const earlyMinutes = Math.ceil((toEpochMs(dose.start, timeZone) - epochMs) / MS_PER_MINUTE);
-    if (earlyMinutes > getGapMinutes(treatment.phases, dose) / 4)
-      warnings.push({ kind: 'tooEarly', earlyMinutes });
+    if (earlyMinutes > getMaxEarlyMinutes(dose)) warnings.push({ kind: 'tooEarly', earlyMinutes });
   }
   return warnings;
 }

@@ -1,7 +1,7 @@
-import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
 import { joinParts, truncateText } from '@pet-records/domain/formatting/text';
 import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
+import { isDueSoon } from '@pet-records/domain/treatments/dose-warnings';
 import { type Dose, getDoseAmount } from '@pet-records/domain/treatments/doses';
 import { getTreatmentName } from '@pet-records/domain/treatments/prescription-text';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectToday } from '../../store/household/household-time';
+import { selectLocalTime, selectToday } from '../../store/household/household-time';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Icon } from '../../ui/icon';
@@ -69,6 +69,7 @@ export function DoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps):
   const title = useDoseTitle(dose);
   const { pet, entry } = dose.treatment;
   const [log] = dose.logs;
+  const hasRing = useAppSelector((state) => !log && isDueSoon(dose, selectLocalTime(state)));
   const description = `${title}, ${pet.name}, ${formatDayAndTime(dose.start, today, formatter)}`;
   const openDetails = (): void => openSheet({ ...getDoseReference(dose), log });
 
@@ -88,9 +89,7 @@ export function DoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps):
       onPress={openDetails}
       {...rowProps}
     >
-      {!log && getDatePart(dose.start) <= today && (
-        <DoseRing doses={[dose]} description={description} />
-      )}
+      {hasRing && <DoseRing doses={[dose]} description={description} />}
       <Touchable
         aria-label={formatter.formatMessage(log ? 'doses.changeDetails' : 'doses.addDetails', {
           dose: description,

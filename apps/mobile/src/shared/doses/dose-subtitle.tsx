@@ -3,9 +3,13 @@ import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
 import { getFirstLine, isolateDirection, joinParts } from '@pet-records/domain/formatting/text';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { formatDoseState, formatOverdueSince } from '@pet-records/domain/treatments/dose-text';
+import { isDueSoon } from '@pet-records/domain/treatments/dose-warnings';
 import type { Dose } from '@pet-records/domain/treatments/doses';
 import { isWeeklyOrRarer } from '@pet-records/domain/treatments/prescriptions';
-import { findOverdueSince } from '@pet-records/domain/treatments/treatment-status';
+import {
+  findOverdueSince,
+  isLastDoseUnknown,
+} from '@pet-records/domain/treatments/treatment-status';
 import type { ReactNode } from 'react';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -21,7 +25,7 @@ export interface DoseSubtitleProps {
   dueText?: string | null;
 }
 
-/** When the dose is due, its state, and for one that is due by today, when the last was given. */
+/** When the dose is due, its state, and for one that is due soon, when the last was given. */
 export function DoseSubtitle({ dose, showsPet, dueText }: DoseSubtitleProps): ReactNode {
   const formatter = useFormatter();
   const { formatMessage, formatTime, formatCost } = formatter;
@@ -73,7 +77,13 @@ export function DoseSubtitle({ dose, showsPet, dueText }: DoseSubtitleProps): Re
       {otherLog?.status === 'done' && (
         <Text variant="label" color="warning">{`\n${formatMessage('doses.markedTwice')}`}</Text>
       )}
-      {!log && date <= time.today && <LastGivenText treatment={treatment} dose={dose} />}
+      {!log && isDueSoon(dose, time) && <LastGivenText treatment={treatment} dose={dose} />}
+      {state === 'upcoming' && isLastDoseUnknown(treatment, time) && (
+        <Text
+          variant="label"
+          color="warning"
+        >{`\n${formatMessage('schedule.lastDoseUnknown')}`}</Text>
+      )}
     </>
   );
 }

@@ -97,6 +97,7 @@ export default {
     rewritesPast: '{{date}}以降の投薬の記録が書き換えられます。',
     rewritesSpan: '{{start}}から{{end}}までの投薬の記録が書き換えられます。',
     correctsLogs_other: '投薬済みの{{count}}回分の用量も訂正されます。',
+    correctingDoses: '投薬の記録を訂正中',
     resetsSupply: '単位が変わるため、残量の数え直しが必要になります。',
     nextStep: '次のステップは予定どおり{{date}}に始まります。',
     moveNextDose: '次回の投薬日時を変更',

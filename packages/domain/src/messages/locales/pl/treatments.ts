@@ -116,6 +116,7 @@ export default {
     correctsLogs_few: 'Poprawiona zostanie też ilość w {{count}} już podanych dawkach.',
     correctsLogs_many: 'Poprawiona zostanie też ilość w {{count}} już podanych dawkach.',
     correctsLogs_other: 'Poprawiona zostanie też ilość w {{count}} już podanej dawki.',
+    correctingDoses: 'Poprawianie dawek',
     resetsSupply: 'Zapas trzeba będzie policzyć na nowo, bo zmienia się jednostka.',
     nextStep: 'Następny etap nadal zaczyna się {{date}}.',
     moveNextDose: 'Przesuń następną dawkę',

@@ -151,7 +151,7 @@ UPDATE training_entries SET
   date = '1970-01-01', type = '-', rating = NULL, score = NULL, comments = NULL, cost = NULL
 WHERE deleted;
 
-UPDATE weights SET date = '1970-01-01', value_kg = 1 WHERE deleted;
+UPDATE weights SET date = '1970-01-01', value_kg = 0.000001 WHERE deleted;
 
 UPDATE photos SET remote_key = NULL, caption = NULL, taken_at = 'epoch' WHERE deleted;
 

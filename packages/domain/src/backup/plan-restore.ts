@@ -1,6 +1,7 @@
 import { FREE_PET_LIMIT } from '../billing/entitlement';
 import { createMessage, type Message } from '../messages/message';
 import { EPOCH } from '../schemas/fields';
+import { getDeletedTimestamp, isCascadeTombstone } from '../sync/cascade-tombstones';
 import { mergeRows, reviveRow } from '../sync/row-versions';
 import {
   getFieldValue,
@@ -47,24 +48,32 @@ function mergeContent(backupRow: Row, deviceRow: Row | undefined): Row {
   return 'petId' in deviceRow ? { ...row, petId: deviceRow.petId } : row;
 }
 
+function wasDeletedWithParent(tombstone: Row, parentRow: Row | undefined): boolean {
+  return (
+    isCascadeTombstone(tombstone) ||
+    (parentRow?.deleted === true &&
+      getDeletedTimestamp(tombstone) >= getDeletedTimestamp(parentRow))
+  );
+}
+
 /**
  * The rows to store, in order. Content keeps its own field timestamps, and only `deleted` is stamped,
  * even if the device has no tombstone, since the server may hold one.
  *
- * A row with a parent is stamped at the backup's time. It thereby loses to its own later deletion,
- * and wins over the tombstone of a cascade, which has the earliest possible version.
+ * A row with a parent is stamped at the backup's time, and so loses to its own later deletion.
  */
 export function* planRestore(
-  { tables, createdAt, formatVersion }: Omit<Backup, 'files'>,
+  { tables, createdAt }: Omit<Backup, 'files'>,
   listDeviceRows: (table: TableName) => readonly { row: Row }[],
   nowMs: number,
 ): IncrementalTask<TableRow[]> {
   const backupMs = createdAt === null ? nowMs : Math.min(nowMs, Date.parse(createdAt));
   const deviceRows = mapTables(() => new Map<unknown, Row>());
   for (const table of TABLE_NAMES) {
-    yield* visitIncrementally(listDeviceRows(table), ({ row }) => deviceRows[table].set(row.id, row));
+    yield* visitIncrementally(listDeviceRows(table), ({ row }) =>
+      deviceRows[table].set(row.id, row),
+    );
   }
-  const isLive = (table: TableName, id: unknown): boolean => deviceRows[table].get(id)?.deleted === false;
 
   function restoreRow(table: TableName, backupRow: Row, deviceRow: Row | undefined): Row {
     if (backupRow.deleted) return deviceRow ? mergeRows(backupRow, deviceRow) : backupRow;
@@ -72,12 +81,9 @@ export function* planRestore(
     const { parent } = getTableDefinition(table);
     if (!parent) return reviveRow(content, deviceRow, nowMs);
 
-    const isParentLive =
-      isLive(parent.table, getFieldValue(backupRow, parent.idField)) &&
-      isLive('pets', getFieldValue(backupRow, 'petId'));
-    if (isParentLive && deviceRow?.deleted) return deviceRow;
-    // The app that wrote format 1 stamped a cascade with the current time.
-    return reviveRow(content, deviceRow, formatVersion === 1 && !isParentLive ? nowMs : backupMs);
+    const parentRow = deviceRows[parent.table].get(getFieldValue(backupRow, parent.idField));
+    if (deviceRow?.deleted && !wasDeletedWithParent(deviceRow, parentRow)) return deviceRow;
+    return reviveRow(content, deviceRow, backupMs);
   }
 
   const rows: TableRow[] = [];

@@ -4,7 +4,8 @@ import { detectMediaType } from '../media/file-signatures';
 import { getMediaType } from '../media/media-rows';
 import { FILE_EXTENSIONS, type MediaType } from '../media/media-types';
 import type { MessageFormatter } from '../messages/message-formatter';
-import type { Row } from '../tables/tables';
+import { isRevivedWithoutContent } from '../sync/blank-rows';
+import type { Row, TableName } from '../tables/tables';
 import { type ProgressListener, scaleProgress } from '../utilities/incremental-task';
 import { BackupError } from './errors';
 import {
@@ -73,10 +74,14 @@ async function readMediaFile(
 
 /** A restore deletes nothing but lookup items, whatever the file holds. */
 function omitDeletedRows(tables: BackupTables): BackupTables {
-  const petIds = new Set(tables.pets.filter((pet) => !pet.deleted).map((pet) => pet.id));
-  const isLive = (row: Row): boolean =>
-    !row.deleted && (!('petId' in row) || petIds.has(row.petId));
-  const liveTables = mapTables((table) => tables[table].filter(isLive)) as BackupTables;
+  const hasContent = (table: TableName, row: Row): boolean =>
+    !row.deleted && !isRevivedWithoutContent(table, row);
+  const petIds = new Set(tables.pets.filter((pet) => hasContent('pets', pet)).map((pet) => pet.id));
+  const liveTables = mapTables((table) =>
+    tables[table].filter(
+      (row) => hasContent(table, row) && (!('petId' in row) || petIds.has(row.petId)),
+    ),
+  ) as BackupTables;
   return { ...liveTables, lookupItems: tables.lookupItems };
 }
 

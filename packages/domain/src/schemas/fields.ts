@@ -102,12 +102,14 @@ export const notesSchema = defineField('multilineText', '', createTextSchema(MAX
 export const optionalLineSchema = makeNullable(lineSchema);
 export const optionalNotesSchema = makeNullable(notesSchema);
 
+export const BLANK_LINE = '-';
+
 export function createRequiredLineSchema(messageKey: PlainMessageKey): StringField {
   const schema = v.pipe(
     createTextSchema(MAX_LINE_LENGTH),
     v.check((text) => text.trim() !== '', encodeMessage(messageKey)),
   );
-  return defineField('line', '-', schema);
+  return defineField('line', BLANK_LINE, schema);
 }
 
 /** Lower case only: ids are compared as strings, and PostgreSQL returns them in lower case. */

@@ -52,6 +52,19 @@ describe('after a deletion', () => {
     expect(Object.keys(getRow('healthEntries', entry).fieldUpdatedAt)).toEqual(['deleted']);
   });
 
+  it('a dose that was unmarked before its entry was deleted stays unmarked', async () => {
+    const { entry, log, getRow } = await restoreAfter(
+      ({ entry, log }) =>
+        async (dispatch, _getState, { services }) => {
+          await dispatch(deleteRecords([{ table: 'healthLogs', ...log }]));
+          services.clock.epochMs += 60_000;
+          await dispatch(deleteRecords([{ table: 'healthEntries', ...entry }]));
+        },
+    );
+    expect(getRow('healthEntries', entry).details).toBe('Insulin');
+    expect(getRow('healthLogs', log)).toBeUndefined();
+  });
+
   it('a profile photo is the profile photo again', async () => {
     const { pet, photos, photoFiles, services, getRow } = await restoreAfter(({ photos }) =>
       deleteMedia({ table: 'photos', row: photos[0] }),

@@ -1,6 +1,7 @@
 import { userSchema } from '@pet-records/domain/api/auth';
-import { allowNull } from '@pet-records/domain/schemas/fields';
+import { allowNull, EPOCH } from '@pet-records/domain/schemas/fields';
 import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
+import { isRevivedWithoutContent } from '@pet-records/domain/sync/blank-rows';
 import { editRow } from '@pet-records/domain/sync/row-versions';
 import { inferTextBases } from '@pet-records/domain/sync/text-conflicts';
 import { getTableDefinition, type TableName } from '@pet-records/domain/tables/tables';
@@ -42,10 +43,16 @@ const getBlankFields = memoizeByValue((table: TableName) =>
 
 function upgradeRow(table: TableName, storedRow: StoredRow, isSyncing: boolean): StoredRow {
   const row = eraseIfDeleted(table, { ...getBlankFields(table), ...storedRow.row });
+  if (isRevivedWithoutContent(table, row)) {
+    // Versioned at the epoch, so that the server's row replaces it.
+    const tombstone = { ...row, deleted: true, updatedAt: EPOCH, fieldUpdatedAt: {} };
+    return { ...storedRow, row: eraseIfDeleted(table, tombstone) };
+  }
   // Version 1 kept the logs of a deleted entry. A device that syncs erases those of a synced deletion
   // after its next pull, which can restore the entry.
+  const isUserDeletion = row.deleted && row.updatedAt !== EPOCH;
   const needsCascade =
-    row.deleted && PARENT_TABLE_NAMES.includes(table) && (!isSyncing || isPending(storedRow));
+    isUserDeletion && PARENT_TABLE_NAMES.includes(table) && (!isSyncing || isPending(storedRow));
   return {
     ...storedRow,
     row,

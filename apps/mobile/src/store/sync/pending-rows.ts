@@ -4,7 +4,12 @@ import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/table
 
 import type { RootState } from '../root-reducer';
 import { hasParentAmong, PARENT_TABLE_NAMES } from '../tables/child-rows';
-import { isPending, type RowReference, type StoredRow } from '../tables/partition';
+import {
+  isPending,
+  isPendingRevival,
+  type RowReference,
+  type StoredRow,
+} from '../tables/partition';
 import { createChunkFilter, createRowFilter } from '../tables/row-selectors';
 import type { RejectedChange } from './sync-slice';
 
@@ -39,9 +44,7 @@ export function isRejected(state: RootState, row: Row): boolean {
 }
 
 const selectPossiblyDeletedRows = createRowFilter(
-  (storedRow) =>
-    storedRow.row.deleted ||
-    (isPending(storedRow) && storedRow.row.fieldUpdatedAt?.deleted !== undefined),
+  (storedRow) => storedRow.row.deleted || isPendingRevival(storedRow),
 );
 
 /**

@@ -1,7 +1,13 @@
 import type { PullResponse } from '@pet-records/domain/api/sync';
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
 import { createServerClock } from '@pet-records/domain/sync/clock-skew';
-import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
+import {
+  getTableDefinition,
+  type Row,
+  TABLE_NAMES,
+  type TableName,
+} from '@pet-records/domain/tables/tables';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 
 import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
@@ -70,14 +76,22 @@ function storeRemoteRows(
   areAllValid: boolean,
 ): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer) => {
-    const state = writer.getState();
     const { clock, cursor } = getServerState(lastPage);
     await storeCheckpoint(writer, lastPage.checkpoint);
-    await writer.writeStoredRows(
-      remoteRows.map(({ table, row }) => buildMergeWrite(state, table, row, clock)),
+    // The merge of a child's tombstone depends on the outcome for its parent's.
+    const groups = groupByKey(
+      remoteRows,
+      ({ table, row }) => row.deleted && getTableDefinition(table).parent !== undefined,
     );
+    for (const isChildTombstone of [false, true]) {
+      const state = writer.getState();
+      const rows = groups.get(isChildTombstone) ?? [];
+      await writer.writeStoredRows(
+        rows.map(({ table, row }) => buildMergeWrite(state, table, row, clock)),
+      );
+    }
     // After the rows, so that an interrupted pull is repeated.
-    if (areAllValid && cursor !== selectAccount(state).pullCursor) {
+    if (areAllValid && cursor !== selectAccount(writer.getState()).pullCursor) {
       await writer.writeDocument('account', { pullCursor: cursor });
     }
   });

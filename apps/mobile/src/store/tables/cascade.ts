@@ -1,5 +1,9 @@
 import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
-import { deleteRow, getFieldTimestamps } from '@pet-records/domain/sync/row-versions';
+import {
+  deleteRowInCascade,
+  getDeletedTimestamp,
+} from '@pet-records/domain/sync/cascade-tombstones';
+import { deleteRow } from '@pet-records/domain/sync/row-versions';
 import {
   getTableDefinition,
   isRecordTable,
@@ -34,7 +38,7 @@ function listDeletedParents(state: RootState): (StoredRow & { table: TableName }
 }
 
 function getDeletionTimeMs(tombstone: Row): number {
-  return Date.parse(getFieldTimestamps(tombstone).deleted ?? tombstone.updatedAt);
+  return Date.parse(getDeletedTimestamp(tombstone));
 }
 
 function readLiveRow(state: RootState, table: TableName, reference: RowReference): TableRow[] {
@@ -45,12 +49,12 @@ function readLiveRow(state: RootState, table: TableName, reference: RowReference
 function writeTombstones(
   writer: Writer,
   rows: readonly TableRow[],
-  getTimeMs: (table: TableName) => number,
+  createTombstone: (table: TableName, row: Row) => Row,
 ): Promise<void> {
   const rowWrites = rows.map(({ table, row }) => {
     const storedRow: StoredRow = {
       ...selectStoredRow(writer.getState(), table, row),
-      row: deleteRow(table, row, getTimeMs(table)),
+      row: createTombstone(table, row),
       cascadePending: PARENT_TABLE_NAMES.includes(table) || undefined,
       textConflicts: undefined,
     };
@@ -77,11 +81,12 @@ function eraseChildRows(
       if (!tombstone?.deleted) return;
       const rows = batch.flatMap((child) => readLiveRow(getState(), child.table, child.row));
       erasedRows.push(...rows);
-      // No later than the parent, so that whatever restores it wins over these too. The parts of a
-      // record get the earliest version, which tells them from those that the user deleted singly.
+      // No later than the parent, so that whatever restores it wins over these too.
       const deletedAtMs = getDeletionTimeMs(tombstone);
-      await writeTombstones(writer, rows, (child) =>
-        getTableDefinition(child).parent ? 0 : deletedAtMs,
+      await writeTombstones(writer, rows, (childTable, row) =>
+        getTableDefinition(childTable).parent
+          ? deleteRowInCascade(childTable, row)
+          : deleteRow(childTable, row, deletedAtMs),
       );
     }
 
@@ -121,7 +126,9 @@ export function deleteWithChildren(
         const liveRows = references.flatMap((reference) =>
           readLiveRow(getState(), reference.table, reference),
         );
-        await writeTombstones(writer, liveRows, () => writer.nowMs);
+        await writeTombstones(writer, liveRows, (table, row) =>
+          deleteRow(table, row, writer.nowMs),
+        );
         return liveRows;
       }),
     );

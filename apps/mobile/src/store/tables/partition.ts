@@ -8,6 +8,8 @@ export interface StoredRow<Table extends TableName = TableName> {
   row: Row<Table>;
   /** `updatedAt` of the last server version seen. The row is pending while its own differs. */
   serverUpdatedAt?: Instant;
+  /** When that server version was deleted, if the row has been restored over it. */
+  serverDeletedAt?: Instant;
   /** `updatedAt` after a reset of future timestamps, until the server has answered its push. */
   resetUpdatedAt?: Instant;
   /** Set on a locally deleted row until the tombstones of its child rows are written. */
@@ -19,6 +21,12 @@ export interface StoredRow<Table extends TableName = TableName> {
 
 export function isPending({ row, serverUpdatedAt }: StoredRow): boolean {
   return row.updatedAt !== serverUpdatedAt;
+}
+
+/** Whether the row is live and may replace a tombstone that the server still holds. */
+export function isPendingRevival(storedRow: StoredRow): boolean {
+  const { deleted, fieldUpdatedAt } = storedRow.row;
+  return !deleted && isPending(storedRow) && fieldUpdatedAt?.deleted !== undefined;
 }
 
 /** The rows under one storage key. */

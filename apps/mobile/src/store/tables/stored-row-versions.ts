@@ -1,3 +1,4 @@
+import { getDeletedTimestamp } from '@pet-records/domain/sync/cascade-tombstones';
 import { resetFutureTimestamps, type ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { mergeRows } from '@pet-records/domain/sync/row-versions';
 import {
@@ -87,6 +88,8 @@ export function applyRemoteRow(table: TableName, storedRow: StoredRow, remoteRow
   return {
     row: mergedRow,
     serverUpdatedAt: remoteRow.updatedAt,
+    serverDeletedAt:
+      remoteRow.deleted && !mergedRow.deleted ? getDeletedTimestamp(remoteRow) : undefined,
     cascadePending: mergedRow.deleted ? storedRow.cascadePending : undefined,
     textBases: rebaseTexts(table, { ...storedRow, row: mergedRow }, remoteRow),
     textConflicts: listOpenConflicts(mergedRow, [...textConflicts, ...newConflicts]),

@@ -2,21 +2,11 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import type { PushRequest, PushResult, UnvalidatedChange } from '@pet-records/domain/api/sync';
 import { createMessage } from '@pet-records/domain/messages/message';
-import {
-  calendarDateSchema,
-  idSchema,
-  instantSchema,
-  localDateTimeSchema,
-} from '@pet-records/domain/schemas/fields';
+import { instantSchema } from '@pet-records/domain/schemas/fields';
 import { type FieldIssue, getFirstIssue } from '@pet-records/domain/schemas/issues';
+import { isRevivedWithoutContent } from '@pet-records/domain/sync/blank-rows';
 import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
-import {
-  getFieldValue,
-  getTableDefinition,
-  type Row,
-  TABLE_NAMES,
-  type TableName,
-} from '@pet-records/domain/tables/tables';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { eraseIfDeleted } from '@pet-records/domain/tables/tombstones';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 import * as v from 'valibot';
@@ -33,25 +23,6 @@ const changeSchema = v.object({
   table: v.picklist(TABLE_NAMES),
   baseUpdatedAt: v.nullish(instantSchema),
 });
-
-const BLANK_VALUES = new Set(
-  [idSchema, calendarDateSchema, localDateTimeSchema, instantSchema].map(
-    ({ blankValue }) => blankValue,
-  ),
-);
-
-/**
- * A version 1 app revives a row by clearing `deleted`, even if it holds only the erased tombstone.
- * The result would be a false record, such as a weight of 1 kg in 1970.
- */
-function isRevivedWithoutContent(table: TableName, row: Row): boolean {
-  if (row.deleted || !row.fieldUpdatedAt?.deleted) return false;
-  const tombstone = eraseIfDeleted(table, { ...row, deleted: true });
-  return Object.keys(getTableDefinition(table).fields).some((field) => {
-    const value = getFieldValue(row, field);
-    return BLANK_VALUES.has(value) && value === getFieldValue(tombstone, field);
-  });
-}
 
 export function rejectChange(
   { table, id }: UnvalidatedChange,
@@ -82,7 +53,7 @@ function parseChange(
     const issue = { path: null, reason: createMessage('server.validation.erasedRow') };
     return rejectChange(
       change,
-      'row is not deleted, but has the blank date or id of a tombstone.',
+      'row is not deleted, but has the blank values of a tombstone.',
       issue,
     );
   }

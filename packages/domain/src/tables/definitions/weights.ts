@@ -6,13 +6,15 @@ import { calendarDateSchema, defineField, idSchema, limitDecimals } from '../../
 import type { RecordTableDefinition } from '../table-definition';
 
 const RANGE_MESSAGE = encodeMessage('validation.weightRange', { max: MAX_WEIGHT_KG, unit: 'kg' });
+/** The least valid weight, which cannot be mistaken for a measurement. */
+const BLANK_WEIGHT_KG = 0.000001;
 
 export const weightFields = {
   petId: idSchema,
   date: calendarDateSchema,
   valueKg: defineField(
     'decimal',
-    1,
+    BLANK_WEIGHT_KG,
     v.pipe(
       v.number(encodeMessage('validation.weightRequired')),
       v.gtValue(0, RANGE_MESSAGE),

@@ -5,6 +5,7 @@ import {
   isAndroid,
   pet,
   rows,
+  rowsWithoutReminders,
   runBackgroundTask,
 } from './support/reminder-phone';
 
@@ -12,7 +13,7 @@ import { BackgroundTaskStatus, getStatusAsync, registerTaskAsync } from 'expo-ba
 
 import { catalogLoaded } from '../../apps/mobile/src/store/language/catalog-slice';
 import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
-import { buildEntry } from '../support/row-builders';
+import { buildAppointment, buildEntry } from '../support/row-builders';
 import { launchStore } from '../support/store';
 import { deliverUntil, killProcess, rebootAt, systemState } from './doubles/notifications';
 
@@ -103,7 +104,47 @@ it('renames the buttons and the channel when the language changes', async () => 
   expect(systemState.channels.get('reminders')?.name).toBe(isAndroid ? 'Erinnerungen' : undefined);
 });
 
-if (!isAndroid) {
+if (isAndroid) {
+  it('shows a dose that was due while the phone was off at the next start, once', async () => {
+    await launchWithoutUi();
+    rebootAt('2027-01-07T22:00Z');
+    expect(listDisplayedBodies('2027-01-07T22:05Z')).toEqual([]);
+    await launchWithoutUi();
+    expect(listDisplayedBodies('2027-01-07T22:05Z')).toEqual([
+      'Still not marked · Today at 8:00 PM',
+    ]);
+    systemState.displayedRequests.clear();
+    await runBackgroundTask();
+    expect(listDisplayedBodies('2027-01-07T22:10Z')).toEqual([]);
+  });
+
+  it('shows a lost advance reminder, but none of an appointment that has begun', async () => {
+    const fields = { petId: pet.id, reminderOffsetMin: 1440 };
+    const records = [
+      ['healthEntries', buildEntry({ ...fields, start: '2027-01-09T11:00', repeat: 'yearly' })],
+      ['appointments', buildAppointment({ ...fields, start: '2027-01-09T10:00' })],
+      ['appointments', buildAppointment({ ...fields, start: '2027-01-08T10:00' })],
+    ].map(([table, row]) => ({ table, row }));
+    const options = { rows: [...rowsWithoutReminders, ...records] };
+    systemState.nowMs = Date.parse('2027-01-07T09:30Z');
+    await launchWithoutUi(options);
+    rebootAt('2027-01-08T12:00Z');
+    await launchWithoutUi(options);
+    expect(listDisplayedBodies('2027-01-08T12:00Z')).toEqual([
+      'Tomorrow at 10:00 AM',
+      'Tomorrow at 11:00 AM',
+    ]);
+  });
+
+  it('repeats no reminder that the user dismissed while the phone stayed on', async () => {
+    await launchWithoutUi();
+    killProcess();
+    deliverUntil('2027-01-07T22:00Z');
+    systemState.displayedRequests.clear();
+    await launchWithoutUi();
+    expect(listDisplayedBodies('2027-01-07T22:00Z')).toEqual([]);
+  });
+} else {
   it('delivers a dose and its follow-up during a Focus', async () => {
     await launchWithoutUi();
     systemState.isFocusOn = true;

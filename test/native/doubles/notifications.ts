@@ -15,6 +15,7 @@ const INEXACT_ALARM_DELAY_MS = 40 * 60_000;
 function createSystemState() {
   return {
     nowMs: Date.parse('2027-01-07T09:00Z'),
+    bootedAtMs: Date.parse('2027-01-01T09:00Z'),
     permission: 'undetermined',
     promptAnswer: 'granted',
     promptCount: 0,
@@ -80,7 +81,7 @@ export function killProcess() {
 /** At boot, Android has no notification displayed, and the library restores only future alarms. */
 export function rebootAt(instant) {
   killProcess();
-  systemState.nowMs = Date.parse(instant);
+  systemState.nowMs = systemState.bootedAtMs = Date.parse(instant);
   if (!isAndroid) return;
   systemState.displayedRequests.clear();
   for (const { identifier, trigger } of systemState.pendingRequests.values()) {

@@ -56,7 +56,8 @@ export const entry = builder.addRow('healthEntries', {
 /** The native scheduler of a new process, and the system's clock. */
 export function createPhoneServices(timeZone = 'UTC') {
   const clock = { getEpochMs: () => systemState.nowMs, getTimeZone: () => timeZone };
-  return { clock, notifications: createNotificationScheduler(clock) };
+  const getUptimeMs = () => systemState.nowMs - systemState.bootedAtMs;
+  return { clock, notifications: createNotificationScheduler(clock, getUptimeMs) };
 }
 
 export function runBackgroundTask() {

@@ -65,6 +65,11 @@ export interface NotificationScheduler {
   /** Absent in a browser. */
   openSystemSettings?: () => Promise<void>;
   deliverySettings?: DeliverySettings;
+  /**
+   * If the system has restarted since the previous call, resolves to the epoch milliseconds of that
+   * call. Present on Android, which at boot discards what is displayed or past its time.
+   */
+  detectReboot?: () => Promise<number | null>;
   /** Lets the system run `task` while the app is closed. Must be called during module load. */
   registerBackgroundTask?: (task: () => Promise<void>) => Promise<void>;
 }

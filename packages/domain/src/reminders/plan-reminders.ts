@@ -23,7 +23,7 @@ const PRIORITY_COUNT_PER_RECORD = 10;
 /** Bounds the planning time and the stored payloads where many doses share each notification. */
 const MAX_REMINDER_COUNT = 600;
 
-interface ReminderPlanOptions extends NotificationContext {
+export interface ReminderPlanOptions extends NotificationContext {
   nowMs: number;
   /** The number of pending notifications that the platform can hold. */
   capacity: number;

@@ -66,11 +66,16 @@ function serializeContent({ triggerMs, title, body, reminders }: PlannedNotifica
   return JSON.stringify([triggerMs, title, body, keys]);
 }
 
-/** The changes that turn the platform's `scheduledNotifications` list into `plan`. */
+/**
+ * The changes that turn the platform's `scheduledNotifications` list into `plan`.
+ *
+ * @param discardedNotifications Were due, and are neither scheduled nor displayed.
+ */
 export function reconcileSchedule(
   plan: readonly PlannedNotification[],
   scheduledNotifications: readonly PlannedNotification[],
   options: ReconcileOptions,
+  discardedNotifications: readonly PlannedNotification[] = [],
 ): ScheduleChanges {
   const { pets, nowMs, timeZone, maxDeliveryDelayMs, reschedulesAll } = options;
   const time = createLocalTime(nowMs, timeZone);
@@ -95,7 +100,7 @@ export function reconcileSchedule(
   const replaceableNotifications = scheduledNotifications.filter(
     (item) => !isAwaitingDelivery(item),
   );
-  const missedReminders = replaceableNotifications
+  const missedReminders = [...replaceableNotifications, ...discardedNotifications]
     .sort((first, second) => first.triggerMs - second.triggerMs)
     .flatMap(({ triggerMs, ...item }) => {
       const reminders = item.reminders.filter((data) => !plannedKeys.has(getReminderKey(data)));

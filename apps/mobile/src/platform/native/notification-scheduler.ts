@@ -20,12 +20,16 @@ import {
   registerChannelAndCategories,
   registerForegroundHandler,
 } from './notification-setup';
+import { createRebootDetector, getSystemUptimeMs } from './reboot-detector';
 
 /** Below the systems' limits of 64 and 500, which also count requests that await delivery. */
 const IOS_CAPACITY = 60;
 const ANDROID_CAPACITY = 400;
 
-export function createNotificationScheduler(clock: Clock = systemClock): NotificationScheduler {
+export function createNotificationScheduler(
+  clock: Clock = systemClock,
+  getUptimeMs = getSystemUptimeMs,
+): NotificationScheduler {
   const deliverySettings = createDeliverySettings(clock);
   const { emitEvent, setListener } = createEventBuffer<NotificationEvent>();
 
@@ -84,6 +88,7 @@ export function createNotificationScheduler(clock: Clock = systemClock): Notific
     setListener,
     openSystemSettings: () => Linking.openSettings(),
     deliverySettings,
+    detectReboot: Platform.OS === 'android' ? createRebootDetector(clock, getUptimeMs) : undefined,
     registerBackgroundTask,
   };
 }

@@ -1,3 +1,4 @@
+import { listDiscardedNotifications } from '@pet-records/domain/reminders/discarded-notifications';
 import { planReminders } from '@pet-records/domain/reminders/plan-reminders';
 import {
   type DisplayChanges,
@@ -56,6 +57,9 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
       const permission = await notifications.getPermission();
       const displayedNotifications = await notifications.listDisplayedNotifications();
       const scheduledNotifications = await notifications.listScheduledNotifications();
+      const beforeRebootMs = await notifications
+        .detectReboot?.()
+        .catch((error: unknown) => console.warn('Detecting a reboot failed', error));
       const state = getState();
       const options = {
         pets: selectAllPetRecords(state),
@@ -72,10 +76,14 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
           reschedulesAll || state.reminders.hasFailed || state.reminders.permission !== permission,
       };
       const plan = planReminders(options.pets, options);
+      const remainingNotifications = [...displayedNotifications, ...scheduledNotifications];
+      const discardedNotifications = beforeRebootMs
+        ? listDiscardedNotifications(options.pets, beforeRebootMs, remainingNotifications, options)
+        : [];
       // Also without permission, which the user can grant in the system's settings at any time.
       const errors = await applyChanges(services, {
         ...reconcileDisplay(plan, displayedNotifications, options),
-        ...reconcileSchedule(plan, scheduledNotifications, options),
+        ...reconcileSchedule(plan, scheduledNotifications, options, discardedNotifications),
       });
       const hasFailed = errors.length > 0 && permission === 'granted';
       if (hasFailed) console.warn(`${errors.length} notification requests failed`, errors[0]);

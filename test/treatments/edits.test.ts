@@ -164,6 +164,17 @@ it('keeps a planned step through a change, and passes on a new name', async () =
   ]);
 });
 
+it('shows a change that another replaced before its first dose', async () => {
+  const device = await launchInsulin();
+  await openEditor(device).saveInput({ step: THREE_UNITS });
+  await openEditor(device).saveInput({ step: buildStep({ '08:00': '2', '21:00': '2' }) });
+  expect(listPhaseSpans(device.treatment, device.time)).toMatchObject([
+    { state: 'past' },
+    { state: 'replaced', phase: { prescription: { doseAmounts: { '08:00': 3 } } } },
+    { state: 'current' },
+  ]);
+});
+
 it('refuses a change from now on to a course that has no doses left', async () => {
   const device = await launchInsulin({ end: '2027-01-02' });
   device.setTime('2027-01-08T09:00');

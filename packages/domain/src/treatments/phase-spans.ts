@@ -19,8 +19,11 @@ import { findCurrentPhase, findPrescribedPhase } from './treatment-status';
 /** A phase with the dates that it covers. */
 export interface PhaseSpan {
   phase: Phase;
-  /** A phase is `onHold` if it applies only once the treatment is resumed. */
-  state: 'past' | 'current' | 'planned' | 'onHold';
+  /**
+   * A phase is `onHold` if it applies only once the treatment is resumed. A change is `replaced` if
+   * the current one followed it before any dose, as when two devices make one each.
+   */
+  state: 'past' | 'current' | 'planned' | 'onHold' | 'replaced';
   startDate: CalendarDate;
   /** Inclusive. `null` if the phase has no end. */
   endDate: CalendarDate | null;
@@ -59,7 +62,7 @@ function getSuspensionDates({ phases }: Treatment, phase: Phase): SpanDates {
   };
 }
 
-/** The plan of `treatment` in order, without the past phases that were replaced before any dose. */
+/** The plan of `treatment` in order, without the earlier phases that had no dose. */
 export function listPhaseSpans(treatment: Treatment, time: LocalTime): PhaseSpan[] {
   const { phases } = treatment;
   const currentIndex = phases.indexOf(findCurrentPhase(treatment, time));
@@ -79,7 +82,14 @@ export function listPhaseSpans(treatment: Treatment, time: LocalTime): PhaseSpan
     if (index > currentIndex) {
       return [{ phase, state: 'planned', startDate, endDate: startDate, ...dates }];
     }
-    if (!dates) return [];
+    if (!dates) {
+      const isReplaced =
+        index === currentIndex - 1 &&
+        phase.kind === 'change' &&
+        prescribedPhase.kind === 'change' &&
+        suspendedPhases.length === 0;
+      return isReplaced ? [{ phase, state: 'replaced', startDate, endDate: startDate }] : [];
+    }
     if (dates.startDate > time.today && phase.kind === 'first') {
       return [{ phase, state: 'planned', ...dates }];
     }

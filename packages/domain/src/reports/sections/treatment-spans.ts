@@ -14,11 +14,13 @@ export function isUntimedCourse(phase: Phase): boolean {
 
 /** The spans of the plan. That of an untimed course lasts until its end date. */
 export function listTreatmentSpans(treatment: Treatment, time: LocalTime): PhaseSpan[] {
-  return listPhaseSpans(treatment, time).map((span) => {
-    const { prescription, effectiveUntil } = span.phase;
-    const endDate = pickEarlier(prescription.end ?? MAX_DATE, getDatePart(effectiveUntil));
-    return isUntimedCourse(span.phase) ? { ...span, endDate } : span;
-  });
+  return listPhaseSpans(treatment, time)
+    .filter(({ state }) => state !== 'replaced')
+    .map((span) => {
+      const { prescription, effectiveUntil } = span.phase;
+      const endDate = pickEarlier(prescription.end ?? MAX_DATE, getDatePart(effectiveUntil));
+      return isUntimedCourse(span.phase) ? { ...span, endDate } : span;
+    });
 }
 
 export function overlapsRange(

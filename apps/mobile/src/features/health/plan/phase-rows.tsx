@@ -16,14 +16,20 @@ import { StateDot } from '../state-dot';
 import { PhaseSheet } from './phase-sheet';
 import { usePlanCommands } from './use-plan-commands';
 
-const DOT_SHAPES = { past: 'muted', current: 'filled', planned: 'ring', onHold: 'ring' } as const;
+const DOT_SHAPES = {
+  past: 'muted',
+  current: 'filled',
+  planned: 'ring',
+  onHold: 'ring',
+  replaced: 'muted',
+} as const;
 
 function formatSpanDates(
   { state, startDate, endDate }: PhaseSpan,
   today: CalendarDate,
   { formatMessage, formatShortDate }: Formatter,
 ): string {
-  if (state === 'onHold') return formatMessage('treatments.plan.onHold');
+  if (state === 'onHold' || state === 'replaced') return formatMessage(`treatments.plan.${state}`);
   const date = formatShortDate(startDate, today);
   if (endDate === startDate) return date;
   if (endDate)

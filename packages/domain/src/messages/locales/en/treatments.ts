@@ -148,6 +148,8 @@ export default {
     unmarked_other: '{{count}} not marked',
     unscheduled_one: '{{count}} outside the schedule',
     unscheduled_other: '{{count}} outside the schedule',
+    // Above a progress bar.
+    saving: 'Saving doses',
     earlierWeeks: 'Earlier weeks',
     laterWeeks: 'Later weeks',
     // Read aloud for a day of the calendar. `doses` lists times, each with its state.
@@ -161,6 +163,8 @@ export default {
     title: 'Plan',
     since: 'Since {{date}}',
     from: 'From {{date}}',
+    // Under a change that a later one, perhaps from another device, has overruled.
+    replaced: 'Replaced before its first dose',
     onHold: 'On hold until you resume',
     kinds: { pause: 'Paused', stop: 'Stopped', archive: 'Pet archived' },
     showEarlier_one: 'Show {{count}} earlier change',

@@ -6,7 +6,6 @@ import { iterateSearchSteps } from '@pet-records/domain/search/search';
 import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
 import { useEffect } from 'react';
 
-import { selectUpcomingSections } from '../features/upcoming/upcoming-selectors';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { selectLocalTime } from '../store/household/household-time';
 import { selectAllPetRecords } from '../store/pets/pet-selectors';
@@ -21,7 +20,6 @@ function* preloadScreens(routes: RouteContext, getState: () => RootState): Incre
     yield 0;
     routes(path);
   }
-  selectUpcomingSections(getState());
   const pets = selectAllPetRecords(getState());
   const context = selectSummaryContext(getState());
   yield* iterateSearchSteps(pets, '', context);

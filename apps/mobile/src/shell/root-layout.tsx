@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
+import { PetDetailWarmUp } from '../features/pet-detail/warm-up';
 import { InterruptedPickRedirect } from '../features/photos/interrupted-pick-redirect';
 import { ReminderEffects } from '../features/reminders/reminder-effects';
 import { ZoneQuestion } from '../features/upcoming/zone-notices';
@@ -37,6 +38,7 @@ export function RootLayout(): ReactNode {
         {isStoreLoaded && <ReminderEffects />}
         {isStoreLoaded && <InterruptedPickRedirect />}
         {isStoreLoaded && <ZoneQuestion />}
+        {isStoreLoaded && <PetDetailWarmUp />}
       </OverlayProviders>
     </ThemeProvider>
   );

@@ -3,9 +3,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
-import { useFormatter } from '../store/hooks';
+import { useAppSelector, useFormatter } from '../store/hooks';
 import { useIsWideLayout } from '../ui/breakpoints';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
@@ -35,6 +35,10 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function TabsLayout(): ReactNode {
   const isWide = useIsWideLayout();
+  const preloadsUpcoming = useDeferredValue(
+    useAppSelector((state) => state.storage.status === 'ready'),
+    false,
+  );
   return (
     <HasBottomBarContext value={!isWide}>
       <Tabs
@@ -46,6 +50,7 @@ export function TabsLayout(): ReactNode {
           const { routes, index } = navigation.getState();
           return {
             headerShown: false,
+            lazy: !(preloadsUpcoming && route.name === 'upcoming'),
             tabBarPosition: isWide ? 'left' : 'bottom',
             // In a browser, an inactive tab is otherwise only covered, and stays in the focus order.
             sceneStyle: { display: routes[index]?.key === route.key ? 'flex' : 'none' },

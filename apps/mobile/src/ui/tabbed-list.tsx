@@ -20,6 +20,7 @@ interface TabbedListProps<Item> {
   summary: ReactNode;
   items: readonly Item[];
   minRowHeight?: number;
+  minSummaryHeight?: number;
   renderItem: (item: Item, index: number) => ReactElement | null;
 }
 
@@ -31,13 +32,14 @@ export function TabbedList<Item extends { id: string }>({
   summary,
   items,
   minRowHeight,
+  minSummaryHeight,
   renderItem,
 }: TabbedListProps<Item>): ReactNode {
   const listRef = useRef<FlatList<LeadingRow | Item>>(null);
   const headerHeightRef = useRef(Infinity);
   const scrollOffsetRef = useRef(0);
   // A new tab would otherwise mount as many items at once as the previous one had mounted.
-  const listedItems = useViewportRowsFirst(items, tabs.value, minRowHeight);
+  const listedItems = useViewportRowsFirst(items, tabs.value, minRowHeight, minSummaryHeight);
 
   // An effect, since a link in a tab's content can change the tab too.
   useLayoutEffect(() => {

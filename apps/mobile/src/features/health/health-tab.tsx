@@ -9,7 +9,7 @@ import { findPrescribedPhase } from '@pet-records/domain/treatments/treatment-st
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useZoneSuffix } from '../../shared/doses/use-zone-suffix';
 import { getTypeIcon } from '../../shared/lookups/type-icons';
@@ -44,7 +44,7 @@ interface HealthRowProps {
   isLast: boolean;
 }
 
-function HealthRow({
+const HealthRow = memo(function HealthRow({
   item: { treatment, status, section },
   ...position
 }: HealthRowProps): ReactNode {
@@ -91,7 +91,7 @@ function HealthRow({
       </CardSegment>
     </>
   );
-}
+});
 
 function AddEntryButton({ petId }: PetTabProps): ReactNode {
   return (

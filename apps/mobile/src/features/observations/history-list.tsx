@@ -15,12 +15,16 @@ import { CardList } from '../../ui/card-list';
 import { VStack } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/tokens';
+import { LIST_ROW_HEIGHT, useViewportRowCount } from '../../ui/viewport-rows';
 import { CountCard } from './count-card';
 import { DayPager } from './day-pager';
 import { chooseInitialPeriod, getPeriodRange, PERIODS } from './history-periods';
 import { ObservationRow } from './observation-row';
 import { ReadingCard } from './reading-card';
 import { PetTimers } from './timer-card';
+
+/** The period control and one chart. */
+const MIN_HEADER_HEIGHT = 320;
 
 interface HistoryListProps {
   petId: string;
@@ -53,6 +57,7 @@ export function HistoryList({ petId, typeLabel, history }: HistoryListProps): Re
   return (
     <CardList
       data={observations}
+      initialNumToRender={useViewportRowCount(LIST_ROW_HEIGHT, MIN_HEADER_HEIGHT)}
       keyExtractor={({ id }) => id}
       renderRow={(observation) => (
         <ObservationRow observation={observation} typeLabel={typeLabel} />

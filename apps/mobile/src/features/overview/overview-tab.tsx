@@ -11,14 +11,17 @@ import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { VStack } from '../../ui/layout';
+import { TALL_ROW_HEIGHT, useViewportRowCount } from '../../ui/viewport-rows';
 import { PetTimers } from '../observations/timer-card';
 import { AddRecordButton } from './add-record-button';
 import { FirstSteps } from './first-steps';
 import { QuickAddChips } from './quick-add-chips';
 import { RecentRecords } from './recent-records';
 import { SectionLinks } from './section-links';
-import { TodayDoses } from './today-doses';
+import { TodayDoses, useTodayDoses } from './today-doses';
 import { Trends } from './trends';
+
+const HEADER_AND_CHIPS_HEIGHT = 140;
 
 function Overview({ records }: { records: PetRecords }): ReactNode {
   const { formatMessage } = useFormatter();
@@ -29,15 +32,22 @@ function Overview({ records }: { records: PetRecords }): ReactNode {
   );
   // The recent records read every table and are below the fold, so they follow the first paint.
   const deferredRecords = useDeferredValue<PetRecords | null>(records, null);
+  const doses = useTodayDoses(records);
+  const dosesFillViewport =
+    doses.length >= useViewportRowCount(TALL_ROW_HEIGHT, HEADER_AND_CHIPS_HEIGHT);
   const { pet } = records;
   return (
     <DoseActionsProvider>
       <VStack gap="md">
         <PetTimers petId={pet.id} />
-        <TodayDoses records={records} />
+        <TodayDoses doses={doses} />
         {pet.archivedOn === null && <QuickAddChips records={records} histories={histories} />}
-        <Trends records={records} histories={histories} />
-        <SectionLinks records={records} histories={histories} />
+        {(deferredRecords || !dosesFillViewport) && (
+          <>
+            <Trends records={records} histories={histories} />
+            <SectionLinks records={records} histories={histories} />
+          </>
+        )}
         {pet.archivedOn === null && <FirstSteps records={records} />}
         {deferredRecords && (
           <>

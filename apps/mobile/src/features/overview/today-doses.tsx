@@ -1,6 +1,6 @@
 import { compareChronologically } from '@pet-records/domain/calendar/calendar-date';
 import type { PetRecords } from '@pet-records/domain/tables/tables';
-import { getDoseKey, listDoses } from '@pet-records/domain/treatments/doses';
+import { type Dose, getDoseKey, listDoses } from '@pet-records/domain/treatments/doses';
 import { listActiveTreatments } from '@pet-records/domain/upcoming/active-treatments';
 import { listCarriedOverDoses } from '@pet-records/domain/upcoming/upcoming';
 import { type ReactNode, useMemo } from 'react';
@@ -12,9 +12,9 @@ import { selectLocalTime } from '../../store/household/household-time';
 import { CardRows } from '../../ui/card';
 
 /** Today's and overdue doses, in the order in which they were due, so that marking moves no row. */
-export function TodayDoses({ records }: { records: PetRecords }): ReactNode {
+export function useTodayDoses(records: PetRecords): Dose[] {
   const time = useAppSelector(selectLocalTime);
-  const doses = useMemo(
+  return useMemo(
     () =>
       listActiveTreatments(records, time)
         .flatMap((treatment) => [
@@ -24,6 +24,9 @@ export function TodayDoses({ records }: { records: PetRecords }): ReactNode {
         .sort((first, second) => compareChronologically(first.start, second.start)),
     [records, time],
   );
+}
+
+export function TodayDoses({ doses }: { doses: readonly Dose[] }): ReactNode {
   if (doses.length === 0) return null;
   return (
     <CardRows>

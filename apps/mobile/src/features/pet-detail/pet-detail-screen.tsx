@@ -35,9 +35,10 @@ const TABS: readonly PetTab[] = [
   costsTab,
 ];
 
-function PetDetail({ pet }: { pet: Pet }): ReactNode {
+export function PetDetail({ pet }: { pet: Pet }): ReactNode {
   const { tab, range } = useLocalSearchParams<{ tab?: string; range?: string }>();
-  const { name, list, Summary, Action } = TABS.find(({ name }) => name === tab) ?? overviewTab;
+  const { name, list, Summary, minSummaryHeight, Action } =
+    TABS.find(({ name }) => name === tab) ?? overviewTab;
   const items = useAppSelector((state) => list?.selectItems(state, pet.id)) ?? [];
   const { formatMessage } = useFormatter();
   const [isHeaderHidden, setIsHeaderHidden] = useState(false);
@@ -83,6 +84,7 @@ function PetDetail({ pet }: { pet: Pet }): ReactNode {
         }
         items={items}
         minRowHeight={list?.minRowHeight}
+        minSummaryHeight={minSummaryHeight}
         renderItem={(item, index) => list?.renderItem(item, index, items) ?? null}
       />
       {Action && <Action petId={pet.id} />}

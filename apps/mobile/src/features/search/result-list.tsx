@@ -9,6 +9,7 @@ import { CardSegment } from '../../ui/card';
 import { VirtualList } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
 import { EmptyState } from '../../ui/status-views';
+import { TALL_ROW_HEIGHT, useViewportRowCount } from '../../ui/viewport-rows';
 import { PetResultRow, RecordResultRow } from './result-rows';
 
 function EmptyResults({ query }: { query: string }): ReactNode {
@@ -36,6 +37,7 @@ export const ResultList = memo(function ResultList({
       // A new query starts at the top, with one screen of rows.
       key={query}
       data={items}
+      initialNumToRender={useViewportRowCount(TALL_ROW_HEIGHT)}
       keyExtractor={(item) => ('row' in item ? item.row.id : item.id)}
       renderItem={({ item, index }) => {
         const isFirst = index === 0 || index === pets.length;

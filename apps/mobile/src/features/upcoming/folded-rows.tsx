@@ -70,11 +70,12 @@ export function UpcomingHeading({
 
 /** One dose for several pets. Its ring marks those who have not had it. */
 export function DoseGroupRow({
-  group: { start, doses },
+  start,
+  doses,
   section,
   isExpanded,
   onToggle,
-}: FoldProps & { group: DoseGroup; section: SectionName }): ReactNode {
+}: FoldProps & DoseGroup & { section: SectionName }): ReactNode {
   const { formatMessage, formatList } = useFormatter();
   const { today, nowMs, timeZone } = useAppSelector(selectLocalTime);
   const dueText = useZoneSuffix()(useDueText(start, section));

@@ -9,18 +9,26 @@ import {
 import type { RunOut } from '@pet-records/domain/upcoming/upcoming';
 
 import type { UpcomingSections } from './upcoming-selectors';
+import { shallowEqual } from 'react-redux';
 
 /** One row of the screen's list. `key` also identifies a row that expands. */
 export type ListItem = { key: string; section: SectionName } & (
   | { kind: 'heading'; markedDoses: readonly Dose[]; isExpanded: boolean }
   | { kind: 'dose'; dose: Dose; isInGroup: boolean }
-  | { kind: 'group'; group: DoseGroup; isExpanded: boolean }
+  | ({ kind: 'group'; isExpanded: boolean } & DoseGroup)
   | { kind: 'routine'; doses: readonly Dose[]; isExpanded: boolean }
   | { kind: 'appointment'; item: DueAppointment }
   | { kind: 'runOut'; item: RunOut }
   | { kind: 'review'; count: number }
   | { kind: 'nothingLeft' }
 );
+
+/** The list is rebuilt after each write, but the doses of the other pets keep their identity. */
+export function areItemsEqual(first: ListItem, second: ListItem): boolean {
+  return Object.entries(first).every(([name, value]) =>
+    shallowEqual(value, second[name as keyof ListItem]),
+  );
+}
 
 function listDoseItems(
   doses: readonly Dose[],
@@ -43,7 +51,7 @@ function expandItem(
   // An overdue dose is never folded away.
   const isExpanded = section === 'overdue' || expandedKeys.has(key);
   return [
-    { kind: 'group', key, section, group: item, isExpanded },
+    { kind: 'group', key, section, ...item, isExpanded },
     ...listDoseItems(isExpanded ? item.doses : [], section, true),
   ];
 }

@@ -10,7 +10,7 @@ import type { RunOut } from '@pet-records/domain/upcoming/upcoming';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Package from 'lucide-react-native/icons/package';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DOSE_AVATAR_SIZE, DoseRow } from '../../shared/doses/dose-row';
@@ -25,7 +25,7 @@ import { IconCircle } from '../../ui/icon-circle';
 import { ListRow } from '../../ui/list-row';
 import { useDueText } from './use-due-text';
 
-export const UpcomingDoseRow = memo(function UpcomingDoseRow({
+export function UpcomingDoseRow({
   dose,
   section,
   isInGroup,
@@ -45,9 +45,9 @@ export const UpcomingDoseRow = memo(function UpcomingDoseRow({
       onPress={() => openRecord('healthEntries', entry)}
     />
   );
-});
+}
 
-export const AppointmentRow = memo(function AppointmentRow({
+export function AppointmentRow({
   item: { start, pet, appointment },
   section,
 }: {
@@ -71,7 +71,7 @@ export const AppointmentRow = memo(function AppointmentRow({
       }
     />
   );
-});
+}
 
 export function RunOutRow({ item: { start, treatment } }: { item: RunOut }): ReactNode {
   const { formatMessage, formatDateAs } = useFormatter();

@@ -1,21 +1,24 @@
 import { router, useIsFocused } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DoseActionsProvider } from '../../shared/doses/dose-actions';
-import { useAppSelector, useFormatter } from '../../store/hooks';
+import { useAppSelector, useAppStore, useFormatter } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
 import { LargeHeader, Screen } from '../../ui/screen';
 import { UpcomingList } from './upcoming-list';
 import { selectUpcomingSections, type UpcomingSections } from './upcoming-selectors';
 
 /** Keeps its last value while the screen is unfocused, so that saves elsewhere do not rebuild it. */
-function useUpcomingSections(): UpcomingSections | null {
+function useUpcomingSections(): UpcomingSections {
+  const store = useAppStore();
   const isFocused = useIsFocused();
-  return useAppSelector(
+  const [preloadedSections] = useState(() => selectUpcomingSections(store.getState()));
+  const sections = useAppSelector(
     (state) => (isFocused ? selectUpcomingSections(state) : null),
     (previous, next) => next === null || next === previous,
   );
+  return sections ?? preloadedSections;
 }
 
 export function UpcomingScreen(): ReactNode {
@@ -30,7 +33,9 @@ export function UpcomingScreen(): ReactNode {
           onPress={() => router.navigate('/settings/export')}
         />
       </LargeHeader>
-      <DoseActionsProvider>{upcoming && <UpcomingList upcoming={upcoming} />}</DoseActionsProvider>
+      <DoseActionsProvider>
+        <UpcomingList upcoming={upcoming} />
+      </DoseActionsProvider>
     </Screen>
   );
 }

@@ -32,6 +32,7 @@ export const weightsTab = createRecordTab({
   table: 'weights',
   addLabelKey: 'weights.add',
   Summary: WeightSummary,
+  minSummaryHeight: 300,
   emptyState: <EmptyTab icon={Weight} messageKey="weights.empty" />,
   renderRow: (weight, previousWeight) => (
     <WeightRow weight={weight} previousWeight={previousWeight} />

@@ -27,6 +27,8 @@ export interface PetTab<Item extends { id: string } = { id: string }> {
   labelKey: PlainMessageKey;
   /** Above the items, such as a chart. */
   Summary?: ComponentType<PetTabProps>;
+  /** The list leaves out of its first frame the rows that `Summary` pushes off the screen. */
+  minSummaryHeight?: number;
   /** The floating button. */
   Action?: ComponentType<PetTabProps>;
   list?: {
@@ -56,7 +58,10 @@ export function EmptyTab({
   );
 }
 
-interface RecordTabOptions<Table extends RecordTableName> extends Pick<PetTab, 'Summary'> {
+interface RecordTabOptions<Table extends RecordTableName> extends Pick<
+  PetTab,
+  'Summary' | 'minSummaryHeight'
+> {
   table: Table;
   addLabelKey: PlainMessageKey;
   emptyState: ReactElement;

@@ -7,7 +7,7 @@ import {
 } from '@pet-records/domain/treatments/treatment-status';
 import { useFocusEffect } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
 import { RecordDocuments } from '../../../shared/media/record-documents';
@@ -28,7 +28,11 @@ import { NextDoseCard } from './next-dose-card';
 import { RecentDoses } from './recent-doses';
 import { SupplySection } from './supply-section';
 
-function TreatmentPage({ treatment }: { treatment: Treatment }): ReactNode {
+const TreatmentPage = memo(function TreatmentPage({
+  treatment,
+}: {
+  treatment: Treatment;
+}): ReactNode {
   const { formatMessage } = useFormatter();
   const time = useAppSelector(selectLocalTime);
   const { entry, phases } = treatment;
@@ -74,7 +78,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }): ReactNode {
       </ScrollContent>
     </Screen>
   );
-}
+});
 
 export function TreatmentScreen(): ReactNode {
   const treatment = useRouteTreatment();

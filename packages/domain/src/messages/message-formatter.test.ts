@@ -21,23 +21,13 @@ it.each(['{{item}}', '$t(common.save)', "$& $1 $'", '<b>'])(
 );
 
 it.each([
-  ['es', 'schedule.doneAt', { time: '1:00 p. m.' }, 'Administrada a la 1:00 p. m.'],
-  ['es', 'schedule.doneAt', { time: '11:00' }, 'Administrada a las 11:00'],
+  ['es', 'schedule.doneAt', { time: '1:00 p. m.' }, 'Completada a la 1:00 p. m.'],
+  ['es', 'schedule.doneAt', { time: '11:00' }, 'Completada a las 11:00'],
   ['es', 'schedule.overdueSinceTime', { time: '01:30' }, 'Atrasada desde la 01:30'],
   ['pt', 'schedule.amountAtTimes', { amount: '1 mg', times: '01:00' }, '1 mg à 01:00'],
   ['pt', 'schedule.amountAtTimes', { amount: '1 mg', times: '10:00' }, '1 mg às 10:00'],
-  [
-    'it',
-    'schedule.doneOn',
-    { date: '8 gen', time: '1:00 PM' },
-    'Somministrata l’8 gen all’1:00 PM',
-  ],
-  [
-    'it',
-    'schedule.doneOn',
-    { date: '18 gen', time: '11:00' },
-    'Somministrata il 18 gen alle 11:00',
-  ],
+  ['it', 'schedule.doneOn', { date: '8 gen', time: '1:00 PM' }, 'Effettuata l’8 gen all’1:00 PM'],
+  ['it', 'schedule.doneOn', { date: '18 gen', time: '11:00' }, 'Effettuata il 18 gen alle 11:00'],
   ['it', 'reports.dates.since', { date: '11 gen' }, 'Dall’11 gen'],
   ['it', 'reports.dates.until', { date: '1 gen' }, 'Fino all’1 gen'],
 ])('inflects the article in %s %s for %j', async (language, key, parameters, expectedText) => {

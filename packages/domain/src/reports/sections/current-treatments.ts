@@ -164,7 +164,7 @@ export function* createCurrentTreatmentTables(
     if (statusRank < 0 || isVaccination(treatment.entry, lookupIndex)) return [];
     const phase = findPrescribedPhase(treatment, time);
     const cells = [
-      formatTreatment(treatment, phase, lookupIndex),
+      formatTreatment(treatment, phase, lookupIndex, formatter),
       formatPlan(treatment, phase, context),
       joinLines(
         formatLastGiven(treatment, phase, context),

@@ -142,7 +142,7 @@ function* summarizeDoses(
       });
     if (!span || !(phaseDoses ?? isListed(span, context))) continue;
     const cells = [
-      formatTreatment(treatment, phase, lookupIndex),
+      formatTreatment(treatment, phase, lookupIndex, formatter),
       formatPhase(phase, formatter),
       formatSpanDates(span, context),
       formatPhaseDoses(span, phaseDoses ?? [], context),

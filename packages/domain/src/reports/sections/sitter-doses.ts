@@ -33,7 +33,7 @@ const SKIPPED_COLUMNS: ColumnDefinition[] = [
 function formatRowTitle(dose: Dose, { lookupIndex, formatter }: ReportContext): string {
   const amount = getDoseAmount(dose);
   return joinParts(
-    formatTreatment(dose.treatment, dose.phase, lookupIndex),
+    formatTreatment(dose.treatment, dose.phase, lookupIndex, formatter),
     amount && formatDoseAmount(amount, formatter),
   );
 }

@@ -89,7 +89,11 @@ export function* createUnscheduledTables(
       return {
         kind: isUntimedCourse(phase) ? 'unscheduled' : 'asNeeded',
         // The blank lines leave room for handwriting.
-        cells: [formatTreatment(treatment, phase, lookupIndex), instructions, '\n\n\u00a0'],
+        cells: [
+          formatTreatment(treatment, phase, lookupIndex, formatter),
+          instructions,
+          '\n\n\u00a0',
+        ],
       };
     }),
   );

@@ -16,9 +16,10 @@ export function formatTreatment(
   { entry }: Treatment,
   { prescription: { details } }: Phase,
   lookupIndex: LookupIndex,
+  { formatMessage }: Formatter,
 ): string {
-  const typeLabel = getLookupLabel(lookupIndex, entry.typeId);
-  return details ? `${typeLabel}: ${details}` : typeLabel;
+  const type = getLookupLabel(lookupIndex, entry.typeId);
+  return details ? formatMessage('reports.treatments.name', { type, details }) : type;
 }
 
 /** "10 mg", or an empty string unless all doses have one amount. */

@@ -19,7 +19,6 @@ export default {
   save: 'Speichern',
   saveFailed:
     'Speichern fehlgeschlagen. Prüfe den freien Speicher dieses Geräts und versuche es erneut.',
-  share: 'Teilen',
   time: 'Uhrzeit',
   tryAgain: 'Erneut versuchen',
   type: 'Art',

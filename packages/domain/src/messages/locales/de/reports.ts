@@ -140,6 +140,7 @@ export default {
     afterDose: 'Zeit seit einer Gabe',
   },
   treatments: {
+    name: '{{type}}: {{details}}',
     current: 'Aktuelle Behandlungen',
     history: 'Behandlungsverlauf',
     earlier: 'Zuvor ({{dates}}): {{plan}}',

@@ -18,7 +18,6 @@ export default {
   remove: 'Remove',
   save: 'Save',
   saveFailed: 'Couldn’t save. Check that this device has free storage, then try again.',
-  share: 'Share',
   time: 'Time',
   tryAgain: 'Try again',
   type: 'Type',

@@ -149,6 +149,8 @@ export default {
     afterDose: 'Time since a dose',
   },
   treatments: {
+    // "Medication: Insulin"
+    name: '{{type}}: {{details}}',
     current: 'Current treatments',
     // One row for each amount or schedule that a treatment has had.
     history: 'Treatment history',

@@ -57,14 +57,7 @@ export default {
     // Nobody has said whether the dose was given.
     unmarked: 'Not marked',
   },
-  status: {
-    current: 'Current',
-    planned: 'Planned',
-    paused: 'Paused',
-    stopped: 'Stopped',
-    finished: 'Finished',
-    history: 'Past',
-  },
+  status: { planned: 'Planned' },
   doneAt: 'Done at {{time}}',
   doneOn: 'Done {{date}} at {{time}}',
   doneWithoutTime: 'Done (time not recorded)',

@@ -19,7 +19,6 @@ export default {
   save: 'Guardar',
   saveFailed:
     'No se pudo guardar. Comprueba que este dispositivo tenga espacio libre y vuelve a intentarlo.',
-  share: 'Compartir',
   time: 'Hora',
   tryAgain: 'Reintentar',
   type: 'Tipo',

@@ -48,7 +48,7 @@ export default {
     start: 'Inicio de {{name}}',
     change: 'Cambio a {{name}}',
     pause: 'Pausa de {{name}}',
-    stop: 'Se finalizó {{name}}',
+    stop: 'Se interrumpió {{name}}',
     end: 'Fin de {{name}}',
   },
   chart: {

@@ -140,6 +140,7 @@ export default {
     afterDose: 'Tiempo tras una dosis',
   },
   treatments: {
+    name: '{{type}}: {{details}}',
     current: 'Tratamientos actuales',
     history: 'Historial de tratamientos',
     earlier: 'Antes ({{dates}}): {{plan}}',

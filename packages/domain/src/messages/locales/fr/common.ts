@@ -19,7 +19,6 @@ export default {
   save: 'Enregistrer',
   saveFailed:
     'Enregistrement impossible. Vérifiez qu’il reste de l’espace sur cet appareil, puis réessayez.',
-  share: 'Partager',
   time: 'Heure',
   tryAgain: 'Réessayer',
   type: 'Type',

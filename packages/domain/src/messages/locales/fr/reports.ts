@@ -140,6 +140,7 @@ export default {
     afterDose: 'Délai après une prise',
   },
   treatments: {
+    name: '{{type}}\u00A0: {{details}}',
     current: 'Traitements en cours',
     history: 'Historique des traitements',
     earlier: 'Auparavant ({{dates}})\u00A0: {{plan}}',

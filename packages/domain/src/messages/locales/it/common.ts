@@ -19,7 +19,6 @@ export default {
   save: 'Salva',
   saveFailed:
     'Impossibile salvare. Controlla che ci sia spazio libero su questo dispositivo e riprova.',
-  share: 'Condividi',
   time: 'Ora',
   tryAgain: 'Riprova',
   type: 'Tipo',

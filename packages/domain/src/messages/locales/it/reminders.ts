@@ -100,7 +100,7 @@ export default {
         'Occorre disattivare “Sospendi attività app se inutilizzata”. L’app non può verificarlo.',
     },
     scheduled: 'Programmati',
-    upTo: 'Fino al',
+    upTo: 'Fino al giorno',
     truncated:
       'I promemoria successivi vengono aggiunti ogni volta che apri l’app. Se finiscono, riceverai una notifica.',
     empty: 'Scegli un promemoria in un appuntamento o in una voce sanitaria e comparirà qui.',

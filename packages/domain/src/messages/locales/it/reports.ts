@@ -140,6 +140,7 @@ export default {
     afterDose: 'Tempo da una dose',
   },
   treatments: {
+    name: '{{type}}: {{details}}',
     current: 'Terapie in corso',
     history: 'Storico delle terapie',
     earlier: 'In precedenza ({{dates}}): {{plan}}',
@@ -191,7 +192,7 @@ export default {
     readingCount: 'Misurazioni',
     dayCount: 'Giorni',
     count: 'Numero',
-    rate: 'Ogni 30 giorni',
+    rate: 'Su 30 giorni',
     beforeChanges: 'Prima delle modifiche seguenti',
   },
   sitter: {

@@ -39,7 +39,7 @@ export default {
     gap: 'Ora di {{city}}: prossima dose {{duration}} dopo l’ultima',
     move: 'Passa all’ora di {{city}}',
     stay: 'Mantieni l’ora di {{city}}',
-    notice: 'Gli orari seguono l’ora di {{city}}, dove adesso sono le {{time}}.',
+    notice: 'Gli orari seguono l’ora di {{city}} (adesso: {{time}}).',
     change: 'Cambia',
   },
 };

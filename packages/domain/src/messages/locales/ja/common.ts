@@ -18,7 +18,6 @@ export default {
   remove: '削除',
   save: '保存',
   saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
-  share: '共有',
   time: '時刻',
   tryAgain: '再試行',
   type: '種類',

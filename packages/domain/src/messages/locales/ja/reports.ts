@@ -125,6 +125,7 @@ export default {
     afterDose: '投薬からの経過',
   },
   treatments: {
+    name: '{{type}}：{{details}}',
     current: '現在の治療',
     history: '治療歴',
     earlier: '以前（{{dates}}）：{{plan}}',

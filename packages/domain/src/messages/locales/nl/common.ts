@@ -19,7 +19,6 @@ export default {
   save: 'Opslaan',
   saveFailed:
     'Opslaan is niet gelukt. Controleer of dit apparaat vrije opslagruimte heeft en probeer het opnieuw.',
-  share: 'Delen',
   time: 'Tijd',
   tryAgain: 'Opnieuw proberen',
   type: 'Soort',

@@ -140,6 +140,7 @@ export default {
     afterDose: 'Tijd sinds een dosis',
   },
   treatments: {
+    name: '{{type}}: {{details}}',
     current: 'Huidige behandelingen',
     history: 'Behandelgeschiedenis',
     earlier: 'Eerder ({{dates}}): {{plan}}',

@@ -18,7 +18,6 @@ export default {
   remove: 'Usuń',
   save: 'Zapisz',
   saveFailed: 'Nie udało się zapisać. Sprawdź wolne miejsce na urządzeniu i spróbuj ponownie.',
-  share: 'Udostępnij',
   time: 'Godzina',
   tryAgain: 'Spróbuj ponownie',
   type: 'Rodzaj',

@@ -137,6 +137,7 @@ export default {
     afterDose: 'Czas od dawki',
   },
   treatments: {
+    name: '{{type}}: {{details}}',
     current: 'Obecne leczenie',
     history: 'Historia leczenia',
     earlier: 'Wcześniej ({{dates}}): {{plan}}',

@@ -2,7 +2,8 @@ export default {
   title: 'Terminy',
   exportCalendar: 'Eksportuj do kalendarza',
   sections: { overdue: 'Po terminie', today: 'Dzisiaj', tomorrow: 'Jutro', later: 'Później' },
-  overdueAfterTitle: 'po terminie',
+  // After a medicine's name, "po terminie" alone means that it has expired.
+  overdueAfterTitle: 'po terminie podania',
   empty: {
     title: 'Brak terminów w najbliższych 30 dniach',
     message: 'Dodaj zwierzęciu wizytę lub wpis o zdrowiu, a termin pojawi się tutaj.',

@@ -19,7 +19,6 @@ export default {
   save: 'Salvar',
   saveFailed:
     'Não foi possível salvar. Verifique se há espaço livre neste dispositivo e tente novamente.',
-  share: 'Compartilhar',
   time: 'Horário',
   tryAgain: 'Tentar novamente',
   type: 'Tipo',

@@ -141,6 +141,7 @@ export default {
     afterDose: 'Tempo após uma dose',
   },
   treatments: {
+    name: '{{type}}: {{details}}',
     current: 'Tratamentos atuais',
     history: 'Histórico de tratamentos',
     earlier: 'Antes ({{dates}}): {{plan}}',

@@ -48,7 +48,7 @@ export default {
     start: '{{name}}: początek',
     change: 'Zmiana na: {{name}}',
     pause: '{{name}}: wstrzymano',
-    stop: '{{name}}: zakończono',
+    stop: '{{name}}: przerwano',
     end: '{{name}}: koniec',
   },
   chart: {

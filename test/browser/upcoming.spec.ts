@@ -119,4 +119,10 @@ test('Upcoming: a device in another zone asks once, and says whose the times are
     getVisibleText(page, /8:00 PM \(New York time\)\s+Last given 6 h ago by Sam/),
   ).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+
+  await pressControl(page, 'Change');
+  await pressControl(page, 'Switch to UTC time');
+  await expect(
+    getVisibleText(page, /8:00 PM\s+Check before giving\s+Last given 6 h ago/),
+  ).toBeVisible();
 });

@@ -60,8 +60,13 @@ export function HealthFields({ context }: { context: HealthContext }): ReactNode
   const offersScope = treatment && canChangeFromNow(treatment, { repeat }, time);
   const phase = treatment && findEditedPhase(treatment, { ...base, scope }, time);
   const hasStartDate = !(offersScope && scope === 'fromNow') && (!phase || hasChosenStart(phase));
+  // The form of a saved entry holds one phase, whose doses are not those of the whole course.
+  const isWholeCourse = !offersScope && (treatment?.phases.length ?? 1) === 1;
   const hasCoursePreview =
-    !offersScope && !isSymptom(values) && !context.pet.archivedOn && (!lastGivenDates || lastGiven);
+    isWholeCourse &&
+    !isSymptom(values) &&
+    !context.pet.archivedOn &&
+    (!lastGivenDates || lastGiven);
   const { savedRecord } = context;
 
   return (

@@ -11,13 +11,13 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { useAction } from '../../../shared/actions/use-action';
+import { fromAmountText } from '../../../shared/forms/form-schemas';
 import { FormSheet } from '../../../shared/forms/form-sheet';
 import { useValidatedForm } from '../../../shared/forms/use-validated-form';
 import { useAppDispatch, useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { countSupply } from '../../../store/treatments/count-supply';
 import { AmountField } from '../prescription/amount-field';
-import { fromAmountText } from '../../../shared/forms/form-schemas';
 
 interface SupplySheetProps {
   treatment: Treatment;

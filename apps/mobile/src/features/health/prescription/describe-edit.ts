@@ -9,6 +9,7 @@ import { type Dose, getDoseAmount } from '@pet-records/domain/treatments/doses';
 import { type EditSummary, summarizeEdit } from '@pet-records/domain/treatments/edit-summary';
 import { countCorrectedDoses } from '@pet-records/domain/treatments/log-corrections';
 import { listPhaseSpans } from '@pet-records/domain/treatments/phase-spans';
+import type { Phase } from '@pet-records/domain/treatments/phases';
 import {
   canChangeFromNow,
   type EditPlan,
@@ -78,26 +79,40 @@ function describeCorrection(
   ].filter((sentence) => sentence !== false);
 }
 
+function describeNextStep({ firstDose }: Phase, { time, formatter }: EditContext): string {
+  const date = formatter.formatShortDate(getDatePart(firstDose), time.today);
+  return formatter.formatMessage('treatments.edit.nextStep', { date });
+}
+
+/** The step after a phase whose dates the edit changes. It stays, and so can cut that phase short. */
+function findUnmovedStep({ treatment: { phases }, edit }: EditContext): Phase | null {
+  const { original, edited, phaseId } = edit;
+  const nextPhase = phases[phases.findIndex(({ id }) => id === phaseId) + 1];
+  const hasNewDates =
+    edited.end !== original.end || getDatePart(edited.start) !== getDatePart(original.start);
+  return hasNewDates && nextPhase?.kind === 'step' ? nextPhase : null;
+}
+
 function describePlan(plan: EditPlan, context: EditContext): EditDescription {
   const { treatment, edit, time, formatter } = context;
-  const { formatMessage, formatShortDate } = formatter;
+  const { formatMessage } = formatter;
   const summary = summarizeEdit(treatment, plan, time);
   const { nextDose, nextStep, isSuspended } = summary;
   const nextDoseSentences = describeNextDose(summary, context).filter((text) => text !== false);
   if (edit.scope === 'newStep') return { tone: 'info', sentences: [] };
   if (edit.scope === 'correction') {
     const sentences = describeCorrection(plan, context);
+    if (sentences.length > 0) sentences.push(...nextDoseSentences);
+    const unmovedStep = findUnmovedStep(context);
+    if (unmovedStep) sentences.push(describeNextStep(unmovedStep, context));
     return {
       tone: 'warning',
       overwritesRecords: plan.logCorrections.length > 0 || plan.resetsSupply,
-      sentences: sentences.length > 0 ? [...sentences, ...nextDoseSentences] : [],
+      sentences,
     };
   }
   const sentences = [...nextDoseSentences, formatMessage('treatments.edit.keepsPast')];
-  if (nextStep && !isSuspended) {
-    const date = formatShortDate(getDatePart(nextStep.firstDose), time.today);
-    sentences.push(formatMessage('treatments.edit.nextStep', { date }));
-  }
+  if (nextStep && !isSuspended) sentences.push(describeNextStep(nextStep, context));
   const isMovable = nextDose && (!nextStep || nextDose.start < nextStep.effectiveFrom);
   return { tone: 'info', sentences, movableDose: isMovable ? nextDose : undefined };
 }

@@ -16,7 +16,7 @@ import { moveRun } from './postpone-doses';
 import { anchorPrescription, isWeeklyOrRarer } from './prescriptions';
 import { findCurrentPhase, getEditTime } from './treatment-status';
 
-/** The effect of counting a treatment's next dose from a late one. */
+/** The effect of counting a treatment's next dose from an early or a late one. */
 export interface ScheduleRestart {
   plan: PhasePlan;
   /** The next dose without the restart. With it, the next dose is `plan.firstDose`. */
@@ -35,7 +35,7 @@ export function planRestart(
   time: LocalTime,
 ): ScheduleRestart | null {
   const { treatment, start, isScheduled } = dose;
-  if (!isScheduled || givenDate <= getDatePart(start)) return null;
+  if (!isScheduled || givenDate === getDatePart(start)) return null;
   const phase = findCurrentPhase(treatment, time);
   if (!isWeeklyOrRarer(phase.prescription)) return null;
   // Once the following dose is marked or past, moving it would rewrite history.
@@ -45,6 +45,8 @@ export function planRestart(
   const moved = anchorPrescription({ ...phase.prescription, weekdays: null, end: null }, givenDate);
   const [firstDose] = listNextOccurrences(moved, joinDateTime(addDays(givenDate, 1), '00:00'), 1);
   if (firstDose === undefined || firstDose === nextDose.start) return null;
+  // A dose that is a whole interval early would be followed by one that precedes its occurrence.
+  if (firstDose <= start) return null;
   const { prescription } = moveRun({ ...phase, firstDose: nextDose.start }, moved, firstDose);
   // A later step keeps its date, and must not cut off a dose of the course.
   const lastDose = prescription.end && findPreviousOccurrence(prescription, MAX_DATE_TIME);

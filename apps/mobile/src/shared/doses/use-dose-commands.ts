@@ -92,8 +92,8 @@ export function useDoseCommands(): DoseCommands {
       if (!firstLog) return true;
       // One answer serves the doses that several pets were due together.
       if (await confirmRestart(firstLog)) {
-        const lateLogs = logs.filter((log) => log.occurrenceStart === firstLog.occurrenceStart);
-        for (const log of lateLogs) await store.dispatch(restartSchedule(log));
+        const groupLogs = logs.filter((log) => log.occurrenceStart === firstLog.occurrenceStart);
+        for (const log of groupLogs) await store.dispatch(restartSchedule(log));
       }
       offerUndo(describeLogs(firstLog, logs.length), removeDoseLogs(logs));
       return true;

@@ -152,7 +152,7 @@ export function removeDoseLogs(logs: readonly HealthLog[]): AppThunk<Promise<Del
     );
 }
 
-/** Counts the treatment's next dose from the late one that `log` records, if that still moves it. */
+/** Counts the treatment's next dose from the one that `log` records, if that still moves it. */
 export function restartSchedule(log: HealthLog): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer) => {
     const time = getWriteTime(writer);

@@ -39,7 +39,7 @@ export default {
   restart: {
     title: 'Nächste Gabe verschieben?',
     message:
-      'Diese Gabe war verspätet. Wird ab dem Tag gerechnet, an dem sie erfolgt ist, bleibt der übliche Abstand zwischen den Gaben erhalten.',
+      'Diese Gabe erfolgte an einem anderen Tag als geplant. Wird ab dem Tag der Gabe gerechnet, bleibt der übliche Abstand zwischen den Gaben erhalten.',
     move: 'Auf {{date}} verschieben',
     keep: '{{date}} beibehalten',
   },

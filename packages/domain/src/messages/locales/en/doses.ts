@@ -42,7 +42,7 @@ export default {
   restart: {
     title: 'Move the next dose?',
     message:
-      'This dose was late. Counting from the day you gave it keeps the usual gap between doses.',
+      'This dose was given on a different day than planned. Counting from the day you gave it keeps the usual gap between doses.',
     move: 'Move to {{date}}',
     keep: 'Keep {{date}}',
   },

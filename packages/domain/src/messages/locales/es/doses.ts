@@ -38,7 +38,7 @@ export default {
   restart: {
     title: '¿Mover la próxima dosis?',
     message:
-      'Esta dosis se administró con retraso. Contar desde el día en que la diste mantiene el intervalo habitual entre dosis.',
+      'Esta dosis se administró un día distinto del previsto. Contar desde el día en que la diste mantiene el intervalo habitual entre dosis.',
     move: 'Mover a: {{date}}',
     keep: 'Mantener: {{date}}',
   },

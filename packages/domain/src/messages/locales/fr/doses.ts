@@ -40,7 +40,7 @@ export default {
   restart: {
     title: 'Décaler la prochaine prise\u00A0?',
     message:
-      'Cette prise a été donnée en retard. Compter à partir du jour où vous l’avez donnée conserve l’intervalle habituel entre les prises.',
+      'Cette prise a été donnée un autre jour que prévu. Compter à partir du jour où vous l’avez donnée conserve l’intervalle habituel entre les prises.',
     move: 'Décaler au {{date}}',
     keep: 'Garder le {{date}}',
   },

@@ -39,7 +39,7 @@ export default {
   restart: {
     title: 'Spostare la prossima dose?',
     message:
-      'Questa dose è stata somministrata in ritardo. Contando dal giorno in cui l’hai data, l’intervallo tra le dosi resta quello abituale.',
+      'Questa dose è stata somministrata in un giorno diverso dal previsto. Contando dal giorno in cui l’hai data, l’intervallo tra le dosi resta quello abituale.',
     move: 'Sposta: {{date}}',
     keep: 'Mantieni: {{date}}',
   },

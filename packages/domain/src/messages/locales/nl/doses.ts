@@ -39,7 +39,7 @@ export default {
   restart: {
     title: 'Volgende dosis verplaatsen?',
     message:
-      'Deze dosis was te laat. Als je telt vanaf de dag waarop je die gaf, blijft de gebruikelijke tijd tussen de doses gelijk.',
+      'Deze dosis is op een andere dag gegeven dan gepland. Als je telt vanaf de dag waarop je die gaf, blijft de gebruikelijke tijd tussen de doses gelijk.',
     move: 'Naar {{date}} verplaatsen',
     keep: '{{date}} aanhouden',
   },

@@ -39,7 +39,7 @@ export default {
   restart: {
     title: 'Przesunąć następną dawkę?',
     message:
-      'Tę dawkę podano z opóźnieniem. Liczenie od dnia podania zachowa zwykły odstęp między dawkami.',
+      'Tę dawkę podano w innym dniu, niż planowano. Liczenie od dnia podania zachowa zwykły odstęp między dawkami.',
     move: 'Przesuń na {{date}}',
     keep: 'Zostaw {{date}}',
   },

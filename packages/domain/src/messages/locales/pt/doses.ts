@@ -39,7 +39,7 @@ export default {
   restart: {
     title: 'Remarcar a próxima dose?',
     message:
-      'Esta dose foi administrada com atraso. Contar a partir do dia em que você a deu mantém o intervalo habitual entre as doses.',
+      'Esta dose foi administrada em um dia diferente do previsto. Contar a partir do dia em que você a deu mantém o intervalo habitual entre as doses.',
     move: 'Remarcar: {{date}}',
     keep: 'Manter: {{date}}',
   },

@@ -17,6 +17,8 @@ interface FrameContent {
   valueAxis: ValueAxis;
   timeDomain: Interval<ChartTime>;
   annotations: readonly Annotation[];
+  /** The time that the label of `tick` names, under whose middle it stands. By default, an instant. */
+  getTickInterval?: (tick: ChartTime) => Interval<ChartTime> | undefined;
 }
 
 /** The axes, grid and annotations of a chart, and the scales with which to draw its data. */
@@ -35,7 +37,7 @@ export function toTimeDomain({ startDate, endDate }: DateRange): Interval<ChartT
 }
 
 export function layoutChartFrame(
-  { valueAxis, timeDomain, annotations }: FrameContent,
+  { valueAxis, timeDomain, annotations, getTickInterval }: FrameContent,
   size: ChartSize,
   formatter: Formatter,
 ): ChartFrame {
@@ -65,11 +67,16 @@ export function layoutChartFrame(
     text: label,
     anchor: 'end',
   }));
-  const timeLabels = timeTicks.map(({ value, label }): ChartLabel => {
+  const timeLabels: ChartLabel[] = [];
+  let minLeft = 0;
+  for (const { value, label } of timeTicks) {
     const halfWidth = estimateTextWidth(label, fontSize) / 2;
-    const x = Math.max(halfWidth, Math.min(getX(value), width - halfWidth));
-    return { x, y: height - fontSize / 2, text: label, anchor: 'middle' };
-  });
+    const [start, end] = getTickInterval?.(value) ?? [value, value];
+    const x = Math.max(halfWidth, Math.min((getX(start) + getX(end)) / 2, width - halfWidth));
+    if (x - halfWidth < minLeft) continue;
+    minLeft = x + halfWidth;
+    timeLabels.push({ x, y: height - fontSize / 2, text: label, anchor: 'middle' });
+  }
   return {
     getX,
     getY,

@@ -222,6 +222,19 @@ it('draws counts from 0 on an axis of whole numbers, with no bar for an empty bu
   expect(chart.barPath.match(/M/g)).toHaveLength(1);
 });
 
+it('names each month under the middle of its bar', () => {
+  const buckets = ['09-30', '10-31', '11-30', '12-31'].map((end) => ({
+    startDate: `2026-${end.slice(0, 2)}-01`,
+    endDate: `2026-${end}`,
+    count: 1,
+  }));
+  const range = { startDate: '2026-09-01', endDate: '2026-12-31' };
+  const { labels, points } = layoutCountChart({ buckets, range, annotations: [] }, SIZE, formatter);
+  expect(labels.filter(({ anchor }) => anchor === 'middle')).toMatchObject(
+    ['Sep 2026', 'Oct', 'Nov', 'Dec'].map((text, index) => ({ text, x: points[index].x })),
+  );
+});
+
 it('draws weights in the unit of the pet, with the treatment changes between them', () => {
   const weights = [
     { date: '2027-01-07', valueKg: 10 },

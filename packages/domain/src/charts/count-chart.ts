@@ -21,7 +21,16 @@ export function layoutCountChart(
 ): ChartGeometry {
   const counts = buckets.map(({ count }) => count);
   const { geometry, getX, getY } = layoutChartFrame(
-    { valueAxis: createCountAxis(counts, formatter), timeDomain: toTimeDomain(range), annotations },
+    {
+      valueAxis: createCountAxis(counts, formatter),
+      timeDomain: toTimeDomain(range),
+      annotations,
+      // On the boundary between two bars, a month's name could be read as that of either.
+      getTickInterval(tick) {
+        const bucket = buckets.find(({ startDate }) => startDate === tick);
+        return bucket && toTimeDomain(bucket);
+      },
+    },
     size,
     formatter,
   );

@@ -49,7 +49,7 @@ it('adds a PDF to a record once, and opens and shares it unchanged', async () =>
   await store.dispatch(addDocument(draft, target));
 
   const documents = selectRecordDocuments(store.getState(), event);
-  expect(documents).toMatchObject([{ title: 'Document', date: '2027-01-07' }]);
+  expect(documents).toMatchObject([{ title: 'Document', date: '2026-07-01' }]);
   for (const method of ['viewFile', 'shareFile']) {
     await store.dispatch(
       exportMedia(method, { table: 'attachments', row: documents[0] }, 'T4 1/2'),
@@ -57,6 +57,18 @@ it('adds a PDF to a record once, and opens and shares it unchanged', async () =>
   }
   const expectedFiles = [{ name: 'T4 1 2.pdf', mimeType: 'application/pdf', bytes: PDF_BYTES }];
   expect(services.files).toMatchObject({ viewedFiles: expectedFiles, sharedFiles: expectedFiles });
+});
+
+it('dates a document today if its record repeats or is still to come', async () => {
+  const { rows, addRow, pet, event, entry } = buildSmallHousehold();
+  const laterEvent = addRow('events', { petId: pet.id, typeId: event.typeId, date: '2027-06-01' });
+  const { store, services } = await launchDevice({ rows });
+  const { source } = await parseDocumentSource(createPickedFile('a.pdf', PDF_BYTES));
+  for (const [recordTable, record] of [['healthEntries', entry], ['events', laterEvent]]) {
+    const draft = { id: services.generateId(), title: '', source };
+    await store.dispatch(addDocument(draft, { petId: pet.id, recordTable, recordId: record.id }));
+    expect(selectRecordDocuments(store.getState(), record)).toMatchObject([{ date: '2027-01-07' }]);
+  }
 });
 
 it('says why a file that is not on the device cannot be opened', async () => {

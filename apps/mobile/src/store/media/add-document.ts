@@ -1,18 +1,22 @@
 import { MAX_BYTES_BY_MEDIA_TYPE } from '@pet-records/domain/api/media';
+import { type CalendarDate, pickEarlier } from '@pet-records/domain/calendar/calendar-date';
 import {
   detectMediaType,
   hasImageSignature,
   SIGNATURE_BYTE_COUNT,
 } from '@pet-records/domain/media/file-signatures';
 import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
+import { getRecordDate } from '@pet-records/domain/records/record-summaries';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
 import type { Attachment } from '@pet-records/domain/tables/tables';
 
 import type { PickedFile } from '../../services/file-exchange';
 import { type MediaStorage, UnreadableImageError } from '../../services/media-storage';
 import type { AppThunk } from '../create-store';
-import { selectToday } from '../household/household-time';
+import { selectLocalTime } from '../household/household-time';
+import type { RootState } from '../root-reducer';
 import { selectFormatter } from '../settings/settings';
+import { selectRow } from '../tables/row-selectors';
 import { createRecords } from '../tables/row-thunks';
 import { addMedia } from './add-media';
 
@@ -30,7 +34,7 @@ export interface DocumentDraft {
   source: DocumentSource;
 }
 
-/** The pet, and optionally its record, that receives a document. `date` defaults to today. */
+/** The pet, and optionally its record, that receives a document. */
 export type DocumentTarget = Pick<Attachment, 'petId'> &
   Partial<Pick<Attachment, 'recordTable' | 'recordId' | 'date'>>;
 
@@ -50,6 +54,18 @@ export async function parseDocumentSource(
   return { rejection: createMessage('documents.oversizedFile', { name, maxMegabytes }) };
 }
 
+/** The date of the target's record if that is one past occasion, and otherwise today. */
+function selectDefaultDate(
+  state: RootState,
+  { petId, recordTable, recordId }: DocumentTarget,
+): CalendarDate {
+  const { today, timeZone } = selectLocalTime(state);
+  if (!recordTable || !recordId) return today;
+  const record = selectRow(state, recordTable, { id: recordId, petId });
+  if (!record || ('repeat' in record && record.repeat !== 'none')) return today;
+  return pickEarlier(getRecordDate(recordTable, record, timeZone), today);
+}
+
 /** Stores a PDF unchanged, and an image as a photo is. A failure leaves neither file nor row. */
 export function addDocument(draft: DocumentDraft, target: DocumentTarget): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
@@ -57,7 +73,7 @@ export function addDocument(draft: DocumentDraft, target: DocumentTarget): AppTh
     const { formatMessage } = selectFormatter(getState());
     const id = deriveId(draft.id, target.petId);
     const title = draft.title.trim() || formatMessage('tables.attachments.noun');
-    const fields = { date: selectToday(getState()), ...target, title, mediaType: source.mediaType };
+    const fields = { date: selectDefaultDate(getState(), target), ...target, title, mediaType: source.mediaType };
 
     async function writeFile(mediaStorage: MediaStorage): Promise<void> {
       if (source.mediaType === 'application/pdf') {

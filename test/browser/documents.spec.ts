@@ -24,11 +24,12 @@ test('documents: a PDF on a new record reaches an adopter unchanged', async ({ p
   const { name, bytes } = await downloadFile(page, 'Share file');
 
   const adopterPage = await browser.newPage();
-  await openApp(adopterPage, { path: '/settings/backup' });
+  await openApp(adopterPage);
+  await pressControl(adopterPage, 'Add from a backup or a shared file');
   await pickFile(adopterPage, 'Choose backup file', name, bytes);
   await pressControl(adopterPage, 'Add to my pets');
   await expect(getVisibleText(adopterPage, 'Miso’s record was added')).toBeVisible();
-  await adopterPage.goto(`${petPath}/documents`);
+  await pressControl(adopterPage, 'Documents 1 file');
   await expect(getVisibleText(adopterPage, 'Jan 7, 2027 · Weight')).toBeVisible();
   expect(await downloadFile(adopterPage, 'Share Blood panel')).toEqual({
     name: 'Blood panel, January.pdf',

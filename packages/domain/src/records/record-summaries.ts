@@ -23,6 +23,7 @@ export interface RecordSummary {
   /** The id of the record that this row is part of, if its table has a parent. */
   parentId: string | null;
   date: CalendarDate;
+  typeId: string | null;
   /** Says so if the type is removed. */
   typeLabel: string;
   /** Equal for equal labels, across all type lists and whether removed or not. */
@@ -92,6 +93,7 @@ export function summarizeRecord(
     petId: row.petId,
     parentId: parent?.id ?? null,
     date: getRecordDate(table, row, timeZone),
+    typeId,
     typeLabel,
     typeKey: getTypeKey(typeId === null ? noun : getPlainLabel(lookupIndex, typeId)),
     title:

@@ -6,8 +6,10 @@ import type { ReactNode } from 'react';
 
 import { ActionStatus } from '../../shared/actions/action-status';
 import { useAction } from '../../shared/actions/use-action';
+import { openPet } from '../../shared/navigation/routes';
 import { restoreBackup, selectPetLimitExcess } from '../../store/backup/restore-backup';
 import { useAppSelector, useFormatter, useInstantFormatter } from '../../store/hooks';
+import { revealPet } from '../../store/pets/group-filter';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -67,7 +69,10 @@ export function RestoreSheet({
   function startRestore(): void {
     action.runAction(async ({ dispatch, reportProgressAndYield }) => {
       await dispatch(restoreBackup(backup, reportProgressAndYield));
+      const sharedPet = isSharedPet ? tables.pets[0] : undefined;
+      if (sharedPet) await dispatch(revealPet(sharedPet.id));
       onClose();
+      if (sharedPet) openPet(sharedPet.id);
       showToast({
         message: isSharedPet
           ? formatMessage('backup.receive.done', { name })

@@ -5,6 +5,7 @@ import type { PetRecords } from '@pet-records/domain/tables/tables';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getTypeIcon } from '../../shared/lookups/type-icons';
 import { openRecord } from '../../shared/navigation/routes';
 import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
 import { useAppSelector } from '../../store/hooks';
@@ -28,19 +29,22 @@ export const RecentRecords = memo(function RecentRecords({
     <View>
       <SectionHeading title={formatter.formatMessage('overview.recent')} />
       <CardRows>
-        {summaries.map(({ table, id, petId, title, typeLabel, date }) => (
-          <IconRow
-            key={id}
-            icon={TABLE_PRESENTATIONS[table].icon}
-            tone="neutral"
-            title={title}
-            subtitle={joinParts(
-              title !== typeLabel && typeLabel,
-              formatShortDay(date, time.today, formatter),
-            )}
-            onPress={() => openRecord(table, { id, petId })}
-          />
-        ))}
+        {summaries.map(({ table, id, petId, title, typeId, typeLabel, date }) => {
+          const type = context.lookupIndex.get(typeId ?? '');
+          return (
+            <IconRow
+              key={id}
+              icon={type ? getTypeIcon(type.kind, type.id) : TABLE_PRESENTATIONS[table].icon}
+              tone="neutral"
+              title={title}
+              subtitle={joinParts(
+                title !== typeLabel && typeLabel,
+                formatShortDay(date, time.today, formatter),
+              )}
+              onPress={() => openRecord(table, { id, petId })}
+            />
+          );
+        })}
       </CardRows>
     </View>
   );

@@ -30,7 +30,15 @@ export function PetListFooter({ isListEmpty }: { isListEmpty: boolean }): ReactN
           icon={PawPrint}
           title={formatMessage(`pets.list.empty.${reason}.title`)}
           message={formatMessage(`pets.list.empty.${reason}.message`)}
-        />
+        >
+          {reason === 'first' && (
+            <Button
+              variant="text"
+              label={formatMessage('pets.list.addFromFile')}
+              onPress={() => router.navigate('/settings/backup')}
+            />
+          )}
+        </EmptyState>
       )}
       {archivedCount > 0 && (
         <Button

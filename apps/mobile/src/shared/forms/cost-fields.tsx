@@ -16,13 +16,14 @@ interface CostFieldsProps<Values extends CostValues> {
   hint?: string;
 }
 
-/** A record's cost, and on request the amount that was paid back. */
+/** A record's cost, and once it has one, on request the amount that was paid back. */
 export function CostFields<Values extends CostValues>(props: CostFieldsProps<Values>): ReactNode {
   // `Control` is invariant in its values, so TypeScript cannot narrow it to a subset of them.
   const control = props.control as unknown as FormControl<CostValues>;
   const { formatMessage, options } = useFormatter();
   const [hadReimbursement] = useState(useWatch({ control, name: 'reimbursedAmount' }) !== '');
   const [isExpanded, setIsExpanded] = useState(hadReimbursement);
+  const hasCost = useWatch({ control, name: 'cost' }) !== '';
   const inputProps = { control, prefix: options.currency, inputMode: 'decimal' } as const;
   return (
     <VStack>
@@ -43,7 +44,7 @@ export function CostFields<Values extends CostValues>(props: CostFieldsProps<Val
           />
         )}
       </FieldRow>
-      {!isExpanded && (
+      {hasCost && !isExpanded && (
         <Button
           variant="text"
           icon={Plus}

@@ -16,11 +16,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pill from 'lucide-react-native/icons/pill';
 import Scissors from 'lucide-react-native/icons/scissors';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Siren from 'lucide-react-native/icons/siren';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Syringe from 'lucide-react-native/icons/syringe';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wind from 'lucide-react-native/icons/wind';
@@ -55,7 +55,7 @@ const ICONS_BY_DEFAULT_ITEM: Partial<Record<DefaultItemName, IconSource>> = {
   Surgery: Bandage,
   Symptom: Thermometer,
   Temperature: Thermometer,
-  Vaccination: ShieldCheck,
+  Vaccination: Syringe,
 };
 
 /** A default type keeps its icon when it is renamed. An added type has that of its list. */

@@ -64,7 +64,10 @@ it('dates a document today if its record repeats or is still to come', async () 
   const laterEvent = addRow('events', { petId: pet.id, typeId: event.typeId, date: '2027-06-01' });
   const { store, services } = await launchDevice({ rows });
   const { source } = await parseDocumentSource(createPickedFile('a.pdf', PDF_BYTES));
-  for (const [recordTable, record] of [['healthEntries', entry], ['events', laterEvent]]) {
+  for (const [recordTable, record] of [
+    ['healthEntries', entry],
+    ['events', laterEvent],
+  ]) {
     const draft = { id: services.generateId(), title: '', source };
     await store.dispatch(addDocument(draft, { petId: pet.id, recordTable, recordId: record.id }));
     expect(selectRecordDocuments(store.getState(), record)).toMatchObject([{ date: '2027-01-07' }]);

@@ -8,7 +8,7 @@ import {
 import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
 import { getRecordDate } from '@pet-records/domain/records/record-summaries';
 import { deriveId } from '@pet-records/domain/tables/derive-id';
-import type { Attachment } from '@pet-records/domain/tables/tables';
+import type { Attachment, RecordTableName } from '@pet-records/domain/tables/tables';
 
 import type { PickedFile } from '../../services/file-exchange';
 import { type MediaStorage, UnreadableImageError } from '../../services/media-storage';
@@ -36,7 +36,7 @@ export interface DocumentDraft {
 
 /** The pet, and optionally its record, that receives a document. */
 export type DocumentTarget = Pick<Attachment, 'petId'> &
-  Partial<Pick<Attachment, 'recordTable' | 'recordId' | 'date'>>;
+  Partial<Pick<Attachment, 'recordId' | 'date'>> & { recordTable?: RecordTableName };
 
 /** Judges `file` by its content, not by its name. */
 export async function parseDocumentSource(
@@ -73,7 +73,12 @@ export function addDocument(draft: DocumentDraft, target: DocumentTarget): AppTh
     const { formatMessage } = selectFormatter(getState());
     const id = deriveId(draft.id, target.petId);
     const title = draft.title.trim() || formatMessage('tables.attachments.noun');
-    const fields = { date: selectDefaultDate(getState(), target), ...target, title, mediaType: source.mediaType };
+    const fields = {
+      date: selectDefaultDate(getState(), target),
+      ...target,
+      title,
+      mediaType: source.mediaType,
+    };
 
     async function writeFile(mediaStorage: MediaStorage): Promise<void> {
       if (source.mediaType === 'application/pdf') {

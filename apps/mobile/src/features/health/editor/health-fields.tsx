@@ -2,6 +2,7 @@ import { listPhaseSpans } from '@pet-records/domain/treatments/phase-spans';
 import { hasChosenStart } from '@pet-records/domain/treatments/plan-correction';
 import { canChangeFromNow, findEditedPhase } from '@pet-records/domain/treatments/plan-edit';
 import { isSymptom, type Treatment } from '@pet-records/domain/treatments/treatment';
+import { isVaccination } from '@pet-records/domain/vaccinations/vaccination-types';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
@@ -11,6 +12,7 @@ import { LookupField } from '../../../shared/lookups/lookup-field';
 import { ReminderField } from '../../../shared/reminders/reminder-field';
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
+import { selectLookupIndex } from '../../../store/lookups/lookup-selectors';
 import { FieldFrame } from '../../../ui/inputs/field-frame';
 import { PhaseRows } from '../plan/phase-rows';
 import { DetailsField, ScopeField } from '../prescription/common-fields';
@@ -49,6 +51,7 @@ function LaterSteps({ treatment }: { treatment: Treatment }): ReactNode {
 export function HealthFields({ context }: { context: HealthContext }): ReactNode {
   const { formatMessage } = useFormatter();
   const time = useAppSelector(selectLocalTime);
+  const lookupIndex = useAppSelector(selectLookupIndex);
   const treatment = useRouteTreatment();
   const { control } = useFormContext<HealthValues>();
   const values = useFormValues<HealthValues>();
@@ -80,7 +83,7 @@ export function HealthFields({ context }: { context: HealthContext }): ReactNode
         kind="healthType"
       />
       {offersScope && <ScopeField />}
-      <DetailsField />
+      <DetailsField isVaccine={isVaccination(values, lookupIndex)} />
       <RepeatFields values={values} hasStartDate={hasStartDate} />
       <DoseTimeFields values={values} isCompact={isSymptom(values) && !values.showsAmounts} />
       {!savedRecord && <CourseFields values={values} course={course} />}

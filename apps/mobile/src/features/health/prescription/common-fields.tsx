@@ -6,14 +6,16 @@ import { TextField } from '../../../shared/forms/text-fields';
 import { useFormatter } from '../../../store/hooks';
 import type { PrescriptionValues } from './prescription-values';
 
-export function DetailsField(): ReactNode {
+export function DetailsField({ isVaccine = false }: { isVaccine?: boolean }): ReactNode {
   const { formatMessage } = useFormatter();
   return (
     <TextField
       control={useFormContext<PrescriptionValues>().control}
       name="details"
       label={formatMessage('common.details')}
-      placeholder={formatMessage('treatments.form.detailsPlaceholder')}
+      placeholder={formatMessage(
+        isVaccine ? 'vaccinations.namePlaceholder' : 'treatments.form.detailsPlaceholder',
+      )}
       multiline
     />
   );

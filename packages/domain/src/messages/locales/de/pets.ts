@@ -54,6 +54,7 @@ export default {
     archiveLink: 'Archiv ({{petCount}})',
     unreadableRecords:
       'Einige gespeicherte Einträge sind nicht lesbar und werden nicht angezeigt. Sie wurden nicht verändert, und alles andere funktioniert wie gewohnt.',
+    addFromFile: 'Aus Backup oder geteilter Datei hinzufügen',
     restoreBackup: 'Backup wiederherstellen',
     empty: {
       group: {

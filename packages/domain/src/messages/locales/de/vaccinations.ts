@@ -3,6 +3,7 @@ export default {
   add: 'Impfung hinzufügen',
   addDate: 'Datum angeben',
   addDateFor: 'Datum angeben: {{name}}',
+  namePlaceholder: 'Die Impfung, etwa Tollwut',
   print: 'Impfübersicht drucken',
   share: 'Impfübersicht teilen',
   emptyTitle: 'Noch keine Impfungen',

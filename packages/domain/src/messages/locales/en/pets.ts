@@ -61,6 +61,7 @@ export default {
     archiveLink: 'Archive ({{petCount}})',
     unreadableRecords:
       'Some saved records couldn’t be read, so they aren’t shown. They have been left untouched, and everything else works as usual.',
+    addFromFile: 'Add from a backup or a shared file',
     restoreBackup: 'Restore a backup',
     empty: {
       group: {

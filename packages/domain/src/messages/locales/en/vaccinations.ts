@@ -4,6 +4,7 @@ export default {
   // Records when the last dose was given.
   addDate: 'Add date',
   addDateFor: 'Add date: {{name}}',
+  namePlaceholder: 'The vaccine, such as Rabies',
   print: 'Print vaccination record',
   share: 'Share vaccination record',
   emptyTitle: 'No vaccinations yet',

@@ -59,6 +59,7 @@ export default {
     archiveLink: 'Archivadas ({{petCount}})',
     unreadableRecords:
       'Algunos registros guardados no se pudieron leer y no se muestran. Siguen intactos, y todo lo demás funciona como siempre.',
+    addFromFile: 'Añadir desde una copia o un archivo compartido',
     restoreBackup: 'Restaurar una copia',
     empty: {
       group: {

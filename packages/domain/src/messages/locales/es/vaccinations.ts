@@ -3,6 +3,7 @@ export default {
   add: 'Añadir vacunación',
   addDate: 'Añadir fecha',
   addDateFor: 'Añadir fecha: {{name}}',
+  namePlaceholder: 'La vacuna, por ejemplo, rabia',
   print: 'Imprimir registro de vacunación',
   share: 'Compartir registro de vacunación',
   emptyTitle: 'Aún no hay vacunaciones',

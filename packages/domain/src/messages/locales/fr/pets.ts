@@ -59,6 +59,7 @@ export default {
     archiveLink: 'Archives ({{petCount}})',
     unreadableRecords:
       'Certaines entrées enregistrées sont illisibles et ne sont donc pas affichées. Elles n’ont pas été modifiées, et tout le reste fonctionne normalement.',
+    addFromFile: 'Ajouter depuis une sauvegarde ou un fichier partagé',
     restoreBackup: 'Restaurer une sauvegarde',
     empty: {
       group: {

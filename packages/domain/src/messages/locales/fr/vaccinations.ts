@@ -3,6 +3,7 @@ export default {
   add: 'Ajouter une vaccination',
   addDate: 'Ajouter la date',
   addDateFor: 'Ajouter la date\u00A0: {{name}}',
+  namePlaceholder: 'Le vaccin, par exemple Rage',
   print: 'Imprimer le relevé des vaccinations',
   share: 'Partager le relevé',
   emptyTitle: 'Aucune vaccination enregistrée',

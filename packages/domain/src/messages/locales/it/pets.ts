@@ -63,6 +63,7 @@ export default {
     archiveLink: 'Archivio ({{petCount}})',
     unreadableRecords:
       'Alcune voci salvate sono illeggibili, quindi non vengono mostrate. Non sono state modificate e tutto il resto funziona come sempre.',
+    addFromFile: 'Aggiungi da un backup o da un file condiviso',
     restoreBackup: 'Ripristina un backup',
     empty: {
       group: {

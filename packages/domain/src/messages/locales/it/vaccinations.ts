@@ -3,6 +3,7 @@ export default {
   add: 'Aggiungi vaccinazione',
   addDate: 'Aggiungi data',
   addDateFor: 'Aggiungi data: {{name}}',
+  namePlaceholder: 'Il vaccino, ad esempio Rabbia',
   print: 'Stampa il registro delle vaccinazioni',
   share: 'Condividi il registro',
   emptyTitle: 'Nessuna vaccinazione registrata',

@@ -45,6 +45,7 @@ export default {
     archiveLink: 'アーカイブ（{{petCount}}）',
     unreadableRecords:
       '保存された記録の一部を読み込めないため、表示していません。その記録には手を加えておらず、ほかは通常どおり使えます。',
+    addFromFile: 'バックアップや共有ファイルから追加',
     restoreBackup: 'バックアップを復元',
     empty: {
       group: {

@@ -3,6 +3,7 @@ export default {
   add: 'ワクチン接種を追加',
   addDate: '日付を追加',
   addDateFor: '日付を追加：{{name}}',
+  namePlaceholder: 'ワクチン名（例：狂犬病）',
   print: '接種記録を印刷',
   share: '接種記録を共有',
   emptyTitle: '接種記録はまだありません',

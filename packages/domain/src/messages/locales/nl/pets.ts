@@ -58,6 +58,7 @@ export default {
     archiveLink: 'Archief ({{petCount}})',
     unreadableRecords:
       'Sommige opgeslagen gegevens zijn onleesbaar en worden niet getoond. Er is niets aan veranderd en al het andere werkt zoals altijd.',
+    addFromFile: 'Toevoegen uit back-up of gedeeld bestand',
     restoreBackup: 'Back-up herstellen',
     empty: {
       group: {

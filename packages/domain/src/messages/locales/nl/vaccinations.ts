@@ -3,6 +3,7 @@ export default {
   add: 'Vaccinatie toevoegen',
   addDate: 'Datum invullen',
   addDateFor: 'Datum invullen: {{name}}',
+  namePlaceholder: 'Het vaccin, zoals rabiës',
   print: 'Vaccinatieoverzicht afdrukken',
   share: 'Vaccinatieoverzicht delen',
   emptyTitle: 'Nog geen vaccinaties',

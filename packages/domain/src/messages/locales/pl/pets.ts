@@ -64,6 +64,7 @@ export default {
     archiveLink: 'Archiwum ({{petCount}})',
     unreadableRecords:
       'Niektórych wpisów nie udało się odczytać, więc nie są widoczne. Pozostały nienaruszone, a reszta działa jak zwykle.',
+    addFromFile: 'Dodaj z kopii lub udostępnionego pliku',
     restoreBackup: 'Przywróć kopię zapasową',
     empty: {
       group: {

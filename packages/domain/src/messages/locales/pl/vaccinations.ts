@@ -3,6 +3,7 @@ export default {
   add: 'Dodaj szczepienie',
   addDate: 'Dodaj datę',
   addDateFor: 'Dodaj datę: {{name}}',
+  namePlaceholder: 'Szczepionka, np. wścieklizna',
   print: 'Drukuj kartę szczepień',
   share: 'Udostępnij kartę szczepień',
   emptyTitle: 'Nie ma jeszcze szczepień',

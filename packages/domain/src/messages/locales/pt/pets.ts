@@ -59,6 +59,7 @@ export default {
     archiveLink: 'Arquivados ({{petCount}})',
     unreadableRecords:
       'Alguns registros salvos não puderam ser lidos e não aparecem. Eles foram mantidos intactos, e todo o resto funciona normalmente.',
+    addFromFile: 'Adicionar de um backup ou arquivo compartilhado',
     restoreBackup: 'Restaurar um backup',
     empty: {
       group: {

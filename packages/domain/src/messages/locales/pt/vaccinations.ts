@@ -3,6 +3,7 @@ export default {
   add: 'Adicionar vacinação',
   addDate: 'Adicionar data',
   addDateFor: 'Adicionar data: {{name}}',
+  namePlaceholder: 'A vacina, como antirrábica',
   print: 'Imprimir registro de vacinação',
   share: 'Compartilhar registro de vacinação',
   emptyTitle: 'Nenhuma vacinação ainda',

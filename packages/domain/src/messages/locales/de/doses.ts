@@ -16,7 +16,7 @@ export default {
     amount: 'Menge',
     note: 'Notiz',
     save: 'Gabe speichern',
-    unmark: 'Eintrag entfernen',
+    unmark: 'Status entfernen',
     otherMarks: 'Ebenfalls eingetragen',
     removeMark: 'Entfernen: {{statement}}',
   },
@@ -52,6 +52,6 @@ export default {
     skipped_one: '{{count}} Gabe ausgelassen',
     skipped_other: '{{count}} Gaben ausgelassen',
     corrected: 'Gabe geändert',
-    unmarked: 'Eintrag entfernt',
+    unmarked: 'Status entfernt',
   },
 };

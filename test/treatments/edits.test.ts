@@ -167,10 +167,14 @@ it('keeps a planned step through a change, and passes on a new name', async () =
 it('says that a step stays when a course that has not begun is postponed', async () => {
   const device = await launchTreatment({ end: '2027-01-05', trackedFrom: '2026-12-30T08:00' });
   await addStep(device, { start: '2027-01-06T08:00', end: '2027-01-10' });
-  expect(openEditor(device).describeInput()).toEqual([]);
-  expect(openEditor(device).describeInput({ startDate: '2027-01-03', end: '2027-01-07' })).toEqual([
-    'The next step still starts on Jan 6, 2027.',
-  ]);
+  expect(openEditor(device).describeInput({ scope: 'correction' })).toEqual([]);
+  expect(
+    openEditor(device).describeInput({
+      scope: 'correction',
+      startDate: '2027-01-03',
+      end: '2027-01-07',
+    }),
+  ).toEqual(['The next step still starts on Jan 6, 2027.']);
 });
 
 it('shows a change that another replaced before its first dose', async () => {

@@ -74,6 +74,17 @@ test('overview: a seizure timer runs after 3 taps, and survives leaving the app'
   await expect(page.getByRole('img', { name: /8 recorded.*Phenobarbital 60 mg/ })).toBeVisible();
 });
 
+test('observations: Print opens the report of the day whose curve is shown', async ({ page }) => {
+  await openApp(page, { rows, path: `/pets/${pets.miso.id}` });
+  await pressControl(page, /^Glucose/);
+  await pressControl(page, 'Day', 'radio');
+  await pressControl(page, 'Previous day with records');
+  await pressControl(page, 'Previous day with records');
+  await pressControl(page, /^Print/);
+  await expect(getVisibleText(page, /^Jan 3, 2027, \d/)).toHaveCount(6);
+  await expect(getVisibleText(page, /^Jan [157], 2027, \d/)).toHaveCount(0);
+});
+
 test('vaccinations: a missing date is added, and the rabies certificate opens in 3 taps', async ({
   page,
 }) => {

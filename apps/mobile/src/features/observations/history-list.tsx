@@ -1,4 +1,3 @@
-import { type CalendarDate, getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import {
   listObservations,
   type ObservationHistory,
@@ -8,8 +7,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTreatmentChanges } from '../../shared/charts/use-treatment-changes';
-import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectToday } from '../../store/household/household-time';
+import { useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { CardList } from '../../ui/card-list';
 import { VStack } from '../../ui/layout';
@@ -18,10 +16,11 @@ import { SPACING } from '../../ui/tokens';
 import { LIST_ROW_HEIGHT, useViewportRowCount } from '../../ui/viewport-rows';
 import { CountCard } from './count-card';
 import { DayPager } from './day-pager';
-import { chooseInitialPeriod, getPeriodRange, PERIODS } from './history-periods';
+import { PERIODS } from './history-periods';
 import { ObservationRow } from './observation-row';
 import { ReadingCard } from './reading-card';
 import { PetTimers } from './timer-card';
+import type { PeriodSelection } from './use-period-selection';
 
 /** The period control and one chart. */
 const MIN_HEADER_HEIGHT = 320;
@@ -30,19 +29,16 @@ interface HistoryListProps {
   petId: string;
   typeLabel: string;
   history: ObservationHistory;
+  selection: PeriodSelection;
 }
 
 /** The charts and observations of the chosen period. */
-export function HistoryList({ petId, typeLabel, history }: HistoryListProps): ReactNode {
+export function HistoryList({ petId, typeLabel, history, selection }: HistoryListProps): ReactNode {
   const formatter = useFormatter();
   const { formatMessage } = formatter;
-  const today = useAppSelector(selectToday);
   const treatmentChanges = useTreatmentChanges(petId);
-  const [period, setPeriod] = useState(() => chooseInitialPeriod(history, today));
-  const [selectedDate, setSelectedDate] = useState<CalendarDate>();
-  const date = selectedDate ?? getDatePart(history.latest);
-  const { startDate, endDate } =
-    period === 'day' ? { startDate: date, endDate: date } : getPeriodRange(period, history, today);
+  const { period, selectPeriod, selectDate } = selection;
+  const { startDate, endDate } = selection.range;
 
   const { observations, readingSeries, context } = useMemo(() => {
     const range = { startDate, endDate };
@@ -72,17 +68,17 @@ export function HistoryList({ petId, typeLabel, history }: HistoryListProps): Re
               label: formatMessage(`observations.periods.${value}`),
             }))}
             value={period}
-            onChange={setPeriod}
+            onChange={selectPeriod}
           />
           {period === 'day' && (
-            <DayPager history={history} date={date} onChange={setSelectedDate} />
+            <DayPager history={history} date={startDate} onChange={selectDate} />
           )}
           {readingSeries.map((series) => (
             <ReadingCard
               key={series.unit ?? ''}
               series={series}
               context={context}
-              onSelectDate={setSelectedDate}
+              onSelectDate={selectDate}
             />
           ))}
           {!history.isMeasured && (

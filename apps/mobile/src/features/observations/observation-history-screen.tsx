@@ -13,6 +13,7 @@ import { EmptyTab } from '../../shared/records/pet-tab';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { HistoryList } from './history-list';
+import { usePeriodSelection } from './use-period-selection';
 
 /** A pet's observations of the route's `typeId`. */
 export function ObservationHistoryScreen(): ReactNode {
@@ -24,6 +25,7 @@ export function ObservationHistoryScreen(): ReactNode {
     () => records && findObservationHistory(records, typeId, lookupIndex),
     [records, typeId, lookupIndex],
   );
+  const selection = usePeriodSelection(history);
   if (!records || (!history && lookupIndex.get(typeId)?.kind !== 'observationType'))
     return <NotFoundScreen />;
 
@@ -33,9 +35,15 @@ export function ObservationHistoryScreen(): ReactNode {
     <PetSectionScreen
       title={typeLabel}
       printAction={
-        history && {
+        selection && {
           label: formatMessage('overview.print'),
-          onPress: () => openPetReport(petId, { section: 'observations', typeId }),
+          onPress: () =>
+            openPetReport(petId, {
+              section: 'observations',
+              typeId,
+              period: 'custom',
+              ...selection.range,
+            }),
         }
       }
       addAction={{
@@ -43,8 +51,14 @@ export function ObservationHistoryScreen(): ReactNode {
         onPress: () => openNewRecord('observations', petId, { typeId }),
       }}
     >
-      {history ? (
-        <HistoryList key={typeId} petId={petId} typeLabel={typeLabel} history={history} />
+      {history && selection ? (
+        <HistoryList
+          key={typeId}
+          petId={petId}
+          typeLabel={typeLabel}
+          history={history}
+          selection={selection}
+        />
       ) : (
         <EmptyTab
           icon={getTypeIcon('observationType', typeId)}

@@ -1,3 +1,4 @@
+import type { DateRange } from '@pet-records/domain/calendar/calendar-date';
 import { router } from 'expo-router';
 
 /**
@@ -6,7 +7,7 @@ import { router } from 'expo-router';
  */
 export function openPetReport(
   petId: string,
-  parameters: { section: string; typeId?: string; period?: string },
+  parameters: { section: string; typeId?: string; period?: string } & Partial<DateRange>,
 ): void {
   router.navigate({ pathname: '/pets/[petId]/report', params: { petId, ...parameters } });
 }

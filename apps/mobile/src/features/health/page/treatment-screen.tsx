@@ -1,10 +1,10 @@
-import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import { isWeeklyOrRarer } from '@pet-records/domain/treatments/prescriptions';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
 import {
   findPrescribedPhase,
   getTreatmentStatus,
 } from '@pet-records/domain/treatments/treatment-status';
+import { isVaccination } from '@pet-records/domain/vaccinations/vaccination-types';
 import { useFocusEffect } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode, useCallback, useState } from 'react';
@@ -17,6 +17,7 @@ import { TextConflicts } from '../../../shared/sync/text-conflicts';
 import { useTreatmentName } from '../../../shared/treatments/use-treatment-name';
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
+import { selectLookupIndex } from '../../../store/lookups/lookup-selectors';
 import { IconButton } from '../../../ui/button';
 import { VStack } from '../../../ui/layout';
 import { BackHeader, Screen } from '../../../ui/screen';
@@ -38,7 +39,7 @@ const TreatmentPage = memo(function TreatmentPage({
   const { entry, phases } = treatment;
   const isRare = isWeeklyOrRarer(findPrescribedPhase(treatment, time).prescription);
   const status = getTreatmentStatus(treatment, time);
-  const isVaccine = entry.typeId === getDefaultItemId('healthType', 'Vaccination');
+  const isVaccine = isVaccination(entry, useAppSelector(selectLookupIndex));
   const hasSupply =
     entry.supplyAmount !== null || (!isVaccine && (status === 'current' || status === 'planned'));
   return (

@@ -36,7 +36,6 @@ export function FormSheet<Values extends FieldValues, Output>({
 }: PropsWithChildren<FormSheetProps<Values, Output>>): ReactNode {
   const { formatMessage } = useFormatter();
   const { errors, isDirty, isSubmitting } = useFormState({ control });
-  // Asked within the sheet, because iOS cannot dismiss a dialog and its sheet together.
   const [pendingAction, setPendingAction] = useState<SheetAction>();
   const errorMessage =
     Object.keys(errors).length > 0 ? formatMessage('editor.invalidFields') : submitError;

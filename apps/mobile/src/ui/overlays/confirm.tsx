@@ -12,7 +12,8 @@ import {
 import { Button } from '../button';
 import { Text } from '../text';
 import { useUiTexts } from '../ui-texts';
-import { Sheet, SheetStackContext } from './sheet';
+import { Sheet } from './sheet';
+import { listPresentedIds, type SheetEntry, SheetStackContext } from './sheet-modal';
 
 interface DialogTexts {
   title: string;
@@ -67,10 +68,10 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => () => request?.resolve(-1), [request]);
 
   // A notification's button can request a confirmation while any sheet is open.
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
-  const registerSheet = useCallback((sheetId: string) => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  const [sheets, setSheets] = useState<SheetEntry[]>([]);
+  const registerSheet = useCallback((sheet: SheetEntry) => {
+    setSheets((entries) => [...entries, sheet]);
+    return () => setSheets((entries) => entries.filter((entry) => entry !== sheet));
   }, []);
 
   function resolveRequest(choiceIndex: number): void {
@@ -102,10 +103,10 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ChoiceContext value={requestChoice}>
-      <SheetStackContext value={{ registerSheet, topSheetId: sheetIds.at(-1), dialog }}>
+      <SheetStackContext value={{ registerSheet, presentedIds: listPresentedIds(sheets), dialog }}>
         {children}
       </SheetStackContext>
-      {sheetIds.length === 0 && dialog}
+      {sheets.length === 0 && dialog}
     </ChoiceContext>
   );
 }

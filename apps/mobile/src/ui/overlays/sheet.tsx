@@ -1,16 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  use,
-  useEffect,
-  useId,
-} from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import {
   FlatList,
   type FlatListProps,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -28,17 +20,8 @@ import { createStylesHook } from '../theme';
 import { SPACING } from '../tokens';
 import { useUiTexts } from '../ui-texts';
 import { useViewportRowCount } from '../viewport-rows';
+import { SheetModal } from './sheet-modal';
 import { useCloseOnHistoryChange } from './use-close-on-history-change';
-
-interface SheetStack {
-  /** Returns the function that unregisters the sheet. */
-  registerSheet: (sheetId: string) => () => void;
-  topSheetId: string | undefined;
-  /** The front sheet renders it as a child. */
-  dialog: ReactNode;
-}
-
-export const SheetStackContext = createContext<SheetStack | null>(null);
 
 interface SheetProps {
   title: string;
@@ -57,20 +40,10 @@ function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const sheetId = useId();
-  const { registerSheet, topSheetId, dialog } = use(SheetStackContext) ?? {};
-  useEffect(() => registerSheet?.(sheetId), [registerSheet, sheetId]);
   useCloseOnHistoryChange(onClose);
   const handleScrimPress = useGuardedPress(onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.overlay, isWide && styles.wideOverlay, { paddingTop: insets.top }]}
@@ -100,8 +73,7 @@ function SheetFrame({
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>
-      {topSheetId === sheetId && dialog}
-    </Modal>
+    </SheetModal>
   );
 }
 

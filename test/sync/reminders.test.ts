@@ -2,7 +2,13 @@ import { expect, it, vi } from 'vitest';
 
 import { checkDoseAction } from '../../apps/mobile/src/store/reminders/check-dose-action';
 import { markDoses } from '../../apps/mobile/src/store/treatments/mark-doses';
-import { createSinglePetBuilder, getDose, markDose, useSyncServer } from './use-sync-server';
+import {
+  createSinglePetBuilder,
+  getDose,
+  markDose,
+  runBeforeRequest,
+  useSyncServer,
+} from './use-sync-server';
 
 const { startSyncedPair } = await useSyncServer();
 const { rows, pet, addDailyEntry } = createSinglePetBuilder();
@@ -31,6 +37,32 @@ it('pulls before a notification’s button marks a dose', async () => {
   const [data] = services.notifications.pending.get(identifier).reminders;
   const { outcome } = await dispatch(checkDoseAction(data, 'skipped', services.clock.epochMs));
   expect(outcome).toBe('alreadyMarked');
+});
+
+it('pulls before a notification’s button marks a dose on a cold start', async () => {
+  const device = await markOnOtherDevice();
+  const { network, notifications, clock } = device.services;
+  const [data] = notifications.pending.get(identifier).reminders;
+  network.addConnectivityListener = (listener) => listener(true);
+  await device.restart();
+  const { dose } = await device.dispatch(checkDoseAction(data, 'done', clock.epochMs));
+  expect(dose.state).toBe('done');
+});
+
+it('accepts a notification’s button when the pull times out, and still stores its page', async () => {
+  const device = await markOnOtherDevice();
+  const { notifications, clock } = device.services;
+  const [data] = notifications.pending.get(identifier).reminders;
+  let releaseRequest;
+  const release = new Promise((resolve) => (releaseRequest = resolve));
+  device.interceptRequests(
+    'GET /sync/pull',
+    runBeforeRequest(() => release),
+  );
+  const check = await device.dispatch(checkDoseAction(data, 'done', clock.epochMs));
+  expect(check).toMatchObject({ outcome: 'accepted', dose: { logs: [] } });
+  releaseRequest();
+  await vi.waitUntil(() => getDose(device, entry).state === 'done', 10_000);
 });
 
 it('pushes a dose that was marked offline in the background task', async () => {

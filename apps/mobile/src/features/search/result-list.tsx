@@ -36,6 +36,8 @@ export const ResultList = memo(function ResultList({
     <VirtualList
       // A new query starts at the top, with one screen of rows.
       key={query}
+      // A phone's keyboard would otherwise cover the last results.
+      keyboardDismissMode="on-drag"
       data={items}
       initialNumToRender={useViewportRowCount(TALL_ROW_HEIGHT)}
       keyExtractor={(item) => ('row' in item ? item.row.id : item.id)}

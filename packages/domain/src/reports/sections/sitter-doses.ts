@@ -30,12 +30,12 @@ const SKIPPED_COLUMNS: ColumnDefinition[] = [
   { labelKey: 'common.notes', widthPercent: 36 },
 ];
 
+/** The amount follows the name, where further lines of instructions cannot hide it. */
 function formatRowTitle(dose: Dose, { lookupIndex, formatter }: ReportContext): string {
   const amount = getDoseAmount(dose);
-  return joinParts(
-    formatTreatment(dose.treatment, dose.phase, lookupIndex, formatter),
-    amount && formatDoseAmount(amount, formatter),
-  );
+  const text = formatTreatment(dose.treatment, dose.phase, lookupIndex, formatter);
+  const [name, ...instructions] = text.split('\n');
+  return joinLines(joinParts(name, amount && formatDoseAmount(amount, formatter)), ...instructions);
 }
 
 function createDoseCell(

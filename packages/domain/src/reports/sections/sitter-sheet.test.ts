@@ -26,6 +26,14 @@ it('has one box per dose with its amount, and none for a skipped dose, whose not
   });
 });
 
+it('puts the amount beside the name, ahead of the instructions', () => {
+  const { addInsulin, readTables } = createReportFixture();
+  addInsulin('2027-01-01T08:00', { details: 'Insulin\nSkip if not eating.' });
+  expect(readTables('sitterSheet', { range })['Doses for Miso, 7 Jan – 13 Jan'][0]).toContain(
+    'Medication: Insulin · 2 units Skip if not eating.|08:00',
+  );
+});
+
 it('names an overdue dose, a course without a repeat, and as-needed and paused medicines', () => {
   const { builder, addEntry, addInsulin, addPhase, readTables } = createReportFixture();
   addEntry('Heartworm', '2026-12-01T09:00', { repeat: 'monthly' });

@@ -42,9 +42,10 @@ export function ReviewSheet({
   const isDisabled = selectedDoses.length === 0;
 
   function markSelectedDoses(status: HealthLog['status']): void {
-    action.runAction(async () => {
+    action.runAction(async ({ reportProgressAndYield }) => {
       const isRecorded = await recordDoses(
         selectedDoses.map((dose) => ({ ...getDoseReference(dose), status, givenAt: null })),
+        reportProgressAndYield,
       );
       if (isRecorded && areAllSelected) onClose();
     });

@@ -9,6 +9,7 @@ import type { AppThunk } from '../../store/create-store';
 import { useAppStore, useFormatter } from '../../store/hooks';
 import { deleteRecords, restoreRecords } from '../../store/tables/delete-records';
 import { selectRow } from '../../store/tables/row-selectors';
+import type { TimeSlicer } from '../../store/tasks/time-slicer';
 import {
   correctDoseLog,
   type DoseReference,
@@ -26,7 +27,10 @@ import { useDoseQuestions } from './use-dose-questions';
 
 /** Each asks what must be asked, writes, and offers Undo. `false` means that the user canceled. */
 interface DoseCommands {
-  recordDoses: (marks: readonly (DoseReference & DoseStatement)[]) => Promise<boolean>;
+  recordDoses: (
+    marks: readonly (DoseReference & DoseStatement)[],
+    reportProgressAndYield?: TimeSlicer,
+  ) => Promise<boolean>;
   correctLog: (log: HealthLog, statement: Required<DoseStatement>) => Promise<boolean>;
   removeLog: (log: HealthLog) => Promise<void>;
 }
@@ -85,9 +89,9 @@ export function useDoseCommands(): DoseCommands {
   }
 
   return {
-    async recordDoses(marks) {
-      if (!(await confirmWarnings(marks))) return false;
-      const logs = await store.dispatch(markDoses(marks));
+    async recordDoses(marks, reportProgressAndYield) {
+      if (!(await confirmWarnings(marks, reportProgressAndYield))) return false;
+      const logs = await store.dispatch(markDoses(marks, reportProgressAndYield));
       const [firstLog] = logs;
       if (!firstLog) return true;
       // One answer serves the doses that several pets were due together.

@@ -11,6 +11,7 @@ import { planRestart } from '@pet-records/domain/treatments/plan-restart';
 
 import { useAppStore, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
+import { ignoreProgress, type TimeSlicer } from '../../store/tasks/time-slicer';
 import type { DoseStatement } from '../../store/treatments/mark-doses';
 import { useConfirm } from '../../ui/overlays/confirm';
 import type { DoseTarget } from './dose-actions-context';
@@ -18,9 +19,17 @@ import { requireDose, resolveDose } from './resolve-dose';
 
 interface DoseQuestions {
   /** Resolves to whether to record `marks`. It asks only if one of them has a warning. */
-  confirmWarnings: (marks: readonly (DoseTarget & DoseStatement)[]) => Promise<boolean>;
+  confirmWarnings: (
+    marks: readonly (DoseTarget & DoseStatement)[],
+    reportProgressAndYield?: TimeSlicer,
+  ) => Promise<boolean>;
   /** Resolves to whether the next dose is to count from `log`. It asks only if that moves it. */
   confirmRestart: (log: HealthLog) => Promise<boolean>;
+}
+
+interface WarningText {
+  kind: DoseWarning['kind'];
+  text: string;
 }
 
 function formatWarning(warning: DoseWarning, dose: string, formatter: Formatter): string {
@@ -44,9 +53,7 @@ export function useDoseQuestions(): DoseQuestions {
   const formatter = useFormatter();
   const { formatMessage, formatShortDate } = formatter;
 
-  function listWarnings(
-    mark: DoseTarget & DoseStatement,
-  ): { kind: DoseWarning['kind']; text: string }[] {
+  function listWarnings(mark: DoseTarget & DoseStatement): WarningText[] {
     const { status, givenAt, log } = mark;
     const isTimeUnchanged = log?.status === 'done' && log.completedLocalDateTime === givenAt;
     if (status === 'skipped' || isTimeUnchanged) return [];
@@ -66,8 +73,12 @@ export function useDoseQuestions(): DoseQuestions {
   }
 
   return {
-    async confirmWarnings(marks) {
-      const warnings = marks.flatMap(listWarnings);
+    async confirmWarnings(marks, reportProgressAndYield = ignoreProgress) {
+      const warnings: WarningText[] = [];
+      for (const mark of marks) {
+        await reportProgressAndYield('treatments.doses.saving', 0);
+        warnings.push(...listWarnings(mark));
+      }
       if (!warnings[0]) return true;
       return requestConfirmation({
         title: formatMessage(`doses.warning.title.${warnings[0].kind}`),

@@ -13,6 +13,7 @@ import { findDose, findLoggedDose } from '@pet-records/domain/treatments/doses';
 import { findPhaseAt } from '@pet-records/domain/treatments/phases';
 import { deriveRestartPhaseId, planRestart } from '@pet-records/domain/treatments/plan-restart';
 import { getScheduledAmount } from '@pet-records/domain/treatments/prescriptions';
+import { mapIncrementally } from '@pet-records/domain/utilities/incremental-task';
 
 import type { AppThunk } from '../create-store';
 import { getWriteTime, selectLocalTime } from '../household/household-time';
@@ -20,9 +21,9 @@ import { enqueueWrite, type Writer } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
 import { selectSettings } from '../settings/settings';
 import { type DeletedRecords, deleteRecords, type RecordReference } from '../tables/delete-records';
-import type { RowReference } from '../tables/partition';
 import { selectRow } from '../tables/row-selectors';
 import { buildUpdate, buildUpsert, DeletedRowError } from '../tables/row-thunks';
+import { ignoreProgress, runIncrementalTask } from '../tasks/time-slicer';
 import { requireTreatment, selectTreatment, type TreatmentReference } from './treatment-selectors';
 
 /** `occurrenceStart` is `null` for an as-needed or extra dose. */
@@ -83,9 +84,11 @@ function createLog(writer: Writer, mark: DoseReference & DoseStatement): HealthL
 /** Adds one log per mark, beside any that the dose has. The caller has asked about any warning. */
 export function markDoses(
   marks: readonly (DoseReference & DoseStatement)[],
+  reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<HealthLog[]>> {
   return enqueueWrite(async (writer) => {
-    const logs = marks.map((mark) => createLog(writer, mark));
+    const task = mapIncrementally(marks, (mark) => createLog(writer, mark));
+    const logs = await runIncrementalTask(task, 'treatments.doses.saving', reportProgressAndYield);
     await writer.writeRows(logs.map((row) => ({ table: 'healthLogs', row })));
     return logs;
   });

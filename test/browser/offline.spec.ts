@@ -39,6 +39,37 @@ function listCachedPaths(page) {
   });
 }
 
+/** Polling `getNotifications` instead would make Chromium lose the one that it is showing. */
+async function recordShownTitles(page) {
+  await page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    const showNotification = registration.showNotification.bind(registration);
+    window.shownTitles = [];
+    registration.showNotification = (title, options) =>
+      showNotification(title, options).then(() => void window.shownTitles.push(title));
+  });
+}
+
+function waitForReminder(page) {
+  return expect
+    .poll(() => page.evaluate(() => window.shownTitles.splice(0)))
+    .toEqual(['Miso: Insulin']);
+}
+
+function dispatchNotificationClick(worker, action, nowMs) {
+  return worker.evaluate(
+    async ({ action, nowMs }) => {
+      const [notification] = await self.registration.getNotifications();
+      const event = new NotificationEvent('notificationclick', { notification, action });
+      // Only a real press may extend the event or focus a window, and only pages get the test's clock.
+      event.waitUntil = (promise) => promise.catch(() => {});
+      Date.now = () => nowMs;
+      self.dispatchEvent(event);
+    },
+    { action, nowMs },
+  );
+}
+
 test('offline: a reload and deep links open the app, and a record, a drag, a report, an import and a backup work', async ({
   page,
   context,
@@ -137,6 +168,36 @@ test('offline: a new release serves the next load, and leaves an open page its i
   }
 });
 
+test('offline: Done on a notification with no tab open launches the app and marks the dose', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  await openApp(page, { path: '/settings/reminders', rows });
+  await expect(page.getByText('Next reminders')).toBeVisible();
+  const worker = await waitForServiceWorker(page);
+  await recordShownTitles(page);
+  await page.clock.fastForward('11:00:00');
+  await waitForReminder(page);
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.goto('about:blank');
+  await context.setOffline(true);
+
+  // Only a real press may open a window. This stand-in resolves as soon as the test's page exists.
+  await worker.evaluate(() => {
+    self.clients.openWindow = async (path) => {
+      self.openedPath = path;
+      let client;
+      while (!client) [client] = await self.clients.matchAll();
+      return client;
+    };
+  });
+  await dispatchNotificationClick(worker, 'done', nowMs);
+  await expect.poll(() => worker.evaluate(() => self.openedPath)).toBe('/upcoming');
+  await page.goto('/upcoming');
+  await expect(getVisibleText(page, /Done at 8:0\d PM/).first()).toBeVisible();
+});
+
 test('offline: the service worker shows a reminder, whose buttons snooze and mark the dose', async ({
   page,
   context,
@@ -145,30 +206,11 @@ test('offline: the service worker shows a reminder, whose buttons snooze and mar
   await openApp(page, { path: '/settings/reminders', rows });
   await expect(page.getByText('Next reminders')).toBeVisible();
   const worker = await waitForServiceWorker(page);
-  // Polling `getNotifications` instead would make Chromium lose the one that it is showing.
-  await page.evaluate(async () => {
-    const registration = await navigator.serviceWorker.ready;
-    const showNotification = registration.showNotification.bind(registration);
-    window.shownTitles = [];
-    registration.showNotification = (title, options) =>
-      showNotification(title, options).then(() => void window.shownTitles.push(title));
-  });
+  await recordShownTitles(page);
 
   async function pressNotification(action) {
-    await expect
-      .poll(() => page.evaluate(() => window.shownTitles.splice(0)))
-      .toEqual(['Miso: Insulin']);
-    await worker.evaluate(
-      async ({ action, nowMs }) => {
-        const [notification] = await self.registration.getNotifications();
-        const event = new NotificationEvent('notificationclick', { notification, action });
-        // Only a real press may extend the event or focus a window, and only pages get the test's clock.
-        event.waitUntil = (promise) => promise.catch(() => {});
-        Date.now = () => nowMs;
-        self.dispatchEvent(event);
-      },
-      { action, nowMs: await page.evaluate(() => Date.now()) },
-    );
+    await waitForReminder(page);
+    await dispatchNotificationClick(worker, action, await page.evaluate(() => Date.now()));
   }
 
   await page.clock.fastForward('11:00:00');

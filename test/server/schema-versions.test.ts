@@ -63,6 +63,16 @@ it('keeps the timestamp of such a field, which a version 2 client clears by omit
   expect((await user.pullAllChanges())[0].row.weightUnit).toBeNull();
 });
 
+it('drops the instant of a dose whose local time a version 1 client corrects', async () => {
+  const change = createChange('healthLogs');
+  await user.pushChanges([change], { schemaVersion: 2 });
+  const edit = editChange(change, { completedLocalDateTime: '2027-01-06T08:05' });
+  edit.row.fieldUpdatedAt = { completedLocalDateTime: edit.row.updatedAt };
+  await user.pushChanges([toVersion1Change(edit)]);
+  expect(change.row.completedAt).not.toBeNull();
+  expect((await user.pullAllChanges())[0].row).toEqual({ ...edit.row, completedAt: null });
+});
+
 it('erases the content of a tombstone in every table, whatever a client sends or omits', async () => {
   const changes = createChanges(TABLE_NAMES.length);
   await user.pushChanges(changes, { schemaVersion: 2 });

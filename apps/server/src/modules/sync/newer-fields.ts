@@ -1,5 +1,6 @@
 import { MAX_PUSH_BYTES, type PushChange } from '@pet-records/domain/api/sync';
 import { getFieldTimestamps } from '@pet-records/domain/sync/row-versions';
+import { parseRow } from '@pet-records/domain/tables/row-schemas';
 import { getFieldValue, type Row, type TableName } from '@pet-records/domain/tables/tables';
 
 import { listColumns, pickStoredFields } from './columns';
@@ -73,9 +74,7 @@ export async function fillOmittedFields(
   return changes.map((change) => {
     const storedRow = storedRows.get(change.id);
     if (!storedRow) return change;
-    return {
-      ...change,
-      row: copyFields(pickStoredFields(table, change.row), storedRow, change.omittedFields),
-    };
+    const row = copyFields(pickStoredFields(table, change.row), storedRow, change.omittedFields);
+    return { ...change, row: parseRow(table, row) };
   });
 }

@@ -50,6 +50,11 @@ export const healthLogs: RecordTableDefinition<typeof healthLogFields> = {
     ['occurrenceStart', 'status', 'completedLocalDateTime', 'completedAt'],
     ['amount', 'doseUnit'],
   ],
+  fillDefaults(row) {
+    // A version 1 app corrects the local time alone, after which the instant is another time's.
+    const { completedLocalDateTime = '', completedAt = '' } = row.fieldUpdatedAt ?? {};
+    if (completedLocalDateTime > completedAt) row.completedAt = null;
+  },
   rule: {
     isSatisfied: (row) => getLogDateTime(row) !== '',
     message: encodeMessage('validation.doseTimeRequired'),

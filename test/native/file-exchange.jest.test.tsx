@@ -7,8 +7,10 @@ import { createFileExchange } from '../../apps/mobile/src/platform/native/file-e
 import { createMediaStorage } from '../../apps/mobile/src/platform/native/media-storage';
 import { AppProviders } from '../../apps/mobile/src/shell/app-providers';
 import { RecoveryScreen } from '../../apps/mobile/src/shell/recovery-screen';
+import { signOut } from '../../apps/mobile/src/store/account/sign-out';
 import { unreadableShardsFound } from '../../apps/mobile/src/store/persistence/storage-slice';
 import { selectPets } from '../../apps/mobile/src/store/pets/pet-selectors';
+import { updateSettings } from '../../apps/mobile/src/store/settings/settings';
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
 import { createBackupBytes, launchDevice, listContentRows } from '../support/backup';
 import {
@@ -17,6 +19,7 @@ import {
   indexRowContents,
   PDF_BYTES,
 } from '../support/backup-household';
+import { launchStore } from '../support/store';
 import {
   cancelDirectoryPicker,
   createNativeError,
@@ -76,6 +79,26 @@ describe('file exchange', () => {
     await files.shareFile({ ...outputFile, name: 'c.csv' }, () => {});
     expect(listFilePaths(Paths.cache)).toEqual(['shared/c.csv']);
   });
+});
+
+it.each([
+  ['every cached copy', null, []],
+  ['no copy of a backup that was just sent', '2027-01-07T09:00:00.000Z', ['shared/backup.zip']],
+])('removes %s with the records of the device', async (_name, lastBackupAt, expectedPaths) => {
+  jest.spyOn(Date, 'now').mockReturnValue(60_000);
+  const { store } = await launchStore({ files });
+  await files.shareFile({ name: 'backup.zip', mimeType: 'application/zip' }, () => {});
+  await store.dispatch(updateSettings({ lastBackupAt }));
+  await store.dispatch(signOut({ removesRecords: true }));
+  expect(listFilePaths(Paths.cache)).toEqual(expectedPaths);
+});
+
+it('removes a day-old copy and a printed PDF at launch', async () => {
+  await files.shareFile({ name: 'a.csv', mimeType: 'text/csv' }, () => {});
+  new Directory(Paths.cache, 'Print').create();
+  new File(Paths.cache, 'Print', 'report.pdf').create();
+  await launchStore({ files });
+  expect(listFilePaths(Paths.cache)).toEqual([]);
 });
 
 it('moves a household to another phone through the share sheet and the picker', async () => {

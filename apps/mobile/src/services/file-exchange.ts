@@ -1,3 +1,8 @@
+import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
+
+/** An Android app can read a shared file after the share sheet has closed. */
+export const CACHED_FILE_RETENTION_MS = MS_PER_DAY;
+
 export interface PickedFile {
   name: string;
   uri: string;
@@ -46,4 +51,6 @@ export interface FileExchange {
   saveFile?: (file: OutputFile, writeContent: WriteContent) => Promise<boolean>;
   /** Shows the content in the platform's viewer. Must be called within the user's gesture. */
   viewFile: (file: OutputFile, writeContent: WriteContent) => Promise<void>;
+  /** Removes the copies that were handed to other apps at least `minAgeMs` ago. Absent in a browser. */
+  removeCachedFiles?: (minAgeMs: number) => void;
 }

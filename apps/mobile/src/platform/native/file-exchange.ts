@@ -8,7 +8,7 @@ import {
   ViewerUnavailableError,
   type WriteContent,
 } from '../../services/file-exchange';
-import { allocateSharedFile } from './files';
+import { allocateSharedFile, removeCachedFiles } from './files';
 import { pickFiles } from './pick-files';
 
 type NativeError = Error & { code?: string };
@@ -75,5 +75,6 @@ export function createFileExchange(): FileExchange {
     shareFile,
     saveFile,
     viewFile,
+    removeCachedFiles,
   };
 }

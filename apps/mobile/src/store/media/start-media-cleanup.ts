@@ -1,5 +1,6 @@
 import { MEDIA_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 
+import { CACHED_FILE_RETENTION_MS } from '../../services/file-exchange';
 import { addAppListener, type AppThunk } from '../create-store';
 import { formatShardKeyPrefix } from '../persistence/shard-format';
 import { storeLoaded } from '../persistence/storage-slice';
@@ -81,11 +82,12 @@ function listRemovedIds(previousState: RootState, state: RootState): string[] {
 
 /** Removes a file when its row stops being live, and at launch any that an interruption left. */
 export function startMediaCleanup(): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { services }) => {
     dispatch(
       addAppListener({
         actionCreator: storeLoaded,
         effect: () => {
+          services.files.removeCachedFiles?.(CACHED_FILE_RETENTION_MS);
           const liveIds = new Set(listLiveMedia(getState()).map(({ row }) => row.id));
           return dispatch(removeUnusedFiles((id) => !liveIds.has(id)));
         },

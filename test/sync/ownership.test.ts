@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, it, vi } from 'vitest';
 
 import { deleteAccount } from '../../apps/mobile/src/store/account/delete-account';
@@ -13,6 +15,7 @@ import {
 import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
 import { deleteWithChildren } from '../../apps/mobile/src/store/tables/cascade';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { createMemoryStorage } from '../../dev/fakes/memory-storage';
 import { createJpegBytes } from '../support/server/sample-changes';
 import {
   createSinglePetBuilder,
@@ -64,6 +67,7 @@ it("asks before a free user's records enter a subscriber's account, and then cop
   const device = await addOwnedDevice(freeUser);
   expect(await switchAccount(device, subscriber, 'cancel')).toEqual({
     ownerEmail: freeUser.email,
+    isOwnerUnknown: false,
     email: subscriber.email,
     hasUnsyncedRecords: true,
     missingFileCount: 0,
@@ -87,6 +91,27 @@ it('asks before the records of a deleted account enter the next one', async () =
     hasUnsyncedRecords: true,
   });
   await expectWholePet(nextUser);
+});
+
+it.each([
+  ['asks once', 'someone has signed out', [['documents/account', '{"session":null}']], 1],
+  ['does not ask', 'nobody has signed in', [], 0],
+])('%s if %s under format 1', async (_outcome, _history, accountEntries, expectedCount) => {
+  const entries = Object.entries(
+    JSON.parse(readFileSync(new URL('../fixtures/device/v1/storage.json', import.meta.url))),
+  ).filter(([key]) => !/^documents\/(account|entitlement)/.test(key));
+  const device = await addDevice(null, {
+    storage: createMemoryStorage([...entries, ...accountEntries]),
+  });
+  const user = await server.signInSubscriber();
+  const chooseAccountChange = vi.fn(async () => 'copy');
+  await device.signIn(user.email, chooseAccountChange);
+  expect(chooseAccountChange.mock.calls).toMatchObject(
+    Array(expectedCount).fill([
+      { ownerEmail: null, isOwnerUnknown: true, hasUnsyncedRecords: true },
+    ]),
+  );
+  expect(await switchAccount(device, user, 'cancel')).toBeUndefined();
 });
 
 it("removes another account's records from the device, and from neither account", async () => {

@@ -19,7 +19,7 @@ export interface AccountChangeRequest {
 export function AccountChangeQuestion({ change, onChoose }: AccountChangeRequest): ReactNode {
   const { formatMessage } = useFormatter();
   const confirmRemoval = useConfirmRemoval();
-  const { ownerEmail, email, hasUnsyncedRecords, missingFileCount } = change;
+  const { ownerEmail, isOwnerUnknown, email, hasUnsyncedRecords, missingFileCount } = change;
 
   async function chooseRemoval(): Promise<void> {
     if (!hasUnsyncedRecords || (await confirmRemoval('unsynced'))) onChoose('remove');
@@ -29,10 +29,17 @@ export function AccountChangeQuestion({ change, onChoose }: AccountChangeRequest
     <VStack gap="md">
       <EmptyState
         icon={UsersRound}
-        title={formatMessage('account.change.title')}
+        title={formatMessage(
+          isOwnerUnknown ? 'account.change.titleUnknownOwner' : 'account.change.title',
+        )}
         message={
           ownerEmail === null
-            ? formatMessage('account.change.messageDeletedOwner', { email })
+            ? formatMessage(
+                isOwnerUnknown
+                  ? 'account.change.messageUnknownOwner'
+                  : 'account.change.messageDeletedOwner',
+                { email },
+              )
             : formatMessage('account.change.message', { ownerEmail, email })
         }
       />

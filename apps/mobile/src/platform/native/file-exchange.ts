@@ -33,7 +33,10 @@ async function writeTemporaryFile(name: string, writeContent: WriteContent): Pro
   return file;
 }
 
-async function shareFile({ name, mimeType }: OutputFile, writeContent: WriteContent): Promise<void> {
+async function shareFile(
+  { name, mimeType }: OutputFile,
+  writeContent: WriteContent,
+): Promise<void> {
   const { uri } = await writeTemporaryFile(name, writeContent);
   await shareAsync(uri, { mimeType, dialogTitle: name });
 }

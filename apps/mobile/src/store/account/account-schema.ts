@@ -10,6 +10,8 @@ export const accountSchema = v.object({
   /** The account that the rows on this device belong to. It outlasts the session and the account. */
   owner: allowNull(userSchema),
   isOwnerDeleted: v.optional(v.boolean(), false),
+  /** Someone has signed in and out under format 1, which did not record who. */
+  isOwnerUnknown: v.optional(v.boolean(), false),
   /** Set while the rows are being removed from the device, so that a launch completes it. */
   isRemovalPending: v.optional(v.boolean(), false),
   /** Pets that were deleted while signed out. */

@@ -55,7 +55,8 @@ export function isBackupCurrent(state: RootState): boolean {
 export function checkForUnsyncedRecords(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const state = getState();
-    if (selectAccount(state).isOwnerDeleted) return hasRecords(state);
+    const { isOwnerDeleted, isOwnerUnknown } = selectAccount(state);
+    if (isOwnerDeleted || isOwnerUnknown) return hasRecords(state);
     if (TABLE_NAMES.some((table) => listPendingRows(state, table).some(isUserContent))) return true;
     return (await dispatch(listMediaToUpload())).length > 0;
   };
@@ -74,6 +75,8 @@ function listShardKeys(state: RootState): string[] {
 export async function removeDeviceRecords(writer: Writer): Promise<void> {
   const { dispatch, getState, services, writeDocument } = writer;
   await writeDocument('account', { isRemovalPending: true });
+  // Another app may not have read the backup yet that the user has just sent to it.
+  services.files.removeCachedFiles?.(isBackupCurrent(getState()) ? RECENT_BACKUP_MS : 0);
   await services.storage.removeEntries(listShardKeys(getState()));
   dispatch(unreadableShardsFound([]));
   dispatch(tablesLoaded(createEmptyTables()));

@@ -17,8 +17,9 @@ import { revokeSignedOutToken } from './sign-out';
 import { withdrawUnsentDeletions } from './unconfirmed-deletions';
 
 export interface AccountChange {
-  /** `null` if the account that owns the device's records has been deleted. */
+  /** `null` if the account that owns the device's records has been deleted, or is unknown. */
   ownerEmail: string | null;
+  isOwnerUnknown: boolean;
   email: string;
   /** Whether some of the records exist only on this device. */
   hasUnsyncedRecords: boolean;
@@ -39,12 +40,13 @@ function requestChoice(
   chooseAccountChange: ChooseAccountChange,
 ): AppThunk<Promise<AccountChangeChoice | 'cancel' | null>> {
   return async (dispatch, getState) => {
-    const { owner, isOwnerDeleted, isRemovalPending } = selectAccount(getState());
+    const { owner, isOwnerDeleted, isOwnerUnknown, isRemovalPending } = selectAccount(getState());
     if (isRemovalPending) return 'remove';
-    if (owner === null || owner.userId === user.userId) return null;
+    if (owner ? owner.userId === user.userId : !isOwnerUnknown) return null;
     if (!hasRecords(getState())) return 'remove';
     return chooseAccountChange({
-      ownerEmail: isOwnerDeleted ? null : owner.email,
+      ownerEmail: owner && !isOwnerDeleted ? owner.email : null,
+      isOwnerUnknown,
       email: user.email,
       hasUnsyncedRecords: await dispatch(checkForUnsyncedRecords()),
       missingFileCount: (await dispatch(listMissingMedia())).length,
@@ -74,6 +76,7 @@ function storeSession(
       expiredEmail: null,
       owner: session,
       isOwnerDeleted: false,
+      isOwnerUnknown: false,
     });
   });
 }

@@ -43,6 +43,7 @@ const getBlankFields = memoizeByValue((table: TableName) =>
 
 function upgradeRow(table: TableName, storedRow: StoredRow, isSyncing: boolean): StoredRow {
   const row = eraseIfDeleted(table, { ...getBlankFields(table), ...storedRow.row });
+  getTableDefinition(table).fillDefaults?.(row);
   if (isRevivedWithoutContent(table, row)) {
     // Versioned at the epoch, so that the server's row replaces it.
     const tombstone = { ...row, deleted: true, updatedAt: EPOCH, fieldUpdatedAt: {} };
@@ -78,12 +79,13 @@ const accountSchema = v.looseObject({
   syncedUser: allowNull(userSchema),
 });
 
-/** Version 1 recorded an account only from its first sync. */
+/** Version 1 wrote the document at the first sign-in, but kept a user only if they had synced. */
 async function recordOwner({ storage }: Services, entries: Entries): Promise<void> {
   const account = readDocument(entries, 'account', accountSchema);
   if (!account) return;
   const { syncedUser, ...fields } = account;
-  const upgradedAccount = { owner: fields.session ?? syncedUser, ...fields };
+  const owner = fields.session ?? syncedUser;
+  const upgradedAccount = { owner, isOwnerUnknown: owner === null, ...fields };
   await storage.writeEntry(formatDocumentKey('account'), JSON.stringify(upgradedAccount));
 }
 

@@ -34,6 +34,9 @@ export default {
   change: {
     title: 'Auf diesem Gerät sind Einträge eines anderen Kontos',
     message: 'Sie gehören zu {{ownerEmail}}, und du meldest dich als {{email}} an.',
+    titleUnknownOwner: 'Sind die Einträge auf diesem Gerät deine?',
+    messageUnknownOwner:
+      'Hier war schon einmal jemand angemeldet, und du meldest dich als {{email}} an. Wenn es deine Einträge sind, kopiere sie in dein Konto.',
     messageDeletedOwner:
       'Sie gehören zu einem gelöschten Konto, und du meldest dich als {{email}} an.',
     remove: 'Nur Einträge meines Kontos nutzen',

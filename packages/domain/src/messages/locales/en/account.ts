@@ -35,6 +35,9 @@ export default {
   change: {
     title: 'This device has another account’s records',
     message: 'They belong to {{ownerEmail}}, and you’re signing in as {{email}}.',
+    titleUnknownOwner: 'Are the records on this device yours?',
+    messageUnknownOwner:
+      'Someone was signed in here before, and you’re signing in as {{email}}. If the records are yours, copy them to your account.',
     messageDeletedOwner:
       'They belong to an account that was deleted, and you’re signing in as {{email}}.',
     remove: 'Use only my account’s records',

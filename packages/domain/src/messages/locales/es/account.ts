@@ -36,6 +36,9 @@ export default {
   change: {
     title: 'Este dispositivo tiene registros de otra cuenta',
     message: 'Pertenecen a {{ownerEmail}} y estás iniciando sesión como {{email}}.',
+    titleUnknownOwner: '¿Son tuyos los registros de este dispositivo?',
+    messageUnknownOwner:
+      'Alguien inició sesión aquí antes y estás iniciando sesión como {{email}}. Si los registros son tuyos, cópialos a tu cuenta.',
     messageDeletedOwner:
       'Pertenecen a una cuenta eliminada y estás iniciando sesión como {{email}}.',
     remove: 'Usar solo los de mi cuenta',

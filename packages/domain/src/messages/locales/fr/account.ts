@@ -36,6 +36,9 @@ export default {
   change: {
     title: 'Cet appareil contient les données d’un autre compte',
     message: 'Elles appartiennent à {{ownerEmail}}, et vous vous connectez avec {{email}}.',
+    titleUnknownOwner: 'Les données de cet appareil sont-elles les vôtres ?',
+    messageUnknownOwner:
+      'Une personne s’est déjà connectée ici, et vous vous connectez avec {{email}}. Si ces données sont les vôtres, copiez-les dans votre compte.',
     messageDeletedOwner:
       'Elles appartiennent à un compte supprimé, et vous vous connectez avec {{email}}.',
     remove: 'Garder seulement celles de mon compte',

@@ -36,6 +36,9 @@ export default {
   change: {
     title: 'Questo dispositivo ha i dati di un altro account',
     message: 'Appartengono a {{ownerEmail}} e stai accedendo come {{email}}.',
+    titleUnknownOwner: 'I dati su questo dispositivo sono tuoi?',
+    messageUnknownOwner:
+      'Qualcuno ha già effettuato l’accesso qui e stai accedendo come {{email}}. Se i dati sono tuoi, copiali nel tuo account.',
     messageDeletedOwner: 'Appartengono a un account eliminato e stai accedendo come {{email}}.',
     remove: 'Usa solo i dati del mio account',
     removeSynced: 'Gli altri dati vengono rimossi da questo dispositivo. Restano nel loro account.',

@@ -32,6 +32,9 @@ export default {
   change: {
     title: 'この端末には別のアカウントの記録があります',
     message: '記録は {{ownerEmail}} のものですが、{{email}} でログインしようとしています。',
+    titleUnknownOwner: 'この端末の記録はあなたのものですか？',
+    messageUnknownOwner:
+      'この端末では以前にログインが行われており、今回は {{email}} でログインしようとしています。ご自身の記録であれば、アカウントにコピーしてください。',
     messageDeletedOwner:
       '記録は削除されたアカウントのものですが、{{email}} でログインしようとしています。',
     remove: '自分のアカウントの記録だけを使う',

@@ -34,6 +34,9 @@ export default {
   change: {
     title: 'Op dit apparaat staan gegevens van een ander account',
     message: 'Ze zijn van {{ownerEmail}} en je logt in als {{email}}.',
+    titleUnknownOwner: 'Zijn de gegevens op dit apparaat van jou?',
+    messageUnknownOwner:
+      'Hier was eerder iemand ingelogd en je logt in als {{email}}. Zijn de gegevens van jou, kopieer ze dan naar je account.',
     messageDeletedOwner: 'Ze zijn van een verwijderd account en je logt in als {{email}}.',
     remove: 'Alleen gegevens van mijn account gebruiken',
     removeSynced:

@@ -38,6 +38,9 @@ export default {
   change: {
     title: 'Na tym urządzeniu są wpisy z innego konta',
     message: 'Należą do konta {{ownerEmail}}, a logujesz się jako {{email}}.',
+    titleUnknownOwner: 'Czy wpisy na tym urządzeniu są Twoje?',
+    messageUnknownOwner:
+      'Ktoś był tu już zalogowany, a logujesz się jako {{email}}. Jeśli to Twoje wpisy, skopiuj je na swoje konto.',
     messageDeletedOwner: 'Należą do usuniętego konta, a logujesz się jako {{email}}.',
     remove: 'Użyj tylko wpisów z mojego konta',
     removeSynced:

@@ -37,6 +37,9 @@ export default {
   change: {
     title: 'Este dispositivo tem registros de outra conta',
     message: 'Eles pertencem a {{ownerEmail}}, e você está entrando como {{email}}.',
+    titleUnknownOwner: 'Os registros deste dispositivo são seus?',
+    messageUnknownOwner:
+      'Alguém já entrou aqui antes, e você está entrando como {{email}}. Se os registros forem seus, copie-os para a sua conta.',
     messageDeletedOwner:
       'Eles pertencem a uma conta excluída, e você está entrando como {{email}}.',
     remove: 'Usar só os da minha conta',

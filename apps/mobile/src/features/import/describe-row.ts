@@ -22,6 +22,7 @@ function listDetails(row: Row, formatter: Formatter): (string | null | false)[] 
         date: formatDate(row.birthDate),
       }),
     'repeat' in row && formatPrescription(row, formatter),
+    'end' in row && row.end && formatMessage('reports.dates.until', { date: formatDate(row.end) }),
     'status' in row && formatMessage(`schedule.state.${row.status}`),
     'amount' in row &&
       row.amount !== null &&

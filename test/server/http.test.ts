@@ -99,7 +99,7 @@ it('allows cross-origin requests only from CORS_ORIGINS', async () => {
     'access-control-allow-origin': APP_ORIGIN,
     'access-control-allow-methods': 'GET, POST, PUT, DELETE',
     'access-control-allow-headers': 'authorization',
-    'access-control-expose-headers': 'retry-after',
+    'access-control-expose-headers': 'retry-after, next-cursor',
   });
   expect(await sendPreflight('http://localhost:1')).not.toHaveProperty(
     'access-control-allow-origin',

@@ -44,6 +44,52 @@ it('splits a push that exceeds the byte limit', async () => {
   expect(events.map((event) => deviceB.getRow('events', event))).toEqual(events);
 });
 
+function recordPulledIds(device) {
+  const pulledIds = [];
+  async function recordPage(sendRequest) {
+    const response = await sendRequest();
+    pulledIds.push(...(await response.clone().json()).changes.map(({ id }) => id));
+    return response;
+  }
+  device.interceptRequests('GET /sync/pull', recordPage, Infinity);
+  return pulledIds;
+}
+
+it('does not download its own pushes, unless another device has pushed before them', async () => {
+  const { rows, pet, events } = buildEvents(2500);
+  const user = await server.signInSubscriber();
+  const deviceA = await addDevice(user, { rows });
+  const pulledIds = recordPulledIds(deviceA);
+  await deviceA.sync();
+  expect(deviceA.getPendingCount()).toBe(0);
+  expect(pulledIds).toEqual([]);
+
+  const deviceB = await addDevice(user);
+  await deviceB.sync();
+  await deviceB.dispatch(updateRow('pets', pet, { name: 'Renamed' }));
+  await deviceA.dispatch(updateRow('events', events[0], { cost: 7 }));
+  await syncInOrder(deviceB, deviceA);
+  expect(pulledIds).toEqual([pet.id, events[0].id]);
+});
+
+it('requests a page before it reads the previous one, and skips neither if that fails', async () => {
+  const { user, deviceA } = await startSyncedPair(buildEvents(2500).rows);
+  const device = await addDevice(user);
+  let bodyController;
+  device.interceptRequests('GET /sync/pull', async (sendRequest) => {
+    const response = await sendRequest();
+    await response.arrayBuffer();
+    const body = new ReadableStream({ start: (controller) => void (bodyController = controller) });
+    return new Response(body, { headers: response.headers });
+  });
+  device.interceptRequests('GET /sync/pull', (sendRequest) =>
+    sendRequest().finally(() => bodyController.error(new TypeError('Network request failed'))),
+  );
+  expect(await device.trySync()).toBe('unreachable');
+  await device.sync();
+  expect(device.getRowsById()).toEqual(deviceA.getRowsById());
+});
+
 it('rewrites no shard when a pull returns only its own pushes', async () => {
   const { deviceA } = await startSyncedPair(buildEvents(50).rows);
   const writeEntry = vi.spyOn(deviceA.services.storage, 'writeEntry');

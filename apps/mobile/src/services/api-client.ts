@@ -57,9 +57,11 @@ interface SyncRequestOptions {
   signal?: AbortSignal;
 }
 
-interface PullOptions extends SyncRequestOptions {
+export interface PullOptions extends SyncRequestOptions {
   /** How long the server may hold the request while it has no change. */
   waitSeconds?: number;
+  /** Called before the body is read, if the response's headers announce another page. */
+  onNextCursor?: (nextCursor: Instant) => void;
 }
 
 /** A failed request rejects with an `ApiError`. The token comes from `TokenStorage`. */

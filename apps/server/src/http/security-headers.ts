@@ -1,4 +1,8 @@
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
+
 import cors from '@fastify/cors';
+import { NEXT_CURSOR_HEADER } from '@pet-records/domain/api/sync';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 
@@ -6,13 +10,9 @@ import type { ServerConfiguration } from '../configuration';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-export async function registerSecurityHeaders(
-  server: FastifyInstance,
-  { PUBLIC_URL, CORS_ORIGINS }: ServerConfiguration,
-): Promise<void> {
-  const isHttps = PUBLIC_URL.startsWith('https:');
+/** They are the same for every response, so Helmet runs once and not for each request. */
+function createSecurityHeaders(isHttps: boolean): OutgoingHttpHeaders {
   const localSources = ["'self'", 'blob:', 'data:'];
-  // Built once: @fastify/helmet would validate and build this policy again for every request.
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
@@ -35,15 +35,28 @@ export async function registerSecurityHeaders(
     // With an opener policy, the app would see its checkout popup as closed while it is open.
     crossOriginOpenerPolicy: false,
   });
-  server.addHook('onRequest', (request, reply, done) => {
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  setSecurityHeaders(response.req, response, () => {});
+  return response.getHeaders();
+}
+
+export async function registerSecurityHeaders(
+  server: FastifyInstance,
+  { PUBLIC_URL, CORS_ORIGINS }: ServerConfiguration,
+): Promise<void> {
+  const headers = {
+    ...createSecurityHeaders(PUBLIC_URL.startsWith('https:')),
     // Static files override this.
-    reply.header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+    'cache-control': 'no-store',
+  };
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
   await server.register(cors, {
     origin: CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['retry-after'],
+    exposedHeaders: ['retry-after', NEXT_CURSOR_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     strictPreflight: false,
   });

@@ -11,6 +11,8 @@ export const MAX_PUSH_BYTES = 8 * 1024 ** 2;
 export const MAX_PULL_CHANGE_COUNT = 1000;
 export const MAX_ROWS_PER_ACCOUNT = 1_000_000;
 export const MAX_PULL_WAIT_SECONDS = 25;
+/** Holds the `nextCursor` of a page that has more, for a client that has not read the body yet. */
+export const NEXT_CURSOR_HEADER = 'next-cursor';
 /** The server replaces a row's timestamp that is further ahead of its clock by the current time. */
 export const MAX_CLOCK_SKEW_MS = MS_PER_DAY;
 
@@ -75,12 +77,27 @@ export type PushResult = v.InferOutput<typeof pushResultSchema>;
 /** `results` is in the order of the request's `changes`. */
 export const pushResponseSchema = v.object({
   results: v.array(pushResultSchema),
+  /** The account's cursor before and after the push. Version 1 did not send it. */
+  cursorRange: v.optional(v.tuple([instantSchema, instantSchema])),
   ...serverStateFields,
 });
 export type PushResponse = v.InferOutput<typeof pushResponseSchema>;
 
+interface PulledChange {
+  table: string;
+  id: string;
+  row: unknown;
+}
+
+/** Without a JIT, an object schema takes about as long per change as `JSON.parse` does. */
+function isPulledChange(change: Partial<PulledChange> | null): boolean {
+  return typeof change?.table === 'string' && typeof change.id === 'string' && 'row' in change;
+}
+
 export const pullResponseSchema = v.object({
-  changes: v.array(v.object({ table: v.string(), id: v.string(), row: v.unknown() })),
+  changes: v.custom<PulledChange[]>(
+    (changes) => Array.isArray(changes) && changes.every(isPulledChange),
+  ),
   nextCursor: instantSchema,
   hasMore: v.boolean(),
   schemaVersion: schemaVersionSchema,

@@ -24,7 +24,7 @@ import { assertWithinLimit } from './limits';
 import { RangeReader } from './range-reader';
 
 /** The number of rows that are processed between two progress reports. */
-const ROW_BATCH_SIZE = 100;
+const ROW_BATCH_SIZE = 40;
 /** For progress, the number of rows that take about as long as one file. */
 const ROWS_PER_FILE = 200;
 

@@ -1,6 +1,7 @@
 import { addDays, addMinutes, getDatePart, type LocalDateTime } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import type { HealthLog } from '../tables/tables';
+import { memoizeWeakly } from '../utilities/memoize';
 import { findLastOccurrence, findNextOccurrence } from './occurrences';
 import { findPhaseAt } from './phases';
 import { isRepeating, isWeeklyOrRarer } from './prescriptions';
@@ -8,8 +9,7 @@ import { isBeforeTracking, isPastOneOff, type Treatment } from './treatment';
 
 export type DoseState = 'done' | 'skipped' | 'upcoming' | 'untracked' | 'overdue' | 'unmarked';
 
-/** The one occurrence that is overdue unless it is marked or untracked. */
-export function findOverdueCandidate(
+function computeOverdueCandidate(
   { phases }: Treatment,
   { now, today }: LocalTime,
 ): LocalDateTime | null {
@@ -29,6 +29,15 @@ export function findOverdueCandidate(
   return wasSuspended || today > addDays(end ?? (isFinal ? getDatePart(start) : today), 1)
     ? null
     : start;
+}
+
+const getCandidateLookup = memoizeWeakly((time: LocalTime) =>
+  memoizeWeakly((treatment: Treatment) => computeOverdueCandidate(treatment, time)),
+);
+
+/** The one occurrence that is overdue unless it is marked or untracked. */
+export function findOverdueCandidate(treatment: Treatment, time: LocalTime): LocalDateTime | null {
+  return getCandidateLookup(time)(treatment);
 }
 
 /** The state of an occurrence, for every screen, notification, report and export. */

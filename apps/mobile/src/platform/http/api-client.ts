@@ -2,6 +2,7 @@ import { sessionResponseSchema, verifyResponseSchema } from '@pet-records/domain
 import { mediaListResponseSchema, uploadResponseSchema } from '@pet-records/domain/api/media';
 import {
   MAX_PUSH_BYTES,
+  NEXT_CURSOR_HEADER,
   pullResponseSchema,
   pushResponseSchema,
 } from '@pet-records/domain/api/sync';
@@ -74,7 +75,7 @@ export function createApiClient(sendRequest: SendRequest): Omit<ApiClient, 'setL
       sendRequest({ method: 'POST', path: '/auth/signout', token, readResponse: ignoreResponse }),
     deleteAccount: () =>
       sendRequest({ method: 'DELETE', path: '/account', readResponse: ignoreResponse }),
-    pullChanges(cursor, { checkpoint, waitSeconds = 0, signal } = {}) {
+    pullChanges(cursor, { checkpoint, waitSeconds = 0, signal, onNextCursor } = {}) {
       const query = new URLSearchParams({
         ...(cursor && { since: cursor }),
         ...(checkpoint && { checkpoint }),
@@ -85,7 +86,11 @@ export function createApiClient(sendRequest: SendRequest): Omit<ApiClient, 'setL
         path: query === '' ? '/sync/pull' : `/sync/pull?${query}`,
         signal,
         waitMs: waitSeconds * 1000,
-        readResponse: createJsonReader(pullResponseSchema),
+        readResponse(response) {
+          const nextCursor = response.headers.get(NEXT_CURSOR_HEADER);
+          if (nextCursor) onNextCursor?.(nextCursor);
+          return createJsonReader(pullResponseSchema)(response);
+        },
       });
     },
     pushChanges,

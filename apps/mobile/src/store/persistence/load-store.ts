@@ -44,7 +44,9 @@ async function parseTablesInSlices(
 async function loadEntries(writer: Writer, reportProgressAndYield: TimeSlicer): Promise<boolean> {
   const { dispatch, getState, services } = writer;
   const entries = await readMigratedEntries(services, reportProgressAndYield);
-  const { tables, unreadableKeys } = getState().storage.isSnapshotLoaded
+  const { isSnapshotLoaded, loadingFraction } = getState().storage;
+  const isScreenShown = isSnapshotLoaded || loadingFraction !== null;
+  const { tables, unreadableKeys } = isScreenShown
     ? await parseTablesInSlices(entries)
     : runToCompletion(parseTables(entries));
   const documents = parseDocuments(entries);

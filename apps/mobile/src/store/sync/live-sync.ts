@@ -4,8 +4,9 @@ import type { TableName } from '@pet-records/domain/tables/tables';
 import { addAppListener, type AppThunk } from '../create-store';
 import type { RootState } from '../root-reducer';
 import { type Exchange, pullRows, pushAndPullRows } from './exchange-rows';
+import { fetchPage } from './page-requests';
 import { listPushChanges, selectPendingCount } from './pending-rows';
-import { type FetchedPage, fetchPage } from './pull-changes';
+import type { FetchedPage } from './pull-changes';
 import { attemptExchange } from './sync-scheduler';
 import { selectIsAutoSyncEnabled } from './sync-selectors';
 
@@ -34,7 +35,9 @@ function waitForChanges(signal: AbortSignal): AppThunk<Promise<boolean>> {
     const cursor = syncRuntime.serverState?.cursor;
     const page =
       cursor &&
-      (await dispatch(fetchPage(cursor, signal, MAX_PULL_WAIT_SECONDS)).catch(() => null));
+      (await dispatch(fetchPage(cursor, { signal, waitSeconds: MAX_PULL_WAIT_SECONDS })).catch(
+        () => null,
+      ));
     if (signal.aborted) return false;
     // A proxy can end an idle request, so only the failure of an ordinary pull counts as one.
     await dispatch(attemptExchange(page ? createPageExchange({ cursor, page }) : pullRows));

@@ -14,6 +14,7 @@ import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
 import { selectStoredRow } from '../tables/row-selectors';
+import { requestPage, toCompletedRequest } from './page-requests';
 import { buildMergeWrite, parseRemoteRow, storeCheckpoint } from './remote-rows';
 import type { ServerState } from './sync-runtime';
 import { cycleProgressed } from './sync-slice';
@@ -35,17 +36,6 @@ interface RemoteRow {
 export interface FetchedPage {
   cursor: Instant;
   page: PullResponse;
-}
-
-export function fetchPage(
-  cursor: Instant | null,
-  signal: AbortSignal,
-  waitSeconds?: number,
-): AppThunk<Promise<PullResponse>> {
-  return (_dispatch, getState, { services }) => {
-    const { checkpoint } = selectAccount(getState());
-    return services.api.pullChanges(cursor, { checkpoint, waitSeconds, signal });
-  };
 }
 
 function getServerState({ schemaVersion, serverTime, nextCursor }: PullResponse): ServerState {
@@ -107,29 +97,32 @@ export function pullChanges(
 ): AppThunk<Promise<ServerState>> {
   return async (dispatch, getState) => {
     const { pullCursor } = selectAccount(getState());
-    let page = firstPage?.page ?? (await dispatch(fetchPage(pullCursor, signal)));
+    let request = firstPage
+      ? toCompletedRequest(firstPage.page)
+      : dispatch(requestPage(pullCursor, signal));
     let areAllValid = !firstPage || firstPage.cursor === pullCursor;
     let completedCount = 0;
+    let page: PullResponse | undefined;
     const bufferedRows: RemoteRow[] = [];
 
-    while (page.hasMore) {
-      const request = dispatch(fetchPage(page.nextCursor, signal)).catch((error: unknown) => ({
-        error,
-      }));
+    async function storeBufferedRows(): Promise<void> {
+      if (page) await dispatch(storeRemoteRows(bufferedRows.splice(0), page, areAllValid));
+    }
+
+    for (;;) {
+      // The server prepares the next page while this one is downloaded and parsed.
+      const nextCursor = await request.nextCursor;
+      const nextRequest = nextCursor && dispatch(requestPage(nextCursor, signal));
+      page = await request.page.catch(async (error: unknown) => {
+        await storeBufferedRows();
+        throw error;
+      });
+      areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
+      if (!nextRequest || bufferedRows.length >= MAX_BUFFERED_ROW_COUNT) await storeBufferedRows();
+      if (!nextRequest) return getServerState(page);
       completedCount += page.changes.length;
       dispatch(cycleProgressed({ phase: 'pull', completedCount, totalCount: null }));
-      // Yields to the event loop, so that the request is sent before the rows block it.
-      await new Promise((resolve) => setTimeout(resolve));
-      areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
-      const nextPage = await request;
-      if ('error' in nextPage || bufferedRows.length >= MAX_BUFFERED_ROW_COUNT) {
-        await dispatch(storeRemoteRows(bufferedRows.splice(0), page, areAllValid));
-      }
-      if ('error' in nextPage) throw nextPage.error;
-      page = nextPage;
+      request = nextRequest;
     }
-    areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
-    await dispatch(storeRemoteRows(bufferedRows, page, areAllValid));
-    return getServerState(page);
   };
 }

@@ -3,6 +3,7 @@ import {
   type PushChange,
   type PushResponse,
 } from '@pet-records/domain/api/sync';
+import { EPOCH } from '@pet-records/domain/schemas/fields';
 import type { ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
@@ -28,6 +29,8 @@ import { changesRejected, cycleProgressed, type RejectedChange } from './sync-sl
 const PUSH_CONCURRENCY = 3;
 /** Rows that are still unsent after this many passes wait for the next cycle. */
 const MAX_PASS_COUNT = 5;
+
+type CursorRange = NonNullable<PushResponse['cursorRange']>;
 
 function resetPendingTimestamps(serverClock: ServerClock): AppThunk<Promise<void>> {
   return enqueueWrite(({ getState, writeStoredRows }) =>
@@ -71,6 +74,24 @@ function storeResults(
   });
 }
 
+/**
+ * Moves the pull cursor past each of `cursorRanges` that starts at it, so that the next pull does not
+ * return the rows that the device has just pushed.
+ */
+function skipPushedRows(
+  cursorRanges: readonly CursorRange[],
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return enqueueWrite(async ({ getState, writeDocument }) => {
+    const storedCursor = selectAccount(getState()).pullCursor ?? EPOCH;
+    let pullCursor = storedCursor;
+    for (const [start, end] of [...cursorRanges].sort()) if (start === pullCursor) pullCursor = end;
+    // After an abort, the stored cursor can be that of another account.
+    if (pullCursor !== storedCursor && !signal.aborted)
+      await writeDocument('account', { pullCursor });
+  });
+}
+
 /** Resolves to whether any change was stale. */
 function pushInBatches(
   changes: readonly PushChange[],
@@ -81,18 +102,24 @@ function pushInBatches(
     const totalCount = changes.length;
     const batches = splitIntoBatches(changes, MAX_PUSH_CHANGE_COUNT);
 
+    const appliedRanges: CursorRange[] = [];
     let completedCount = 0;
     let hasStaleChange = false;
     await runConcurrently(batches, PUSH_CONCURRENCY, async (batch) => {
       const { checkpoint } = selectAccount(getState());
       const response = await services.api.pushChanges(batch, { checkpoint, signal });
       await dispatch(storeResults(batch, response, serverState));
-      hasStaleChange ||= response.results.some(({ status }) => status === 'stale');
+      const { results, cursorRange } = response;
+      hasStaleChange ||= results.some(({ status }) => status === 'stale');
+      if (cursorRange && results.every(({ status }) => status === 'applied')) {
+        appliedRanges.push(cursorRange);
+      }
       completedCount += batch.length;
       if (batches.length > 1) {
         dispatch(cycleProgressed({ phase: 'push', completedCount, totalCount }));
       }
     });
+    await dispatch(skipPushedRows(appliedRanges, signal));
     return hasStaleChange;
   };
 }

@@ -5,7 +5,7 @@ import type { TableRow } from '@pet-records/domain/tables/tables';
 import type { Writer } from '../persistence/write-queue';
 import type { TimeSlicer } from './time-slicer';
 
-const ROWS_PER_WRITE = 2000;
+const ROWS_PER_WRITE = 500;
 
 /** Writes in batches. Each table is stored whole before the next one in `rows` starts. */
 export async function writeRowsInOrder(

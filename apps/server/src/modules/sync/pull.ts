@@ -6,7 +6,7 @@ import type { Queryable } from '../../database/database';
 import type { Session } from '../auth/authentication';
 import { LIST_CHANGES_SQL } from './sql';
 
-interface StoredChange {
+export interface StoredChange {
   cursorMs: number;
   changeJson: string;
   /** The size of this change and all earlier ones of the page, with one separator each. */
@@ -26,21 +26,27 @@ export function listChanges(
   return database.query<StoredChange>(LIST_CHANGES_STATEMENT, [userId, sinceMs, maxByteCount]);
 }
 
-/** Returns a `PullResponse` as UTF-8 JSON. */
-export function encodePage(
+type PageSummary = Omit<PullResponse, 'changes'>;
+
+export function summarizePage(
   { syncCursorMs, checkpoint }: Session,
   sinceMs: number,
   changes: readonly StoredChange[],
   nowMs: number,
-): Buffer {
-  const { cursorMs = sinceMs, endOffset = 0 } = changes.at(-1) ?? {};
-  const summary: Omit<PullResponse, 'changes'> = {
+): PageSummary {
+  const cursorMs = changes.at(-1)?.cursorMs ?? sinceMs;
+  return {
     nextCursor: toInstant(cursorMs),
     hasMore: changes.length > 0 && cursorMs < syncCursorMs,
     schemaVersion: SCHEMA_VERSION,
     serverTime: toInstant(nowMs),
     checkpoint,
   };
+}
+
+/** Returns a `PullResponse` as UTF-8 JSON. */
+export function encodePage(changes: readonly StoredChange[], summary: PageSummary): Buffer {
+  const endOffset = changes.at(-1)?.endOffset ?? 0;
   const suffix = `],${JSON.stringify(summary).slice(1)}`;
 
   // Changes are encoded one by one. In a joined string, one emoji would make V8 use UTF-16 for the

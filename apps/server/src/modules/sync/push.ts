@@ -39,7 +39,7 @@ function commitBatches(
   { database, clock }: ServerContext,
   push: Push,
   batches: readonly TableBatch[],
-): Promise<{ results: PushState['results']; checkpoint: string }> {
+): Promise<Pick<PushState, 'results'> & Pick<PushResponse, 'checkpoint' | 'cursorRange'>> {
   const { userId, schemaVersion } = push;
   return database.runTransaction(async (transaction) => {
     const { checkpoint, syncCursorMs, rowCount } = await lockUser(transaction, userId);
@@ -61,6 +61,7 @@ function commitBatches(
     const hasWritten = state.syncCursorMs > syncCursorMs;
     return {
       results: state.results,
+      cursorRange: [toInstant(syncCursorMs), toInstant(state.syncCursorMs)],
       checkpoint: hasWritten ? await recordPush(state) : checkpoint,
     };
   });
@@ -70,7 +71,7 @@ export async function pushChanges(context: ServerContext, push: Push): Promise<P
   const parsedChanges = await parseChanges(push);
   const validChanges = parsedChanges.filter((change) => 'row' in change);
   // The batches are encoded before the lock, for which the user's other pushes wait.
-  const { results, checkpoint } = await commitBatches(
+  const { results, cursorRange, checkpoint } = await commitBatches(
     context,
     push,
     listTableBatches(validChanges),
@@ -89,6 +90,7 @@ export async function pushChanges(context: ServerContext, push: Push): Promise<P
         ? (results.get(change) ?? rejectChange(change, ROW_LIMIT_MESSAGE, ROW_LIMIT_ISSUE))
         : change,
     ),
+    cursorRange,
     serverTime: toInstant(context.clock.getNowMs()),
     checkpoint,
   };

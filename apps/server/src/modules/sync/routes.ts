@@ -1,6 +1,6 @@
 import zlib from 'node:zlib';
 
-import { MAX_PUSH_BYTES } from '@pet-records/domain/api/sync';
+import { MAX_PUSH_BYTES, NEXT_CURSOR_HEADER } from '@pet-records/domain/api/sync';
 import type { FastifyPluginCallback, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { ServerContext } from '../../dependencies';
@@ -8,7 +8,7 @@ import { parseInput } from '../../http/api-error';
 import { deferBodyReading, openBody } from '../../http/request-body';
 import { assertSubscribed, createSessionHandler, type Session } from '../auth/authentication';
 import { parsePushRequest } from './parse-push-request';
-import { encodePage, listChanges } from './pull';
+import { encodePage, listChanges, type StoredChange, summarizePage } from './pull';
 import { pullQuerySchema } from './pull-query';
 import { pushChanges } from './push';
 import { createSyncCapacity } from './sync-capacity';
@@ -58,12 +58,18 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
     const query = parseInput(pullQuerySchema, request.query);
     const session = await waitForChanges(context, initialSession, query, reply);
     const { userId, syncCursorMs } = session;
-    reply.type(JSON_CONTENT_TYPE);
-    if (syncCursorMs <= query.since) return encodePage(session, query.since, [], clock.getNowMs());
-    return capacity.runPull(userId, reply, async (maxByteCount) => {
-      const changes = await listChanges(database, userId, query.since, maxByteCount);
-      return encodePage(session, query.since, changes, clock.getNowMs());
-    });
+
+    function buildResponse(changes: readonly StoredChange[]): Buffer {
+      const summary = summarizePage(session, query.since, changes, clock.getNowMs());
+      reply.type(JSON_CONTENT_TYPE);
+      if (summary.hasMore) reply.header(NEXT_CURSOR_HEADER, summary.nextCursor);
+      return encodePage(changes, summary);
+    }
+
+    if (syncCursorMs <= query.since) return buildResponse([]);
+    return capacity.runPull(userId, reply, async (maxByteCount) =>
+      buildResponse(await listChanges(database, userId, query.since, maxByteCount)),
+    );
   }
 
   const options = { compress: FAST_COMPRESSION };

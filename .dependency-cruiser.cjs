@@ -1,21 +1,32 @@
 const APP = '^apps/mobile/src';
+const DOMAIN = '^packages/domain/src';
 const TEST_FILE = '\\.test\\.tsx?$';
 
-/** Each layer may import only the layers after it. */
-const LAYERS = ['app', 'shell', 'features', 'shared', 'store', 'services'];
+const APP_LAYERS = ['app', 'shell', 'features', 'shared', 'store', 'services'];
+const DOMAIN_LAYERS = `
+  reports spreadsheets backup icalendar reminders upcoming observations vaccinations search costs
+  weights pets records treatments lookups sync billing api charts tables formatting schemas media
+  numbers calendar messages utilities
+`.match(/\w+/g);
 
 function forbidImport(name, fromPath, to) {
   return { name, severity: 'error', from: { path: fromPath, pathNot: TEST_FILE }, to };
 }
 
+/** Each of `layers`, which are directories in `root`, may import only those after it. */
+function forbidUpwardImports(root, layers) {
+  return layers.slice(1).map((layer, index) =>
+    forbidImport(`${layer}-imports-only-lower-layers`, `${root}/${layer}/`, {
+      path: `${root}/(${layers.slice(0, index + 1).join('|')})/`,
+    }),
+  );
+}
+
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
-    ...LAYERS.slice(1).map((layer, index) =>
-      forbidImport(`${layer}-imports-only-lower-layers`, `${APP}/${layer}/`, {
-        path: `${APP}/(${LAYERS.slice(0, index + 1).join('|')})/`,
-      }),
-    ),
+    ...forbidUpwardImports(APP, APP_LAYERS),
+    ...forbidUpwardImports(DOMAIN, DOMAIN_LAYERS),
     forbidImport('features-are-independent', `${APP}/features/(?!pet-detail/)([^/]+)/`, {
       path: `${APP}/features/`,
       pathNot: `${APP}/features/$1/`,

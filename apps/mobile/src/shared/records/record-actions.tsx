@@ -31,7 +31,7 @@ export function RecordActions({ record, onDeleted }: RecordActionsProps): ReactN
       const deletedRecords = await dispatch(deleteRecords([record]));
       onDeleted();
       showToast({
-        message: formatMessage(`editor.deleted.${record.table}`),
+        message: formatMessage(`tables.${record.table}.deleted`),
         action: {
           label: formatMessage('common.undo'),
           onPress: () => runAction(() => dispatch(restoreRecords(deletedRecords))),

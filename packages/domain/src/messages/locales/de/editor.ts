@@ -13,16 +13,4 @@ export default {
     confirm: 'Verwerfen',
     cancel: 'Weiter bearbeiten',
   },
-  deleted: {
-    appointments: 'Termin gelöscht',
-    attachments: 'Dokument gelöscht',
-    events: 'Ereignis gelöscht',
-    healthEntries: 'Gesundheitseintrag gelöscht',
-    healthLogs: 'Gabe gelöscht',
-    observations: 'Beobachtung gelöscht',
-    photos: 'Foto gelöscht',
-    schedulePhases: 'Behandlungsänderung gelöscht',
-    trainingEntries: 'Trainingseintrag gelöscht',
-    weights: 'Gewicht gelöscht',
-  },
 };

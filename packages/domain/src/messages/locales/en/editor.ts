@@ -17,16 +17,4 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  deleted: {
-    appointments: 'Appointment deleted',
-    attachments: 'Document deleted',
-    events: 'Event deleted',
-    healthEntries: 'Health entry deleted',
-    healthLogs: 'Dose deleted',
-    observations: 'Observation deleted',
-    photos: 'Photo deleted',
-    schedulePhases: 'Treatment change deleted',
-    trainingEntries: 'Training entry deleted',
-    weights: 'Weight deleted',
-  },
 } as const;

@@ -1,34 +1,40 @@
 // `title` names a table, `noun` one of its rows, and `count` a number of them.
+// `deleted` is the toast after one is deleted.
 export default {
   appointments: {
     title: 'Appointments',
     noun: 'Appointment',
     count_one: '{{count}} appointment',
     count_other: '{{count}} appointments',
+    deleted: 'Appointment deleted',
   },
   attachments: {
     title: 'Documents',
     noun: 'Document',
     count_one: '{{count}} document',
     count_other: '{{count}} documents',
+    deleted: 'Document deleted',
   },
   events: {
     title: 'Events',
     noun: 'Event',
     count_one: '{{count}} event',
     count_other: '{{count}} events',
+    deleted: 'Event deleted',
   },
   healthEntries: {
     title: 'Health',
     noun: 'Health entry',
     count_one: '{{count}} health entry',
     count_other: '{{count}} health entries',
+    deleted: 'Health entry deleted',
   },
   healthLogs: {
     title: 'Doses',
     noun: 'Dose',
     count_one: '{{count}} dose',
     count_other: '{{count}} doses',
+    deleted: 'Dose deleted',
   },
   householdSettings: {
     title: 'Household',
@@ -47,6 +53,7 @@ export default {
     noun: 'Observation',
     count_one: '{{count}} observation',
     count_other: '{{count}} observations',
+    deleted: 'Observation deleted',
   },
   pets: { title: 'Pets', noun: 'Pet', count_one: '{{count}} pet', count_other: '{{count}} pets' },
   photos: {
@@ -54,23 +61,27 @@ export default {
     noun: 'Photo',
     count_one: '{{count}} photo',
     count_other: '{{count}} photos',
+    deleted: 'Photo deleted',
   },
   schedulePhases: {
     title: 'Treatment changes',
     noun: 'Treatment change',
     count_one: '{{count}} treatment change',
     count_other: '{{count}} treatment changes',
+    deleted: 'Treatment change deleted',
   },
   trainingEntries: {
     title: 'Training',
     noun: 'Training',
     count_one: '{{count}} training entry',
     count_other: '{{count}} training entries',
+    deleted: 'Training entry deleted',
   },
   weights: {
     title: 'Weights',
     noun: 'Weight',
     count_one: '{{count}} weight',
     count_other: '{{count}} weights',
+    deleted: 'Weight deleted',
   },
 } as const;

@@ -14,16 +14,4 @@ export default {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
-  deleted: {
-    appointments: 'Cita eliminada',
-    attachments: 'Documento eliminado',
-    events: 'Evento eliminado',
-    healthEntries: 'Registro de salud eliminado',
-    healthLogs: 'Dosis eliminada',
-    observations: 'Observación eliminada',
-    photos: 'Foto eliminada',
-    schedulePhases: 'Cambio de tratamiento eliminado',
-    trainingEntries: 'Entrenamiento eliminado',
-    weights: 'Peso eliminado',
-  },
 };

@@ -5,6 +5,7 @@ export default {
     count_one: '{{count}} cita',
     count_many: '{{count}} citas',
     count_other: '{{count}} citas',
+    deleted: 'Cita eliminada',
   },
   attachments: {
     title: 'Documentos',
@@ -12,6 +13,7 @@ export default {
     count_one: '{{count}} documento',
     count_many: '{{count}} documentos',
     count_other: '{{count}} documentos',
+    deleted: 'Documento eliminado',
   },
   events: {
     title: 'Eventos',
@@ -19,6 +21,7 @@ export default {
     count_one: '{{count}} evento',
     count_many: '{{count}} eventos',
     count_other: '{{count}} eventos',
+    deleted: 'Evento eliminado',
   },
   healthEntries: {
     title: 'Salud',
@@ -26,6 +29,7 @@ export default {
     count_one: '{{count}} registro de salud',
     count_many: '{{count}} registros de salud',
     count_other: '{{count}} registros de salud',
+    deleted: 'Registro de salud eliminado',
   },
   healthLogs: {
     title: 'Dosis',
@@ -33,6 +37,7 @@ export default {
     count_one: '{{count}} dosis',
     count_many: '{{count}} dosis',
     count_other: '{{count}} dosis',
+    deleted: 'Dosis eliminada',
   },
   householdSettings: {
     title: 'Hogar',
@@ -54,6 +59,7 @@ export default {
     count_one: '{{count}} observación',
     count_many: '{{count}} observaciones',
     count_other: '{{count}} observaciones',
+    deleted: 'Observación eliminada',
   },
   pets: {
     title: 'Mascotas',
@@ -68,6 +74,7 @@ export default {
     count_one: '{{count}} foto',
     count_many: '{{count}} fotos',
     count_other: '{{count}} fotos',
+    deleted: 'Foto eliminada',
   },
   schedulePhases: {
     title: 'Cambios de tratamiento',
@@ -75,6 +82,7 @@ export default {
     count_one: '{{count}} cambio de tratamiento',
     count_many: '{{count}} cambios de tratamiento',
     count_other: '{{count}} cambios de tratamiento',
+    deleted: 'Cambio de tratamiento eliminado',
   },
   trainingEntries: {
     title: 'Entrenamiento',
@@ -82,6 +90,7 @@ export default {
     count_one: '{{count}} entrenamiento',
     count_many: '{{count}} entrenamientos',
     count_other: '{{count}} entrenamientos',
+    deleted: 'Entrenamiento eliminado',
   },
   weights: {
     title: 'Peso',
@@ -89,5 +98,6 @@ export default {
     count_one: '{{count}} registro de peso',
     count_many: '{{count}} registros de peso',
     count_other: '{{count}} registros de peso',
+    deleted: 'Peso eliminado',
   },
 };

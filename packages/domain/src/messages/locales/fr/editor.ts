@@ -14,16 +14,4 @@ export default {
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
   },
-  deleted: {
-    appointments: 'Rendez-vous supprimé',
-    attachments: 'Document supprimé',
-    events: 'Événement supprimé',
-    healthEntries: 'Fiche santé supprimée',
-    healthLogs: 'Prise supprimée',
-    observations: 'Observation supprimée',
-    photos: 'Photo supprimée',
-    schedulePhases: 'Changement de traitement supprimé',
-    trainingEntries: 'Séance supprimée',
-    weights: 'Pesée supprimée',
-  },
 };

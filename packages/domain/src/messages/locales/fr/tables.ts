@@ -5,6 +5,7 @@ export default {
     count_one: '{{count}} rendez-vous',
     count_many: '{{count}} rendez-vous',
     count_other: '{{count}} rendez-vous',
+    deleted: 'Rendez-vous supprimé',
   },
   attachments: {
     title: 'Documents',
@@ -12,6 +13,7 @@ export default {
     count_one: '{{count}} document',
     count_many: '{{count}} documents',
     count_other: '{{count}} documents',
+    deleted: 'Document supprimé',
   },
   events: {
     title: 'Événements',
@@ -19,6 +21,7 @@ export default {
     count_one: '{{count}} événement',
     count_many: '{{count}} événements',
     count_other: '{{count}} événements',
+    deleted: 'Événement supprimé',
   },
   healthEntries: {
     title: 'Santé',
@@ -26,6 +29,7 @@ export default {
     count_one: '{{count}} fiche santé',
     count_many: '{{count}} fiches santé',
     count_other: '{{count}} fiches santé',
+    deleted: 'Fiche santé supprimée',
   },
   healthLogs: {
     title: 'Prises',
@@ -33,6 +37,7 @@ export default {
     count_one: '{{count}} prise',
     count_many: '{{count}} prises',
     count_other: '{{count}} prises',
+    deleted: 'Prise supprimée',
   },
   householdSettings: {
     title: 'Foyer',
@@ -54,6 +59,7 @@ export default {
     count_one: '{{count}} observation',
     count_many: '{{count}} observations',
     count_other: '{{count}} observations',
+    deleted: 'Observation supprimée',
   },
   pets: {
     title: 'Animaux',
@@ -68,6 +74,7 @@ export default {
     count_one: '{{count}} photo',
     count_many: '{{count}} photos',
     count_other: '{{count}} photos',
+    deleted: 'Photo supprimée',
   },
   schedulePhases: {
     title: 'Changements de traitement',
@@ -75,6 +82,7 @@ export default {
     count_one: '{{count}} changement de traitement',
     count_many: '{{count}} changements de traitement',
     count_other: '{{count}} changements de traitement',
+    deleted: 'Changement de traitement supprimé',
   },
   trainingEntries: {
     title: 'Éducation',
@@ -82,6 +90,7 @@ export default {
     count_one: '{{count}} séance d’éducation',
     count_many: '{{count}} séances d’éducation',
     count_other: '{{count}} séances d’éducation',
+    deleted: 'Séance supprimée',
   },
   weights: {
     title: 'Poids',
@@ -89,5 +98,6 @@ export default {
     count_one: '{{count}} pesée',
     count_many: '{{count}} pesées',
     count_other: '{{count}} pesées',
+    deleted: 'Pesée supprimée',
   },
 };

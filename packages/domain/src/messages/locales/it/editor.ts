@@ -14,16 +14,4 @@ export default {
     confirm: 'Scarta',
     cancel: 'Continua a modificare',
   },
-  deleted: {
-    appointments: 'Appuntamento eliminato',
-    attachments: 'Documento eliminato',
-    events: 'Evento eliminato',
-    healthEntries: 'Voce sanitaria eliminata',
-    healthLogs: 'Dose eliminata',
-    observations: 'Osservazione eliminata',
-    photos: 'Foto eliminata',
-    schedulePhases: 'Modifica della terapia eliminata',
-    trainingEntries: 'Sessione eliminata',
-    weights: 'Peso eliminato',
-  },
 };

@@ -5,6 +5,7 @@ export default {
     count_one: '{{count}} appuntamento',
     count_many: '{{count}} appuntamenti',
     count_other: '{{count}} appuntamenti',
+    deleted: 'Appuntamento eliminato',
   },
   attachments: {
     title: 'Documenti',
@@ -12,6 +13,7 @@ export default {
     count_one: '{{count}} documento',
     count_many: '{{count}} documenti',
     count_other: '{{count}} documenti',
+    deleted: 'Documento eliminato',
   },
   events: {
     title: 'Eventi',
@@ -19,6 +21,7 @@ export default {
     count_one: '{{count}} evento',
     count_many: '{{count}} eventi',
     count_other: '{{count}} eventi',
+    deleted: 'Evento eliminato',
   },
   healthEntries: {
     title: 'Salute',
@@ -26,6 +29,7 @@ export default {
     count_one: '{{count}} voce sanitaria',
     count_many: '{{count}} voci sanitarie',
     count_other: '{{count}} voci sanitarie',
+    deleted: 'Voce sanitaria eliminata',
   },
   healthLogs: {
     title: 'Dosi',
@@ -33,6 +37,7 @@ export default {
     count_one: '{{count}} dose',
     count_many: '{{count}} dosi',
     count_other: '{{count}} dosi',
+    deleted: 'Dose eliminata',
   },
   householdSettings: {
     title: 'Famiglia',
@@ -54,6 +59,7 @@ export default {
     count_one: '{{count}} osservazione',
     count_many: '{{count}} osservazioni',
     count_other: '{{count}} osservazioni',
+    deleted: 'Osservazione eliminata',
   },
   pets: {
     title: 'Animali',
@@ -68,6 +74,7 @@ export default {
     count_one: '{{count}} foto',
     count_many: '{{count}} foto',
     count_other: '{{count}} foto',
+    deleted: 'Foto eliminata',
   },
   schedulePhases: {
     title: 'Modifiche della terapia',
@@ -75,6 +82,7 @@ export default {
     count_one: '{{count}} modifica della terapia',
     count_many: '{{count}} modifiche della terapia',
     count_other: '{{count}} modifiche della terapia',
+    deleted: 'Modifica della terapia eliminata',
   },
   trainingEntries: {
     title: 'Addestramento',
@@ -82,6 +90,7 @@ export default {
     count_one: '{{count}} sessione di addestramento',
     count_many: '{{count}} sessioni di addestramento',
     count_other: '{{count}} sessioni di addestramento',
+    deleted: 'Sessione eliminata',
   },
   weights: {
     title: 'Peso',
@@ -89,5 +98,6 @@ export default {
     count_one: '{{count}} pesata',
     count_many: '{{count}} pesate',
     count_other: '{{count}} pesate',
+    deleted: 'Peso eliminato',
   },
 };

@@ -12,16 +12,4 @@ export default {
     confirm: '破棄',
     cancel: '編集を続ける',
   },
-  deleted: {
-    appointments: '予約を削除しました',
-    attachments: '書類を削除しました',
-    events: 'イベントを削除しました',
-    healthEntries: '健康記録を削除しました',
-    healthLogs: '投薬の記録を削除しました',
-    observations: '観察記録を削除しました',
-    photos: '写真を削除しました',
-    schedulePhases: '治療の変更を削除しました',
-    trainingEntries: 'しつけの記録を削除しました',
-    weights: '体重の記録を削除しました',
-  },
 };

@@ -13,16 +13,4 @@ export default {
     confirm: 'Weggooien',
     cancel: 'Verder bewerken',
   },
-  deleted: {
-    appointments: 'Afspraak verwijderd',
-    attachments: 'Document verwijderd',
-    events: 'Gebeurtenis verwijderd',
-    healthEntries: 'Gezondheidsitem verwijderd',
-    healthLogs: 'Dosis verwijderd',
-    observations: 'Observatie verwijderd',
-    photos: 'Foto verwijderd',
-    schedulePhases: 'Behandelwijziging verwijderd',
-    trainingEntries: 'Training verwijderd',
-    weights: 'Gewicht verwijderd',
-  },
 };

@@ -15,16 +15,4 @@ export default {
     confirm: 'Odrzuć',
     cancel: 'Edytuj dalej',
   },
-  deleted: {
-    appointments: 'Usunięto wizytę',
-    attachments: 'Usunięto dokument',
-    events: 'Usunięto zdarzenie',
-    healthEntries: 'Usunięto wpis o zdrowiu',
-    healthLogs: 'Usunięto dawkę',
-    observations: 'Usunięto obserwację',
-    photos: 'Usunięto zdjęcie',
-    schedulePhases: 'Usunięto zmianę leczenia',
-    trainingEntries: 'Usunięto trening',
-    weights: 'Usunięto pomiar wagi',
-  },
 };

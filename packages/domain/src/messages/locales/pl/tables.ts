@@ -6,6 +6,7 @@ export default {
     count_few: '{{count}} wizyty',
     count_many: '{{count}} wizyt',
     count_other: '{{count}} wizyty',
+    deleted: 'Usunięto wizytę',
   },
   attachments: {
     title: 'Dokumenty',
@@ -14,6 +15,7 @@ export default {
     count_few: '{{count}} dokumenty',
     count_many: '{{count}} dokumentów',
     count_other: '{{count}} dokumentu',
+    deleted: 'Usunięto dokument',
   },
   events: {
     title: 'Zdarzenia',
@@ -22,6 +24,7 @@ export default {
     count_few: '{{count}} zdarzenia',
     count_many: '{{count}} zdarzeń',
     count_other: '{{count}} zdarzenia',
+    deleted: 'Usunięto zdarzenie',
   },
   healthEntries: {
     title: 'Zdrowie',
@@ -30,6 +33,7 @@ export default {
     count_few: '{{count}} wpisy o zdrowiu',
     count_many: '{{count}} wpisów o zdrowiu',
     count_other: '{{count}} wpisu o zdrowiu',
+    deleted: 'Usunięto wpis o zdrowiu',
   },
   healthLogs: {
     title: 'Dawki',
@@ -38,6 +42,7 @@ export default {
     count_few: '{{count}} dawki',
     count_many: '{{count}} dawek',
     count_other: '{{count}} dawki',
+    deleted: 'Usunięto dawkę',
   },
   householdSettings: {
     title: 'Dom',
@@ -62,6 +67,7 @@ export default {
     count_few: '{{count}} obserwacje',
     count_many: '{{count}} obserwacji',
     count_other: '{{count}} obserwacji',
+    deleted: 'Usunięto obserwację',
   },
   pets: {
     title: 'Zwierzęta',
@@ -78,6 +84,7 @@ export default {
     count_few: '{{count}} zdjęcia',
     count_many: '{{count}} zdjęć',
     count_other: '{{count}} zdjęcia',
+    deleted: 'Usunięto zdjęcie',
   },
   schedulePhases: {
     title: 'Zmiany leczenia',
@@ -86,6 +93,7 @@ export default {
     count_few: '{{count}} zmiany leczenia',
     count_many: '{{count}} zmian leczenia',
     count_other: '{{count}} zmiany leczenia',
+    deleted: 'Usunięto zmianę leczenia',
   },
   trainingEntries: {
     title: 'Treningi',
@@ -94,6 +102,7 @@ export default {
     count_few: '{{count}} treningi',
     count_many: '{{count}} treningów',
     count_other: '{{count}} treningu',
+    deleted: 'Usunięto trening',
   },
   weights: {
     title: 'Waga',
@@ -102,5 +111,6 @@ export default {
     count_few: '{{count}} pomiary wagi',
     count_many: '{{count}} pomiarów wagi',
     count_other: '{{count}} pomiaru wagi',
+    deleted: 'Usunięto pomiar wagi',
   },
 };

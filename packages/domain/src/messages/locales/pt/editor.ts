@@ -14,16 +14,4 @@ export default {
     confirm: 'Descartar',
     cancel: 'Continuar editando',
   },
-  deleted: {
-    appointments: 'Consulta excluída',
-    attachments: 'Documento excluído',
-    events: 'Evento excluído',
-    healthEntries: 'Registro de saúde excluído',
-    healthLogs: 'Dose excluída',
-    observations: 'Observação excluída',
-    photos: 'Foto excluída',
-    schedulePhases: 'Alteração de tratamento excluída',
-    trainingEntries: 'Treino excluído',
-    weights: 'Pesagem excluída',
-  },
 };

@@ -5,6 +5,7 @@ export default {
     count_one: '{{count}} consulta',
     count_many: '{{count}} consultas',
     count_other: '{{count}} consultas',
+    deleted: 'Consulta excluída',
   },
   attachments: {
     title: 'Documentos',
@@ -12,6 +13,7 @@ export default {
     count_one: '{{count}} documento',
     count_many: '{{count}} documentos',
     count_other: '{{count}} documentos',
+    deleted: 'Documento excluído',
   },
   events: {
     title: 'Eventos',
@@ -19,6 +21,7 @@ export default {
     count_one: '{{count}} evento',
     count_many: '{{count}} eventos',
     count_other: '{{count}} eventos',
+    deleted: 'Evento excluído',
   },
   healthEntries: {
     title: 'Saúde',
@@ -26,6 +29,7 @@ export default {
     count_one: '{{count}} registro de saúde',
     count_many: '{{count}} registros de saúde',
     count_other: '{{count}} registros de saúde',
+    deleted: 'Registro de saúde excluído',
   },
   healthLogs: {
     title: 'Doses',
@@ -33,6 +37,7 @@ export default {
     count_one: '{{count}} dose',
     count_many: '{{count}} doses',
     count_other: '{{count}} doses',
+    deleted: 'Dose excluída',
   },
   householdSettings: {
     title: 'Casa',
@@ -54,6 +59,7 @@ export default {
     count_one: '{{count}} observação',
     count_many: '{{count}} observações',
     count_other: '{{count}} observações',
+    deleted: 'Observação excluída',
   },
   pets: {
     title: 'Pets',
@@ -68,6 +74,7 @@ export default {
     count_one: '{{count}} foto',
     count_many: '{{count}} fotos',
     count_other: '{{count}} fotos',
+    deleted: 'Foto excluída',
   },
   schedulePhases: {
     title: 'Alterações de tratamento',
@@ -75,6 +82,7 @@ export default {
     count_one: '{{count}} alteração de tratamento',
     count_many: '{{count}} alterações de tratamento',
     count_other: '{{count}} alterações de tratamento',
+    deleted: 'Alteração de tratamento excluída',
   },
   trainingEntries: {
     title: 'Treinos',
@@ -82,6 +90,7 @@ export default {
     count_one: '{{count}} treino',
     count_many: '{{count}} treinos',
     count_other: '{{count}} treinos',
+    deleted: 'Treino excluído',
   },
   weights: {
     title: 'Peso',
@@ -89,5 +98,6 @@ export default {
     count_one: '{{count}} pesagem',
     count_many: '{{count}} pesagens',
     count_other: '{{count}} pesagens',
+    deleted: 'Pesagem excluída',
   },
 };

@@ -1,4 +1,5 @@
-import { openApp } from './support/app-driver';
+import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
+import { getVisibleText, openApp } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { seedStorage } from './support/seed-storage';
 
@@ -15,4 +16,39 @@ test('storage: a newer format is refused', async ({ page }) => {
   await seedStorage(page, [['formatVersion', '999']]);
   await openApp(page);
   await expect(page.getByText('Update the app')).toBeVisible();
+});
+
+test('storage: Pet List opens before the shards are read, and a pet only after', async ({
+  page,
+}) => {
+  const { rows, addPet, addRow } = createHouseholdBuilder();
+  addRow('trainingEntries', {
+    petId: addPet('Miso', 'Cat').id,
+    date: '2027-01-06',
+    type: 'Recall',
+  });
+  await openApp(page, { rows });
+  await expect(getVisibleText(page, 'Miso')).toBeVisible();
+  await page.clock.runFor(1000);
+  // Its transaction completes after the one that stores the launch snapshot.
+  await seedStorage(await page.context().newPage(), []);
+
+  await page.addInitScript(() => {
+    const { getAll } = IDBObjectStore.prototype;
+    const unblocked = new Promise((resolve) => (window.unblockReads = resolve));
+    IDBObjectStore.prototype.getAll = function () {
+      const request = getAll.call(this);
+      request.addEventListener('success', (event) => {
+        event.stopImmediatePropagation();
+        void unblocked.then(() => request.onsuccess(event));
+      });
+      return request;
+    };
+  });
+  await page.reload();
+  await page.getByRole('button', { name: /^Miso/ }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeHidden();
+  await page.evaluate(() => window.unblockReads());
+  await expect(getVisibleText(page, 'Recall')).toBeVisible();
 });

@@ -1,13 +1,14 @@
-import { listCostItems } from '@pet-records/domain/costs/cost-items';
 import { UNBOUNDED_RANGE } from '@pet-records/domain/calendar/calendar-date';
+import { listCostItems } from '@pet-records/domain/costs/cost-items';
 import { listObservationHistories } from '@pet-records/domain/observations/observation-history';
 import { listRecentRecords } from '@pet-records/domain/records/recent-records';
 import { iterateSearchSteps } from '@pet-records/domain/search/search';
 import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { selectLocalTime } from '../store/household/household-time';
+import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { selectAllPetRecords } from '../store/pets/pet-selectors';
 import type { RootState } from '../store/root-reducer';
 import { createTimeSlicer, runIncrementalTask } from '../store/tasks/time-slicer';
@@ -36,7 +37,8 @@ function* preloadScreens(routes: RouteContext, getState: () => RootState): Incre
 /** After a launch, evaluates the screens' modules and builds their indexes, in time slices. */
 export function Preloader({ routes }: { routes: RouteContext }): null {
   const store = useAppStore();
-  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
+  // Deferred, so that the first screen paints first.
+  const isStoreLoaded = useDeferredValue(useAppSelector(selectIsStoreLoaded), false);
   useEffect(() => {
     if (!isStoreLoaded) return;
     runIncrementalTask(

@@ -8,6 +8,7 @@ import { ReminderEffects } from '../features/reminders/reminder-effects';
 import { ZoneQuestion } from '../features/upcoming/zone-notices';
 import { startMinuteTimer } from '../store/environment/track-environment';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
 import { useColors, useThemeName } from '../ui/theme';
 import { StorageGate } from './storage-gate';
@@ -15,7 +16,7 @@ import { StorageGate } from './storage-gate';
 export function RootLayout(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(startMinuteTimer()), [dispatch]);
-  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
+  const isStoreLoaded = useAppSelector(selectIsStoreLoaded);
 
   const colors = useColors();
   const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;

@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useDeferredValue } from 'react';
 
 import { useAppSelector, useFormatter } from '../store/hooks';
+import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { useIsWideLayout } from '../ui/breakpoints';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
@@ -35,10 +36,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function TabsLayout(): ReactNode {
   const isWide = useIsWideLayout();
-  const preloadsUpcoming = useDeferredValue(
-    useAppSelector((state) => state.storage.status === 'ready'),
-    false,
-  );
+  const preloadsUpcoming = useDeferredValue(useAppSelector(selectIsStoreLoaded), false);
   return (
     <HasBottomBarContext value={!isWide}>
       <Tabs

@@ -9,6 +9,7 @@ import { getGroupWeightsPath } from '../../shared/navigation/routes';
 import { LanguageNotice } from '../../shared/settings/language-notice';
 import { SyncNotice } from '../../shared/sync/sync-notice';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectIsStoreLoaded } from '../../store/persistence/storage-slice';
 import { selectFilterGroup, selectListedPets } from '../../store/pets/pet-list-selectors';
 import { selectAvailablePetSlots, selectPets } from '../../store/pets/pet-selectors';
 import { selectSettings } from '../../store/settings/settings';
@@ -29,7 +30,7 @@ import { selectPetSections } from './pet-sections';
 function PetListNotices({ hasDragHint }: { hasDragHint: boolean }): ReactNode {
   const { formatMessage } = useFormatter();
   const group = useAppSelector(selectFilterGroup);
-  const isStoreLoaded = useAppSelector((state) => state.storage.status === 'ready');
+  const isStoreLoaded = useAppSelector(selectIsStoreLoaded);
   const hasUnreadableShards = useAppSelector((state) => state.storage.unreadableKeys.length > 0);
   return (
     <VStack gap="sm" style={styles.notices}>

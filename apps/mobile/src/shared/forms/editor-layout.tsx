@@ -40,7 +40,7 @@ function useIsTitleTooWide(title: string, buttonLabels: string[]): boolean {
 export function EditorLayout<Values extends FieldValues, Fields>({
   title,
   subtitle,
-  form: { control, submitForm, submitError, submitProgress },
+  form: { control, formState, submitForm, submitError, submitProgress },
   errorAction,
   children,
 }: PropsWithChildren<EditorLayoutProps<Values, Fields>>): ReactNode {
@@ -89,7 +89,8 @@ export function EditorLayout<Values extends FieldValues, Fields>({
       </VStack>
       <ScrollContent gap="lg">
         {isStacked && <VStack>{heading}</VStack>}
-        {children}
+        {/* `useForm` renders again before the first paint, so the fields skip its first render. */}
+        {formState.isReady && children}
       </ScrollContent>
     </Screen>
   );

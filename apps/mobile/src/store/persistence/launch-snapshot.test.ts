@@ -126,6 +126,10 @@ it('keeps no copy of the records that are removed from the device', async () => 
 
 it.each([
   ['is truncated', ({ storage }) => storage.entries.set(SNAPSHOT_KEY, '{"schemaVersion":')],
+  [
+    'cannot be read',
+    ({ storage }) => vi.spyOn(storage, 'readEntries').mockRejectedValueOnce(new Error('EIO')),
+  ],
   ['is ahead of the clock', ({ clock }) => (clock.epochMs = Date.parse('2027-01-01T09:00:00Z'))],
 ])('ignores a snapshot that %s', async (_description, changeDevice) => {
   changeDevice(device);

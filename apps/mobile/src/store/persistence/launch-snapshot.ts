@@ -68,12 +68,23 @@ async function writeSnapshot({ getState, services }: Writer): Promise<void> {
   if (value.length <= MAX_SNAPSHOT_LENGTH) await services.storage.writeEntry(SNAPSHOT_KEY, value);
 }
 
+async function readLaunchEntries(storage: KeyValueStorage): Promise<Map<string, string | null>> {
+  try {
+    return await storage.readEntries([SNAPSHOT_KEY, ...DOCUMENT_KEYS]);
+  } catch (error) {
+    // In IndexedDB, one unreadable value would also fail the read of the shards.
+    console.warn('Reading the launch snapshot failed', error);
+    await storage.removeEntries([SNAPSHOT_KEY]);
+    return new Map();
+  }
+}
+
 /**
  * Puts the snapshot into `state.tables`, and resolves to whether there was a valid one. The caller
  * must replace those tables before its task ends, so that no write computes from them.
  */
 export async function loadSnapshot({ dispatch, getState, services }: Writer): Promise<boolean> {
-  const entries = await services.storage.readEntries([SNAPSHOT_KEY, ...DOCUMENT_KEYS]);
+  const entries = await readLaunchEntries(services.storage);
   const { success, output: snapshot } = v.safeParse(snapshotSchema, entries.get(SNAPSHOT_KEY));
   if (!success || snapshot.validFromMs > getState().environment.nowMs) return false;
   dispatch(documentsChanged(parseDocuments(entries)));

@@ -58,3 +58,7 @@ export const {
   unreadableShardsFound,
   storeLoaded,
 } = storageSlice.actions;
+
+export function selectIsStoreLoaded({ storage }: { storage: StorageState }): boolean {
+  return storage.status === 'ready';
+}

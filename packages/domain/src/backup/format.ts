@@ -1,4 +1,4 @@
-import { getMediaType, type MediaTableRow } from '../media/media-rows';
+import { getMediaType, type MediaTableRow } from '../tables/media-rows';
 import { FILE_EXTENSIONS } from '../media/media-types';
 import { MEDIA_TABLE_NAMES, type Row, TABLE_NAMES, type TableName } from '../tables/tables';
 

@@ -1,7 +1,7 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { detectMediaType } from '../media/file-signatures';
-import { getMediaType } from '../media/media-rows';
+import { getMediaType } from '../tables/media-rows';
 import { FILE_EXTENSIONS, type MediaType } from '../media/media-types';
 import type { MessageFormatter } from '../messages/message-formatter';
 import { isRevivedWithoutContent } from '../sync/blank-rows';

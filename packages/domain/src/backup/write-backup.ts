@@ -2,7 +2,7 @@ import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import type { Instant } from '../calendar/calendar-date';
 import { detectMediaType } from '../media/file-signatures';
-import { getMediaType } from '../media/media-rows';
+import { getMediaType } from '../tables/media-rows';
 import type { FieldIssue } from '../schemas/issues';
 import { type Row, TABLE_NAMES, type TableName } from '../tables/tables';
 import { encodeTexts } from '../utilities/encode-texts';

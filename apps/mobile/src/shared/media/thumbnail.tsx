@@ -1,4 +1,4 @@
-import type { MediaRow } from '@pet-records/domain/media/media-rows';
+import type { MediaRow } from '@pet-records/domain/tables/media-rows';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { MediaRow } from '@pet-records/domain/media/media-rows';
+import type { MediaRow } from '@pet-records/domain/tables/media-rows';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { FileHandle, FileVariant } from '../../services/media-storage';

@@ -1,4 +1,4 @@
-import type { MediaTableRow } from '@pet-records/domain/media/media-rows';
+import type { MediaTableRow } from '@pet-records/domain/tables/media-rows';
 import { createMessage } from '@pet-records/domain/messages/message';
 
 import { ViewerUnavailableError } from '../../services/file-exchange';

@@ -1,4 +1,4 @@
-import type { MediaTableRow } from '@pet-records/domain/media/media-rows';
+import type { MediaTableRow } from '@pet-records/domain/tables/media-rows';
 
 import type { AppThunk } from '../create-store';
 import { type DeletedRecords, deleteRecords } from '../tables/delete-records';
@@ -16,7 +16,8 @@ export function deleteMedia(
   { allowsUndo = false } = {},
 ): AppThunk<Promise<DeletedRecords | null>> {
   return async (dispatch, _getState, { services }) => {
-    const deleteRow = (): Promise<DeletedRecords> => dispatch(deleteRecords([{ table, id, petId }]));
+    const deleteRow = (): Promise<DeletedRecords> =>
+      dispatch(deleteRecords([{ table, id, petId }]));
     const releaseFile = dispatch(retainFile(id));
     const deletedRecords = await deleteRow().catch((error: unknown) =>
       console.warn(`Writing the tombstone of ${table} row ${id} failed`, error),

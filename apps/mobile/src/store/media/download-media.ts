@@ -1,4 +1,4 @@
-import type { MediaRow, MediaTableRow } from '@pet-records/domain/media/media-rows';
+import type { MediaRow, MediaTableRow } from '@pet-records/domain/tables/media-rows';
 import { getBackoffDelayMs } from '@pet-records/domain/sync/backoff';
 
 import { hasStatus, isTransientError } from '../../services/api-client';

@@ -1,5 +1,5 @@
 import { formatFileName } from '@pet-records/domain/media/file-names';
-import { getMediaType, type MediaTableRow } from '@pet-records/domain/media/media-rows';
+import { getMediaType, type MediaTableRow } from '@pet-records/domain/tables/media-rows';
 import { FILE_EXTENSIONS } from '@pet-records/domain/media/media-types';
 import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 

@@ -1,4 +1,4 @@
-import type { MediaTableRow } from '@pet-records/domain/media/media-rows';
+import type { MediaTableRow } from '@pet-records/domain/tables/media-rows';
 import { type Attachment, MEDIA_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';

@@ -2,8 +2,8 @@ import {
   getMediaType,
   type MediaRow,
   type MediaTableRow,
-} from '@pet-records/domain/media/media-rows';
-import { isUploadNeeded, markUploaded } from '@pet-records/domain/media/media-uploads';
+} from '@pet-records/domain/tables/media-rows';
+import { isUploadNeeded, markUploaded } from '@pet-records/domain/sync/media-uploads';
 
 import { type ApiError, hasStatus } from '../../services/api-client';
 import { selectSession } from '../account/account-selectors';

@@ -1,5 +1,5 @@
-import { getTableDefinition, type MediaTableName, type Row, type TableRow } from '../tables/tables';
-import type { MediaType } from './media-types';
+import { getTableDefinition, type MediaTableName, type Row, type TableRow } from './tables';
+import type { MediaType } from '../media/media-types';
 
 /** A row that has a file. */
 export type MediaRow = Row<MediaTableName>;

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { isUploadNeeded, markUploaded } from './media-uploads';
-import { createRow, deleteRow, editRow, mergeRows, reviveRow } from '../sync/row-versions';
+import { createRow, deleteRow, editRow, mergeRows, reviveRow } from './row-versions';
 
 const id = '00000000-0000-4000-8000-000000000001';
 const photo = createRow('photos', id, { petId: id, takenAt: '2027-01-07T09:00:00.000Z' }, 5000);

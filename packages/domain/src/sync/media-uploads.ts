@@ -1,7 +1,7 @@
 import { EPOCH } from '../schemas/fields';
-import { overwriteFields } from '../sync/row-versions';
+import { overwriteFields } from './row-versions';
 import type { MediaTableName } from '../tables/tables';
-import type { MediaRow } from './media-rows';
+import type { MediaRow } from '../tables/media-rows';
 
 /**
  * Whether the server may lack the file of a live row. A tombstone deletes the file, so a `remoteKey`

@@ -3,7 +3,7 @@ import {
   type ObservationHistory,
 } from '@pet-records/domain/observations/observation-history';
 import { listReadingSeries } from '@pet-records/domain/observations/readings';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTreatmentChanges } from '../../shared/charts/use-treatment-changes';

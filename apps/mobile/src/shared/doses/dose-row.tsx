@@ -54,7 +54,8 @@ export function useDoseTitle(dose: Dose): string {
   const amount = getDoseAmount(dose);
   return joinParts(
     truncateText(name, MAX_NAME_LENGTH),
-    amount && formatDoseAmount(amount, formatter),
+    // A line break must not separate the number from its unit.
+    amount && formatDoseAmount(amount, formatter).replace(' ', '\u00A0'),
   );
 }
 

@@ -40,6 +40,11 @@ function groupEqualDoses(doses: readonly Dose[]): DoseGroup[] {
   return [...groups.values()].map((group) => ({ start: group[0].start, doses: group }));
 }
 
+/** Caregivers who have both given one dose must see that, so it is not folded. */
+function isMarkedOnce({ logs }: Dose): boolean {
+  return logs.length > 0 && logs.filter(({ status }) => status === 'done').length < 2;
+}
+
 export function arrangeSections(
   { doses, appointments, runOuts }: Upcoming,
   today: CalendarDate,
@@ -69,9 +74,9 @@ export function arrangeSections(
     ...groupEqualDoses(listedDoses),
   ])) {
     const itemDoses = 'doses' in item ? item.doses : [];
-    const isMarked = itemDoses.length > 0 && itemDoses.every(({ logs }) => logs.length > 0);
+    const canFold = itemDoses.length > 0 && itemDoses.every(isMarkedOnce);
     if (itemDoses.some(({ state }) => state === 'overdue')) sections.overdue.items.push(item);
-    else if (isMarked && item.start < tomorrow) sections.today.foldedDoses.push(...itemDoses);
+    else if (canFold && item.start < tomorrow) sections.today.foldedDoses.push(...itemDoses);
     else findSection(item.start).items.push(item);
   }
   return sections;

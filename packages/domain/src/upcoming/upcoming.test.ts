@@ -99,6 +99,14 @@ describe('the sections of Upcoming', () => {
     });
   });
 
+  it('do not fold a dose that two caregivers have given', () => {
+    const healthLogs = ['Ana', 'Ben'].map((caregiverName) =>
+      buildLog(insulin, '2027-01-07T08:00', { id: deriveId('log', caregiverName), caregiverName }),
+    );
+    const { items } = summarizeSections(buildPetRecords({ healthEntries: [insulin], healthLogs }));
+    expect(items.today).toEqual(['Insulin 01-07T08:00 done', 'Insulin 01-07T20:00 upcoming']);
+  });
+
   it('end a weekly entry on its end date', () => {
     const entry = buildEntry({ start: '2027-01-07T20:00', repeat: 'weekly', end: '2027-01-28' });
     const { doses } = listUpcoming([buildEntryRecords(entry)], buildLocalTime());

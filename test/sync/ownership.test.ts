@@ -13,6 +13,7 @@ import {
   updateHouseholdSettings,
 } from '../../apps/mobile/src/store/household/household-settings';
 import { deletePet } from '../../apps/mobile/src/store/pets/delete-pet';
+import { selectSettings, updateSettings } from '../../apps/mobile/src/store/settings/settings';
 import { deleteWithChildren } from '../../apps/mobile/src/store/tables/cascade';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { createMemoryStorage } from '../../dev/fakes/memory-storage';
@@ -137,6 +138,25 @@ it('leaves a pet whole in its account when a copy of it is deleted in another', 
   expect(await switchAccount(device, userA, 'copy')).toBeDefined();
   await expectWholePet(userA);
   expect(device.getRow('events', event)).toEqual(event);
+});
+
+it("records no dose of the next account under the previous caregiver's name", async () => {
+  const device = await addOwnedDevice(await server.signIn());
+  await device.dispatch(updateSettings({ caregiverName: 'Ana' }));
+  await switchAccount(device, await server.signIn(), 'copy');
+  expect(selectSettings(device.getState()).caregiverName).toBeNull();
+});
+
+it('counts the losing text of a conflict among what exists only on the device', async () => {
+  const user = await server.signInSubscriber();
+  const devices = [await addOwnedDevice(user), await addOwnedDevice(user)];
+  for (const [index, device] of devices.entries())
+    await device.dispatch(updateRow('pets', pet, { medicalAlerts: `Alert ${index}` }));
+  await syncInOrder(...devices);
+  expect(devices[1].getPendingCount()).toBe(0);
+  expect(await switchAccount(devices[1], await server.signIn(), 'cancel')).toMatchObject({
+    hasUnsyncedRecords: true,
+  });
 });
 
 it('copies no tombstone, and replaces no setting of the other account', async () => {

@@ -9,7 +9,8 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 /**
  * On a machine with much memory, V8 lets garbage reach three times the live heap before it collects.
- * Large pushes would then cost several times what their budget admits.
+ * Large pushes would then cost several times what their budget admits. V8 reads the flag at each
+ * collection, so it can be set at run time, and a version that lacks it only logs an error.
  */
 const HEAP_GROWTH_PERCENT = 50;
 

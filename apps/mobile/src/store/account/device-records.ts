@@ -18,6 +18,7 @@ import type { Writer } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
 import { selectSettings } from '../settings/settings';
 import { listPendingRows } from '../sync/pending-rows';
+import { selectConflictedRows } from '../sync/text-conflicts';
 import { hasParentAmong, PARENT_TABLE_NAMES } from '../tables/child-rows';
 import type { StoredRow } from '../tables/partition';
 import { listStoredRows } from '../tables/row-selectors';
@@ -51,13 +52,14 @@ export function isBackupCurrent(state: RootState): boolean {
   );
 }
 
-/** Resolves to whether the device holds a row or a file that the owner's account lacks. */
+/** Resolves to whether the device holds a row, a text or a file that the owner's account lacks. */
 export function checkForUnsyncedRecords(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const state = getState();
     const { isOwnerDeleted, isOwnerUnknown } = selectAccount(state);
     if (isOwnerDeleted || isOwnerUnknown) return hasRecords(state);
     if (TABLE_NAMES.some((table) => listPendingRows(state, table).some(isUserContent))) return true;
+    if (selectConflictedRows(state).length > 0) return true;
     return (await dispatch(listMediaToUpload())).length > 0;
   };
 }

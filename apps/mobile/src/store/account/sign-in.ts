@@ -64,6 +64,8 @@ function storeSession(
       await removeDeviceRecords(writer);
     } else if (choice === 'copy') {
       await prepareRecordsForCopy(writer);
+      // Otherwise the new user's doses would be recorded under the previous user's name.
+      await writer.writeDocument('settings', { caregiverName: null });
       await writer.writeDocument('account', { lastSyncedAt: null, unconfirmedDeletionIds: [] });
     } else {
       await withdrawUnsentDeletions(writer);

@@ -7,7 +7,13 @@ import { listRejectedChanges } from '../../apps/mobile/src/store/sync/sync-selec
 import { listStoredRows } from '../../apps/mobile/src/store/tables/row-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { failWrites } from '../support/fail-writes';
-import { createSinglePetBuilder, dropRequest, syncInOrder, useSyncServer } from './use-sync-server';
+import {
+  createSinglePetBuilder,
+  dropRequest,
+  listTriggerTimes,
+  syncInOrder,
+  useSyncServer,
+} from './use-sync-server';
 
 const { server, addDevice, startSyncedPair } = await useSyncServer();
 
@@ -88,6 +94,14 @@ it('requests a page before it reads the previous one, and skips neither if that 
   expect(await device.trySync()).toBe('unreachable');
   await device.sync();
   expect(device.getRowsById()).toEqual(deviceA.getRowsById());
+});
+
+it('plans the reminders once a pull of several pages has ended', async () => {
+  const { rows, addDailyEntry, addEvent } = createSinglePetBuilder();
+  addDailyEntry({ end: '2027-01-07' });
+  for (let index = 0; index < 1500; index += 1) addEvent();
+  const { deviceB } = await startSyncedPair(rows);
+  await vi.waitFor(() => expect(listTriggerTimes(deviceB)).toContain('01-07T20:00'), 10_000);
 });
 
 it('rewrites no shard when a pull returns only its own pushes', async () => {

@@ -12,6 +12,8 @@ import { type RandomAccessFile, RangeReader } from './range-reader';
 
 // zip.js parses the archive. This module adds the limits and puts its errors in the user's words.
 
+const readersByEntry = new WeakMap<FileEntry, RangeReader>();
+
 function createFileReader({ byteCount, readRange }: RandomAccessFile): RangeReader {
   return new RangeReader({
     byteCount,
@@ -33,7 +35,8 @@ export async function listZipEntries(
   file: RandomAccessFile,
   onEntry: () => Promise<void>,
 ): Promise<FileEntry[]> {
-  const zipReader = new ZipReader(createFileReader(file), READER_OPTIONS);
+  const fileReader = createFileReader(file);
+  const zipReader = new ZipReader(fileReader, READER_OPTIONS);
   const entries: FileEntry[] = [];
   let entryCount = 0;
   let unpackedByteCount = 0;
@@ -50,6 +53,7 @@ export async function listZipEntries(
   }
   // Bytes of a photo near the cut of a truncated file can read as the end of an empty archive.
   if (entryCount === 0) throw await createDirectoryError(file);
+  for (const entry of entries) readersByEntry.set(entry, fileReader);
   return entries;
 }
 
@@ -79,14 +83,22 @@ export async function visitEntryChunks(
   onProgress?: ProgressListener,
 ): Promise<void> {
   let offset = 0;
+  const reportProgress = async (): Promise<void> => onProgress?.(offset / entry.uncompressedSize);
+  const fileReader = readersByEntry.get(entry);
+  const isHighlyCompressed = entry.uncompressedSize > 2 * entry.compressedSize;
+  if (fileReader) fileReader.beforeRead = isHighlyCompressed ? reportProgress : undefined;
   const reader = entry.createReadable().getReader();
   for (;;) {
-    const { value } = await reader.read().catch((error: unknown) => throwEntryError(entry, error));
+    const { value } = await reader.read().catch(async (error: unknown) => {
+      // A cancellation inside `beforeRead` rejects here again, and is not reported as damage.
+      await reportProgress();
+      return throwEntryError(entry, error);
+    });
     if (!value) return;
     try {
       visitChunk(value, offset);
       offset += value.length;
-      await onProgress?.(offset / entry.uncompressedSize);
+      await reportProgress();
     } catch (error) {
       // An abandoned stream would keep its slot in zip.js's codec pool.
       await Promise.allSettled([reader.cancel(error)]);

@@ -1,7 +1,7 @@
 import { configure, type ZipReaderConstructorOptions } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 // Without a JIT, a chunk of the default size takes over 50 ms to compress or to parse.
-configure({ chunkSize: 32 * 1024 });
+configure({ chunkSize: 16 * 1024 });
 
 /**
  * Hermes has no workers, WebAssembly or `CompressionStream`. Every platform uses the JavaScript codec

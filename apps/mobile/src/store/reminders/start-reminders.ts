@@ -8,6 +8,7 @@ import { appForegrounded } from '../environment/track-environment';
 import { storeLoaded } from '../persistence/storage-slice';
 import type { RootState } from '../root-reducer';
 import { selectFormatter } from '../settings/settings';
+import { selectPendingCount } from '../sync/pending-rows';
 import { pullOnce, pushOnce } from '../sync/sync-once';
 import { applyReminderPlan } from './apply-reminder-plan';
 import { rescheduleRequested } from './reminder-thunks';
@@ -36,13 +37,28 @@ function hasNewSnoozes(state: RootState, previousState: RootState): boolean {
   return state.documents.reminders !== previousState.documents.reminders;
 }
 
+/** A plan from part of a pull could remind of doses that a later page marks. Local edits never wait. */
+function isAwaitingPages(state: RootState): boolean {
+  return (
+    state.sync.progress?.phase === 'pull' && selectPendingCount(state, PLAN_INPUT_TABLES) === 0
+  );
+}
+
+function hasNewRows(state: RootState, previousState: RootState): boolean {
+  if (isAwaitingPages(state)) return false;
+  return (
+    isAwaitingPages(previousState) ||
+    PLAN_INPUT_TABLES.some((table) => state.tables[table] !== previousState.tables[table])
+  );
+}
+
 function isPlanOutdated(
   action: UnknownAction,
   state: RootState,
   previousState: RootState,
 ): boolean {
   if (state.storage.status !== 'ready') return false;
-  const { environment, reminders, tables } = state;
+  const { environment, reminders } = state;
   // A delivery frees a slot, which matters in an app that stays open for days.
   const hasDelivered =
     environment !== previousState.environment &&
@@ -55,7 +71,7 @@ function isPlanOutdated(
     hasNewSnoozes(state, previousState) ||
     environment.timeZone !== previousState.environment.timeZone ||
     selectFormatter(state) !== selectFormatter(previousState) ||
-    PLAN_INPUT_TABLES.some((table) => tables[table] !== previousState.tables[table])
+    hasNewRows(state, previousState)
   );
 }
 

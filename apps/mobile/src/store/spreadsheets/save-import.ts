@@ -23,7 +23,7 @@ import { buildUpdate, buildUpsert } from '../tables/row-thunks';
 import { ignoreProgress } from '../tasks/time-slicer';
 import { type ImportPreview, planSheets } from './preview-import';
 
-const ROWS_PER_WRITE = 200;
+const ROWS_PER_WRITE = 100;
 
 /** A treatment follows its logs and phases: without them it would show given doses as missed. */
 const WRITE_ORDER = [

@@ -15,7 +15,7 @@ export interface Session extends Pick<
   TokenRecord,
   'userId' | 'email' | 'syncCursorMs' | 'checkpoint'
 > {
-  tokenHash: Buffer;
+  tokenHash: string;
   subscription: SubscriptionStatus;
 }
 

@@ -17,13 +17,13 @@ export interface TokenRecord extends SubscriptionRecord {
 }
 
 /** Resolves to `undefined` for the hash of an unknown or expired token. */
-export type TokenLoader = (tokenHash: Buffer) => Promise<TokenRecord | undefined>;
+export type TokenLoader = (tokenHash: string) => Promise<TokenRecord | undefined>;
 
 /** Reads the cursor and the subscription too, so that a pull with nothing new needs no other query. */
 const FIND_TOKENS_STATEMENT = {
   name: 'find_tokens',
   text: `
-    SELECT encode(token_hash, 'hex') AS "hexHash", scope, users.id AS "userId", email,
+    SELECT '\\x' || encode(token_hash, 'hex') AS "tokenHash", scope, users.id AS "userId", email,
       users.id IS NULL AS "isAccountDeleted", sync_cursor::float8 AS "syncCursorMs", checkpoint,
       plan, will_renew IS TRUE AS "willRenew", pending_payment AS "pendingPayment",
       (extract(epoch FROM subscriptions.expires_at) * 1000)::float8 AS "expiresAtMs"
@@ -38,14 +38,14 @@ const FIND_TOKENS_STATEMENT = {
  * revocation on any instance applies to the next request.
  */
 export function createTokenLoader(database: Queryable, clock: Clock): TokenLoader {
-  const loader = new DataLoader<Buffer, TokenRecord | undefined>(
+  const loader = new DataLoader<string, TokenRecord | undefined>(
     async (tokenHashes) => {
-      const rows = await database.query<TokenRecord & { hexHash: string }>(FIND_TOKENS_STATEMENT, [
-        tokenHashes,
-        new Date(clock.getNowMs()),
-      ]);
-      const rowsByHash = new Map(rows.map((row) => [row.hexHash, row]));
-      return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash.toString('hex')));
+      const rows = await database.query<TokenRecord & { tokenHash: string }>(
+        FIND_TOKENS_STATEMENT,
+        [tokenHashes, new Date(clock.getNowMs())],
+      );
+      const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
     },
     { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
   );

@@ -13,8 +13,9 @@ const LIFETIME_MS_BY_SCOPE: Record<TokenScope, number> = {
   subscription_page: 15 * MS_PER_MINUTE,
 };
 
-export function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+/** In PostgreSQL's text form of a `bytea`, which is cheaper to create and to send than a `Buffer`. */
+export function hashToken(token: string): string {
+  return `\\x${hash('sha256', token)}`;
 }
 
 export async function issueToken(
@@ -33,7 +34,7 @@ export async function issueToken(
 
 export async function extendSessionToken(
   connection: Queryable,
-  tokenHash: Buffer,
+  tokenHash: string,
   nowMs: number,
 ): Promise<void> {
   await connection.query('UPDATE tokens SET expires_at = $2 WHERE token_hash = $1', [
@@ -46,7 +47,7 @@ export async function extendSessionToken(
 export async function revokeSessionToken(
   connection: Queryable,
   userId: string,
-  tokenHash: Buffer,
+  tokenHash: string,
 ): Promise<void> {
   await connection.query(
     `DELETE FROM tokens WHERE user_id = $1 AND (token_hash = $2 OR scope = 'subscription_page')`,

@@ -1,20 +1,14 @@
-import {
-  type CreateReadableOptions,
-  type FileEntry,
-  Uint8ArrayReader,
-  ZipReader,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+import { type FileEntry, ZipReader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { Parser } from 'htmlparser2';
 
 import { createMessage } from '../../../messages/message';
 import type { ProgressListener } from '../../../utilities/incremental-task';
+import { RangeReader } from '../../../backup/range-reader';
 import { READER_OPTIONS } from '../../../utilities/zip-options';
 import { InputError } from '../../errors';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_UNPACKED_MEGABYTES = 100;
-/** The XML of a sheet is up to 50 times as long as its compressed form. */
-const PACKED_BYTES_PER_STEP = 1024;
 const XML_BYTES_PER_STEP = 8192;
 
 /** For each other format that is a ZIP file, an entry that identifies it. */
@@ -42,12 +36,6 @@ export interface Archive {
   visitElements: (path: string, visitors: ElementVisitors) => Promise<void>;
   /** Reports the share of the unpacked bytes that has been read. */
   reportProgress: () => Promise<void>;
-}
-
-class SmallChunkReader extends Uint8ArrayReader {
-  override createReadable(options?: CreateReadableOptions): ReadableStream<Uint8Array> {
-    return super.createReadable({ ...options, chunkSize: PACKED_BYTES_PER_STEP });
-  }
 }
 
 function createXmlParser(visitors: ElementVisitors): Parser {
@@ -82,7 +70,12 @@ export async function openArchive(
   bytes: Uint8Array,
   onProgress: ProgressListener,
 ): Promise<Archive> {
-  const zipReader = new ZipReader(new SmallChunkReader(bytes), READER_OPTIONS);
+  const fileReader = new RangeReader({
+    byteCount: bytes.length,
+    readRange: (offset, byteCount) =>
+      Promise.resolve(new Uint8Array(bytes.subarray(offset, offset + byteCount))),
+  });
+  const zipReader = new ZipReader(fileReader, READER_OPTIONS);
   const entries: FileEntry[] = [];
   for await (const entry of zipReader.getEntriesGenerator()) {
     if (!entry.directory) entries.push(entry);
@@ -98,6 +91,7 @@ export async function openArchive(
   const unreadEntries = new Map(entries.map((entry) => [entry.filename.toLowerCase(), entry]));
   let readByteCount = 0;
   const reportProgress = (): Promise<void> => onProgress(readByteCount / byteCount);
+  fileReader.beforeRead = reportProgress;
 
   async function visitElements(path: string, visitors: ElementVisitors): Promise<void> {
     const entry = unreadEntries.get(path.toLowerCase());

@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { ActionStatus } from '../../shared/actions/action-status';
 import { useAction } from '../../shared/actions/use-action';
 import { useAppSelector, useFormatter } from '../../store/hooks';
-import { updateHouseholdSettings } from '../../store/household/household-settings';
 import { selectLocalTime } from '../../store/household/household-time';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { updateSettings } from '../../store/settings/settings';
+import { moveHousehold } from '../../store/treatments/move-household';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -40,9 +40,9 @@ export function ZoneSheet({ onClose }: { onClose: () => void }): ReactNode {
     });
   }
 
-  function moveHousehold(): void {
+  function switchZone(): void {
     action.runAction(async ({ dispatch }) => {
-      await dispatch(updateHouseholdSettings({ timeZone: deviceZone }));
+      await dispatch(moveHousehold(deviceZone));
       await dispatch(updateSettings({ declinedTimeZone: null }));
       onClose();
     });
@@ -65,7 +65,7 @@ export function ZoneSheet({ onClose }: { onClose: () => void }): ReactNode {
           <Button
             variant="tonal"
             label={formatMessage('upcoming.zone.move', { city: newCity })}
-            onPress={moveHousehold}
+            onPress={switchZone}
           />
         </>
       }

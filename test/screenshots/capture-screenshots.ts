@@ -1,17 +1,28 @@
 // Regenerates docs/screenshots from the production web export and the demo household.
+import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
+
 import { createSampleHousehold } from '../../dev/sample-data/sample-household';
 import { getVisibleText, NOW, openApp } from '../browser/support/app-driver';
 import { expect, test } from '../browser/support/fixtures';
 
 const { rows, pets } = createSampleHousehold(NOW);
 const petPath = `/pets/${pets.miso.id}`;
+const insulinId = rows.find(
+  ({ table, row }) => table === 'healthEntries' && row.details === 'Insulin',
+).row.id;
+const glucosePath = `${petPath}/observations/types/${getDefaultItemId('observationType', 'Glucose')}`;
 
 const SCREENSHOTS = [
   { name: 'pets', path: '/', expectedText: 'Clover' },
-  { name: 'health', path: `${petPath}?tab=health`, expectedText: 'Rabies booster' },
+  { name: 'overview', path: petPath, expectedText: 'Vaccinations' },
   { name: 'upcoming', path: '/upcoming', expectedText: 'Tomorrow' },
-  { name: 'weights', path: `${petPath}?tab=weights`, expectedText: 'Up 0.05 kg', isDark: true },
-  { name: 'costs', path: `${petPath}?tab=costs`, expectedText: 'Grooming', isDark: true },
+  {
+    name: 'treatment',
+    path: `${petPath}/health/${insulinId}/treatment`,
+    expectedText: 'Runs out on',
+    isDark: true,
+  },
+  { name: 'glucose', path: glucosePath, expectedText: 'Average', isDark: true },
   { name: 'vet-summary', path: `${petPath}/report?section=vetSummary`, expectedText: 'Next due' },
   { name: 'sitter-sheet', path: `${petPath}/report?section=sitterSheet`, expectedText: 'Insulin' },
 ];

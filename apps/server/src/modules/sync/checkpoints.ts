@@ -25,6 +25,11 @@ const RECORD_PUSH_STATEMENT = {
     RETURNING pg_notify('${ACCOUNT_CHANNEL}', id::text)`,
 };
 
+const FIND_CHECKPOINT_STATEMENT = {
+  name: 'find_checkpoint',
+  text: 'SELECT FROM superseded_checkpoints WHERE user_id = $1 AND checkpoint = $2',
+};
+
 /** Stores the account's state after a push, wakes its waiting pulls and returns its checkpoint. */
 export async function recordPush({
   transaction,
@@ -53,10 +58,10 @@ export async function assertKnownCheckpoint(
   clientCheckpoint: string | undefined,
 ): Promise<void> {
   if (clientCheckpoint === undefined || clientCheckpoint === account.checkpoint) return;
-  const matches = await connection.query(
-    'SELECT FROM superseded_checkpoints WHERE user_id = $1 AND checkpoint = $2',
-    [account.userId, clientCheckpoint],
-  );
+  const matches = await connection.query(FIND_CHECKPOINT_STATEMENT, [
+    account.userId,
+    clientCheckpoint,
+  ]);
   if (matches.length > 0) return;
   throw new ApiError('unknown_checkpoint', `The account has no checkpoint ${clientCheckpoint}.`);
 }

@@ -149,6 +149,15 @@ it('continues with the step that the calendar has reached, after a change to an 
   expect(device.describeDoses('2027-01-04', '2027-01-08')).toEqual(['01-08T08:00 upcoming 10']);
 });
 
+it('invents no past dose by a change to a resumed treatment that has had none', async () => {
+  const device = await launchTreatment({ repeat: 'weekly' });
+  await device.store.dispatch(suspendTreatment(device.reference, 'pause'));
+  device.setTime('2027-01-02T12:00');
+  await device.store.dispatch(resumeTreatment(device.reference, false));
+  await device.changeFromNow('2027-01-06T12:00', { repeat: 'daily' });
+  expect(device.describeDoses('2027-01-01', '2027-01-07')).toEqual(['01-07T08:00 upcoming']);
+});
+
 it('keeps each dose of any course that is paused and moved', async () => {
   const cadenceArbitrary = fc.constantFrom(
     { repeat: 'daily', repeatInterval: 3 },

@@ -16,8 +16,9 @@ export interface DoseCounts {
 /** Also true of a dose whose occurrence is gone because the entry now counts from a later date. */
 function wasScheduled({ isScheduled, start, phase, logs: [log] }: Dose): boolean {
   if (isScheduled) return true;
-  const hadOccurrence = phase.kind === 'first' && log?.occurrenceStart !== null;
-  return hadOccurrence && getDatePart(start) <= getOriginDate(phase.prescription);
+  if (phase.kind !== 'first' || !log?.occurrenceStart) return false;
+  const originDate = getOriginDate(phase.prescription);
+  return originDate > getDatePart(phase.firstDose) && getDatePart(start) <= originDate;
 }
 
 /** An untracked dose is not counted, nor is one that is skipped ahead of its time. */

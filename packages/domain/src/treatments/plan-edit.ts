@@ -62,8 +62,10 @@ export function canChangeFromNow(
   { repeat }: Pick<Prescription, 'repeat'>,
   time: LocalTime,
 ): boolean {
+  const hasPast =
+    hasDoseHistory(treatment, time) || findPrescribedPhase(treatment, time).kind !== 'first';
   // A single dose that stays one has no later doses to which a change could apply.
-  return hasDoseHistory(treatment, time) && !(isOneOff(treatment) && repeat === 'none');
+  return hasPast && !(isOneOff(treatment) && repeat === 'none');
 }
 
 /** The stored phase that an edit applies to; `undefined` if it has been removed. */

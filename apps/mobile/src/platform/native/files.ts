@@ -4,6 +4,7 @@ import { CACHED_FILE_RETENTION_MS } from '../../services/file-exchange';
 
 const SHARED_DIRECTORY_NAME = 'shared';
 /** Where expo-print leaves each PDF. */
+// eslint-disable-next-line project/no-literal-text -- A directory name, which no user sees.
 const PRINT_DIRECTORY_NAME = 'Print';
 
 export function deleteFileIfPresent(file: File): void {

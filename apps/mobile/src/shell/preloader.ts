@@ -6,28 +6,28 @@ import { iterateSearchSteps } from '@pet-records/domain/search/search';
 import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
 import { useDeferredValue, useEffect } from 'react';
 
+import type { AppStore } from '../store/create-store';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { selectLocalTime } from '../store/household/household-time';
 import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { selectAllPetRecords } from '../store/pets/pet-selectors';
-import type { RootState } from '../store/root-reducer';
 import { createTimeSlicer, runIncrementalTask } from '../store/tasks/time-slicer';
 import { selectSummaryContext } from '../store/records/summary-context';
 
 type RouteContext = ReturnType<typeof require.context>;
 
-function* preloadScreens(routes: RouteContext, getState: () => RootState): IncrementalTask<void> {
+function* preloadScreens(routes: RouteContext, store: AppStore): IncrementalTask<void> {
   for (const path of routes.keys()) {
     yield 0;
     routes(path);
   }
-  const pets = selectAllPetRecords(getState());
-  const context = selectSummaryContext(getState());
+  const pets = selectAllPetRecords(store.getState());
+  const context = selectSummaryContext(store.getState());
   yield* iterateSearchSteps(pets, '', context);
   for (const records of pets) {
     listObservationHistories(records, context.lookupIndex);
     yield 1;
-    listRecentRecords(records, selectLocalTime(getState()), context);
+    listRecentRecords(records, selectLocalTime(store.getState()), context);
     yield 1;
     listCostItems([records], context, UNBOUNDED_RANGE);
     yield 1;
@@ -42,7 +42,7 @@ export function Preloader({ routes }: { routes: RouteContext }): null {
   useEffect(() => {
     if (!isStoreLoaded) return;
     runIncrementalTask(
-      preloadScreens(routes, store.getState),
+      preloadScreens(routes, store),
       'shell.controls.loading',
       createTimeSlicer(),
     ).catch((error: unknown) => console.warn('Preloading the screens failed', error));

@@ -18,7 +18,7 @@ import { appointmentsTab } from '../appointments/appointments-tab';
 import { costsTab } from '../costs/costs-tab';
 import { eventsTab } from '../events/events-tab';
 import { healthTab } from '../health/health-tab';
-import { overviewTab } from '../overview/overview-tab';
+import { overviewTab } from './overview/overview-tab';
 import { photosTab } from '../photos/photos-tab';
 import { trainingTab } from '../training/training-tab';
 import { weightsTab } from '../weights/weights-tab';

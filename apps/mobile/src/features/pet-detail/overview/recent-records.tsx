@@ -5,15 +5,15 @@ import type { PetRecords } from '@pet-records/domain/tables/tables';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getTypeIcon } from '../../shared/lookups/type-icons';
-import { openRecord } from '../../shared/navigation/routes';
-import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
-import { useAppSelector } from '../../store/hooks';
-import { selectLocalTime } from '../../store/household/household-time';
-import { selectSummaryContext } from '../../store/records/summary-context';
-import { CardRows } from '../../ui/card';
-import { IconRow } from '../../ui/icon-row';
-import { SectionHeading } from '../../ui/section-heading';
+import { getTypeIcon } from '../../../shared/lookups/type-icons';
+import { openRecord } from '../../../shared/navigation/routes';
+import { TABLE_PRESENTATIONS } from '../../../shared/navigation/table-presentations';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLocalTime } from '../../../store/household/household-time';
+import { selectSummaryContext } from '../../../store/records/summary-context';
+import { CardRows } from '../../../ui/card';
+import { IconRow } from '../../../ui/icon-row';
+import { SectionHeading } from '../../../ui/section-heading';
 
 export const RecentRecords = memo(function RecentRecords({
   records,

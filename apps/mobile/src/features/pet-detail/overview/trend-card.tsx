@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../ui/card';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
-import { useFontScale } from '../../ui/use-font-scale';
+import { Card } from '../../../ui/card';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { useFontScale } from '../../../ui/use-font-scale';
 
 /** Two fit side by side on the narrowest phone. */
 const MIN_CARD_WIDTH = 136;

@@ -8,12 +8,12 @@ import { listActiveTreatments } from '@pet-records/domain/upcoming/active-treatm
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useGiveDose } from '../../shared/doses/dose-actions-context';
-import { openNewRecord } from '../../shared/navigation/routes';
-import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectLocalTime } from '../../store/household/household-time';
-import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
-import { SPACING } from '../../ui/tokens';
+import { useGiveDose } from '../../../shared/doses/dose-actions-context';
+import { openNewRecord } from '../../../shared/navigation/routes';
+import { useAppSelector, useFormatter } from '../../../store/hooks';
+import { selectLocalTime } from '../../../store/household/household-time';
+import { selectLookupIndex } from '../../../store/lookups/lookup-selectors';
+import { SPACING } from '../../../ui/tokens';
 import { AddChip } from './add-chip';
 import { listFeaturedHistories, type OverviewSectionProps } from './featured-histories';
 

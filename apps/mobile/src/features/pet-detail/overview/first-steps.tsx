@@ -4,13 +4,13 @@ import type { PetRecords } from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getTypeIcon } from '../../shared/lookups/type-icons';
-import { openNewRecord } from '../../shared/navigation/routes';
-import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
-import { useFormatter } from '../../store/hooks';
-import { CardRows } from '../../ui/card';
-import { IconRow } from '../../ui/icon-row';
-import { SectionHeading } from '../../ui/section-heading';
+import { getTypeIcon } from '../../../shared/lookups/type-icons';
+import { openNewRecord } from '../../../shared/navigation/routes';
+import { TABLE_PRESENTATIONS } from '../../../shared/navigation/table-presentations';
+import { useFormatter } from '../../../store/hooks';
+import { CardRows } from '../../../ui/card';
+import { IconRow } from '../../../ui/icon-row';
+import { SectionHeading } from '../../../ui/section-heading';
 
 /** A pet with more records is no longer new, whichever steps are left: not all apply to every pet. */
 const MAX_NEW_PET_RECORD_COUNT = 2;

@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { useFormatter } from '../../store/hooks';
-import type { LabeledAction } from '../../ui/banner';
-import { Icon } from '../../ui/icon';
-import { HStack, layoutStyles } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { createStylesHook } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { useFormatter } from '../../../store/hooks';
+import type { LabeledAction } from '../../../ui/banner';
+import { Icon } from '../../../ui/icon';
+import { HStack, layoutStyles } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { createStylesHook } from '../../../ui/theme';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
 
 export function AddChip({ label, onPress }: LabeledAction): ReactNode {
   const { formatMessage } = useFormatter();

@@ -8,11 +8,11 @@ import { listActiveTreatments } from '@pet-records/domain/upcoming/active-treatm
 import { listCarriedOverDoses } from '@pet-records/domain/upcoming/upcoming';
 import { type ReactNode, useMemo } from 'react';
 
-import { DoseRow } from '../../shared/doses/dose-row';
-import { openTreatment } from '../../shared/treatments/open-treatment';
-import { useAppSelector } from '../../store/hooks';
-import { selectForeignTimeZone, selectLocalTime } from '../../store/household/household-time';
-import { CardRows } from '../../ui/card';
+import { DoseRow } from '../../../shared/doses/dose-row';
+import { openTreatment } from '../../../shared/treatments/open-treatment';
+import { useAppSelector } from '../../../store/hooks';
+import { selectForeignTimeZone, selectLocalTime } from '../../../store/household/household-time';
+import { CardRows } from '../../../ui/card';
 
 const ON_TIME_TOLERANCE_MINUTES = 30;
 

@@ -5,18 +5,18 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAction } from '../../shared/actions/use-action';
-import { openNewRecord } from '../../shared/navigation/routes';
-import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
-import type { PetTabProps } from '../../shared/records/pet-tab';
-import { useAppSelector, useFormatter } from '../../store/hooks';
-import { startTimer } from '../../store/observations/observation-timers';
-import { selectRow } from '../../store/tables/row-selectors';
-import { Button, FloatingButton } from '../../ui/button';
-import { IconRow } from '../../ui/icon-row';
-import { Sheet } from '../../ui/overlays/sheet';
-import { useFontScale } from '../../ui/use-font-scale';
-import { openTimerEditor } from '../observations/observation-routes';
+import { useAction } from '../../../shared/actions/use-action';
+import { openNewRecord } from '../../../shared/navigation/routes';
+import { TABLE_PRESENTATIONS } from '../../../shared/navigation/table-presentations';
+import type { PetTabProps } from '../../../shared/records/pet-tab';
+import { useAppSelector, useFormatter } from '../../../store/hooks';
+import { startTimer } from '../../../store/observations/observation-timers';
+import { selectRow } from '../../../store/tables/row-selectors';
+import { Button, FloatingButton } from '../../../ui/button';
+import { IconRow } from '../../../ui/icon-row';
+import { Sheet } from '../../../ui/overlays/sheet';
+import { useFontScale } from '../../../ui/use-font-scale';
+import { openTimerEditor } from '../../observations/observation-routes';
 
 const MIN_COLUMN_WIDTH = 170;
 

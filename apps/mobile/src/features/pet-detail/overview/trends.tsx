@@ -17,13 +17,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TABLE_PRESENTATIONS } from '../../shared/navigation/table-presentations';
-import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectLocalTime } from '../../store/household/household-time';
-import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
-import { Sparkline, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../../ui/charts/sparkline';
-import { SPACING } from '../../ui/tokens';
-import { openObservationHistory } from '../observations/observation-routes';
+import { TABLE_PRESENTATIONS } from '../../../shared/navigation/table-presentations';
+import { useAppSelector, useFormatter } from '../../../store/hooks';
+import { selectLocalTime } from '../../../store/household/household-time';
+import { selectLookupLabel } from '../../../store/lookups/lookup-selectors';
+import { Sparkline, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../../../ui/charts/sparkline';
+import { SPACING } from '../../../ui/tokens';
+import { openObservationHistory } from '../../observations/observation-routes';
 import { listFeaturedHistories, type OverviewSectionProps } from './featured-histories';
 import { TrendCard } from './trend-card';
 

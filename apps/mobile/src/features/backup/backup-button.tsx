@@ -7,7 +7,11 @@ import type { FileExchange } from '../../services/file-exchange';
 import { useServices } from '../../services/services-context';
 import { ActionStatus } from '../../shared/actions/action-status';
 import { useAction } from '../../shared/actions/use-action';
-import { type BackupResult, createBackup, recordSavedBackup } from '../../store/backup/create-backup';
+import {
+  type BackupResult,
+  createBackup,
+  recordSavedBackup,
+} from '../../store/backup/create-backup';
 import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';

@@ -1,4 +1,8 @@
-import { MEDIA_TABLE_NAMES, RECORD_TABLE_NAMES, type RecordTableName } from '@pet-records/domain/tables/tables';
+import {
+  MEDIA_TABLE_NAMES,
+  RECORD_TABLE_NAMES,
+  type RecordTableName,
+} from '@pet-records/domain/tables/tables';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,11 +30,14 @@ export function BackupContents({ petCount, tableSets }: BackupContentsProps): Re
   ] as const;
   return (
     <HStack gap="md" style={layoutStyles.wrap}>
-      {counts.map(([labelKey, count]) => count !== undefined && (
-        <View key={labelKey} accessible style={styles.statistic}>
-          <LabeledValue label={formatMessage(labelKey)} value={formatNumber(count)} />
-        </View>
-      ))}
+      {counts.map(
+        ([labelKey, count]) =>
+          count !== undefined && (
+            <View key={labelKey} accessible style={styles.statistic}>
+              <LabeledValue label={formatMessage(labelKey)} value={formatNumber(count)} />
+            </View>
+          ),
+      )}
     </HStack>
   );
 }

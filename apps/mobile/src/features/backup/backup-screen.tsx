@@ -19,7 +19,11 @@ import { BackupButton } from './backup-button';
 import { BackupContents } from './backup-contents';
 import { RestoreButton } from './restore-button';
 
-const LOCATION_KEY = Platform.select({ ios: 'backup.locations.ios', android: 'backup.locations.android', default: 'backup.locations.web' } as const);
+const LOCATION_KEY = Platform.select({
+  ios: 'backup.locations.ios',
+  android: 'backup.locations.android',
+  default: 'backup.locations.web',
+} as const);
 
 export function BackupScreen(): ReactNode {
   const { formatMessage } = useFormatter();
@@ -39,30 +43,34 @@ export function BackupScreen(): ReactNode {
               <Badge
                 tone="info"
                 icon={ShieldCheck}
-                message={formatMessage('backup.create.lastBackup', { time: formatDateTime(lastBackupAt) })}
+                message={formatMessage('backup.create.lastBackup', {
+                  time: formatDateTime(lastBackupAt),
+                })}
               />
             ) : (
-              <Badge tone="warning" icon={ShieldAlert} message={formatMessage('backup.create.none')} />
+              <Badge
+                tone="warning"
+                icon={ShieldAlert}
+                message={formatMessage('backup.create.none')}
+              />
             )}
-            <Text color="textMuted">
-              {formatMessage('backup.create.description')}
-            </Text>
+            <Text color="textMuted">{formatMessage('backup.create.description')}</Text>
             <BackupButton />
           </VStack>
         </Card>
         <SectionHeading title={formatMessage('backup.restore.heading')} />
         <Card>
           <VStack gap="md">
-            <Text color="textMuted">
-              {formatMessage('backup.restore.description')}
-            </Text>
+            <Text color="textMuted">{formatMessage('backup.restore.description')}</Text>
             <RestoreButton />
           </VStack>
         </Card>
-<SectionHeading title={formatMessage('backup.locations.heading')} />
-<VStack gap="sm"><Text color="textMuted">{formatMessage(LOCATION_KEY)}</Text>
-{isSignedIn && <Text color="textMuted">{formatMessage('backup.locations.synced')}</Text>}</VStack>
-</ScrollContent>
+        <SectionHeading title={formatMessage('backup.locations.heading')} />
+        <VStack gap="sm">
+          <Text color="textMuted">{formatMessage(LOCATION_KEY)}</Text>
+          {isSignedIn && <Text color="textMuted">{formatMessage('backup.locations.synced')}</Text>}
+        </VStack>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -18,8 +18,8 @@ export function RestoreButton(): ReactNode {
   const [selection, setSelection] = useState<{ file: PickedFile; backup: Backup }>();
   const { formatMessage } = useFormatter();
   const action = useAction({
- describeError: () => createMessage('backup.errors.unreadable'),
- showsErrorInline: true,
+    describeError: () => createMessage('backup.errors.unreadable'),
+    showsErrorInline: true,
     isCancelable: true,
   });
 
@@ -28,7 +28,10 @@ export function RestoreButton(): ReactNode {
       const file = await files.pickFile();
       if (!file) return;
       try {
-        setSelection({ file, backup: await openBackup(file, reportProgressAndYield, formatMessage) });
+        setSelection({
+          file,
+          backup: await openBackup(file, reportProgressAndYield, formatMessage),
+        });
       } catch (error) {
         file.releaseCopy();
         throw error;

@@ -86,7 +86,9 @@ function DocumentEditor({ document }: { document: Attachment }): ReactNode {
 
 export function DocumentEditorScreen(): ReactNode {
   const { petId, recordId } = useLocalSearchParams<{ petId: string; recordId: string }>();
-  const liveRow = useAppSelector((state) => selectRow(state, 'attachments', { id: recordId, petId }));
+  const liveRow = useAppSelector((state) =>
+    selectRow(state, 'attachments', { id: recordId, petId }),
+  );
   // A deletion, here or on another device, must not unmount the editor and its input.
   const [document, setDocument] = useState(liveRow);
   if (liveRow && liveRow !== document) setDocument(liveRow);

@@ -24,10 +24,15 @@ const DocumentItem = memo(function DocumentItem({ document }: { document: Attach
 
 function DocumentList({ pet }: { pet: Pet }): ReactNode {
   const { formatMessage } = useFormatter();
-  const documents = useAppSelector((state) => selectRecordsNewestFirst(state, 'attachments', pet.id));
+  const documents = useAppSelector((state) =>
+    selectRecordsNewestFirst(state, 'attachments', pet.id),
+  );
   return (
     <Screen>
-      <BackHeader title={joinParts(formatMessage('tables.attachments.title'), pet.name)} onBack={goBack} />
+      <BackHeader
+        title={joinParts(formatMessage('tables.attachments.title'), pet.name)}
+        onBack={goBack}
+      />
       <CardList
         data={documents}
         renderRow={(document) => <DocumentItem document={document} />}

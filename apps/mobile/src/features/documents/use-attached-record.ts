@@ -1,4 +1,9 @@
-import { RECORD_TABLE_NAMES, type RecordTableName, type Attachment, type Row } from '@pet-records/domain/tables/tables';
+import {
+  RECORD_TABLE_NAMES,
+  type RecordTableName,
+  type Attachment,
+  type Row,
+} from '@pet-records/domain/tables/tables';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
@@ -12,7 +17,11 @@ interface AttachedRecord {
 }
 
 /** `undefined` for a document of the pet itself, which one becomes when its record is deleted. */
-export function useAttachedRecord({ petId, recordTable, recordId }: Attachment): AttachedRecord | undefined {
+export function useAttachedRecord({
+  petId,
+  recordTable,
+  recordId,
+}: Attachment): AttachedRecord | undefined {
   const { formatMessage } = useFormatter();
   const table = RECORD_TABLE_NAMES.find((name) => name === recordTable);
   const row = useAppSelector((state) =>

@@ -103,14 +103,21 @@ function AddPhotosForm({ petId }: { petId: string }): ReactNode {
           <TextField
             control={form.control}
             name={`drafts.${index}.caption`}
-            label={fields.length === 1 ? formatMessage('photos.caption') : formatMessage('photos.numberedCaption', { number: index + 1 })}
+            label={
+              fields.length === 1
+                ? formatMessage('photos.caption')
+                : formatMessage('photos.numberedCaption', { number: index + 1 })
+            }
           />
         </DraftRow>
       ))}
       {form.formState.isSubmitting && progress.count > 1 && (
         <Sheet title={formatMessage('photos.adding.title')} onClose={stopSaving}>
           <ProgressBar
-            label={formatMessage('photos.adding.progress', { number: progress.index + 1, total: progress.count })}
+            label={formatMessage('photos.adding.progress', {
+              number: progress.index + 1,
+              total: progress.count,
+            })}
             fraction={progress.index / progress.count}
           />
           <Button variant="text" label={formatMessage('photos.adding.stop')} onPress={stopSaving} />

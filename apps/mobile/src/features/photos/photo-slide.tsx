@@ -26,7 +26,12 @@ export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): Rea
 
   if (uri !== undefined && !isCorrupt) {
     return (
-      <View accessible role="img" aria-label={photo.caption ?? formatMessage('tables.photos.noun')} style={{ width, height }}>
+      <View
+        accessible
+        role="img"
+        aria-label={photo.caption ?? formatMessage('tables.photos.noun')}
+        style={{ width, height }}
+      >
         <PhotoImage
           uri={uri}
           contentFit="contain"
@@ -40,14 +45,16 @@ export function PhotoSlide({ photo, frame }: { photo: Photo; frame: Size }): Rea
   return (
     <View style={{ width, height }}>
       {isCorrupt && <EmptyState icon={ImageOff} title={formatMessage('photos.viewer.damaged')} />}
-      {status === 'downloading' && <LoadingState label={formatMessage('photos.viewer.downloading')} />}
+      {status === 'downloading' && (
+        <LoadingState label={formatMessage('photos.viewer.downloading')} />
+      )}
       {status === 'missing' && (
         <EmptyState
           icon={CloudOff}
           title={formatMessage('photos.viewer.missing')}
-          message={
-            formatMessage(photo.remoteKey === null ? 'photos.viewer.notUploaded' : 'photos.viewer.notDownloaded')
-          }
+          message={formatMessage(
+            photo.remoteKey === null ? 'photos.viewer.notUploaded' : 'photos.viewer.notDownloaded',
+          )}
         />
       )}
     </View>

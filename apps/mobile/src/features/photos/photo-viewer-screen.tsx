@@ -47,7 +47,10 @@ export function PhotoViewerScreen(): ReactNode {
         {photo ? (
           <>
             <ViewerHeader
-              title={formatMessage('photos.viewer.position', { number: index + 1, total: photos.length })}
+              title={formatMessage('photos.viewer.position', {
+                number: index + 1,
+                total: photos.length,
+              })}
               pet={pet}
               photo={photo}
               onDeleted={() => showPhoto(nextPhoto ?? previousPhoto)}

@@ -39,7 +39,11 @@ export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): 
   const dateText = useInstantFormatter().formatDate(photo.takenAt);
   return (
     <HStack gap="md" style={[layoutStyles.content, styles.footer]}>
-      <StepButton icon={ChevronLeft} label={formatMessage('photos.viewer.previous')} onPress={onPrevious} />
+      <StepButton
+        icon={ChevronLeft}
+        label={formatMessage('photos.viewer.previous')}
+        onPress={onPrevious}
+      />
       <ScrollView
         key={photo.id}
         tabIndex={0}
@@ -55,7 +59,11 @@ export function ViewerFooter({ photo, onPrevious, onNext }: ViewerFooterProps): 
           {dateText}
         </Text>
       </ScrollView>
-      <StepButton icon={ChevronRight} label={formatMessage('photos.viewer.next')} onPress={onNext} />
+      <StepButton
+        icon={ChevronRight}
+        label={formatMessage('photos.viewer.next')}
+        onPress={onNext}
+      />
     </HStack>
   );
 }

@@ -67,13 +67,21 @@ export function ViewerHeader({ title, pet, photo, onDeleted }: ViewerHeaderProps
         isChecked={isProfilePhoto}
         onPress={toggleProfilePhoto}
       />
-      <IconButton icon={Share} label={formatMessage('photos.share')} onPress={sharing.startExport} />
+      <IconButton
+        icon={Share}
+        label={formatMessage('photos.share')}
+        onPress={sharing.startExport}
+      />
       <IconButton
         icon={Pencil}
         label={formatMessage('photos.edit')}
         onPress={() => router.navigate(`/pets/${pet.id}/photos/${photo.id}/edit`)}
       />
-      <IconButton icon={Trash} label={formatMessage('photos.delete.button')} onPress={() => void confirmDeletion()} />
+      <IconButton
+        icon={Trash}
+        label={formatMessage('photos.delete.button')}
+        onPress={() => void confirmDeletion()}
+      />
     </BackHeader>
   );
 }

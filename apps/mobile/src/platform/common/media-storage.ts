@@ -56,7 +56,8 @@ export function composeMediaStorage(backend: MediaBackend): MediaStorage {
       throw new UnreadableImageError(`Decoding the image of file ${id} failed`, { cause });
     });
     try {
-      for (const variant of variants) await image.writeFile(id, variant, fitDimensions(image, variant));
+      for (const variant of variants)
+        await image.writeFile(id, variant, fitDimensions(image, variant));
     } finally {
       image.releaseBitmap?.();
     }

@@ -1,5 +1,9 @@
 import { detectMediaType } from '@pet-records/domain/media/file-signatures';
-import { FILE_EXTENSIONS, MEDIA_TYPES, type MediaType } from '@pet-records/domain/media/media-types';
+import {
+  FILE_EXTENSIONS,
+  MEDIA_TYPES,
+  type MediaType,
+} from '@pet-records/domain/media/media-types';
 import { Directory, File, Paths } from 'expo-file-system';
 import {
   ImageManipulator,
@@ -22,7 +26,9 @@ function getFile(id: string, variant: FileVariant, mediaType: MediaType): File {
 }
 
 function findFile(id: string, variant: FileVariant): File | undefined {
-  return MEDIA_TYPES.map((mediaType) => getFile(id, variant, mediaType)).find((file) => file.exists);
+  return MEDIA_TYPES.map((mediaType) => getFile(id, variant, mediaType)).find(
+    (file) => file.exists,
+  );
 }
 
 /** Renames a complete file from the cache directory into permanent storage. */

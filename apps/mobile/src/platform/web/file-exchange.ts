@@ -1,6 +1,11 @@
 import { type DocumentPickerOptions, getDocumentAsync } from 'expo-document-picker';
 
-import { type FileExchange, type PickedFile, ViewerUnavailableError, type WriteContent } from '../../services/file-exchange';
+import {
+  type FileExchange,
+  type PickedFile,
+  ViewerUnavailableError,
+  type WriteContent,
+} from '../../services/file-exchange';
 import { convertUnsupportedHeic } from './convert-heic';
 
 /** A browser can ask the user before it resolves a download's URL. */

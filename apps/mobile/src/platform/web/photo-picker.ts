@@ -24,7 +24,7 @@ export function createPhotoPicker(): PhotoPicker {
         if (source === 'camera') input.setAttribute('capture', 'environment');
         input.onchange = input.oncancel = () => {
           const converting = convertUnsupportedHeic(Array.from(input.files ?? []));
- resolve(converting.then((files) => files.map(toPickedImage)));
+          resolve(converting.then((files) => files.map(toPickedImage)));
           input.remove();
         };
         document.body.append(input);

@@ -27,7 +27,11 @@ interface DocumentPickerProps {
 }
 
 /** Offers files, the library and the camera, and names each file that cannot be a document. */
-export function DocumentPicker({ isCollapsible = false, isSaving, onPick }: DocumentPickerProps): ReactNode {
+export function DocumentPicker({
+  isCollapsible = false,
+  isSaving,
+  onPick,
+}: DocumentPickerProps): ReactNode {
   const { files, generateId } = useServices();
   const { formatMessage } = useFormatter();
   const temporaryCopies = useTemporaryCopies();
@@ -78,11 +82,13 @@ export function DocumentPicker({ isCollapsible = false, isSaving, onPick }: Docu
           variant="text"
           icon={Paperclip}
           label={formatMessage('documents.attach')}
-          isBusy={isSaving} onPress={() => setIsCollapsed(false)}
+          isBusy={isSaving}
+          onPress={() => setIsCollapsed(false)}
           style={styles.expandButton}
         />
       ) : (
-        <SourceButtons isDisabled={isSaving}
+        <SourceButtons
+          isDisabled={isSaving}
           buttons={[
             {
               icon: FolderOpen,
@@ -90,8 +96,8 @@ export function DocumentPicker({ isCollapsible = false, isSaving, onPick }: Docu
               isBusy: filePicking.isRunning,
               onPress: () => filePicking.runAction(pickFiles),
             },
-...imageButtons,
-]}
+            ...imageButtons,
+          ]}
         />
       )}
       {rejections.length > 0 && <Banner tone="error" message={rejections.join('\n')} />}

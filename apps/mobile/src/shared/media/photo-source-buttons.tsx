@@ -12,10 +12,7 @@ export function PhotoSourceButtons({
   const { buttons, failureBanner } = useImagePicker(options);
   return (
     <VStack gap="md">
-      <SourceButtons
-        isDisabled={isDisabled}
-        buttons={buttons}
-      />
+      <SourceButtons isDisabled={isDisabled} buttons={buttons} />
       {failureBanner}
     </VStack>
   );

@@ -64,7 +64,11 @@ export function ProfilePhotoField<Values extends FieldValues>({
           {newPhoto && <PhotoImage key={newPhoto.id} uri={newPhoto.uri} onError={rejectNewPhoto} />}
         </Avatar>
         {(savedPhoto ?? newPhoto) && (
-          <Button variant="text" label={formatMessage('photos.profile.remove')} onPress={() => changeValue(null)} />
+          <Button
+            variant="text"
+            label={formatMessage('photos.profile.remove')}
+            onPress={() => changeValue(null)}
+          />
         )}
       </VStack>
       <PhotoSourceButtons

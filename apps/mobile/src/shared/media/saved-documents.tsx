@@ -17,7 +17,12 @@ export function SavedDocuments({
   return (
     <CardRows>
       {documents.map((document) => (
-        <DocumentRow key={document.id} document={document} subtitle={formatDate(document.date)} isEditable />
+        <DocumentRow
+          key={document.id}
+          document={document}
+          subtitle={formatDate(document.date)}
+          isEditable
+        />
       ))}
     </CardRows>
   );

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { HStack, layoutStyles } from '../../ui/layout';
 
-export type SourceButton = Pick<ComponentProps<typeof Button>, 'icon' | 'label' | 'isBusy' | 'onPress'>;
+export type SourceButton = Pick<
+  ComponentProps<typeof Button>,
+  'icon' | 'label' | 'isBusy' | 'onPress'
+>;
 
 interface SourceButtonsProps {
   buttons: readonly SourceButton[];
@@ -16,7 +19,13 @@ export function SourceButtons({ buttons, isDisabled }: SourceButtonsProps): Reac
   return (
     <HStack gap="sm" style={layoutStyles.wrap}>
       {buttons.map((button) => (
-        <Button key={button.label} variant="tonal" isDisabled={isDisabled} style={styles.button} {...button} />
+        <Button
+          key={button.label}
+          variant="tonal"
+          isDisabled={isDisabled}
+          style={styles.button}
+          {...button}
+        />
       ))}
     </HStack>
   );

@@ -3,7 +3,11 @@ import type { RecordTableName } from '@pet-records/domain/tables/tables';
 import { type Dispatch, type SetStateAction, useState } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
-import { addDocument, type DocumentDraft, type DocumentTarget } from '../../store/media/add-document';
+import {
+  addDocument,
+  type DocumentDraft,
+  type DocumentTarget,
+} from '../../store/media/add-document';
 
 export interface DocumentDrafts {
   drafts: readonly DocumentDraft[];

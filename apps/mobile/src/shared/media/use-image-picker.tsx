@@ -64,7 +64,11 @@ export function useImagePicker({
     setActiveSource(null);
   }
 
-  function createButton(source: PhotoSource, icon: IconSource, labelKey: PlainMessageKey): SourceButton {
+  function createButton(
+    source: PhotoSource,
+    icon: IconSource,
+    labelKey: PlainMessageKey,
+  ): SourceButton {
     const onPress = (): void => void pickImages(source);
     return { icon, label: formatMessage(labelKey), isBusy: activeSource === source, onPress };
   }

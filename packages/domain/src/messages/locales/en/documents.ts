@@ -24,5 +24,6 @@ export default {
   numberedTitle: 'Document title {{number}}',
   unreadableImage: '“{{name}}” isn’t a picture that this device can open. Choose a JPEG or PNG.',
   unsupportedFile: '“{{name}}” isn’t a PDF or a picture. Save it as a PDF, then choose it again.',
-  viewerUnavailable: 'No viewer opened for this file. Use Share to save it or open it in another app.',
+  viewerUnavailable:
+    'No viewer opened for this file. Use Share to save it or open it in another app.',
 } as const;

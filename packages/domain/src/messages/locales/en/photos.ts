@@ -11,7 +11,8 @@ export default {
   dateTaken: 'Date taken',
   delete: {
     button: 'Delete photo',
-    message: 'The photo and its caption will be removed from {{name}}’s album. This can’t be undone.',
+    message:
+      'The photo and its caption will be removed from {{name}}’s album. This can’t be undone.',
     profileMessage:
       'The photo and its caption will be removed from {{name}}’s album and profile. This can’t be undone.',
     title: 'Delete this photo?',
@@ -43,7 +44,8 @@ export default {
   removeNumbered: 'Remove photo {{number}}',
   share: 'Share photo',
   unreadable_one: '{{count}} file isn’t a photo that this device can open. Choose a JPEG or PNG.',
-  unreadable_other: '{{count}} files aren’t photos that this device can open. Choose a JPEG or PNG.',
+  unreadable_other:
+    '{{count}} files aren’t photos that this device can open. Choose a JPEG or PNG.',
   unreadableNamed: '“{{name}}” isn’t a photo that this device can open. Choose a JPEG or PNG.',
   viewer: {
     damaged: 'This photo’s file is damaged',

@@ -2,6 +2,7 @@ import { findNextDose } from '@pet-records/domain/treatments/treatment-status';
 import { describe, expect, it, vi } from 'vitest';
 
 import { refreshEnvironment } from '../../apps/mobile/src/store/environment/track-environment';
+import { enqueueWrite } from '../../apps/mobile/src/store/persistence/write-queue';
 import { deleteRecords } from '../../apps/mobile/src/store/tables/delete-records';
 import { selectStoredRow } from '../../apps/mobile/src/store/tables/row-selectors';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
@@ -129,4 +130,11 @@ it('keeps the last dose of a series that late doses move', async () => {
     '01-25T08:00 done',
     '02-17T08:00 upcoming',
   ]);
+});
+
+it('keeps trackedFrom while the clock is set years back', async () => {
+  const device = await launchTreatment({ trackedFrom: '2027-01-08T09:00' });
+  device.setTime('2001-01-01T00:00');
+  await device.store.dispatch(enqueueWrite(async () => {}));
+  expect(device.treatment.entry.trackedFrom).toBe('2027-01-08T09:00');
 });

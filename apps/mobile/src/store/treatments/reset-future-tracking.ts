@@ -18,6 +18,8 @@ function resetFutureTracking(): AppThunk<Promise<void>> {
     const limit = addMinutes(now, TOLERANCE_MINUTES);
     const entries = selectAllPetRecords(writer.getState())
       .flatMap((records) => records.healthEntries)
+      // A clock that is set far back precedes the start too, and must not reset anything.
+      .filter(({ start }) => start <= limit)
       .filter(({ trackedFrom, createdAt }) =>
         trackedFrom === null
           ? Date.parse(createdAt) > writer.nowMs + TOLERANCE_MINUTES * MS_PER_MINUTE

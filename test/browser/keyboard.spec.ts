@@ -47,5 +47,6 @@ test('keyboard: a pet and its treatment are added, and a dose is marked, without
   await activateControl('button', 'Back');
   await activateControl('tab', 'Upcoming');
   await activateControl('button', /^Done/);
+  await activateControl('button', 'Record as given');
   await expect(getVisibleText(page, /Done at 9:0\d AM/)).toBeVisible();
 });

@@ -6,14 +6,20 @@ import {
   createRecordlessRows,
 } from '../support/screen-households';
 import { resolveScreenUrl, SCREEN_PATTERNS } from '../support/screens';
-import { openApp, pressControl } from './support/app-driver';
+import { getScreenHeading, navigateWithinApp, openApp, pressControl } from './support/app-driver';
 import { listAxeViolations } from './support/axe-violations';
 import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { listLayoutViolations } from './support/layout-violations';
 
 const VARIANTS = [
-  { name: 'with records', rows: createHouseholdRows(), colorScheme: 'light', width: 390 },
+  {
+    name: 'with records',
+    rows: createHouseholdRows(),
+    colorScheme: 'light',
+    width: 390,
+    openScreen: loadScreen,
+  },
   { name: 'without records', rows: createRecordlessRows(), colorScheme: 'dark', width: 1280 },
   {
     name: 'with long texts at 200%',
@@ -24,12 +30,19 @@ const VARIANTS = [
   },
 ];
 
-async function openScreen(page, url) {
+async function loadScreen(page, url) {
   await page.goto(url);
-  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+  await expect(getScreenHeading(page)).toBeVisible();
 }
 
-for (const { name, rows, colorScheme, width, fontSize = 16 } of VARIANTS) {
+for (const {
+  name,
+  rows,
+  colorScheme,
+  width,
+  fontSize = 16,
+  openScreen = navigateWithinApp,
+} of VARIANTS) {
   test(`every screen: is accessible and unclipped ${name}, ${colorScheme}, ${width} wide`, async ({
     context,
     page,
@@ -40,10 +53,10 @@ for (const { name, rows, colorScheme, width, fontSize = 16 } of VARIANTS) {
     const session = await context.newCDPSession(page);
     await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
     await openApp(page, { rows });
-    for (const pattern of SCREEN_PATTERNS) {
-      await openScreen(page, resolveScreenUrl(pattern, rows));
-      expect.soft(await listAxeViolations(page), pattern).toEqual([]);
-      expect.soft(await listLayoutViolations(page), pattern).toEqual([]);
+    for (const url of new Set(SCREEN_PATTERNS.map((pattern) => resolveScreenUrl(pattern, rows)))) {
+      await openScreen(page, url);
+      expect.soft(await listAxeViolations(page), url).toEqual([]);
+      expect.soft(await listLayoutViolations(page), url).toEqual([]);
     }
   });
 }

@@ -3,7 +3,7 @@ import { LANGUAGES } from '@pet-records/domain/messages/languages';
 
 import { createHouseholdRows } from '../support/screen-households';
 import { resolveScreenUrl, SCREEN_PATTERNS } from '../support/screens';
-import { openApp } from './support/app-driver';
+import { getScreenHeading, navigateWithinApp, openApp } from './support/app-driver';
 import { findCatalogChunk, replaceCatalogChunk } from './support/catalog-chunks';
 import { expect, test } from './support/fixtures';
 import { listLayoutViolations, listWordBreakViolations } from './support/layout-violations';
@@ -14,22 +14,6 @@ import {
 } from './support/pseudo-locale';
 
 test.use({ viewport: { width: 320, height: 800 } });
-
-function getScreenHeading(page) {
-  return page.getByRole('heading', { level: 1 }).first();
-}
-
-/** Opens `url` through the history, which is faster than a page load, and waits for its content. */
-async function navigateWithinApp(page, url) {
-  const previousHeading = await getScreenHeading(page).elementHandle();
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, url);
-  await previousHeading.waitForElementState('hidden');
-  await expect(getScreenHeading(page)).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-}
 
 async function checkEveryScreen(page, rows, checks) {
   for (const pattern of SCREEN_PATTERNS) {

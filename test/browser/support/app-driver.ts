@@ -19,7 +19,7 @@ export async function openApp(page, { path = '/', rows, settings, time = `${NOW}
     await seedStorage(page, storage.entries);
   }
   await page.goto(path);
-  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+  await expect(getScreenHeading(page)).toBeVisible();
 }
 
 /** Unlike `page.getByText`, ignores the hidden screens beneath the current one. */
@@ -52,4 +52,20 @@ export async function saveEditor(page) {
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
   // The history goes back asynchronously, and a reload before then would reopen the editor.
   await expect(page).not.toHaveURL(editorUrl);
+}
+
+export function getScreenHeading(page) {
+  return page.getByRole('heading', { level: 1 }).first();
+}
+
+/** Opens `url` through the history, which is faster than a page load, and waits for its content. */
+export async function navigateWithinApp(page, url) {
+  const previousHeading = await getScreenHeading(page).elementHandle();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
+  await previousHeading.waitForElementState('hidden');
+  await expect(getScreenHeading(page)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
 }

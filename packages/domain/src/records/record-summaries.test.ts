@@ -12,7 +12,7 @@ import {
   formatter,
   lookupIndex,
 } from '../../../../test/support/row-builders';
-import { listRecordSummaries } from './record-summaries';
+import { summarizeRecord } from './record-summaries';
 
 const entry = buildEntry({ details: 'Insulin\nWith food', cost: 62 });
 const records = buildPetRecords({
@@ -31,7 +31,7 @@ const records = buildPetRecords({
   photos: [buildPhoto()],
 });
 
-describe('listRecordSummaries', () => {
+describe('summarizeRecord', () => {
   it.each([
     ['events', '2027-01-07', 'Grooming', 'Grooming', [], 20],
     ['appointments', '2027-01-08', 'Check-up', 'Teeth', ['Teeth', 'Riverside'], null],
@@ -42,7 +42,8 @@ describe('listRecordSummaries', () => {
     ['photos', '2027-01-08', 'Photo', 'Photo', [], null],
   ])('summarizes %s', (table, ...[date, typeLabel, title, texts, cost]) => {
     const context = { lookupIndex, formatter, timeZone: 'Europe/Berlin' };
-    expect(listRecordSummaries(records, table, context)).toMatchObject([
+    const summaries = records[table].map((row) => summarizeRecord(records, table, row, context));
+    expect(summaries.filter(Boolean)).toMatchObject([
       {
         table,
         id: records[table][0].id,

@@ -103,17 +103,3 @@ export function summarizeRecord(
     reimbursedAmount: 'reimbursedAmount' in row ? row.reimbursedAmount : null,
   };
 }
-
-/** The summaries of the pet's rows in `table` that satisfy `predicate`, in no particular order. */
-export function listRecordSummaries<Table extends RecordTableName>(
-  records: PetRecords,
-  table: Table,
-  context: SummaryContext,
-  predicate?: (row: Row<Table>) => boolean,
-): RecordSummary[] {
-  const rowsByTable: { [Name in RecordTableName]: readonly Row<Name>[] } = records;
-  const rows: readonly Row<Table>[] = rowsByTable[table];
-  return (predicate ? rows.filter(predicate) : rows)
-    .map((row) => summarizeRecord(records, table, row, context))
-    .filter((summary) => summary !== null);
-}

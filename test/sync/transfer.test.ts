@@ -104,6 +104,19 @@ it('plans the reminders once a pull of several pages has ended', async () => {
   await vi.waitFor(() => expect(listTriggerTimes(deviceB)).toContain('01-07T20:00'), 10_000);
 });
 
+it('stores a page with many rows per partition before the next page arrives', async () => {
+  const { user, deviceA } = await startSyncedPair(buildEvents(1500).rows);
+  const device = await addDevice(user);
+  const countEvents = () => listStoredRows(device.getState(), 'events').length;
+  device.interceptRequests('GET /sync/pull', (sendRequest) => sendRequest());
+  device.interceptRequests('GET /sync/pull', async (sendRequest) => {
+    await vi.waitUntil(() => countEvents() > 0, 10_000);
+    return sendRequest();
+  });
+  await device.sync();
+  expect(device.getRowsById()).toEqual(deviceA.getRowsById());
+});
+
 it('rewrites no shard when a pull returns only its own pushes', async () => {
   const { deviceA } = await startSyncedPair(buildEvents(50).rows);
   const writeEntry = vi.spyOn(deviceA.services.storage, 'writeEntry');

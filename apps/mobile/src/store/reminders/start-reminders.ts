@@ -10,6 +10,8 @@ import type { RootState } from '../root-reducer';
 import { selectFormatter } from '../settings/settings';
 import { selectPendingCount } from '../sync/pending-rows';
 import { pullOnce, pushOnce } from '../sync/sync-once';
+import { haveSameRows } from '../tables/partition';
+import { selectPartition } from '../tables/row-selectors';
 import { applyReminderPlan } from './apply-reminder-plan';
 import { rescheduleRequested } from './reminder-thunks';
 
@@ -44,11 +46,22 @@ function isAwaitingPages(state: RootState): boolean {
   );
 }
 
+/** The acknowledgment of a push changes only metadata, which no plan reads. */
+function hasTableChanged(table: TableName, state: RootState, previousState: RootState): boolean {
+  const partitions = state.tables[table];
+  const previousPartitions = previousState.tables[table];
+  if (partitions === previousPartitions) return false;
+  return Object.keys({ ...previousPartitions, ...partitions }).some(
+    (key) =>
+      !haveSameRows(selectPartition(state, table, key), selectPartition(previousState, table, key)),
+  );
+}
+
 function hasNewRows(state: RootState, previousState: RootState): boolean {
   if (isAwaitingPages(state)) return false;
   return (
     isAwaitingPages(previousState) ||
-    PLAN_INPUT_TABLES.some((table) => state.tables[table] !== previousState.tables[table])
+    PLAN_INPUT_TABLES.some((table) => hasTableChanged(table, state, previousState))
   );
 }
 

@@ -13,6 +13,7 @@ import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
 import { enqueueWrite } from '../persistence/write-queue';
 import type { RootState } from '../root-reducer';
+import { getPartitionKey } from '../tables/partition';
 import { selectStoredRow } from '../tables/row-selectors';
 import { requestPage, toCompletedRequest } from './page-requests';
 import { buildMergeWrite, parseRemoteRow, storeCheckpoint } from './remote-rows';
@@ -24,6 +25,11 @@ import { cycleProgressed } from './sync-slice';
  * would rewrite the same shards once per page.
  */
 const MAX_BUFFERED_ROW_COUNT = 10_000;
+/**
+ * With this many rows per partition, a write repeats little of earlier ones. Such rows are stored at
+ * once, while the server prepares the next page.
+ */
+const MIN_ROWS_PER_PARTITION = 40;
 
 const TABLES_BY_NAME = new Map<string, TableName>(TABLE_NAMES.map((table) => [table, table]));
 
@@ -58,6 +64,16 @@ function collectRows(state: RootState, page: PullResponse, remoteRows: RemoteRow
     else areAllValid = false;
   }
   return areAllValid;
+}
+
+function shouldStoreRows(remoteRows: readonly RemoteRow[]): boolean {
+  if (remoteRows.length >= MAX_BUFFERED_ROW_COUNT) return true;
+  const maxPartitionCount = remoteRows.length / MIN_ROWS_PER_PARTITION;
+  const partitionIds = new Set<string>();
+  return remoteRows.every(
+    ({ table, row }) =>
+      partitionIds.add(table + getPartitionKey(table, row)).size <= maxPartitionCount,
+  );
 }
 
 function storeRemoteRows(
@@ -118,10 +134,13 @@ export function pullChanges(
         throw error;
       });
       areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
-      if (!nextRequest || bufferedRows.length >= MAX_BUFFERED_ROW_COUNT) await storeBufferedRows();
-      if (!nextRequest) return getServerState(page);
+      if (!nextRequest) {
+        await storeBufferedRows();
+        return getServerState(page);
+      }
       completedCount += page.changes.length;
       dispatch(cycleProgressed({ phase: 'pull', completedCount, totalCount: null }));
+      if (shouldStoreRows(bufferedRows)) await storeBufferedRows();
       request = nextRequest;
     }
   };

@@ -61,6 +61,15 @@ it('sends a burst of edits in one cycle, then leaves no timer', async () => {
   expect(vi.getTimerCount()).toBe(0);
 });
 
+it('plans the reminders after an edit, and not again after its acknowledgment', async () => {
+  const { services, pushChanges, editPet } = await launchSubscriber();
+  const listNotifications = vi.spyOn(services.notifications, 'listScheduledNotifications');
+  await editPet('Shy');
+  await advanceTimers(5000);
+  expect(pushChanges).toHaveBeenCalledOnce();
+  expect(listNotifications).toHaveBeenCalledOnce();
+});
+
 it('pauses while offline, and syncs on reconnect, on foreground and at launch', async () => {
   const { store, services, pullChanges, editPet } = await launchSubscriber();
   services.network.setConnected(false);

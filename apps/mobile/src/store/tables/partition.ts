@@ -96,6 +96,20 @@ export function replaceShards(partition: Partition, shards: readonly Shard[]): P
   return nextPartition;
 }
 
+/** Whether both hold the same row versions in the same positions. Their metadata can differ. */
+export function haveSameRows(partition: Partition, otherPartition: Partition): boolean {
+  if (partition === otherPartition) return true;
+  if (partition.length !== otherPartition.length) return false;
+  return partition.every(({ rows }, shardIndex) => {
+    const otherRows = otherPartition[shardIndex]?.rows;
+    if (rows === otherRows) return true;
+    return (
+      rows.length === otherRows?.length &&
+      rows.every(({ row }, rowIndex) => row === otherRows[rowIndex]?.row)
+    );
+  });
+}
+
 /**
  * An interrupted split leaves a row in two shards. Keeps its later version, and of equal versions
  * the one in the newer shard.

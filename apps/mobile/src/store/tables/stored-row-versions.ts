@@ -71,12 +71,14 @@ export function applyAcknowledgment(
   storedRow: StoredRow,
   pushedRow: Row,
 ): StoredRow {
-  const textBases = rebaseTexts(table, storedRow, pushedRow);
+  // Without a JIT, a spread that is followed by new keys takes several times as long.
   return {
-    ...storedRow,
+    row: storedRow.row,
     serverUpdatedAt: pushedRow.updatedAt,
-    resetUpdatedAt: undefined,
-    textBases,
+    serverDeletedAt: storedRow.serverDeletedAt,
+    cascadePending: storedRow.cascadePending,
+    textBases: rebaseTexts(table, storedRow, pushedRow),
+    textConflicts: storedRow.textConflicts,
   };
 }
 

@@ -29,6 +29,10 @@
       textarea {
         field-sizing: content;
       }
+      /* An unfocused date or time input is transparent, and Chromium is slow to load this image. */
+      input:not(:focus)::-webkit-calendar-picker-indicator {
+        background-image: none;
+      }
     </style>
   </head>
   <body>

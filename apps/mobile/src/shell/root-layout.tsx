@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
-import { PetDetailWarmUp } from '../features/pet-detail/warm-up';
 import { InterruptedPickRedirect } from '../features/photos/interrupted-pick-redirect';
 import { ReminderEffects } from '../features/reminders/reminder-effects';
 import { ZoneQuestion } from '../features/upcoming/zone-notices';
@@ -12,6 +11,7 @@ import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
 import { useColors, useThemeName } from '../ui/theme';
 import { StorageGate } from './storage-gate';
+import { ScreenWarmUp } from './warm-up/screen-warm-up';
 
 export function RootLayout(): ReactNode {
   const dispatch = useAppDispatch();
@@ -39,7 +39,7 @@ export function RootLayout(): ReactNode {
         {isStoreLoaded && <ReminderEffects />}
         {isStoreLoaded && <InterruptedPickRedirect />}
         {isStoreLoaded && <ZoneQuestion />}
-        {isStoreLoaded && <PetDetailWarmUp />}
+        {isStoreLoaded && <ScreenWarmUp />}
       </OverlayProviders>
     </ThemeProvider>
   );

@@ -3,9 +3,12 @@ import { compareByName } from '../pets/pet-order';
 import type { SummaryContext } from '../records/record-summaries';
 import type { Pet, PetRecords } from '../tables/tables';
 import type { IncrementalTask } from '../utilities/incremental-task';
+import { splitIntoBatches } from '../utilities/split-into-batches';
 import { type IndexedRecord, iterateChunks } from './record-index';
 import { getFoldedProfile, rankPet } from './search-pets';
 import { parseTerms, removeNameTerms, type SearchTerm } from './search-terms';
+
+const DATES_PER_STEP = 100;
 
 export interface SearchResults {
   query: string;
@@ -60,8 +63,9 @@ export function* iterateSearchSteps(
   );
   yield 1;
   const records: IndexedRecord[] = [];
-  for (const date of [...matchesByDate.keys()].sort().reverse()) {
-    matchesByDate.get(date)?.forEach((record) => records.push(record));
+  const dates = [...matchesByDate.keys()].sort().reverse();
+  for (const batch of splitIntoBatches(dates, DATES_PER_STEP)) {
+    for (const date of batch) matchesByDate.get(date)?.forEach((record) => records.push(record));
     yield 1;
   }
   return { query, pets: petMatches.map(({ pet }) => pet), records };

@@ -6,7 +6,6 @@ import { ReminderBanner } from '../../shared/reminders/reminder-banner';
 import { SyncNotice } from '../../shared/sync/sync-notice';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
-import { CardSegment } from '../../ui/card';
 import { VStack } from '../../ui/layout';
 import { VirtualList } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
@@ -60,14 +59,16 @@ export const UpcomingList = memo(function UpcomingList({
   const openReview = useCallback(() => setIsReviewOpen(true), []);
 
   function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement {
-    const row = <UpcomingRow item={item} onToggle={toggleItem} onReview={openReview} />;
-    if (item.kind === 'heading') return row;
     const isBoundary = (offset: number): boolean =>
       (items[index + offset]?.kind ?? 'heading') === 'heading';
     return (
-      <CardSegment isFirst={isBoundary(-1)} isLast={isBoundary(1)}>
-        {row}
-      </CardSegment>
+      <UpcomingRow
+        item={item}
+        isFirst={isBoundary(-1)}
+        isLast={isBoundary(1)}
+        onToggle={toggleItem}
+        onReview={openReview}
+      />
     );
   }
 

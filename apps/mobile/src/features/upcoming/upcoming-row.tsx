@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { CardSegment } from '../../ui/card';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
@@ -45,7 +46,25 @@ function RowContent({ item: { key, ...props }, onToggle, onReview }: UpcomingRow
   }
 }
 
-/** It renders again only if `item` differs, so the callbacks must be stable. */
-export const UpcomingRow = memo(RowContent, (previous, next) =>
-  areItemsEqual(previous.item, next.item),
+function RowSegment({
+  isFirst,
+  isLast,
+  ...props
+}: UpcomingRowProps & Record<'isFirst' | 'isLast', boolean>): ReactNode {
+  const content = <RowContent {...props} />;
+  if (props.item.kind === 'heading') return content;
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {content}
+    </CardSegment>
+  );
+}
+
+/** The comparison ignores the callbacks, so they must be stable. */
+export const UpcomingRow = memo(
+  RowSegment,
+  (previous, next) =>
+    previous.isFirst === next.isFirst &&
+    previous.isLast === next.isLast &&
+    areItemsEqual(previous.item, next.item),
 );

@@ -1,5 +1,5 @@
 import { createMessage, type Message, UserFacingError } from '@pet-records/domain/messages/message';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 
 import type { AppDispatch } from '../../store/create-store';
 import { useAppDispatch, useFormatter } from '../../store/hooks';
@@ -85,7 +85,8 @@ export function useAction({
       renderedAtMs = performance.now();
       setState({ isRunning: true, progress });
     });
-    setState({ isRunning: true });
+    // A transition, so that this render does not delay `work`.
+    startTransition(() => setState({ isRunning: true }));
     try {
       await work({ dispatch, reportProgressAndYield });
       if (!signal.aborted) endRun();

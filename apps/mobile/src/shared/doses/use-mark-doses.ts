@@ -1,7 +1,7 @@
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { isOvertaken } from '@pet-records/domain/treatments/dose-warnings';
 
-import { refreshEnvironment } from '../../store/environment/track-environment';
+import { refreshStaleMinute } from '../../store/environment/track-environment';
 import { useAppStore, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
 import type { DoseReference } from '../../store/treatments/mark-doses';
@@ -28,7 +28,7 @@ export function useMarkDoses(): (
 
   return (references, status) =>
     runAction(async ({ dispatch }) => {
-      dispatch(refreshEnvironment());
+      dispatch(refreshStaleMinute());
       const state = store.getState();
       const marks = references.map((reference) => {
         const { dose } = requireDose(state, reference);

@@ -57,6 +57,8 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
   const navigation = useNavigation();
   const [initialValues] = useState(options.initialValues);
   const isClosingRef = useRef(false);
+  // Reading `formState.isSubmitting` here would render every field before the write starts.
+  const isSubmittingRef = useRef(false);
 
   function closeEditor(leaveScreen = goBack): void {
     // A slow write can resolve while another screen is in front, which must stay open.
@@ -78,18 +80,22 @@ export function useEditorForm<Values extends FieldValues, Fields extends object>
     schema,
     initialValues,
     async onSubmit(fields, reportProgressAndYield) {
-      const confirmation = getConfirmation?.(fields);
-      if (confirmation && !(await requestConfirmation(confirmation))) return;
-      await saveFields(fields, reportProgressAndYield);
-      closeEditor();
+      isSubmittingRef.current = true;
+      try {
+        const confirmation = getConfirmation?.(fields);
+        if (confirmation && !(await requestConfirmation(confirmation))) return;
+        await saveFields(fields, reportProgressAndYield);
+        closeEditor();
+      } finally {
+        isSubmittingRef.current = false;
+      }
     },
   });
 
-  const { isDirty, isSubmitting } = form.formState;
-  useLeaveGuard(isDirty || hasExternalChanges, (resumeNavigation) => {
+  useLeaveGuard(form.formState.isDirty || hasExternalChanges, (resumeNavigation) => {
     if (isClosingRef.current) return resumeNavigation();
     // A running save cannot be discarded. It closes the editor, or fails and keeps the input.
-    if (isSubmitting) return;
+    if (isSubmittingRef.current) return;
     void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) resumeNavigation();
     });

@@ -31,7 +31,7 @@ function createCopy<Source extends object>(record: Source, today: CalendarDate):
 }
 
 /** `null` if the pet or the record is unknown or deleted. */
-function selectFormContext<Table extends RecordTableName>(
+export function selectFormContext<Table extends RecordTableName>(
   state: RootState,
   table: Table,
   { petId, recordId, copyOf, typeId = '' }: RouteParams,

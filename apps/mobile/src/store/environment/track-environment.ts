@@ -13,6 +13,15 @@ export function refreshEnvironment(): AppThunk {
   };
 }
 
+/** Makes `selectLocalTime` current if the minute timer is late, and otherwise notifies no subscriber. */
+export function refreshStaleMinute(): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const currentMinute = Math.floor(services.clock.getEpochMs() / MS_PER_MINUTE);
+    const storedMinute = Math.floor(getState().environment.nowMs / MS_PER_MINUTE);
+    if (currentMinute !== storedMinute) dispatch(refreshEnvironment());
+  };
+}
+
 export function startForegroundTracking(): AppThunk {
   return (dispatch, _getState, { services }) => {
     services.device.addForegroundListener(() => {

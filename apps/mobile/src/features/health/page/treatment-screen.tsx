@@ -29,7 +29,7 @@ import { NextDoseCard } from './next-dose-card';
 import { RecentDoses } from './recent-doses';
 import { SupplySection } from './supply-section';
 
-const TreatmentPage = memo(function TreatmentPage({
+export const TreatmentPage = memo(function TreatmentPage({
   treatment,
 }: {
   treatment: Treatment;

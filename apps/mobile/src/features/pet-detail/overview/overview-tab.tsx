@@ -41,14 +41,14 @@ function Overview({ records }: { records: PetRecords }): ReactNode {
       <VStack gap="md">
         <PetTimers petId={pet.id} />
         <TodayDoses doses={doses} />
-        {pet.archivedOn === null && <QuickAddChips records={records} histories={histories} />}
         {(deferredRecords || !dosesFillViewport) && (
           <>
+            {pet.archivedOn === null && <QuickAddChips records={records} histories={histories} />}
             <Trends records={records} histories={histories} />
             <SectionLinks records={records} histories={histories} />
+            {pet.archivedOn === null && <FirstSteps records={records} />}
           </>
         )}
-        {pet.archivedOn === null && <FirstSteps records={records} />}
         {deferredRecords && (
           <>
             <RecentRecords records={deferredRecords} />

@@ -43,9 +43,9 @@ it('keeps 20,000 rows in bounded shards, and rewrites one of them for an edit', 
   const writeEntry = vi.spyOn(services.storage, 'writeEntry');
   await store.dispatch(updateRow('events', events[7000], { cost: 5 }));
   expect(writeEntry).toHaveBeenCalledTimes(1);
-  const byteCounts = [...services.storage.entries.values()].map((value) =>
-    Buffer.byteLength(value),
-  );
+  const byteCounts = [...services.storage.entries]
+    .filter(([key]) => key.startsWith('rows/'))
+    .map(([, value]) => Buffer.byteLength(value));
   expect(Math.max(...byteCounts)).toBeLessThanOrEqual(MAX_SHARD_BYTES);
 });
 

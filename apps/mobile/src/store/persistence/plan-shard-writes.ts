@@ -10,9 +10,10 @@ import {
 } from '../tables/partition';
 import { serializeShard } from './shard-format';
 
-export const MAX_SHARD_BYTES = 64_000;
-/** A split fills shards halfway, so that the next edit does not split them again. */
-const SPLIT_SHARD_BYTES = MAX_SHARD_BYTES / 2;
+/** A save serializes one shard, so this bounds its time. */
+export const MAX_SHARD_BYTES = 36_000;
+/** A split leaves room, so that the next edit does not split a shard again. */
+const SPLIT_SHARD_BYTES = 30_000;
 
 interface ShardWrite {
   shard: Shard;
@@ -30,10 +31,8 @@ function serializeWithinLimit(
   const value = serializeShard(table, rows);
   const byteCount = textEncoder.encode(value).length;
   if (byteCount <= MAX_SHARD_BYTES || rows.length === 1) return [{ rows, value }];
-  const shardCount = Math.ceil(byteCount / SPLIT_SHARD_BYTES);
-  return splitIntoBatches(rows, Math.ceil(rows.length / shardCount)).flatMap((part) =>
-    serializeWithinLimit(table, part),
-  );
+  const rowsPerShard = Math.max(1, Math.floor((rows.length * SPLIT_SHARD_BYTES) / byteCount));
+  return splitIntoBatches(rows, rowsPerShard).flatMap((part) => serializeWithinLimit(table, part));
 }
 
 /**

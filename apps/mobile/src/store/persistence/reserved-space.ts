@@ -1,15 +1,16 @@
 import type { KeyValueStorage } from '../../services/key-value-storage';
-import { MAX_SHARD_BYTES } from './plan-shard-writes';
 
 // A deletion frees space only after its tombstone is stored, and an atomic write needs room for a
 // second copy of its shard and for the journal. These entries hold that room on a full device.
 
 const RESERVE_KEYS = ['reserve/0', 'reserve/1'];
 const CHUNK_LENGTH = 8;
+/** The size of the largest shard that a migrated store can hold. */
+const RESERVE_BYTES_PER_KEY = 64_000;
 
 /** A JSON string without repetition, since IndexedDB compresses its values. */
 function createFiller(): string {
-  const chunks = Array.from({ length: MAX_SHARD_BYTES / CHUNK_LENGTH - 1 }, (_value, index) =>
+  const chunks = Array.from({ length: RESERVE_BYTES_PER_KEY / CHUNK_LENGTH - 1 }, (_value, index) =>
     Math.sin(index + 1)
       .toString(36)
       .slice(-CHUNK_LENGTH),

@@ -100,6 +100,10 @@ test('backup: offline, a fresh profile gets the same rows, photo bytes and remin
 
 test('backup: a truncated file names the cause and changes nothing', async ({ page }) => {
   await openApp(page, { path });
+  // The launch snapshot is the last write of a launch.
+  await expect
+    .poll(() => readDatabase(page, 'pet-records'))
+    .toContainEqual(['launchSnapshot', expect.any(String)]);
   const expectedEntries = await readDatabase(page, 'pet-records');
   await pickFile(page, 'Choose backup file', 'backup.zip', fixtureBytes.subarray(0, -100));
   await expect(page.getByRole('alert')).toContainText('The end of the file is missing');

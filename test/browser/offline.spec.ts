@@ -161,7 +161,13 @@ test('offline: a new release serves the next load, and leaves an open page its i
     await page.reload();
     await expect(getVisibleText(page, 'Miso').first()).toBeVisible();
     expect(await getScriptPath(page)).not.toBe(firstScriptPath);
-    await expect.poll(() => listCachedPaths(page)).toHaveLength(firstCachedPaths.length);
+    // A load keeps the earlier release if the browser still lists the page that it replaced.
+    await expect(async () => {
+      await page.reload();
+      await expect
+        .poll(() => listCachedPaths(page), { timeout: 3000 })
+        .toHaveLength(firstCachedPaths.length);
+    }).toPass({ timeout: 45_000 });
   } finally {
     await page.close();
     await server.close();

@@ -33,7 +33,7 @@ export function VirtualList<Item>({
   return (
     <FlatList
       initialNumToRender={useViewportRowCount()}
-      windowSize={3}
+      windowSize={5}
       // Android's default of true detaches sticky rows.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

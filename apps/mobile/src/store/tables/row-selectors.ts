@@ -21,7 +21,12 @@ export function selectPartition<Table extends TableName>(
   table: Table,
   partitionKey = SHARED_PARTITION_KEY,
 ): Partition<Table> {
-  return (state.tables[table][partitionKey] ?? EMPTY_PARTITION) as Partition<Table>;
+  const partitions = state.tables[table];
+  // A key from a link can name an inherited property, such as `constructor`.
+  const partition = Object.hasOwn(partitions, partitionKey)
+    ? partitions[partitionKey]
+    : EMPTY_PARTITION;
+  return partition as Partition<Table>;
 }
 
 /** Includes tombstones. */

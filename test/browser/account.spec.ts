@@ -112,7 +112,15 @@ test('subscriptions: a canceled or blocked checkout shows a message and changes 
   accountServer: server,
   page,
 }) => {
+  const productsRoute = new Promise(
+    (resolve) => void page.route(/\/products$/, resolve, { times: 1 }),
+  );
   await openApp(page, { path: '/subscriptions', rows });
+  await test.step('no button is shown where the plans will appear', async () => {
+    const route = await productsRoute;
+    await expect(page.getByRole('button', { name: 'Restore' })).toBeHidden();
+    await route.continue();
+  });
   await pressControl(page, 'Restore');
   await signIn(page, server, createEmail());
   const checkout = await openPopup(page, 'Buy');

@@ -62,7 +62,13 @@ function PlanOption({ offer, isSelected, onSelect }: PlanOptionProps): ReactNode
   );
 }
 
-export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode {
+interface PlanPickerProps {
+  actions: BillingActions;
+  /** Rendered only after loading, because the loaded plans would move it during a tap. */
+  footer: ReactNode;
+}
+
+export function PlanPicker({ actions, footer }: PlanPickerProps): ReactNode {
   const { formatMessage } = useFormatter();
   const { offers, reloadOffers } = usePlanOffers();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
@@ -73,11 +79,14 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
   if (!selectedOffer) {
     const action = { label: formatMessage('common.tryAgain'), onPress: reloadOffers };
     return (
-      <Banner
-        tone="error"
-        message={formatMessage('subscriptions.error.unreachable')}
-        action={action}
-      />
+      <>
+        <Banner
+          tone="error"
+          message={formatMessage('subscriptions.error.unreachable')}
+          action={action}
+        />
+        {footer}
+      </>
     );
   }
 
@@ -112,6 +121,7 @@ export function PlanPicker({ actions }: { actions: BillingActions }): ReactNode 
       >
         {isBuying ? formatMessage('subscriptions.finishCheckout') : terms.join('\n')}
       </Text>
+      {footer}
     </VStack>
   );
 }

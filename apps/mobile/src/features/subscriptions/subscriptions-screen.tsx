@@ -36,6 +36,23 @@ export function SubscriptionsScreen(): ReactNode {
   const { plan, willRenew, pendingPayment } = useAppSelector(selectEntitlement);
   const isAtPetLimit = useAppSelector((state) => selectAvailablePetSlots(state) === 0);
 
+  const footer = (
+    <VStack>
+      <Button
+        variant={plan === 'none' ? 'text' : 'tonal'}
+        label={formatMessage('subscriptions.manage')}
+        onPress={actions.managePlan}
+      />
+      <Button
+        variant="text"
+        label={formatMessage('subscriptions.restore')}
+        isBusy={actions.isRestoring}
+        isDisabled={actions.isBuying}
+        onPress={actions.restorePlan}
+      />
+    </VStack>
+  );
+
   return (
     <Screen>
       <BackHeader title={formatMessage('subscriptions.title')} onBack={goBack} />
@@ -48,21 +65,11 @@ export function SubscriptionsScreen(): ReactNode {
         )}
         <StatusCard />
         <BenefitList />
-        {!willRenew && pendingPayment === null && <PlanPicker actions={actions} />}
-        <VStack>
-          <Button
-            variant={plan === 'none' ? 'text' : 'tonal'}
-            label={formatMessage('subscriptions.manage')}
-            onPress={actions.managePlan}
-          />
-          <Button
-            variant="text"
-            label={formatMessage('subscriptions.restore')}
-            isBusy={actions.isRestoring}
-            isDisabled={actions.isBuying}
-            onPress={actions.restorePlan}
-          />
-        </VStack>
+        {!willRenew && pendingPayment === null ? (
+          <PlanPicker actions={actions} footer={footer} />
+        ) : (
+          footer
+        )}
       </ScrollContent>
     </Screen>
   );

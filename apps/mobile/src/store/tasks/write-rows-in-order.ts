@@ -1,6 +1,7 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 import type { TableRow } from '@pet-records/domain/tables/tables';
+import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { Writer } from '../persistence/write-queue';
 import type { TimeSlicer } from './time-slicer';
@@ -19,9 +20,8 @@ export async function writeRowsInOrder(
     // With a pet's rows adjacent, a batch touches few shards.
     const petGroups = groupByKey(tableRows, ({ row }) => 'petId' in row && row.petId);
     const orderedRows = [...petGroups.values()].flat();
-    for (let index = 0; index < orderedRows.length; index += ROWS_PER_WRITE) {
+    for (const batch of splitIntoBatches(orderedRows, ROWS_PER_WRITE)) {
       await reportProgressAndYield(labelKey, writtenCount / rows.length);
-      const batch = orderedRows.slice(index, index + ROWS_PER_WRITE);
       await writer.writeRows(batch);
       writtenCount += batch.length;
     }

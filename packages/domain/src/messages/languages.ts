@@ -14,6 +14,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ja: '日本語',
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 export const DEFAULT_LANGUAGE: Language = 'en';
 
 /** The primary subtag of the BCP 47 tag `locale`, in lower case. */

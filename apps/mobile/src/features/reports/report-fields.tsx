@@ -1,4 +1,4 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '@pet-records/domain/messages/languages';
+import { LANGUAGE_OPTIONS } from '@pet-records/domain/messages/languages';
 import type { ReportSection } from '@pet-records/domain/reports/report-sections';
 import { type ReactNode, useState } from 'react';
 
@@ -20,8 +20,6 @@ import {
   type ReportRequest,
 } from './report-request';
 import { SectionPicker } from './section-picker';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function ReportFields({
   form: { control, watch, setValue, clearErrors },

@@ -1,4 +1,4 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '@pet-records/domain/messages/languages';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@pet-records/domain/messages/languages';
 import { type ReactNode, useState } from 'react';
 
 import { useUpdateSettings } from '../../shared/settings/use-update-settings';
@@ -6,8 +6,6 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settings';
 import { ListRow } from '../../ui/list-row';
 import { OptionSheet } from '../../ui/overlays/option-sheet';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function LanguageRow(): ReactNode {
   const { formatMessage } = useFormatter();

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { deleteRow } from '@pet-records/domain/sync/row-versions';
 import { SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { selectSyncNotice } from '../../apps/mobile/src/store/sync/sync-notices';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
@@ -50,6 +51,58 @@ it('loses nothing when an app of version 1 edits, deletes and undoes beside this
   expect(device.getRow('events', event)).toMatchObject({ cost: 25, reimbursedAmount: 5 });
   expect(getDose(device, entry)).toMatchObject({ state: 'done', logs: [{ notes: 'With food' }] });
   expect(readStoredText(device)).not.toContain('Pip');
+});
+
+describe('an app of version 1 that has missed the response to a deletion', () => {
+  const [deletion] = pushes.deleteEntry[0].changes;
+  const undo = { ...pushes.undoDelete[0].changes[0], baseUpdatedAt: deletion.baseUpdatedAt };
+  const pullRows = async (user, cursor) =>
+    (await user.pullPage(cursor)).changes.map(({ row }) => row);
+
+  async function pushDeletion() {
+    const user = await server.signInSubscriber();
+    await user.pushChanges(pushes.firstSync[0].changes);
+    const { nextCursor } = await user.pullPage();
+    await user.pushChanges([deletion]);
+    return { user, otherSession: await server.signIn(user.email), nextCursor };
+  }
+
+  it('receives no erased copy, and undoes the deletion with its content', async () => {
+    const { user, otherSession, nextCursor } = await pushDeletion();
+    const tombstone = { id: entry.id, deleted: true, details: null };
+    expect(await pullRows(otherSession, nextCursor)).toMatchObject([tombstone]);
+    expect((await pullRows(user)).at(-1)).toMatchObject(tombstone);
+    expect(await pullRows(user, nextCursor)).toEqual([]);
+    expect(await user.pushChanges([deletion])).toMatchObject([{ status: 'applied' }]);
+
+    expect(await user.pushChanges([undo])).toMatchObject([{ status: 'applied' }]);
+    for (const session of [user, otherSession]) {
+      expect(await pullRows(session, nextCursor)).toMatchObject([
+        { deleted: false, details: 'Insulin' },
+      ]);
+    }
+  });
+
+  it('receives no erased copy of a row that it deleted before its first sync', async () => {
+    const user = await server.signInSubscriber();
+    await user.pushChanges([{ ...deletion, baseUpdatedAt: null }]);
+    expect(await pullRows(user)).toEqual([]);
+  });
+
+  it('does not revive the row by a delayed earlier push', async () => {
+    const { user } = await pushDeletion();
+    expect(await user.pushChanges([{ ...deletion, row: entry }])).toMatchObject([
+      { status: 'stale', row: { deleted: true } },
+    ]);
+  });
+
+  it('receives a later deletion of the same row by another device', async () => {
+    const { user, otherSession, nextCursor } = await pushDeletion();
+    await user.pushChanges([undo]);
+    const row = deleteRow('healthEntries', undo.row, Date.parse('2027-01-07T10:00Z'));
+    await otherSession.pushChanges([{ table: 'healthEntries', id: row.id, row }]);
+    expect(await pullRows(user, nextCursor)).toEqual([row]);
+  });
 });
 
 async function pullFromVersion1(device, page) {

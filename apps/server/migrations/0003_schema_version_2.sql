@@ -20,6 +20,8 @@ ALTER TABLE tokens
   DROP CONSTRAINT tokens_user_id_fkey,
   ADD FOREIGN KEY (user_id) REFERENCES users ON DELETE SET NULL;
 
+ALTER TABLE tokens ADD last_deletion json;
+
 ALTER TABLE subscriptions ADD pending_payment text CHECK (pending_payment IN ('processing', 'overdue'));
 
 ALTER TABLE media_files RENAME photo_id TO row_id;

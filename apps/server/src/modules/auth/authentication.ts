@@ -13,7 +13,7 @@ import { createAccountDeletedError } from './users';
 
 export interface Session extends Pick<
   TokenRecord,
-  'userId' | 'email' | 'syncCursorMs' | 'checkpoint'
+  'userId' | 'email' | 'syncCursorMs' | 'checkpoint' | 'lastDeletion'
 > {
   tokenHash: string;
   subscription: SubscriptionStatus;
@@ -36,9 +36,9 @@ export async function authenticateToken(
     throw new ApiError('unauthorized', 'The token is unknown, revoked or expired.');
   }
   if (record.isAccountDeleted) throw createAccountDeletedError();
-  const { userId, email, syncCursorMs, checkpoint } = record;
+  const { userId, email, syncCursorMs, checkpoint, lastDeletion } = record;
   const subscription = toSubscriptionStatus(record, clock.getNowMs());
-  return { userId, email, syncCursorMs, checkpoint, tokenHash, subscription };
+  return { userId, email, syncCursorMs, checkpoint, lastDeletion, tokenHash, subscription };
 }
 
 export async function requireSession(

@@ -14,6 +14,8 @@ export interface TokenRecord extends SubscriptionRecord {
   /** The cursor of the user's latest committed change. */
   syncCursorMs: number;
   checkpoint: string;
+  /** See `sync/last-deletion.ts`. */
+  lastDeletion: { id: string; deletedAt: string | null; baseUpdatedAt: string | null } | null;
 }
 
 /** Resolves to `undefined` for the hash of an unknown or expired token. */
@@ -25,6 +27,7 @@ const FIND_TOKENS_STATEMENT = {
   text: `
     SELECT '\\x' || encode(token_hash, 'hex') AS "tokenHash", scope, users.id AS "userId", email,
       users.id IS NULL AS "isAccountDeleted", sync_cursor::float8 AS "syncCursorMs", checkpoint,
+      last_deletion AS "lastDeletion",
       plan, will_renew IS TRUE AS "willRenew", pending_payment AS "pendingPayment",
       (extract(epoch FROM subscriptions.expires_at) * 1000)::float8 AS "expiresAtMs"
     FROM tokens

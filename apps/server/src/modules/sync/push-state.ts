@@ -1,6 +1,7 @@
 import type { PushChange, PushResult } from '@pet-records/domain/api/sync';
 
 import type { Queryable } from '../../database/database';
+import type { Session } from '../auth/authentication';
 
 /** A transaction that holds the user's lock, with the account's counters as it has changed them. */
 export interface AccountWrite {
@@ -13,6 +14,7 @@ export interface AccountWrite {
 
 /** The state of one push, which the write to each table updates. */
 export interface PushState extends AccountWrite {
+  readonly session: Session;
   /** The client's. */
   readonly schemaVersion: number;
   readonly results: Map<PushChange, PushResult>;

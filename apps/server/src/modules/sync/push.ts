@@ -8,9 +8,11 @@ import { createMessage } from '@pet-records/domain/messages/message';
 import { MEDIA_TABLE_NAMES } from '@pet-records/domain/tables/tables';
 
 import type { ServerContext } from '../../dependencies';
+import type { Session } from '../auth/authentication';
 import { lockUser } from '../auth/users';
 import { deleteTombstoneFiles } from '../media/media-files';
 import { assertKnownCheckpoint, recordPush } from './checkpoints';
+import { recordLastDeletion } from './last-deletion';
 import { parseChanges, rejectChange } from './parse-changes';
 import type { PushState } from './push-state';
 import {
@@ -21,7 +23,7 @@ import {
 } from './table-batches';
 
 interface Push extends PushRequest {
-  userId: string;
+  session: Session;
   maxResponseBytes: number;
 }
 
@@ -40,13 +42,15 @@ function commitBatches(
   push: Push,
   batches: readonly TableBatch[],
 ): Promise<Pick<PushState, 'results'> & Pick<PushResponse, 'checkpoint' | 'cursorRange'>> {
-  const { userId, schemaVersion } = push;
+  const { session, schemaVersion } = push;
+  const { userId } = session;
   return database.runTransaction(async (transaction) => {
     const { checkpoint, syncCursorMs, rowCount } = await lockUser(transaction, userId);
     await assertKnownCheckpoint(transaction, { userId, checkpoint }, push.checkpoint);
     const state: PushState = {
       transaction,
       userId,
+      session,
       schemaVersion,
       syncCursorMs,
       rowCount,
@@ -58,6 +62,7 @@ function commitBatches(
       await applyChanges(state, batch);
       await reportStaleChanges(state, batch);
     }
+    await recordLastDeletion(state);
     const hasWritten = state.syncCursorMs > syncCursorMs;
     return {
       results: state.results,
@@ -82,7 +87,7 @@ export async function pushChanges(context: ServerContext, push: Push): Promise<P
   const deletedFileIds = validChanges
     .filter(({ table, row }) => row.deleted && MEDIA_TABLE_NAMES.some((name) => name === table))
     .map(({ id }) => id);
-  await deleteTombstoneFiles(context, push.userId, deletedFileIds);
+  await deleteTombstoneFiles(context, push.session.userId, deletedFileIds);
 
   return {
     results: parsedChanges.map((change) =>

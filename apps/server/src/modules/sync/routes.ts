@@ -7,6 +7,7 @@ import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
 import { deferBodyReading, openBody } from '../../http/request-body';
 import { assertSubscribed, createSessionHandler, type Session } from '../auth/authentication';
+import { omitLastDeletion } from './last-deletion';
 import { parsePushRequest } from './parse-push-request';
 import { encodePage, listChanges, type StoredChange, summarizePage } from './pull';
 import { pullQuerySchema } from './pull-query';
@@ -40,11 +41,10 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
     reply: FastifyReply,
   ): Promise<Buffer> {
     assertSubscribed(session);
-    const { userId } = session;
     const body = openBody(request, { 'application/json': MAX_PUSH_BYTES });
     reply.type(JSON_CONTENT_TYPE);
-    return capacity.runPush(userId, reply, body, async (bytes, maxResponseBytes) => {
-      const push = { ...parsePushRequest(bytes), userId, maxResponseBytes };
+    return capacity.runPush(session.userId, reply, body, async (bytes, maxResponseBytes) => {
+      const push = { ...parsePushRequest(bytes), session, maxResponseBytes };
       return Buffer.from(JSON.stringify(await pushChanges(context, push)));
     });
   }
@@ -63,7 +63,7 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
       const summary = summarizePage(session, query.since, changes, clock.getNowMs());
       reply.type(JSON_CONTENT_TYPE);
       if (summary.hasMore) reply.header(NEXT_CURSOR_HEADER, summary.nextCursor);
-      return encodePage(changes, summary);
+      return encodePage(omitLastDeletion(session, query.since, changes), summary);
     }
 
     if (syncCursorMs <= query.since) return buildResponse([]);

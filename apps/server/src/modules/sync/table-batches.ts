@@ -2,6 +2,7 @@ import type { TableName } from '@pet-records/domain/tables/tables';
 import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 
 import { getLatestValidInstant, hasTimestampAfter } from './clamp-row';
+import { mergeLastDeletion } from './last-deletion';
 import { fillOmittedFields, type ValidChange } from './newer-fields';
 import type { PushState } from './push-state';
 import { encodeChanges, type EncodedChanges } from './sql';
@@ -41,7 +42,7 @@ export async function applyChanges(state: PushState, batch: TableBatch): Promise
   const { table, latestChanges } = batch;
   const limit = getLatestValidInstant(state.nowMs);
   const changesByClock = groupByKey(
-    await fillOmittedFields(state, table, latestChanges),
+    await fillOmittedFields(state, table, await mergeLastDeletion(state, latestChanges)),
     ({ row }) => (hasTimestampAfter(row, limit) ? 'future' : 'valid'),
   );
   const validChanges = changesByClock.get('valid') ?? [];

@@ -1,0 +1,83 @@
+import { MAX_PUSH_BYTES } from '@pet-records/domain/api/sync';
+import { getDeletedTimestamp } from '@pet-records/domain/sync/cascade-tombstones';
+import { mergeRows } from '@pet-records/domain/sync/row-versions';
+import { isRecordTable, type Row } from '@pet-records/domain/tables/tables';
+
+import type { Session } from '../auth/authentication';
+import { toSqlIdentifier } from './columns';
+import type { ValidChange } from './newer-fields';
+import type { StoredChange } from './pull';
+import type { PushState } from './push-state';
+import { selectStoredRows } from './stored-rows';
+
+// A version 1 app undoes its last deletion from the content in its own tombstone, which a merge with
+// the erased one would replace. Its session therefore never receives that tombstone, even if it has
+// missed the response that acknowledged it.
+
+function isLastDeletion({ lastDeletion }: Session, row: Row): boolean {
+  return (
+    row.deleted &&
+    row.id === lastDeletion?.id &&
+    getDeletedTimestamp(row) === lastDeletion.deletedAt
+  );
+}
+
+/** Stores the latest of the push's applied tombstones that a version 1 app can undo. */
+export async function recordLastDeletion(state: PushState): Promise<void> {
+  const { transaction, session, schemaVersion, results } = state;
+  if (schemaVersion > 1) return;
+  const change = [...results]
+    .filter(([{ row }, { status }]) => row.deleted && status === 'applied')
+    .map(([change]) => change)
+    .filter(({ table, baseUpdatedAt }) => isRecordTable(table) && baseUpdatedAt !== undefined)
+    .sort((a, b) => Date.parse(getDeletedTimestamp(a.row)) - Date.parse(getDeletedTimestamp(b.row)))
+    .at(-1);
+  if (!change) return;
+  await transaction.query(
+    `UPDATE tokens SET last_deletion = (
+       SELECT json_build_object(
+         'id', id, 'deletedAt', field_updated_at -> 'deleted', 'baseUpdatedAt', $3::text
+       )
+       FROM ${toSqlIdentifier(change.table)} WHERE user_id = tokens.user_id AND id = $2
+     ) WHERE token_hash = $1`,
+    [session.tokenHash, change.id, change.baseUpdatedAt],
+  );
+}
+
+/** Returns the changes to write, having merged the one for the session's last deletion on its behalf. */
+export async function mergeLastDeletion(
+  state: PushState,
+  changes: readonly ValidChange[],
+): Promise<readonly ValidChange[]> {
+  const change = changes.find(({ id }) => id === state.session.lastDeletion?.id);
+  if (!change || state.schemaVersion > 1) return changes;
+  const { table, id, row } = change;
+  const storedRow = (await selectStoredRows(state, table, [change], MAX_PUSH_BYTES)).get(id);
+  if (!storedRow || !isLastDeletion(state.session, storedRow)) return changes;
+  if (change.baseUpdatedAt === storedRow.updatedAt) return changes;
+
+  const otherChanges = changes.filter((otherChange) => otherChange !== change);
+  if (!row.deleted) {
+    return [
+      ...otherChanges,
+      { ...change, row: mergeRows(row, storedRow), baseUpdatedAt: undefined },
+    ];
+  }
+  state.results.set(change, { table, id, status: 'applied' });
+  return otherChanges;
+}
+
+export function omitLastDeletion(
+  session: Session,
+  sinceMs: number,
+  changes: readonly StoredChange[],
+): readonly StoredChange[] {
+  const { lastDeletion } = session;
+  // An app that had synced the row has a cursor, so a pull without one is meant to be complete.
+  if (!lastDeletion || (sinceMs === 0 && lastDeletion.baseUpdatedAt !== null)) return changes;
+  return changes.filter(
+    ({ changeJson }) =>
+      !changeJson.includes(lastDeletion.id) ||
+      !isLastDeletion(session, (JSON.parse(changeJson) as { row: Row }).row),
+  );
+}

@@ -6,28 +6,22 @@ import { mergeRows, reviveRow } from '../sync/row-versions';
 import {
   getFieldValue,
   getTableDefinition,
-  isRecordTable,
   type Pet,
-  RECORD_TABLE_NAMES,
   type Row,
   TABLE_NAMES,
   type TableName,
   type TableRow,
 } from '../tables/tables';
+import { WRITE_ORDER } from '../tables/write-order';
 import { type IncrementalTask, visitIncrementally } from '../utilities/incremental-task';
 import { mapTables } from './format';
 import type { Backup } from './read-backup';
 
 /**
- * A row is hidden until its parent and its pet exist, so those follow it. A pet or a treatment then
- * appears whole or not at all, and a repeated restore still finds it deleted.
+ * A record is hidden until its pet exists, so pets come last. A pet then appears whole or not at all,
+ * and a repeated restore still finds it deleted.
  */
-const WRITE_ORDER: readonly TableName[] = [
-  ...TABLE_NAMES.filter((table) => !isRecordTable(table) && table !== 'pets'),
-  ...RECORD_TABLE_NAMES.filter((table) => getTableDefinition(table).parent),
-  ...RECORD_TABLE_NAMES.filter((table) => !getTableDefinition(table).parent),
-  'pets',
-];
+const RESTORE_ORDER = [...WRITE_ORDER.filter((table) => table !== 'pets'), 'pets'] as const;
 
 /** Why a user without a subscription cannot restore `backupPets`, or `null` if they can. */
 export function describePetLimitExcess(
@@ -87,7 +81,7 @@ export function* planRestore(
   }
 
   const rows: TableRow[] = [];
-  for (const table of WRITE_ORDER) {
+  for (const table of RESTORE_ORDER) {
     yield* visitIncrementally<Row>(tables[table], (backupRow) => {
       const deviceRow = deviceRows[table].get(backupRow.id);
       const row = restoreRow(table, backupRow, deviceRow);

@@ -1,4 +1,5 @@
 import type { DateRange } from '../calendar/calendar-date';
+import { FULL_WIDTH_PATTERN } from '../formatting/text';
 
 /** A `LocalDateTime`, or a `CalendarDate`, which stands for its first minute. */
 export type ChartTime = string;
@@ -69,9 +70,8 @@ export interface ChartGeometry extends ChartSize {
 }
 
 const CHARACTER_WIDTH_EM = 0.6;
-const FULL_WIDTH_PATTERN = /[\u3000-\u9fff\uff00-\uff60]/g;
 
 export function estimateTextWidth(text: string, fontSize: number): number {
-  const fullWidthCount = text.match(FULL_WIDTH_PATTERN)?.length ?? 0;
+  const fullWidthCount = text.split(FULL_WIDTH_PATTERN).length - 1;
   return ((text.length - fullWidthCount) * CHARACTER_WIDTH_EM + fullWidthCount) * fontSize;
 }

@@ -1,4 +1,6 @@
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
+/** Japanese and Chinese characters, each of which is 1 em wide. */
+export const FULL_WIDTH_PATTERN = /[\u3000-\u9fff\uff00-\uff60]/;
 
 /**
  * Puts right-to-left `text` in a bidirectional isolate, after a left-to-right mark. It would otherwise

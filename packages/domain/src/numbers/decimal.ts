@@ -47,6 +47,10 @@ export function formatDecimalInput(value: number, locale: string, decimalCount?:
   return text.replace('.', getLocaleConventions(locale).decimalSeparator);
 }
 
+export function countDecimals(value: number): number {
+  return Number.isInteger(value) ? 0 : (String(value).split('.')[1]?.length ?? 0);
+}
+
 export function roundToDecimals(value: number, decimalCount: number): number {
   const scale = 10 ** decimalCount;
   return Math.round(value * scale) / scale;

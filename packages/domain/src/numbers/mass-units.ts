@@ -1,4 +1,4 @@
-import { roundToDecimals } from './decimal';
+import { countDecimals, roundToDecimals } from './decimal';
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
@@ -63,10 +63,9 @@ export function inferInputUnit(
     valueKg,
     shownUnit === 'kg' || shownUnit === 'g' ? 'lb' : 'kg',
   );
-  function countDecimals(unit: MassUnit): number {
+  function countDecimalsIn(unit: MassUnit): number {
     const value = fromKilograms(valueKg, unit);
-    if (toKilograms(value, unit) !== valueKg) return Infinity;
-    return String(value).split('.')[1]?.length ?? 0;
+    return toKilograms(value, unit) === valueKg ? countDecimals(value) : Infinity;
   }
-  return countDecimals(otherUnit) < countDecimals(shownUnit) ? otherUnit : shownUnit;
+  return countDecimalsIn(otherUnit) < countDecimalsIn(shownUnit) ? otherUnit : shownUnit;
 }

@@ -1,5 +1,5 @@
 import { normalizeLabel } from '../lookups/labels';
-import { roundToDecimals } from '../numbers/decimal';
+import { countDecimals, roundToDecimals } from '../numbers/decimal';
 import type { Observation } from '../tables/tables';
 import { groupByKey } from '../utilities/group-by-key';
 
@@ -19,10 +19,6 @@ export interface ReadingSeries {
 
 export function isReading(observation: Observation): observation is Reading {
   return observation.value !== null;
-}
-
-function countDecimals(value: number): number {
-  return Number.isInteger(value) ? 0 : (String(value).split('.')[1]?.length ?? 0);
 }
 
 function createReadingSeries(readings: [Reading, ...Reading[]]): ReadingSeries {

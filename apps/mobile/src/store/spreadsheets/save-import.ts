@@ -4,13 +4,8 @@ import type {
   NewRow,
   RowUpdate,
 } from '@pet-records/domain/spreadsheets/planning/import-plan';
-import {
-  getFieldValue,
-  getTableDefinition,
-  isRecordTable,
-  type NewRowFields,
-  TABLE_NAMES,
-} from '@pet-records/domain/tables/tables';
+import { getFieldValue, type NewRowFields } from '@pet-records/domain/tables/tables';
+import { WRITE_ORDER } from '@pet-records/domain/tables/write-order';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
@@ -24,14 +19,6 @@ import { ignoreProgress } from '../tasks/time-slicer';
 import { type ImportPreview, planSheets } from './preview-import';
 
 const ROWS_PER_WRITE = 100;
-
-/** A treatment follows its logs and phases: without them it would show given doses as missed. */
-const WRITE_ORDER = [
-  ...new Set([
-    ...TABLE_NAMES.filter((table) => !isRecordTable(table) || getTableDefinition(table).parent),
-    ...TABLE_NAMES,
-  ]),
-];
 
 /** Each batch has the rows of one table. */
 function listNewRowBatches({ newRows }: ImportPlan): NewRow[][] {

@@ -1,7 +1,7 @@
+import { FULL_WIDTH_PATTERN } from '../../formatting/text';
 import { memoizeByValue } from '../../utilities/memoize';
 import { FONT_SIZE } from './metrics';
 
-const FULL_WIDTH_PATTERN = /[\u3000-\u9fff\uff00-\uff60]/;
 /** Japanese has no spaces. A line can break beside any full-width character, except as these say. */
 const NO_BREAK_BEFORE_PATTERN = /[!%),./:;?\]…’”\u00a0、。々〉》」』】〕〜・！％），．：；？］]/;
 const NO_BREAK_AFTER_PATTERN = /[([‘“\u00a0〈《「『【〔（［]/;

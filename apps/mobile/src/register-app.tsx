@@ -16,7 +16,7 @@ export function registerApp(platformServices: Services): void {
   const services = { ...platformServices, storage };
   const { reportMount, waitForFirstFrame } = createFirstFrame();
   const { store } = startStore(services, waitForFirstFrame);
-  store.dispatch(startSnapshotWrites());
+  startSnapshotWrites(store);
 
   registerRootComponent(function App(): ReactNode {
     useEffect(() => reportMount(), []);

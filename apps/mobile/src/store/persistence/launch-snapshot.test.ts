@@ -45,7 +45,7 @@ async function launchToFirstFrame() {
   const storage = addSnapshotInvalidation(device.storage);
   const services = createFakeServices({ storage, clock: device.clock });
   const { store } = startStore(services, () => new Promise((resolve) => setTimeout(resolve, 100)));
-  store.dispatch(startSnapshotWrites());
+  startSnapshotWrites(store);
   await vi.advanceTimersByTimeAsync(0);
   return { store, finishLoading: () => vi.advanceTimersByTimeAsync(1000) };
 }

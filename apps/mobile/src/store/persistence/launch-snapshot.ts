@@ -12,7 +12,7 @@ import { pickPetCardRows } from '@pet-records/domain/upcoming/pet-card-rows';
 import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/key-value-storage';
-import { addAppListener, type AppThunk } from '../create-store';
+import type { AppStore } from '../create-store';
 import { DOCUMENT_KEYS, documentsChanged, parseDocuments } from '../documents-slice';
 import { selectTimeZone } from '../household/household-settings';
 import { loadLanguage } from '../language/load-language';
@@ -22,7 +22,7 @@ import { SHARED_PARTITION_KEY } from '../tables/partition';
 import { listLiveRows, selectPartition } from '../tables/row-selectors';
 import { createEmptyTables, tablesLoaded, type TablesState } from '../tables/tables-reducer';
 import { parseShardKey } from './shard-format';
-import { snapshotLoaded, storeLoaded } from './storage-slice';
+import { selectIsStoreLoaded, snapshotLoaded } from './storage-slice';
 import { enqueueWrite, type Writer } from './write-queue';
 
 // The launch snapshot is a copy of the few rows that Pet List shows, so that it can open before the
@@ -114,23 +114,33 @@ export function addSnapshotInvalidation(storage: KeyValueStorage): KeyValueStora
   };
 }
 
-/** Stores the snapshot after a launch without one, and after writes. It requires the invalidation. */
-export function startSnapshotWrites(): AppThunk {
-  return (dispatch) => {
-    dispatch(
-      addAppListener({
-        predicate: (action, state, previousState) =>
-          storeLoaded.match(action)
-            ? !previousState.storage.isSnapshotLoaded
-            : state.storage.status === 'ready' && state.tables !== previousState.tables,
-        async effect(_action, listener) {
-          listener.cancelActiveListeners();
-          await listener.delay(WRITE_DELAY_MS);
-          await dispatch(enqueueWrite(writeSnapshot)).catch((error: unknown) =>
-            console.warn('Writing the launch snapshot failed', error),
-          );
-        },
-      }),
-    );
-  };
+function isSnapshotDue(state: RootState, previousState: RootState): boolean {
+  if (!selectIsStoreLoaded(state)) return false;
+  return selectIsStoreLoaded(previousState)
+    ? state.tables !== previousState.tables
+    : !previousState.storage.isSnapshotLoaded;
+}
+
+/**
+ * Stores the snapshot after a launch without one, and after writes. It requires the invalidation.
+ * A listener's effect would create and abort an `AbortController` in every save.
+ */
+export function startSnapshotWrites(store: AppStore): void {
+  let previousState = store.getState();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function enqueueSnapshot(): void {
+    store
+      .dispatch(enqueueWrite(writeSnapshot))
+      .catch((error: unknown) => console.warn('Writing the launch snapshot failed', error));
+  }
+
+  store.subscribe(() => {
+    const state = store.getState();
+    if (isSnapshotDue(state, previousState)) {
+      clearTimeout(timer);
+      timer = setTimeout(enqueueSnapshot, WRITE_DELAY_MS);
+    }
+    previousState = state;
+  });
 }

@@ -6,7 +6,7 @@ import { createHouseholdBuilder } from '../../../../../dev/sample-data/household
 import { launchStore } from '../../../../../test/support/store';
 import { deletePet } from '../pets/delete-pet';
 import { selectPet, selectRecordsNewestFirst } from '../pets/pet-selectors';
-import { listStoredRows } from '../tables/row-selectors';
+import { listStoredRows, selectRow } from '../tables/row-selectors';
 import { createRecords, updateRow } from '../tables/row-thunks';
 import { ignoreProgress } from '../tasks/time-slicer';
 import { readMigratedEntries } from './migrations';
@@ -109,6 +109,11 @@ async function runWithFailures({ edits, deletesPet }, shouldFail) {
         () => (allowedTexts[index] = [details]),
         () => allowedTexts[index].push(details),
       );
+  }
+  const liveEvents = listEvents(store, pet);
+  for (const id of ids) {
+    const expectedRow = liveEvents.find((row) => row.id === id);
+    expect(selectRow(store.getState(), 'events', { id, petId: pet.id })).toBe(expectedRow);
   }
   const isDeleted =
     deletesPet &&

@@ -1,13 +1,7 @@
 import type { TableName } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
-import {
-  findShard,
-  getRowsById,
-  type Partition,
-  type Shard,
-  type StoredRow,
-} from '../tables/partition';
+import { findRowLocation, type Partition, type Shard, type StoredRow } from '../tables/partition';
 import { serializeShard } from './shard-format';
 
 /** A save serializes one shard, so this bounds its time. */
@@ -55,15 +49,19 @@ export function planShardWrites(
   }
 
   const lastShard = partition.at(-1) ?? { index: allocateIndex(), rows: [] };
-  const editedShards = new Map<Shard, Map<string, StoredRow>>();
-  for (const storedRow of storedRows) {
-    const shard = findShard(partition, storedRow.row.id) ?? lastShard;
-    const rowsById = editedShards.get(shard) ?? new Map(getRowsById(shard));
-    editedShards.set(shard, rowsById.set(storedRow.row.id, storedRow));
-  }
+  const editedShards = new Map<Shard, StoredRow[]>();
+  // Of several versions of one row, the last is stored.
+  const rowsById = new Map(storedRows.map((storedRow) => [storedRow.row.id, storedRow]));
+  rowsById.forEach((storedRow, id) => {
+    const location = findRowLocation(partition, id);
+    const shard = (location && partition[location.shardOffset]) ?? lastShard;
+    const rows = editedShards.get(shard) ?? [...shard.rows];
+    rows[location?.rowOffset ?? rows.length] = storedRow;
+    editedShards.set(shard, rows);
+  });
 
-  return [...editedShards].flatMap(([{ index }, rowsById]) =>
-    serializeWithinLimit(table, [...rowsById.values()]).map(({ rows, value }, partIndex) => ({
+  return [...editedShards].flatMap(([{ index }, editedRows]) =>
+    serializeWithinLimit(table, editedRows).map(({ rows, value }, partIndex) => ({
       shard: { index: partIndex === 0 ? index : allocateIndex(), rows },
       value,
       isNew: partIndex > 0,

@@ -1,6 +1,5 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
 import type { TextBases, TextConflict } from '@pet-records/domain/sync/text-conflicts';
-import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import { isRecordTable, type Row, type TableName } from '@pet-records/domain/tables/tables';
 
 /** A row with its device-only metadata. They share one stored value, so they change atomically. */
@@ -53,46 +52,53 @@ export function getPartitionKey(table: TableName, { id, petId }: RowReference): 
   return petId;
 }
 
-export const getRowsById = memoizeWeakly((shard: Shard): ReadonlyMap<string, StoredRow> => {
-  const rowsById = new Map<string, StoredRow>();
-  shard.rows.forEach((storedRow) => rowsById.set(storedRow.row.id, storedRow));
-  return rowsById;
-});
+/** Array indexes into a partition, and into the rows of that shard. An edit changes neither. */
+interface RowLocation {
+  shardOffset: number;
+  rowOffset: number;
+}
 
-type ShardsByRowId = Map<string, Shard>;
+type RowIndex = Map<string, RowLocation>;
 
-const rowIndexCache = new WeakMap<Partition, ShardsByRowId>();
+const rowIndexCache = new WeakMap<Partition, RowIndex>();
 
-function addToRowIndex(rowIndex: ShardsByRowId, shards: readonly Shard[]): ShardsByRowId {
-  for (const shard of shards) shard.rows.forEach(({ row }) => rowIndex.set(row.id, shard));
+/** Adds the rows of `partition` that lie beyond those of `indexedPartition`. */
+function extendRowIndex(
+  rowIndex: RowIndex,
+  indexedPartition: Partition,
+  partition: Partition,
+): RowIndex {
+  partition.forEach(({ rows }, shardOffset) => {
+    const indexedCount = indexedPartition[shardOffset]?.rows.length ?? 0;
+    for (let rowOffset = indexedCount; rowOffset < rows.length; rowOffset += 1) {
+      rowIndex.set((rows[rowOffset] as StoredRow).row.id, { shardOffset, rowOffset });
+    }
+  });
+  rowIndexCache.set(partition, rowIndex);
   return rowIndex;
 }
 
-function getRowIndex(partition: Partition): ShardsByRowId {
-  let rowIndex = rowIndexCache.get(partition);
-  if (!rowIndex) {
-    rowIndex = addToRowIndex(new Map(), partition);
-    rowIndexCache.set(partition, rowIndex);
-  }
-  return rowIndex;
+function getRowIndex(partition: Partition): RowIndex {
+  return rowIndexCache.get(partition) ?? extendRowIndex(new Map(), [], partition);
 }
 
-export function findShard(partition: Partition, id: string): Shard | undefined {
+export function findRowLocation(partition: Partition, id: string): RowLocation | undefined {
   return getRowIndex(partition).get(id);
 }
 
 /**
- * `partition` with `shards`, which must drop none of its rows. The result takes over the row index,
- * so a write costs as much as its shards and not as much as the partition.
+ * `partition` with `shards`, in which each of its rows must keep its offset or move to a new shard.
+ * The result takes over the row index, so a write does not cost as much as the partition.
  */
 export function replaceShards(partition: Partition, shards: readonly Shard[]): Partition {
-  const shardsByIndex = new Map([...partition, ...shards].map((shard) => [shard.index, shard]));
-  const nextPartition = [...shardsByIndex.values()].sort(
-    (first, second) => first.index - second.index,
-  );
+  const nextPartition = [...partition];
+  for (const shard of shards) {
+    const offset = nextPartition.findLastIndex(({ index }) => index < shard.index) + 1;
+    nextPartition.splice(offset, nextPartition[offset]?.index === shard.index ? 1 : 0, shard);
+  }
   const rowIndex = rowIndexCache.get(partition);
   rowIndexCache.delete(partition);
-  if (rowIndex) rowIndexCache.set(nextPartition, addToRowIndex(rowIndex, shards));
+  if (rowIndex) extendRowIndex(rowIndex, partition, nextPartition);
   return nextPartition;
 }
 

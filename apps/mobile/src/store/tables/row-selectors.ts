@@ -3,9 +3,8 @@ import type { Row, TableName } from '@pet-records/domain/tables/tables';
 
 import type { RootState } from '../root-reducer';
 import {
-  findShard,
+  findRowLocation,
   getPartitionKey,
-  getRowsById,
   type Partition,
   type RowReference,
   type Shard,
@@ -36,8 +35,8 @@ export function selectStoredRow<Table extends TableName>(
   reference: RowReference,
 ): StoredRow<Table> | undefined {
   const partition = selectPartition(state, table, getPartitionKey(table, reference));
-  const shard = findShard(partition, reference.id);
-  return shard && (getRowsById(shard).get(reference.id) as StoredRow<Table>);
+  const location = findRowLocation(partition, reference.id);
+  return location && partition[location.shardOffset]?.rows[location.rowOffset];
 }
 
 /** `undefined` if the row is absent or deleted. */

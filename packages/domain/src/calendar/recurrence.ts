@@ -126,8 +126,11 @@ export function getOriginDate({ start, recurrenceStart, repeat }: Schedule): Cal
 }
 
 /** The distinct times of each occurrence day, in ascending order. */
-export function listDailyTimes(schedule: Schedule): ClockTime[] {
-  return [...new Set([getTimePart(schedule.start), ...(schedule.additionalTimes ?? [])])].sort();
+export function listDailyTimes({ start, additionalTimes }: Schedule): ClockTime[] {
+  const startTime = getTimePart(start);
+  return additionalTimes?.length
+    ? [...new Set([startTime, ...additionalTimes])].sort()
+    : [startTime];
 }
 
 /** At most `maxCount` occurrences from `earliest` through `endDate`, in ascending order. */
@@ -145,10 +148,10 @@ export function collectOccurrences(
   const occurrences: LocalDateTime[] = [];
   for (let index = startIndex; index <= lastIndex && occurrences.length < maxCount; index += 1) {
     const date = getDate(index);
-    times.forEach((time) => {
-      const occurrence = joinDateTime(date, time);
+    for (let timeIndex = 0; timeIndex < times.length; timeIndex += 1) {
+      const occurrence = joinDateTime(date, times[timeIndex] as ClockTime);
       if (index > startIndex || occurrence >= lowerBound) occurrences.push(occurrence);
-    });
+    }
   }
   return occurrences.slice(0, maxCount);
 }

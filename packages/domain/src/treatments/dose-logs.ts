@@ -50,9 +50,14 @@ function listLogChunks(records: PetRecords): readonly (readonly HealthLog[])[] {
   return records.listChunks?.('healthLogs') ?? [records.healthLogs];
 }
 
+/** The groups of each entry by ascending `latest`, so that a query of recent logs reads few. */
 export const indexLogGroups = memoizeWeakly(
-  (records: PetRecords): ReadonlyMap<string, readonly LogGroup[]> =>
-    groupByKey(listLogChunks(records).flatMap(groupChunk), (group) => group.entryId),
+  (records: PetRecords): ReadonlyMap<string, readonly LogGroup[]> => {
+    const groups = listLogChunks(records)
+      .flatMap(groupChunk)
+      .sort((first, second) => compareChronologically(first.latest, second.latest));
+    return groupByKey(groups, (group) => group.entryId);
+  },
 );
 
 /** Does the work of a first `indexLogGroups` call in steps. */
@@ -68,7 +73,8 @@ export function listLogsBetween(
   getTime: (log: HealthLog) => LocalDateTime,
 ): HealthLog[] {
   return groups
-    .filter(({ earliest, latest }) => latest >= from && earliest < until)
+    .slice(groups.findLastIndex(({ latest }) => latest < from) + 1)
+    .filter(({ earliest }) => earliest < until)
     .flatMap(({ logs }) => logs.filter((log) => getTime(log) >= from && getTime(log) < until));
 }
 
@@ -78,9 +84,8 @@ export function findLatestLog(
   predicate: (log: HealthLog) => boolean,
 ): HealthLog | null {
   let latestLog: HealthLog | null = null;
-  // Later chunks usually hold later logs, so that most earlier ones are skipped by their date.
   for (const { logs, latest } of [...groups].reverse()) {
-    if (latestLog && latest < getDatePart(getLogDateTime(latestLog))) continue;
+    if (latestLog && latest < getDatePart(getLogDateTime(latestLog))) break;
     for (const log of logs) {
       if ((!latestLog || compareByTimeGiven(log, latestLog) > 0) && predicate(log)) latestLog = log;
     }

@@ -1,20 +1,7 @@
-import {
-  addDays,
-  addMinutes,
-  getDatePart,
-  joinDateTime,
-  type LocalDateTime,
-} from '../calendar/calendar-date';
+import { addMinutes, getDatePart, type LocalDateTime } from '../calendar/calendar-date';
 import type { LocalTime } from '../calendar/local-time';
 import { findOverdueCandidate } from './dose-state';
-import {
-  type Dose,
-  findDose,
-  iterateDoses,
-  iterateDosesBackward,
-  listDosePhases,
-  listDosesBetween,
-} from './doses';
+import { type Dose, findDose, iterateDoses, iterateDosesBackward, listDosePhases } from './doses';
 import { findLastOccurrence, findNextOccurrence } from './occurrences';
 import { findPhaseAt, findPrescribedPhaseAt, type Phase } from './phases';
 import { isRepeating, isWeeklyOrRarer } from './prescriptions';
@@ -22,8 +9,6 @@ import { findLastGivenLog, isHistoryOnly, isSymptom, type Treatment } from './tr
 
 export type TreatmentStatus = 'current' | 'planned' | 'paused' | 'stopped' | 'finished' | 'history';
 
-/** Upcoming counts the unmarked doses of this many days. */
-const REVIEW_DAY_COUNT = 7;
 /** The most by which a change of time zone can set the wall clock back. */
 const MAX_ZONE_SHIFT_MINUTES = 26 * 60;
 
@@ -56,9 +41,17 @@ export function findPrescribedPhase(treatment: Treatment, time: LocalTime): Phas
   return findPrescribedPhaseAt(treatment.phases, findCurrentPhase(treatment, time).effectiveFrom);
 }
 
-export function findOverdueDose(treatment: Treatment, time: LocalTime): Dose | null {
+/** @param knownDoses Doses of `treatment` that are already listed, which saves listing one again. */
+export function findOverdueDose(
+  treatment: Treatment,
+  time: LocalTime,
+  knownDoses: readonly Dose[] = [],
+): Dose | null {
   const start = findOverdueCandidate(treatment, time);
-  const dose = start === null ? null : findDose(treatment, start, time);
+  if (start === null) return null;
+  const dose =
+    knownDoses.findLast((known) => known.isScheduled && known.start === start) ??
+    findDose(treatment, start, time);
   return dose?.state === 'overdue' ? dose : null;
 }
 
@@ -78,14 +71,6 @@ export function findNextDose(treatment: Treatment, time: LocalTime): Dose | null
     if (dose.state === 'upcoming') return dose;
   }
   return null;
-}
-
-/** The `unmarked` doses of the last 7 days, in ascending order. */
-export function listRecentUnmarkedDoses(treatment: Treatment, time: LocalTime): Dose[] {
-  const from = joinDateTime(addDays(time.today, -REVIEW_DAY_COUNT), '00:00');
-  return listDosesBetween(treatment, from, time.now, time).filter(
-    ({ state }) => state === 'unmarked',
-  );
 }
 
 /** Whether an edit of the prescription in place would change a past or marked dose. */

@@ -1,8 +1,8 @@
 import {
   addMinutes,
+  countDaysBetween,
+  getDatePart,
   type LocalDateTime,
-  MS_PER_HOUR,
-  toWallClockMs,
 } from '../calendar/calendar-date';
 import { toLocalDateTime } from '../calendar/time-zone';
 import { getDefaultItemId } from '../lookups/default-items';
@@ -16,10 +16,11 @@ export interface Treatment {
   pet: Pet;
   entry: HealthEntry;
   phases: Phases;
+  /** By ascending `latest`. */
   logGroups: readonly LogGroup[];
 }
 
-const MAX_ZONE_OFFSET_MS = 14 * MS_PER_HOUR;
+const SYMPTOM_TYPE_ID = getDefaultItemId('healthType', 'Symptom');
 
 const getTreatmentLookup = memoizeWeakly((records: PetRecords) =>
   memoizeWeakly((entry: HealthEntry): Treatment => ({
@@ -36,7 +37,7 @@ export function getTreatment(records: PetRecords, entry: HealthEntry): Treatment
 }
 
 export function isSymptom({ typeId }: Pick<HealthEntry, 'typeId'>): boolean {
-  return typeId === getDefaultItemId('healthType', 'Symptom');
+  return typeId === SYMPTOM_TYPE_ID;
 }
 
 /** Whether `occurrence` precedes the time from which the doses of `entry` count as given or missed. */
@@ -46,11 +47,10 @@ export function isBeforeTracking(
   timeZone: string,
 ): boolean {
   if (entry.trackedFrom !== null) return occurrence < entry.trackedFrom;
-  const createdAtMs = Date.parse(entry.createdAt);
-  const differenceMs = toWallClockMs(occurrence) - createdAtMs;
-  // The zone conversion is slow, and cannot change the sign of a larger difference.
-  if (Math.abs(differenceMs) > MAX_ZONE_OFFSET_MS) return differenceMs < 0;
-  return occurrence <= toLocalDateTime(createdAtMs, timeZone);
+  const dayCount = countDaysBetween(getDatePart(entry.createdAt), getDatePart(occurrence));
+  // The zone conversion is slow, and changes the date by at most a day.
+  if (Math.abs(dayCount) > 1) return dayCount < 0;
+  return occurrence <= toLocalDateTime(Date.parse(entry.createdAt), timeZone);
 }
 
 /** Whether `entry` does not repeat and was saved for a time that had come. */

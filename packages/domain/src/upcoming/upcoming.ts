@@ -1,6 +1,8 @@
 import {
   addDays,
+  type CalendarDate,
   compareChronologically,
+  type DateRange,
   getDatePart,
   isInRange,
   joinDateTime,
@@ -13,11 +15,14 @@ import { listLogsBetween } from '../treatments/dose-logs';
 import { type Dose, findLoggedDose, listDoses } from '../treatments/doses';
 import { findRunOutDate } from '../treatments/supply';
 import type { Treatment } from '../treatments/treatment';
-import { findOverdueDose, listRecentUnmarkedDoses } from '../treatments/treatment-status';
+import { findOverdueDose } from '../treatments/treatment-status';
 import { groupByKey } from '../utilities/group-by-key';
 import { memoizeWeakly } from '../utilities/memoize';
 import { listActiveTreatments } from './active-treatments';
 import { type DueAppointment, getUpcomingRange } from './due-items';
+
+/** Upcoming counts the unmarked doses of this many days. */
+const REVIEW_DAY_COUNT = 7;
 
 /** `start` is the start of the day of the first dose that the supply does not cover. */
 export interface RunOut {
@@ -42,7 +47,11 @@ export function sortByStart<Item extends { start: LocalDateTime }>(items: readon
 }
 
 /** The doses due before today that are overdue, or that were given today. */
-export function listCarriedOverDoses(treatment: Treatment, time: LocalTime): Dose[] {
+export function listCarriedOverDoses(
+  treatment: Treatment,
+  time: LocalTime,
+  knownDoses?: readonly Dose[],
+): Dose[] {
   const { today } = time;
   const givenDoses = listLogsBetween(treatment.logGroups, today, addDays(today, 1), getLogDateTime)
     .filter(({ occurrenceStart }) => occurrenceStart !== null && occurrenceStart < today)
@@ -50,22 +59,44 @@ export function listCarriedOverDoses(treatment: Treatment, time: LocalTime): Dos
       const dose = findLoggedDose(treatment, log, time);
       return dose?.logs[0] === log ? [dose] : [];
     });
-  return [...givenDoses, findOverdueDose(treatment, time)].filter(
+  return [...givenDoses, findOverdueDose(treatment, time, knownDoses)].filter(
     (dose): dose is Dose => dose !== null && dose.start < today,
   );
+}
+
+interface TreatmentItems extends Pick<Upcoming, 'doses' | 'unmarkedDoses'> {
+  treatment: Treatment;
+  runOutDate: CalendarDate | null;
+}
+
+function listTreatmentItems(
+  treatment: Treatment,
+  { startDate, endDate }: DateRange,
+  time: LocalTime,
+): TreatmentItems {
+  const range = { startDate: addDays(startDate, -REVIEW_DAY_COUNT), endDate };
+  const doses = listDoses(treatment, range, time);
+  function countDosesBefore(bound: LocalDateTime): number {
+    const index = doses.findIndex(({ start }) => start >= bound);
+    return index === -1 ? doses.length : index;
+  }
+  const pastDoses = doses.slice(0, countDosesBefore(time.now));
+  const carriedOverDoses = listCarriedOverDoses(treatment, time, pastDoses);
+  return {
+    treatment,
+    doses: carriedOverDoses.concat(doses.slice(countDosesBefore(startDate))),
+    unmarkedDoses: pastDoses.filter(({ state }) => state === 'unmarked'),
+    runOutDate: findRunOutDate(treatment, time, endDate),
+  };
 }
 
 /** Per pet and minute, so that a write recomputes and renders the items of one pet. */
 const getPetItemLookup = memoizeWeakly((time: LocalTime) => {
   const range = getUpcomingRange(time.today);
   return memoizeWeakly((records: PetRecords) => ({
-    treatmentItems: listActiveTreatments(records, time).map((treatment) => ({
-      treatment,
-      carriedOverDoses: listCarriedOverDoses(treatment, time),
-      doses: listDoses(treatment, range, time),
-      unmarkedDoses: listRecentUnmarkedDoses(treatment, time),
-      runOutDate: findRunOutDate(treatment, time, range.endDate),
-    })),
+    treatmentItems: listActiveTreatments(records, time).map((treatment) =>
+      listTreatmentItems(treatment, range, time),
+    ),
     appointments: records.appointments
       .filter(({ start }) => isInRange(getDatePart(start), range))
       .map((appointment) => ({ start: appointment.start, pet: records.pet, appointment })),
@@ -86,10 +117,7 @@ export function listUpcoming(pets: readonly PetRecords[], time: LocalTime): Upco
     runOutDate === null ? [] : [{ start: joinDateTime(runOutDate, '00:00'), treatment }],
   );
   return {
-    doses: sortByStart([
-      ...items.flatMap(({ carriedOverDoses }) => carriedOverDoses),
-      ...items.flatMap(({ doses }) => doses),
-    ]),
+    doses: sortByStart(items.flatMap(({ doses }) => doses)),
     unmarkedDoses: sortByStart(items.flatMap(({ unmarkedDoses }) => unmarkedDoses)),
     appointments: sortByStart(petItems.flatMap(({ appointments }) => appointments)),
     runOuts: sortByStart(runOuts),

@@ -6,7 +6,10 @@ import pg from 'pg';
 
 import { CONNECTION_TIMEOUT_MS, type Queryable } from './database';
 
-/** A notification's payload is the id of a user whose rows or sessions have changed. */
+/**
+ * A notification's payload is the id of a user whose rows or sessions have changed. Details can follow,
+ * each after a space.
+ */
 export const ACCOUNT_CHANNEL = 'account_changes';
 
 const RECONNECT_DELAY_MS = 1000;
@@ -16,9 +19,14 @@ const HEARTBEAT_INTERVAL_MS = 10_000;
 export interface AccountListener {
   /**
    * Calls `isComplete` at once, and again whenever the account may have changed. Resolves when it
-   * returns true, `signal` aborts or the listener closes.
+   * returns true, `signal` aborts or the listener closes. `isComplete` receives the details of the
+   * first notification since its previous call, or none if one may have been lost.
    */
-  waitUntil(userId: string, signal: AbortSignal, isComplete: () => Promise<boolean>): Promise<void>;
+  waitUntil(
+    userId: string,
+    signal: AbortSignal,
+    isComplete: (details: readonly string[]) => Promise<boolean>,
+  ): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -36,7 +44,7 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
   const shutdown = new AbortController();
 
   function wakeAllWatchers(): void {
-    for (const userId of watchers.eventNames()) watchers.emit(userId);
+    for (const userId of watchers.eventNames()) watchers.emit(userId, []);
   }
 
   /** Rejects when the connection is lost or the listener closes. */
@@ -49,11 +57,14 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
       query_timeout: CONNECTION_TIMEOUT_MS,
     });
     client.on('error', (error) => disconnection.abort(error));
-    client.on('notification', ({ payload: userId = '' }) => watchers.emit(userId));
     try {
       await client.connect();
       await client.query(`LISTEN ${ACCOUNT_CHANNEL}`);
       wakeAllWatchers();
+      client.on('notification', ({ payload = '' }) => {
+        const [userId = '', ...details] = payload.split(' ');
+        watchers.emit(userId, details);
+      });
       for (;;) {
         await sleep(HEARTBEAT_INTERVAL_MS, null, { signal }).catch(() => signal.throwIfAborted());
         await client.query(`LISTEN ${ACCOUNT_CHANNEL}`);
@@ -77,16 +88,17 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
 
   return {
     async waitUntil(userId, signal, isComplete) {
-      let resolveWakeUp = (): void => {};
-      const wake = (): void => resolveWakeUp();
+      let resolveWakeUp: (details: string[]) => void = () => {};
+      const wake = (details: string[]): void => resolveWakeUp(details);
       watchers.on(userId, wake);
-      signal.addEventListener('abort', wake);
+      signal.addEventListener('abort', () => wake([]));
       try {
+        let details: string[] = [];
         while (!signal.aborted && !shutdown.signal.aborted) {
           // Created first, so that a change during `isComplete` is not missed.
-          const wakeUp = new Promise<void>((resolve) => (resolveWakeUp = resolve));
-          if (await isComplete()) return;
-          await wakeUp;
+          const wakeUp = new Promise<string[]>((resolve) => (resolveWakeUp = resolve));
+          if (await isComplete(details)) return;
+          details = await wakeUp;
         }
       } finally {
         watchers.off(userId, wake);

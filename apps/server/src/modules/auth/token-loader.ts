@@ -21,7 +21,10 @@ export interface TokenRecord extends SubscriptionRecord {
 /** Resolves to `undefined` for the hash of an unknown or expired token. */
 export type TokenLoader = (tokenHash: string) => Promise<TokenRecord | undefined>;
 
-/** Reads the cursor and the subscription too, so that a pull with nothing new needs no other query. */
+/**
+ * Reads the cursor and the subscription too, so that a pull with nothing new needs no other query. The
+ * subquery hides the array's length, for which PostgreSQL would plan each execution again.
+ */
 const FIND_TOKENS_STATEMENT = {
   name: 'find_tokens',
   text: `
@@ -33,7 +36,7 @@ const FIND_TOKENS_STATEMENT = {
     FROM tokens
     LEFT JOIN users ON users.id = tokens.user_id
     LEFT JOIN subscriptions ON subscriptions.user_id = tokens.user_id
-    WHERE token_hash = ANY($1) AND tokens.expires_at > $2`,
+    WHERE token_hash = ANY((SELECT $1::bytea[])::bytea[]) AND tokens.expires_at > $2`,
 };
 
 /**

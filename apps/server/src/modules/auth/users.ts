@@ -3,19 +3,6 @@ import { ACCOUNT_DELETED_REASON } from '@pet-records/domain/api/errors';
 import { type Queryable, queryRow } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 
-interface LockedUser {
-  syncCursorMs: number;
-  rowCount: number;
-  checkpoint: string;
-}
-
-const LOCK_USER_STATEMENT = {
-  name: 'lock_user',
-  text: `
-    SELECT sync_cursor::float8 AS "syncCursorMs", row_count AS "rowCount", checkpoint
-    FROM users WHERE id = $1 FOR NO KEY UPDATE`,
-};
-
 export function createAccountDeletedError(): ApiError {
   return new ApiError('unauthorized', 'The account was deleted.', {
     reason: ACCOUNT_DELETED_REASON,
@@ -33,8 +20,9 @@ export async function findOrCreateUser(connection: Queryable, email: string): Pr
 }
 
 /** Serializes all writes to one user's rows and files, until `transaction` ends. */
-export async function lockUser(transaction: Queryable, userId: string): Promise<LockedUser> {
-  const [user] = await transaction.query<LockedUser>(LOCK_USER_STATEMENT, [userId]);
+export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
+  const [user] = await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+    userId,
+  ]);
   if (!user) throw createAccountDeletedError();
-  return user;
 }

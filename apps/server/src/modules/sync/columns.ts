@@ -6,8 +6,9 @@ import {
   type Row,
   type TableName,
 } from '@pet-records/domain/tables/tables';
+import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
 
-/** The type as which a value is read from JSON. A migration may give its column a narrower one. */
+/** The type as which a value is sent. A migration may give its column a narrower one. */
 const COLUMN_TYPES = {
   boolean: 'boolean',
   date: 'date',
@@ -36,15 +37,15 @@ export function toSqlIdentifier(name: string): string {
 }
 
 /** The server stores and returns these fields of a row and no others. */
-export function listColumns(table: TableName): Column[] {
-  return Object.entries({ ...metadataFields, ...getTableDefinition(table).fields }).map(
+export const listColumns = memoizeByValue((table: TableName): readonly Column[] =>
+  Object.entries({ ...metadataFields, ...getTableDefinition(table).fields }).map(
     ([field, { fieldKind }]) => ({
       field,
       identifier: toSqlIdentifier(field),
       type: COLUMN_TYPES[fieldKind],
     }),
-  );
-}
+  ),
+);
 
 /** `row` without the keys that are not columns, which are unvalidated. */
 export function pickStoredFields(table: TableName, row: Row): Row {

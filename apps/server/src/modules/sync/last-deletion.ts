@@ -24,7 +24,7 @@ function isLastDeletion({ lastDeletion }: Session, row: Row): boolean {
 
 /** Stores the latest of the push's applied tombstones that a version 1 app can undo. */
 export async function recordLastDeletion(state: PushState): Promise<void> {
-  const { transaction, session, schemaVersion, results } = state;
+  const { connection, session, schemaVersion, results } = state;
   if (schemaVersion > 1) return;
   const change = [...results]
     .filter(([{ row }, { status }]) => row.deleted && status === 'applied')
@@ -33,7 +33,7 @@ export async function recordLastDeletion(state: PushState): Promise<void> {
     .sort((a, b) => Date.parse(getDeletedTimestamp(a.row)) - Date.parse(getDeletedTimestamp(b.row)))
     .at(-1);
   if (!change) return;
-  await transaction.query(
+  await connection.query(
     `UPDATE tokens SET last_deletion = (
        SELECT json_build_object(
          'id', id, 'deletedAt', field_updated_at -> 'deleted', 'baseUpdatedAt', $3::text

@@ -32,18 +32,22 @@ export function rejectChange(
   return { table, id, status: 'invalid', message, issue };
 }
 
+function rejectIssues(
+  change: UnvalidatedChange,
+  issues: Parameters<typeof getFirstIssue>[0],
+): InvalidResult {
+  return rejectChange(change, describeIssue(issues[0]), getFirstIssue(issues));
+}
+
 function parseChange(
   change: UnvalidatedChange,
   schemaVersion: number,
 ): ValidChange | InvalidResult {
-  const rejectIssues = (issues: Parameters<typeof getFirstIssue>[0]): InvalidResult =>
-    rejectChange(change, describeIssue(issues[0]), getFirstIssue(issues));
-
   const changeResult = v.safeParse(changeSchema, change, { abortEarly: true });
-  if (!changeResult.success) return rejectIssues(changeResult.issues);
+  if (!changeResult.success) return rejectIssues(change, changeResult.issues);
   const { table, baseUpdatedAt } = changeResult.output;
   const rowResult = v.safeParse(rowSchemas[table], change.row, { abortEarly: true });
-  if (!rowResult.success) return rejectIssues(rowResult.issues);
+  if (!rowResult.success) return rejectIssues(change, rowResult.issues);
   const row = eraseIfDeleted(table, rowResult.output);
   if (row.id !== change.id) {
     const issue = { path: 'id', reason: createMessage('validation.invalid') };

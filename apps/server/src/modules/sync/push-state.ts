@@ -3,13 +3,15 @@ import type { PushChange, PushResult } from '@pet-records/domain/api/sync';
 import type { Queryable } from '../../database/database';
 import type { Session } from '../auth/authentication';
 
-/** A transaction that holds the user's lock, with the account's counters as it has changed them. */
+/** The writes of one push to an account, with the account's state after the last. */
 export interface AccountWrite {
-  readonly transaction: Queryable;
+  readonly connection: Queryable;
   readonly userId: string;
   readonly nowMs: number;
-  syncCursorMs: number;
-  rowCount: number;
+  /** The account's cursor before the first write. */
+  startCursorMs?: number;
+  endCursorMs: number;
+  checkpoint: string;
 }
 
 /** The state of one push, which the write to each table updates. */

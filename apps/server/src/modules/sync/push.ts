@@ -5,22 +5,21 @@ import {
 } from '@pet-records/domain/api/sync';
 import { toInstant } from '@pet-records/domain/calendar/time-zone';
 import { createMessage } from '@pet-records/domain/messages/message';
-import { MEDIA_TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { MEDIA_TABLE_NAMES, SCHEMA_VERSION } from '@pet-records/domain/tables/tables';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 
+import type { Queryable } from '../../database/database';
 import type { ServerContext } from '../../dependencies';
 import type { Session } from '../auth/authentication';
 import { lockUser } from '../auth/users';
 import { deleteTombstoneFiles } from '../media/media-files';
-import { assertKnownCheckpoint, recordPush } from './checkpoints';
+import { assertKnownCheckpoint } from './checkpoints';
+import { getLatestValidInstant, hasTimestampAfter } from './clamp-row';
 import { recordLastDeletion } from './last-deletion';
+import type { ValidChange } from './newer-fields';
 import { parseChanges, rejectChange } from './parse-changes';
 import type { PushState } from './push-state';
-import {
-  applyChanges,
-  listTableBatches,
-  reportStaleChanges,
-  type TableBatch,
-} from './table-batches';
+import { applyChanges, reportStaleChanges } from './table-batches';
 
 interface Push extends PushRequest {
   session: Session;
@@ -33,54 +32,58 @@ const ROW_LIMIT_ISSUE = {
   reason: createMessage('server.validation.rowLimit', { max: MAX_ROWS_PER_ACCOUNT }),
 };
 
-/**
- * The user's lock is held until commit, so cursors become visible in increasing order and a client
- * that keeps pulling misses none. A change that exceeds the account's row limit gets no result.
- */
-function commitBatches(
+/** A change that exceeds the account's row limit gets no result. */
+function commitChanges(
   { database, clock }: ServerContext,
-  push: Push,
-  batches: readonly TableBatch[],
-): Promise<Pick<PushState, 'results'> & Pick<PushResponse, 'checkpoint' | 'cursorRange'>> {
-  const { session, schemaVersion } = push;
-  const { userId } = session;
-  return database.runTransaction(async (transaction) => {
-    const { checkpoint, syncCursorMs, rowCount } = await lockUser(transaction, userId);
-    await assertKnownCheckpoint(transaction, { userId, checkpoint }, push.checkpoint);
+  { session, schemaVersion, maxResponseBytes }: Push,
+  changes: readonly ValidChange[],
+): Promise<PushState> {
+  const nowMs = clock.getNowMs();
+  const limit = getLatestValidInstant(nowMs);
+  // Such changes are combined with stored rows, which must not change until they are written.
+  const needsLock =
+    schemaVersion < SCHEMA_VERSION || changes.some(({ row }) => hasTimestampAfter(row, limit));
+  const changesByTable = groupByKey(changes, ({ table }) => table);
+
+  async function writeChanges(connection: Queryable): Promise<PushState> {
     const state: PushState = {
-      transaction,
-      userId,
+      connection,
+      userId: session.userId,
       session,
       schemaVersion,
-      syncCursorMs,
-      rowCount,
-      nowMs: clock.getNowMs(),
+      endCursorMs: session.syncCursorMs,
+      checkpoint: session.checkpoint,
+      nowMs,
       results: new Map(),
-      remainingResponseBytes: push.maxResponseBytes,
+      remainingResponseBytes: maxResponseBytes,
     };
-    for (const batch of batches) {
-      await applyChanges(state, batch);
-      await reportStaleChanges(state, batch);
+    if (needsLock) await lockUser(connection, state.userId);
+    for (const [table, tableChanges] of changesByTable) {
+      await applyChanges(state, table, tableChanges);
+      await reportStaleChanges(state, table, tableChanges);
     }
     await recordLastDeletion(state);
-    const hasWritten = state.syncCursorMs > syncCursorMs;
-    return {
-      results: state.results,
-      cursorRange: [toInstant(syncCursorMs), toInstant(state.syncCursorMs)],
-      checkpoint: hasWritten ? await recordPush(state) : checkpoint,
-    };
-  });
+    return state;
+  }
+
+  // Otherwise a single statement writes, which is atomic.
+  return needsLock || changesByTable.size > 1
+    ? database.runTransaction(writeChanges)
+    : writeChanges(database);
 }
 
 export async function pushChanges(context: ServerContext, push: Push): Promise<PushResponse> {
-  const parsedChanges = await parseChanges(push);
+  const [, parsedChanges] = await Promise.all([
+    assertKnownCheckpoint(context.database, push.session, push.checkpoint),
+    parseChanges(push),
+  ]);
   const validChanges = parsedChanges.filter((change) => 'row' in change);
-  // The batches are encoded before the lock, for which the user's other pushes wait.
-  const { results, cursorRange, checkpoint } = await commitBatches(
-    context,
-    push,
-    listTableBatches(validChanges),
-  );
+  const {
+    results,
+    checkpoint,
+    endCursorMs,
+    startCursorMs = endCursorMs,
+  } = await commitChanges(context, push, validChanges);
 
   // Files go after the commit, which could fail. Stale tombstones count too, so that the retry of a
   // push that was interrupted here completes it.
@@ -95,7 +98,7 @@ export async function pushChanges(context: ServerContext, push: Push): Promise<P
         ? (results.get(change) ?? rejectChange(change, ROW_LIMIT_MESSAGE, ROW_LIMIT_ISSUE))
         : change,
     ),
-    cursorRange,
+    cursorRange: [toInstant(startCursorMs), toInstant(endCursorMs)],
     serverTime: toInstant(context.clock.getNowMs()),
     checkpoint,
   };

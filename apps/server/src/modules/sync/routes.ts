@@ -6,7 +6,12 @@ import type { FastifyPluginCallback, FastifyReply, FastifyRequest } from 'fastif
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
 import { deferBodyReading, openBody } from '../../http/request-body';
-import { assertSubscribed, createSessionHandler, type Session } from '../auth/authentication';
+import {
+  assertSubscribed,
+  createSessionHandler,
+  requireSession,
+  type Session,
+} from '../auth/authentication';
 import { omitLastDeletion } from './last-deletion';
 import { parsePushRequest } from './parse-push-request';
 import { encodePage, listChanges, type StoredChange, summarizePage } from './pull';
@@ -67,9 +72,14 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
     }
 
     if (syncCursorMs <= query.since) return buildResponse([]);
-    return capacity.runPull(userId, reply, async (maxByteCount) =>
-      buildResponse(await listChanges(database, userId, query.since, maxByteCount)),
-    );
+    return capacity.runPull(userId, reply, async (maxByteCount) => {
+      const [changes] = await Promise.all([
+        listChanges(database, userId, query.since, maxByteCount),
+        // A session that has ended during the wait gets no rows.
+        session !== initialSession && requireSession(context, request).then(assertSubscribed),
+      ]);
+      return buildResponse(changes);
+    });
   }
 
   const options = { compress: FAST_COMPRESSION };

@@ -1,10 +1,9 @@
-import { MAX_PULL_CHANGE_COUNT, type PushChange } from '@pet-records/domain/api/sync';
-import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
-import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
+import { MAX_PULL_CHANGE_COUNT } from '@pet-records/domain/api/sync';
+import { TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 
 import { type Column, listColumns, toSqlIdentifier } from './columns';
 
-// Rows enter and leave PostgreSQL as JSON. The driver therefore never converts a date, whose result
+// Rows leave PostgreSQL as JSON. The driver therefore never converts a date, whose result
 // would depend on the time zone of the process, and a pull forwards the text without parsing it.
 
 function formatColumn({ identifier, type }: Column): string {
@@ -23,55 +22,6 @@ function buildRowJsonExpression(columns: readonly Column[]): string {
   return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
 }
 
-/** The rows and their base versions, as parameters of the upsert. */
-export type EncodedChanges = [rowsJson: string, baseVersionsJson: string];
-
-/** `changes` must have distinct ids. */
-export function encodeChanges(table: TableName, changes: readonly PushChange[]): EncodedChanges {
-  const fields = listColumns(table).map(({ field }) => field as keyof Row);
-  const rows: Record<string, unknown>[] = [];
-  // V8 would create a hidden class for each id that is added to an ordinary object.
-  const baseUpdatedAtById = Object.create(null) as Record<string, unknown>;
-  for (const { id, row, baseUpdatedAt } of changes) {
-    // Keys that are not columns are unvalidated, and PostgreSQL rejects some valid JSON.
-    const storedFields: Record<string, unknown> = {};
-    for (const field of fields) storedFields[field] = row[field] ?? undefined;
-    rows.push(storedFields);
-    if (baseUpdatedAt !== undefined) baseUpdatedAtById[id] = baseUpdatedAt;
-  }
-  return [JSON.stringify(rows), JSON.stringify(baseUpdatedAtById)];
-}
-
-/**
- * Writes each row that is new, or that is later than the stored one and not based on another version.
- * Takes the user $1, the first cursor $2, the result of `encodeChanges` as $3 and $4, and the latest
- * valid instant $5. A stored version after $5, from a server whose clock was wrong, counts as earlier.
- * Returns the `id`, `cursorMs` and `isInserted` of each written row.
- */
-function buildUpsertSql(table: TableName): string {
-  const columns = listColumns(table);
-  const identifiers = columns.map(({ identifier }) => identifier);
-  const fields = columns.map(({ field }) => `"${field}"`);
-  const fieldDefinitions = columns.map(({ field, type }) => `"${field}" ${type}`);
-  const assignments = ['sync_cursor', ...identifiers.filter((name) => name !== '"id"')].map(
-    (name) => `${name} = excluded.${name}`,
-  );
-  return `
-    INSERT INTO ${toSqlIdentifier(table)} AS stored (user_id, sync_cursor, ${identifiers.join(', ')})
-    SELECT $1, $2::bigint + ordinality - 1, ${fields.join(', ')}
-    FROM ROWS FROM (json_to_recordset($3) AS (${fieldDefinitions.join(', ')})) WITH ORDINALITY
-    ON CONFLICT (user_id, id) DO UPDATE SET ${assignments.join(', ')}
-    WHERE (excluded.updated_at > stored.updated_at OR stored.updated_at > $5) AND (
-      NOT $4::jsonb ? stored.id::text OR ($4 ->> stored.id::text)::timestamptz = stored.updated_at
-    )
-    RETURNING id, sync_cursor::float8 AS "cursorMs", xmax = 0 AS "isInserted"`;
-}
-
-export const getUpsertStatement = memoizeByValue((table: TableName) => ({
-  name: `upsert_${table}`,
-  text: buildUpsertSql(table),
-}));
-
 /** Returns the `id` and `row` of user $1 for each id in $2. After $3 bytes, `row` is null. */
 export function buildSelectRowsSql(table: TableName, columns: readonly Column[]): string {
   return `
@@ -83,11 +33,6 @@ export function buildSelectRowsSql(table: TableName, columns: readonly Column[])
       WHEN sum(octet_length(row_json::text)) OVER (ROWS UNBOUNDED PRECEDING) <= $3 THEN row_json
     END AS row
     FROM stored`;
-}
-
-/** Deletes the row of user $1 for each id in $2. */
-export function buildDeleteRowsSql(table: TableName): string {
-  return `DELETE FROM ${toSqlIdentifier(table)} WHERE user_id = $1 AND id = ANY($2)`;
 }
 
 /**

@@ -9,13 +9,13 @@ import { buildSelectRowsSql } from './sql';
  * past `maxByteCount` are `null`.
  */
 export async function selectStoredRows(
-  { transaction, userId }: PushState,
+  { connection, userId }: PushState,
   table: TableName,
   changes: readonly { id: string }[],
   maxByteCount: number,
   columns = listColumns(table),
 ): Promise<Map<string, Row | null>> {
-  const records = await transaction.query<{ id: string; row: Row | null }>(
+  const records = await connection.query<{ id: string; row: Row | null }>(
     buildSelectRowsSql(table, columns),
     [userId, changes.map(({ id }) => id), maxByteCount],
   );

@@ -5,18 +5,9 @@ import { getLatestValidInstant, hasTimestampAfter } from './clamp-row';
 import { mergeLastDeletion } from './last-deletion';
 import { fillOmittedFields, type ValidChange } from './newer-fields';
 import type { PushState } from './push-state';
-import { encodeChanges, type EncodedChanges } from './sql';
 import { selectStoredRows } from './stored-rows';
-import { writeClampedRows, writeRows } from './write-rows';
-
-/** The changes of one push to one table. */
-export interface TableBatch {
-  table: TableName;
-  changes: readonly ValidChange[];
-  /** The latest of `changes` for each id. */
-  latestChanges: readonly ValidChange[];
-  encodedChanges: EncodedChanges;
-}
+import { writeClampedRows } from './write-clamped-rows';
+import { writeRows } from './write-rows';
 
 /** One upsert cannot write a row twice. Of equal versions the first wins, as in separate pushes. */
 function listLatestChanges(changes: readonly ValidChange[]): ValidChange[] {
@@ -30,25 +21,19 @@ function listLatestChanges(changes: readonly ValidChange[]): ValidChange[] {
   return [...changesById.values()];
 }
 
-export function listTableBatches(allChanges: readonly ValidChange[]): TableBatch[] {
-  return [...groupByKey(allChanges, ({ table }) => table)].map(([table, changes]) => {
-    const latestChanges = listLatestChanges(changes);
-    return { table, changes, latestChanges, encodedChanges: encodeChanges(table, latestChanges) };
-  });
-}
-
-/** Writes the batch and sets its `applied` results. */
-export async function applyChanges(state: PushState, batch: TableBatch): Promise<void> {
-  const { table, latestChanges } = batch;
+/** Writes the changes of one push to `table`, and sets their `applied` results. */
+export async function applyChanges(
+  state: PushState,
+  table: TableName,
+  changes: readonly ValidChange[],
+): Promise<void> {
+  const latestChanges = listLatestChanges(changes);
   const limit = getLatestValidInstant(state.nowMs);
   const changesByClock = groupByKey(
     await fillOmittedFields(state, table, await mergeLastDeletion(state, latestChanges)),
     ({ row }) => (hasTimestampAfter(row, limit) ? 'future' : 'valid'),
   );
-  const validChanges = changesByClock.get('valid') ?? [];
-  const isEncoded = latestChanges.every((change, index) => change === validChanges[index]);
-  const encodedChanges = isEncoded ? batch.encodedChanges : encodeChanges(table, validChanges);
-  const writtenIds = await writeRows(state, table, encodedChanges);
+  const writtenIds = await writeRows(state, table, changesByClock.get('valid') ?? []);
   const clampedIds = await writeClampedRows(state, table, changesByClock.get('future') ?? []);
 
   // `stale` gives a client the corrected timestamps. Version 1 would keep its own and push again.
@@ -62,7 +47,8 @@ export async function applyChanges(state: PushState, batch: TableBatch): Promise
 /** Sets the `stale` result of each change that has none yet and whose row exists. */
 export async function reportStaleChanges(
   state: PushState,
-  { table, changes }: TableBatch,
+  table: TableName,
+  changes: readonly ValidChange[],
 ): Promise<void> {
   const { results, remainingResponseBytes } = state;
   const unappliedChanges = changes.filter((change) => !results.has(change));

@@ -9,8 +9,8 @@ import type { PullQuery } from './pull-query';
 
 /**
  * Waits until the account has a change after `since`, `wait` seconds have passed, the client has
- * disconnected or the server closes. Returns the session as it is then. It is authenticated again
- * after each notification, so one that was revoked in the meantime gets no rows.
+ * disconnected or the server closes. Returns the session with the account's state at that time. The
+ * notification of the next push carries that state, and any other causes a new authentication.
  */
 export async function waitForChanges(
   context: ServerContext,
@@ -27,11 +27,13 @@ export async function waitForChanges(
   const timer = setTimeout(() => controller.abort(), wait * 1000);
   const removeCloseListener = finished(reply.raw, () => controller.abort());
   try {
-    await accountListener.waitUntil(session.userId, controller.signal, async () => {
-      const previousCheckpoint = session.checkpoint;
-      session = await requireSession(context, reply.request);
-      assertSubscribed(session);
-      if (session.checkpoint !== previousCheckpoint) {
+    await accountListener.waitUntil(session.userId, controller.signal, async (details) => {
+      const [supersededCheckpoint, nextCheckpoint = '', nextCursorMs] = details;
+      if (supersededCheckpoint === session.checkpoint) {
+        session = { ...session, checkpoint: nextCheckpoint, syncCursorMs: Number(nextCursorMs) };
+      } else {
+        session = await requireSession(context, reply.request);
+        assertSubscribed(session);
         await assertKnownCheckpoint(database, session, checkpoint);
       }
       return session.syncCursorMs > since;

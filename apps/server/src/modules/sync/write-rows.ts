@@ -1,99 +1,134 @@
-import {
-  MAX_PUSH_BYTES,
-  MAX_ROWS_PER_ACCOUNT,
-  type PushChange,
-} from '@pet-records/domain/api/sync';
-import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
-import type { TableName } from '@pet-records/domain/tables/tables';
-import * as v from 'valibot';
+import { MAX_ROWS_PER_ACCOUNT, type PushChange } from '@pet-records/domain/api/sync';
+import { getFieldValue, type TableName } from '@pet-records/domain/tables/tables';
+import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
 
-import { clampRow, getLatestValidInstant } from './clamp-row';
-import { pickStoredFields } from './columns';
-import type { PushState } from './push-state';
-import { buildDeleteRowsSql, encodeChanges, type EncodedChanges, getUpsertStatement } from './sql';
-import { selectStoredRows } from './stored-rows';
+import { ACCOUNT_CHANNEL } from '../../database/account-listener';
+import { createAccountDeletedError } from '../auth/users';
+import { CHECKPOINT_RETENTION_MS, createCheckpointNonce } from './checkpoints';
+import { getLatestValidInstant } from './clamp-row';
+import { type Column, listColumns, toSqlIdentifier } from './columns';
+import type { AccountWrite } from './push-state';
 
-interface WrittenRow {
-  id: string;
+export interface WriteResult {
+  previousCursorMs: number;
   cursorMs: number;
-  isInserted: boolean;
+  checkpoint: string;
+  writtenIds: string[] | null;
 }
 
-const MAX_EDIT_KEYS_PER_ROW = 200;
+/** The parameters from this one on are arrays, one for each column. The first holds the ids. */
+const FIRST_COLUMN_PARAMETER = 7;
 
-/** Returns the ids of the rows that it wrote. */
-export async function writeRows(
-  state: PushState,
+function buildColumnParameter({ type }: Column, index: number): string {
+  return `$${FIRST_COLUMN_PARAMETER + index}::${type === 'text[]' ? 'text' : type}[]`;
+}
+
+/** An array cannot hold arrays, so those values are sent as text. */
+function encodeValue({ type }: Column, value: unknown): unknown {
+  if (value === null) return null;
+  if (type === 'json') return JSON.stringify(value);
+  return type === 'text[]' ? `{${(value as string[]).join()}}` : value;
+}
+
+/** One statement, so that PostgreSQL parses a push's rows while an earlier push holds the lock. */
+function buildWriteSql(table: TableName): string {
+  const tableIdentifier = toSqlIdentifier(table);
+  const columns = listColumns(table);
+  const identifiers = columns.map(({ identifier }) => identifier);
+  const ids = `$${FIRST_COLUMN_PARAMETER}::uuid[]`;
+  const assignments = ['sync_cursor', ...identifiers.slice(1)].map(
+    (name) => `${name} = excluded.${name}`,
+  );
+  return `
+    WITH account AS (
+      SELECT sync_cursor, greatest(sync_cursor, $2::bigint - 1) AS cursor_offset, checkpoint,
+        greatest(${MAX_ROWS_PER_ACCOUNT} - row_count, 0) AS free_count
+      FROM users WHERE id = $1 FOR NO KEY UPDATE
+    ), excess AS (
+      SELECT id FROM unnest(${ids}) WITH ORDINALITY AS change (id)
+      WHERE cardinality(${ids}) > (SELECT free_count FROM account)
+        AND NOT EXISTS (SELECT FROM ${tableIdentifier} WHERE user_id = $1 AND id = change.id)
+      ORDER BY ordinality OFFSET (SELECT free_count FROM account)
+    ), written AS (
+      INSERT INTO ${tableIdentifier} AS stored (user_id, sync_cursor, ${identifiers.join()})
+      SELECT $1, cursor_offset + ordinality,
+        ${columns.map(({ identifier, type }) => `change.${identifier}::${type}`).join()}
+      FROM account, unnest(${columns.map(buildColumnParameter).join()})
+        WITH ORDINALITY AS change (${identifiers.join()})
+      WHERE id NOT IN (SELECT id FROM excess)
+      ON CONFLICT (user_id, id) DO UPDATE SET ${assignments.join()}
+      WHERE (excluded.updated_at > stored.updated_at OR stored.updated_at > $3) AND (
+        ($6::timestamptz[])[excluded.sync_cursor - (SELECT cursor_offset FROM account)]
+          = stored.updated_at
+      ) IS NOT FALSE
+      RETURNING id, sync_cursor, xmax = 0 AS is_inserted
+    ), summary AS (
+      SELECT json_agg(id) AS ids, max(sync_cursor) AS last_cursor,
+        count(*) FILTER (WHERE is_inserted) AS inserted_count
+      FROM written HAVING count(*) > 0
+    ), superseded AS (
+      INSERT INTO superseded_checkpoints SELECT $1, checkpoint, $5 FROM account, summary
+    ), updated AS (
+      UPDATE users SET sync_cursor = last_cursor, row_count = row_count + inserted_count,
+        checkpoint = lpad(last_cursor::text, 15, '0') || '-' || $4
+      FROM summary WHERE id = $1
+      RETURNING sync_cursor, checkpoint, ids, pg_notify(
+        '${ACCOUNT_CHANNEL}',
+        concat_ws(' ', id, (SELECT checkpoint FROM account), checkpoint, sync_cursor)
+      )
+    )
+    SELECT account.sync_cursor::float8 AS "previousCursorMs", ids AS "writtenIds",
+      coalesce(updated.sync_cursor, account.sync_cursor)::float8 AS "cursorMs",
+      coalesce(updated.checkpoint, account.checkpoint) AS checkpoint
+    FROM account LEFT JOIN updated ON true`;
+}
+
+export const getWriteStatement = memoizeByValue((table: TableName) => ({
+  name: `write_${table}`,
+  text: buildWriteSql(table),
+}));
+
+/** The parameters of the write statement. `changes` must have distinct ids. */
+export function listWriteParameters(
+  { userId, nowMs }: Pick<AccountWrite, 'userId' | 'nowMs'>,
   table: TableName,
-  encodedChanges: EncodedChanges,
-): Promise<string[]> {
-  const { transaction, userId, nowMs } = state;
-  const writtenRows = await transaction.query<WrittenRow>(getUpsertStatement(table), [
+  changes: readonly PushChange[],
+): unknown[] {
+  return [
     userId,
-    Math.max(nowMs, state.syncCursorMs + 1),
-    ...encodedChanges,
+    nowMs,
     getLatestValidInstant(nowMs),
-  ]);
-
-  // Only the upsert knows which rows are new, so those past the limit are deleted after it.
-  const writtenIds: string[] = [];
-  const excessIds: string[] = [];
-  for (const { id, cursorMs, isInserted } of writtenRows) {
-    if (isInserted && state.rowCount >= MAX_ROWS_PER_ACCOUNT) {
-      excessIds.push(id);
-      continue;
-    }
-    if (isInserted) state.rowCount += 1;
-    state.syncCursorMs = Math.max(state.syncCursorMs, cursorMs);
-    writtenIds.push(id);
-  }
-  if (excessIds.length > 0) await transaction.query(buildDeleteRowsSql(table), [userId, excessIds]);
-  return writtenIds;
+    createCheckpointNonce(),
+    new Date(nowMs + CHECKPOINT_RETENTION_MS),
+    // An absent base version matches every stored one, and `null` matches none.
+    changes.map(({ baseUpdatedAt }) => (baseUpdatedAt === null ? '-infinity' : baseUpdatedAt)),
+    ...listColumns(table).map((column) =>
+      changes.map(({ row }) => encodeValue(column, getFieldValue(row, column.field))),
+    ),
+  ];
 }
 
-async function selectEditKeys(
-  { transaction, userId }: PushState,
-  changes: readonly PushChange[],
-): Promise<Map<string, string[]>> {
-  const records = await transaction.query<{ id: string; editKeys: string[] }>(
-    `SELECT row_id AS id, edit_keys AS "editKeys" FROM clamped_edits
-     WHERE user_id = $1 AND row_id = ANY($2)`,
-    [userId, changes.map(({ id }) => id)],
-  );
-  return new Map(records.map(({ id, editKeys }) => [id, editKeys]));
-}
-
-/** Writes changes that have future timestamps. Returns the ids of those that are stored or replays. */
-export async function writeClampedRows(
-  state: PushState,
+/**
+ * Writes each row that is new and within the account's limit, or that is later than the stored one
+ * and not based on another version. A stored version in the future, from a server whose clock was
+ * wrong, counts as earlier. Returns the ids of the written rows. If there are any, the account gets
+ * a new checkpoint, and the commit wakes its waiting pulls.
+ *
+ * It holds the user's lock until the commit, so cursors become visible in increasing order and a
+ * client that keeps pulling misses none.
+ */
+export async function writeRows(
+  state: AccountWrite,
   table: TableName,
   changes: readonly PushChange[],
 ): Promise<string[]> {
-  if (changes.length === 0) return [];
-  const storedRows = await selectStoredRows(state, table, changes, MAX_PUSH_BYTES);
-  const editKeysById = await selectEditKeys(state, changes);
-
-  const clampedChanges: PushChange[] = [];
-  const replayedIds: string[] = [];
-  for (const change of changes) {
-    const storedRow = storedRows.get(change.id);
-    if (storedRow === null) continue;
-    const knownKeys = editKeysById.get(change.id) ?? [];
-    const result = clampRow(pickStoredFields(table, change.row), storedRow, knownKeys, state.nowMs);
-    if (!result) {
-      replayedIds.push(change.id);
-    } else if (v.is(rowSchemas[table], result.row)) {
-      clampedChanges.push({ ...change, row: result.row });
-      const editKeys = [...new Set([...result.editKeys, ...knownKeys])];
-      editKeysById.set(change.id, editKeys.slice(0, MAX_EDIT_KEYS_PER_ROW));
-    }
-  }
-
-  const writtenIds = await writeRows(state, table, encodeChanges(table, clampedChanges));
-  await state.transaction.query(
-    `INSERT INTO clamped_edits SELECT $1, key::uuid, value FROM json_each($2)
-     ON CONFLICT (user_id, row_id) DO UPDATE SET edit_keys = excluded.edit_keys`,
-    [state.userId, Object.fromEntries(writtenIds.map((id) => [id, editKeysById.get(id)]))],
+  const [result] = await state.connection.query<WriteResult>(
+    getWriteStatement(table),
+    listWriteParameters(state, table, changes),
   );
-  return [...writtenIds, ...replayedIds];
+  if (!result) throw createAccountDeletedError();
+  state.startCursorMs ??= result.previousCursorMs;
+  state.endCursorMs = result.cursorMs;
+  state.checkpoint = result.checkpoint;
+  return result.writtenIds ?? [];
 }

@@ -74,16 +74,23 @@ const pushResultSchema = v.variant('status', [
 ]);
 export type PushResult = v.InferOutput<typeof pushResultSchema>;
 
+/** Nearly every result is `applied`, and has nothing else that a client reads. */
+function isPushResult(result: Partial<PushResult> | null): boolean {
+  return result?.status === 'applied' || v.is(pushResultSchema, result);
+}
+
 /** `results` is in the order of the request's `changes`. */
 export const pushResponseSchema = v.object({
-  results: v.array(pushResultSchema),
+  results: v.custom<PushResult[]>(
+    (results) => Array.isArray(results) && results.every(isPushResult),
+  ),
   /** The account's cursor before and after the push. Version 1 did not send it. */
   cursorRange: v.optional(v.tuple([instantSchema, instantSchema])),
   ...serverStateFields,
 });
 export type PushResponse = v.InferOutput<typeof pushResponseSchema>;
 
-interface PulledChange {
+export interface PulledChange {
   table: string;
   id: string;
   row: unknown;

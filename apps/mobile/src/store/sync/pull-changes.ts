@@ -1,19 +1,13 @@
-import type { PullResponse } from '@pet-records/domain/api/sync';
+import type { PulledChange, PullResponse } from '@pet-records/domain/api/sync';
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
 import { createServerClock } from '@pet-records/domain/sync/clock-skew';
-import {
-  getTableDefinition,
-  type Row,
-  TABLE_NAMES,
-  type TableName,
-} from '@pet-records/domain/tables/tables';
+import { getTableDefinition, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 
 import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
-import { enqueueWrite } from '../persistence/write-queue';
-import type { RootState } from '../root-reducer';
-import { getPartitionKey } from '../tables/partition';
+import { enqueueWrite, type Writer } from '../persistence/write-queue';
+import type { StoredRowWrite } from '../persistence/write-stored-rows';
 import { selectStoredRow } from '../tables/row-selectors';
 import { requestPage, toCompletedRequest } from './page-requests';
 import { buildMergeWrite, parseRemoteRow, storeCheckpoint } from './remote-rows';
@@ -33,10 +27,8 @@ const MIN_ROWS_PER_PARTITION = 40;
 
 const TABLES_BY_NAME = new Map<string, TableName>(TABLE_NAMES.map((table) => [table, table]));
 
-interface RemoteRow {
-  table: TableName;
-  row: Row;
-}
+/** What can be read of a row before it is validated. */
+type UnvalidatedRow = Record<string, unknown> | null;
 
 /** The response to a pull of the changes after `cursor`. */
 export interface FetchedPage {
@@ -49,57 +41,66 @@ function getServerState({ schemaVersion, serverTime, nextCursor }: PullResponse)
   return { schemaVersion, clock, cursor: nextCursor };
 }
 
-/** Adds the new versions in `page` to `remoteRows`, and returns whether all were valid. */
-function collectRows(state: RootState, page: PullResponse, remoteRows: RemoteRow[]): boolean {
+function shouldStoreChanges(changes: readonly PulledChange[]): boolean {
+  if (changes.length >= MAX_BUFFERED_ROW_COUNT) return true;
+  const maxPartitionCount = changes.length / MIN_ROWS_PER_PARTITION;
+  const partitionIds = new Set<string>();
+  return changes.every(
+    ({ table, row }) =>
+      partitionIds.add(table + String((row as UnvalidatedRow)?.petId)).size <= maxPartitionCount,
+  );
+}
+
+function isChildTombstone(change: PulledChange): boolean {
+  const table =
+    (change.row as UnvalidatedRow)?.deleted === true && TABLES_BY_NAME.get(change.table);
+  return table ? getTableDefinition(table).parent !== undefined : false;
+}
+
+/** Merges the new versions among `changes`, and resolves to whether all were valid. */
+async function mergeChanges(
+  writer: Writer,
+  changes: readonly PulledChange[],
+  { schemaVersion, clock }: ServerState,
+): Promise<boolean> {
+  const state = writer.getState();
+  const rowWrites: StoredRowWrite[] = [];
   let areAllValid = true;
-  for (const change of page.changes) {
+  for (const change of changes) {
     const table = TABLES_BY_NAME.get(change.table);
-    const { petId, updatedAt } = (change.row ?? {}) as Record<string, unknown>;
+    const { petId, updatedAt } = (change.row as UnvalidatedRow) ?? {};
     const storedRow =
       table && selectStoredRow(state, table, { id: change.id, petId: String(petId) });
     // A pull returns the device's own pushes too.
     if (updatedAt !== undefined && storedRow?.serverUpdatedAt === updatedAt) continue;
-    const row = table && parseRemoteRow(table, change.row, page.schemaVersion, storedRow?.row);
-    if (row) remoteRows.push({ table, row });
+    const row = table && parseRemoteRow(table, change.row, schemaVersion, storedRow?.row);
+    if (row) rowWrites.push(buildMergeWrite(state, table, storedRow, row, clock));
     else areAllValid = false;
   }
+  await writer.writeStoredRows(rowWrites);
   return areAllValid;
 }
 
-function shouldStoreRows(remoteRows: readonly RemoteRow[]): boolean {
-  if (remoteRows.length >= MAX_BUFFERED_ROW_COUNT) return true;
-  const maxPartitionCount = remoteRows.length / MIN_ROWS_PER_PARTITION;
-  const partitionIds = new Set<string>();
-  return remoteRows.every(
-    ({ table, row }) =>
-      partitionIds.add(table + getPartitionKey(table, row)).size <= maxPartitionCount,
-  );
-}
-
-function storeRemoteRows(
-  remoteRows: readonly RemoteRow[],
+/** Resolves to whether `changes` and all earlier ones were valid. */
+function storeChanges(
+  changes: readonly PulledChange[],
   lastPage: PullResponse,
-  areAllValid: boolean,
-): AppThunk<Promise<void>> {
+  wereAllValid: boolean,
+): AppThunk<Promise<boolean>> {
   return enqueueWrite(async (writer) => {
-    const { clock, cursor } = getServerState(lastPage);
+    const serverState = getServerState(lastPage);
     await storeCheckpoint(writer, lastPage.checkpoint);
+    let areAllValid = wereAllValid;
     // The merge of a child's tombstone depends on the outcome for its parent's.
-    const groups = groupByKey(
-      remoteRows,
-      ({ table, row }) => row.deleted && getTableDefinition(table).parent !== undefined,
-    );
-    for (const isChildTombstone of [false, true]) {
-      const state = writer.getState();
-      const rows = groups.get(isChildTombstone) ?? [];
-      await writer.writeStoredRows(
-        rows.map(({ table, row }) => buildMergeWrite(state, table, row, clock)),
-      );
+    const groups = groupByKey(changes, isChildTombstone);
+    for (const group of [groups.get(false), groups.get(true)]) {
+      if (group && !(await mergeChanges(writer, group, serverState))) areAllValid = false;
     }
     // After the rows, so that an interrupted pull is repeated.
-    if (areAllValid && cursor !== selectAccount(writer.getState()).pullCursor) {
-      await writer.writeDocument('account', { pullCursor: cursor });
+    if (areAllValid && serverState.cursor !== selectAccount(writer.getState()).pullCursor) {
+      await writer.writeDocument('account', { pullCursor: serverState.cursor });
     }
+    return areAllValid;
   });
 }
 
@@ -119,10 +120,11 @@ export function pullChanges(
     let areAllValid = !firstPage || firstPage.cursor === pullCursor;
     let completedCount = 0;
     let page: PullResponse | undefined;
-    const bufferedRows: RemoteRow[] = [];
+    const bufferedChanges: PulledChange[] = [];
 
-    async function storeBufferedRows(): Promise<void> {
-      if (page) await dispatch(storeRemoteRows(bufferedRows.splice(0), page, areAllValid));
+    async function storeBufferedChanges(): Promise<void> {
+      if (!page) return;
+      areAllValid = await dispatch(storeChanges(bufferedChanges.splice(0), page, areAllValid));
     }
 
     for (;;) {
@@ -130,17 +132,17 @@ export function pullChanges(
       const nextCursor = await request.nextCursor;
       const nextRequest = nextCursor && dispatch(requestPage(nextCursor, signal));
       page = await request.page.catch(async (error: unknown) => {
-        await storeBufferedRows();
+        await storeBufferedChanges();
         throw error;
       });
-      areAllValid = collectRows(getState(), page, bufferedRows) && areAllValid;
+      bufferedChanges.push(...page.changes);
       if (!nextRequest) {
-        await storeBufferedRows();
+        await storeBufferedChanges();
         return getServerState(page);
       }
       completedCount += page.changes.length;
       dispatch(cycleProgressed({ phase: 'pull', completedCount, totalCount: null }));
-      if (shouldStoreRows(bufferedRows)) await storeBufferedRows();
+      if (shouldStoreChanges(bufferedChanges)) await storeBufferedChanges();
       request = nextRequest;
     }
   };

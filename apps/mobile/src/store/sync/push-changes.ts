@@ -56,15 +56,15 @@ function storeResults(
     const rejectedChanges: RejectedChange[] = [];
     changes.forEach(({ table, row }, index) => {
       const result = results[index];
+      const storedRow = selectStoredRow(state, table, row);
       if (result?.status === 'applied') {
-        const storedRow = selectStoredRow(state, table, row) ?? { row };
-        rowWrites.push({ table, storedRow: applyAcknowledgment(table, storedRow, row) });
+        rowWrites.push({ table, storedRow: applyAcknowledgment(table, storedRow ?? { row }, row) });
       } else if (result?.status !== 'stale') {
         rejectedChanges.push(createRejectedChange(table, row, 'invalidRow', result?.issue));
       } else if (result.row !== null) {
         // A full response omits the row, which the next pull delivers.
         const remoteRow = parseRemoteRow(table, result.row, schemaVersion, row);
-        if (remoteRow) rowWrites.push(buildMergeWrite(state, table, remoteRow, clock));
+        if (remoteRow) rowWrites.push(buildMergeWrite(state, table, storedRow, remoteRow, clock));
         else rejectedChanges.push(createRejectedChange(table, row, 'invalidRow'));
       }
     });

@@ -60,10 +60,10 @@ function isRestoredOverCascade(
 export function buildMergeWrite(
   state: RootState,
   table: TableName,
+  storedRow: StoredRow | undefined,
   remoteRow: Row,
   serverClock: ServerClock | undefined,
 ): StoredRowWrite {
-  const storedRow = selectStoredRow(state, table, remoteRow);
   if (!storedRow)
     return { table, storedRow: { row: remoteRow, serverUpdatedAt: remoteRow.updatedAt } };
   const localRow = serverClock ? applyServerClock(storedRow, serverClock) : storedRow;

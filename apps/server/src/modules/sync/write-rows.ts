@@ -30,7 +30,11 @@ function encodeValue({ type }: Column, value: unknown): unknown {
   return type === 'text[]' ? `{${(value as string[]).join()}}` : value;
 }
 
-/** One statement, so that PostgreSQL parses a push's rows while an earlier push holds the lock. */
+/**
+ * One statement, so that PostgreSQL parses a push's rows while an earlier push holds the lock.
+ * `excess` has the new rows past the account's limit. It uses EXCEPT, since an anti-join that was
+ * planned for an empty table takes quadratic time.
+ */
 function buildWriteSql(table: TableName): string {
   const tableIdentifier = toSqlIdentifier(table);
   const columns = listColumns(table);
@@ -47,7 +51,9 @@ function buildWriteSql(table: TableName): string {
     ), excess AS (
       SELECT id FROM unnest(${ids}) WITH ORDINALITY AS change (id)
       WHERE cardinality(${ids}) > (SELECT free_count FROM account)
-        AND NOT EXISTS (SELECT FROM ${tableIdentifier} WHERE user_id = $1 AND id = change.id)
+        AND id = ANY(ARRAY(
+          SELECT unnest(${ids}) EXCEPT SELECT id FROM ${tableIdentifier} WHERE user_id = $1
+        ))
       ORDER BY ordinality OFFSET (SELECT free_count FROM account)
     ), written AS (
       INSERT INTO ${tableIdentifier} AS stored (user_id, sync_cursor, ${identifiers.join()})

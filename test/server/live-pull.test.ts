@@ -1,7 +1,9 @@
+import { EPOCH } from '@pet-records/domain/schemas/fields';
+import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { createUserClient } from '../support/server/http-client';
-import { createChanges } from '../support/server/sample-changes';
+import { createChange, createChanges } from '../support/server/sample-changes';
 import { startTestServer } from '../support/server/test-server';
 import { expectError, useTestServer } from './use-test-server';
 
@@ -17,9 +19,9 @@ beforeEach(async () => {
 });
 
 /** Resolves once the server has answered two later requests, by when the pulls are waiting. */
-async function startPulls(client, count = 1, options = {}) {
+async function startPulls(client, count = 1, { since = EPOCH, ...options } = {}) {
   const responses = Array.from({ length: count }, () =>
-    client.request('GET', '/sync/pull?wait=25', options),
+    client.request('GET', `/sync/pull?wait=25&since=${since}`, options),
   );
   await client.pullPage();
   await client.pullPage();
@@ -46,6 +48,25 @@ it('wakes more pulls than the pool has connections, for a push on another instan
   await otherUser.pushChanges(createChanges(1));
   await createUserClient(secondInstance.url, user).pushChanges(changes);
   for (const { body } of await Promise.all(responses)) expect(body.changes).toEqual(changes);
+});
+
+it('answers a waiting pull for a single row as it answers a later pull', async () => {
+  const singleChanges = [
+    ...createChanges(TABLE_NAMES.length),
+    createChange('pets', { name: 'Miso 🐈 "\\', unknown: 1 }),
+    createChange('pets', { deleted: true }),
+    createChange('pets', { notes: '語'.repeat(2600) }),
+    createChange('pets', { updatedAt: '2150-01-01T00:00:00.000Z' }),
+  ];
+  let since = EPOCH;
+  for (const change of singleChanges) {
+    const [response] = await startPulls(user, 1, { since });
+    await user.pushChanges([change], { schemaVersion: 2 });
+    const { body } = await response;
+    expect(body.changes).toHaveLength(1);
+    expect(body).toEqual(await user.pullPage(since));
+    since = body.nextCursor;
+  }
 });
 
 it('delivers a change that was pushed while the LISTEN connection was lost, and later ones', async () => {
@@ -100,9 +121,12 @@ it.each([
   expect([status, body.error.code, body.error.reason]).toEqual([401, 'unauthorized', reason]);
 });
 
-it('gives no rows to a waiting pull whose token was deleted without a notification', async () => {
-  const [response] = await startPulls(user);
-  await storage.query('DELETE FROM tokens WHERE user_id = $1', [user.userId]);
-  await (await server.signIn(user.email)).pushChanges(changes);
-  expectError(await response, 401, 'unauthorized');
-});
+it.each([1, 2])(
+  'gives none of %i rows to a waiting pull whose token was deleted in the database',
+  async (count) => {
+    const [response] = await startPulls(user);
+    await storage.query('DELETE FROM tokens WHERE user_id = $1', [user.userId]);
+    await (await server.signIn(user.email)).pushChanges(createChanges(count), { schemaVersion: 2 });
+    expectError(await response, 401, 'unauthorized');
+  },
+);

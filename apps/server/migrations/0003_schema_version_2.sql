@@ -22,6 +22,16 @@ ALTER TABLE tokens
 
 ALTER TABLE tokens ADD last_deletion json;
 
+-- However a session ends, the waiting pulls of its user authenticate again.
+CREATE FUNCTION notify_token_user() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('account_changes', OLD.user_id::text);
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER token_ended AFTER DELETE OR UPDATE OF user_id ON tokens
+  FOR EACH ROW EXECUTE FUNCTION notify_token_user();
+
 ALTER TABLE subscriptions ADD pending_payment text CHECK (pending_payment IN ('processing', 'overdue'));
 
 ALTER TABLE media_files RENAME photo_id TO row_id;

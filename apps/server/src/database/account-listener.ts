@@ -4,14 +4,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
-import { CONNECTION_TIMEOUT_MS, type Queryable } from './database';
+import { CONNECTION_TIMEOUT_MS } from './database';
 
 /**
  * A notification's payload is the id of a user whose rows or sessions have changed. Details can follow,
- * each after a space.
+ * after a space. A trigger on `tokens` sends the notifications for sessions.
  */
 export const ACCOUNT_CHANNEL = 'account_changes';
 
+const USER_ID_LENGTH = 36;
 const RECONNECT_DELAY_MS = 1000;
 /** A connection that a firewall has dropped fails only when it is used. */
 const HEARTBEAT_INTERVAL_MS = 10_000;
@@ -25,14 +26,9 @@ export interface AccountListener {
   waitUntil(
     userId: string,
     signal: AbortSignal,
-    isComplete: (details: readonly string[]) => Promise<boolean>,
+    isComplete: (details: string) => Promise<boolean>,
   ): Promise<void>;
   close(): Promise<void>;
-}
-
-/** Reaches every instance, once the transaction of `connection` commits. */
-export async function notifyAccountChanged(connection: Queryable, userId: string): Promise<void> {
-  await connection.query('SELECT pg_notify($1, $2)', [ACCOUNT_CHANNEL, userId]);
 }
 
 /**
@@ -44,7 +40,7 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
   const shutdown = new AbortController();
 
   function wakeAllWatchers(): void {
-    for (const userId of watchers.eventNames()) watchers.emit(userId, []);
+    for (const userId of watchers.eventNames()) watchers.emit(userId, '');
   }
 
   /** Rejects when the connection is lost or the listener closes. */
@@ -61,10 +57,9 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
       await client.connect();
       await client.query(`LISTEN ${ACCOUNT_CHANNEL}`);
       wakeAllWatchers();
-      client.on('notification', ({ payload = '' }) => {
-        const [userId = '', ...details] = payload.split(' ');
-        watchers.emit(userId, details);
-      });
+      client.on('notification', ({ payload = '' }) =>
+        watchers.emit(payload.slice(0, USER_ID_LENGTH), payload.slice(USER_ID_LENGTH + 1)),
+      );
       for (;;) {
         await sleep(HEARTBEAT_INTERVAL_MS, null, { signal }).catch(() => signal.throwIfAborted());
         await client.query(`LISTEN ${ACCOUNT_CHANNEL}`);
@@ -88,15 +83,15 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
 
   return {
     async waitUntil(userId, signal, isComplete) {
-      let resolveWakeUp: (details: string[]) => void = () => {};
-      const wake = (details: string[]): void => resolveWakeUp(details);
+      let resolveWakeUp: (details: string) => void = () => {};
+      const wake = (details: string): void => resolveWakeUp(details);
       watchers.on(userId, wake);
-      signal.addEventListener('abort', () => wake([]));
+      signal.addEventListener('abort', () => wake(''));
       try {
-        let details: string[] = [];
+        let details = '';
         while (!signal.aborted && !shutdown.signal.aborted) {
           // Created first, so that a change during `isComplete` is not missed.
-          const wakeUp = new Promise<string[]>((resolve) => (resolveWakeUp = resolve));
+          const wakeUp = new Promise<string>((resolve) => (resolveWakeUp = resolve));
           if (await isComplete(details)) return;
           details = await wakeUp;
         }

@@ -1,4 +1,3 @@
-import { notifyAccountChanged } from '../../database/account-listener';
 import type { ServerContext } from '../../dependencies';
 import { terminateBilling } from '../billing/subscriptions';
 
@@ -14,7 +13,6 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
       [userId],
     );
     await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
-    await notifyAccountChanged(transaction, userId);
     await context.mediaStorage.deleteUserDirectory(userId);
   });
 }

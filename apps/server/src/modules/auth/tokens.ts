@@ -2,7 +2,6 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { MS_PER_DAY, MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 
-import { notifyAccountChanged } from '../../database/account-listener';
 import type { Queryable } from '../../database/database';
 
 export type TokenScope = 'session' | 'subscription_page';
@@ -53,5 +52,4 @@ export async function revokeSessionToken(
     `DELETE FROM tokens WHERE user_id = $1 AND (token_hash = $2 OR scope = 'subscription_page')`,
     [userId, tokenHash],
   );
-  await notifyAccountChanged(connection, userId);
 }

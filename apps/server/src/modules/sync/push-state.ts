@@ -8,6 +8,8 @@ export interface AccountWrite {
   readonly connection: Queryable;
   readonly userId: string;
   readonly nowMs: number;
+  /** The result of `encodeNotifiedChange`, if the push is stored as it was sent. */
+  readonly notifiedChange: string | null;
   /** The account's cursor before the first write. */
   startCursorMs?: number;
   endCursorMs: number;

@@ -13,6 +13,7 @@ import type { ServerContext } from '../../dependencies';
 import type { Session } from '../auth/authentication';
 import { lockUser } from '../auth/users';
 import { deleteTombstoneFiles } from '../media/media-files';
+import { encodeNotifiedChange } from './change-notification';
 import { assertKnownCheckpoint } from './checkpoints';
 import { getLatestValidInstant, hasTimestampAfter } from './clamp-row';
 import { recordLastDeletion } from './last-deletion';
@@ -54,6 +55,7 @@ function commitChanges(
       endCursorMs: session.syncCursorMs,
       checkpoint: session.checkpoint,
       nowMs,
+      notifiedChange: needsLock ? null : encodeNotifiedChange(changes),
       results: new Map(),
       remainingResponseBytes: maxResponseBytes,
     };

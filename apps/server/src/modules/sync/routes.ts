@@ -6,12 +6,7 @@ import type { FastifyPluginCallback, FastifyReply, FastifyRequest } from 'fastif
 import type { ServerContext } from '../../dependencies';
 import { parseInput } from '../../http/api-error';
 import { deferBodyReading, openBody } from '../../http/request-body';
-import {
-  assertSubscribed,
-  createSessionHandler,
-  requireSession,
-  type Session,
-} from '../auth/authentication';
+import { assertSubscribed, createSessionHandler, type Session } from '../auth/authentication';
 import { omitLastDeletion } from './last-deletion';
 import { parsePushRequest } from './parse-push-request';
 import { encodePage, listChanges, type StoredChange, summarizePage } from './pull';
@@ -61,7 +56,12 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
   ): Promise<Buffer> {
     assertSubscribed(initialSession);
     const query = parseInput(pullQuerySchema, request.query);
-    const session = await waitForChanges(context, initialSession, query, reply);
+    const { session, changes: knownChanges } = await waitForChanges(
+      context,
+      initialSession,
+      query,
+      reply,
+    );
     const { userId, syncCursorMs } = session;
 
     function buildResponse(changes: readonly StoredChange[]): Buffer {
@@ -72,14 +72,10 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
     }
 
     if (syncCursorMs <= query.since) return buildResponse([]);
-    return capacity.runPull(userId, reply, async (maxByteCount) => {
-      const [changes] = await Promise.all([
-        listChanges(database, userId, query.since, maxByteCount),
-        // A session that has ended during the wait gets no rows.
-        session !== initialSession && requireSession(context, request).then(assertSubscribed),
-      ]);
-      return buildResponse(changes);
-    });
+    if (knownChanges) return buildResponse(knownChanges);
+    return capacity.runPull(userId, reply, async (maxByteCount) =>
+      buildResponse(await listChanges(database, userId, query.since, maxByteCount)),
+    );
   }
 
   const options = { compress: FAST_COMPRESSION };

@@ -17,7 +17,7 @@ export interface WriteResult {
 }
 
 /** The parameters from this one on are arrays, one for each column. The first holds the ids. */
-const FIRST_COLUMN_PARAMETER = 7;
+const FIRST_COLUMN_PARAMETER = 8;
 
 function buildColumnParameter({ type }: Column, index: number): string {
   return `$${FIRST_COLUMN_PARAMETER + index}::${type === 'text[]' ? 'text' : type}[]`;
@@ -80,7 +80,12 @@ function buildWriteSql(table: TableName): string {
       FROM summary WHERE id = $1
       RETURNING sync_cursor, checkpoint, ids, pg_notify(
         '${ACCOUNT_CHANNEL}',
-        concat_ws(' ', id, (SELECT checkpoint FROM account), checkpoint, sync_cursor)
+        concat_ws(' ', id, (
+          SELECT json_build_object(
+            'supersededCheckpoint', account.checkpoint, 'checkpoint', users.checkpoint,
+            'cursorMs', last_cursor, 'change', $7::json
+          ) FROM account WHERE $7 IS NOT NULL
+        ))
       )
     )
     SELECT account.sync_cursor::float8 AS "previousCursorMs", ids AS "writtenIds",
@@ -96,7 +101,7 @@ export const getWriteStatement = memoizeByValue((table: TableName) => ({
 
 /** The parameters of the write statement. `changes` must have distinct ids. */
 export function listWriteParameters(
-  { userId, nowMs }: Pick<AccountWrite, 'userId' | 'nowMs'>,
+  { userId, nowMs, notifiedChange }: Pick<AccountWrite, 'userId' | 'nowMs' | 'notifiedChange'>,
   table: TableName,
   changes: readonly PushChange[],
 ): unknown[] {
@@ -108,6 +113,7 @@ export function listWriteParameters(
     new Date(nowMs + CHECKPOINT_RETENTION_MS),
     // An absent base version matches every stored one, and `null` matches none.
     changes.map(({ baseUpdatedAt }) => (baseUpdatedAt === null ? '-infinity' : baseUpdatedAt)),
+    notifiedChange,
     ...listColumns(table).map((column) =>
       changes.map(({ row }) => encodeValue(column, getFieldValue(row, column.field))),
     ),

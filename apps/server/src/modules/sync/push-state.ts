@@ -3,8 +3,8 @@ import type { PushChange, PushResult } from '@pet-records/domain/api/sync';
 import type { Queryable } from '../../database/database';
 import type { Session } from '../auth/authentication';
 
-/** The writes of one push to an account, with the account's state after the last. */
-export interface AccountWrite {
+/** The state of one push, which the write to each table updates. */
+export interface PushState {
   readonly connection: Queryable;
   readonly userId: string;
   readonly nowMs: number;
@@ -14,10 +14,6 @@ export interface AccountWrite {
   startCursorMs?: number;
   endCursorMs: number;
   checkpoint: string;
-}
-
-/** The state of one push, which the write to each table updates. */
-export interface PushState extends AccountWrite {
   readonly session: Session;
   /** The client's. */
   readonly schemaVersion: number;

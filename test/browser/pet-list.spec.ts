@@ -19,6 +19,8 @@ import {
   waitForDragState,
 } from './support/pet-list-driver';
 
+const NUMBERED_NAMES = Array.from({ length: 200 }, (_, index) => `Cat ${index + 1}`);
+
 const { rows } = createSampleHousehold(NOW);
 
 function buildPetRows(names) {
@@ -90,8 +92,7 @@ test('acceptance check 9: the group filter lists only its pets, and persists', a
 });
 
 test('pet list: 200 pets mount only the first cards, in the custom order too', async ({ page }) => {
-  const names = Array.from({ length: 200 }, (_, index) => `Cat ${index + 1}`);
-  await openApp(page, { rows: buildPetRows(names), time: null });
+  await openApp(page, { rows: buildPetRows(NUMBERED_NAMES), time: null });
   await expect(getCardName(page, 'Cat 1')).toBeVisible();
   expect(await getCardNames(page).count()).toBeLessThan(40);
   await chooseOption(page, 'Sort by', 'Custom');
@@ -99,10 +100,33 @@ test('pet list: 200 pets mount only the first cards, in the custom order too', a
   const drag = await startTouchDrag(page, 'Cat 1');
   expect(await getCardNames(page).count()).toBeLessThan(20);
   await drag.moveToY(770);
+  await expect(getCardName(page, 'Cat 20')).toBeVisible();
+  // A browser reports a lost pointer capture only with the next pointer event.
+  await drag.moveToY(400, 2);
+  await drag.moveToY(770, 2);
   await expect(getCardName(page, 'Cat 40')).toBeVisible();
   await drag.endTouch();
   await expect(page.getByRole('button', { name: 'Move up: Cat 2', exact: true })).toBeDisabled();
   expect((await getCardNames(page).allTextContents()).indexOf('Cat 1')).toBeGreaterThan(10);
+});
+
+test('pet list: a card that is held still keeps its index while further cards mount', async ({
+  page,
+}) => {
+  const settings = { petSortMode: 'custom' };
+  await openApp(page, { rows: buildPetRows(NUMBERED_NAMES), settings, time: null });
+  const expectedNames = ['Cat 2', 'Cat 3', 'Cat 1', ...NUMBERED_NAMES.slice(3)];
+  const target = await getCardCenter(page, 'Cat 3');
+  const drag = await startTouchDrag(page, 'Cat 1');
+  await drag.moveToY(target.y);
+  const mountedCount = await getCardNames(page).count();
+  await expectCardOrder(page, expectedNames.slice(0, mountedCount));
+
+  // Unlike a scroll, a taller viewport mounts cards without moving the pointer within the grid.
+  await page.setViewportSize({ width: 390, height: 1200 });
+  await expect(getCardNames(page)).not.toHaveCount(mountedCount);
+  await drag.endTouch();
+  await expect(getCardNames(page).nth(2)).toHaveText('Cat 1');
 });
 
 test.describe('on a desktop', () => {

@@ -81,7 +81,7 @@ it('stores a dropped card, and reverts the order if the write fails', async () =
   await pressControl('Custom', 'radio');
   async function dropAtTop({ id }) {
     const grid = screen.UNSAFE_getByProps({ overDrag: 'vertical' });
-    act(() => grid.props.onDragEnd({ key: id, toIndex: 0 }));
+    act(() => grid.props.onDragEnd({ key: id, indexToKey: [id] }));
     await advanceTimers();
   }
 

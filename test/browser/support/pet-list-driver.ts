@@ -71,10 +71,12 @@ export async function startTouchDrag(page, name) {
   const { x, y } = await getCardCenter(page, name);
   await dispatchTouch('touchStart', { x, y });
   await waitForDragState(page, name, true);
+  let touchY = y;
   return {
     async moveToY(targetY, stepCount = 12) {
-      for (let step = 1; step <= stepCount; step += 1) {
-        await dispatchTouch('touchMove', { x, y: y + ((targetY - y) * step) / stepCount });
+      for (let remainingCount = stepCount; remainingCount > 0; remainingCount -= 1) {
+        touchY += (targetY - touchY) / remainingCount;
+        await dispatchTouch('touchMove', { x, y: touchY });
       }
     },
     async endTouch() {

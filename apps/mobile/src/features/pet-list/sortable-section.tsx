@@ -1,6 +1,5 @@
-import { compareBySortIndex } from '@pet-records/domain/tables/sort-index';
 import type { Pet } from '@pet-records/domain/tables/tables';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
@@ -9,39 +8,13 @@ import { openPet } from '../../shared/navigation/routes';
 import { movePet } from '../../store/pets/move-pet';
 import { CARD_GAP } from './grid-layout';
 import { createMove, MoveButtons } from './move-buttons';
-import { PetCard } from './pet-card';
+import { SortableCard } from './sortable-card';
 
 interface SortableSectionProps {
   pets: readonly Pet[];
   mountedCount: number;
   columnCount: number;
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
-}
-
-/**
- * The first `mountedCount` of `pets`. New data resets the grid's order, so data that changes during
- * a drag is put in `dragOrder`. A change of `dragOrder` alone keeps the result's identity.
- */
-function useMountedPets(
-  pets: readonly Pet[],
-  mountedCount: number,
-  dragOrder: Record<string, number>,
-): Pet[] {
-  const [snapshot, setSnapshot] = useState({
-    pets,
-    mountedCount,
-    data: pets.slice(0, mountedCount),
-  });
-  if (snapshot.pets !== pets || snapshot.mountedCount !== mountedCount) {
-    const getIndex = (pet: Pet): number => dragOrder[pet.id] ?? mountedCount;
-    const data = pets
-      .slice(0, mountedCount)
-      .sort(
-        (first, second) => getIndex(first) - getIndex(second) || compareBySortIndex(first, second),
-      );
-    setSnapshot({ pets, mountedCount, data });
-  }
-  return snapshot.data;
 }
 
 export function SortableSection({
@@ -51,8 +24,7 @@ export function SortableSection({
   scrollViewRef,
 }: SortableSectionProps): ReactNode {
   const { runAction } = useAction();
-  const [dragOrder, setDragOrder] = useState<Record<string, number>>({});
-  const mountedPets = useMountedPets(pets, mountedCount, dragOrder);
+  const mountedPets = useMemo(() => pets.slice(0, mountedCount), [pets, mountedCount]);
   // The grid keeps a dropped order by itself, so a failed write must remount it.
   const [failureCount, setFailureCount] = useState(0);
   // In a browser, releasing a drag also presses the card.
@@ -60,7 +32,7 @@ export function SortableSection({
 
   const renderCard = useCallback(
     ({ item: pet }: { item: Pet }) => (
-      <PetCard
+      <SortableCard
         pet={pet}
         onOpen={(petId) => {
           if (!isDraggingRef.current) openPet(petId);
@@ -71,10 +43,10 @@ export function SortableSection({
     [pets],
   );
 
-  function saveMove({ key, toIndex }: SortableGridDragEndParams<Pet>): void {
-    setDragOrder({});
+  function saveMove({ key, indexToKey }: SortableGridDragEndParams<Pet>): void {
     const fromIndex = pets.findIndex((pet) => pet.id === key);
-    const move = createMove(pets, fromIndex, toIndex);
+    // The library's `toIndex` is derived, and can be a frame behind the index that a card restored.
+    const move = createMove(pets, fromIndex, indexToKey.indexOf(key));
     if (!move) return;
     runAction(({ dispatch }) =>
       dispatch(movePet(move)).catch((error: unknown) => {
@@ -104,7 +76,6 @@ export function SortableSection({
       onDragStart={() => {
         isDraggingRef.current = true;
       }}
-      onOrderChange={({ keyToIndex }) => setDragOrder(keyToIndex)}
       onDragEnd={saveMove}
       onActiveItemDropped={() => {
         isDraggingRef.current = false;

@@ -69,6 +69,19 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS] },
   },
   {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['mock', 'doMock'].map((property) => ({
+          object: 'vi',
+          property,
+          message: 'Test files share their modules. Pass a fake as an argument.',
+        })),
+      ],
+    },
+  },
+  {
     // The rest of the server speaks only to operators and API clients.
     files: [
       'apps/mobile/src/**/*.{ts,tsx}',

@@ -1,7 +1,7 @@
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
 import { formatImportIssue } from '@pet-records/domain/spreadsheets/errors';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createFakeClock } from '../../../../../dev/fakes/fake-device';
 import { createHouseholdBuilder } from '../../../../../dev/sample-data/household-builder';
@@ -16,10 +16,6 @@ import { deleteWithChildren } from '../tables/cascade';
 import { updateRow } from '../tables/row-thunks';
 import { countImportedRows } from './preview-import';
 import { saveImport, undoImport } from './save-import';
-
-vi.mock('@pet-records/domain/messages/locales/de/lists', () => ({
-  default: { defaults: { Dog: 'Hund', Food: 'Futter' } },
-}));
 
 async function launchWithPets(names = ['Rex'], serviceOverrides = {}) {
   const { rows, addPet } = createHouseholdBuilder();

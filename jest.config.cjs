@@ -21,23 +21,51 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
+/**
+ * Each read of a global crosses the sandbox's interceptor, and React reads these for every element.
+ * A global that a test replaces, such as `Date` or `Promise`, must not be listed.
+ */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
 function createProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const babelOptions = {
+    // Without `engine`, the preset would also compile the classes and async functions that Hermes runs.
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+    presets: ['babel-preset-expo'],
+    // The preset leaves `import()` to Metro, and Jest's CommonJS runtime cannot evaluate it.
+    plugins: ['babel-plugin-dynamic-import-node'],
+    // Each of these would search the disk for every module.
+    babelrc: false,
+    browserslistConfigFile: false,
+    configFile: false,
+    inputSourceMap: false,
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile/src', '<rootDir>/test/native'],
     testMatch: ['**/*.jest.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    // This entry point has an `import` condition, which Metro resolves, and no `require` condition.
-    moduleNameMapper: { '^@zip.js/zip.js/(.*)': '<rootDir>/node_modules/@zip.js/zip.js/$1' },
-    transform: {
-      '\\.m?[jt]sx?$': [
-        'babel-jest',
-        // The preset leaves `import()` to Metro, and Jest's CommonJS runtime cannot evaluate it.
-        { presets: ['babel-preset-expo'], plugins: ['babel-plugin-dynamic-import-node'], caller },
-      ],
+    moduleNameMapper: {
+      // This entry point has an `import` condition, which Metro resolves, and no `require` condition.
+      '^@zip.js/zip.js/(.*)': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+      // Metro and the library's own mock use `src`. Its `main` is a second copy to transform.
+      '^react-native-reanimated$': '<rootDir>/node_modules/react-native-reanimated/src',
     },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/test/native/support/setup.ts'],
   };

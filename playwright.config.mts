@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/scripts/find-chromium';
+import { CHROMIUM_ARGUMENTS } from './test/browser/support/chromium-arguments';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -13,7 +14,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,

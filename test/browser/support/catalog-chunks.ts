@@ -7,24 +7,24 @@ import { loadCatalog } from '@pet-records/domain/messages/catalogs';
 import { expect, WEB_EXPORT_DIRECTORY } from './fixtures';
 
 const CHUNK_DIRECTORY = path.join(WEB_EXPORT_DIRECTORY, '_expo/static/js/web');
-/** The minifier escapes each non-ASCII character. */
-const ESCAPE_PATTERN = /\\x[\da-f]{2}|\\u[\da-f]{4}/g;
 
 function readChunk(fileName) {
   return readFileSync(path.join(CHUNK_DIRECTORY, fileName), 'utf8');
 }
 
-function decodeEscapes(source) {
-  return source.replace(ESCAPE_PATTERN, (sequence) =>
-    String.fromCharCode(Number.parseInt(sequence.slice(2), 16)),
-  );
+/** Escapes each non-ASCII character, as the minifier does. */
+function escapeText(text) {
+  return text.replace(/[\x80-\uffff]/g, (character) => {
+    const digits = character.charCodeAt(0).toString(16);
+    return digits.length === 2 ? `\\x${digits}` : `\\u${digits.padStart(4, '0')}`;
+  });
 }
 
 /** The file name of the chunk that holds the catalog of `language`. */
 export async function findCatalogChunk(language) {
   const { messages } = await loadCatalog(language);
   const fileNames = readdirSync(CHUNK_DIRECTORY).filter((fileName) =>
-    decodeEscapes(readChunk(fileName)).includes(messages.common.saveFailed),
+    readChunk(fileName).includes(escapeText(messages.common.saveFailed)),
   );
   expect(fileNames, `Chunks that hold the catalog of ${language}`).toHaveLength(1);
   return fileNames[0];

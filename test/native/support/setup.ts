@@ -1,5 +1,8 @@
 import { NativeModules } from 'react-native';
 
+// React captures a stack for each element in development, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 
 import { selectSyncNotice } from '../../apps/mobile/src/store/sync/sync-notices';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
+import { createChange, editChange } from '../support/server/sample-changes';
 import {
   getDose,
   markDose,
@@ -87,6 +88,32 @@ describe('an app of version 1 that has missed the response to a deletion', () =>
     const user = await server.signInSubscriber();
     await user.pushChanges([{ ...deletion, baseUpdatedAt: null }]);
     expect(await pullRows(user)).toEqual([]);
+  });
+
+  it('receives no erased copy when the rows of a later app have left it without a cursor', async () => {
+    const { user } = await pushDeletion();
+    await (await addDevice(user)).sync();
+    const pulledIds = (await pullRows(user)).map(({ id }) => id);
+    expect(pulledIds).toContain(event.id);
+    expect(pulledIds).not.toContain(entry.id);
+  });
+
+  it('receives no erased copy after it has pushed back the tombstone of another device', async () => {
+    const { user, otherSession, nextCursor } = await pushDeletion();
+    const otherDeletion = createChange('healthLogs', { deleted: true });
+    await otherSession.pushChanges([otherDeletion]);
+    await user.pushChanges([
+      { ...editChange(otherDeletion), baseUpdatedAt: otherDeletion.row.updatedAt },
+    ]);
+    expect(await pullRows(user, nextCursor)).toMatchObject([{ id: otherDeletion.id }]);
+  });
+
+  it('has its second deletion of the row stored, as the base of its next push', async () => {
+    const { user, otherSession, nextCursor } = await pushDeletion();
+    const row = deleteRow('healthEntries', undo.row, Date.parse('2027-01-07T10:00Z'));
+    expect(await user.pushChanges([{ ...deletion, row }])).toMatchObject([{ status: 'applied' }]);
+    expect(await pullRows(otherSession, nextCursor)).toEqual([row]);
+    expect(await pullRows(user, nextCursor)).toEqual([]);
   });
 
   it('does not revive the row by a delayed earlier push', async () => {

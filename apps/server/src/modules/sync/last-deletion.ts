@@ -1,7 +1,7 @@
-import { MAX_PUSH_BYTES } from '@pet-records/domain/api/sync';
+import { MAX_PUSH_BYTES, type PushChange } from '@pet-records/domain/api/sync';
 import { getDeletedTimestamp } from '@pet-records/domain/sync/cascade-tombstones';
 import { mergeRows } from '@pet-records/domain/sync/row-versions';
-import { isRecordTable, type Row } from '@pet-records/domain/tables/tables';
+import { isRecordTable, type Row, type TableRow } from '@pet-records/domain/tables/tables';
 
 import type { Session } from '../auth/authentication';
 import { toSqlIdentifier } from './columns';
@@ -22,14 +22,19 @@ function isLastDeletion({ lastDeletion }: Session, row: Row): boolean {
   );
 }
 
+/** A tombstone that the app has merged and pushes back was already deleted in its base version. */
+function isUndoableDeletion({ table, row, baseUpdatedAt }: PushChange): boolean {
+  if (!row.deleted || !isRecordTable(table) || baseUpdatedAt === undefined) return false;
+  return baseUpdatedAt === null || getDeletedTimestamp(row) > baseUpdatedAt;
+}
+
 /** Stores the latest of the push's applied tombstones that a version 1 app can undo. */
 export async function recordLastDeletion(state: PushState): Promise<void> {
   const { connection, session, schemaVersion, results } = state;
   if (schemaVersion > 1) return;
   const change = [...results]
-    .filter(([{ row }, { status }]) => row.deleted && status === 'applied')
+    .filter(([change, { status }]) => status === 'applied' && isUndoableDeletion(change))
     .map(([change]) => change)
-    .filter(({ table, baseUpdatedAt }) => isRecordTable(table) && baseUpdatedAt !== undefined)
     .sort((a, b) => Date.parse(getDeletedTimestamp(a.row)) - Date.parse(getDeletedTimestamp(b.row)))
     .at(-1);
   if (!change) return;
@@ -56,15 +61,17 @@ export async function mergeLastDeletion(
   if (!storedRow || !isLastDeletion(state.session, storedRow)) return changes;
   if (change.baseUpdatedAt === storedRow.updatedAt) return changes;
 
-  const otherChanges = changes.filter((otherChange) => otherChange !== change);
-  if (!row.deleted) {
-    return [
-      ...otherChanges,
-      { ...change, row: mergeRows(row, storedRow), baseUpdatedAt: undefined },
-    ];
-  }
-  state.results.set(change, { table, id, status: 'applied' });
-  return otherChanges;
+  // A repeated tombstone is acknowledged whether or not it is later than the stored one.
+  if (row.deleted) state.results.set(change, { table, id, status: 'applied' });
+  return changes.with(changes.indexOf(change), {
+    ...change,
+    row: row.deleted ? row : mergeRows(row, storedRow),
+    baseUpdatedAt: undefined,
+  });
+}
+
+function parseStoredChange({ changeJson }: StoredChange): TableRow {
+  return JSON.parse(changeJson) as TableRow;
 }
 
 export function omitLastDeletion(
@@ -73,11 +80,18 @@ export function omitLastDeletion(
   changes: readonly StoredChange[],
 ): readonly StoredChange[] {
   const { lastDeletion } = session;
-  // An app that had synced the row has a cursor, so a pull without one is meant to be complete.
-  if (!lastDeletion || (sinceMs === 0 && lastDeletion.baseUpdatedAt !== null)) return changes;
-  return changes.filter(
-    ({ changeJson }) =>
-      !changeJson.includes(lastDeletion.id) ||
-      !isLastDeletion(session, (JSON.parse(changeJson) as { row: Row }).row),
+  if (!lastDeletion) return changes;
+  const tombstone = changes.find(
+    (change) =>
+      change.changeJson.includes(lastDeletion.id) &&
+      isLastDeletion(session, parseStoredChange(change).row),
   );
+  if (!tombstone) return changes;
+  // An app that had synced the row has a cursor, unless it cannot read a row of the first page. Every
+  // later app pushes such a row to `householdSettings`.
+  const isFullDownload =
+    sinceMs === 0 &&
+    lastDeletion.baseUpdatedAt !== null &&
+    changes.every((change) => parseStoredChange(change).table !== 'householdSettings');
+  return isFullDownload ? changes : changes.filter((change) => change !== tombstone);
 }

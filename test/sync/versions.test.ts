@@ -12,6 +12,7 @@ import {
   markDose,
   readStoredText,
   respondWithError,
+  setClock,
   syncInOrder,
   useSyncServer,
 } from './use-sync-server';
@@ -52,6 +53,31 @@ it('loses nothing when an app of version 1 edits, deletes and undoes beside this
   expect(device.getRow('events', event)).toMatchObject({ cost: 25, reimbursedAmount: 5 });
   expect(getDose(device, entry)).toMatchObject({ state: 'done', logs: [{ notes: 'With food' }] });
   expect(readStoredText(device)).not.toContain('Pip');
+});
+
+describe('the logs of an entry that an app of version 1 has deleted', () => {
+  async function syncDeletionAt(instant) {
+    const user = await server.signInSubscriber();
+    for (const { changes } of [...pushes.firstSync, ...pushes.deleteEntry])
+      await user.pushChanges(changes);
+    const device = await addDevice(user);
+    setClock(device, instant);
+    await syncInOrder(device, device);
+    return { user, device };
+  }
+
+  it('return with an Undo that syncs days later', async () => {
+    const { user, device } = await syncDeletionAt('2027-01-10T09:00Z');
+    await user.pushChanges(pushes.undoDelete[0].changes);
+    await device.sync();
+    expect(getDose(device, entry).state).toBe('done');
+  });
+
+  it('are erased after 30 days', async () => {
+    const { user } = await syncDeletionAt('2027-02-06T09:04Z');
+    const logs = (await user.pullAllChanges()).filter(({ table }) => table === 'healthLogs');
+    expect(logs).toMatchObject([{ row: { deleted: true, notes: null } }]);
+  });
 });
 
 describe('an app of version 1 that has missed the response to a deletion', () => {

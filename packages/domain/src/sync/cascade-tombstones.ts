@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar/calendar-date';
+import { type Instant, MS_PER_DAY, MS_PER_MINUTE } from '../calendar/calendar-date';
 import type { RowMetadata } from '../tables/table-definition';
 import type { Row, TableName } from '../tables/tables';
 import { deleteRow, getFieldTimestamps } from './row-versions';
@@ -21,4 +21,20 @@ export function deleteRowInCascade(table: TableName, row: Row): Row {
 /** Always `false` for the tombstone of a version 1 app, which has its parent's timestamp instead. */
 export function isCascadeTombstone(row: Row): boolean {
   return row.deleted && getDeletedTimestamp(row) === row.fieldUpdatedAt?.cascade;
+}
+
+/** The tombstone of a row whose children the same device deletes, and restores on Undo. */
+export function deleteParentRow(table: TableName, row: Row, nowMs: number): Row {
+  const tombstone = deleteRow(table, row, nowMs);
+  const { updatedAt } = tombstone;
+  return { ...tombstone, fieldUpdatedAt: { deleted: updatedAt, children: updatedAt } };
+}
+
+/**
+ * How long the live children of a deleted record are kept, since its Undo cannot restore them. A
+ * version 1 app leaves all of them live, and may send its Undo only when it is next opened.
+ */
+export function getOrphanRetentionMs(tombstone: Row): number {
+  const wereChildrenDeleted = getDeletedTimestamp(tombstone) === tombstone.fieldUpdatedAt?.children;
+  return wereChildrenDeleted ? 10 * MS_PER_MINUTE : 30 * MS_PER_DAY;
 }

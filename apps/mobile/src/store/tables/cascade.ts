@@ -1,7 +1,8 @@
-import { MS_PER_MINUTE } from '@pet-records/domain/calendar/calendar-date';
 import {
+  deleteParentRow,
   deleteRowInCascade,
   getDeletedTimestamp,
+  getOrphanRetentionMs,
 } from '@pet-records/domain/sync/cascade-tombstones';
 import { deleteRow } from '@pet-records/domain/sync/row-versions';
 import {
@@ -127,7 +128,9 @@ export function deleteWithChildren(
           readLiveRow(getState(), reference.table, reference),
         );
         await writeTombstones(writer, liveRows, (table, row) =>
-          deleteRow(table, row, writer.nowMs),
+          PARENT_TABLE_NAMES.includes(table)
+            ? deleteParentRow(table, row, writer.nowMs)
+            : deleteRow(table, row, writer.nowMs),
         );
         return liveRows;
       }),
@@ -151,18 +154,16 @@ export function completePendingCascades(
   };
 }
 
-/** Another device can undo the deletion of a record, but cannot restore children that it never had. */
-const UNDO_WINDOW_MS = 10 * MS_PER_MINUTE;
-
 /**
  * Erases the rows that were added to a parent while another device deleted it. It must follow a
  * complete pull, since a later page can restore the parent.
  */
 export function eraseOrphanedRows(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    const settledBeforeMs = services.clock.getEpochMs() - UNDO_WINDOW_MS;
+    const nowMs = services.clock.getEpochMs();
     for (const { table, row } of listDeletedParents(getState())) {
-      if (isRecordTable(table) && getDeletionTimeMs(row) > settledBeforeMs) continue;
+      const ageMs = nowMs - getDeletionTimeMs(row);
+      if (isRecordTable(table) && ageMs < getOrphanRetentionMs(row)) continue;
       if (listChildRows(getState(), table, row).length === 0) continue;
       await dispatch(eraseChildRows(table, row, createTimeSlicer()));
     }

@@ -38,7 +38,7 @@ type StripeObject =
   | StoredObject<Stripe.InvoicePayment, 'id' | 'object' | 'invoice' | 'payment'>
   | (StoredObject<Stripe.Checkout.Session, 'id' | 'object' | 'status'> & CustomerField);
 
-export type ObjectName = StripeObject['object'];
+type ObjectName = StripeObject['object'];
 type NamedObject<Name extends ObjectName> = Extract<StripeObject, { object: Name }>;
 
 export type StripeObjects = ReturnType<typeof createStripeObjects>;

@@ -8,7 +8,7 @@ export interface BudgetLimits {
 }
 
 /** An amount of one resource that the requests in progress on this instance share. */
-export interface Budget {
+interface Budget {
   getAvailableAmount(userId: string): number;
   /**
    * Returns the function that releases `amount`. Throws a 429 error past the account's limit, and a

@@ -2,8 +2,8 @@ import fastq from 'fastq';
 
 type Task<Result> = () => Promise<Result>;
 
-export type TaskQueue = <Result>(task: Task<Result>) => Promise<Result>;
-export type AccountQueue = <Result>(userId: string, task: Task<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: Task<Result>) => Promise<Result>;
+type AccountQueue = <Result>(userId: string, task: Task<Result>) => Promise<Result>;
 
 /** Runs tasks in order, at most `concurrency` at a time. */
 export function createTaskQueue(concurrency: number): TaskQueue {

@@ -6,7 +6,7 @@ import { rowSchemas } from '../tables/row-schemas';
 import type { Row, TableName } from '../tables/tables';
 import { type BackupTables, mapTables } from './format';
 
-export interface RowCollector {
+interface RowCollector {
   /** Adds `input`, with its defaults, if it is valid and its id is new. Otherwise returns why not. */
   addRow: (table: TableName, input: unknown) => FieldIssue | null;
   tables: BackupTables;

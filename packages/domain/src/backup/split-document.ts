@@ -8,7 +8,7 @@ const ROW_DEPTH = 3;
 /** Stands for a row in the outline. */
 export const ROW_PLACEHOLDER = 0;
 
-export interface DocumentSplitter {
+interface DocumentSplitter {
   appendText: (chunk: string) => void;
   /** The text so far without its rows. During `onRow`, it ends inside that row's array. */
   getOutline: () => string;

@@ -22,7 +22,7 @@ function findAdjacentDay(
 }
 
 /** "Yesterday", "Today" or "Tomorrow"; `undefined` for any other date. */
-export function formatAdjacentDay(
+function formatAdjacentDay(
   date: CalendarDate,
   today: CalendarDate,
   { formatMessage }: Formatter,

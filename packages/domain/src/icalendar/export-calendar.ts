@@ -27,7 +27,7 @@ const ZONE_YEARS_AHEAD = 10;
 const MAX_ZONE_YEARS_BACK = 30;
 
 /** The start of each exported event that repeated or lay ahead, by UID. */
-export type ExportedStarts = Record<string, LocalDateTime>;
+type ExportedStarts = Record<string, LocalDateTime>;
 
 interface ExportOptions extends Omit<EventContext, 'lookupIndex'> {
   /** The result of the previous export. Its events that no longer exist are canceled. */

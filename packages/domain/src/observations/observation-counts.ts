@@ -13,7 +13,7 @@ import type { CountBucket } from '../charts/chart-model';
 import type { Observation } from '../tables/tables';
 import { groupByKey } from '../utilities/group-by-key';
 
-export type CountPeriod = 'week' | 'month';
+type CountPeriod = 'week' | 'month';
 
 const MAX_WEEKLY_MONTH_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { type DefaultItemName, findDefaultItemName } from '../lookups/default-items';
 
 /** What the editor asks for first. Every type can store a value and a duration. */
-export interface ObservationTraits {
+interface ObservationTraits {
   /** The usual units of a type that is measured. */
   units: readonly string[];
   /** `null` for a type that the user added, which can be either. */

@@ -17,7 +17,7 @@ import { findPhaseAt } from '../treatments/phases';
 import { getTreatmentName } from '../treatments/prescription-text';
 import { getTreatment, isSymptom, type Treatment } from '../treatments/treatment';
 
-export interface PrecedingDose {
+interface PrecedingDose {
   treatment: Treatment;
   log: HealthLog;
   elapsedMinutes: number;

@@ -98,7 +98,7 @@ type StringField = Field<v.GenericSchema<string>>;
 type NumberField = Field<v.GenericSchema<number>>;
 
 export const lineSchema = defineField('line', '', createTextSchema(MAX_LINE_LENGTH));
-export const notesSchema = defineField('multilineText', '', createTextSchema(MAX_NOTES_LENGTH));
+const notesSchema = defineField('multilineText', '', createTextSchema(MAX_NOTES_LENGTH));
 export const optionalLineSchema = makeNullable(lineSchema);
 export const optionalNotesSchema = makeNullable(notesSchema);
 

@@ -12,7 +12,7 @@ import { findLastOccurrence, findNextOccurrence, getGapMinutes } from './occurre
 import type { Phase } from './phases';
 
 /** The statements about one dose. The first decides: `done` outranks `skipped`, then the earliest. */
-export type DoseLogs = [HealthLog, ...HealthLog[]];
+type DoseLogs = [HealthLog, ...HealthLog[]];
 
 interface LogMatches {
   logsByOccurrence: Map<LocalDateTime, DoseLogs>;

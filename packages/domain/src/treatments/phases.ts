@@ -35,7 +35,7 @@ export type Phases = readonly [Phase, ...Phase[]];
 
 export type PhaseStart = Omit<Phase, 'effectiveUntil' | 'suspendedBy'>;
 
-export function getArchivedAt({ archivedOn, archivedTime }: Pet): LocalDateTime | null {
+function getArchivedAt({ archivedOn, archivedTime }: Pet): LocalDateTime | null {
   return archivedOn && joinDateTime(archivedOn, archivedTime ?? '00:00');
 }
 

@@ -17,7 +17,7 @@ import { anchorPrescription, isWeeklyOrRarer } from './prescriptions';
 import { findCurrentPhase, getEditTime } from './treatment-status';
 
 /** The effect of counting a treatment's next dose from an early or a late one. */
-export interface ScheduleRestart {
+interface ScheduleRestart {
   plan: PhasePlan;
   /** The next dose without the restart. With it, the next dose is `plan.firstDose`. */
   plannedDose: LocalDateTime;

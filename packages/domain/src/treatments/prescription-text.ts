@@ -51,10 +51,7 @@ export function formatRepeat(
 }
 
 /** "8:00 AM and 8:00 PM". */
-export function formatTimes(
-  times: readonly ClockTime[],
-  { formatList, formatTime }: Formatter,
-): string {
+function formatTimes(times: readonly ClockTime[], { formatList, formatTime }: Formatter): string {
   return formatList(times.map(formatTime));
 }
 

@@ -26,9 +26,9 @@ export interface DueAppointment {
   appointment: Appointment;
 }
 
-export type DueItem = Dose | DueAppointment;
+type DueItem = Dose | DueAppointment;
 
-export interface UrgentItemText {
+interface UrgentItemText {
   title: string;
   /** "overdue", "tomorrow, 3:00 PM" or "in 12 days". It follows the title. */
   timing: string;

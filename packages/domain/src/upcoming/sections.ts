@@ -16,7 +16,7 @@ export type SectionItem = DoseGroup | DueAppointment | RunOut;
 export const SECTION_NAMES = ['overdue', 'today', 'tomorrow', 'later'] as const;
 export type SectionName = (typeof SECTION_NAMES)[number];
 
-export interface UpcomingSection {
+interface UpcomingSection {
   items: SectionItem[];
   /** Today, the marked doses. After today, the doses of daily routines. */
   foldedDoses: Dose[];

@@ -9,7 +9,7 @@ import { findNextDose, findOverdueDose } from '../treatments/treatment-status';
 import { listActiveTreatments } from './active-treatments';
 
 /** The time from a treatment's last given dose to its next, if the household stays or moves. */
-export interface ZoneChangeGap {
+interface ZoneChangeGap {
   nextDose: Dose;
   stayingMinutes: number;
   movingMinutes: number;

@@ -23,7 +23,7 @@ import {
 
 import type { ColorName } from '../../ui/tokens';
 
-export interface StatusText {
+interface StatusText {
   text: string;
   color: ColorName;
 }

@@ -15,7 +15,7 @@ import type { ImportPreview } from '../../store/spreadsheets/preview-import';
 import type { ListRowProps } from '../../ui/list-row';
 
 /** A row of the file that is not imported as it stands. */
-export interface ReviewRow {
+interface ReviewRow {
   sheetName: string | null;
   finding: ImportIssue | SheetOutcome['differences'][number];
 }

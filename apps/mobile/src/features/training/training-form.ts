@@ -10,7 +10,7 @@ import {
 } from '../../shared/forms/form-schemas';
 import type { RecordForm } from '../../shared/records/record-form';
 
-export interface TrainingValues extends CostValues {
+interface TrainingValues extends CostValues {
   type: string;
   date: string;
   rating: number | null;

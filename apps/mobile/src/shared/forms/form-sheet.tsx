@@ -10,7 +10,7 @@ import { ActionStatus } from '../actions/action-status';
 import type { ValidatedForm } from './use-validated-form';
 
 /** A destructive action. With `question`, the sheet asks before it calls `onPress`. */
-export interface SheetAction {
+interface SheetAction {
   label: string;
   question?: string;
   onPress: () => void;

@@ -18,7 +18,7 @@ export function getGroupWeightsPath(groupId: string): Href {
   return `/groups/${groupId}/weights`;
 }
 
-export function getRecordPath(
+function getRecordPath(
   table: RecordTableName,
   record: { id: string; petId: string },
 ): `/pets/${string}/${RecordSegment}/${string}` {

@@ -53,7 +53,7 @@ function selectOtherTimers(state: RootState, timer: ObservationTimer): Observati
   return selectTimers(state).filter((other) => getTimerId(other) !== getTimerId(timer));
 }
 
-export function upsertTimer(timer: ObservationTimer): AppThunk<Promise<ObservationTimer>> {
+function upsertTimer(timer: ObservationTimer): AppThunk<Promise<ObservationTimer>> {
   return enqueueWrite(async ({ getState, writeDocument }) => {
     await writeDocument('settings', {
       observationTimers: [timer, ...selectOtherTimers(getState(), timer)],

@@ -40,7 +40,7 @@ const SETTING_NAMES = [
 type EntrySettings = Pick<HealthEntry, (typeof SETTING_NAMES)[number]>;
 
 /** What the editor knows about the doses from before it was saved. */
-export interface TrackingInput {
+interface TrackingInput {
   openedAt: LocalDateTime;
   /** `null` if the editor did not ask. */
   lastGiven: LastGivenAnswer | null;

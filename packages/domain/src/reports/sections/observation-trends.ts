@@ -26,7 +26,7 @@ import {
 /** A rate is given per this many days, and is never extrapolated from fewer. */
 const RATE_DAY_COUNT = 30;
 
-export interface TrendContext extends ReportContext {
+interface TrendContext extends ReportContext {
   treatmentChanges: readonly Annotation[];
   maxPeriodCount: number;
 }

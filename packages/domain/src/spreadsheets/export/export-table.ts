@@ -125,7 +125,7 @@ export function* exportTable(
 }
 
 /** The pets and their records come first, and the household's lists and settings last. */
-export const EXPORT_TABLE_NAMES = [
+const EXPORT_TABLE_NAMES = [
   ...new Set<TableName>(['pets', ...TABLE_NAMES.filter(isRecordTable), ...TABLE_NAMES]),
 ];
 

@@ -10,7 +10,7 @@ import { mapPetColumn, suggestColumnMapping } from './column-mapping';
 import { suggestTable } from './suggest-table';
 import { listSeriesColumns, unpivotSheet } from './unpivot-sheet';
 
-export interface ClassifyOptions {
+interface ClassifyOptions {
   vocabulary: Vocabulary;
   formatMessage: MessageFormatter;
   /** The user's choice, which replaces the suggestion. */

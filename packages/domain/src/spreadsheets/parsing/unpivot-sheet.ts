@@ -9,7 +9,7 @@ import { splitHeader } from '../headers';
 import { findWord, type Vocabulary } from '../vocabulary';
 
 /** A column of numbers whose header names a pet or a type, as "Miso (kg)" and "Glucose" do. */
-export interface SeriesColumn {
+interface SeriesColumn {
   index: number;
   name: string;
   unit: string;

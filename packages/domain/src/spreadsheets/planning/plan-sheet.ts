@@ -23,7 +23,7 @@ import {
 import type { ReferenceResolver } from './resolve-references';
 import { deriveImportedId } from './row-directory';
 
-export interface PlanContext extends PlanOptions, LookupResolver, ReferenceResolver {
+interface PlanContext extends PlanOptions, LookupResolver, ReferenceResolver {
   plan: ImportPlan;
 }
 

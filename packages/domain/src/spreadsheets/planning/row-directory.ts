@@ -12,7 +12,7 @@ export function deriveImportedId(fileId: string, petId = ''): string {
 }
 
 /** Finds the pets, or the treatments, that other rows name. `scope` is the id of a treatment's pet. */
-export interface RowDirectory {
+interface RowDirectory {
   addSavedRow: (scope: string, label: string, id: string) => void;
   /** Records what became of a row of the file: the row `id`, or with `null`, none. */
   addFileRow: (scope: string, reference: Reference, id: string | null) => void;

@@ -6,7 +6,7 @@ import type { TableDefinition } from '../table-definition';
 /** The id of the table's only row. */
 export const HOUSEHOLD_SETTINGS_ID = deriveId('householdSettings');
 
-export const householdSettingFields = {
+const householdSettingFields = {
   /** The IANA zone of every local time in the records. */
   timeZone: optionalLineSchema,
   currency: makeNullable(currencySymbolSchema),

@@ -11,7 +11,7 @@ import type { RecordTableDefinition } from '../table-definition';
 export const PHASE_KINDS = ['change', 'step', 'pause', 'stop', 'resume'] as const;
 export type PhaseKind = (typeof PHASE_KINDS)[number];
 
-export const schedulePhaseFields = {
+const schedulePhaseFields = {
   petId: idSchema,
   healthEntryId: idSchema,
   kind: createChoiceSchema(PHASE_KINDS),

@@ -27,7 +27,7 @@ interface EditContext {
   formatter: Formatter;
 }
 
-export interface EditDescription {
+interface EditDescription {
   tone: Tone;
   sentences: string[];
   /** Set if the user can move it. */

@@ -61,19 +61,19 @@ it.each([
     const headers = { 'content-type': contentType, 'content-length': byteCount };
     const openRequests = (client, count) =>
       Array.from({ length: count }, () => openRequest(client, method, urlPath, headers));
-    async function expectRefusal(requests, status, code) {
+    async function expectRejection(requests, status, code) {
       const response = await Promise.race(requests.map(({ response }) => response));
       expectError(response, status, code);
       expect(response.headers['retry-after']).toBe('2');
     }
 
     const ownRequests = openRequests(user, accountLimit + 1);
-    await expectRefusal(ownRequests, 429, 'rate_limited');
+    await expectRejection(ownRequests, 429, 'rate_limited');
     const otherRequests = [];
     while (otherRequests.length < totalLimit) {
       otherRequests.push(...openRequests(await server.signInSubscriber(), accountLimit));
     }
-    await expectRefusal(otherRequests, 503, 'service_unavailable');
+    await expectRejection(otherRequests, 503, 'service_unavailable');
     expect(await user.pushChanges([createChange('healthLogs')])).toMatchObject([
       { status: 'applied' },
     ]);

@@ -71,7 +71,7 @@ export function buildCompleteHousehold() {
     ...{ microchip: '085112004567890', groupId: getLookupId('group', 'Fosters'), weightUnit: 'lb' },
   });
   addPet('Hop', 'Rabbit', { sex: 'female' });
-  const namesake = addPet('Max', 'Dog', { archivedOn: '2026-05-01', archivedTime: '14:30' });
+  const sameNamePet = addPet('Max', 'Dog', { archivedOn: '2026-05-01', archivedTime: '14:30' });
   const addRecord = (table, fields) => addRow(table, { petId: pet.id, ...fields });
 
   addTreatments(builder, pet);
@@ -88,7 +88,7 @@ export function buildCompleteHousehold() {
   addObservation('Seizure', { start: '2027-01-06T00:00', durationSec: 95, notes: '8/10' });
   addRecord('trainingEntries', { date: '2026-05-07', type: 'Sit', rating: 4, score: -2.5 });
   addRecord('weights', { date: '2027-01-04', valueKg: 12.020212 });
-  addRecord('weights', { petId: namesake.id, date: '2026-01-04', valueKg: 30.25 });
+  addRecord('weights', { petId: sameNamePet.id, date: '2026-01-04', valueKg: 30.25 });
   const mediaRows = [
     addRecord('photos', { caption: 'Asleep', takenAt: '2026-05-07T22:30:00.000Z' }),
     addRecord('attachments', { title: 'Lab results', date: '2026-05-07', mediaType: 'image/jpeg' }),

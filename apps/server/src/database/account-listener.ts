@@ -84,9 +84,9 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
   return {
     async waitUntil(userId, signal, isComplete) {
       let resolveWakeUp: (details: string) => void = () => {};
-      const wake = (details: string): void => resolveWakeUp(details);
-      watchers.on(userId, wake);
-      signal.addEventListener('abort', () => wake(''));
+      const wakeWatcher = (details: string): void => resolveWakeUp(details);
+      watchers.on(userId, wakeWatcher);
+      signal.addEventListener('abort', () => wakeWatcher(''));
       try {
         let details = '';
         while (!signal.aborted && !shutdown.signal.aborted) {
@@ -96,7 +96,7 @@ export function startAccountListener(databaseUrl: string, log: FastifyBaseLogger
           details = await wakeUp;
         }
       } finally {
-        watchers.off(userId, wake);
+        watchers.off(userId, wakeWatcher);
       }
     },
     close() {

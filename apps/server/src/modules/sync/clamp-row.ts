@@ -49,16 +49,16 @@ function revertFields(row: Row, storedRow: Row, fields: readonly string[]): Row 
 
 function replaceFutureTimestamps(row: Row, storedRow: Row | undefined, nowMs: number): Row {
   const limit = getLatestValidInstant(nowMs);
-  const clamp = (timestamp: Instant | undefined, replacement: Instant): Instant =>
+  const clampTimestamp = (timestamp: Instant | undefined, replacement: Instant): Instant =>
     timestamp === undefined || timestamp > limit ? replacement : timestamp;
   const storedMs = storedRow && storedRow.updatedAt <= limit ? Date.parse(storedRow.updatedAt) : 0;
-  const updatedAt = clamp(row.updatedAt, toInstant(Math.max(nowMs, storedMs + 1)));
+  const updatedAt = clampTimestamp(row.updatedAt, toInstant(Math.max(nowMs, storedMs + 1)));
   const fieldEntries = Object.entries(row.fieldUpdatedAt ?? {}).map(
-    ([field, timestamp]) => [field, clamp(timestamp, updatedAt)] as const,
+    ([field, timestamp]) => [field, clampTimestamp(timestamp, updatedAt)] as const,
   );
   return {
     ...row,
-    createdAt: clamp(row.createdAt, clamp(storedRow?.createdAt, updatedAt)),
+    createdAt: clampTimestamp(row.createdAt, clampTimestamp(storedRow?.createdAt, updatedAt)),
     updatedAt,
     fieldUpdatedAt: row.fieldUpdatedAt && Object.fromEntries(fieldEntries),
   };

@@ -9,7 +9,7 @@ type Sample = TimeSeries['samples'][number];
 const BUCKET_COUNT = 300;
 
 /** Keeps the outermost samples, and the lowest and highest of each time bucket. */
-function* downsample(samples: Sample[]): IncrementalTask<Sample[]> {
+function* downsampleSeries(samples: Sample[]): IncrementalTask<Sample[]> {
   const [first, last] = [samples[0], samples.at(-1)];
   if (!first || !last || samples.length <= 2 * BUCKET_COUNT) return samples;
   const startMs = toAxisMs(first.time);
@@ -32,6 +32,6 @@ export function* createLineChartBlock(
   heading: string,
   series: TimeSeries,
 ): IncrementalTask<ChartBlock> {
-  const samples = yield* downsample(series.samples);
+  const samples = yield* downsampleSeries(series.samples);
   return { kind: 'chart', heading, series: { ...series, samples } };
 }

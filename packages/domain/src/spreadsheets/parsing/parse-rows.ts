@@ -9,7 +9,7 @@ import { formatHeader, listRequiredColumns } from '../columns';
 import { type Ambiguity, catchInputError, InputError } from '../errors';
 import { type Cell, isNonBlank, type Sheet } from '../files/sheet';
 import type { ColumnMapping, ParsedSheet, ParseOptions } from '../import-types';
-import { getHeader, surveyColumns } from '../readers/conventions';
+import { getHeader, profileColumns } from '../readers/conventions';
 import type { Vocabulary } from '../vocabulary';
 import { scheduleNextDoses } from './next-due';
 import { createTolerantReader } from './read-row';
@@ -32,8 +32,8 @@ export function* parseRows(sheet: Sheet, options: RowParseOptions): IncrementalT
     return { ...result, issues: [{ lineNumber: null, reason, question: 'mapping' }] };
   }
 
-  const surveys = yield* nestTask(surveyColumns({ ...options, sheet }), 0, 2);
-  const context = { ...options, sheet, surveys };
+  const columnProfiles = yield* nestTask(profileColumns({ ...options, sheet }), 0, 2);
+  const context = { ...options, sheet, columnProfiles };
   const readRow = createTolerantReader(context);
   const raisedQuestions = new Set<Ambiguity | undefined>();
   let lastPetCell: Cell | undefined;

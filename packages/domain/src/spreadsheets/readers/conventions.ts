@@ -17,7 +17,7 @@ import { findWord, type Vocabulary } from '../vocabulary';
 // Each convention is the user's choice, or else detected in the file. `null` means undetermined.
 
 /** What the text cells of one column reveal. */
-interface ColumnSurvey {
+interface ColumnProfile {
   dateOrders: Set<DateOrder | null>;
   dottedDateOrders: Set<DateOrder | null>;
   firstDateNumbers: Set<number>;
@@ -29,7 +29,7 @@ export interface SheetContext extends ParseOptions {
   sheet: Sheet;
   mapping: ColumnMapping;
   vocabulary: Vocabulary;
-  surveys: Map<ColumnName, ColumnSurvey>;
+  columnProfiles: Map<ColumnName, ColumnProfile>;
 }
 
 /** No date, number or list of times is longer. */
@@ -46,59 +46,59 @@ const TEXT_FORMATS: CellFormat[] = [
 /** Spreadsheets delimit with semicolons exactly where the comma is the decimal separator. */
 const SEPARATOR_BY_DELIMITER: Partial<Record<string, DecimalSeparator>> = { ',': '.', ';': ',' };
 
-function addEvidence(survey: ColumnSurvey, cell: string, isNumeric: boolean): void {
+function addEvidence(profile: ColumnProfile, cell: string, isNumeric: boolean): void {
   if (isNumeric) {
-    survey.separators.add(detectDecimalSeparator(cell));
+    profile.separators.add(detectDecimalSeparator(cell));
   } else if (/^\D{0,20}\d\d?\./.test(cell)) {
-    survey.dottedDateOrders.add(detectDateOrder(cell.replaceAll('.', '/')));
+    profile.dottedDateOrders.add(detectDateOrder(cell.replaceAll('.', '/')));
   } else {
-    survey.dateOrders.add(detectDateOrder(cell));
+    profile.dateOrders.add(detectDateOrder(cell));
     const outerNumbers = findOuterNumbers(cell);
     if (!outerNumbers) return;
-    survey.firstDateNumbers.add(outerNumbers[0]);
-    survey.lastDateNumbers.add(outerNumbers[1]);
+    profile.firstDateNumbers.add(outerNumbers[0]);
+    profile.lastDateNumbers.add(outerNumbers[1]);
   }
 }
 
-export function* surveyColumns({
+export function* profileColumns({
   sheet,
   table,
   mapping,
-}: Omit<SheetContext, 'surveys'>): IncrementalTask<SheetContext['surveys']> {
+}: Omit<SheetContext, 'columnProfiles'>): IncrementalTask<SheetContext['columnProfiles']> {
   const fields = listSheetFields(table).filter(({ format }) => !TEXT_FORMATS.includes(format));
   const columns = fields.flatMap((field) =>
     listReadColumns(field).flatMap((column) => {
       const index = mapping[column];
       const isNumeric = field.schema.fieldKind === 'decimal' || field.format === 'doseAmounts';
-      const survey: ColumnSurvey = {
+      const profile: ColumnProfile = {
         dateOrders: new Set(),
         dottedDateOrders: new Set(),
         firstDateNumbers: new Set(),
         lastDateNumbers: new Set(),
         separators: new Set(),
       };
-      return index === undefined ? [] : { column, index, isNumeric, survey };
+      return index === undefined ? [] : { column, index, isNumeric, profile };
     }),
   );
   yield* visitIncrementally(sheet.rows, ({ cells }) => {
-    for (const { index, isNumeric, survey } of columns) {
+    for (const { index, isNumeric, profile } of columns) {
       const cell = cells[index];
       if (cell && typeof cell === 'string' && cell.length <= MAX_VALUE_LENGTH) {
-        addEvidence(survey, cell, isNumeric);
+        addEvidence(profile, cell, isNumeric);
       }
     }
   });
-  return new Map(columns.map(({ column, survey }) => [column, survey]));
+  return new Map(columns.map(({ column, profile }) => [column, profile]));
 }
 
 /** The distinct findings in `column`; if it has none, those in all columns. */
 function listFindings<Value>(
-  { surveys }: SheetContext,
+  { columnProfiles }: SheetContext,
   column: ColumnName,
-  getFindings: (survey: ColumnSurvey) => Set<Value | null>,
+  getFindings: (profile: ColumnProfile) => Set<Value | null>,
 ): Value[] {
-  const findings = [...surveys].flatMap(([name, survey]) =>
-    [...getFindings(survey)].flatMap((value) => (value === null ? [] : { name, value })),
+  const findings = [...columnProfiles].flatMap(([name, profile]) =>
+    [...getFindings(profile)].flatMap((value) => (value === null ? [] : { name, value })),
   );
   const ownFindings = findings.filter(({ name }) => name === column);
   return [...new Set((ownFindings.length > 0 ? ownFindings : findings).map(({ value }) => value))];
@@ -126,23 +126,24 @@ export function findHeaderUnit<Unit extends WordName>(
 export function resolveDateOrder(context: SheetContext, column: ColumnName): DateOrder | null {
   if (context.dateOrder) return context.dateOrder;
   const order = getOnlyValue(listFindings(context, column, ({ dateOrders }) => dateOrders));
-  const survey = context.surveys.get(column);
-  const isDoubtful = survey && isYearFirstLikely(survey.firstDateNumbers, survey.lastDateNumbers);
-  return order === 'dayFirst' && (isDoubtful || isYearFirstUsual(context, survey)) ? null : order;
+  const profile = context.columnProfiles.get(column);
+  const isAmbiguous =
+    profile && isYearFirstLikely(profile.firstDateNumbers, profile.lastDateNumbers);
+  return order === 'dayFirst' && (isAmbiguous || isYearFirstUsual(context, profile)) ? null : order;
 }
 
 /** Whether the locale would write 26/01/05 for January 5, 2026, and every date can be read so. */
-function isYearFirstUsual({ locale }: SheetContext, survey: ColumnSurvey | undefined): boolean {
-  const lastNumbers = [...(survey?.lastDateNumbers ?? [])];
+function isYearFirstUsual({ locale }: SheetContext, profile: ColumnProfile | undefined): boolean {
+  const lastNumbers = [...(profile?.lastDateNumbers ?? [])];
   return /^(ja|ko|zh|hu|lt|sv)\b/.test(locale) && lastNumbers.every((number) => number <= 31);
 }
 
 /** Dotted dates are day first, unless one of them is a date only with the month first. */
 export function resolveDottedDateOrder(
-  { surveys, dateOrder }: SheetContext,
+  { columnProfiles, dateOrder }: SheetContext,
   column: ColumnName,
 ): DateOrder | null {
-  const hasMonthFirst = surveys.get(column)?.dottedDateOrders.has('monthFirst');
+  const hasMonthFirst = columnProfiles.get(column)?.dottedDateOrders.has('monthFirst');
   return hasMonthFirst || dateOrder === 'yearFirst' ? (dateOrder ?? null) : 'dayFirst';
 }
 

@@ -64,6 +64,14 @@ it('stores the extreme values that the schemas accept', async () => {
   expect(await user.pullAllChanges()).toEqual(changes);
 });
 
+it('stores texts that have a meaning in an array literal', async () => {
+  const changes = ['NULL', null, '', ' a ', '{}', '{a,b}', '"', '\\', '\\"'].map((notes) =>
+    createChange('pets', { notes }),
+  );
+  await user.pushChanges(changes);
+  expect(await user.pullAllChanges()).toEqual(changes);
+});
+
 it('fills absent optional fields with their defaults, and clears a field that becomes null', async () => {
   const change = createChange('events');
   const { createdAt, fieldUpdatedAt, deleted, cost, ...row } = editChange(change, {

@@ -19,7 +19,7 @@ export default {
   },
   edit: 'Edit photo',
   emptyAlbum: 'Add photos to start an album.',
-  noneChosenMessage: 'Choose as many as you like. Where they were taken isn’t saved.',
+  noneChosenMessage: 'Choose as many as you like. Their location isn’t saved.',
   noneChosenTitle: 'No photos chosen',
   picker: {
     cameraFailed: 'Couldn’t take a photo. Try again, or choose one from your library.',

@@ -22,7 +22,7 @@ export default {
     },
   },
   add: 'Add weight',
-  empty: 'Add a weight now and then to see the trend on a chart.',
+  empty: 'Add weights over time to see the trend on a chart.',
   addAnother: 'Add another weight to see the change.',
   unit: 'Unit',
   last: 'Last: {{weight}} on {{date}}',

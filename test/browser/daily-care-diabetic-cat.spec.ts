@@ -83,6 +83,7 @@ test('daily care: three days with a diabetic cat end in a vet summary', async ({
     await pressControl(page, 'Reports', 'tab');
     await pressControl(page, /^Vet summary/, 'radio');
     await pressControl(page, 'Preview report');
+    await expect(page.getByRole('main')).toContainText(/Last given\s*Jan 9, 2027, 8:02\sAM/);
     const html = await printReport(page);
     const printPage = await page.context().newPage();
     await printPage.setContent(html);

@@ -84,6 +84,9 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
   const bodyColumns = inlineColumns.slice(bodyIndex);
   // Stacked cells get at least two thirds of the row.
   const minBodyWidth = stackedColumns.length > 0 ? 2 * sumWidths(leadingColumns) : 0;
+  // A header row would seem to label the stacked cells, so each inline cell has its own label.
+  const isStackedFirst = stackedColumns[0] === columns[0];
+  if (isStackedFirst && rowKind === 'header') return null;
 
   function renderContent(column: TableColumn): ReactNode {
     const index = columns.indexOf(column);
@@ -98,15 +101,20 @@ function RowView({ columns, cells, rowKind, isCompact }: RowViewProps): ReactNod
   }
 
   function renderInlineCell(column: TableColumn): ReactNode {
+    const content = renderContent(column);
     return (
       <View key={columns.indexOf(column)} style={{ flex: column.widthPercent }}>
-        {renderContent(column)}
+        {isStackedFirst && content && (
+          <View style={styles.cellLabel}>
+            <CellContent cell={column.label} column={column} rowKind="header" isMuted />
+          </View>
+        )}
+        {content}
       </View>
     );
   }
 
   const stackedCells = rowKind !== 'header' && stackedColumns.map(renderContent);
-  const isStackedFirst = stackedColumns[0] === columns[0];
   return (
     <View style={[styles.inlineCells, styles.row, styles[rowKind]]}>
       {leadingColumns.map(renderInlineCell)}
@@ -166,6 +174,7 @@ const useStyles = createStylesHook((colors) => ({
   body: { borderBottomWidth: 1, borderColor: colors.border },
   total: { marginTop: -1, borderTopWidth: 1, borderColor: colors.text },
   inlineCells: { flexDirection: 'row' },
+  cellLabel: { paddingTop: SPACING.sm },
   left: { paddingRight: SPACING.sm },
   center: { textAlign: 'center' },
   right: { paddingLeft: SPACING.xs, textAlign: 'right' },

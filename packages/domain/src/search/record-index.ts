@@ -29,14 +29,22 @@ function indexRows(
   table: RecordTableName,
   rows: RecordRows,
   context: SummaryContext,
-): IndexedRecord[] {
-  return rows.flatMap((row) => {
+): ChunkIndex {
+  const indexedRecords = rows.flatMap((row) => {
     const summary = summarizeRecord(records, table, row, context);
     if (!summary) return [];
     const { date, parentId, texts, title, typeKey } = summary;
     const foldedText = foldText(`${parentId ? title : typeKey}\n${texts.join('\n')}`);
     return { table, row, date, foldedText };
   });
+  const distinctTexts = new Set(indexedRecords.map(({ foldedText }) => foldedText));
+  return { records: indexedRecords, foldedText: [...distinctTexts].join('\n') };
+}
+
+interface ChunkIndex {
+  records: readonly IndexedRecord[];
+  /** The distinct texts of `records`, one after another. A term that is not in it is in no record. */
+  foldedText: string;
 }
 
 /** What a chunk's index was built from, and the index. */
@@ -44,16 +52,16 @@ interface ChunkCache {
   searchedRows?: RecordRows;
   context?: SummaryContext;
   records?: PetRecords;
-  index: IndexedRecord[];
+  index?: ChunkIndex;
 }
 
-const getChunkCache = memoizeWeakly<RecordRows, ChunkCache>(() => ({ index: [] }));
+const getChunkCache = memoizeWeakly<RecordRows, ChunkCache>(() => ({}));
 
 /** Indexes each chunk on first use. An edit invalidates the chunk of its row. */
 export function* iterateChunks(
   records: PetRecords,
   context: SummaryContext,
-): Generator<readonly IndexedRecord[]> {
+): Generator<ChunkIndex> {
   for (const table of SEARCHED_TABLE_NAMES) {
     const { parent } = getTableDefinition(table);
     for (const rows of listRowChunks(records, table)) {
@@ -64,9 +72,9 @@ export function* iterateChunks(
         ? rows.filter((row) => listRowTexts(table, row).length > 0)
         : rows;
       const titleSource = parent && records;
-      if (cache.context !== context || cache.records !== titleSource) {
-        const index = indexRows(records, table, cache.searchedRows, context);
-        Object.assign(cache, { context, records: titleSource, index });
+      if (!cache.index || cache.context !== context || cache.records !== titleSource) {
+        cache.index = indexRows(records, table, cache.searchedRows, context);
+        Object.assign(cache, { context, records: titleSource });
       }
       yield cache.index;
     }

@@ -48,7 +48,8 @@ export function* iterateSearchSteps(
 
     const matchesText = createRecordMatcher(pet, terms);
     for (const chunk of iterateChunks(records, context)) {
-      chunk.forEach((record) => {
+      const candidates = matchesText(chunk.foldedText) ? chunk.records : [];
+      candidates.forEach((record) => {
         if (!matchesText(record.foldedText)) return;
         const matches = matchesByDate.get(record.date);
         if (matches) matches.push(record);

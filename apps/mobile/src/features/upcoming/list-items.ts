@@ -9,7 +9,6 @@ import {
 import type { RunOut } from '@pet-records/domain/upcoming/upcoming';
 
 import type { UpcomingSections } from './upcoming-selectors';
-import { shallowEqual } from 'react-redux';
 
 /** One row of the screen's list. `key` also identifies a row that expands. */
 export type ListItem = { key: string; section: SectionName } & (
@@ -22,13 +21,6 @@ export type ListItem = { key: string; section: SectionName } & (
   | { kind: 'review'; count: number }
   | { kind: 'nothingLeft' }
 );
-
-/** The list is rebuilt after each write, but the doses of the other pets keep their identity. */
-export function areItemsEqual(first: ListItem, second: ListItem): boolean {
-  return Object.entries(first).every(([name, value]) =>
-    shallowEqual(value, second[name as keyof ListItem]),
-  );
-}
 
 function listDoseItems(
   doses: readonly Dose[],

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
@@ -7,7 +8,7 @@ import { HStack, layoutStyles } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { DoseGroupRow, RoutineRow, UpcomingHeading } from './folded-rows';
-import { areItemsEqual, type ListItem } from './list-items';
+import type { ListItem } from './list-items';
 import { AppointmentRow, RunOutRow, UpcomingDoseRow } from './record-rows';
 
 interface UpcomingRowProps {
@@ -60,11 +61,8 @@ function RowSegment({
   );
 }
 
-/** The comparison ignores the callbacks, so they must be stable. */
-export const UpcomingRow = memo(
-  RowSegment,
-  (previous, next) =>
-    previous.isFirst === next.isFirst &&
-    previous.isLast === next.isLast &&
-    areItemsEqual(previous.item, next.item),
-);
+/**
+ * A write rebuilds all doses of its pet, so the props are compared by value. That is quick, because
+ * stored rows and the doses of other pets keep their identity.
+ */
+export const UpcomingRow = memo(RowSegment, isDeepEqual);

@@ -21,6 +21,8 @@ interface ActionState {
   errorMessage?: string;
 }
 
+const IDLE_STATE: ActionState = { isRunning: false };
+
 export interface Action extends ActionState {
   /**
    * Calls `work` synchronously, so within the user's gesture. While a run is in progress, a
@@ -37,6 +39,8 @@ interface ActionOptions {
   showsErrorInline?: boolean;
   /** Cancelable work also stops when its component unmounts. Work that writes rows must not. */
   isCancelable?: boolean;
+  /** For a component that does not read `isRunning`: a quick run then renders nothing. */
+  ignoresRunningState?: boolean;
 }
 
 /** Runs a component's asynchronous work one run at a time, and reports its progress and failure. */
@@ -44,11 +48,12 @@ export function useAction({
   describeError,
   showsErrorInline,
   isCancelable,
+  ignoresRunningState,
 }: ActionOptions = {}): Action {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { formatMessage } = useFormatter();
-  const [state, setState] = useState<ActionState>({ isRunning: false });
+  const [state, setState] = useState(IDLE_STATE);
   // A ref, because a second tap can arrive before the render that disables the button.
   const controllerRef = useRef<AbortController>(null);
   const isMountedRef = useRef(false);
@@ -65,7 +70,7 @@ export function useAction({
     controllerRef.current?.abort();
     controllerRef.current = null;
     const isInline = showsErrorInline && isMountedRef.current;
-    setState({ isRunning: false, errorMessage: isInline ? errorMessage : undefined });
+    setState(errorMessage && isInline ? { isRunning: false, errorMessage } : IDLE_STATE);
     if (errorMessage && !isInline) showToast({ message: errorMessage });
   }
 
@@ -86,7 +91,7 @@ export function useAction({
       setState({ isRunning: true, progress });
     });
     // A transition, so that this render does not delay `work`.
-    startTransition(() => setState({ isRunning: true }));
+    startTransition(() => setState(ignoresRunningState ? IDLE_STATE : { isRunning: true }));
     try {
       await work({ dispatch, reportProgressAndYield });
       if (!signal.aborted) endRun();

@@ -21,7 +21,7 @@ export function useMarkDoses(): (
 ) => void {
   const store = useAppStore();
   const { formatMessage } = useFormatter();
-  const { runAction } = useAction();
+  const { runAction } = useAction({ ignoresRunningState: true });
   const { openSheet } = useDoseActions();
   const { recordDoses } = useDoseCommands();
   const requestConfirmation = useConfirm();

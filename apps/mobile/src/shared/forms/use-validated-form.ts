@@ -35,7 +35,10 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     resolver: valibotResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  const { runAction, errorMessage, progress } = useAction({ showsErrorInline: true });
+  const { runAction, errorMessage, progress } = useAction({
+    showsErrorInline: true,
+    ignoresRunningState: true,
+  });
   const submitForm = (): void =>
     runAction(({ reportProgressAndYield }) =>
       form.handleSubmit((output) => onSubmit(output, reportProgressAndYield))(),

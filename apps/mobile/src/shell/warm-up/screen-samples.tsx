@@ -11,6 +11,7 @@ import { TreatmentPage } from '../../features/health/page/treatment-screen';
 import { useRouteTreatment } from '../../features/health/use-route-treatment';
 import { HistoryList } from '../../features/observations/history-list';
 import { usePeriodSelection } from '../../features/observations/use-period-selection';
+import { WeightSummary } from '../../features/weights/weight-summary';
 import { useValidatedForm } from '../../shared/forms/use-validated-form';
 import { NEW_RECORD_ID } from '../../shared/navigation/routes';
 import { selectFormContext } from '../../shared/records/record-editor';
@@ -73,4 +74,13 @@ function ObservationHistorySample({ records }: SampleProps): ReactNode {
   );
 }
 
-export const SCREEN_SAMPLES = [HealthEditorSample, TreatmentSample, ObservationHistorySample];
+function WeightsSample({ records }: SampleProps): ReactNode {
+  return <WeightSummary petId={records.pet.id} />;
+}
+
+export const SCREEN_SAMPLES = [
+  HealthEditorSample,
+  TreatmentSample,
+  ObservationHistorySample,
+  WeightsSample,
+];

@@ -1,5 +1,4 @@
-import type { PetRecords } from '@pet-records/domain/tables/tables';
-import { type ComponentType, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PetDetail } from '../../features/pet-detail/pet-detail-screen';
@@ -8,41 +7,39 @@ import { selectListedPets } from '../../store/pets/pet-list-selectors';
 import { selectPetRecords } from '../../store/pets/pet-selectors';
 import { SampleBoundary } from './sample-boundary';
 
-type ScreenSample = ComponentType<{ records: PetRecords }>;
-
-const PetDetailSample: ScreenSample = ({ records }) => <PetDetail pet={records.pet} />;
+const MAX_PET_COUNT = 4;
 
 /**
- * Renders the largest screens for the first pet, one at a time at a low priority, and unmounts each
- * before any paint. A first render compiles code and creates styles and formatters, which the
- * user's first tap then does not wait for.
+ * Renders Pet Detail for the first pets and the other large screens for one, in turn at a low
+ * priority, and unmounts each before any paint. A first render compiles code and creates styles,
+ * formatters and a pet's indexes, which the user's first tap then does not wait for.
  */
 export function ScreenWarmUp(): ReactNode {
   const store = useAppStore();
-  const [records] = useState(() => {
-    const [pet] = selectListedPets(store.getState());
-    return pet && selectPetRecords(store.getState(), pet);
-  });
-  const [samples, setSamples] = useState<ScreenSample[]>([PetDetailSample]);
+  const [pets] = useState(() => selectListedPets(store.getState()).slice(0, MAX_PET_COUNT));
+  const [samples, setSamples] = useState(() => pets.map((pet) => <PetDetail pet={pet} />));
   const [sampleIndex, setSampleIndex] = useState(0);
-  const Sample = samples[sampleIndex];
-  const isDeferredRender = useDeferredValue<typeof Sample | null>(Sample, null) === Sample;
+  const sample = samples[sampleIndex];
+  const isDeferredRender = useDeferredValue<typeof sample | null>(sample, null) === sample;
 
   useEffect(() => {
-    if (!records) return;
+    if (!pets[0]) return;
+    const records = selectPetRecords(store.getState(), pets[0]);
     // A static import would evaluate these screens' modules before the first frame.
     import('./screen-samples').then(
-      ({ SCREEN_SAMPLES }) => setSamples([PetDetailSample, ...SCREEN_SAMPLES]),
+      ({ SCREEN_SAMPLES }) =>
+        setSamples((petSamples) => [
+          ...petSamples,
+          ...SCREEN_SAMPLES.map((Sample) => <Sample records={records} />),
+        ]),
       (error: unknown) => console.warn('Loading screen-samples failed', error),
     );
-  }, [records]);
+  }, [pets, store]);
 
-  if (!records || !Sample || !isDeferredRender) return null;
+  if (!sample || !isDeferredRender) return null;
   return (
     <View ref={() => setSampleIndex(sampleIndex + 1)} style={styles.hidden}>
-      <SampleBoundary>
-        <Sample records={records} />
-      </SampleBoundary>
+      <SampleBoundary>{sample}</SampleBoundary>
     </View>
   );
 }

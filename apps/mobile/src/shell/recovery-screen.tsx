@@ -1,11 +1,11 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 
 import { BackupButton } from '../features/backup/backup-button';
 import { useFormatter } from '../store/hooks';
 import { Button } from '../ui/button';
+import { TriangleAlert } from '../ui/icons';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
 import { LargeHeader, Screen } from '../ui/screen';
 import { ScrollContent } from '../ui/scroll-containers';

@@ -1,13 +1,11 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import AppWindow from 'lucide-react-native/icons/app-window';
-import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector, useFormatter } from '../store/hooks';
 import { loadStore } from '../store/persistence/load-store';
 import { Button } from '../ui/button';
+import { AppWindow, CircleArrowUp, TriangleAlert } from '../ui/icons';
 import { layoutStyles, VStack } from '../ui/layout';
 import { LargeHeader, Screen } from '../ui/screen';
 import { EmptyState, LoadingState, ProgressBar } from '../ui/status-views';

@@ -1,13 +1,10 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import FileText from 'lucide-react-native/icons/file-text';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useDeferredValue } from 'react';
 
 import { useAppSelector, useFormatter } from '../store/hooks';
 import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { useIsWideLayout } from '../ui/breakpoints';
+import { CalendarClock, FileText, PawPrint, Settings } from '../ui/icons';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
 import { StorageGate } from './storage-gate';

@@ -1,35 +1,39 @@
-import Bird from 'lucide-react-native/icons/bird';
-import Bug from 'lucide-react-native/icons/bug';
-import Cat from 'lucide-react-native/icons/cat';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
-import Dog from 'lucide-react-native/icons/dog';
-import Fish from 'lucide-react-native/icons/fish';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Rabbit from 'lucide-react-native/icons/rabbit';
-import Rat from 'lucide-react-native/icons/rat';
-import Squirrel from 'lucide-react-native/icons/squirrel';
-import Turtle from 'lucide-react-native/icons/turtle';
-import Worm from 'lucide-react-native/icons/worm';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { AvatarName } from './avatar-names';
+import { Box, Glyph } from './host/host-components';
+import { getIconPath } from './icon-path';
+import {
+  Bird,
+  Bug,
+  Cat,
+  ChessKnight,
+  Dog,
+  Fish,
+  PawPrint,
+  Rabbit,
+  Rat,
+  Squirrel,
+  Turtle,
+  Worm,
+} from './icons';
 import { useThemeName } from './theme';
 import { RADIUS } from './tokens';
 
 const AVATARS = {
-  paw: { Glyph: PawPrint, hue: 168 },
-  dog: { Glyph: Dog, hue: 26 },
-  cat: { Glyph: Cat, hue: 252 },
-  bird: { Glyph: Bird, hue: 125 },
-  rabbit: { Glyph: Rabbit, hue: 342 },
-  fish: { Glyph: Fish, hue: 205 },
-  rodent: { Glyph: Rat, hue: 44 },
-  squirrel: { Glyph: Squirrel, hue: 10 },
-  horse: { Glyph: ChessKnight, hue: 288 },
-  turtle: { Glyph: Turtle, hue: 90 },
-  snake: { Glyph: Worm, hue: 186 },
-  insect: { Glyph: Bug, hue: 226 },
+  paw: { icon: PawPrint, hue: 168 },
+  dog: { icon: Dog, hue: 26 },
+  cat: { icon: Cat, hue: 252 },
+  bird: { icon: Bird, hue: 125 },
+  rabbit: { icon: Rabbit, hue: 342 },
+  fish: { icon: Fish, hue: 205 },
+  rodent: { icon: Rat, hue: 44 },
+  squirrel: { icon: Squirrel, hue: 10 },
+  horse: { icon: ChessKnight, hue: 288 },
+  turtle: { icon: Turtle, hue: 90 },
+  snake: { icon: Worm, hue: 186 },
+  insect: { icon: Bug, hue: 226 },
 };
 
 export type { AvatarName };
@@ -51,21 +55,22 @@ export function Avatar({
   tintIndex = 0,
   children,
 }: PropsWithChildren<AvatarProps>): ReactNode {
-  const { Glyph, hue: baseHue } = AVATARS[name];
+  const { icon, hue: baseHue } = AVATARS[name];
   const hue = Math.round(baseHue + tintIndex * HUE_STEP) % 360;
   const isDark = useThemeName() === 'dark';
   const backgroundColor = isDark ? `hsl(${hue}, 28%, 22%)` : `hsl(${hue}, 66%, 91%)`;
   const color = isDark ? `hsl(${hue}, 70%, 80%)` : `hsl(${hue}, 58%, 32%)`;
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-      <Glyph size={size / 2} color={color} />
+    <Box aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      <Glyph path={getIconPath(icon)} size={size / 2} color={color} />
       {children}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   circle: {
+    position: 'relative',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

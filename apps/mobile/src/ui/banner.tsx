@@ -1,13 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { useBackgroundStyles } from './color-styles';
+import { Box } from './host/host-components';
 import { Icon, type IconSource } from './icon';
+import { CircleAlert, Info, TriangleAlert } from './icons';
 import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
 import { RADIUS, SPACING, type Tone, TONES } from './tokens';
 import { Touchable } from './touchable';
 
@@ -36,9 +35,9 @@ export function Banner({
     if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
   }, [tone, message]);
   return (
-    <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
+    <Box style={[styles.banner, useBackgroundStyles()[background]]}>
       <Icon source={icon} color={foreground} />
-      <View style={layoutStyles.fill}>
+      <Box style={layoutStyles.fill}>
         <Text variant="label" color={foreground} role={tone === 'error' ? 'alert' : undefined}>
           {message}
         </Text>
@@ -49,8 +48,8 @@ export function Banner({
             </Text>
           </Touchable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -64,7 +63,7 @@ export function Badge({
   const { foreground, background } = TONES[tone];
   const textProps = { variant: 'label', color: foreground, style: layoutStyles.shrink } as const;
   return (
-    <HStack gap="xs" style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+    <HStack gap="xs" style={[styles.badge, useBackgroundStyles()[background]]}>
       <Icon source={icon} size={14} color={foreground} />
       <HStack style={[layoutStyles.shrink, styles.badgeTexts]}>
         {title !== undefined && (

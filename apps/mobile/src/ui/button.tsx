@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useBackgroundStyles } from './color-styles';
+import { Box } from './host/host-components';
 import { Icon, type IconSource } from './icon';
 import { layoutStyles } from './layout';
 import { Text } from './text';
@@ -39,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
@@ -46,11 +49,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        background && [styles.filled, { backgroundColor: colors[background] }],
-        style,
-      ]}
+      style={[styles.button, background && [styles.filled, backgroundStyles[background]], style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon source={icon} color={foreground} />}
@@ -75,14 +74,14 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, color, isChecked }: IconButtonProps): ReactNode {
-  const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      style={[styles.button, isChecked && { backgroundColor: colors.primaryContainer }]}
+      style={[styles.button, isChecked && backgroundStyles.primaryContainer]}
     >
       <Icon source={icon} size={22} color={isChecked ? 'primary' : color} />
     </Touchable>
@@ -97,9 +96,9 @@ interface FloatingButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'isBu
 /** A screen's main action. Scrolling containers reserve room for it below their content. */
 export function FloatingButton({ contentStyle, ...props }: FloatingButtonProps): ReactNode {
   return (
-    <View style={[layoutStyles.content, styles.floatingContainer, contentStyle]}>
+    <Box style={[layoutStyles.content, styles.floatingContainer, contentStyle]}>
       <Button {...props} style={styles.floating} />
-    </View>
+    </Box>
   );
 }
 

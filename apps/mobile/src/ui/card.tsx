@@ -1,13 +1,14 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 
+import { Box } from './host/host-components';
+import type { BoxProps } from './host/host-props';
 import { createStylesHook } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
-export function Card({ style, ...props }: ViewProps): ReactNode {
+export function Card({ style, ...props }: BoxProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, styles.first, styles.last, styles.padded, style]} {...props} />
+    <Box style={[styles.segment, styles.first, styles.last, styles.padded, style]} {...props} />
   );
 }
 
@@ -19,10 +20,10 @@ export function CardSegment({
 }: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={styles.divider} />}
+    <Box style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Box style={styles.divider} />}
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -30,13 +31,13 @@ export function CardSegment({
 export function CardRows({ children }: PropsWithChildren): ReactNode {
   const rows = Children.toArray(children);
   return (
-    <View>
+    <Box>
       {Children.map(rows, (row, index) => (
         <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}
         </CardSegment>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
 
+import type { BoxProps } from './host/host-props';
 import { Icon } from './icon';
+import { Check } from './icons';
 import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
@@ -41,7 +41,7 @@ export function Chip({ role, label, isSelected, onPress }: ChipProps): ReactNode
 }
 
 /** Wraps its chips. Their touch targets already separate the lines. */
-export function ChipRow({ style, ...props }: ViewProps): ReactNode {
+export function ChipRow({ style, ...props }: BoxProps): ReactNode {
   return <HStack style={[useStyles().row, style]} {...props} />;
 }
 

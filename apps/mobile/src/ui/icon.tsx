@@ -1,12 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIcon, LucideIconData } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box, Glyph } from './host/host-components';
+import { getIconPath } from './icon-path';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
-/** Import each by its own path, as in `lucide-react-native/icons/plus`: the index has them all. */
-export type IconSource = LucideIcon;
+/** An export of `icons.ts`. A Lucide component is accepted too, but mounts one element per shape. */
+export type IconSource = LucideIconData | LucideIcon;
 
 interface IconProps {
   source: IconSource;
@@ -17,15 +18,19 @@ interface IconProps {
 
 /** Decorative: the surrounding control or text carries the label. */
 export const Icon = memo(function Icon({
-  source: Source,
+  source,
   size = 20,
   color = 'text',
   isFilled,
 }: IconProps): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Source size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
-    </View>
-  );
+  if (!('node' in source)) {
+    const Source = source;
+    return (
+      <Box aria-hidden>
+        <Source size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
+      </Box>
+    );
+  }
+  return <Glyph path={getIconPath(source)} size={size} color={colors[color]} isFilled={isFilled} />;
 });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from './host/host-components';
+import type { BoxProps } from './host/host-props';
 import { CONTENT_MAX_WIDTH, SPACING } from './tokens';
 
-interface LayoutProps extends ViewProps {
+interface LayoutProps extends BoxProps {
   gap?: keyof typeof SPACING;
 }
 
@@ -27,10 +29,10 @@ const gapStyles = StyleSheet.create(
 );
 
 export function VStack({ gap, style, ...props }: LayoutProps): ReactNode {
-  return <View style={[gap && gapStyles[gap], style]} {...props} />;
+  return <Box style={[gap && gapStyles[gap], style]} {...props} />;
 }
 
 /** Centers its children vertically. */
 export function HStack({ gap, style, ...props }: LayoutProps): ReactNode {
-  return <View style={[layoutStyles.row, gap && gapStyles[gap], style]} {...props} />;
+  return <Box style={[layoutStyles.row, gap && gapStyles[gap], style]} {...props} />;
 }

@@ -1,9 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsStackedLayout } from './breakpoints';
+import { Box } from './host/host-components';
 import { Icon } from './icon';
+import { ChevronRight } from './icons';
 import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
 import { SPACING } from './tokens';
@@ -36,7 +37,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <Box style={styles.texts}>
         <Text variant="medium" numberOfLines={3}>
           {title}
         </Text>
@@ -46,7 +47,7 @@ export function ListRow({
           </Text>
         )}
         {isStacked && valueText}
-      </View>
+      </Box>
       {!isStacked && valueText}
       {hasChevron && <Icon source={ChevronRight} color="textMuted" />}
     </>
@@ -56,12 +57,12 @@ export function ListRow({
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <Box style={styles.row}>{content}</Box>
   );
   if (!trailing) return row;
   return (
     <HStack gap="sm">
-      <View style={layoutStyles.fill}>{row}</View>
+      <Box style={layoutStyles.fill}>{row}</Box>
       {trailing}
     </HStack>
   );

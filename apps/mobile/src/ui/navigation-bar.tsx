@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from './breakpoints';
+import { Box } from './host/host-components';
 import { Icon, type IconSource } from './icon';
 import type { Option } from './option';
 import { Text } from './text';
@@ -22,7 +22,7 @@ export function NavigationBar({ destinations, value, onChange }: NavigationBarPr
   const { top, bottom, left } = useSafeAreaInsets();
   const isRail = useIsWideLayout();
   return (
-    <View
+    <Box
       role="navigation"
       style={
         isRail
@@ -30,7 +30,7 @@ export function NavigationBar({ destinations, value, onChange }: NavigationBarPr
           : [styles.bar, { paddingBottom: bottom }]
       }
     >
-      <View role="tablist" style={isRail ? styles.railItems : styles.barItems}>
+      <Box role="tablist" style={isRail ? styles.railItems : styles.barItems}>
         {destinations.map((destination) => {
           const isSelected = destination.value === value;
           const color = isSelected ? 'primary' : 'textMuted';
@@ -44,17 +44,17 @@ export function NavigationBar({ destinations, value, onChange }: NavigationBarPr
               onPress={() => onChange(destination.value)}
               style={[styles.item, !isRail && styles.barItem]}
             >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Box style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                 <Icon source={destination.icon} size={22} color={color} />
-              </View>
+              </Box>
               <Text variant="label" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
                 {destination.label}
               </Text>
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

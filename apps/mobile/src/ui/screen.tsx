@@ -1,9 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { Box } from './host/host-components';
+import { ChevronLeft } from './icons';
 import { HStack, layoutStyles } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
@@ -15,13 +16,14 @@ export const HasBottomBarContext = createContext(false);
 
 /** The root of every screen: the background, inside the safe area. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const paddingBottom = use(HasBottomBarContext) ? 0 : bottom;
   const padding = { paddingTop: top, paddingRight: right, paddingBottom, paddingLeft: left };
   return (
-    <View role="main" style={[useStyles().screen, padding]}>
-      <View style={layoutStyles.fill}>{children}</View>
-    </View>
+    <Box role="main" style={[styles.screen, padding]}>
+      <Box style={styles.safeArea}>{children}</Box>
+    </Box>
   );
 }
 
@@ -55,13 +57,13 @@ export function BackHeader({
   return (
     <HStack style={[layoutStyles.content, styles.backHeader, style]}>
       <IconButton icon={ChevronLeft} label={texts.back} onPress={onBack} />
-      <View style={layoutStyles.fill}>
+      <Box style={layoutStyles.fill}>
         {title !== '' && (
           <Text variant="heading" headingLevel={1} numberOfLines={2}>
             {title}
           </Text>
         )}
-      </View>
+      </Box>
       {children}
     </HStack>
   );
@@ -69,6 +71,7 @@ export function BackHeader({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  safeArea: { flex: 1, position: 'relative' },
   largeHeader: {
     minHeight: 68,
     paddingTop: SPACING.lg,

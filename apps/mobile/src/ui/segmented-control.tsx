@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from './host/host-components';
 import type { SelectionProps } from './option';
 import { Text } from './text';
 import { createStylesHook } from './theme';
@@ -15,7 +15,7 @@ export function SegmentedControl<Value>({
 }: SelectionProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -26,15 +26,15 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <Box style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

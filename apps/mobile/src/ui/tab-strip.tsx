@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { Box } from './host/host-components';
 import type { SelectionProps } from './option';
 import { Text } from './text';
 import { createStylesHook } from './theme';
@@ -25,27 +26,27 @@ export function TabStrip<Value extends string>({
   const { scrollViewProps, recordItemLayout } = useCenteredSelection(value);
   return (
     <ScrollView {...scrollViewProps} style={styles.strip}>
-      <View role="tablist" aria-label={label} style={styles.tabs}>
+      <Box role="tablist" aria-label={label} style={styles.tabs}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              pressRetentionOffset={PRESS_RETENTION_OFFSET}
-              onPress={() => onChange(option.value)}
-              onLayout={(event) => recordItemLayout(option.value, event)}
-              style={styles.tab}
-            >
-              <Text variant="medium" color={isSelected ? 'primary' : 'textMuted'}>
-                {option.label}
-              </Text>
-              {isSelected && <View style={styles.indicator} />}
-            </Touchable>
+            <View key={option.value} onLayout={(event) => recordItemLayout(option.value, event)}>
+              <Touchable
+                role="tab"
+                aria-selected={isSelected}
+                pressRetentionOffset={PRESS_RETENTION_OFFSET}
+                onPress={() => onChange(option.value)}
+                style={styles.tab}
+              >
+                <Text variant="medium" color={isSelected ? 'primary' : 'textMuted'}>
+                  {option.label}
+                </Text>
+                {isSelected && <Box style={styles.indicator} />}
+              </Touchable>
+            </View>
           );
         })}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

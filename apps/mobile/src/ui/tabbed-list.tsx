@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
+import { Box } from './host/host-components';
 import type { SelectionProps } from './option';
 import { VirtualList } from './scroll-containers';
 import { TabStrip } from './tab-strip';
@@ -56,11 +57,11 @@ export function TabbedList<Item extends { id: string }>({
       </View>
     ),
     tabs: (
-      <View style={styles.tabs}>
+      <Box style={styles.tabs}>
         <TabStrip {...tabs} />
-      </View>
+      </Box>
     ),
-    summary: <View style={styles.summary}>{summary}</View>,
+    summary: <Box style={styles.summary}>{summary}</Box>,
   };
 
   return (

@@ -1,10 +1,10 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 
 import type { AccountChange, AccountChangeChoice } from '../../store/account/sign-in';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { UsersRound } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { EmptyState } from '../../ui/status-views';
 import { Text } from '../../ui/text';

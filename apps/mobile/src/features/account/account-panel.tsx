@@ -1,11 +1,10 @@
-import ImageDown from 'lucide-react-native/icons/image-down';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { useAction } from '../../shared/actions/use-action';
 import { useFormatter } from '../../store/hooks';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { ImageDown, UserRound } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';

@@ -5,7 +5,6 @@ import {
 } from '@pet-records/domain/api/auth';
 import { encodeMessage } from '@pet-records/domain/messages/message';
 import { toAsciiDigits } from '@pet-records/domain/numbers/decimal';
-import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 
@@ -18,6 +17,7 @@ import { type ChooseAccountChange, signIn } from '../../store/account/sign-in';
 import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Mail } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { useShowToast } from '../../ui/overlays/toast';
 import { EmptyState } from '../../ui/status-views';

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -7,6 +6,7 @@ import { listRejectedChanges } from '../../store/sync/sync-selectors';
 import type { RejectedChange } from '../../store/sync/sync-slice';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { CircleAlert } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/section-heading';

@@ -1,4 +1,3 @@
-import Cloud from 'lucide-react-native/icons/cloud';
 import { type ReactNode, useState } from 'react';
 
 import { useAction } from '../../shared/actions/use-action';
@@ -6,6 +5,7 @@ import { selectAccount } from '../../store/account/account-selectors';
 import { updateAccount } from '../../store/account/session';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
+import { Cloud } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { EmptyState } from '../../ui/status-views';
 import { CodeForm } from './code-form';

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
 import { selectIsPaymentOverdue } from '../../store/entitlement/entitlement-selectors';
@@ -10,6 +8,7 @@ import { selectCanSync } from '../../store/sync/sync-selectors';
 import type { SyncProgress } from '../../store/sync/sync-slice';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { CloudOff, RefreshCw } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/status-views';
 import { Text } from '../../ui/text';

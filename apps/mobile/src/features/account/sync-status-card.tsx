@@ -1,7 +1,3 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -17,6 +13,7 @@ import { selectSyncSummary, type SyncSummary } from '../../store/sync/sync-summa
 import { Card } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
 import { IconCircle } from '../../ui/icon-circle';
+import { CloudAlert, CloudCheck, CloudOff, CloudUpload } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, type Tone, TONES } from '../../ui/tokens';

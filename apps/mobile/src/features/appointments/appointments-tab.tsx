@@ -2,7 +2,6 @@ import { getDatePart } from '@pet-records/domain/calendar/calendar-date';
 import { formatRelativeDay } from '@pet-records/domain/formatting/relative-time';
 import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
 import type { Appointment } from '@pet-records/domain/tables/tables';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
 import { getTypeIcon } from '../../shared/lookups/type-icons';
@@ -12,6 +11,7 @@ import { PetReminderBanner } from '../../shared/reminders/reminder-banner';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectNow, selectToday } from '../../store/household/household-time';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { CalendarDays } from '../../ui/icons';
 import { Text } from '../../ui/text';
 
 function AppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {

@@ -1,6 +1,4 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +10,7 @@ import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { type ArchivedPet, selectArchivedPets } from '../../store/pets/pet-list-selectors';
 import { IconButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
+import { Archive, ArchiveRestore } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { BackHeader, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/status-views';

@@ -1,11 +1,11 @@
 import { computeCostTotals, type CostGroup } from '@pet-records/domain/costs/cost-totals';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { Bar } from '../../ui/charts/bar';
 import { Icon } from '../../ui/icon';
+import { ChevronRight } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';

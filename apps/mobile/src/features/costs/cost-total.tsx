@@ -1,11 +1,11 @@
 import type { CostItem } from '@pet-records/domain/costs/cost-items';
 import { COST_RANGES, type CostRange } from '@pet-records/domain/costs/cost-ranges';
 import { computeCostTotals } from '@pet-records/domain/costs/cost-totals';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
+import { Wallet } from '../../ui/icons';
 import { LabeledValue } from '../../ui/labeled-value';
 import { HStack, VStack } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';

@@ -1,5 +1,4 @@
 import type { Pet } from '@pet-records/domain/tables/tables';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
@@ -15,6 +14,7 @@ import { useRoutePet } from '../../shared/navigation/use-route-pet';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/household/household-time';
 import { MAX_PDF_MEGABYTES } from '../../store/media/add-document';
+import { FileText } from '../../ui/icons';
 import { EmptyState } from '../../ui/status-views';
 
 function AddDocumentsForm({ pet }: { pet: Pet }): ReactNode {

@@ -1,7 +1,6 @@
 import { attachmentFields } from '@pet-records/domain/tables/definitions/attachments';
 import type { Attachment } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
@@ -25,6 +24,7 @@ import { updateRow } from '../../store/tables/row-thunks';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { Trash } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { useAttachedRecord } from './use-attached-record';

@@ -1,6 +1,5 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import type { Attachment, Pet } from '@pet-records/domain/tables/tables';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 
 import { DocumentRow } from '../../shared/media/document-row';
@@ -12,6 +11,7 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { FloatingButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
+import { Plus } from '../../ui/icons';
 import { BackHeader, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/status-views';
 import { useAttachedRecord } from './use-attached-record';

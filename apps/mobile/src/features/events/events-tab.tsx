@@ -1,6 +1,5 @@
 import { getFirstLine, joinParts } from '@pet-records/domain/formatting/text';
 import type { PetEvent } from '@pet-records/domain/tables/tables';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 
 import { getTypeIcon } from '../../shared/lookups/type-icons';
@@ -8,6 +7,7 @@ import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { RecordRow } from '../../shared/records/record-row';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
+import { NotebookPen } from '../../ui/icons';
 
 function EventRow({ event }: { event: PetEvent }): ReactNode {
   const { formatDate } = useFormatter();

@@ -7,8 +7,6 @@ import {
 } from '@pet-records/domain/treatments/treatment-list';
 import { findPrescribedPhase } from '@pet-records/domain/treatments/treatment-status';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 
 import { useZoneSuffix } from '../../shared/doses/use-zone-suffix';
@@ -24,8 +22,8 @@ import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
 import { FloatingButton } from '../../ui/button';
 import { CardSegment } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { IconCircle } from '../../ui/icon-circle';
+import { RowIcon } from '../../ui/icon-circle';
+import { HeartPulse, Plus } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
@@ -60,7 +58,6 @@ const HealthRow = memo(function HealthRow({
       formatPrescription(prescription, formatter),
   );
   const { text, color } = formatStatus(treatment, status, time, formatter, useZoneSuffix());
-  const isPast = section === 'past';
   return (
     <>
       {position.isFirst && (
@@ -69,12 +66,10 @@ const HealthRow = memo(function HealthRow({
       <CardSegment {...position}>
         <ListRow
           leading={
-            <IconCircle tone={isPast ? 'neutral' : 'info'} padding={10}>
-              <Icon
-                source={getTypeIcon('healthType', entry.typeId)}
-                color={isPast ? 'textMuted' : 'primary'}
-              />
-            </IconCircle>
+            <RowIcon
+              icon={getTypeIcon('healthType', entry.typeId)}
+              tone={section === 'past' ? 'neutral' : 'info'}
+            />
           }
           title={name}
           subtitle={

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../../ui/host/host-components';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
 
@@ -12,9 +12,9 @@ export type DotShape = 'filled' | 'muted' | 'ring' | 'dash' | 'cross';
 export function StateDot({ shape }: { shape: DotShape }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.dot, styles[shape]]}>
-      {shape === 'cross' && <View style={styles.crossbar} />}
-    </View>
+    <Box style={[styles.dot, styles[shape]]}>
+      {shape === 'cross' && <Box style={styles.crossbar} />}
+    </Box>
   );
 }
 

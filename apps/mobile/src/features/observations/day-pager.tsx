@@ -4,13 +4,12 @@ import {
   findAdjacentDates,
   type ObservationHistory,
 } from '@pet-records/domain/observations/observation-history';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/household/household-time';
 import { Icon, type IconSource } from '../../ui/icon';
+import { ChevronLeft, ChevronRight } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';

@@ -1,6 +1,4 @@
 import type { Observation } from '@pet-records/domain/tables/tables';
-import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -18,6 +16,7 @@ import {
 } from '../../store/observations/observation-timers';
 import { Button } from '../../ui/button';
 import { ChipRow } from '../../ui/chip';
+import { Plus, Timer } from '../../ui/icons';
 import { FieldRow } from '../../ui/inputs/field-row';
 import {
   type ObservationContext,

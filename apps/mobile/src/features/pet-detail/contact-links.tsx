@@ -1,9 +1,5 @@
 import { createMessage } from '@pet-records/domain/messages/message';
 import { type ContactLink, listContactLinks } from '@pet-records/domain/pets/contact-links';
-import Globe from 'lucide-react-native/icons/globe';
-import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 
@@ -11,6 +7,7 @@ import { useAction } from '../../shared/actions/use-action';
 import { useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
+import { Globe, Mail, MapPin, Phone } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';

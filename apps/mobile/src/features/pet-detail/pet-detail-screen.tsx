@@ -1,8 +1,6 @@
 import { parseCostRange } from '@pet-records/domain/costs/cost-ranges';
 import type { Pet } from '@pet-records/domain/tables/tables';
 import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
@@ -12,6 +10,7 @@ import { useRoutePet } from '../../shared/navigation/use-route-pet';
 import type { PetTab } from '../../shared/records/pet-tab';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
+import { Pencil, Printer } from '../../ui/icons';
 import { BackHeader, Screen } from '../../ui/screen';
 import { TabbedList } from '../../ui/tabbed-list';
 import { appointmentsTab } from '../appointments/appointments-tab';

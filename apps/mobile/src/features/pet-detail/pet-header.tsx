@@ -1,8 +1,6 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { formatPetAge } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/tables/tables';
-import Archive from 'lucide-react-native/icons/archive';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +13,7 @@ import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { Banner } from '../../ui/banner';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Icon } from '../../ui/icon';
+import { Archive, ChevronRight } from '../../ui/icons';
 import { layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
@@ -87,6 +86,6 @@ export const PetHeader = memo(function PetHeader({ pet }: { pet: Pet }): ReactNo
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
-  identity: { paddingRight: SPACING.xl },
+  identity: { position: 'relative', paddingRight: SPACING.xl },
   profileButton: { alignItems: 'flex-end' },
 });

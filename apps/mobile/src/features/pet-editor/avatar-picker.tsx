@@ -22,18 +22,18 @@ export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode 
     <ScrollView {...scrollViewProps} style={styles.scrollView}>
       <View role="radiogroup" aria-label={formatMessage('pets.editor.avatar')} style={styles.row}>
         {AVATAR_NAMES.map((name) => (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-label={formatMessage(`pets.avatars.${name}`)}
-            aria-checked={name === value}
-            onPress={() => onChange(name)}
-            onLayout={(event) => recordItemLayout(name, event)}
-          >
-            <View style={[styles.outline, name === value && styles.selectedOutline]}>
-              <Avatar name={name} size={40} />
-            </View>
-          </Touchable>
+          <View key={name} onLayout={(event) => recordItemLayout(name, event)}>
+            <Touchable
+              role="radio"
+              aria-label={formatMessage(`pets.avatars.${name}`)}
+              aria-checked={name === value}
+              onPress={() => onChange(name)}
+            >
+              <View style={[styles.outline, name === value && styles.selectedOutline]}>
+                <Avatar name={name} size={40} />
+              </View>
+            </Touchable>
+          </View>
         ))}
       </View>
     </ScrollView>

@@ -1,8 +1,5 @@
 import type { Pet } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useAction } from '../../shared/actions/use-action';
@@ -13,6 +10,7 @@ import { deletePet } from '../../store/pets/delete-pet';
 import { selectPet, selectPetRecords } from '../../store/pets/pet-selectors';
 import { archivePet } from '../../store/treatments/archive-pet';
 import { Button } from '../../ui/button';
+import { Archive, ArchiveRestore, Trash } from '../../ui/icons';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';

@@ -1,5 +1,4 @@
 import { SEXES } from '@pet-records/domain/tables/definitions/pets';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { CheckboxField, SegmentedField } from '../../shared/forms/choice-fields';
@@ -9,6 +8,7 @@ import type { FormControl } from '../../shared/forms/use-field';
 import { LookupField } from '../../shared/lookups/lookup-field';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { Plus } from '../../ui/icons';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { VStack } from '../../ui/layout';
 import type { PetValues } from './pet-form';

@@ -1,7 +1,5 @@
 import type { RowMove } from '@pet-records/domain/tables/sort-index';
 import type { Pet } from '@pet-records/domain/tables/tables';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
@@ -9,6 +7,7 @@ import { useAction } from '../../shared/actions/use-action';
 import { useFormatter } from '../../store/hooks';
 import { movePet } from '../../store/pets/move-pet';
 import { Icon } from '../../ui/icon';
+import { ChevronDown, ChevronUp } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';

@@ -1,7 +1,6 @@
 import { joinParts } from '@pet-records/domain/formatting/text';
 import { formatPetAge } from '@pet-records/domain/pets/profile-text';
 import type { Pet } from '@pet-records/domain/tables/tables';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 
 import { PetAvatar } from '../../shared/pets/pet-avatar';
@@ -10,6 +9,7 @@ import { selectToday } from '../../store/household/household-time';
 import { selectLookupLabel } from '../../store/lookups/lookup-selectors';
 import { useIsStackedLayout } from '../../ui/breakpoints';
 import { Icon } from '../../ui/icon';
+import { ChevronRight } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';

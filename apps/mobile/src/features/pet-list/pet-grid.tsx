@@ -1,8 +1,9 @@
 import type { PetSection } from '@pet-records/domain/pets/pet-groups';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { openPet } from '../../shared/navigation/routes';
+import { Box } from '../../ui/host/host-components';
 import { layoutStyles } from '../../ui/layout';
 import { VirtualList } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
@@ -42,11 +43,11 @@ export function PetGrid({
     return (
       <>
         {startIndex === 0 && label !== null && <SectionHeading title={label} />}
-        <View style={[styles.row, startIndex > 0 && styles.subsequentRow]}>
+        <Box style={[styles.row, startIndex > 0 && styles.subsequentRow]}>
           {Array.from({ length: columnCount }, (_, columnIndex) => {
             const pet = pets[startIndex + columnIndex];
             return (
-              <View key={pet?.id ?? columnIndex} style={layoutStyles.fill}>
+              <Box key={pet?.id ?? columnIndex} style={layoutStyles.fill}>
                 {pet && (
                   <PetCard
                     pet={pet}
@@ -54,10 +55,10 @@ export function PetGrid({
                     trailing={hasMoveButtons && <MoveButtons pet={pet} pets={pets} />}
                   />
                 )}
-              </View>
+              </Box>
             );
           })}
-        </View>
+        </Box>
       </>
     );
   }

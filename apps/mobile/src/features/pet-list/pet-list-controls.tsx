@@ -1,12 +1,11 @@
 import { PET_SORT_MODES } from '@pet-records/domain/schemas/settings';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useState } from 'react';
 
 import { useUpdateSettings } from '../../shared/settings/use-update-settings';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settings';
 import { IconButton } from '../../ui/button';
+import { ArrowUpDown, Layers } from '../../ui/icons';
 import { OptionSheet } from '../../ui/overlays/option-sheet';
 
 export function PetListControls(): ReactNode {

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import PawPrint from 'lucide-react-native/icons/paw-print';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectArchivedPets, selectListedPets } from '../../store/pets/pet-list-selectors';
 import { Button } from '../../ui/button';
+import { Archive, PawPrint } from '../../ui/icons';
 import { EmptyState } from '../../ui/status-views';
 import { SPACING } from '../../ui/tokens';
 

@@ -1,7 +1,4 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Scale from 'lucide-react-native/icons/scale';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +12,7 @@ import { selectAvailablePetSlots, selectPets } from '../../store/pets/pet-select
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
 import { Button, FloatingButton, IconButton } from '../../ui/button';
+import { Plus, Scale, Search } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { LargeHeader, Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';

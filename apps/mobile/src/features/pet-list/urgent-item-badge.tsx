@@ -1,8 +1,5 @@
 import type { Pet } from '@pet-records/domain/tables/tables';
 import { describeUrgentItem, findMostUrgentItem } from '@pet-records/domain/upcoming/due-items';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useMemo } from 'react';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -10,6 +7,7 @@ import { selectLocalTime } from '../../store/household/household-time';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { selectPetRecords } from '../../store/pets/pet-selectors';
 import { Badge } from '../../ui/banner';
+import { Calendar, CircleAlert, Clock } from '../../ui/icons';
 
 const BADGE_PROPS_BY_URGENCY = {
   overdue: { tone: 'error', icon: CircleAlert },

@@ -1,6 +1,5 @@
 import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import { photoFields } from '@pet-records/domain/tables/definitions/photos';
-import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import * as v from 'valibot';
@@ -20,6 +19,7 @@ import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { addPhoto, type NewPhoto } from '../../store/photos/add-photo';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Images } from '../../ui/icons';
 import { Sheet } from '../../ui/overlays/sheet';
 import { EmptyState, ProgressBar } from '../../ui/status-views';
 

@@ -1,6 +1,4 @@
 import type { Photo } from '@pet-records/domain/tables/tables';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +6,7 @@ import { PhotoImage } from '../../shared/media/photo-image';
 import { useImageFile } from '../../shared/media/use-image-file';
 import { useFormatter } from '../../store/hooks';
 import type { Size } from '../../ui/gallery/gallery-props';
+import { CloudOff, ImageOff } from '../../ui/icons';
 import { EmptyState, LoadingState } from '../../ui/status-views';
 
 /** The gallery limits panning to the slide's bounds, so those must be the image's. */

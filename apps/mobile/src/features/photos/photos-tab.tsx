@@ -1,8 +1,6 @@
 import { getFirstLine } from '@pet-records/domain/formatting/text';
 import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import type { Photo } from '@pet-records/domain/tables/tables';
-import Images from 'lucide-react-native/icons/images';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +10,7 @@ import { EmptyTab, type PetTab, type PetTabProps } from '../../shared/records/pe
 import { useFormatter, useInstantFormatter } from '../../store/hooks';
 import { selectRecordsNewestFirst } from '../../store/pets/pet-selectors';
 import { FloatingButton } from '../../ui/button';
+import { Images, Plus } from '../../ui/icons';
 import { HStack } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';

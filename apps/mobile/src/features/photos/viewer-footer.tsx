@@ -1,11 +1,10 @@
 import type { Photo } from '@pet-records/domain/tables/tables';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useFormatter, useInstantFormatter } from '../../store/hooks';
 import { Icon, type IconSource } from '../../ui/icon';
+import { ChevronLeft, ChevronRight } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
@@ -20,7 +19,12 @@ interface StepButtonProps {
 
 function StepButton({ icon, label, onPress }: StepButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} disabled={!onPress} onPress={onPress} style={useStyles().button}>
+    <Touchable
+      aria-label={label}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+      style={useStyles().button}
+    >
       <Icon source={icon} size={22} />
     </Touchable>
   );

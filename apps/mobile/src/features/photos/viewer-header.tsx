@@ -1,9 +1,5 @@
 import type { Pet, Photo } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
-import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useAction } from '../../shared/actions/use-action';
@@ -13,6 +9,7 @@ import { useFormatter, useInstantFormatter } from '../../store/hooks';
 import { deleteMedia } from '../../store/media/delete-media';
 import { updateRow } from '../../store/tables/row-thunks';
 import { IconButton } from '../../ui/button';
+import { CircleUserRound, Pencil, Share, Trash } from '../../ui/icons';
 import { useConfirm } from '../../ui/overlays/confirm';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader } from '../../ui/screen';

@@ -2,12 +2,12 @@ import type {
   PlannedNotification,
   ReminderData,
 } from '@pet-records/domain/reminders/reminder-data';
-import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { Bell } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/overlays/sheet';

@@ -2,7 +2,6 @@ import { isLocalDateTime } from '@pet-records/domain/calendar/calendar-date';
 import { findDose, getDoseKey } from '@pet-records/domain/treatments/doses';
 import { getTreatment } from '@pet-records/domain/treatments/treatment';
 import { router, useLocalSearchParams } from 'expo-router';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import { DoseActionsProvider } from '../../shared/doses/dose-actions';
@@ -13,6 +12,7 @@ import { selectLocalTime } from '../../store/household/household-time';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
+import { BellOff } from '../../ui/icons';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';

@@ -1,5 +1,4 @@
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 
 import { DELIVERY_SETTINGS } from '../../services/notification-scheduler';
@@ -17,6 +16,7 @@ import { openDeliverySetting, sendTestNotification } from '../../store/reminders
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
+import { BellRing } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { BackHeader, Screen } from '../../ui/screen';

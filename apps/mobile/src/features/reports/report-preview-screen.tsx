@@ -1,8 +1,4 @@
 import type { Report } from '@pet-records/domain/reports/report-model';
-import FileDown from 'lucide-react-native/icons/file-down';
-import Printer from 'lucide-react-native/icons/printer';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +7,7 @@ import { goBack } from '../../shared/navigation/routes';
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
 import { useFormatter } from '../../store/hooks';
 import { Button, IconButton } from '../../ui/button';
+import { FileDown, Printer, SlidersHorizontal, TriangleAlert } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { BackHeader, Screen } from '../../ui/screen';
 import { EmptyState, LoadingState } from '../../ui/status-views';

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +8,7 @@ import { selectPets } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { ChartBar, FileText } from '../../ui/icons';
 import { layoutStyles } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { LargeHeader, Screen } from '../../ui/screen';

@@ -1,20 +1,22 @@
 import { estimateTextWidth } from '@pet-records/domain/charts/chart-model';
 import { REPORT_SECTIONS, type ReportSection } from '@pet-records/domain/reports/report-sections';
-import Activity from 'lucide-react-native/icons/activity';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Syringe from 'lucide-react-native/icons/syringe';
-import Wallet from 'lucide-react-native/icons/wallet';
-import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { Icon, type IconSource } from '../../ui/icon';
+import {
+  Activity,
+  CalendarClock,
+  ClipboardCheck,
+  GraduationCap,
+  HeartPulse,
+  NotebookPen,
+  Stethoscope,
+  Syringe,
+  Wallet,
+  Weight,
+} from '../../ui/icons';
 import { FieldFrame } from '../../ui/inputs/field-frame';
 import { layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';

@@ -1,11 +1,10 @@
 import type { SearchResults } from '@pet-records/domain/search/search';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { CardSegment } from '../../ui/card';
+import { Search, SearchX } from '../../ui/icons';
 import { VirtualList } from '../../ui/scroll-containers';
 import { SectionHeading } from '../../ui/section-heading';
 import { EmptyState } from '../../ui/status-views';

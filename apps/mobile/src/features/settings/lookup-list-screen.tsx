@@ -1,8 +1,5 @@
 import type { LookupItem } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { useAction } from '../../shared/actions/use-action';
@@ -14,6 +11,7 @@ import { removeLookupItem, restoreLookupItem } from '../../store/lookups/edit-lo
 import { selectLookupOptions } from '../../store/lookups/lookup-selectors';
 import { FloatingButton, IconButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
+import { Pencil, Plus, Trash } from '../../ui/icons';
 import { HStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/overlays/sheet';

@@ -1,12 +1,7 @@
 import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
-import Activity from 'lucide-react-native/icons/activity';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Layers from 'lucide-react-native/icons/layers';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import PawPrint from 'lucide-react-native/icons/paw-print';
 
 import type { IconSource } from '../../ui/icon';
+import { Activity, CalendarDays, HeartPulse, Layers, NotebookPen, PawPrint } from '../../ui/icons';
 
 export interface LookupList {
   kind: LookupKind;

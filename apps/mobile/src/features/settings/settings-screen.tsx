@@ -1,13 +1,6 @@
 import { summarizePlan } from '@pet-records/domain/reminders/plan-summary';
 import { currencySymbolSchema } from '@pet-records/domain/schemas/settings';
 import { type Href, router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import Bell from 'lucide-react-native/icons/bell';
-import Cloud from 'lucide-react-native/icons/cloud';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
 import { LanguageNotice } from '../../shared/settings/language-notice';
@@ -24,6 +17,7 @@ import { selectFormatter, selectSettings } from '../../store/settings/settings';
 import { selectSyncSummary } from '../../store/sync/sync-summary';
 import { CardRows } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
+import { Archive, Bell, Cloud, DatabaseBackup, FileInput, FileOutput, Star } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { LargeHeader, Screen } from '../../ui/screen';

@@ -1,11 +1,9 @@
-import Cloud from 'lucide-react-native/icons/cloud';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { Icon } from '../../ui/icon';
+import { Cloud, PawPrint, ShieldCheck } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';

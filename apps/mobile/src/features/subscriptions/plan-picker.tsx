@@ -1,7 +1,4 @@
 import type { Plan } from '@pet-records/domain/api/billing';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 
 import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
@@ -9,6 +6,7 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Badge, Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { Circle, CircleCheck, Tag } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { LoadingState } from '../../ui/status-views';
 import { Text } from '../../ui/text';

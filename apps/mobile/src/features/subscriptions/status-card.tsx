@@ -3,7 +3,6 @@ import {
   FREE_PET_LIMIT,
   isPaymentOverdue,
 } from '@pet-records/domain/billing/entitlement';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -17,6 +16,7 @@ import { selectInstantFormatter } from '../../store/settings/instant-formatter';
 import { selectFormatter } from '../../store/settings/settings';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { Check } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 

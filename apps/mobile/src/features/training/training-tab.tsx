@@ -1,11 +1,11 @@
 import { joinParts, truncateText } from '@pet-records/domain/formatting/text';
 import type { TrainingEntry } from '@pet-records/domain/tables/tables';
-import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 
 import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { RecordRow } from '../../shared/records/record-row';
 import { useFormatter } from '../../store/hooks';
+import { Award } from '../../ui/icons';
 
 /** Includes the ellipsis. */
 const MAX_PREVIEW_LENGTH = 81;

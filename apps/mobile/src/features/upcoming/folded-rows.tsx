@@ -5,12 +5,8 @@ import { findRecentDose } from '@pet-records/domain/treatments/dose-warnings';
 import type { Dose } from '@pet-records/domain/treatments/doses';
 import { getTreatmentName } from '@pet-records/domain/treatments/prescription-text';
 import type { DoseGroup, SectionName } from '@pet-records/domain/upcoming/sections';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DoseRing } from '../../shared/doses/dose-ring';
 import { ControlledRow, useDoseTitle } from '../../shared/doses/dose-row';
@@ -18,8 +14,10 @@ import { useZoneSuffix } from '../../shared/doses/use-zone-suffix';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
+import { Box } from '../../ui/host/host-components';
 import { Icon } from '../../ui/icon';
-import { IconCircle } from '../../ui/icon-circle';
+import { RowIcon } from '../../ui/icon-circle';
+import { ChevronDown, ChevronUp, PawPrint, Repeat } from '../../ui/icons';
 import { HStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/section-heading';
@@ -109,16 +107,12 @@ export function DoseGroupRow({
           )}
         </>
       }
-      leading={
-        <IconCircle tone="info" padding={10}>
-          <Icon source={PawPrint} color="primary" />
-        </IconCircle>
-      }
+      leading={<RowIcon icon={PawPrint} />}
       onPress={isOverdue ? undefined : onToggle}
     >
       {dueDoses.length > 0 && <DoseRing doses={dueDoses} description={`${title}, ${dueText}`} />}
       {isOverdue ? (
-        <View style={styles.chevron} />
+        <Box style={styles.chevron} />
       ) : (
         <Touchable
           aria-label={formatMessage('upcoming.eachPet', { dose: title })}
@@ -151,11 +145,7 @@ export function RoutineRow({
       <ListRow
         title={formatMessage('upcoming.dailyDoses', { count: doses.length })}
         subtitle={formatList([...names], MAX_NAME_COUNT)}
-        leading={
-          <IconCircle tone="info" padding={10}>
-            <Icon source={Repeat} color="primary" />
-          </IconCircle>
-        }
+        leading={<RowIcon icon={Repeat} />}
         trailing={<Icon source={isExpanded ? ChevronUp : ChevronDown} color="textMuted" />}
       />
     </Touchable>

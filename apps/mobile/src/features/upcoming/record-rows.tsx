@@ -8,8 +8,6 @@ import type { DueAppointment } from '@pet-records/domain/upcoming/due-items';
 import type { SectionName } from '@pet-records/domain/upcoming/sections';
 import type { RunOut } from '@pet-records/domain/upcoming/upcoming';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,7 +19,8 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { IconCircle } from '../../ui/icon-circle';
+import { RowIcon } from '../../ui/icon-circle';
+import { Bell, Package } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { useDueText } from './use-due-text';
 
@@ -86,11 +85,7 @@ export function RunOutRow({ item: { start, treatment } }: { item: RunOut }): Rea
     <ListRow
       title={formatMessage('upcoming.runsOut', { name })}
       subtitle={joinParts(pet.name, formatDateAs(getDatePart(start), 'shortWeekdayMonthDay'))}
-      leading={
-        <IconCircle tone="warning" padding={10}>
-          <Icon source={Package} color="warning" />
-        </IconCircle>
-      }
+      leading={<RowIcon icon={Package} tone="warning" />}
       onPress={() => router.navigate(path)}
       trailing={
         <Button

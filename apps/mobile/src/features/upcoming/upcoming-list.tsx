@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { ReminderBanner } from '../../shared/reminders/reminder-banner';
 import { SyncNotice } from '../../shared/sync/sync-notice';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { CalendarCheck } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { VirtualList } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';

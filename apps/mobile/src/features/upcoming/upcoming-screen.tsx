@@ -1,10 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { type ReactNode, useState } from 'react';
 
 import { DoseActionsProvider } from '../../shared/doses/dose-actions';
 import { useAppSelector, useAppStore, useFormatter } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
+import { CalendarPlus } from '../../ui/icons';
 import { LargeHeader, Screen } from '../../ui/screen';
 import { UpcomingList } from './upcoming-list';
 import { selectUpcomingSections, type UpcomingSections } from './upcoming-selectors';

@@ -1,6 +1,5 @@
 import { getTimePart } from '@pet-records/domain/calendar/calendar-date';
 import { getZoneCity } from '@pet-records/domain/upcoming/zone-change';
-import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
@@ -9,6 +8,7 @@ import { selectPets } from '../../store/pets/pet-selectors';
 import type { RootState } from '../../store/root-reducer';
 import { selectSettings } from '../../store/settings/settings';
 import { Banner } from '../../ui/banner';
+import { Globe } from '../../ui/icons';
 import { ZoneSheet } from './zone-sheet';
 
 /** The device's zone, if it differs from the household's and the user has not been asked about it. */

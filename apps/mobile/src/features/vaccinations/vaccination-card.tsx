@@ -4,9 +4,6 @@ import {
   formatVaccinationStatus,
 } from '@pet-records/domain/vaccinations/vaccination-text';
 import type { Vaccination, VaccinationStatus } from '@pet-records/domain/vaccinations/vaccinations';
-import Shield from 'lucide-react-native/icons/shield';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +14,7 @@ import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import type { IconSource } from '../../ui/icon';
 import { IconRow } from '../../ui/icon-row';
+import { Shield, ShieldAlert, ShieldCheck } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';

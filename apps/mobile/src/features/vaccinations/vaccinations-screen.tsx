@@ -1,8 +1,6 @@
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import type { PetRecords } from '@pet-records/domain/tables/tables';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
-import Share from 'lucide-react-native/icons/share';
-import Shield from 'lucide-react-native/icons/shield';
 import { type ReactNode, useState } from 'react';
 
 import { NotFoundScreen } from '../../shared/navigation/not-found-screen';
@@ -12,6 +10,7 @@ import { PetSectionScreen, useRouteRecords } from '../../shared/records/pet-sect
 import { LastDoseSheet } from '../../shared/treatments/last-dose-sheet';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { Share, Shield } from '../../ui/icons';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
 import { useVaccinations } from './use-vaccinations';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -13,6 +12,7 @@ import { RecordEditor } from '../../shared/records/record-editor';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPetGroups } from '../../store/pets/pet-list-selectors';
 import { Button } from '../../ui/button';
+import { Layers } from '../../ui/icons';
 import { weightForm, type WeightValues } from './weight-form';
 
 /** Renders nothing unless the pet shares its group with another. */

@@ -1,12 +1,12 @@
 import type { Row } from '@pet-records/domain/tables/tables';
 import { formatWeightChange } from '@pet-records/domain/weights/weight-change';
-import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 
 import { openRecord } from '../../shared/navigation/routes';
 import { createRecordTab, EmptyTab } from '../../shared/records/pet-tab';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPet } from '../../store/pets/pet-selectors';
+import { Weight } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { WeightSummary } from './weight-summary';
 

@@ -1,11 +1,10 @@
 import type { Dose } from '@pet-records/domain/treatments/doses';
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
+import { Box } from '../../ui/host/host-components';
 import { Icon } from '../../ui/icon';
+import { Check, Minus } from '../../ui/icons';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -24,7 +23,7 @@ interface DoseRingProps {
 /** Apart from `DoseRing`, so that the throttle renders one view per row. */
 function ThrottledView({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  return <View style={use(IsThrottledContext) && styles.throttled}>{children}</View>;
+  return <Box style={use(IsThrottledContext) && styles.throttled}>{children}</Box>;
 }
 
 export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
@@ -44,7 +43,7 @@ export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
         aria-label={formatMessage('doses.markDone', { dose: description })}
         onPress={handlePress}
       >
-        <View
+        <Box
           style={[styles.ring, doses.some(({ state }) => state === 'overdue') && styles.overdue]}
         />
       </Touchable>
@@ -56,9 +55,9 @@ export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
 export function DoseMark({ isGiven }: { isGiven: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.ring, isGiven ? styles.given : styles.skipped]}>
+    <Box style={[styles.ring, isGiven ? styles.given : styles.skipped]}>
       <Icon source={isGiven ? Check : Minus} size={18} color={isGiven ? 'onPrimary' : 'warning'} />
-    </View>
+    </Box>
   );
 }
 

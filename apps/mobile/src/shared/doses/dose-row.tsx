@@ -4,16 +4,17 @@ import { formatDoseAmount } from '@pet-records/domain/treatments/dose-amounts';
 import { isDueSoon } from '@pet-records/domain/treatments/dose-warnings';
 import { type Dose, getDoseAmount } from '@pet-records/domain/treatments/doses';
 import { getTreatmentName } from '@pet-records/domain/treatments/prescription-text';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLocalTime, selectToday } from '../../store/household/household-time';
 import { selectLookupIndex } from '../../store/lookups/lookup-selectors';
 import { useIsStackedLayout } from '../../ui/breakpoints';
+import { Box } from '../../ui/host/host-components';
 import { Icon } from '../../ui/icon';
-import { IconCircle } from '../../ui/icon-circle';
+import { RowIcon } from '../../ui/icon-circle';
+import { EllipsisVertical } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { SPACING } from '../../ui/tokens';
@@ -39,9 +40,9 @@ export function ControlledRow({
   const isStacked = useIsStackedLayout();
   return (
     <HStack style={layoutStyles.wrap}>
-      <View style={[styles.content, isStacked && styles.stackedContent]}>
+      <Box style={[styles.content, isStacked && styles.stackedContent]}>
         <ListRow {...rowProps} {...(isStacked && { leading: null })} />
-      </View>
+      </Box>
       <HStack style={styles.controls}>{children}</HStack>
     </HStack>
   );
@@ -82,9 +83,7 @@ export function DoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps):
         showsPet ? (
           <PetAvatar pet={pet} size={DOSE_AVATAR_SIZE} />
         ) : (
-          <IconCircle tone="info" padding={10}>
-            <Icon source={getTypeIcon('healthType', entry.typeId)} color="primary" />
-          </IconCircle>
+          <RowIcon icon={getTypeIcon('healthType', entry.typeId)} />
         )
       }
       onPress={openDetails}
@@ -99,9 +98,9 @@ export function DoseRow({ dose, showsPet, dueText, ...rowProps }: DoseRowProps):
         style={layoutStyles.row}
       >
         {log && <DoseMark isGiven={log.status === 'done'} />}
-        <View style={styles.menuIcon}>
+        <Box style={styles.menuIcon}>
           <Icon source={EllipsisVertical} color="textMuted" />
-        </View>
+        </Box>
       </Touchable>
     </ControlledRow>
   );

@@ -2,12 +2,12 @@ import { formatDayAndTime } from '@pet-records/domain/formatting/relative-time';
 import { joinParts } from '@pet-records/domain/formatting/text';
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { formatLogStatus } from '@pet-records/domain/treatments/dose-text';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { useAppSelector, useAppStore, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
 import { IconButton } from '../../ui/button';
+import { Trash } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { ActionStatus } from '../actions/action-status';

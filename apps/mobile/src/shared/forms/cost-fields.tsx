@@ -1,10 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { Plus } from '../../ui/icons';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { VStack } from '../../ui/layout';
 import type { CostValues } from './cost-form';

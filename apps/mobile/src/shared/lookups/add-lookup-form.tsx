@@ -2,7 +2,6 @@ import {
   type LookupKind,
   lookupItemFields,
 } from '@pet-records/domain/tables/definitions/lookup-items';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
@@ -10,6 +9,7 @@ import { useAppDispatch, useFormatter } from '../../store/hooks';
 import { addLookupItem } from '../../store/lookups/add-lookup-item';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Plus } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { fromRequiredText } from '../forms/form-schemas';
 import { TextField } from '../forms/text-fields';

@@ -3,30 +3,32 @@ import {
   findDefaultItemName,
 } from '@pet-records/domain/lookups/default-items';
 import type { LookupKind } from '@pet-records/domain/tables/definitions/lookup-items';
-import Activity from 'lucide-react-native/icons/activity';
-import Bandage from 'lucide-react-native/icons/bandage';
-import Bone from 'lucide-react-native/icons/bone';
-import Bug from 'lucide-react-native/icons/bug';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Flag from 'lucide-react-native/icons/flag';
-import House from 'lucide-react-native/icons/house';
-import Leaf from 'lucide-react-native/icons/leaf';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Pill from 'lucide-react-native/icons/pill';
-import Scissors from 'lucide-react-native/icons/scissors';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import Siren from 'lucide-react-native/icons/siren';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Syringe from 'lucide-react-native/icons/syringe';
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import Umbrella from 'lucide-react-native/icons/umbrella';
-import Wind from 'lucide-react-native/icons/wind';
-import Zap from 'lucide-react-native/icons/zap';
 
 import type { IconSource } from '../../ui/icon';
+import {
+  Activity,
+  Bandage,
+  Bone,
+  Bug,
+  CalendarClock,
+  Droplet,
+  Flag,
+  House,
+  Leaf,
+  NotebookPen,
+  PawPrint,
+  Pill,
+  Scissors,
+  ShoppingBag,
+  Siren,
+  Sparkles,
+  Stethoscope,
+  Syringe,
+  Thermometer,
+  Umbrella,
+  Wind,
+  Zap,
+} from '../../ui/icons';
 
 const ICONS_BY_KIND: Record<LookupKind, IconSource> = {
   apptType: CalendarClock,

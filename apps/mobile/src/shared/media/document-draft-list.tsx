@@ -1,9 +1,9 @@
 import { MAX_LINE_LENGTH } from '@pet-records/domain/schemas/fields';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Icon } from '../../ui/icon';
+import { FileText } from '../../ui/icons';
 import { TextInput } from '../../ui/inputs/text-input';
 import { DraftRow } from './draft-row';
 import { PhotoImage } from './photo-image';

@@ -1,8 +1,6 @@
 import { removeExtension } from '@pet-records/domain/media/file-names';
 import { createMessage } from '@pet-records/domain/messages/message';
 import { MAX_LINE_LENGTH } from '@pet-records/domain/schemas/fields';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +9,7 @@ import { useFormatter } from '../../store/hooks';
 import { type DocumentDraft, parseDocumentSource } from '../../store/media/add-document';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { FolderOpen, Paperclip } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ActionStatus } from '../actions/action-status';
 import { useAction } from '../actions/use-action';

@@ -1,14 +1,11 @@
 import type { Attachment } from '@pet-records/domain/tables/tables';
-import FileImage from 'lucide-react-native/icons/file-image';
-import FileText from 'lucide-react-native/icons/file-text';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { FileImage, FileText, Pencil, Share } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';

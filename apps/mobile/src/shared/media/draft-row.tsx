@@ -1,8 +1,8 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/button';
+import { X } from '../../ui/icons';
 import { HStack, layoutStyles } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';
 import { ThumbnailFrame } from './thumbnail';

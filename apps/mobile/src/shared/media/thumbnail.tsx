@@ -1,9 +1,8 @@
 import type { MediaRow } from '@pet-records/domain/tables/media-rows';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CloudDownload, CloudOff } from '../../ui/icons';
 import { PhotoImage } from './photo-image';
 import { useImageFile } from './use-image-file';
 import { Icon } from '../../ui/icon';

@@ -1,7 +1,5 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import { usePathname } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 
@@ -15,6 +13,7 @@ import { useFormatter } from '../../store/hooks';
 import type { NewPhoto } from '../../store/photos/add-photo';
 import { Banner } from '../../ui/banner';
 import type { IconSource } from '../../ui/icon';
+import { Camera, Images } from '../../ui/icons';
 import type { SourceButton } from './source-buttons';
 import { useTemporaryCopies } from './use-temporary-copies';
 

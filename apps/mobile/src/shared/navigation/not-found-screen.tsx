@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { SearchX } from '../../ui/icons';
 import { BackHeader, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/status-views';
 import { goBack } from './routes';

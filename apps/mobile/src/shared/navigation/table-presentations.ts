@@ -1,14 +1,16 @@
 import type { RecordTableName } from '@pet-records/domain/tables/tables';
-import Activity from 'lucide-react-native/icons/activity';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Image from 'lucide-react-native/icons/image';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Pill from 'lucide-react-native/icons/pill';
-import Scale from 'lucide-react-native/icons/scale';
 
 import type { IconSource } from '../../ui/icon';
+import {
+  Activity,
+  CalendarClock,
+  GraduationCap,
+  ImageIcon as Image,
+  NotebookPen,
+  Paperclip,
+  Pill,
+  Scale,
+} from '../../ui/icons';
 
 /** How the app shows a table. Its labels are the messages under `tables.<table>`. */
 interface TablePresentation {

@@ -1,9 +1,9 @@
 import { compareByName } from '@pet-records/domain/pets/pet-order';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPets } from '../../store/pets/pet-selectors';
+import { ChevronDown } from '../../ui/icons';
 import { PickerButton } from '../../ui/inputs/picker-button';
 import { PetsSheet } from './pets-sheet';
 

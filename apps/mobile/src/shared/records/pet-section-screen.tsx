@@ -1,13 +1,12 @@
 import type { PetRecords } from '@pet-records/domain/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Printer from 'lucide-react-native/icons/printer';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
 import type { LabeledAction } from '../../ui/banner';
 import { FloatingButton, IconButton } from '../../ui/button';
+import { Plus, Printer } from '../../ui/icons';
 import { BackHeader, Screen } from '../../ui/screen';
 import { goBack } from '../navigation/routes';
 

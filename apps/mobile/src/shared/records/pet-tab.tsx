@@ -1,6 +1,5 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import type { RecordTableName, Row } from '@pet-records/domain/tables/tables';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ComponentType, memo, type ReactElement, type ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
@@ -9,6 +8,7 @@ import type { RootState } from '../../store/root-reducer';
 import { FloatingButton } from '../../ui/button';
 import { CardSegment } from '../../ui/card';
 import type { IconSource } from '../../ui/icon';
+import { Plus } from '../../ui/icons';
 import { EmptyState } from '../../ui/status-views';
 import { openNewRecord } from '../navigation/routes';
 import { TABLE_PRESENTATIONS } from '../navigation/table-presentations';

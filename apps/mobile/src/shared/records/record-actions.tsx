@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
@@ -10,6 +8,7 @@ import {
   restoreRecords,
 } from '../../store/tables/delete-records';
 import { Button } from '../../ui/button';
+import { Copy, Trash } from '../../ui/icons';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { useShowToast } from '../../ui/overlays/toast';
 import { useAction } from '../actions/use-action';

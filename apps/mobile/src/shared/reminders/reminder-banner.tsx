@@ -1,7 +1,5 @@
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
 import { getLongestIdleMs } from '@pet-records/domain/reminders/plan-summary';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
@@ -17,6 +15,7 @@ import {
 } from '../../store/reminders/reminder-thunks';
 import type { RootState } from '../../store/root-reducer';
 import { Banner } from '../../ui/banner';
+import { AlarmClock, BellOff } from '../../ui/icons';
 import { SPACING } from '../../ui/tokens';
 import type { PetTabProps } from '../records/pet-tab';
 import { useSystemRequest } from './use-system-request';

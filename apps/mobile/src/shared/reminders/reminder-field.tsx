@@ -7,7 +7,6 @@ import {
   classifyPassedReminders,
   type RemindedRecord,
 } from '@pet-records/domain/reminders/passed-reminders';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 
@@ -15,6 +14,7 @@ import { useServices } from '../../services/services-context';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectLocalTime } from '../../store/household/household-time';
 import { Banner } from '../../ui/banner';
+import { BellOff } from '../../ui/icons';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { VStack } from '../../ui/layout';
 import { type FieldProps, useField } from '../forms/use-field';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -10,6 +9,7 @@ import { useAppSelector, useFormatter, useInstantFormatter } from '../../store/h
 import { selectSyncNotice, type SyncNoticeCode } from '../../store/sync/sync-notices';
 import { selectConflictedRows } from '../../store/sync/text-conflicts';
 import { Banner } from '../../ui/banner';
+import { CloudOff } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/status-views';
 import { UnconfirmedDeletionBanner } from './unconfirmed-deletion-banner';

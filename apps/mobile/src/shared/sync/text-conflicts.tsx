@@ -1,7 +1,6 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import { getFieldText, type TextConflict } from '@pet-records/domain/sync/text-conflicts';
 import type { Row, TableName } from '@pet-records/domain/tables/tables';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -12,6 +11,7 @@ import { selectStoredRow } from '../../store/tables/row-selectors';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { TriangleAlert } from '../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useAction } from '../actions/use-action';

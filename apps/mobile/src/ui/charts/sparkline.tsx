@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { Box } from '../host/host-components';
 import { useColors } from '../theme';
 
 /** The coordinate system of a sparkline's path, which is stretched to the available width. */
@@ -12,7 +12,7 @@ export const SPARKLINE_HEIGHT = 28;
 export function Sparkline({ path, isFilled }: { path: string; isFilled?: boolean }): ReactNode {
   const { primary } = useColors();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg
         width="100%"
         height={SPARKLINE_HEIGHT}
@@ -28,6 +28,6 @@ export function Sparkline({ path, isFilled }: { path: string; isFilled?: boolean
           strokeLinecap="round"
         />
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { useId } from 'react';
-import type { GestureResponderEvent, PressableProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
+import type { HostButtonProps } from '../host/host-props';
 import { isDoubleTap, type Tap } from './is-double-tap';
 
 const MAX_DISTANCE = 24;
@@ -21,15 +22,15 @@ function isClickThrough(controlId: string, tap: Tap | undefined): boolean {
  * @param groupId Controls that share it count as one.
  */
 export function useGuardedPress(
-  onPress: PressableProps['onPress'],
+  onPress: HostButtonProps['onPress'],
   groupId?: string,
-): PressableProps['onPress'] {
+): HostButtonProps['onPress'] {
   const ownId = useId();
   const controlId = groupId ?? ownId;
   return (event) => {
     const tap = (event as GestureResponderEvent | undefined)?.nativeEvent;
     if (isClickThrough(controlId, tap)) return;
     lastPress = { controlId, tap };
-    onPress?.(event);
+    onPress(event);
   };
 }

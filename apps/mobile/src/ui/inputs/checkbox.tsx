@@ -1,8 +1,7 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../icon';
+import { Square, SquareCheck } from '../icons';
 import { HStack, layoutStyles, VStack } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';

@@ -1,6 +1,6 @@
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../host/host-components';
 import { Icon } from '../icon';
 import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';
@@ -39,7 +39,7 @@ export function DateTimeInput({
 
   return (
     <FieldFrame label={label} error={error} hint={hint}>
-      <View
+      <Box
         style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
       >
         <HStack aria-hidden style={[layoutStyles.fill, { opacity: isInputVisible ? 0 : 1 }]}>
@@ -77,7 +77,7 @@ export function DateTimeInput({
             opacity: isInputVisible ? 1 : 0,
           }}
         />
-      </View>
+      </Box>
     </FieldFrame>
   );
 }

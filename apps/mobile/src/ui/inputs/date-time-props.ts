@@ -1,6 +1,4 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
-
+import { Calendar, Clock } from '../icons';
 import type { FieldFrameProps } from './field-frame';
 
 export const ICONS_BY_MODE = { date: Calendar, time: Clock };

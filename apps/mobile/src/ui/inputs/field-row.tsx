@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../host/host-components';
 import { SPACING } from '../tokens';
 import { useFontScale } from '../use-font-scale';
 
@@ -10,12 +11,12 @@ const MIN_FIELD_WIDTH = 150;
 export function FieldRow({ children }: PropsWithChildren): ReactNode {
   const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
+        (child) => child && <Box style={[styles.cell, { flexBasis }]}>{child}</Box>,
       )}
-    </View>
+    </Box>
   );
 }
 

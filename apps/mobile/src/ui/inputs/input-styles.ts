@@ -3,6 +3,7 @@ import { RADIUS, SPACING } from '../tokens';
 
 export const useInputStyles = createStylesHook((colors) => ({
   box: {
+    position: 'relative',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,9 +1,9 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '../button';
+import { Box } from '../host/host-components';
 import { Icon, type IconSource } from '../icon';
+import { X } from '../icons';
 import { layoutStyles } from '../layout';
 import { Text } from '../text';
 import { SPACING } from '../tokens';
@@ -38,7 +38,7 @@ export function PickerButton({
   const { label, error } = frameProps;
   return (
     <FieldFrame {...frameProps}>
-      <View
+      <Box
         style={[styles.box, Boolean(error) && styles.invalidBox, onClear && { paddingRight: 0 }]}
       >
         <Touchable
@@ -63,7 +63,7 @@ export function PickerButton({
             onPress={onClear}
           />
         )}
-      </View>
+      </Box>
     </FieldFrame>
   );
 }

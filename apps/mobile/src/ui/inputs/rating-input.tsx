@@ -1,8 +1,8 @@
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
 import { Button } from '../button';
 import { Icon } from '../icon';
+import { Star } from '../icons';
 import { HStack, layoutStyles } from '../layout';
 import { Touchable } from '../touchable';
 import { useUiTexts } from '../ui-texts';

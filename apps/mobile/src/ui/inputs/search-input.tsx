@@ -1,10 +1,9 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { IconButton } from '../button';
 import { Icon } from '../icon';
+import { Search, X } from '../icons';
 import { textStyles } from '../text-styles';
 import { useColors } from '../theme';
 import { useUiTexts } from '../ui-texts';

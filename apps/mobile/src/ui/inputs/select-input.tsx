@@ -1,6 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 
+import { ChevronDown } from '../icons';
 import { VStack } from '../layout';
 import type { Option, SelectionProps } from '../option';
 import { OptionSheet } from '../overlays/option-sheet';

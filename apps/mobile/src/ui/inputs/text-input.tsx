@@ -3,9 +3,9 @@ import {
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
-  View,
 } from 'react-native';
 
+import { Box } from '../host/host-components';
 import { Text } from '../text';
 import { textStyles } from '../text-styles';
 import { useColors } from '../theme';
@@ -39,7 +39,7 @@ export function TextInput({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint}>
-      <View
+      <Box
         style={[
           inputStyles.box,
           Boolean(suffix) && styles.suffixedBox,
@@ -71,7 +71,7 @@ export function TextInput({
             {suffix}
           </Text>
         )}
-      </View>
+      </Box>
     </FieldFrame>
   );
 }

@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../icon';
+import { Check } from '../icons';
 import { layoutStyles } from '../layout';
 import type { SelectionProps } from '../option';
 import { Text } from '../text';

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   FlatList,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../breakpoints';
 import { IconButton } from '../button';
 import { useGuardedPress } from '../double-tap/use-guarded-press';
+import { X } from '../icons';
 import { KeyboardAvoidingView } from '../keyboard';
 import { HStack, layoutStyles } from '../layout';
 import { Text } from '../text';

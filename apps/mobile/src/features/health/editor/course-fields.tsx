@@ -1,12 +1,12 @@
 import { type Course, getStepLength } from '@pet-records/domain/treatments/course';
 import { formatDoseUnit } from '@pet-records/domain/treatments/dose-amounts';
 import { isRepeating } from '@pet-records/domain/treatments/prescriptions';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
 import { useFormatter } from '../../../store/hooks';
 import { IconButton } from '../../../ui/button';
+import { X } from '../../../ui/icons';
 import { HStack, layoutStyles, VStack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';

@@ -7,9 +7,9 @@ import { joinParts } from '@pet-records/domain/formatting/text';
 import type { DoseState } from '@pet-records/domain/treatments/dose-state';
 import { type Dose, getDoseKey } from '@pet-records/domain/treatments/doses';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useFormatter } from '../../../store/hooks';
+import { Box } from '../../../ui/host/host-components';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens';
@@ -51,9 +51,9 @@ export function CalendarDay({ date, doses, isToday, onPress }: CalendarDayProps)
   );
   if (doses.length === 0)
     return (
-      <View aria-hidden style={style}>
+      <Box aria-hidden style={style}>
         {number}
-      </View>
+      </Box>
     );
 
   const label = formatMessage('treatments.doses.day', {
@@ -67,11 +67,11 @@ export function CalendarDay({ date, doses, isToday, onPress }: CalendarDayProps)
   return (
     <Touchable aria-label={label} onPress={onPress} style={style}>
       {number}
-      <View style={styles.dots}>
+      <Box style={styles.dots}>
         {doses.map((dose) => (
           <StateDot key={getDoseKey(dose)} shape={DOT_SHAPES[dose.state]} />
         ))}
-      </View>
+      </Box>
     </Touchable>
   );
 }

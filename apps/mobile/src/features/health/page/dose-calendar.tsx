@@ -12,10 +12,8 @@ import { getDoseKey, listDoses } from '@pet-records/domain/treatments/doses';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
 import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
 import { DoseRow } from '../../../shared/doses/dose-row';
@@ -23,6 +21,8 @@ import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { Box } from '../../../ui/host/host-components';
+import { ChevronLeft, ChevronRight } from '../../../ui/icons';
 import { HStack, layoutStyles } from '../../../ui/layout';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { Text } from '../../../ui/text';
@@ -55,7 +55,7 @@ export function DoseCalendar({ treatment }: { treatment: Treatment }): ReactNode
   return (
     <Card style={isNarrow && styles.wideCard}>
       <HStack gap="sm" style={layoutStyles.wrap}>
-        <View style={styles.counts}>
+        <Box style={styles.counts}>
           <Text variant="strong" headingLevel={2}>
             {summary}
           </Text>
@@ -64,10 +64,10 @@ export function DoseCalendar({ treatment }: { treatment: Treatment }): ReactNode
               {breakdown}
             </Text>
           )}
-        </View>
+        </Box>
         <HistoryLink treatment={treatment} />
       </HStack>
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         <HStack>
           <IconButton
             icon={ChevronLeft}
@@ -102,7 +102,7 @@ export function DoseCalendar({ treatment }: { treatment: Treatment }): ReactNode
           ))}
         </HStack>
         {splitIntoBatches(dates, DAYS_PER_WEEK).map((week) => (
-          <View key={week[0]} style={styles.week}>
+          <Box key={week[0]} style={styles.week}>
             {week.map((date) => (
               <CalendarDay
                 key={date}
@@ -112,20 +112,20 @@ export function DoseCalendar({ treatment }: { treatment: Treatment }): ReactNode
                 onPress={() => setOpenedDate(date)}
               />
             ))}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {openedDate && (
         <Sheet
           title={formatDayHeading(openedDate, time.today, formatter)}
           onClose={() => setOpenedDate(undefined)}
         >
           <DoseActionsProvider>
-            <View>
+            <Box>
               {dosesByDate.get(openedDate)?.map((dose) => (
                 <DoseRow key={getDoseKey(dose)} dose={dose} />
               ))}
-            </View>
+            </Box>
           </DoseActionsProvider>
         </Sheet>
       )}

@@ -4,7 +4,6 @@ import type { DoseCounts } from '@pet-records/domain/treatments/dose-counts';
 import { countAllDoses, listDoseHistory } from '@pet-records/domain/treatments/dose-history';
 import { getDoseKey } from '@pet-records/domain/treatments/doses';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useAction } from '../../../shared/actions/use-action';
@@ -18,6 +17,7 @@ import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { runIncrementalTask } from '../../../store/tasks/time-slicer';
 import { CardList } from '../../../ui/card-list';
+import { ListChecks } from '../../../ui/icons';
 import { ListRow } from '../../../ui/list-row';
 import { BackHeader, Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/status-views';

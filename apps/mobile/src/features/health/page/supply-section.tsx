@@ -9,7 +9,6 @@ import {
 } from '@pet-records/domain/treatments/supply';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
 import { router, useLocalSearchParams } from 'expo-router';
-import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -18,8 +17,8 @@ import { selectLocalTime } from '../../../store/household/household-time';
 import { useIsStackedLayout } from '../../../ui/breakpoints';
 import { Button } from '../../../ui/button';
 import { CardRows } from '../../../ui/card';
-import { Icon } from '../../../ui/icon';
-import { IconCircle } from '../../../ui/icon-circle';
+import { RowIcon } from '../../../ui/icon-circle';
+import { Package } from '../../../ui/icons';
 import { ListRow } from '../../../ui/list-row';
 import { SectionHeading } from '../../../ui/section-heading';
 import { SupplySheet } from './supply-sheet';
@@ -50,11 +49,7 @@ export function SupplySection({ treatment }: { treatment: Treatment }): ReactNod
     if (sheet) router.setParams({ sheet: undefined });
   }
 
-  const icon = (
-    <IconCircle tone={isLow ? 'warning' : 'info'} padding={10}>
-      <Icon source={Package} color={isLow ? 'warning' : 'primary'} />
-    </IconCircle>
-  );
+  const icon = <RowIcon icon={Package} tone={isLow ? 'warning' : 'info'} />;
   const refillButton = (
     <Button variant="text" label={formatMessage('treatments.supply.refill')} onPress={openSheet} />
   );

@@ -6,7 +6,6 @@ import {
 } from '@pet-records/domain/treatments/treatment-status';
 import { isVaccination } from '@pet-records/domain/vaccinations/vaccination-types';
 import { useFocusEffect } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
@@ -19,6 +18,7 @@ import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { selectLookupIndex } from '../../../store/lookups/lookup-selectors';
 import { IconButton } from '../../../ui/button';
+import { Pencil } from '../../../ui/icons';
 import { VStack } from '../../../ui/layout';
 import { BackHeader, Screen } from '../../../ui/screen';
 import { ScrollContent } from '../../../ui/scroll-containers';

@@ -1,10 +1,10 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
-import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../store/hooks';
 import { Button } from '../../../ui/button';
+import { Plus } from '../../../ui/icons';
 import { HStack } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
 

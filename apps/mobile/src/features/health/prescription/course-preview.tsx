@@ -15,12 +15,12 @@ import {
   type LastGivenAnswer,
 } from '@pet-records/domain/treatments/last-given';
 import { isRepeating } from '@pet-records/domain/treatments/prescriptions';
-import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { Banner } from '../../../ui/banner';
+import { Repeat as RepeatIcon } from '../../../ui/icons';
 
 const PREVIEW_DATE_COUNT = 3;
 /** A longer course is not counted on every keystroke. */

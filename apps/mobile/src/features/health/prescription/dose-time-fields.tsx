@@ -3,7 +3,6 @@ import { MAX_ADDITIONAL_TIMES } from '@pet-records/domain/schemas/schedule-field
 import { suggestAdditionalTime } from '@pet-records/domain/treatments/daily-times';
 import { formatDoseUnit } from '@pet-records/domain/treatments/dose-amounts';
 import { isRepeating } from '@pet-records/domain/treatments/prescriptions';
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { useZoneSuffix } from '../../../shared/doses/use-zone-suffix';
 import { TimeField } from '../../../shared/forms/date-time-fields';
 import { useFormatter } from '../../../store/hooks';
 import { IconButton } from '../../../ui/button';
+import { X } from '../../../ui/icons';
 import { layoutStyles } from '../../../ui/layout';
 import { SPACING, TYPOGRAPHY } from '../../../ui/tokens';
 import { useFontScale } from '../../../ui/use-font-scale';

@@ -1,9 +1,9 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../../store/hooks';
 import type { LabeledAction } from '../../../ui/banner';
 import { Icon } from '../../../ui/icon';
+import { Plus } from '../../../ui/icons';
 import { HStack, layoutStyles } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';

@@ -1,7 +1,5 @@
 import { getDefaultItemId } from '@pet-records/domain/lookups/default-items';
 import { STANDALONE_TABLE_NAMES } from '@pet-records/domain/records/recent-records';
-import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +12,7 @@ import { startTimer } from '../../../store/observations/observation-timers';
 import { selectRow } from '../../../store/tables/row-selectors';
 import { Button, FloatingButton } from '../../../ui/button';
 import { IconRow } from '../../../ui/icon-row';
+import { Plus, Timer } from '../../../ui/icons';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { useFontScale } from '../../../ui/use-font-scale';
 import { openTimerEditor } from '../../observations/observation-routes';

@@ -1,7 +1,6 @@
 import { listObservationHistories } from '@pet-records/domain/observations/observation-history';
 import type { PetRecords } from '@pet-records/domain/tables/tables';
 import { router } from 'expo-router';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
@@ -10,6 +9,7 @@ import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLookupIndex } from '../../../store/lookups/lookup-selectors';
 import { selectRecordsByPetId } from '../../../store/pets/pet-selectors';
 import { Button } from '../../../ui/button';
+import { Share } from '../../../ui/icons';
 import { VStack } from '../../../ui/layout';
 import { TALL_ROW_HEIGHT, useViewportRowCount } from '../../../ui/viewport-rows';
 import { PetTimers } from '../../observations/timer-card';

@@ -7,8 +7,6 @@ import { getRecordTitle } from '@pet-records/domain/records/record-summaries';
 import { summarizeVaccinations } from '@pet-records/domain/vaccinations/vaccination-text';
 import type { Vaccination } from '@pet-records/domain/vaccinations/vaccinations';
 import { router } from 'expo-router';
-import Shield from 'lucide-react-native/icons/shield';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
 import { getTypeIcon } from '../../../shared/lookups/type-icons';
@@ -19,6 +17,7 @@ import { selectLocalTime, selectToday } from '../../../store/household/household
 import { selectLookupIndex } from '../../../store/lookups/lookup-selectors';
 import { CardRows } from '../../../ui/card';
 import { IconRow } from '../../../ui/icon-row';
+import { Shield, Wallet } from '../../../ui/icons';
 import { Text } from '../../../ui/text';
 import { useCostItems } from '../../costs/cost-filter';
 import { costsTab } from '../../costs/costs-tab';

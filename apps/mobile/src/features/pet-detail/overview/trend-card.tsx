@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../ui/card';
+import { Box } from '../../../ui/host/host-components';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
@@ -27,14 +28,14 @@ export function TrendCard({
   return (
     <Touchable onPress={() => onPress()} style={[styles.target, { flexBasis }]}>
       <Card style={styles.card}>
-        <View>
+        <Box>
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {caption}
           </Text>
           <Text variant="strong" numberOfLines={3}>
             {value}
           </Text>
-        </View>
+        </Box>
         {children}
       </Card>
     </Touchable>

@@ -15,13 +15,14 @@ import { isReading, listReadingSeries } from '@pet-records/domain/observations/r
 import { listNewestRecords } from '@pet-records/domain/records/recent-records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TABLE_PRESENTATIONS } from '../../../shared/navigation/table-presentations';
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
 import { selectLookupLabel } from '../../../store/lookups/lookup-selectors';
 import { Sparkline, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../../../ui/charts/sparkline';
+import { Box } from '../../../ui/host/host-components';
 import { SPACING } from '../../../ui/tokens';
 import { openObservationHistory } from '../../observations/observation-routes';
 import { listFeaturedHistories, type OverviewSectionProps } from './featured-histories';
@@ -99,7 +100,7 @@ export function Trends({ records, histories }: OverviewSectionProps): ReactNode 
   if (!history && !weight) return null;
 
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {history && <ObservationTrend petId={pet.id} history={history} />}
       {weight && (
         <TrendCard
@@ -115,7 +116,7 @@ export function Trends({ records, histories }: OverviewSectionProps): ReactNode 
           />
         </TrendCard>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,10 @@
 import { DOSE_SYMBOLS, type DoseSymbolName } from '@pet-records/domain/reports/dose-symbols';
 import type { DoseCell } from '@pet-records/domain/reports/report-model';
-import Minus from 'lucide-react-native/icons/minus';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource } from '../../../ui/icon';
+import { Minus, Square, SquareCheck, X } from '../../../ui/icons';
 
 const ICONS: Record<DoseSymbolName, IconSource> = {
   emptyBox: Square,

@@ -1,11 +1,11 @@
 import type { Report } from '@pet-records/domain/reports/report-model';
-import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatter } from '../../../store/hooks';
 import { Button } from '../../../ui/button';
+import { ImageIcon } from '../../../ui/icons';
 import { VirtualList } from '../../../ui/scroll-containers';
 import { createStylesHook } from '../../../ui/theme';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../../ui/tokens';

@@ -1,5 +1,3 @@
-import '../../apps/mobile/src/platform/native/text-decoder-polyfill';
-
 import { screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 

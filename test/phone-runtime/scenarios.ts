@@ -1,7 +1,6 @@
 // Runs inside the context that load-scenarios.ts creates.
 import './polyfills';
 import '../../apps/mobile/src/platform/native/intl-polyfills';
-import '../../apps/mobile/src/platform/native/text-decoder-polyfill';
 
 import { parseSpreadsheetImport } from '@pet-records/domain/spreadsheets/parse-import';
 

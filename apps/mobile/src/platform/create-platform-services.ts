@@ -1,5 +1,4 @@
 import './native/intl-polyfills';
-import './native/text-decoder-polyfill';
 
 import { randomUUID } from 'expo-crypto';
 

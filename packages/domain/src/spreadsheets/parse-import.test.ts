@@ -25,6 +25,7 @@ describe('file forms', () => {
     ['UTF-16LE', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le')],
     ['UTF-16LE without a BOM', Buffer.from(CLEAN_FILE, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le').swap16()],
+    ['UTF-16BE without a BOM', Buffer.from(CLEAN_FILE, 'utf16le').swap16()],
     ['Windows-1252', Buffer.from(CLEAN_FILE, 'latin1')],
     ['semicolons and decimal commas', EUROPEAN_FILE],
     ['tabs', EUROPEAN_FILE.replaceAll(';', '\t')],
@@ -62,6 +63,8 @@ describe('file forms', () => {
 
   it.each([
     ['pl-PL', 'a361746b61', 'Łatka'],
+    ['th-TH', 'e1c1c7', 'แมว'],
+    ['ko-KR', 'b3aabaf1', '나비'],
     ['ja-JP', '837c8360', 'ポチ'],
     ['ja-JP', 'e3839de38381', 'ポチ'],
   ])('reads UTF-8 and the code page of %s', async (locale, nameBytes, pet) => {
@@ -72,9 +75,22 @@ describe('file forms', () => {
     expect((await parseFile(content, { locale })).rows).toMatchObject([{ pet }]);
   });
 
-  it('detects the encoding from a character far into the file', async () => {
+  it.each(['utf8', 'latin1'])('detects %s from a character far into the file', async (encoding) => {
     const content = `Pet,Date\n${'Rex,2020-05-07\n'.repeat(30_000)}Zoé,2020-05-07\n`;
-    expect((await parseFile(content)).rows.at(-1).pet).toBe('Zoé');
+    expect((await parseFile(Buffer.from(content, encoding))).rows.at(-1).pet).toBe('Zoé');
+  });
+
+  it.each([
+    ['UTF-8', 'e3839d'],
+    ['Shift_JIS', '837c'],
+  ])('reads the %s characters that span two decoding steps', async (_, characterBytes) => {
+    const row = [Buffer.from('\nRex,2020-05-07,x'), Buffer.from(characterBytes.repeat(999), 'hex')];
+    const content = Buffer.concat([
+      Buffer.from('Pet,Date,Details'),
+      ...Array(100).fill(row).flat(),
+    ]);
+    const { rows } = await parseFile(content, { locale: 'ja-JP' });
+    expect(rows.map(({ details }) => details)).toEqual(Array(100).fill(`x${'ポ'.repeat(999)}`));
   });
 
   it('takes no data row for the header when the headers are unknown', async () => {
@@ -100,6 +116,8 @@ describe('refused files', () => {
       ['Excel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
       ['isn’t a CSV file', '%PDF-1.7'],
       ['isn’t a CSV file', Buffer.from('00000018667479706865696300000000', 'hex')],
+      ['isn’t a CSV file', Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
+      ['isn’t a CSV file', 'SQLite format 3\0'],
       ['empty', ''],
       ['No column was found for Date', 'Pet,Cost\nRex,1\n'],
       ['20 MB', Buffer.alloc(20 * 1024 * 1024 + 1)],

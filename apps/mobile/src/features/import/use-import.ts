@@ -15,8 +15,6 @@ import { type ImportPreview, previewImport } from '../../store/spreadsheets/prev
 import { saveImport, undoImport } from '../../store/spreadsheets/save-import';
 import { useShowToast } from '../../ui/overlays/toast';
 
-const PAINT_DELAY_MS = 50;
-
 export interface ImportFlow {
   /** It lags behind `choices` until `previewAction` has succeeded. */
   preview: ImportPreview | undefined;
@@ -84,9 +82,6 @@ export function useImport(): ImportFlow {
         const pickedFile = await files.pickFile();
         if (!pickedFile) return;
         const file = await readPickedFile(pickedFile);
-        // Detecting a CSV file's encoding blocks the thread, so the progress bar is painted first.
-        await reportProgressAndYield('spreadsheets.progress.reading', 0);
-        await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
         const source = await dispatch(openImportSource(file, undefined, reportProgressAndYield));
         setStage({ preview: await dispatch(previewImport(source, {}, reportProgressAndYield)) });
       });

@@ -1,52 +1,48 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
-import { chardet } from 'jschardet';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
-import { createMessage } from '../../messages/message';
-import { InputError } from '../errors';
+import type { IncrementalTask } from '../../utilities/incremental-task';
 import { getCodePage } from './encodings';
 
-const UNICODE_ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
-
-/** The WHATWG names of the encodings that jschardet names otherwise. */
-const WHATWG_NAMES: Partial<Record<string, string>> = {
-  'utf-8-sig': 'utf-8',
-  'utf-16': 'utf-16le',
-  'utf-16-le': 'utf-16le',
-  'utf-16-be': 'utf-16be',
-  cp874: 'windows-874',
-  cp932: 'shift_jis',
-  cp949: 'euc-kr',
-};
+const BYTES_PER_STEP = 32_768;
 
 export interface Decoding {
-  /** The WHATWG name of the detected or chosen encoding. */
+  /** The WHATWG name of the encoding in which the file was read. */
   encoding: string;
-  /** Whether some bytes are invalid, or are letters that a related legacy encoding reads otherwise. */
+  /** Whether some bytes are invalid, or the encoding is a legacy one, which no file declares. */
   isEncodingUncertain: boolean;
 }
 
-/** `undefined` for a binary file. */
-function detectEncoding(bytes: Uint8Array, locale: string): string | undefined {
-  const codePage = getCodePage(locale);
-  const name = chardet
-    .detect(bytes, {
-      includeEncodings: [...UNICODE_ENCODINGS, codePage],
-      noMatchEncoding: codePage,
-      maxBytes: bytes.length,
-    })
-    .encoding?.toLowerCase();
-  return name && (WHATWG_NAMES[name] ?? name);
+type DecodedText = Decoding & { text: string };
+
+function* decodeInSteps(
+  bytes: Uint8Array,
+  encoding: string,
+  options?: TextDecoderOptions,
+): IncrementalTask<DecodedText> {
+  const decoder = new TextDecoder(encoding, options);
+  const parts: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_STEP) {
+    yield offset / bytes.length;
+    parts.push(decoder.decode(bytes.subarray(offset, offset + BYTES_PER_STEP), { stream: true }));
+  }
+  const text = [...parts, decoder.decode()].join('');
+  const isEncodingUncertain = !encoding.startsWith('utf-') || text.includes('\uFFFD');
+  return { text, encoding, isEncodingUncertain };
 }
 
-/** Throws `InputError` for a binary file. A byte order mark overrides `chosenEncoding`. */
-export function decodeText(
+/** A byte order mark overrides `chosenEncoding`. Text that is not Unicode is in the code page of `locale`. */
+export function* decodeText(
   bytes: Uint8Array,
   locale: string,
   chosenEncoding?: string,
-): Decoding & { text: string } {
-  const encoding = chosenEncoding ?? detectEncoding(bytes, locale);
-  if (!encoding) throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
-  const text = legacyHookDecode(bytes, encoding);
-  const isEncodingUncertain = (encoding.startsWith('utf-') ? /\uFFFD/ : /[\x80-\uFFFF]/).test(text);
-  return { text, encoding, isEncodingUncertain };
+): IncrementalTask<DecodedText> {
+  // In UTF-16, one of the two bytes of a Latin character is zero.
+  const utf16Encoding = ['utf-16be', 'utf-16le'][bytes.subarray(0, 2).indexOf(0)];
+  const encoding = getBOMEncoding(bytes) ?? chosenEncoding ?? utf16Encoding;
+  if (encoding) return yield* decodeInSteps(bytes, encoding);
+  try {
+    return yield* decodeInSteps(bytes, 'utf-8', { fatal: true });
+  } catch {
+    return yield* decodeInSteps(bytes, getCodePage(locale));
+  }
 }

@@ -23,14 +23,14 @@ const LOCALE_PATTERNS_BY_CODE_PAGE = {
   'windows-1256': /^(ar|fa|ur)\b/,
   'windows-1257': /^(et|lt|lv)\b/,
   'windows-1258': /^vi\b/,
-  cp874: /^th\b/,
-  cp932: /^ja\b/,
-  cp949: /^ko\b/,
+  'windows-874': /^th\b/,
+  shift_jis: /^ja\b/,
+  'euc-kr': /^ko\b/,
   big5: /^zh-(Hant|HK|TW)\b/,
   gb18030: /^zh\b/,
 };
 
-/** The encoding in which Windows saves text in `locale`, under jschardet's name for it. */
+/** The WHATWG name of the encoding in which Windows saves text in `locale`. */
 export function getCodePage(locale: string): string {
   const entries = Object.entries(LOCALE_PATTERNS_BY_CODE_PAGE);
   return entries.find(([, pattern]) => pattern.test(locale))?.[0] ?? 'windows-1252';

@@ -1,3 +1,4 @@
+import { hasImageSignature } from '../../media/file-signatures';
 import { createMessage } from '../../messages/message';
 import { type ProgressListener, runWithProgress } from '../../utilities/incremental-task';
 import { InputError } from '../errors';
@@ -9,7 +10,8 @@ const MAX_MEGABYTES = 20;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** The container of .xls files, and of .xlsx files that have a password. */
 const COMPOUND_FILE_SIGNATURE = '\xD0\xCF\x11\xE0';
-const RICH_TEXT_SIGNATURE = '{\\rt';
+/** Rich text, PDF, or binary data. */
+const OTHER_FORMAT_PATTERN = /^(\{\\rt|%PDF-|.{0,100}\0)/;
 const DIRECTORY_ENTRY_BYTE_COUNT = 128;
 /** In UTF-16LE. */
 const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].flatMap((letter) => [
@@ -61,9 +63,6 @@ export async function readSpreadsheet(
   assertFileSize(bytes.length);
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === '') throw new InputError(createMessage('spreadsheets.file.empty'));
-  if (signature === RICH_TEXT_SIGNATURE) {
-    throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
-  }
   if (signature === COMPOUND_FILE_SIGNATURE) {
     const key = hasEncryptedStream(bytes) ? 'encrypted' : 'xls';
     throw new InputError(createMessage(`spreadsheets.file.${key}`));
@@ -74,12 +73,13 @@ export async function readSpreadsheet(
     const sheets = await readWorkbook(bytes, vocabulary, onProgress);
     return { sheets: listNonEmptySheets(sheets), decoding: null };
   }
-  const [{ decodeText }, { readCsv }] = await Promise.all([
-    import('./decode-text'),
-    import('./csv-format'),
-  ]);
-  await onProgress(0);
-  const { text, ...decoding } = decodeText(bytes, locale, encoding);
+  const { decodeText, readCsv } = await import('./csv-format');
+  const { text, ...decoding } = await runWithProgress(decodeText(bytes, locale, encoding), () =>
+    onProgress(0),
+  );
+  if (OTHER_FORMAT_PATTERN.test(text) || hasImageSignature(bytes)) {
+    throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
+  }
   const sheet = await runWithProgress(readCsv(text, vocabulary), onProgress);
   return { sheets: listNonEmptySheets([sheet]), decoding };
 }

@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { type FileEntry, ZipReader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { Parser } from 'htmlparser2';
 

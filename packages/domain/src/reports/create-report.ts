@@ -1,5 +1,5 @@
 import type { PetRecords } from '../tables/tables';
-import { prepareLogIndex } from '../treatments/dose-logs';
+import { indexLogChunks, listLogChunks } from '../treatments/dose-logs';
 import { concatTasks, type IncrementalTask, nestTask } from '../utilities/incremental-task';
 import { paginateBlocks } from './layout/paginate';
 import { formatReportNames } from './page-text';
@@ -44,7 +44,7 @@ function* createPetBlocks(
 ): IncrementalTask<[ReportBlock[]]> {
   const { formatter, range, time } = context;
   const { formatMessage, formatDate } = formatter;
-  yield* nestTask(prepareLogIndex(records), 0, 2);
+  yield* nestTask(indexLogChunks(listLogChunks(records)), 0, 2);
   const blocks = yield* nestTask(BLOCK_FACTORIES[section](records, context), 1, 2);
   const masthead = {
     title: formatMessage(`reports.sections.${section}.title`),

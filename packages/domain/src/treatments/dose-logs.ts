@@ -46,7 +46,7 @@ const groupChunk = memoizeWeakly((chunk: readonly HealthLog[]): LogGroup[] =>
   }),
 );
 
-function listLogChunks(records: PetRecords): readonly (readonly HealthLog[])[] {
+export function listLogChunks(records: PetRecords): readonly (readonly HealthLog[])[] {
   return records.listChunks?.('healthLogs') ?? [records.healthLogs];
 }
 
@@ -61,8 +61,8 @@ export const indexLogGroups = memoizeWeakly(
 );
 
 /** Does the work of a first `indexLogGroups` call in steps. */
-export function* prepareLogIndex(records: PetRecords): IncrementalTask<void> {
-  yield* mapIncrementally(listLogChunks(records), groupChunk, 1);
+export function* indexLogChunks(chunks: readonly (readonly HealthLog[])[]): IncrementalTask<void> {
+  yield* mapIncrementally(chunks, groupChunk);
 }
 
 /** The logs for which `getTime` is in [`from`, `until`), in no particular order. */

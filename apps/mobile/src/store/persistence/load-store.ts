@@ -1,17 +1,13 @@
-import { prepareLogIndex } from '@pet-records/domain/treatments/dose-logs';
-import {
-  type IncrementalTask,
-  runToCompletion,
-} from '@pet-records/domain/utilities/incremental-task';
+import { runToCompletion } from '@pet-records/domain/utilities/incremental-task';
 
 import { removeDeviceRecords } from '../account/device-records';
 import type { AppThunk } from '../create-store';
 import { documentsChanged, parseDocuments } from '../documents-slice';
 import { loadLanguage } from '../language/load-language';
-import { selectPetRecords, selectPets } from '../pets/pet-selectors';
 import { completePendingCascades } from '../tables/cascade';
-import { createEmptyTables, tablesLoaded, type TablesState } from '../tables/tables-reducer';
+import { createEmptyTables, tablesLoaded } from '../tables/tables-reducer';
 import { createTimeSlicer, runIncrementalTask, type TimeSlicer } from '../tasks/time-slicer';
+import { indexLogs } from '../treatments/index-logs';
 import { writeMissingDefaults } from './default-rows';
 import { loadSnapshot } from './launch-snapshot';
 import { NewerFormatError, readMigratedEntries } from './migrations';
@@ -20,12 +16,6 @@ import { type ParsedTables, parseTables } from './shard-format';
 import { loadingProgressed, storageUnavailable, storeLoaded } from './storage-slice';
 import { registerUnreadableShards } from './unreadable-shards';
 import { enqueueWrite, type Writer } from './write-queue';
-
-/** Pet List needs the log indexes as soon as `tables` replace the snapshot. */
-function* indexLogs(tables: TablesState): IncrementalTask<void> {
-  for (const pet of selectPets({ tables }))
-    yield* prepareLogIndex(selectPetRecords({ tables }, pet));
-}
 
 async function parseTablesInSlices(
   entries: ReadonlyMap<string, string | null>,
@@ -36,7 +26,7 @@ async function parseTablesInSlices(
     'shell.controls.loading',
     yieldToEventLoop,
   );
-  await runIncrementalTask(indexLogs(result.tables), 'shell.controls.loading', yieldToEventLoop);
+  await runIncrementalTask(indexLogs(result), 'shell.controls.loading', yieldToEventLoop);
   return result;
 }
 

@@ -43,14 +43,9 @@ export function shareCsvTable(
       reportProgressAndYield,
     );
     const { writeCsv } = await import('@pet-records/domain/spreadsheets/files/csv-format');
-    const text = await runIncrementalTask(
-      writeCsv(sheet, formatter),
-      'spreadsheets.progress.writing',
-      reportProgressAndYield,
-    );
     const parameters = { table: sheet.name, date: selectToday(state) };
     const baseName = formatter.formatMessage('spreadsheets.export.csvName', parameters);
     const file = { name: formatFileName(baseName, 'csv'), mimeType: 'text/csv' };
-    await services.files.shareFile(file, (writeChunk) => writeChunk(text));
+    await services.files.shareFile(file, (writeChunk) => runIncrementalTask(writeCsv(sheet, formatter, writeChunk), 'spreadsheets.progress.writing', reportProgressAndYield));
   };
 }

@@ -6,6 +6,7 @@ import type {
 } from '@pet-records/domain/spreadsheets/planning/import-plan';
 import { getFieldValue, type NewRowFields } from '@pet-records/domain/tables/tables';
 import { WRITE_ORDER } from '@pet-records/domain/tables/write-order';
+import { runWithProgress } from '@pet-records/domain/utilities/incremental-task';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
@@ -16,6 +17,7 @@ import { deleteWithChildren } from '../tables/cascade';
 import { selectRow } from '../tables/row-selectors';
 import { buildUpdate, buildUpsert } from '../tables/row-thunks';
 import { ignoreProgress } from '../tasks/time-slicer';
+import { indexLogs } from '../treatments/index-logs';
 import { type ImportPreview, planSheets } from './preview-import';
 
 const ROWS_PER_WRITE = 100;
@@ -75,12 +77,15 @@ export function saveImport(
         }
         const batches = listNewRowBatches(plan);
         for (const [index, batch] of batches.entries()) {
-          await reportProgressAndYield('spreadsheets.progress.saving', index / batches.length);
+          const reportProgress = (): Promise<void> =>
+            reportProgressAndYield('spreadsheets.progress.saving', index / batches.length);
+          await reportProgress();
           await writeNewRows(
             writer,
             batch,
             writer.nowMs - (batches.length - index) * ROWS_PER_WRITE,
           );
+          await runWithProgress(indexLogs(getState()), reportProgress);
         }
         return plan;
       }),

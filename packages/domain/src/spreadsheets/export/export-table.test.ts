@@ -47,9 +47,15 @@ function exportSheet(table, household, formatter) {
   return runToCompletion(exportTable(table, household, { formatter, timeZone: TIME_ZONE }));
 }
 
+function exportCsv(sheet, formatter) {
+  const chunks = [];
+  runToCompletion(writeCsv(sheet, formatter, (chunk) => chunks.push(chunk)));
+  return chunks.join('');
+}
+
 function exportCsvTable(table, household, settings) {
   const formatter = createTestFormatter(settings);
-  return runToCompletion(writeCsv(exportSheet(table, household, formatter), formatter));
+  return exportCsv(exportSheet(table, household, formatter), formatter);
 }
 
 async function exportWorkbook(sheet) {
@@ -81,7 +87,7 @@ describe('exportTable', () => {
       async (rows, name, exportLocale, importLocale, weightUnit) => {
         const formatter = createTestFormatter({ locale: exportLocale, weightUnit });
         const sheet = exportSheet(table, createHousehold(name, { [table]: rows }), formatter);
-        const text = runToCompletion(writeCsv(sheet, formatter));
+        const text = exportCsv(sheet, formatter);
         const labels = table === 'pets' ? { species: name, group: name } : { pet: name };
         const bytes = format === 'csv' ? Buffer.from(text) : await exportWorkbook(sheet);
         const parsed = await parseSpreadsheetImport(bytes, { table, locale: importLocale });

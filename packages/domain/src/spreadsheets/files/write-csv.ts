@@ -14,11 +14,12 @@ import type { OutputCell, OutputSheet } from './sheet';
 const BYTE_ORDER_MARK = '\uFEFF';
 const ROWS_PER_STEP = 200;
 
-/** The text of a CSV file, with the separators that spreadsheets use in the formatter's locale. */
+/** Streams a CSV file, with the separators that spreadsheets use in the formatter's locale. */
 export function* writeCsv(
   { headers, rows }: OutputSheet,
   { formatMessage, options: { locale } }: Formatter,
-): IncrementalTask<string> {
+  writeChunk: (text: string) => void,
+): IncrementalTask<void> {
   const formatText = memoizeByValue(escapeText);
 
   function formatCell(cell: OutputCell): string {
@@ -37,11 +38,10 @@ export function* writeCsv(
     quotes: (cell: string) => /[;\t]|,\D/.test(cell),
   };
   const batches = splitIntoBatches([headers, ...rows], ROWS_PER_STEP);
-  let text = BYTE_ORDER_MARK;
+  writeChunk(BYTE_ORDER_MARK);
   for (const [index, batch] of batches.entries()) {
     yield index / batches.length;
     const lines = batch.map((cells) => cells.map(formatCell));
-    text += `${Papa.unparse(lines, configuration)}\r\n`;
+    writeChunk(`${Papa.unparse(lines, configuration)}\r\n`);
   }
-  return text;
 }

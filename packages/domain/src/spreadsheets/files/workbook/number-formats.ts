@@ -1,4 +1,4 @@
-import { format, type FormatDateInfo, getFormatDateInfo, getFormatInfo } from 'numfmt';
+import { format, type FormatDateInfo, getFormatDateInfo, getFormatFromId, getFormatInfo } from 'numfmt';
 
 import { memoizeByValue } from '../../../utilities/memoize';
 import type { Cell } from '../sheet';
@@ -8,6 +8,9 @@ import { type DateSystem, formatSerialNumber } from './serial-numbers';
 const SIGNIFICANT_DIGIT_COUNT = 15;
 /** Groups: unit. As in `0.0 "kg"` and `#,##0\ \g`. */
 const UNIT_SUFFIX_PATTERN = /^[#0,.]+((?:"[^"]*"|\\.| )+)$/;
+
+/** A pattern, such as `dd/mm/yy` or `0%`, or the id of a built-in one. */
+export type NumberFormat = string | number;
 
 /** Gives a number the meaning that its cell's format shows. */
 export type NumberConverter = (value: number) => Cell;
@@ -30,8 +33,8 @@ function formatQuantity(value: number, unit: string): string {
   return String(roundToShownDigits(value)).replace(/\.\d{3}$/, '$&0') + unit;
 }
 
-/** @param pattern A number format, such as `dd/mm/yy` or `0%`. */
-export function createNumberConverter(pattern: string, dateSystem: DateSystem): NumberConverter {
+export function createNumberConverter(numberFormat: NumberFormat, dateSystem: DateSystem): NumberConverter {
+  const pattern = typeof numberFormat === 'string' ? numberFormat : (getFormatFromId(numberFormat) ?? '');
   const { type, isPercent } = getFormatInfo(pattern);
   const dateInfo = getFormatDateInfo(pattern);
   // Of the two types, only the first is right for `mm:ss`, and only the second for `[h]`.

@@ -1,5 +1,4 @@
-import { getFormatFromId } from 'numfmt';
-
+import type { NumberFormat } from './number-formats';
 import type { DateSystem } from './serial-numbers';
 import { type Archive, WORKBOOK_PATH, type XmlElement } from './read-archive';
 
@@ -9,7 +8,7 @@ export interface WorkbookParts {
   dateSystem: DateSystem;
   sharedStrings: string[];
   /** The number format of each cell style. */
-  numberFormats: string[];
+  numberFormats: NumberFormat[];
 }
 
 interface Relationship {
@@ -49,16 +48,16 @@ async function readSharedStrings({ visitElements }: Archive, path: string): Prom
   return strings;
 }
 
-async function readNumberFormats({ visitElements }: Archive, path: string): Promise<string[]> {
+async function readNumberFormats({ visitElements }: Archive, path: string): Promise<NumberFormat[]> {
   const customFormats = new Map<string | undefined, string | undefined>();
-  const numberFormats: string[] = [];
+  const numberFormats: NumberFormat[] = [];
   await visitElements(path, {
     numFmt({ attributes: { numFmtId, formatCode }, parent }) {
       if (parent?.name === 'numFmts') customFormats.set(numFmtId, formatCode);
     },
     xf({ attributes: { numFmtId = '0' }, parent }) {
       if (parent?.name !== 'cellXfs') return;
-      numberFormats.push(customFormats.get(numFmtId) ?? getFormatFromId(Number(numFmtId)));
+      numberFormats.push(customFormats.get(numFmtId) ?? Number(numFmtId));
     },
   });
   return numberFormats;

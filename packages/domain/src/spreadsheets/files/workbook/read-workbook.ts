@@ -5,7 +5,7 @@ import { InputError } from '../../errors';
 import type { Vocabulary } from '../../vocabulary';
 import { assertRowCount, type Cell, isNonBlank, type Sheet, type SheetRow } from '../sheet';
 import { buildSheet, SAMPLE_ROW_COUNT } from '../sheet-layout';
-import { createNumberConverter } from './number-formats';
+import type { NumberFormat } from './number-formats';
 import { type Archive, openArchive, type XmlElement } from './read-archive';
 import { getRunText, readParts, type WorkbookParts } from './read-parts';
 
@@ -14,9 +14,11 @@ const MAX_CELL_COUNT = 5_000_000;
 /** @param text The cell's value or inline string. */
 type CellConverter = (text: string, attributes: XmlElement['attributes']) => Cell;
 
-function createCellConverter(parts: WorkbookParts): CellConverter {
-  const getNumberConverter = memoizeByValue((pattern: string) =>
-    createNumberConverter(pattern, parts.dateSystem),
+async function createCellConverter(parts: WorkbookParts): Promise<CellConverter> {
+  // numfmt builds its locales at import, so it loads in a step of its own.
+  const { createNumberConverter } = await import('./number-formats');
+  const getNumberConverter = memoizeByValue((numberFormat: NumberFormat) =>
+    createNumberConverter(numberFormat, parts.dateSystem),
   );
   return (text, { t: type = 'n', s: styleIndex = '0' }) => {
     switch (type) {
@@ -81,7 +83,7 @@ function padLeadingRows(rows: readonly SheetRow[]): void {
 
 async function readSheets(archive: Archive, vocabulary: Vocabulary): Promise<Sheet[]> {
   const parts = await readParts(archive);
-  const convertCell = createCellConverter(parts);
+  const convertCell = await createCellConverter(parts);
   const sheets: Sheet[] = [];
   let cellCount = 0;
 

@@ -1,4 +1,4 @@
-import { type CreateReadableOptions, Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { Reader } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 export interface RandomAccessFile {
   byteCount: number;
@@ -7,15 +7,8 @@ export interface RandomAccessFile {
 
 /** zip.js reads the central directory in one range, whose length a damaged file can overstate. */
 const MAX_RANGE_BYTES = 32 * 1024 * 1024;
-/** Text is up to 50 times as long as its compressed form. */
-const COMPRESSED_BYTES_PER_STEP = 1024;
 
 export class RangeReader extends Reader<RandomAccessFile> {
-  /**
-   * zip.js inflates 1 MB ahead of its consumer, and pauses only when its input does. While this is
-   * set, a stream reads small chunks, and awaits it before each.
-   */
-  beforeRead?: () => Promise<void>;
   readonly #file: RandomAccessFile;
 
   constructor(file: RandomAccessFile) {
@@ -24,13 +17,7 @@ export class RangeReader extends Reader<RandomAccessFile> {
     this.size = file.byteCount;
   }
 
-  override createReadable(options?: CreateReadableOptions): ReadableStream<Uint8Array> {
-    const chunkSize = this.beforeRead && COMPRESSED_BYTES_PER_STEP;
-    return super.createReadable({ ...options, chunkSize });
-  }
-
-  override async readUint8Array(offset: number, byteCount: number): Promise<Uint8Array> {
-    await this.beforeRead?.();
+  override readUint8Array(offset: number, byteCount: number): Promise<Uint8Array> {
     return this.#file.readRange(Math.min(offset, this.size), Math.min(byteCount, MAX_RANGE_BYTES));
   }
 }

@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
-import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 import { detectMediaType } from '../media/file-signatures';
 import { getMediaType } from '../tables/media-rows';

@@ -1,8 +1,4 @@
-import {
-  ERR_UNSUPPORTED_COMPRESSION,
-  type FileEntry,
-  ZipReader,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+import { type FileEntry, ZipReader } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 import type { ProgressListener } from '../utilities/incremental-task';
 import { READER_OPTIONS } from '../utilities/zip-options';
@@ -12,7 +8,8 @@ import { type RandomAccessFile, RangeReader } from './range-reader';
 
 // zip.js parses the archive. This module adds the limits and puts its errors in the user's words.
 
-const readersByEntry = new WeakMap<FileEntry, RangeReader>();
+/** Store and deflate. */
+const COMPRESSION_METHODS = [0, 8];
 
 function createFileReader({ byteCount, readRange }: RandomAccessFile): RangeReader {
   return new RangeReader({
@@ -35,8 +32,7 @@ export async function listZipEntries(
   file: RandomAccessFile,
   onEntry: () => Promise<void>,
 ): Promise<FileEntry[]> {
-  const fileReader = createFileReader(file);
-  const zipReader = new ZipReader(fileReader, READER_OPTIONS);
+  const zipReader = new ZipReader(createFileReader(file), READER_OPTIONS);
   const entries: FileEntry[] = [];
   let entryCount = 0;
   let unpackedByteCount = 0;
@@ -53,14 +49,13 @@ export async function listZipEntries(
   }
   // Bytes of a photo near the cut of a truncated file can read as the end of an empty archive.
   if (entryCount === 0) throw await createDirectoryError(file);
-  for (const entry of entries) readersByEntry.set(entry, fileReader);
   return entries;
 }
 
 function throwEntryError(entry: FileEntry, error: unknown): never {
   if (error instanceof BackupError) throw error;
   if (entry.encrypted) throw new BackupError('backup.errors.password');
-  if (error instanceof Error && error.message === ERR_UNSUPPORTED_COMPRESSION) {
+  if (!COMPRESSION_METHODS.includes(entry.compressionMethod)) {
     throw new BackupError('backup.errors.compression');
   }
   throw new BackupError('backup.errors.corruptEntry', { name: entry.filename });
@@ -83,22 +78,14 @@ export async function visitEntryChunks(
   onProgress?: ProgressListener,
 ): Promise<void> {
   let offset = 0;
-  const reportProgress = async (): Promise<void> => onProgress?.(offset / entry.uncompressedSize);
-  const fileReader = readersByEntry.get(entry);
-  const isHighlyCompressed = entry.uncompressedSize > 2 * entry.compressedSize;
-  if (fileReader) fileReader.beforeRead = isHighlyCompressed ? reportProgress : undefined;
   const reader = entry.createReadable().getReader();
   for (;;) {
-    const { value } = await reader.read().catch(async (error: unknown) => {
-      // A cancellation inside `beforeRead` rejects here again, and is not reported as damage.
-      await reportProgress();
-      return throwEntryError(entry, error);
-    });
+    const { value } = await reader.read().catch((error: unknown) => throwEntryError(entry, error));
     if (!value) return;
     try {
       visitChunk(value, offset);
       offset += value.length;
-      await reportProgress();
+      await onProgress?.(offset / entry.uncompressedSize);
     } catch (error) {
       // An abandoned stream would keep its slot in zip.js's codec pool.
       await Promise.allSettled([reader.cancel(error)]);

@@ -1,4 +1,4 @@
-import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 import type { Instant } from '../calendar/calendar-date';
 import { detectMediaType } from '../media/file-signatures';
@@ -122,12 +122,12 @@ export async function writeBackup(
   }
 
   const onTextProgress = scaleProgress(onProgress, 1 - rowFraction, 1);
-  let chunkCount = 0;
+  let textCount = 0;
   let textByteCount = 0;
-  function countTextChunk({ length }: Uint8Array): Promise<void> {
+  function countTextChunk({ length }: Uint8Array, textFraction: number): Promise<void> {
     assertWithinLimit('documentBytes', (textByteCount += length));
     assertWithinLimit('unpackedBytes', (unpackedByteCount += length));
-    return onTextProgress(Math.min(1, ((chunkCount += 1) * ROW_BATCH_SIZE) / rowCount));
+    return onTextProgress(Math.min(1, ((textCount += textFraction) * ROW_BATCH_SIZE) / rowCount));
   }
 
   if (invalidRows.length > 0) {

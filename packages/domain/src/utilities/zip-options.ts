@@ -1,15 +1,25 @@
-import { configure, type ZipReaderConstructorOptions } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { configure, type ZipReaderConstructorOptions } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
-// Without a JIT, a chunk of the default size takes over 50 ms to compress or to parse.
-configure({ chunkSize: 16 * 1024 });
+import {
+  CHUNK_BYTE_COUNT,
+  COMPRESSION_LEVEL,
+  RawDeflateStream,
+  RawInflateStream,
+} from './deflate-streams';
+
+configure({
+  chunkSize: CHUNK_BYTE_COUNT,
+  CompressionStreamFallback: RawDeflateStream,
+  DecompressionStreamFallback: RawInflateStream,
+});
 
 /**
- * Hermes has no workers, WebAssembly or `CompressionStream`. Every platform uses the JavaScript codec
- * of zip.js's `zip-core-native.js` entry point, so that the tests run the code that a phone runs.
+ * Hermes has no workers, WebAssembly or `CompressionStream`. Every platform uses the JavaScript codec,
+ * so that the tests run the code that a phone runs.
  */
 const CODEC_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
 
-export const WRITER_OPTIONS = { ...CODEC_OPTIONS, level: 1 };
+export const WRITER_OPTIONS = { ...CODEC_OPTIONS, level: COMPRESSION_LEVEL };
 
 export const READER_OPTIONS: ZipReaderConstructorOptions = {
   ...CODEC_OPTIONS,

@@ -63,6 +63,11 @@ describe('refused files', () => {
     ['UTF-16 JSON', zipSync({ 'backup.json': Buffer.from('\uFEFF{}', 'utf16le') }), /isn’t UTF-8/],
     ['two backups', zipSync({ first: entries, second: entries }), /several backups/],
     ['a password', patchDirectory(backupBytes, ['backup.json'], 8, 1, 2), /has a password/],
+    [
+      'Deflate64',
+      patchDirectory(backupBytes, [photoName], 10, 9, 2),
+      /compression that the app can’t/,
+    ],
     ['LZMA', patchDirectory(backupBytes, [photoName], 10, 14, 2), /compression that the app can’t/],
     ['a false size', patchDirectory(backupBytes, ['backup.json'], 24, 10), /is corrupted/],
     [

@@ -46,6 +46,12 @@ export function shareCsvTable(
     const parameters = { table: sheet.name, date: selectToday(state) };
     const baseName = formatter.formatMessage('spreadsheets.export.csvName', parameters);
     const file = { name: formatFileName(baseName, 'csv'), mimeType: 'text/csv' };
-    await services.files.shareFile(file, (writeChunk) => runIncrementalTask(writeCsv(sheet, formatter, writeChunk), 'spreadsheets.progress.writing', reportProgressAndYield));
+    await services.files.shareFile(file, (writeChunk) =>
+      runIncrementalTask(
+        writeCsv(sheet, formatter, writeChunk),
+        'spreadsheets.progress.writing',
+        reportProgressAndYield,
+      ),
+    );
   };
 }

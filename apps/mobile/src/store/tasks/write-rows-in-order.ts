@@ -18,7 +18,8 @@ export async function writeRowsInOrder(
   reportProgressAndYield: TimeSlicer,
 ): Promise<void> {
   let writtenCount = 0;
-  const reportProgress = (): Promise<void> => reportProgressAndYield(labelKey, writtenCount / rows.length);
+  const reportProgress = (): Promise<void> =>
+    reportProgressAndYield(labelKey, writtenCount / rows.length);
   for (const tableRows of groupByKey(rows, ({ table }) => table).values()) {
     // With a pet's rows adjacent, a batch touches few shards.
     const petGroups = groupByKey(tableRows, ({ row }) => 'petId' in row && row.petId);

@@ -1,6 +1,7 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
-import type { IncrementalTask } from '../../utilities/incremental-task';
+import { type IncrementalTask, mapIncrementally } from '../../utilities/incremental-task';
+import { splitBytes } from '../../utilities/split-bytes';
 import { getCodePage } from './encodings';
 
 const BYTES_PER_STEP = 32_768;
@@ -20,11 +21,8 @@ function* decodeInSteps(
   options?: TextDecoderOptions,
 ): IncrementalTask<DecodedText> {
   const decoder = new TextDecoder(encoding, options);
-  const parts: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_STEP) {
-    yield offset / bytes.length;
-    parts.push(decoder.decode(bytes.subarray(offset, offset + BYTES_PER_STEP), { stream: true }));
-  }
+  const decodeChunk = (chunk: Uint8Array): string => decoder.decode(chunk, { stream: true });
+  const parts = yield* mapIncrementally(splitBytes(bytes, BYTES_PER_STEP), decodeChunk, 1);
   const text = [...parts, decoder.decode()].join('');
   const isEncodingUncertain = !encoding.startsWith('utf-') || text.includes('\uFFFD');
   return { text, encoding, isEncodingUncertain };

@@ -68,6 +68,7 @@ export async function readSpreadsheet(
     throw new InputError(createMessage(`spreadsheets.file.${key}`));
   }
 
+  await onProgress(0);
   if (signature === ZIP_SIGNATURE) {
     const { readWorkbook } = await import('../../zip-formats');
     const sheets = await readWorkbook(bytes, vocabulary, onProgress);

@@ -1,4 +1,10 @@
-import { format, type FormatDateInfo, getFormatDateInfo, getFormatFromId, getFormatInfo } from 'numfmt';
+import {
+  format,
+  type FormatDateInfo,
+  getFormatDateInfo,
+  getFormatFromId,
+  getFormatInfo,
+} from 'numfmt';
 
 import { memoizeByValue } from '../../../utilities/memoize';
 import type { Cell } from '../sheet';
@@ -33,8 +39,11 @@ function formatQuantity(value: number, unit: string): string {
   return String(roundToShownDigits(value)).replace(/\.\d{3}$/, '$&0') + unit;
 }
 
-export function createNumberConverter(numberFormat: NumberFormat, dateSystem: DateSystem): NumberConverter {
-  const pattern = typeof numberFormat === 'string' ? numberFormat : (getFormatFromId(numberFormat) ?? '');
+export function createNumberConverter(
+  numberFormat: NumberFormat,
+  dateSystem: DateSystem,
+): NumberConverter {
+  const pattern = typeof numberFormat === 'string' ? numberFormat : getFormatFromId(numberFormat);
   const { type, isPercent } = getFormatInfo(pattern);
   const dateInfo = getFormatDateInfo(pattern);
   // Of the two types, only the first is right for `mm:ss`, and only the second for `[h]`.

@@ -1,10 +1,11 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
-import { type FileEntry, ZipReader } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { type FileEntry, ZipReader } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { Parser } from 'htmlparser2';
 
 import { createMessage } from '../../../messages/message';
 import type { ProgressListener } from '../../../utilities/incremental-task';
 import { RangeReader } from '../../../backup/range-reader';
+import { splitBytes } from '../../../utilities/split-bytes';
 import { READER_OPTIONS } from '../../../utilities/zip-options';
 import { InputError } from '../../errors';
 
@@ -92,7 +93,6 @@ export async function openArchive(
   const unreadEntries = new Map(entries.map((entry) => [entry.filename.toLowerCase(), entry]));
   let readByteCount = 0;
   const reportProgress = (): Promise<void> => onProgress(readByteCount / byteCount);
-  fileReader.beforeRead = reportProgress;
 
   async function visitElements(path: string, visitors: ElementVisitors): Promise<void> {
     const entry = unreadEntries.get(path.toLowerCase());
@@ -102,9 +102,8 @@ export async function openArchive(
     const [parser, decoder] = [createXmlParser(visitors), new TextDecoder()];
 
     async function parseChunk(chunk: Uint8Array): Promise<void> {
-      for (let offset = 0; offset < chunk.length; offset += XML_BYTES_PER_STEP) {
+      for (const part of splitBytes(chunk, XML_BYTES_PER_STEP)) {
         await reportProgress();
-        const part = chunk.subarray(offset, offset + XML_BYTES_PER_STEP);
         parser.write(decoder.decode(part, { stream: true }));
         readByteCount += part.length;
       }

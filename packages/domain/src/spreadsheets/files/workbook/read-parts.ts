@@ -48,7 +48,10 @@ async function readSharedStrings({ visitElements }: Archive, path: string): Prom
   return strings;
 }
 
-async function readNumberFormats({ visitElements }: Archive, path: string): Promise<NumberFormat[]> {
+async function readNumberFormats(
+  { visitElements }: Archive,
+  path: string,
+): Promise<NumberFormat[]> {
   const customFormats = new Map<string | undefined, string | undefined>();
   const numberFormats: NumberFormat[] = [];
   await visitElements(path, {

@@ -1,4 +1,4 @@
-import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 import { encodeTexts } from '../../../utilities/encode-texts';
 import type { ProgressListener } from '../../../utilities/incremental-task';
@@ -22,11 +22,11 @@ export async function writeWorkbook(
   const options = { ...WRITER_OPTIONS, zip64: false };
   const zipWriter = new ZipWriter(new WritableStream({ write: writeChunk }), options);
   const rowCount = sheets.reduce((count, { rows }) => count + rows.length + 1, 0);
-  let chunkCount = 0;
+  let textCount = 0;
 
   async function addEntry(path: string, texts: Iterable<string>): Promise<void> {
-    const stream = encodeTexts(addXmlDeclaration(texts), () =>
-      onProgress(Math.min(1, ((chunkCount += 1) * ROWS_PER_CHUNK) / rowCount)),
+    const stream = encodeTexts(addXmlDeclaration(texts), (_chunk, textFraction) =>
+      onProgress(Math.min(1, ((textCount += textFraction) * ROWS_PER_CHUNK) / rowCount)),
     );
     await zipWriter.add(path, stream);
   }

@@ -26,6 +26,7 @@ describe('file forms', () => {
     ['UTF-16LE without a BOM', Buffer.from(CLEAN_FILE, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le').swap16()],
     ['UTF-16BE without a BOM', Buffer.from(CLEAN_FILE, 'utf16le').swap16()],
+    ['Japanese UTF-16 without a BOM', Buffer.from(CLEAN_FILE.replace('Pet', 'ペット'), 'utf16le')],
     ['Windows-1252', Buffer.from(CLEAN_FILE, 'latin1')],
     ['semicolons and decimal commas', EUROPEAN_FILE],
     ['tabs', EUROPEAN_FILE.replaceAll(';', '\t')],

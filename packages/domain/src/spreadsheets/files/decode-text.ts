@@ -1,5 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
+import { SIGNATURE_BYTE_COUNT } from '../../media/file-signatures';
 import { type IncrementalTask, mapIncrementally } from '../../utilities/incremental-task';
 import { splitBytes } from '../../utilities/split-bytes';
 import { getCodePage } from './encodings';
@@ -34,8 +35,9 @@ export function* decodeText(
   locale: string,
   chosenEncoding?: string,
 ): IncrementalTask<DecodedText> {
-  // In UTF-16, one of the two bytes of a Latin character is zero.
-  const utf16Encoding = ['utf-16be', 'utf-16le'][bytes.subarray(0, 2).indexOf(0)];
+  // In UTF-16, one of the two bytes of a Latin letter or a delimiter is zero.
+  const zeroIndex = bytes.subarray(0, SIGNATURE_BYTE_COUNT).indexOf(0);
+  const utf16Encoding = ['utf-16be', 'utf-16le'][zeroIndex % 2];
   const encoding = getBOMEncoding(bytes) ?? chosenEncoding ?? utf16Encoding;
   if (encoding) return yield* decodeInSteps(bytes, encoding);
   try {

@@ -8,8 +8,7 @@ import { type RandomAccessFile, RangeReader } from './range-reader';
 
 // zip.js parses the archive. This module adds the limits and puts its errors in the user's words.
 
-/** Store and deflate. */
-const COMPRESSION_METHODS = [0, 8];
+const COMPRESSION_METHODS = { store: 0, deflate: 8, deflate64: 9 };
 
 function createFileReader({ byteCount, readRange }: RandomAccessFile): RangeReader {
   return new RangeReader({
@@ -49,13 +48,19 @@ export async function listZipEntries(
   }
   // Bytes of a photo near the cut of a truncated file can read as the end of an empty archive.
   if (entryCount === 0) throw await createDirectoryError(file);
+  if (
+    entries.some(({ compressionMethod }) => compressionMethod === COMPRESSION_METHODS.deflate64)
+  ) {
+    // This entry point replaces pako, which lacks the method, by zip.js's own codec.
+    await import('@zip.js/zip.js/lib/zip-core-native.js');
+  }
   return entries;
 }
 
 function throwEntryError(entry: FileEntry, error: unknown): never {
   if (error instanceof BackupError) throw error;
   if (entry.encrypted) throw new BackupError('backup.errors.password');
-  if (!COMPRESSION_METHODS.includes(entry.compressionMethod)) {
+  if (!Object.values(COMPRESSION_METHODS).includes(entry.compressionMethod)) {
     throw new BackupError('backup.errors.compression');
   }
   throw new BackupError('backup.errors.corruptEntry', { name: entry.filename });

@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { BackupError } from '@pet-records/domain/backup/errors';
 import { BACKUP_LIMITS } from '@pet-records/domain/backup/limits';
 import { formatEnglishMessage } from '@pet-records/domain/messages/catalogs';
+import { RawDeflateStream, RawInflateStream } from '@pet-records/domain/utilities/deflate-streams';
+import { configure } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -63,11 +65,6 @@ describe('refused files', () => {
     ['UTF-16 JSON', zipSync({ 'backup.json': Buffer.from('\uFEFF{}', 'utf16le') }), /isn’t UTF-8/],
     ['two backups', zipSync({ first: entries, second: entries }), /several backups/],
     ['a password', patchDirectory(backupBytes, ['backup.json'], 8, 1, 2), /has a password/],
-    [
-      'Deflate64',
-      patchDirectory(backupBytes, [photoName], 10, 9, 2),
-      /compression that the app can’t/,
-    ],
     ['LZMA', patchDirectory(backupBytes, [photoName], 10, 14, 2), /compression that the app can’t/],
     ['a false size', patchDirectory(backupBytes, ['backup.json'], 24, 10), /is corrupted/],
     [
@@ -184,9 +181,21 @@ describe('a backup that was unzipped and zipped again', () => {
     expect(await readContents(zipSync(files))).toBe(expectedContents);
   });
 
+  const readFixture = (name) => readContents(readFileSync(`test/fixtures/backup/v1/${name}`));
+
   it('reads like the original: by Info-ZIP, in ZIP64 form', async () => {
-    const readFixture = (name) => readContents(readFileSync(`test/fixtures/backup/v1/${name}`));
     expect(await readFixture('zip64.zip')).toBe(await readFixture('backup.zip'));
+  });
+
+  it('reads like the original: by 7-Zip, with Deflate64', async () => {
+    // The read replaces the codec for the whole process.
+    onTestFinished(() =>
+      configure({
+        CompressionStreamFallback: RawDeflateStream,
+        DecompressionStreamFallback: RawInflateStream,
+      }),
+    );
+    expect(await readFixture('deflate64.zip')).toBe(await readFixture('backup.zip'));
   });
 
   it('stores no file under the name of an entry', async () => {

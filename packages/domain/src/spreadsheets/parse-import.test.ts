@@ -118,7 +118,7 @@ describe('refused files', () => {
       ['isn’t a CSV file', '%PDF-1.7'],
       ['isn’t a CSV file', Buffer.from('00000018667479706865696300000000', 'hex')],
       ['isn’t a CSV file', Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
-      ['isn’t a CSV file', 'SQLite format 3\0'],
+      ['isn’t a CSV file', 'SQLite format 3\0\x10\0\x01\x01\0@  \0\0\0\x01'],
       ['empty', ''],
       ['No column was found for Date', 'Pet,Cost\nRex,1\n'],
       ['20 MB', Buffer.alloc(20 * 1024 * 1024 + 1)],

@@ -43,14 +43,7 @@ function createProject(platform) {
   const babelOptions = {
     // Without `engine`, the preset would also compile the classes and async functions that Hermes runs.
     caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
-    presets: ['babel-preset-expo'],
-    // The preset leaves `import()` to Metro, and Jest's CommonJS runtime cannot evaluate it.
-    plugins: ['babel-plugin-dynamic-import-node'],
-    // Each of these would search the disk for every module.
-    babelrc: false,
-    browserslistConfigFile: false,
-    configFile: false,
-    inputSourceMap: false,
+    configFile: require.resolve('./test/native/support/babel.config.cjs'),
   };
   return {
     displayName: platform,

@@ -22,7 +22,7 @@ import { PhaseRows } from './phase-rows';
 import { PhaseSheet } from './phase-sheet';
 import { usePlanCommands } from './use-plan-commands';
 
-const SHOWN_PAST_PHASE_COUNT = 3;
+const SHOWN_PAST_PHASE_COUNT = 2;
 
 /** The phases of a treatment, newest first, and the commands that add one. */
 export function PlanSection({ treatment }: { treatment: Treatment }): ReactNode {

@@ -46,7 +46,7 @@ function* createPetBlocks(
   const { formatMessage, formatDate } = formatter;
   yield* nestTask(indexLogChunks(listLogChunks(records)), 0, 2);
   const blocks = yield* nestTask(BLOCK_FACTORIES[section](records, context), 1, 2);
-  const masthead = {
+  const reportHeader = {
     title: formatMessage(`reports.sections.${section}.title`),
     period:
       section === 'vaccinationRecord'
@@ -56,7 +56,7 @@ function* createPetBlocks(
   const emptyText = blocks.length === 0 ? formatMessage('reports.page.empty') : null;
   return [
     [
-      createIdentityBlock(records, masthead, context),
+      createIdentityBlock(records, reportHeader, context),
       ...blocks,
       ...createNotes(formatMessage('reports.page.emptyHeading'), emptyText),
     ],

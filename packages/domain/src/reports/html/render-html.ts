@@ -28,7 +28,7 @@ const GLYPHS: Record<DoseSymbolName, string> = {
 
 function renderIdentity({ title, period, name, description, facts }: IdentityBlock): Html {
   return markup`<header>
-    <div class="masthead"><strong>${title}</strong> <span class="muted">${period}</span></div>
+    <div class="report-header"><strong>${title}</strong> <span class="muted">${period}</span></div>
     <h1>${name}</h1>
     <p class="muted">${description}</p>
     <dl>${facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>

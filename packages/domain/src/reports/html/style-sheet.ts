@@ -43,12 +43,12 @@ dt, th, footer, figcaption { font-size: ${SMALL_FONT_SIZE}px; color: var(--muted
 .page + .page { break-before: page; }
 .page > * + section { margin-top: ${BLOCK_GAP}px; }
 .page > * + header { margin-top: ${2 * BLOCK_GAP}px; }
-.masthead, footer { display: flex; justify-content: space-between; gap: ${COLUMN_GAP}px; }
+.report-header, footer { display: flex; justify-content: space-between; gap: ${COLUMN_GAP}px; }
 footer { position: absolute; right: 0; bottom: 0; left: 0; white-space: nowrap; }
 footer :first-child { overflow: hidden; text-overflow: ellipsis; }
 
-.masthead { margin-bottom: ${BOX_PADDING}px; padding-bottom: ${BOX_PADDING - 4}px; border-bottom: 2px solid var(--accent); }
-.masthead strong { font-size: ${HEADING_FONT_SIZE}px; color: var(--accent); }
+.report-header { margin-bottom: ${BOX_PADDING}px; padding-bottom: ${BOX_PADDING - 4}px; border-bottom: 2px solid var(--accent); }
+.report-header strong { font-size: ${HEADING_FONT_SIZE}px; color: var(--accent); }
 .muted { color: var(--muted); }
 dl { display: flex; gap: ${COLUMN_GAP}px; margin-top: ${BOX_PADDING}px; }
 dl > div { flex: 1; }

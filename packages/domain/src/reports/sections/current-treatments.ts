@@ -44,6 +44,17 @@ const COLUMNS: ColumnDefinition[] = [
   { labelKey: 'reports.columns.nextDue', widthPercent: 17 },
 ];
 
+/** Whether `nextPhase` only moves the dates of the doses, as after a late one. */
+function isContinuedBy(phase: Phase, nextPhase: Phase, { formatter }: ReportContext): boolean {
+  const { details, end } = phase.prescription;
+  return (
+    isRepeating(phase.prescription) &&
+    (end === null || end >= getDatePart(phase.effectiveUntil)) &&
+    details === nextPhase.prescription.details &&
+    formatPhase(phase, formatter) === formatPhase(nextPhase, formatter)
+  );
+}
+
 /** What `phase` prescribes and since when, what preceded it, and what is planned after it. */
 function formatPlan(treatment: Treatment, phase: Phase, context: ReportContext): string {
   const { formatter, time } = context;
@@ -55,6 +66,10 @@ function formatPlan(treatment: Treatment, phase: Phase, context: ReportContext):
   const laterSpans = spans.filter((span) => getOffset(span) > 0);
   const ownSpan = spans.find((span) => span.phase === phase);
   const pause = spans.find((span) => isSuspension(span.phase) && span.state === 'current');
+  const changeIndex = earlierSpans.findLastIndex(
+    (span) => !isContinuedBy(span.phase, phase, context),
+  );
+  const [firstUnchangedSpan] = earlierSpans.splice(changeIndex + 1);
   const previousSpan = earlierSpans.findLast((span) => span !== pause);
   const [firstSpan] = earlierSpans;
 
@@ -70,7 +85,11 @@ function formatPlan(treatment: Treatment, phase: Phase, context: ReportContext):
   return joinLines(
     pause && formatMessage('treatments.status.pause', { date: formatDate(pause.startDate) }),
     formatPhase(phase, formatter),
-    ownSpan && formatSpanDates(ownSpan, context),
+    ownSpan &&
+      formatSpanDates(
+        { ...ownSpan, startDate: (firstUnchangedSpan ?? ownSpan).startDate },
+        context,
+      ),
     previousSpan && formatOtherSpan('earlier', previousSpan),
     previousSpan &&
       firstSpan &&

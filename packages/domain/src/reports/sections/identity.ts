@@ -14,7 +14,7 @@ function findLatestWeight(weights: readonly Weight[]): Weight | undefined {
 
 export function createIdentityBlock(
   { pet, weights }: PetRecords,
-  masthead: Pick<IdentityBlock, 'title' | 'period'>,
+  reportHeader: Pick<IdentityBlock, 'title' | 'period'>,
   { formatter, lookupIndex, time }: ReportContext,
 ): IdentityBlock {
   const { formatDate, formatMessage, formatWeight } = formatter;
@@ -39,7 +39,7 @@ export function createIdentityBlock(
   ];
   return {
     kind: 'identity',
-    ...masthead,
+    ...reportHeader,
     name: pet.name,
     description: joinParts(
       getLookupLabel(lookupIndex, pet.speciesId),

@@ -60,6 +60,18 @@ describe('the first page', () => {
   });
 });
 
+it.each([
+  ['a late dose has moved', null, 'Since 1 Oct 2026'],
+  ['had ended', '2026-11-01', 'Since 1 Jan 2027 Before (1 Oct 2026 – 1 Nov 2026): Monthly'],
+])('dates an unchanged schedule that %s', (_description, end, expectedDates) => {
+  const { addEntry, addPhase, readTables } = createReportFixture();
+  const entry = addEntry('Wormer', '2026-10-01T09:00', { repeat: 'monthly', end });
+  addPhase(entry, '2026-12-20T09:00', { end: null });
+  expect(readTables('vetSummary')['Current treatments'][0].split('|')[1]).toBe(
+    `Monthly ${expectedDates}`,
+  );
+});
+
 it('lists current, overdue, unknown and paused treatments, but no finished course', () => {
   const { builder, addEntry, addInsulin, addPhase, readTables } = createReportFixture();
   const insulin = addInsulin('2027-01-05T08:00');

@@ -1,6 +1,4 @@
 import { createMessage } from '@pet-records/domain/messages/message';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 
 import type { FileExchange } from '../../services/file-exchange';
@@ -15,6 +13,7 @@ import {
 import { useAppDispatch, useAppSelector, useFormatter } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Download, Share } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { useShowToast } from '../../ui/overlays/toast';
 import { OmissionWarnings } from './omission-warnings';

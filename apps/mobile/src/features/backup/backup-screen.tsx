@@ -1,5 +1,3 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -10,6 +8,7 @@ import { selectAllPetRecords } from '../../store/pets/pet-selectors';
 import { selectSettings } from '../../store/settings/settings';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { ShieldAlert, ShieldCheck } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';

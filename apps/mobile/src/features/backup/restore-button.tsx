@@ -1,6 +1,5 @@
 import type { Backup } from '@pet-records/domain/backup/read-backup';
 import { createMessage } from '@pet-records/domain/messages/message';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactNode, useState } from 'react';
 
 import type { PickedFile } from '../../services/file-exchange';
@@ -10,6 +9,7 @@ import { useAction } from '../../shared/actions/use-action';
 import { openBackup } from '../../store/backup/restore-backup';
 import { useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { FolderOpen } from '../../ui/icons';
 import { RestoreSheet } from './restore-sheet';
 
 /** Picks and verifies a backup file, then offers to restore it. */

@@ -1,6 +1,5 @@
 import { createMessage } from '@pet-records/domain/messages/message';
 import type { Pet } from '@pet-records/domain/tables/tables';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 
 import { ActionStatus } from '../../shared/actions/action-status';
@@ -14,6 +13,7 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPetRecords } from '../../store/pets/pet-selectors';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Share } from '../../ui/icons';
 import { Checkbox } from '../../ui/inputs/checkbox';
 import { HStack, layoutStyles, VStack } from '../../ui/layout';
 import { BackHeader, Screen } from '../../ui/screen';

@@ -1,5 +1,4 @@
 import { createMessage } from '@pet-records/domain/messages/message';
-import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useFormatter } from '../../store/hooks';
 import type { TimeSlicer } from '../../store/tasks/time-slicer';
 import { Icon } from '../../ui/icon';
 import { IconCircle } from '../../ui/icon-circle';
+import { Download } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useColors } from '../../ui/theme';

@@ -1,12 +1,11 @@
 import { IMPORT_TABLE_NAMES } from '@pet-records/domain/spreadsheets/columns';
 import { isRecordTable, type TableName } from '@pet-records/domain/tables/tables';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import type { ImportChoices } from '../../store/spreadsheets/analyze-sheets';
 import { Button } from '../../ui/button';
+import { ChevronDown, ChevronUp } from '../../ui/icons';
 import { FieldRow } from '../../ui/inputs/field-row';
 import { SelectInput } from '../../ui/inputs/select-input';
 import { ColumnFields } from './column-fields';

@@ -1,11 +1,11 @@
 import type { ImportPlan } from '@pet-records/domain/spreadsheets/planning/import-plan';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { goBack } from '../../shared/navigation/routes';
 import { useFormatter } from '../../store/hooks';
 import { countImportedRows } from '../../store/spreadsheets/preview-import';
 import { Button } from '../../ui/button';
+import { CircleCheck } from '../../ui/icons';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';
 import { FlowStatus } from './import-footer';

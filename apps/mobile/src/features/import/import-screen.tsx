@@ -1,10 +1,10 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { goBack } from '../../shared/navigation/routes';
 import { selectIsSubscriber } from '../../store/entitlement/entitlement-selectors';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { Button } from '../../ui/button';
+import { FileSpreadsheet } from '../../ui/icons';
 import { BackHeader, Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-containers';
 import { EmptyState } from '../../ui/status-views';

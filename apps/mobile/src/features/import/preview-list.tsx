@@ -1,4 +1,3 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useMemo } from 'react';
 
 import { useFormatter } from '../../store/hooks';
@@ -6,6 +5,7 @@ import { Button } from '../../ui/button';
 import { CardRows } from '../../ui/card';
 import { CardList } from '../../ui/card-list';
 import { Icon } from '../../ui/icon';
+import { FileSpreadsheet } from '../../ui/icons';
 import { VStack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/section-heading';

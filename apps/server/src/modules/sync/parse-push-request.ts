@@ -20,17 +20,21 @@ const CLOSING_BRACKET = 0x5d;
 const OPENING_BRACE = 0x7b;
 const CLOSING_BRACE = 0x7d;
 
+function findClosingQuote(json: Buffer, openingIndex: number): number {
+  const { length } = json;
+  let index = openingIndex + 1;
+  while (index < length && json[index] !== QUOTE) index += json[index] === BACKSLASH ? 2 : 1;
+  return index;
+}
+
 /** Allocates nothing, so that the cost of a body is known before it is parsed. */
 function assertBoundedStructure(json: Buffer): void {
   let valueCount = 0;
   let depth = 0;
-  let isInString = false;
   for (let index = 0; index < json.length; index += 1) {
     const byte = json[index];
     if (byte === QUOTE) {
-      isInString = !isInString;
-    } else if (isInString) {
-      if (byte === BACKSLASH) index += 1;
+      index = findClosingQuote(json, index);
     } else if (byte === CLOSING_BRACKET || byte === CLOSING_BRACE) {
       depth -= 1;
     } else if (byte === OPENING_BRACKET || byte === OPENING_BRACE || byte === COMMA) {

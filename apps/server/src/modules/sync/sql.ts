@@ -6,20 +6,30 @@ import { type Column, listColumns, toSqlIdentifier } from './columns';
 // Rows leave PostgreSQL as JSON. The driver therefore never converts a date, whose result
 // would depend on the time zone of the process, and a pull forwards the text without parsing it.
 
-function formatColumn({ identifier, type }: Column): string {
+function buildValueJsonExpression({ identifier, type }: Column): string {
   switch (type) {
     case 'timestamptz':
-      return `to_char(${identifier} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+      return `'"' || to_char(${identifier} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS') || 'Z"'`;
     case 'timestamp':
-      return `to_char(${identifier}, 'YYYY-MM-DD"T"HH24:MI')`;
+      return `'"' || to_char(${identifier}, 'YYYY-MM-DD"T"HH24:MI') || '"'`;
+    case 'uuid':
+      return `'"' || ${identifier}::text || '"'`;
+    case 'bigint':
+    case 'boolean':
+    case 'json':
+    case 'numeric':
+      return `${identifier}::text`;
     default:
-      return identifier;
+      return `to_json(${identifier})::text`;
   }
 }
 
+/** JSON text. `row_to_json` would look up the type of each column again for every row. */
 function buildRowJsonExpression(columns: readonly Column[]): string {
-  const fields = columns.map((column) => `${formatColumn(column)} AS "${column.field}"`);
-  return `(SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) AS fields)`;
+  const entries = columns.map(
+    (column) => `"${column.field}":', coalesce(${buildValueJsonExpression(column)}, 'null'), '`,
+  );
+  return `concat('{${entries.join()}}')`;
 }
 
 /** Returns the `id` and `row` of user $1 for each id in $2. After $3 bytes, `row` is null. */
@@ -30,7 +40,7 @@ export function buildSelectRowsSql(table: TableName, columns: readonly Column[])
       WHERE user_id = $1 AND id = ANY($2)
     )
     SELECT id, CASE
-      WHEN sum(octet_length(row_json::text)) OVER (ROWS UNBOUNDED PRECEDING) <= $3 THEN row_json
+      WHEN sum(octet_length(row_json)) OVER (ROWS UNBOUNDED PRECEDING) <= $3 THEN row_json::json
     END AS row
     FROM stored`;
 }

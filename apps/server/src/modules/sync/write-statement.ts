@@ -22,11 +22,23 @@ function buildColumnParameter({ type }: Column, index: number): string {
   return `$${FIRST_COLUMN_PARAMETER + index}::${type === 'text[]' ? 'text' : type}[]`;
 }
 
+/** An array literal of validated values that have no special character. The driver would escape each. */
+function toUnquotedArray(values: readonly unknown[]): string {
+  return `{${values.map((value) => value ?? 'NULL').join()}}`;
+}
+
 /** An array cannot hold arrays, so those values are sent as text. */
-function encodeValue({ type }: Column, value: unknown): unknown {
-  if (value === null) return null;
-  if (type === 'json') return JSON.stringify(value);
-  return type === 'text[]' ? `{${(value as string[]).join()}}` : value;
+function encodeColumn({ type }: Column, values: unknown[]): unknown {
+  switch (type) {
+    case 'text':
+      return values;
+    case 'json':
+      return values.map((value) => value && JSON.stringify(value));
+    case 'text[]':
+      return values.map((times) => times && toUnquotedArray(times as string[]));
+    default:
+      return toUnquotedArray(values);
+  }
 }
 
 /**
@@ -116,10 +128,15 @@ export function listWriteParameters(
     createCheckpointNonce(),
     new Date(nowMs + CHECKPOINT_RETENTION_MS),
     // An absent base version matches every stored one, and `null` matches none.
-    changes.map(({ baseUpdatedAt }) => (baseUpdatedAt === null ? '-infinity' : baseUpdatedAt)),
+    toUnquotedArray(
+      changes.map(({ baseUpdatedAt }) => (baseUpdatedAt === null ? '-infinity' : baseUpdatedAt)),
+    ),
     notifiedChange,
     ...listColumns(table).map((column) =>
-      changes.map(({ row }) => encodeValue(column, getFieldValue(row, column.field))),
+      encodeColumn(
+        column,
+        changes.map(({ row }) => getFieldValue(row, column.field)),
+      ),
     ),
   ];
 }

@@ -8,6 +8,8 @@ import { serializeShard } from './shard-format';
 export const MAX_SHARD_BYTES = 36_000;
 /** A split leaves room, so that the next edit does not split a shard again. */
 const SPLIT_SHARD_BYTES = 30_000;
+const BULK_ROW_COUNT = 80;
+const SAMPLE_ROW_COUNT = 5;
 
 interface ShardWrite {
   shard: Shard;
@@ -15,18 +17,35 @@ interface ShardWrite {
   isNew: boolean;
 }
 
+interface SerializedRows {
+  rows: StoredRow[];
+  value: string;
+}
+
 const textEncoder = new TextEncoder();
 
 /** Serializes `rows` as one value, or as several if one would exceed the size limit. */
-function serializeWithinLimit(
-  table: TableName,
-  rows: StoredRow[],
-): { rows: StoredRow[]; value: string }[] {
+function serializeWithinLimit(table: TableName, rows: StoredRow[]): SerializedRows[] {
   const value = serializeShard(table, rows);
   const byteCount = textEncoder.encode(value).length;
   if (byteCount <= MAX_SHARD_BYTES || rows.length === 1) return [{ rows, value }];
-  const rowsPerShard = Math.max(1, Math.floor((rows.length * SPLIT_SHARD_BYTES) / byteCount));
+  return serializeInParts(table, rows, byteCount / rows.length);
+}
+
+function serializeInParts(
+  table: TableName,
+  rows: StoredRow[],
+  bytesPerRow: number,
+): SerializedRows[] {
+  const rowsPerShard = Math.max(1, Math.floor(SPLIT_SHARD_BYTES / bytesPerRow));
   return splitIntoBatches(rows, rowsPerShard).flatMap((part) => serializeWithinLimit(table, part));
+}
+
+/** Many new rows are split by the size of a sample, so that they are not serialized twice. */
+function serializeEditedShard(table: TableName, shard: Shard, rows: StoredRow[]): SerializedRows[] {
+  if (rows.length - shard.rows.length < BULK_ROW_COUNT) return serializeWithinLimit(table, rows);
+  const sample = serializeShard(table, rows.slice(-SAMPLE_ROW_COUNT));
+  return serializeInParts(table, rows, sample.length / SAMPLE_ROW_COUNT);
 }
 
 /**
@@ -60,9 +79,9 @@ export function planShardWrites(
     editedShards.set(shard, rows);
   });
 
-  return [...editedShards].flatMap(([{ index }, editedRows]) =>
-    serializeWithinLimit(table, editedRows).map(({ rows, value }, partIndex) => ({
-      shard: { index: partIndex === 0 ? index : allocateIndex(), rows },
+  return [...editedShards].flatMap(([shard, editedRows]) =>
+    serializeEditedShard(table, shard, editedRows).map(({ rows, value }, partIndex) => ({
+      shard: { index: partIndex === 0 ? shard.index : allocateIndex(), rows },
       value,
       isNew: partIndex > 0,
     })),

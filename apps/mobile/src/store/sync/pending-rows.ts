@@ -59,11 +59,12 @@ export function getBlockingParentIds(state: RootState): Set<string> {
 /** The pending rows that can be sent, in storage order so that a batch's results rewrite few shards. */
 export function listPushChanges(state: RootState): PushChange[] {
   const parentIds = getBlockingParentIds(state);
+  const hasRejections = Object.keys(state.sync.rejectedChanges).length > 0;
   const changes: PushChange[] = [];
   for (const table of TABLE_NAMES) {
     for (const { row, serverUpdatedAt = null } of listPendingRows(state, table)) {
       const isBlocked = parentIds.size > 0 && !row.deleted && hasParentAmong(table, row, parentIds);
-      if (isBlocked || isRejected(state, row)) continue;
+      if (isBlocked || (hasRejections && isRejected(state, row))) continue;
       changes.push({ table, id: row.id, row, baseUpdatedAt: serverUpdatedAt });
     }
   }

@@ -22,8 +22,10 @@ function buildColumnParameter({ type }: Column, index: number): string {
   return `$${FIRST_COLUMN_PARAMETER + index}::${type === 'text[]' ? 'text' : type}[]`;
 }
 
+type Scalar = string | number | boolean | null | undefined;
+
 /** An array literal of validated values that have no special character. The driver would escape each. */
-function toUnquotedArray(values: readonly unknown[]): string {
+function toUnquotedArray(values: readonly Scalar[]): string {
   return `{${values.map((value) => value ?? 'NULL').join()}}`;
 }
 
@@ -37,7 +39,7 @@ function encodeColumn({ type }: Column, values: unknown[]): unknown {
     case 'text[]':
       return values.map((times) => times && toUnquotedArray(times as string[]));
     default:
-      return toUnquotedArray(values);
+      return toUnquotedArray(values as Scalar[]);
   }
 }
 

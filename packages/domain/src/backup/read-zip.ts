@@ -4,6 +4,7 @@ import type { ProgressListener } from '../utilities/incremental-task';
 import { READER_OPTIONS } from '../utilities/zip-options';
 import { BackupError } from './errors';
 import { assertWithinLimit } from './limits';
+import { loadDeflate64Codec } from './load-deflate64';
 import { type RandomAccessFile, RangeReader } from './range-reader';
 
 // zip.js parses the archive. This module adds the limits and puts its errors in the user's words.
@@ -51,8 +52,7 @@ export async function listZipEntries(
   if (
     entries.some(({ compressionMethod }) => compressionMethod === COMPRESSION_METHODS.deflate64)
   ) {
-    // This entry point replaces pako, which lacks the method, by zip.js's own codec.
-    await import('@zip.js/zip.js/lib/zip-core-native.js');
+    await loadDeflate64Codec();
   }
   return entries;
 }

@@ -25,8 +25,8 @@ import { runConcurrently } from './run-concurrently';
 import type { ServerState } from './sync-runtime';
 import { changesRejected, cycleProgressed, type RejectedChange } from './sync-slice';
 
-/** The server validates one batch and commits another while the device stores a third's results. */
-const PUSH_CONCURRENCY = 3;
+/** The server works on three batches while the device stores a fourth's results. */
+const PUSH_CONCURRENCY = 4;
 /** Rows that are still unsent after this many passes wait for the next cycle. */
 const MAX_PASS_COUNT = 5;
 

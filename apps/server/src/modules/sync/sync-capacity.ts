@@ -31,8 +31,8 @@ const MIN_RESPONSE_BYTES = 256 * KB;
 
 /** Leaves pooled connections for authentication and the other routes. */
 const TOTAL_CONCURRENCY = 7;
-/** One push of an account is validated while the previous one commits. */
-const ACCOUNT_CONCURRENCY = 2;
+/** One push of an account is validated while a second waits for the lock and a third commits. */
+const ACCOUNT_CONCURRENCY = 3;
 
 /** Returns a response whose rows take at most `maxByteCount`. */
 type ResponseBuilder = (maxByteCount: number) => Promise<Buffer>;

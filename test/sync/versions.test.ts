@@ -142,6 +142,18 @@ describe('an app of version 1 that has missed the response to a deletion', () =>
     expect(await pullRows(user, nextCursor)).toEqual([]);
   });
 
+  it('receives no erased copy if it merged a later edit before it sent the deletion', async () => {
+    const user = await server.signInSubscriber();
+    const editedAt = '2027-01-07T09:03:01.000Z';
+    await user.pushChanges([{ ...deletion, row: { ...entry, cost: 5, updatedAt: editedAt } }]);
+    const { nextCursor } = await user.pullPage();
+    const row = { ...deletion.row, cost: 5, updatedAt: '2027-01-07T09:03:01.001Z' };
+    expect(await user.pushChanges([{ ...deletion, row, baseUpdatedAt: editedAt }])).toMatchObject([
+      { status: 'applied' },
+    ]);
+    expect(await pullRows(user, nextCursor)).toEqual([]);
+  });
+
   it('does not revive the row by a delayed earlier push', async () => {
     const { user } = await pushDeletion();
     expect(await user.pushChanges([{ ...deletion, row: entry }])).toMatchObject([

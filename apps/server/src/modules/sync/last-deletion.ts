@@ -1,10 +1,15 @@
 import { MAX_PUSH_BYTES, type PushChange } from '@pet-records/domain/api/sync';
 import { getDeletedTimestamp } from '@pet-records/domain/sync/cascade-tombstones';
 import { mergeRows } from '@pet-records/domain/sync/row-versions';
-import { isRecordTable, type Row, type TableRow } from '@pet-records/domain/tables/tables';
+import {
+  isRecordTable,
+  type Row,
+  type TableName,
+  type TableRow,
+} from '@pet-records/domain/tables/tables';
 
 import type { Session } from '../auth/authentication';
-import { toSqlIdentifier } from './columns';
+import { listColumns, toSqlIdentifier } from './columns';
 import type { ValidChange } from './newer-fields';
 import type { StoredChange } from './pull';
 import type { PushState } from './push-state';
@@ -22,19 +27,34 @@ function isLastDeletion({ lastDeletion }: Session, row: Row): boolean {
   );
 }
 
-/** A tombstone that the app has merged and pushes back was already deleted in its base version. */
-function isUndoableDeletion({ table, row, baseUpdatedAt }: PushChange): boolean {
-  if (!row.deleted || !isRecordTable(table) || baseUpdatedAt === undefined) return false;
-  return baseUpdatedAt === null || getDeletedTimestamp(row) > baseUpdatedAt;
+/**
+ * The deletions in `changes` that a version 1 app may undo. It must precede their write. A tombstone
+ * of a row that is already deleted is another device's, which the app has merged and pushes back.
+ */
+export async function listUndoableDeletions(
+  state: PushState,
+  table: TableName,
+  changes: readonly PushChange[],
+): Promise<PushChange[]> {
+  if (state.schemaVersion > 1 || !isRecordTable(table)) return [];
+  const deletions = changes.filter(
+    ({ row, baseUpdatedAt }) => row.deleted && baseUpdatedAt !== undefined,
+  );
+  if (deletions.length === 0) return [];
+  const columns = listColumns(table).filter(({ field }) => field === 'deleted');
+  const storedRows = await selectStoredRows(state, table, deletions, MAX_PUSH_BYTES, columns);
+  return deletions.filter(
+    ({ id }) => !storedRows.get(id)?.deleted || id === state.session.lastDeletion?.id,
+  );
 }
 
-/** Stores the latest of the push's applied tombstones that a version 1 app can undo. */
-export async function recordLastDeletion(state: PushState): Promise<void> {
-  const { connection, session, schemaVersion, results } = state;
-  if (schemaVersion > 1) return;
-  const change = [...results]
-    .filter(([change, { status }]) => status === 'applied' && isUndoableDeletion(change))
-    .map(([change]) => change)
+/** Stores the latest of `deletions` that was applied. */
+export async function recordLastDeletion(
+  { connection, session, results }: PushState,
+  deletions: readonly PushChange[],
+): Promise<void> {
+  const change = deletions
+    .filter((deletion) => results.get(deletion)?.status === 'applied')
     .sort((a, b) => Date.parse(getDeletedTimestamp(a.row)) - Date.parse(getDeletedTimestamp(b.row)))
     .at(-1);
   if (!change) return;

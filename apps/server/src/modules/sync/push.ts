@@ -1,5 +1,6 @@
 import {
   MAX_ROWS_PER_ACCOUNT,
+  type PushChange,
   type PushRequest,
   type PushResponse,
 } from '@pet-records/domain/api/sync';
@@ -16,7 +17,7 @@ import { deleteTombstoneFiles } from '../media/media-files';
 import { encodeNotifiedChange } from './change-notification';
 import { assertKnownCheckpoint } from './checkpoints';
 import { getLatestValidInstant, hasTimestampAfter } from './clamp-row';
-import { recordLastDeletion } from './last-deletion';
+import { listUndoableDeletions, recordLastDeletion } from './last-deletion';
 import type { ValidChange } from './newer-fields';
 import { parseChanges, rejectChange } from './parse-changes';
 import type { PushState } from './push-state';
@@ -60,11 +61,13 @@ function commitChanges(
       remainingResponseBytes: maxResponseBytes,
     };
     if (needsLock) await lockUser(connection, state.userId);
+    const deletions: PushChange[] = [];
     for (const [table, tableChanges] of changesByTable) {
+      deletions.push(...(await listUndoableDeletions(state, table, tableChanges)));
       await applyChanges(state, table, tableChanges);
       await reportStaleChanges(state, table, tableChanges);
     }
-    await recordLastDeletion(state);
+    await recordLastDeletion(state, deletions);
     return state;
   }
 

@@ -1,4 +1,5 @@
 import { MAX_PUSH_BYTES, type PushChange } from '@pet-records/domain/api/sync';
+import { compareChronologically } from '@pet-records/domain/calendar/calendar-date';
 import { getDeletedTimestamp } from '@pet-records/domain/sync/cascade-tombstones';
 import { mergeRows } from '@pet-records/domain/sync/row-versions';
 import {
@@ -55,7 +56,9 @@ export async function recordLastDeletion(
 ): Promise<void> {
   const change = deletions
     .filter((deletion) => results.get(deletion)?.status === 'applied')
-    .sort((a, b) => Date.parse(getDeletedTimestamp(a.row)) - Date.parse(getDeletedTimestamp(b.row)))
+    .sort((first, second) =>
+      compareChronologically(getDeletedTimestamp(first.row), getDeletedTimestamp(second.row)),
+    )
     .at(-1);
   if (!change) return;
   await connection.query(

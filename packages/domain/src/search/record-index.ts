@@ -8,6 +8,7 @@ import {
   type RecordTableName,
   type Row,
 } from '../tables/tables';
+import { groupByKey } from '../utilities/group-by-key';
 import { memoizeWeakly } from '../utilities/memoize';
 import { foldText } from './fold-text';
 
@@ -37,14 +38,17 @@ function indexRows(
     const foldedText = foldText(`${parentId ? title : typeKey}\n${texts.join('\n')}`);
     return { table, row, date, foldedText };
   });
-  const distinctTexts = new Set(indexedRecords.map(({ foldedText }) => foldedText));
-  return { records: indexedRecords, foldedText: [...distinctTexts].join('\n') };
+  const recordsByText = groupByKey(indexedRecords, ({ foldedText }) => foldedText);
+  const texts = [...recordsByText.keys()];
+  return { recordsByText, texts, joinedText: texts.join('\n') };
 }
 
-interface ChunkIndex {
-  records: readonly IndexedRecord[];
-  /** The distinct texts of `records`, one after another. A term that is not in it is in no record. */
-  foldedText: string;
+export interface ChunkIndex {
+  recordsByText: ReadonlyMap<string, readonly IndexedRecord[]>;
+  /** The keys of `recordsByText`. */
+  texts: readonly string[];
+  /** A term that is not in it is in none of `texts`. */
+  joinedText: string;
 }
 
 /** What a chunk's index was built from, and the index. */

@@ -4,9 +4,9 @@ import type { SummaryContext } from '../records/record-summaries';
 import type { Pet, PetRecords } from '../tables/tables';
 import type { IncrementalTask } from '../utilities/incremental-task';
 import { splitIntoBatches } from '../utilities/split-into-batches';
-import { type IndexedRecord, iterateChunks } from './record-index';
+import { type ChunkIndex, type IndexedRecord, iterateChunks } from './record-index';
 import { getFoldedProfile, rankPet } from './search-pets';
-import { parseTerms, removeNameTerms, type SearchTerm } from './search-terms';
+import { listMissingTerms, parseTerms, removeNameTerms, type SearchTerm } from './search-terms';
 
 const DATES_PER_STEP = 100;
 
@@ -19,10 +19,16 @@ export interface SearchResults {
 }
 
 /** Each term must be in the record or in its pet's name, and at least one in the record. */
-function createRecordMatcher(pet: Pet, terms: readonly SearchTerm[]): (text: string) => boolean {
+function listRequiredTerms(pet: Pet, terms: readonly SearchTerm[]): readonly SearchTerm[] {
   const termsOutsideName = removeNameTerms(terms, getFoldedProfile(pet).name);
-  const requiredTerms = termsOutsideName.length > 0 ? termsOutsideName : terms;
-  return (text) => requiredTerms.length > 0 && requiredTerms.every((term) => term.occursIn(text));
+  return termsOutsideName.length > 0 ? termsOutsideName : terms;
+}
+
+function listMatches(chunk: ChunkIndex, terms: readonly SearchTerm[]): IndexedRecord[] {
+  if (terms.length === 0 || listMissingTerms(chunk.joinedText, terms).length > 0) return [];
+  return terms
+    .reduce((texts, term) => texts.filter(term.occursIn), chunk.texts)
+    .flatMap((text) => chunk.recordsByText.get(text) ?? []);
 }
 
 /**
@@ -46,11 +52,9 @@ export function* iterateSearchSteps(
     if (terms.length > 0 && rank !== null) petMatches.push({ pet, rank });
     yield fraction;
 
-    const matchesText = createRecordMatcher(pet, terms);
+    const requiredTerms = listRequiredTerms(pet, terms);
     for (const chunk of iterateChunks(records, context)) {
-      const candidates = matchesText(chunk.foldedText) ? chunk.records : [];
-      candidates.forEach((record) => {
-        if (!matchesText(record.foldedText)) return;
+      listMatches(chunk, requiredTerms).forEach((record) => {
         const matches = matchesByDate.get(record.date);
         if (matches) matches.push(record);
         else matchesByDate.set(record.date, [record]);

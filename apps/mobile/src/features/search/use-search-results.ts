@@ -1,6 +1,6 @@
 import { iterateSearchSteps, type SearchResults } from '@pet-records/domain/search/search';
 import { useFocusEffect } from 'expo-router';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectAllPetRecords } from '../../store/pets/pet-selectors';
@@ -17,8 +17,7 @@ export function useSearchResults(query: string): SearchResults {
       const controller = new AbortController();
       const task = iterateSearchSteps(allRecords, query, context);
       runIncrementalTask(task, 'search.searching', createTimeSlicer(controller.signal)).then(
-        // A keystroke can interrupt the render of a transition.
-        (nextResults) => startTransition(() => setResults(nextResults)),
+        setResults,
         (error: unknown) => controller.signal.aborted || console.warn('A search failed', error),
       );
       return () => controller.abort();

@@ -156,18 +156,24 @@ test('photos: an edit is shown, and a confirmed delete removes the files', async
   await pressControl(page, 'Save');
   await expect(getVisibleText(page, 'Not saved yet')).toBeVisible();
   await fillFields(page, { Caption: 'As a kitten', 'Date taken': '2016-03-01' });
+  // The viewer beneath the editor must not move to the next photo.
+  await getField(page, 'Caption').press('ArrowRight');
   await saveEditor(page);
   await expectViewerTitle(page, '2 of 2');
   await expect(page.getByRole('img', { name: 'As a kitten' })).toBeInViewport();
   await expect(getVisibleText(page, 'Mar 1, 2016')).toBeVisible();
 
-  for (const expectedTitle of ['1 of 1', 'Miso']) {
+  for (const [expectedTitle, expectedFileCount] of [
+    ['1 of 1', 2],
+    ['Miso', 0],
+  ]) {
     await pressControl(page, 'Delete photo');
     await pressControl(page, 'Delete');
     await expectViewerTitle(page, expectedTitle);
+    // The button ignores presses until the files are removed.
+    await expect.poll(() => inspectPhotoFiles(page)).toHaveLength(expectedFileCount);
   }
   await expect(getVisibleText(page, 'Nothing recorded yet')).toBeVisible();
-  await expect.poll(() => inspectPhotoFiles(page)).toEqual([]);
 });
 
 test('photos: an album of 1,000 opens only the thumbnails near the viewport', async ({ page }) => {

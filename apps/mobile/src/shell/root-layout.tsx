@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { OverlayProviders } from '../ui/overlays/overlay-providers';
 import { useColors, useThemeName } from '../ui/theme';
+import { Scenes } from './scenes/scenes';
 import { StorageGate } from './storage-gate';
 import { ScreenWarmUp } from './warm-up/screen-warm-up';
 
@@ -31,6 +32,7 @@ export function RootLayout(): ReactNode {
       <OverlayProviders>
         <Stack
           screenOptions={{ headerShown: false }}
+          layout={(props) => <Scenes {...props} />}
           // The navigators mount while storage is being read, so only their screens are gated.
           screenLayout={({ route, children }) =>
             route.name === '(tabs)' ? children : <StorageGate>{children}</StorageGate>

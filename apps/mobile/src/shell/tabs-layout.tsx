@@ -1,12 +1,16 @@
-import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useDeferredValue } from 'react';
+import { Tabs } from 'expo-router/js-tabs';
+import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppSelector, useFormatter } from '../store/hooks';
 import { selectIsStoreLoaded } from '../store/persistence/storage-slice';
 import { useIsWideLayout } from '../ui/breakpoints';
+import { Box } from '../ui/host/host-components';
 import { CalendarClock, FileText, PawPrint, Settings } from '../ui/icons';
+import { layoutStyles } from '../ui/layout';
 import { NavigationBar } from '../ui/navigation-bar';
 import { HasBottomBarContext } from '../ui/screen';
+import { Scenes } from './scenes/scenes';
 import { StorageGate } from './storage-gate';
 
 /** Each value is a route name in `app/(tabs)`. */
@@ -17,7 +21,9 @@ const DESTINATIONS = [
   { value: 'settings', icon: Settings },
 ] as const;
 
-function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+type LayoutProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0];
+
+function TabBar({ state, navigation }: LayoutProps): ReactNode {
   const { formatMessage } = useFormatter();
   return (
     <NavigationBar
@@ -37,21 +43,25 @@ export function TabsLayout(): ReactNode {
   return (
     <HasBottomBarContext value={!isWide}>
       <Tabs
-        tabBar={(props) => <TabBar {...props} />}
+        // `layout` renders the bar, because the navigator's own view is absent in a browser.
+        tabBar={() => null}
+        layout={(props) => (
+          <Box style={[layoutStyles.fill, isWide && styles.wide]}>
+            {isWide && <TabBar {...props} />}
+            <Scenes {...props} />
+            {!isWide && <TabBar {...props} />}
+          </Box>
+        )}
         screenLayout={({ route, children }) => (
           <StorageGate acceptsSnapshot={route.name === 'index'}>{children}</StorageGate>
         )}
-        screenOptions={({ navigation, route }) => {
-          const { routes, index } = navigation.getState();
-          return {
-            headerShown: false,
-            lazy: !(preloadsUpcoming && route.name === 'upcoming'),
-            tabBarPosition: isWide ? 'left' : 'bottom',
-            // In a browser, an inactive tab is otherwise only covered, and stays in the focus order.
-            sceneStyle: { display: routes[index]?.key === route.key ? 'flex' : 'none' },
-          };
-        }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          lazy: !(preloadsUpcoming && route.name === 'upcoming'),
+        })}
       />
     </HasBottomBarContext>
   );
 }
+
+const styles = StyleSheet.create({ wide: { flexDirection: 'row' } });

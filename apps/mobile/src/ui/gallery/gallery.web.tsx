@@ -38,8 +38,7 @@ export function Gallery<Item extends { id: string }>({
     if (!step || event.altKey || event.metaKey || event.repeat || !items[index + step]) return;
     // The lightbox handles the keys itself while it has the focus.
     const isHandled = (event.target as Element).closest('[role=dialog], .yarl__root') !== null;
-    const isVisible = Boolean(document.querySelector('.yarl__root')?.clientWidth);
-    if (isVisible && !isHandled) onIndexChange(index + step);
+    if (!isHandled) onIndexChange(index + step);
   });
   useEffect(() => {
     const listener = (event: KeyboardEvent): void => handleKeyDown(event);

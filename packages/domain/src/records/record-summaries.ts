@@ -22,6 +22,8 @@ export interface RecordSummary {
   petId: string;
   /** The id of the record that this row is part of, if its table has a parent. */
   parentId: string | null;
+  /** A date, a local date-time or an instant. */
+  time: string;
   date: CalendarDate;
   typeId: string | null;
   /** Says so if the type is removed. */
@@ -59,13 +61,16 @@ export function listRowTexts(table: TableName, row: Row): string[] {
   return getTableDefinition(table).textFields.flatMap((name) => readText(row, name) ?? []);
 }
 
+function toLocalDate(time: string, timeZone: string): CalendarDate {
+  return getDatePart(time.endsWith('Z') ? toLocalDateTime(Date.parse(time), timeZone) : time);
+}
+
 export function getRecordDate(
   table: RecordTableName,
   row: Row<RecordTableName>,
   timeZone: string,
 ): CalendarDate {
-  const time = getTableDefinition(table).getTime(row);
-  return getDatePart(time.endsWith('Z') ? toLocalDateTime(Date.parse(time), timeZone) : time);
+  return toLocalDate(getTableDefinition(table).getTime(row), timeZone);
 }
 
 const getTypeKey = memoizeByValue(normalizeLabel);
@@ -84,15 +89,17 @@ export function summarizeRecord(
   const typeId = readText(parent ?? row, 'typeId');
   const noun = formatter.formatMessage(`tables.${table}.noun`);
   const typeLabel = typeId === null ? noun : getLookupLabel(lookupIndex, typeId).trim();
+  const time = definition.getTime(row);
   // A part of a treatment has the name that the treatment had at its time.
-  const phase = parent && findPhaseAt(listPhases(records, parent), definition.getTime(row));
+  const phase = parent && findPhaseAt(listPhases(records, parent), time);
   const titleText = readText(row, definition.titleField) ?? phase?.prescription.details ?? null;
   return {
     table,
     id: row.id,
     petId: row.petId,
     parentId: parent?.id ?? null,
-    date: getRecordDate(table, row, timeZone),
+    time,
+    date: toLocalDate(time, timeZone),
     typeId,
     typeLabel,
     typeKey: getTypeKey(typeId === null ? noun : getPlainLabel(lookupIndex, typeId)),

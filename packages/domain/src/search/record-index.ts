@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar/calendar-date';
+import { findParentRecord } from '../records/parent-records';
 import { listRowTexts, summarizeRecord, type SummaryContext } from '../records/record-summaries';
 import { listRowChunks } from '../records/row-chunks';
 import {
@@ -8,6 +9,7 @@ import {
   type RecordTableName,
   type Row,
 } from '../tables/tables';
+import { listPhases } from '../treatments/phases';
 import { groupByKey } from '../utilities/group-by-key';
 import { memoizeWeakly } from '../utilities/memoize';
 import { foldText } from './fold-text';
@@ -20,10 +22,25 @@ export interface IndexedRecord {
   table: RecordTableName;
   row: Row<RecordTableName>;
   date: CalendarDate;
+  time: string;
   foldedText: string;
 }
 
 type RecordRows = readonly Row<RecordTableName>[];
+
+/** Each phase copies the details of its treatment, and only the first with a text is a result. */
+function repeatsEarlierPhase(
+  records: PetRecords,
+  table: RecordTableName,
+  row: Row<RecordTableName>,
+): boolean {
+  const entry = findParentRecord(records, table, row);
+  const phases = entry ? listPhases(records, entry) : [];
+  const index = phases.findIndex(({ id }) => id === row.id);
+  return (
+    index > 0 && phases[index]?.prescription.details === phases[index - 1]?.prescription.details
+  );
+}
 
 function indexRows(
   records: PetRecords,
@@ -33,10 +50,10 @@ function indexRows(
 ): ChunkIndex {
   const indexedRecords = rows.flatMap((row) => {
     const summary = summarizeRecord(records, table, row, context);
-    if (!summary) return [];
-    const { date, parentId, texts, title, typeKey } = summary;
+    if (!summary || repeatsEarlierPhase(records, table, row)) return [];
+    const { date, time, parentId, texts, title, typeKey } = summary;
     const foldedText = foldText(`${parentId ? title : typeKey}\n${texts.join('\n')}`);
-    return { table, row, date, foldedText };
+    return { table, row, date, time, foldedText };
   });
   const recordsByText = groupByKey(indexedRecords, ({ foldedText }) => foldedText);
   const texts = [...recordsByText.keys()];

@@ -7,12 +7,14 @@ import {
   buildLog,
   buildPet,
   buildPetRecords,
+  buildPhase,
   buildPhoto,
   buildTrainingEntry,
   formatter,
   lookupIndex,
 } from '../../../../test/support/row-builders';
 import { getDefaultItemId } from '../lookups/default-items';
+import { createPhasePlan } from '../treatments/plan-change';
 import { runToCompletion } from '../utilities/incremental-task';
 import { findExcerpt } from './excerpt';
 import { iterateSearchSteps } from './search';
@@ -123,6 +125,34 @@ it('finds observations by their type and documents by their title', () => {
     attachments: [{ petId, title: 'Seizure referral', date: '2027-01-03' }],
   });
   expect(listMatches('seizure', petRecords)).toEqual(['attachments', 'observations']);
+});
+
+function listMatchedRows(query, tables) {
+  const results = runToCompletion(iterateSearchSteps([buildPetRecords(tables)], query, context));
+  return results.records.map(({ row }) => row);
+}
+
+it('lists the records of one day newest first', () => {
+  const [morning, noon, evening] = [
+    ['08:00', 'Scan'],
+    ['12:00', 'Scan result'],
+    ['18:00', 'Scan'],
+  ].map(([time, details]) => buildAppointment({ start: `2027-01-02T${time}`, details }));
+  const appointments = [noon, morning, evening];
+  expect(listMatchedRows('scan', { appointments })).toEqual([evening, noon, morning]);
+});
+
+it('lists a phase of a treatment only if it changes the details', () => {
+  const schedulePhases = [
+    ['pause', '2027-01-02T09:00', 'Insulin'],
+    ['resume', '2027-01-03T09:00', 'Insulin'],
+    ['change', '2027-01-04T09:00', 'Insulin glargine'],
+    ['step', '2027-01-09T00:00', 'Insulin glargine'],
+  ].map(([kind, time, details]) =>
+    buildPhase(entry, createPhasePlan(kind, { ...entry, details }, time, time)),
+  );
+  const tables = { healthEntries: [entry], schedulePhases };
+  expect(listMatchedRows('insulin', tables)).toEqual([schedulePhases[2], entry]);
 });
 
 it('updates the index after an edit, a deleted entry and a renamed type', () => {

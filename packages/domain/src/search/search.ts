@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar/calendar-date';
+import { type CalendarDate, compareChronologically } from '../calendar/calendar-date';
 import { compareByName } from '../pets/pet-order';
 import type { SummaryContext } from '../records/record-summaries';
 import type { Pet, PetRecords } from '../tables/tables';
@@ -29,6 +29,10 @@ function listMatches(chunk: ChunkIndex, terms: readonly SearchTerm[]): IndexedRe
   return terms
     .reduce((texts, term) => texts.filter(term.occursIn), chunk.texts)
     .flatMap((text) => chunk.recordsByText.get(text) ?? []);
+}
+
+function compareNewestFirst(first: IndexedRecord, second: IndexedRecord): number {
+  return compareChronologically(second.time, first.time);
 }
 
 /**
@@ -70,7 +74,10 @@ export function* iterateSearchSteps(
   const records: IndexedRecord[] = [];
   const dates = [...matchesByDate.keys()].sort().reverse();
   for (const batch of splitIntoBatches(dates, DATES_PER_STEP)) {
-    for (const date of batch) matchesByDate.get(date)?.forEach((record) => records.push(record));
+    for (const date of batch) {
+      const matches = matchesByDate.get(date)?.sort(compareNewestFirst);
+      matches?.forEach((record) => records.push(record));
+    }
     yield 1;
   }
   return { query, pets: petMatches.map(({ pet }) => pet), records };

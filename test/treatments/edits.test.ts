@@ -43,6 +43,17 @@ it('writes nothing if the editor is saved unchanged', async () => {
   expect(device.treatment).toBe(treatment);
 });
 
+it('names an overdue dose that keeps its earlier amount', async () => {
+  const device = await launchInsulin();
+  device.setTime('2027-01-02T21:00');
+  expect(openEditor(device).describeInput({ step: THREE_UNITS })).toEqual([
+    'Still overdue: Today, 8:00 PM · 2 units',
+    'Next dose: Tomorrow, 8:00 AM · 3 units',
+    'That is 24 hours after the last one given.',
+    'Earlier doses stay as they were.',
+  ]);
+});
+
 it('names the next dose and its distance from the last one, and moves it on request', async () => {
   const device = await launchInsulin();
   const editor = openEditor(device);

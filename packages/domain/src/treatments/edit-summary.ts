@@ -6,10 +6,12 @@ import { type Dose, iterateDoses } from './doses';
 import type { Phase } from './phases';
 import { applyRevision, type Revision } from './revision';
 import { findLastGivenLog, type Treatment } from './treatment';
-import { findCurrentPhase } from './treatment-status';
+import { findCurrentPhase, findOverdueDose } from './treatment-status';
 
 /** What the user should know about an edit before saving it. */
 export interface EditSummary {
+  /** An earlier dose that is still overdue after the edit. */
+  overdueDose: Dose | null;
   nextDose: Dose | null;
   /** From the last dose given to `nextDose`. */
   gapMinutes: number | null;
@@ -39,7 +41,9 @@ export function summarizeEdit(
       ? toEpochMs(nextDose.start, timeZone) - getLogEpochMs(lastLog, timeZone)
       : 0;
   const currentPhase = findCurrentPhase(revised, time);
+  const overdueDose = findOverdueDose(revised, time);
   return {
+    overdueDose: overdueDose?.start === nextDose?.start ? null : overdueDose,
     nextDose,
     gapMinutes: gapMs > 0 ? Math.ceil(gapMs / MS_PER_MINUTE) : null,
     nextStep: revised.phases[revised.phases.indexOf(currentPhase) + 1] ?? null,

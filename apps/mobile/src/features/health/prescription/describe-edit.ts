@@ -36,22 +36,26 @@ interface EditDescription {
   overwritesRecords?: boolean;
 }
 
+function formatDose(dose: Dose, { time, formatter }: EditContext): string {
+  const amount = getDoseAmount(dose);
+  return joinParts(
+    formatDayAndTime(dose.start, time.today, formatter),
+    amount && formatDoseAmount(amount, formatter),
+  );
+}
+
 function describeNextDose(
   { nextDose, gapMinutes, isSuspended }: EditSummary,
-  { edit, time, formatter }: EditContext,
+  context: EditContext,
 ): (string | false)[] {
+  const { edit, formatter } = context;
   const { formatMessage } = formatter;
   if (isSuspended) return [formatMessage('treatments.edit.suspended')];
   if (!nextDose) {
     return [edit.edited.repeat !== 'asNeeded' && formatMessage('treatments.edit.noNextDose')];
   }
-  const amount = getDoseAmount(nextDose);
-  const dose = joinParts(
-    formatDayAndTime(nextDose.start, time.today, formatter),
-    amount && formatDoseAmount(amount, formatter),
-  );
   return [
-    formatMessage('treatments.edit.nextDose', { dose }),
+    formatMessage('treatments.edit.nextDose', { dose: formatDose(nextDose, context) }),
     gapMinutes !== null &&
       formatMessage('treatments.edit.gap', { duration: formatDuration(gapMinutes, formatter) }),
   ];
@@ -97,7 +101,7 @@ function describePlan(plan: EditPlan, context: EditContext): EditDescription {
   const { treatment, edit, time, formatter } = context;
   const { formatMessage } = formatter;
   const summary = summarizeEdit(treatment, plan, time);
-  const { nextDose, nextStep, isSuspended } = summary;
+  const { overdueDose, nextDose, nextStep, isSuspended } = summary;
   const nextDoseSentences = describeNextDose(summary, context).filter((text) => text !== false);
   if (edit.scope === 'newStep') return { tone: 'info', sentences: [] };
   if (edit.scope === 'correction') {
@@ -112,6 +116,10 @@ function describePlan(plan: EditPlan, context: EditContext): EditDescription {
     };
   }
   const sentences = [...nextDoseSentences, formatMessage('treatments.edit.keepsPast')];
+  if (overdueDose) {
+    const dose = formatDose(overdueDose, context);
+    sentences.unshift(formatMessage('treatments.edit.stillOverdue', { dose }));
+  }
   if (nextStep && !isSuspended) sentences.push(describeNextStep(nextStep, context));
   const isMovable = nextDose && (!nextStep || nextDose.start < nextStep.effectiveFrom);
   return { tone: 'info', sentences, movableDose: isMovable ? nextDose : undefined };

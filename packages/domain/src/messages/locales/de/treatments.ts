@@ -95,6 +95,7 @@ export default {
     save: 'Änderung speichern',
     saveStep: 'Stufe speichern',
     nextDose: 'Nächste Gabe: {{dose}}',
+    stillOverdue: 'Weiterhin überfällig: {{dose}}',
     gap: 'Das ist {{duration}} nach der zuletzt gegebenen.',
     noNextDose: 'Es werden keine weiteren Gaben fällig.',
     suspended: 'Bis du die Behandlung fortsetzt, ist keine Gabe fällig.',

@@ -104,6 +104,7 @@ export default {
     saveStep: 'Save step',
     // `dose` is a day, a time and perhaps an amount.
     nextDose: 'Next dose: {{dose}}',
+    stillOverdue: 'Still overdue: {{dose}}',
     gap: 'That is {{duration}} after the last one given.',
     noNextDose: 'No more doses will be due.',
     suspended: 'No dose is due until you resume this treatment.',

@@ -100,6 +100,7 @@ export default {
     save: 'Guardar cambio',
     saveStep: 'Guardar etapa',
     nextDose: 'Próxima dosis: {{dose}}',
+    stillOverdue: 'Sigue atrasada: {{dose}}',
     gap: 'Será {{duration}} después de la última administrada.',
     noNextDose: 'No habrá más dosis previstas.',
     suspended: 'No toca ninguna dosis hasta que reanudes este tratamiento.',

@@ -101,6 +101,7 @@ export default {
     save: 'Enregistrer',
     saveStep: 'Enregistrer le palier',
     nextDose: 'Prochaine prise\u00A0: {{dose}}',
+    stillOverdue: 'Toujours en retard\u00A0: {{dose}}',
     gap: 'Soit {{duration}} après la dernière prise donnée.',
     noNextDose: 'Plus aucune prise ne sera prévue.',
     suspended: 'Aucune prise n’est prévue tant que vous ne reprenez pas ce traitement.',

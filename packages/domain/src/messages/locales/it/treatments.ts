@@ -100,6 +100,7 @@ export default {
     save: 'Salva modifica',
     saveStep: 'Salva fase',
     nextDose: 'Prossima dose: {{dose}}',
+    stillOverdue: 'Ancora in ritardo: {{dose}}',
     gap: 'Cioè {{duration}} dopo l’ultima somministrata.',
     noNextDose: 'Non saranno previste altre dosi.',
     suspended: 'Nessuna dose è prevista finché non riprendi questa terapia.',

@@ -90,6 +90,7 @@ export default {
     save: '変更を保存',
     saveStep: 'ステップを保存',
     nextDose: '次回の投薬：{{dose}}',
+    stillOverdue: '予定超過のままの投薬：{{dose}}',
     gap: '前回の投薬の{{duration}}後です。',
     noNextDose: '今後の投薬予定はありません。',
     suspended: 'この治療を再開するまで、投薬予定はありません。',

@@ -95,6 +95,7 @@ export default {
     save: 'Wijziging opslaan',
     saveStep: 'Stap opslaan',
     nextDose: 'Volgende dosis: {{dose}}',
+    stillOverdue: 'Nog steeds over tijd: {{dose}}',
     gap: 'Dat is {{duration}} na de laatst gegeven dosis.',
     noNextDose: 'Er volgen geen doses meer.',
     suspended: 'Er staat geen dosis gepland tot je deze behandeling hervat.',

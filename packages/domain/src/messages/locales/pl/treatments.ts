@@ -106,6 +106,7 @@ export default {
     save: 'Zapisz zmianę',
     saveStep: 'Zapisz etap',
     nextDose: 'Następna dawka: {{dose}}',
+    stillOverdue: 'Nadal po terminie: {{dose}}',
     gap: 'Odstęp od ostatniej podanej dawki to {{duration}}.',
     noNextDose: 'Nie będzie już kolejnych dawek.',
     suspended: 'Do czasu wznowienia leczenia nie przypada żadna dawka.',

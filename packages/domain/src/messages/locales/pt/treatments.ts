@@ -100,6 +100,7 @@ export default {
     save: 'Salvar alteração',
     saveStep: 'Salvar etapa',
     nextDose: 'Próxima dose: {{dose}}',
+    stillOverdue: 'Ainda atrasada: {{dose}}',
     gap: 'Será {{duration}} após a última administrada.',
     noNextDose: 'Não haverá mais doses previstas.',
     suspended: 'Não há doses previstas até você retomar este tratamento.',

@@ -60,7 +60,7 @@ export function SelectableChart({ series, selection, tooltip }: SelectableChartP
 
   const point = geometry.points[selection.pointIndex];
   return (
-    // In a browser, a screen that another covers has a width of 0.
+    // In a browser, a screen that another covers can have a width of 0.
     <View onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}>
       {point && tooltip !== undefined && <ChartTooltip text={tooltip} fraction={point.x / width} />}
       <Chart

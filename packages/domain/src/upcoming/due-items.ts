@@ -28,6 +28,8 @@ export interface DueAppointment {
 
 type DueItem = Dose | DueAppointment;
 
+type UrgentItem = DueItem & { otherOverdueCount?: number };
+
 interface UrgentItemText {
   title: string;
   /** "overdue", "tomorrow, 3:00 PM" or "in 12 days". It follows the title. */
@@ -48,23 +50,24 @@ function findEarliestItem(items: readonly (DueItem | null)[]): DueItem | null {
 }
 
 /** The pet's earliest overdue dose, or else its next due item within the range of Upcoming. */
-export function findMostUrgentItem(records: PetRecords, time: LocalTime): DueItem | null {
+export function findMostUrgentItem(records: PetRecords, time: LocalTime): UrgentItem | null {
   const { pet } = records;
   if (pet.archivedOn !== null) return null;
   const treatments = listActiveTreatments(records, time);
-  const item =
-    findEarliestItem(treatments.map((treatment) => findOverdueDose(treatment, time))) ??
-    findEarliestItem([
-      ...treatments.map((treatment) => findNextDose(treatment, time)),
-      ...records.appointments
-        .filter(({ start }) => start >= time.now)
-        .map((appointment) => ({ start: appointment.start, pet, appointment })),
-    ]);
+  const overdueDoses = treatments.flatMap((treatment) => findOverdueDose(treatment, time) ?? []);
+  const overdueDose = findEarliestItem(overdueDoses);
+  if (overdueDose) return { ...overdueDose, otherOverdueCount: overdueDoses.length - 1 };
+  const item = findEarliestItem([
+    ...treatments.map((treatment) => findNextDose(treatment, time)),
+    ...records.appointments
+      .filter(({ start }) => start >= time.now)
+      .map((appointment) => ({ start: appointment.start, pet, appointment })),
+  ]);
   return item && getDatePart(item.start) <= getUpcomingRange(time.today).endDate ? item : null;
 }
 
 export function describeUrgentItem(
-  item: DueItem,
+  item: UrgentItem,
   today: CalendarDate,
   lookupIndex: LookupIndex,
   formatter: Formatter,
@@ -75,7 +78,10 @@ export function describeUrgentItem(
     ? getTreatmentName(item.treatment, item.phase, lookupIndex)
     : getRecordTitle(item.appointment, lookupIndex);
   if (isDose && item.state === 'overdue') {
-    return { title, timing: formatMessage('upcoming.overdueAfterTitle'), urgency: 'overdue' };
+    const timing = item.otherOverdueCount
+      ? formatMessage('upcoming.moreOverdueAfterTitle', { count: item.otherOverdueCount })
+      : formatMessage('upcoming.overdueAfterTitle');
+    return { title, timing, urgency: 'overdue' };
   }
   const date = formatRelativeDay(getDatePart(item.start), today, formatter);
   if (countDaysBetween(today, getDatePart(item.start)) > 1)

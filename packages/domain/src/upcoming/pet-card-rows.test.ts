@@ -57,7 +57,9 @@ function buildHistory({ schedule, end, changes, logOffsets, appointmentStart }) 
 
 function describeItem(records, now) {
   const item = findMostUrgentItem(records, buildLocalTime(now));
-  return item && [item.start, item.state, item.phase?.id, item.appointment?.id];
+  return (
+    item && [item.start, item.state, item.phase?.id, item.appointment?.id, item.otherOverdueCount]
+  );
 }
 
 it('gives the same urgent item as all rows do, at any later time', () => {

@@ -169,6 +169,15 @@ describe('findMostUrgentItem', () => {
   it.each([
     [records, { title: 'Fleas', timing: 'overdue', urgency: 'overdue' }],
     [
+      buildPetRecords({
+        healthEntries: [
+          buildEntry({ details: 'Insulin' }),
+          buildEntry({ details: 'Fleas', repeat: 'monthly' }),
+        ],
+      }),
+      { title: 'Fleas', timing: 'and 1 more overdue', urgency: 'overdue' },
+    ],
+    [
       { ...records, healthEntries: [] },
       { title: 'Vet', timing: 'tomorrow, 3:00 PM', urgency: 'soon' },
     ],

@@ -3,6 +3,8 @@ export default {
   exportCalendar: 'In einen Kalender exportieren',
   sections: { overdue: 'Überfällig', today: 'Heute', tomorrow: 'Morgen', later: 'Später' },
   overdueAfterTitle: 'überfällig',
+  moreOverdueAfterTitle_one: 'und {{count}} weitere überfällig',
+  moreOverdueAfterTitle_other: 'und {{count}} weitere überfällig',
   empty: {
     title: 'In den nächsten 30 Tagen ist nichts fällig',
     message:

@@ -4,6 +4,8 @@ export default {
   sections: { overdue: 'Overdue', today: 'Today', tomorrow: 'Tomorrow', later: 'Later' },
   // Follows a name on a pet's card: "Flea treatment overdue".
   overdueAfterTitle: 'overdue',
+  moreOverdueAfterTitle_one: 'and {{count}} more overdue',
+  moreOverdueAfterTitle_other: 'and {{count}} more overdue',
   empty: {
     title: 'Nothing due in the next 30 days',
     message: 'Add an appointment or a health entry to a pet, and it shows up here.',

@@ -3,6 +3,9 @@ export default {
   exportCalendar: 'Exportar a un calendario',
   sections: { overdue: 'Atrasadas', today: 'Hoy', tomorrow: 'Mañana', later: 'Más adelante' },
   overdueAfterTitle: 'con atraso',
+  moreOverdueAfterTitle_one: 'y {{count}} más con atraso',
+  moreOverdueAfterTitle_many: 'y {{count}} más con atraso',
+  moreOverdueAfterTitle_other: 'y {{count}} más con atraso',
   empty: {
     title: 'Nada previsto en los próximos 30 días',
     message: 'Añade una cita o un registro de salud a una mascota y aparecerá aquí.',

@@ -3,6 +3,9 @@ export default {
   exportCalendar: 'Exporter vers un calendrier',
   sections: { overdue: 'En retard', today: 'Aujourd’hui', tomorrow: 'Demain', later: 'Plus tard' },
   overdueAfterTitle: 'en retard',
+  moreOverdueAfterTitle_one: 'et {{count}} autre en retard',
+  moreOverdueAfterTitle_many: 'et {{count}} autres en retard',
+  moreOverdueAfterTitle_other: 'et {{count}} autres en retard',
   empty: {
     title: 'Rien de prévu ces 30 prochains jours',
     message: 'Les rendez-vous et les fiches santé que vous ajoutez à un animal apparaissent ici.',

@@ -3,6 +3,9 @@ export default {
   exportCalendar: 'Esporta in un calendario',
   sections: { overdue: 'In ritardo', today: 'Oggi', tomorrow: 'Domani', later: 'Più avanti' },
   overdueAfterTitle: 'in ritardo',
+  moreOverdueAfterTitle_one: 'e un’altra dose in ritardo',
+  moreOverdueAfterTitle_many: 'e altre {{count}} dosi in ritardo',
+  moreOverdueAfterTitle_other: 'e altre {{count}} dosi in ritardo',
   empty: {
     title: 'Nulla in programma nei prossimi 30 giorni',
     message: 'Gli appuntamenti e le voci sanitarie che aggiungi a un animale compaiono qui.',

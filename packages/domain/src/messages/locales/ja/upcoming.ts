@@ -3,6 +3,7 @@ export default {
   exportCalendar: 'カレンダーにエクスポート',
   sections: { overdue: '予定超過', today: '今日', tomorrow: '明日', later: 'それ以降' },
   overdueAfterTitle: '予定超過',
+  moreOverdueAfterTitle_other: 'ほか{{count}}件が予定超過',
   empty: {
     title: '今後30日間の予定はありません',
     message: 'ペットに予約や健康記録を追加すると、ここに表示されます。',

@@ -3,6 +3,8 @@ export default {
   exportCalendar: 'Naar een agenda exporteren',
   sections: { overdue: 'Over tijd', today: 'Vandaag', tomorrow: 'Morgen', later: 'Later' },
   overdueAfterTitle: 'over tijd',
+  moreOverdueAfterTitle_one: 'en nog {{count}} over tijd',
+  moreOverdueAfterTitle_other: 'en nog {{count}} over tijd',
   empty: {
     title: 'Niets gepland in de komende 30 dagen',
     message: 'Voeg bij een huisdier een afspraak of gezondheidsitem toe, dan zie je het hier.',

@@ -4,6 +4,10 @@ export default {
   sections: { overdue: 'Po terminie', today: 'Dzisiaj', tomorrow: 'Jutro', later: 'Później' },
   // After a medicine's name, "po terminie" alone means that it has expired.
   overdueAfterTitle: 'po terminie podania',
+  moreOverdueAfterTitle_one: 'i jeszcze {{count}} po terminie podania',
+  moreOverdueAfterTitle_few: 'i jeszcze {{count}} po terminie podania',
+  moreOverdueAfterTitle_many: 'i jeszcze {{count}} po terminie podania',
+  moreOverdueAfterTitle_other: 'i jeszcze {{count}} po terminie podania',
   empty: {
     title: 'Brak terminów w najbliższych 30 dniach',
     message: 'Dodaj zwierzęciu wizytę lub wpis o zdrowiu, a termin pojawi się tutaj.',

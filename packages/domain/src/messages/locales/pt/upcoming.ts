@@ -3,6 +3,9 @@ export default {
   exportCalendar: 'Exportar para um calendário',
   sections: { overdue: 'Atrasadas', today: 'Hoje', tomorrow: 'Amanhã', later: 'Mais adiante' },
   overdueAfterTitle: 'em atraso',
+  moreOverdueAfterTitle_one: 'e mais {{count}} em atraso',
+  moreOverdueAfterTitle_many: 'e mais {{count}} em atraso',
+  moreOverdueAfterTitle_other: 'e mais {{count}} em atraso',
   empty: {
     title: 'Nada previsto nos próximos 30 dias',
     message: 'Adicione uma consulta ou um registro de saúde a um pet para que apareça aqui.',

@@ -92,6 +92,7 @@ export async function readBackup(
   formatMessage: MessageFormatter,
   onProgress: ProgressListener,
 ): Promise<Backup> {
+  await onProgress(0);
   const entries = await listZipEntries(file, () => onProgress(0));
   const documentEntry = findDocumentEntry(entries);
   const documentFraction = Math.max(0.1, documentEntry.compressedSize / file.byteCount);

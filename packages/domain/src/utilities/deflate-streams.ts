@@ -5,11 +5,13 @@ import { splitBytes } from './split-bytes';
 // pako's codecs, as the stream classes that zip.js takes. Its own JavaScript codec builds a table at
 // import, which takes over 50 ms without a JIT.
 
-/** Without a JIT, a chunk of the default size takes over 50 ms to compress or to parse. */
-export const CHUNK_BYTE_COUNT = 16 * 1024;
+/** zip.js fills its pipeline of streams, which holds about ten chunks, without a pause. */
+export const CHUNK_BYTE_COUNT = 8192;
 export const COMPRESSION_LEVEL = 1;
+/** zlib encodes a block in one step. This level limits it to 2,048 symbols, an eighth of the default. */
+const MEMORY_LEVEL = 5;
 /** Text is up to 50 times as long as its compressed form. */
-const COMPRESSED_BYTES_PER_STEP = 1024;
+const COMPRESSED_BYTES_PER_STEP = 256;
 
 type ByteTransformer = Transformer<Uint8Array, Uint8Array>;
 
@@ -34,7 +36,11 @@ function createTransformer(codec: Deflate | Inflate): ByteTransformer {
 
 export class RawDeflateStream extends TransformStream<Uint8Array, Uint8Array> {
   constructor() {
-    super(createTransformer(new Deflate({ raw: true, level: COMPRESSION_LEVEL })));
+    super(
+      createTransformer(
+        new Deflate({ raw: true, level: COMPRESSION_LEVEL, memLevel: MEMORY_LEVEL }),
+      ),
+    );
   }
 }
 

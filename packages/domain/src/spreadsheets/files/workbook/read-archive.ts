@@ -11,7 +11,7 @@ import { InputError } from '../../errors';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_UNPACKED_MEGABYTES = 100;
-const XML_BYTES_PER_STEP = 8192;
+const XML_BYTES_PER_STEP = 2048;
 
 /** For each other format that is a ZIP file, an entry that identifies it. */
 const OTHER_FORMATS = [

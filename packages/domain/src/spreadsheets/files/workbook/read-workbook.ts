@@ -108,6 +108,7 @@ export async function readWorkbook(
   vocabulary: Vocabulary,
   onProgress: ProgressListener,
 ): Promise<Sheet[]> {
+  await onProgress(0);
   try {
     return await readSheets(await openArchive(bytes, onProgress), vocabulary);
   } catch (error) {

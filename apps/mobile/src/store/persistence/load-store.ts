@@ -27,6 +27,7 @@ async function parseTablesInSlices(
     yieldToEventLoop,
   );
   await runIncrementalTask(indexLogs(result), 'shell.controls.loading', yieldToEventLoop);
+  await yieldToEventLoop('shell.controls.loading', 1);
   return result;
 }
 

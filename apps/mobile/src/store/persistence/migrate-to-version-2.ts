@@ -42,7 +42,8 @@ const getBlankFields = memoizeByValue((table: TableName) =>
 );
 
 function upgradeRow(table: TableName, storedRow: StoredRow, isSyncing: boolean): StoredRow {
-  const row = eraseIfDeleted(table, { ...getBlankFields(table), ...storedRow.row });
+  // In V8, a spread would give each row a hidden class of its own, which lengthens garbage collection.
+  const row = eraseIfDeleted(table, Object.assign({}, getBlankFields(table), storedRow.row));
   getTableDefinition(table).fillDefaults?.(row);
   if (isRevivedWithoutContent(table, row)) {
     // Versioned at the epoch, so that the server's row replaces it.

@@ -1,7 +1,12 @@
 import { isRecordTable, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 import type { IncrementalTask } from '@pet-records/domain/utilities/incremental-task';
 
-import { removeDuplicateRows, type Shard, type StoredRow } from '../tables/partition';
+import {
+  indexPartition,
+  removeDuplicateRows,
+  type Shard,
+  type StoredRow,
+} from '../tables/partition';
 import { createEmptyTables, type TablesState } from '../tables/tables-reducer';
 import { type CompactRow, compactTombstones, expandTombstones } from './compact-tombstones';
 
@@ -71,6 +76,7 @@ export function* parseTables(
     for (const [partitionKey, shards] of Object.entries(partitions)) {
       yield 1;
       const sortedShards = [...shards].sort((first, second) => first.index - second.index);
+      if (shards.length > 1) yield* indexPartition(sortedShards);
       partitions[partitionKey] = removeDuplicateRows(sortedShards);
     }
   }

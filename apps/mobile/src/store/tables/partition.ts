@@ -1,6 +1,11 @@
 import type { Instant } from '@pet-records/domain/calendar/calendar-date';
 import type { TextBases, TextConflict } from '@pet-records/domain/sync/text-conflicts';
 import { isRecordTable, type Row, type TableName } from '@pet-records/domain/tables/tables';
+import {
+  type IncrementalTask,
+  mapIncrementally,
+  runToCompletion,
+} from '@pet-records/domain/utilities/incremental-task';
 
 /** A row with its device-only metadata. They share one stored value, so they change atomically. */
 export interface StoredRow<Table extends TableName = TableName> {
@@ -62,24 +67,28 @@ type RowIndex = Map<string, RowLocation>;
 
 const rowIndexCache = new WeakMap<Partition, RowIndex>();
 
-/** Adds the rows of `partition` that lie beyond those of `indexedPartition`. */
-function extendRowIndex(
+/** Adds the rows of a shard that follow its first `indexedCount`. */
+function indexShard(
   rowIndex: RowIndex,
-  indexedPartition: Partition,
-  partition: Partition,
-): RowIndex {
-  partition.forEach(({ rows }, shardOffset) => {
-    const indexedCount = indexedPartition[shardOffset]?.rows.length ?? 0;
-    for (let rowOffset = indexedCount; rowOffset < rows.length; rowOffset += 1) {
-      rowIndex.set((rows[rowOffset] as StoredRow).row.id, { shardOffset, rowOffset });
-    }
-  });
+  { rows }: Shard,
+  shardOffset: number,
+  indexedCount = 0,
+): void {
+  for (let rowOffset = indexedCount; rowOffset < rows.length; rowOffset += 1) {
+    rowIndex.set((rows[rowOffset] as StoredRow).row.id, { shardOffset, rowOffset });
+  }
+}
+
+/** Builds the row index in steps. The first lookup in `partition` otherwise builds it in one. */
+export function* indexPartition(partition: Partition): IncrementalTask<RowIndex> {
+  const rowIndex: RowIndex = new Map();
+  yield* mapIncrementally(partition, (shard, offset) => indexShard(rowIndex, shard, offset));
   rowIndexCache.set(partition, rowIndex);
   return rowIndex;
 }
 
 function getRowIndex(partition: Partition): RowIndex {
-  return rowIndexCache.get(partition) ?? extendRowIndex(new Map(), [], partition);
+  return rowIndexCache.get(partition) ?? runToCompletion(indexPartition(partition));
 }
 
 export function findRowLocation(partition: Partition, id: string): RowLocation | undefined {
@@ -97,8 +106,12 @@ export function replaceShards(partition: Partition, shards: readonly Shard[]): P
     nextPartition.splice(offset, nextPartition[offset]?.index === shard.index ? 1 : 0, shard);
   }
   const rowIndex = rowIndexCache.get(partition);
+  if (!rowIndex) return nextPartition;
+  nextPartition.forEach((shard, offset) =>
+    indexShard(rowIndex, shard, offset, partition[offset]?.rows.length),
+  );
   rowIndexCache.delete(partition);
-  if (rowIndex) extendRowIndex(rowIndex, partition, nextPartition);
+  rowIndexCache.set(nextPartition, rowIndex);
   return nextPartition;
 }
 

@@ -6,7 +6,7 @@ import type {
 } from '@pet-records/domain/spreadsheets/planning/import-plan';
 import { getFieldValue, type NewRowFields } from '@pet-records/domain/tables/tables';
 import { WRITE_ORDER } from '@pet-records/domain/tables/write-order';
-import { runWithProgress } from '@pet-records/domain/utilities/incremental-task';
+import { mapIncrementally, runWithProgress } from '@pet-records/domain/utilities/incremental-task';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
@@ -28,20 +28,24 @@ function listNewRowBatches({ newRows }: ImportPlan): NewRow[][] {
 }
 
 /** The rows are created a millisecond apart, since that orders the phases of one minute. */
-function writeNewRows(writer: Writer, rows: readonly NewRow[], firstTimeMs: number): Promise<void> {
+async function writeNewRows(
+  writer: Writer,
+  rows: readonly NewRow[],
+  firstTimeMs: number,
+  reportProgress: () => Promise<void>,
+): Promise<void> {
   if (rows[0]?.table === 'pets') {
     return writeNewPets(writer, rows as readonly (NewRow & { fields: NewRowFields<'pets'> })[]);
   }
-  return writer.writeRows(
-    rows.map(({ table, id, fields }, index) =>
-      buildUpsert(
-        { ...writer, nowMs: firstTimeMs + index },
-        table,
-        id,
-        fields as NewRowFields<typeof table>,
-      ),
+  const building = mapIncrementally(rows, ({ table, id, fields }, index) =>
+    buildUpsert(
+      { ...writer, nowMs: firstTimeMs + index },
+      table,
+      id,
+      fields as NewRowFields<typeof table>,
     ),
   );
+  await writer.writeRows(await runWithProgress(building, reportProgress));
 }
 
 function writeUpdates(writer: Writer, updates: readonly RowUpdate[]): Promise<void> {
@@ -79,12 +83,9 @@ export function saveImport(
         for (const [index, batch] of batches.entries()) {
           const reportProgress = (): Promise<void> =>
             reportProgressAndYield('spreadsheets.progress.saving', index / batches.length);
+          const firstTimeMs = writer.nowMs - (batches.length - index) * ROWS_PER_WRITE;
           await reportProgress();
-          await writeNewRows(
-            writer,
-            batch,
-            writer.nowMs - (batches.length - index) * ROWS_PER_WRITE,
-          );
+          await writeNewRows(writer, batch, firstTimeMs, reportProgress);
           await runWithProgress(indexLogs(getState()), reportProgress);
         }
         return plan;

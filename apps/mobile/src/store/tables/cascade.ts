@@ -12,6 +12,7 @@ import {
   type TableName,
   type TableRow,
 } from '@pet-records/domain/tables/tables';
+import { concatArrays } from '@pet-records/domain/utilities/concat-arrays';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { AppThunk } from '../create-store';
@@ -24,7 +25,7 @@ import { listChildRows, PARENT_TABLE_NAMES } from './child-rows';
 import type { RowReference, StoredRow } from './partition';
 import { createRowFilter, selectRow, selectStoredRow } from './row-selectors';
 
-export const ROWS_PER_BATCH = 300;
+export const ROWS_PER_BATCH = 150;
 
 interface TableRowReference extends RowReference {
   table: TableName;
@@ -139,7 +140,7 @@ export function deleteWithChildren(
     for (const { table, row } of rows.filter(({ table }) => PARENT_TABLE_NAMES.includes(table))) {
       childRows.push(await dispatch(eraseChildRows(table, row, reportProgressAndYield)));
     }
-    return [...childRows, rows].flat();
+    return concatArrays([...childRows, rows]);
   };
 }
 

@@ -7,6 +7,7 @@ import {
   type TableName,
   type TableRow,
 } from '@pet-records/domain/tables/tables';
+import { concatArrays } from '@pet-records/domain/utilities/concat-arrays';
 import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 import { memoizeByValue, memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 
@@ -40,8 +41,8 @@ export function listChildRows(
     const groupChunk = getChunkGrouper(parent.idField);
     return listLiveChunks(partition).flatMap((chunk) => groupChunk(chunk).get(id) ?? []);
   }
-  return RECORD_TABLE_NAMES.flatMap((table) =>
-    listRows(table).map((row) => ({ table, row }) as TableRow),
+  return concatArrays(
+    RECORD_TABLE_NAMES.map((table) => listRows(table).map((row) => ({ table, row }) as TableRow)),
   );
 }
 

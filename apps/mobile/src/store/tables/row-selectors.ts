@@ -1,3 +1,4 @@
+import { concatArrays } from '@pet-records/domain/utilities/concat-arrays';
 import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 import type { Row, TableName } from '@pet-records/domain/tables/tables';
 
@@ -54,9 +55,10 @@ export function listStoredRows<Table extends TableName>(
   state: RootState,
   table: Table,
 ): StoredRow<Table>[] {
-  return Object.keys(state.tables[table])
-    .flatMap((partitionKey) => selectPartition(state, table, partitionKey))
-    .flatMap((shard) => shard.rows);
+  const shards = Object.keys(state.tables[table]).flatMap((partitionKey) =>
+    selectPartition(state, table, partitionKey),
+  );
+  return concatArrays(shards.map(({ rows }) => rows));
 }
 
 const listShardRows = memoizeWeakly((shard: Shard) =>
@@ -70,7 +72,7 @@ export const listLiveChunks = memoizeWeakly((partition: Partition) =>
 
 /** The rows that are not tombstones. The array keeps its identity until the partition changes. */
 export const listLiveRows = memoizeWeakly((partition: Partition) =>
-  partition.flatMap(listShardRows),
+  concatArrays(partition.map(listShardRows)),
 ) as <Table extends TableName>(partition: Partition<Table>) => readonly Row<Table>[];
 
 type RowPredicate = (storedRow: StoredRow) => boolean;

@@ -1,0 +1,4 @@
+/** For few arrays of many items, on which `flat` and `flatMap` are many times slower. */
+export function concatArrays<Item>(arrays: readonly (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...arrays);
+}

@@ -1,5 +1,6 @@
 import type { PlainMessageKey } from '../messages/message-types';
 import { TABLE_NAMES } from '../tables/tables';
+import { type IncrementalTask, mapIncrementally } from '../utilities/incremental-task';
 import { memoizeWeakly } from '../utilities/memoize';
 import { listImportColumns } from './columns';
 import { findWord, normalizeTerm, type Vocabulary } from './vocabulary';
@@ -56,10 +57,20 @@ export function listTermKeys(key: PlainMessageKey, { getTerms }: Vocabulary): st
   return [...getTerms(key)].map(toHeaderKey);
 }
 
-const getKnownKeys = memoizeWeakly((vocabulary: Vocabulary) => {
-  const columns = [...new Set(TABLE_NAMES.flatMap(listImportColumns))];
-  return new Set(columns.flatMap((column) => listTermKeys(`columns.names.${column}`, vocabulary)));
-});
+function listNameMessageKeys(): PlainMessageKey[] {
+  const columns = new Set(TABLE_NAMES.flatMap(listImportColumns));
+  return [...columns].map((column) => `columns.names.${column}` as const);
+}
+
+const getKnownKeys = memoizeWeakly(
+  (vocabulary: Vocabulary) =>
+    new Set(listNameMessageKeys().flatMap((key) => listTermKeys(key, vocabulary))),
+);
+
+/** Normalizes the header names in steps. A first `countKnownHeaders` call otherwise does it in one. */
+export function* indexHeaderNames({ getTerms }: Vocabulary): IncrementalTask<void> {
+  yield* mapIncrementally(listNameMessageKeys(), getTerms, 1);
+}
 
 /** How many distinct `cells` are a header of any table. */
 export function countKnownHeaders(cells: readonly string[], vocabulary: Vocabulary): number {

@@ -2,6 +2,7 @@ import { loadCatalog } from '../messages/catalogs';
 import { LANGUAGES } from '../messages/languages';
 import type { Catalog, MessageTree, PlainMessageKey } from '../messages/message-types';
 import type { WordName } from '../tables/column-definition';
+import type { ProgressListener } from '../utilities/incremental-task';
 import { memoizeByValue } from '../utilities/memoize';
 
 /** The key of a message, or of one of its plural forms. Placeholders are ignored. */
@@ -64,8 +65,18 @@ function createVocabulary(catalogs: readonly Catalog[]): Vocabulary {
 
 let cachedVocabulary: Vocabulary | undefined;
 
-export async function loadVocabulary(): Promise<Vocabulary> {
-  cachedVocabulary ??= createVocabulary(await Promise.all(LANGUAGES.map(loadCatalog)));
+/** One at a time, since each is evaluated in one step. */
+async function loadCatalogs(onProgress?: ProgressListener): Promise<Catalog[]> {
+  const catalogs: Catalog[] = [];
+  for (const language of LANGUAGES) {
+    await onProgress?.(catalogs.length / LANGUAGES.length);
+    catalogs.push(await loadCatalog(language));
+  }
+  return catalogs;
+}
+
+export async function loadVocabulary(onProgress?: ProgressListener): Promise<Vocabulary> {
+  cachedVocabulary ??= createVocabulary(await loadCatalogs(onProgress));
   return cachedVocabulary;
 }
 

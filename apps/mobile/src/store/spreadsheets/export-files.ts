@@ -11,6 +11,8 @@ import { selectHousehold } from './household';
 
 export function shareWorkbook(reportProgressAndYield = ignoreProgress): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
+    const { WORKBOOK_MEDIA_TYPE, writeWorkbook } = await import('@pet-records/domain/zip-formats');
+    await reportProgressAndYield('spreadsheets.progress.collecting', 0);
     const state = getState();
     const formatter = selectFormatter(state);
     const sheets = await runIncrementalTask(
@@ -18,7 +20,6 @@ export function shareWorkbook(reportProgressAndYield = ignoreProgress): AppThunk
       'spreadsheets.progress.collecting',
       reportProgressAndYield,
     );
-    const { WORKBOOK_MEDIA_TYPE, writeWorkbook } = await import('@pet-records/domain/zip-formats');
     const date = selectToday(state);
     const baseName = formatter.formatMessage('spreadsheets.export.workbookName', { date });
     const file = { name: formatFileName(baseName, 'xlsx'), mimeType: WORKBOOK_MEDIA_TYPE };
@@ -35,6 +36,8 @@ export function shareCsvTable(
   reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
+    const { writeCsv } = await import('@pet-records/domain/spreadsheets/files/csv-format');
+    await reportProgressAndYield('spreadsheets.progress.collecting', 0);
     const state = getState();
     const formatter = selectFormatter(state);
     const sheet = await runIncrementalTask(
@@ -42,7 +45,6 @@ export function shareCsvTable(
       'spreadsheets.progress.collecting',
       reportProgressAndYield,
     );
-    const { writeCsv } = await import('@pet-records/domain/spreadsheets/files/csv-format');
     const parameters = { table: sheet.name, date: selectToday(state) };
     const baseName = formatter.formatMessage('spreadsheets.export.csvName', parameters);
     const file = { name: formatFileName(baseName, 'csv'), mimeType: 'text/csv' };

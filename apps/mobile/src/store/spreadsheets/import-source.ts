@@ -37,7 +37,9 @@ export function openImportSource(
   reportProgressAndYield = ignoreProgress,
 ): AppThunk<Promise<ImportSource>> {
   return async (_dispatch, getState) => {
-    const vocabulary = await loadVocabulary();
+    const vocabulary = await loadVocabulary(() =>
+      reportProgressAndYield('spreadsheets.progress.reading', 0),
+    );
     const options = { locale: getState().environment.locale, vocabulary, encoding };
     const spreadsheet = await readSpreadsheet(file.bytes, options, (fraction) =>
       reportProgressAndYield('spreadsheets.progress.reading', fraction),

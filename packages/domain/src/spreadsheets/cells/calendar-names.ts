@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../../messages/languages';
+import { type IncrementalTask, mapIncrementally } from '../../utilities/incremental-task';
 import { memoizeByValue } from '../../utilities/memoize';
 import { normalizeTerm } from '../vocabulary';
 
@@ -36,6 +37,12 @@ const listMonthNames = memoizeByValue((locale: string) =>
 const listWeekdayNames = memoizeByValue((locale: string) =>
   listNames(locale, WEEKDAY_DATES, [{ weekday: 'long' }, { weekday: 'short' }]),
 );
+
+/** Lists the names in steps. The first search for an unknown word otherwise lists them all in one. */
+export function* indexCalendarNames(): IncrementalTask<void> {
+  yield* mapIncrementally(LANGUAGES, listMonthNames, 1);
+  yield* mapIncrementally(LANGUAGES, listWeekdayNames, 1);
+}
 
 /** The 1-based index of the names that `text` equals or abbreviates, in the first locale with one. */
 function findOrdinal(

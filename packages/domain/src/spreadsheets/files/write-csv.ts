@@ -3,9 +3,10 @@ import Papa from 'papaparse';
 import type { Formatter } from '../../formatting/formatter';
 import { formatDecimalInput } from '../../numbers/decimal';
 import { getLocaleConventions } from '../../numbers/locale-conventions';
-import type { IncrementalTask } from '../../utilities/incremental-task';
+import { type IncrementalTask, nestTask } from '../../utilities/incremental-task';
 import { memoizeByValue } from '../../utilities/memoize';
 import { splitIntoBatches } from '../../utilities/split-into-batches';
+import { indexCalendarNames } from '../cells/calendar-names';
 import { escapeText } from '../cells/text';
 import { formatWord } from '../columns';
 import type { OutputCell, OutputSheet } from './sheet';
@@ -37,6 +38,7 @@ export function* writeCsv(
     // A spreadsheet that splits at several delimiters must not find a formula inside a cell.
     quotes: (cell: string) => /[;\t]|,\D/.test(cell),
   };
+  yield* nestTask(indexCalendarNames(), 0, Infinity);
   const batches = splitIntoBatches([headers, ...rows], ROWS_PER_STEP);
   writeChunk(BYTE_ORDER_MARK);
   for (const [index, batch] of batches.entries()) {

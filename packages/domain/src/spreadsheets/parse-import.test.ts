@@ -94,6 +94,16 @@ describe('file forms', () => {
     expect(rows.map(({ details }) => details)).toEqual(Array(100).fill(`x${'ポ'.repeat(999)}`));
   });
 
+  it('reads a UTF-8 file that holds an ESC byte as UTF-8', async () => {
+    const { rows } = await parseFile('Pet,Date,Details\nZoé,2020-05-07,\x1B[1m50 µg');
+    expect(rows).toMatchObject([{ pet: 'Zoé', details: '\x1B[1m50 µg' }]);
+  });
+
+  it('reads UTF-16 without a BOM whose only ASCII characters are separators', async () => {
+    const content = Buffer.from('名前,種類\nポチ,犬', 'utf16le');
+    expect((await parseFile(content, { table: 'pets' })).rows).toMatchObject([{ name: 'ポチ' }]);
+  });
+
   it('takes no data row for the header when the headers are unknown', async () => {
     const content = 'Datum,Wer,Was,\n2020-05-07,Rex,Food,\n2020-05-08,Cat,Medication,x\n';
     expect(await parseFile(content, { mapping: { date: 0, pet: 1 } })).toMatchObject({
@@ -116,6 +126,7 @@ describe('refused files', () => {
       ['Excel', 'PK\x03\x04\x14\x00'],
       ['Excel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
       ['isn’t a CSV file', '%PDF-1.7'],
+      ['isn’t a CSV file', '%PDF-1.7\nstream\n\0'],
       ['isn’t a CSV file', Buffer.from('00000018667479706865696300000000', 'hex')],
       ['isn’t a CSV file', Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
       ['isn’t a CSV file', 'SQLite format 3\0\x10\0\x01\x01\0@  \0\0\0\x01'],
@@ -130,9 +141,28 @@ describe('refused files', () => {
       errors: [{ lineNumber: null, message: expect.stringContaining(cause) }],
     });
   });
+
+  it('names a stray NUL byte at any offset', async () => {
+    const longFile = CLEAN_FILE.repeat(500);
+    for (const offset of [...Array(CLEAN_FILE.length).keys(), longFile.length]) {
+      expect(await parseFile(`${longFile.slice(0, offset)}\0${longFile.slice(offset)}`)).toEqual({
+        rows: [],
+        errors: [{ lineNumber: null, message: expect.stringContaining('character') }],
+      });
+    }
+  });
 });
 
 describe('invalid rows', () => {
+  it('reports the row of a NUL byte in a file that declares its encoding', async () => {
+    expect(await parseFile(`\uFEFF${CLEAN_FILE.replace('05-07', '05\0-07')}`)).toEqual({
+      rows: [EXPECTED_ROWS[1]],
+      errors: [
+        { lineNumber: 2, message: expect.stringContaining('character that can’t be saved') },
+      ],
+    });
+  });
+
   it('reports a row with bytes that are invalid in the encoding', async () => {
     const content = Buffer.from(CLEAN_FILE, 'latin1');
     expect(await parseFile(content, { encoding: 'utf-8' })).toEqual({

@@ -48,6 +48,7 @@ function findSyntaxError(
       ? createMessage('spreadsheets.row.quoteInLines', lines)
       : createMessage('spreadsheets.row.quoteInLine');
   }
+  if (rowText.includes('\0')) return createMessage('validation.unstorableCharacter');
   return rowText.includes(REPLACEMENT_CHARACTER)
     ? createMessage('spreadsheets.row.undecodable')
     : null;

@@ -2,6 +2,7 @@ import { hasImageSignature } from '../../media/file-signatures';
 import { createMessage } from '../../messages/message';
 import { type ProgressListener, runWithProgress } from '../../utilities/incremental-task';
 import { InputError } from '../errors';
+import { indexHeaderNames } from '../headers';
 import type { Vocabulary } from '../vocabulary';
 import type { Decoding } from './decode-text';
 import type { Sheet } from './sheet';
@@ -10,8 +11,11 @@ const MAX_MEGABYTES = 20;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** The container of .xls files, and of .xlsx files that have a password. */
 const COMPOUND_FILE_SIGNATURE = '\xD0\xCF\x11\xE0';
-/** Rich text, PDF, or binary data. */
-const OTHER_FORMAT_PATTERN = /^(\{\\rt|%PDF-|.{0,100}\0)/;
+/** Rich text and PDF. */
+const DOCUMENT_SIGNATURES = ['{\\rt', '%PDF'];
+const BINARY_PATTERN = /^.{0,100}\0/;
+/** A word or a number in ASCII, or a delimiter after the first line. */
+const TABLE_PATTERN = /\w\w|[\r\n].*[,;\t|]/;
 const DIRECTORY_ENTRY_BYTE_COUNT = 128;
 /** In UTF-16LE. */
 const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].flatMap((letter) => [
@@ -63,12 +67,15 @@ export async function readSpreadsheet(
   assertFileSize(bytes.length);
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === '') throw new InputError(createMessage('spreadsheets.file.empty'));
+  if (DOCUMENT_SIGNATURES.includes(signature) || hasImageSignature(bytes)) {
+    throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
+  }
   if (signature === COMPOUND_FILE_SIGNATURE) {
     const key = hasEncryptedStream(bytes) ? 'encrypted' : 'xls';
     throw new InputError(createMessage(`spreadsheets.file.${key}`));
   }
 
-  await onProgress(0);
+  await runWithProgress(indexHeaderNames(vocabulary), () => onProgress(0));
   if (signature === ZIP_SIGNATURE) {
     const { readWorkbook } = await import('../../zip-formats');
     const sheets = await readWorkbook(bytes, vocabulary, onProgress);
@@ -78,8 +85,12 @@ export async function readSpreadsheet(
   const { text, ...decoding } = await runWithProgress(decodeText(bytes, locale, encoding), () =>
     onProgress(0),
   );
-  if (OTHER_FORMAT_PATTERN.test(text) || hasImageSignature(bytes)) {
+  if (BINARY_PATTERN.test(text)) {
     throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
+  }
+  // A stray NUL byte makes a file pass for UTF-16, in which its text is no table.
+  if (decoding.isEncodingUncertain && !TABLE_PATTERN.test(text) && bytes.includes(0)) {
+    throw new InputError(createMessage('validation.unstorableCharacter'));
   }
   const sheet = await runWithProgress(readCsv(text, vocabulary), onProgress);
   return { sheets: listNonEmptySheets([sheet]), decoding };

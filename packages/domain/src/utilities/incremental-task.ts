@@ -4,7 +4,7 @@ export type IncrementalTask<Result> = Generator<number, Result, undefined>;
 /** Receives a fraction in [0, 1], and is awaited so that it can pause the work or reject to end it. */
 export type ProgressListener = (fraction: number) => Promise<void>;
 
-const ITEMS_PER_STEP = 100;
+const ITEMS_PER_STEP = 50;
 
 export function* visitIncrementally<Item>(
   items: readonly Item[],

@@ -7,7 +7,7 @@ afterEach(() => vi.restoreAllMocks());
 
 it('lets a timer cancel the work after its first time slice', async () => {
   let visitedCount = 0;
-  vi.spyOn(performance, 'now').mockImplementation(() => visitedCount / 80);
+  vi.spyOn(performance, 'now').mockImplementation(() => visitedCount / 125);
   const controller = new AbortController();
   const onProgress = vi.fn();
   const task = visitIncrementally(Array(10_000).fill(0), () => (visitedCount += 1));

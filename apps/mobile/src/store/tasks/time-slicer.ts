@@ -4,8 +4,8 @@ import {
   runWithProgress,
 } from '@pet-records/domain/utilities/incremental-task';
 
-/** Leaves room for one more step within the 50 ms after which a user notices a blocked thread. */
-const TIME_SLICE_MS = 12;
+/** A user notices a block of 50 ms. This leaves room for one more step and a garbage collection. */
+const TIME_SLICE_MS = 8;
 
 export interface Progress {
   labelKey: PlainMessageKey;

@@ -5,13 +5,15 @@ import { splitBytes } from './split-bytes';
 // pako's codecs, as the stream classes that zip.js takes. Its own JavaScript codec builds a table at
 // import, which takes over 50 ms without a JIT.
 
-/** zip.js fills its pipeline of streams, which holds about ten chunks, without a pause. */
+/** Without a JIT, a chunk of the default size takes over 50 ms to compress or to parse. */
 export const CHUNK_BYTE_COUNT = 8192;
 export const COMPRESSION_LEVEL = 1;
 /** zlib encodes a block in one step. This level limits it to 2,048 symbols, an eighth of the default. */
 const MEMORY_LEVEL = 5;
 /** Text is up to 50 times as long as its compressed form. */
-const COMPRESSED_BYTES_PER_STEP = 256;
+const COMPRESSED_BYTES_PER_STEP = 512;
+/** zip.js fills its pipeline of streams, with a chunk in each, without a pause. */
+const INFLATED_BYTES_PER_CHUNK = 4096;
 
 type ByteTransformer = Transformer<Uint8Array, Uint8Array>;
 
@@ -48,6 +50,8 @@ export class RawInflateStream {
   readonly #splitter = new TransformStream(CHUNK_SPLITTER);
   readonly writable = this.#splitter.writable;
   readonly readable = this.#splitter.readable.pipeThrough(
-    new TransformStream(createTransformer(new Inflate({ raw: true, chunkSize: CHUNK_BYTE_COUNT }))),
+    new TransformStream(
+      createTransformer(new Inflate({ raw: true, chunkSize: INFLATED_BYTES_PER_CHUNK })),
+    ),
   );
 }

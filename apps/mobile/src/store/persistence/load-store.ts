@@ -27,7 +27,6 @@ async function parseTablesInSlices(
     yieldToEventLoop,
   );
   await runIncrementalTask(indexLogs(result), 'shell.controls.loading', yieldToEventLoop);
-  await yieldToEventLoop('shell.controls.loading', 1);
   return result;
 }
 
@@ -61,7 +60,7 @@ async function loadEntries(writer: Writer, reportProgressAndYield: TimeSlicer): 
  * @param waitForFirstFrame With it, Pet List paints the launch snapshot before the shards are read.
  */
 export function loadStore(waitForFirstFrame?: () => Promise<void>): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     dispatch(storageUnavailable('loading'));
     try {
       await services.storage.openStorage(() => {
@@ -85,6 +84,8 @@ export function loadStore(waitForFirstFrame?: () => Promise<void>): AppThunk<Pro
       );
       await dispatch(completePendingCascades(reportProgressAndYield));
       if (!isReserveStored) await writeReserve(services.storage);
+      const isProgressShown = getState().storage.loadingFraction !== null;
+      if (isProgressShown) await reportProgressAndYield('sync.updatingRecords', 1);
     } catch (error) {
       console.warn('Loading the store failed', error);
       dispatch(storageUnavailable(error instanceof NewerFormatError ? 'newerFormat' : 'failed'));

@@ -35,9 +35,12 @@ export function* createWeightCharts(
 ): IncrementalTask<ChartBlock[]> {
   const { formatter, time } = context;
   const weights = yield* nestTask(collectWeights(records, context), 0, 2);
+  yield 0.5;
+  const treatmentChanges = listTreatmentChanges(records, time.now, context);
+  yield 0.5;
   const series = createWeightSeries(weights, formatter, {
     weightUnit: records.pet.weightUnit,
-    treatmentChanges: listTreatmentChanges(records, time.now, context),
+    treatmentChanges,
   });
   const heading = formatter.formatMessage('reports.weights.chart');
   return series ? [yield* nestTask(createLineChartBlock(heading, series), 1, 2)] : [];

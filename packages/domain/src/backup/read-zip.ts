@@ -83,14 +83,17 @@ export async function visitEntryChunks(
   onProgress?: ProgressListener,
 ): Promise<void> {
   let offset = 0;
-  const reader = entry.createReadable().getReader();
+  const reportProgress = async (): Promise<void> =>
+    onProgress?.(offset / (entry.uncompressedSize || 1));
+  // zip.js awaits `onprogress` while it fills its pipeline of streams, before any chunk arrives here.
+  const reader = entry.createReadable({ onprogress: reportProgress }).getReader();
   for (;;) {
     const { value } = await reader.read().catch((error: unknown) => throwEntryError(entry, error));
     if (!value) return;
     try {
       visitChunk(value, offset);
       offset += value.length;
-      await onProgress?.(offset / entry.uncompressedSize);
+      await reportProgress();
     } catch (error) {
       // An abandoned stream would keep its slot in zip.js's codec pool.
       await Promise.allSettled([reader.cancel(error)]);

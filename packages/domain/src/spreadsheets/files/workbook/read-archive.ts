@@ -109,7 +109,7 @@ export async function openArchive(
       }
     }
 
-    await entry.getData(new WritableStream({ write: parseChunk }));
+    await entry.getData(new WritableStream({ write: parseChunk }), { onprogress: reportProgress });
     parser.end();
   }
 

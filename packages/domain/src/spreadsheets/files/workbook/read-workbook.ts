@@ -14,9 +14,12 @@ const MAX_CELL_COUNT = 5_000_000;
 /** @param text The cell's value or inline string. */
 type CellConverter = (text: string, attributes: XmlElement['attributes']) => Cell;
 
-async function createCellConverter(parts: WorkbookParts): Promise<CellConverter> {
-  // numfmt builds its locales at import, so it loads in a step of its own.
-  const { createNumberConverter } = await import('./number-formats');
+type NumberFormatsModule = typeof import('./number-formats');
+
+function createCellConverter(
+  parts: WorkbookParts,
+  { createNumberConverter }: NumberFormatsModule,
+): CellConverter {
   const getNumberConverter = memoizeByValue((numberFormat: NumberFormat) =>
     createNumberConverter(numberFormat, parts.dateSystem),
   );
@@ -81,9 +84,18 @@ function padLeadingRows(rows: readonly SheetRow[]): void {
   }
 }
 
-async function readSheets(archive: Archive, vocabulary: Vocabulary): Promise<Sheet[]> {
+async function readSheets(
+  bytes: Uint8Array,
+  vocabulary: Vocabulary,
+  onProgress: ProgressListener,
+): Promise<Sheet[]> {
+  // numfmt builds its locales at import, so it loads in a step of its own.
+  await onProgress(0);
+  const numberFormatsModule = await import('./number-formats');
+  await onProgress(0);
+  const archive = await openArchive(bytes, onProgress);
   const parts = await readParts(archive);
-  const convertCell = await createCellConverter(parts);
+  const convertCell = createCellConverter(parts, numberFormatsModule);
   const sheets: Sheet[] = [];
   let cellCount = 0;
 
@@ -108,9 +120,8 @@ export async function readWorkbook(
   vocabulary: Vocabulary,
   onProgress: ProgressListener,
 ): Promise<Sheet[]> {
-  await onProgress(0);
   try {
-    return await readSheets(await openArchive(bytes, onProgress), vocabulary);
+    return await readSheets(bytes, vocabulary, onProgress);
   } catch (error) {
     if (error instanceof InputError) throw error;
     // If the error was a cancellation, this rejects with it again.

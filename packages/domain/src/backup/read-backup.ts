@@ -6,8 +6,14 @@ import { getMediaType } from '../tables/media-rows';
 import { FILE_EXTENSIONS, type MediaType } from '../media/media-types';
 import type { MessageFormatter } from '../messages/message-formatter';
 import { isRevivedWithoutContent } from '../sync/blank-rows';
-import type { Row, TableName } from '../tables/tables';
-import { type ProgressListener, scaleProgress } from '../utilities/incremental-task';
+import { type Row, TABLE_NAMES, type TableName } from '../tables/tables';
+import {
+  type IncrementalTask,
+  type ProgressListener,
+  runWithProgress,
+  scaleProgress,
+  visitIncrementally,
+} from '../utilities/incremental-task';
 import { BackupError } from './errors';
 import {
   type BackupTables,
@@ -74,16 +80,18 @@ async function readMediaFile(
 }
 
 /** A restore deletes nothing but lookup items, whatever the file holds. */
-function omitDeletedRows(tables: BackupTables): BackupTables {
+function* omitDeletedRows(tables: BackupTables): IncrementalTask<BackupTables> {
   const hasContent = (table: TableName, row: Row): boolean =>
     !row.deleted && !isRevivedWithoutContent(table, row);
   const petIds = new Set(tables.pets.filter((pet) => hasContent('pets', pet)).map((pet) => pet.id));
-  const liveTables = mapTables((table) =>
-    tables[table].filter(
-      (row) => hasContent(table, row) && (!('petId' in row) || petIds.has(row.petId)),
-    ),
-  ) as BackupTables;
-  return { ...liveTables, lookupItems: tables.lookupItems };
+  const liveTables = mapTables((): Row[] => []);
+  for (const table of TABLE_NAMES) {
+    yield* visitIncrementally<Row>(tables[table], (row) => {
+      const lacksPet = 'petId' in row && !petIds.has(row.petId);
+      if (hasContent(table, row) && !lacksPet) liveTables[table].push(row);
+    });
+  }
+  return { ...(liveTables as BackupTables), lookupItems: tables.lookupItems };
 }
 
 /** Verifies the whole file. Rejects with a `BackupError` if it is damaged, foreign or newer. */
@@ -102,8 +110,7 @@ export async function readBackup(
     scaleProgress(onProgress, 0, documentFraction),
   );
   const onFilesProgress = scaleProgress(onProgress, documentFraction, 1);
-  await onFilesProgress(0);
-  const tables = omitDeletedRows(document.tables);
+  const tables = await runWithProgress(omitDeletedRows(document.tables), () => onFilesProgress(0));
   const mediaRows = listMediaRows(tables);
   assertWithinLimit('fileCount', mediaRows.length);
 

@@ -1,8 +1,11 @@
 import type { PlainMessageKey } from '@pet-records/domain/messages/message-types';
 import { concatArrays } from '@pet-records/domain/utilities/concat-arrays';
-import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
-import { runWithProgress } from '@pet-records/domain/utilities/incremental-task';
-import type { TableRow } from '@pet-records/domain/tables/tables';
+import {
+  type IncrementalTask,
+  runWithProgress,
+  visitIncrementally,
+} from '@pet-records/domain/utilities/incremental-task';
+import type { TableName, TableRow } from '@pet-records/domain/tables/tables';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import type { Writer } from '../persistence/write-queue';
@@ -10,6 +13,21 @@ import { indexLogs } from '../treatments/index-logs';
 import type { TimeSlicer } from './time-slicer';
 
 const ROWS_PER_WRITE = 200;
+
+/** By table, in the order of `rows`, and then by pet id. */
+type RowGroups = Map<TableName, Map<string | null, TableRow[]>>;
+
+function* groupRows(rows: readonly TableRow[]): IncrementalTask<RowGroups> {
+  const groups: RowGroups = new Map();
+  yield* visitIncrementally(rows, (tableRow) => {
+    const { table, row } = tableRow;
+    const petId = 'petId' in row ? row.petId : null;
+    const petGroups = groups.get(table) ?? new Map<string | null, TableRow[]>();
+    groups.set(table, petGroups);
+    if (!petGroups.get(petId)?.push(tableRow)) petGroups.set(petId, [tableRow]);
+  });
+  return groups;
+}
 
 /** Writes in batches. Each table is stored whole before the next one in `rows` starts. */
 export async function writeRowsInOrder(
@@ -21,10 +39,9 @@ export async function writeRowsInOrder(
   let writtenCount = 0;
   const reportProgress = (): Promise<void> =>
     reportProgressAndYield(labelKey, writtenCount / rows.length);
-  for (const tableRows of groupByKey(rows, ({ table }) => table).values()) {
-    await reportProgress();
+  const groups = await runWithProgress(groupRows(rows), reportProgress);
+  for (const petGroups of groups.values()) {
     // With a pet's rows adjacent, a batch touches few shards.
-    const petGroups = groupByKey(tableRows, ({ row }) => 'petId' in row && row.petId);
     const orderedRows = concatArrays([...petGroups.values()]);
     for (const batch of splitIntoBatches(orderedRows, ROWS_PER_WRITE)) {
       await reportProgress();

@@ -62,6 +62,7 @@ function exportBackup(
     const file = { name: formatFileName(baseName, 'zip'), mimeType: 'application/zip' };
     await (exportFile ?? files.shareFile)(file, async (writeChunk) => {
       const { writeBackup } = await import('@pet-records/domain/zip-formats');
+      await onProgress(0);
       await dispatch(downloadMissingMedia(onDownloadProgress, petId));
       const createdAt = toInstant(clock.getEpochMs());
       const task = collectTables(getState());

@@ -5,6 +5,11 @@ import type { Treatment } from '../treatments/treatment';
 import { listActiveTreatments } from '../upcoming/active-treatments';
 import { groupByKey } from '../utilities/group-by-key';
 import {
+  type IncrementalTask,
+  mapIncrementally,
+  runToCompletion,
+} from '../utilities/incremental-task';
+import {
   createCapacityNotice,
   createReminderNotification,
   type NotificationContext,
@@ -70,19 +75,21 @@ function excludeGroups(groups: ReminderGroup[], excludedGroups: ReminderGroup[])
  * `capacity` goes to the next 10 reminders of each record, and the rest to the soonest others.
  * Follow-ups take a quarter at most. If a reminder is omitted, one slot holds a notice at its time.
  */
-export function planReminders(
+export function* planRemindersIncrementally(
   allPets: readonly PetRecords[],
   options: ReminderPlanOptions,
-): PlannedNotification[] {
+): IncrementalTask<PlannedNotification[]> {
   const { nowMs, timeZone, capacity, snoozes, formatter } = options;
   if (!Number.isInteger(capacity) || capacity < 1) {
     throw new RangeError(`capacity must be a positive integer, received ${capacity}`);
   }
+  yield 0;
   const time = createLocalTime(nowMs, timeZone);
   const pets = allPets.filter(({ pet }) => pet.archivedOn === null);
   const treatments = pets
     .flatMap((records) => listActiveTreatments(records, time))
     .sort(compareByCreation);
+  yield 0;
   const seriesList = [
     ...pets.flatMap((records) => listAppointmentSeries(records, time)),
     ...treatments.flatMap((treatment) => listTreatmentSeries(treatment, time)),
@@ -93,6 +100,7 @@ export function planReminders(
     ...listSnoozedReminders(pets, snoozes, time),
   ];
 
+  yield 0;
   const priorityGroups = takeGroups(
     iterateReminderGroups(seriesList, fixedReminders, PRIORITY_COUNT_PER_RECORD, time),
     Math.floor(capacity / 2),
@@ -107,9 +115,18 @@ export function planReminders(
     excessCount > 0 ? excludeGroups(soonestGroups, priorityGroups).slice(-excessCount) : [];
   const [firstOmittedGroup = nextGroup] = evictedGroups;
 
-  const plan = excludeGroups(groups, evictedGroups).map((group) =>
-    createReminderNotification(group, group[0].triggerMs, options),
+  const plan = yield* mapIncrementally(
+    excludeGroups(groups, evictedGroups),
+    (group) => createReminderNotification(group, group[0].triggerMs, options),
+    1,
   );
   if (firstOmittedGroup) plan.push(createCapacityNotice(firstOmittedGroup[0].triggerMs, formatter));
   return plan.sort(compareByTrigger);
+}
+
+export function planReminders(
+  allPets: readonly PetRecords[],
+  options: ReminderPlanOptions,
+): PlannedNotification[] {
+  return runToCompletion(planRemindersIncrementally(allPets, options));
 }

@@ -1,11 +1,12 @@
 import { listDiscardedNotifications } from '@pet-records/domain/reminders/discarded-notifications';
-import { planReminders } from '@pet-records/domain/reminders/plan-reminders';
+import { planRemindersIncrementally } from '@pet-records/domain/reminders/plan-reminders';
 import {
   type DisplayChanges,
   reconcileDisplay,
   reconcileSchedule,
   type ScheduleChanges,
 } from '@pet-records/domain/reminders/reconcile-reminders';
+import { runWithProgress } from '@pet-records/domain/utilities/incremental-task';
 
 import type { Services } from '../../services/services';
 import type { AppThunk } from '../create-store';
@@ -46,8 +47,13 @@ async function applyChanges(
 /**
  * Makes the platform's pending and displayed notifications match the state. It reports its outcome
  * through `state.reminders` and never rejects. Calls must not overlap.
+ *
+ * @param yieldBetweenSteps Must never reject. By default, the plan waits for no timer.
  */
-export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<void>> {
+export function applyReminderPlan(
+  reschedulesAll: boolean,
+  yieldBetweenSteps = (): Promise<void> => Promise.resolve(),
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     // The empty tables of a store that has not loaded would cancel every reminder.
     if (getState().storage.status !== 'ready') return;
@@ -75,7 +81,8 @@ export function applyReminderPlan(reschedulesAll: boolean): AppThunk<Promise<voi
         reschedulesAll:
           reschedulesAll || state.reminders.hasFailed || state.reminders.permission !== permission,
       };
-      const plan = planReminders(options.pets, options);
+      const task = planRemindersIncrementally(options.pets, options);
+      const plan = await runWithProgress(task, yieldBetweenSteps);
       const remainingNotifications = [...displayedNotifications, ...scheduledNotifications];
       const discardedNotifications = beforeRebootMs
         ? listDiscardedNotifications(options.pets, beforeRebootMs, remainingNotifications, options)

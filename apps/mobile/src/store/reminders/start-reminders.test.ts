@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { editRow } from '@pet-records/domain/sync/row-versions';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -9,6 +11,7 @@ import { updateHouseholdSettings } from '../household/household-settings';
 import { enqueueWrite } from '../persistence/write-queue';
 import { updateSettings } from '../settings/settings';
 import { startStore } from '../start-store';
+import { activityChanged } from '../sync/sync-slice';
 import { updateRow } from '../tables/row-thunks';
 import { markDoses } from '../treatments/mark-doses';
 import { rescheduleRequested } from './reminder-thunks';
@@ -59,6 +62,34 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => {
   vi.useRealTimers();
   vi.restoreAllMocks();
+});
+
+describe('a plan that is paused between time slices', () => {
+  async function launchWithPausedPlan() {
+    const app = await launchWithReminders();
+    const listIdentifiers = () =>
+      app.listPendingNotifications().map(({ identifier }) => identifier);
+    let elapsedMs = 0;
+    vi.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 100));
+    app.store.dispatch(activityChanged(true));
+    await app.store.dispatch(writePulledEntry({ end: '2027-01-08' }));
+    await vi.advanceTimersByTimeAsync(100);
+    expect(listIdentifiers()).toHaveLength(60);
+    return { ...app, listIdentifiers };
+  }
+
+  it('is applied without a timer once the app is hidden', async () => {
+    const { store, listIdentifiers } = await launchWithPausedPlan();
+    store.dispatch(activityChanged(false));
+    await setImmediate();
+    expect(listIdentifiers()).toEqual([`${entry.id}@2027-01-08T08:00`]);
+  });
+
+  it('is replaced by the plan of a later change', async () => {
+    const { dispatchAndRunTimers, listIdentifiers } = await launchWithPausedPlan();
+    await dispatchAndRunTimers(updateRow('pets', pet, { archivedOn: '2027-01-07' }));
+    expect(listIdentifiers()).toEqual([]);
+  });
 });
 
 describe('changes that reschedule', () => {

@@ -10,8 +10,10 @@ import type { RootState } from '../root-reducer';
 import { selectFormatter } from '../settings/settings';
 import { selectPendingCount } from '../sync/pending-rows';
 import { pullOnce, pushOnce } from '../sync/sync-once';
+import { activityChanged } from '../sync/sync-slice';
 import { haveSameRows } from '../tables/partition';
 import { selectPartition } from '../tables/row-selectors';
+import { createTimeSlicer } from '../tasks/time-slicer';
 import { applyReminderPlan } from './apply-reminder-plan';
 import { rescheduleRequested } from './reminder-thunks';
 
@@ -88,14 +90,14 @@ function isPlanOutdated(
   );
 }
 
-function waitUntilLoadSettles(): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
+function waitForAction(
+  predicate: (action: UnknownAction, state: RootState, previousState: RootState) => boolean,
+): AppThunk<Promise<void>> {
+  return (dispatch) =>
     new Promise((resolve) => {
-      const isSettled = (): boolean => getState().storage.status !== 'loading';
-      if (isSettled()) return resolve();
       dispatch(
         addAppListener({
-          predicate: isSettled,
+          predicate,
           effect(_action, listener) {
             listener.unsubscribe();
             resolve();
@@ -105,16 +107,42 @@ function waitUntilLoadSettles(): AppThunk<Promise<void>> {
     });
 }
 
+function waitUntilLoadSettles(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isSettled = (): boolean => getState().storage.status !== 'loading';
+    if (!isSettled()) await dispatch(waitForAction(isSettled));
+  };
+}
+
+/** A phone stops the timers of a hidden app, so hiding the app or a snooze ends all pauses. */
+function runInSlices(
+  task: (yieldBetweenSteps: () => Promise<void>) => Promise<void>,
+): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    const yieldToEventLoop = createTimeSlicer();
+    let isFinished = false;
+    const interruption = dispatch(
+      waitForAction(
+        (action, state, previousState) =>
+          isFinished || activityChanged.match(action) || hasNewSnoozes(state, previousState),
+      ),
+    );
+    return task(() =>
+      Promise.race([interruption, yieldToEventLoop('shell.controls.loading', 0)]),
+    ).finally(() => (isFinished = true));
+  };
+}
+
 /** Synchronizes the platform's notifications with the store. Nothing else schedules any. */
 export function startReminders(): AppThunk {
   return (dispatch, _getState, { services }) => {
     const runQueue = pLimit(1);
     let isRescheduleRequested = false;
 
-    function applyPlan(): Promise<void> {
+    function applyPlan(yieldBetweenSteps?: () => Promise<void>): Promise<void> {
       const reschedulesAll = isRescheduleRequested;
       isRescheduleRequested = false;
-      return dispatch(applyReminderPlan(reschedulesAll));
+      return dispatch(applyReminderPlan(reschedulesAll, yieldBetweenSteps));
     }
 
     async function syncAndApplyPlan(): Promise<void> {
@@ -132,11 +160,14 @@ export function startReminders(): AppThunk {
           isRescheduleRequested ||= rescheduleRequested.match(action);
           listener.cancelActiveListeners();
           // The user leaves right after a snooze, and a phone stops the timers of a hidden app.
-          if (!hasNewSnoozes(listener.getState(), listener.getOriginalState())) {
-            await listener.delay(DEBOUNCE_DELAY_MS);
-          }
+          const isUrgent = hasNewSnoozes(listener.getState(), listener.getOriginalState());
+          if (!isUrgent) await listener.delay(DEBOUNCE_DELAY_MS);
           // A run that has not started yet will read this change too.
-          if (runQueue.pendingCount === 0) await runQueue(applyPlan);
+          if (runQueue.pendingCount > 0) return;
+          if (isUrgent) return runQueue(applyPlan);
+          await dispatch(
+            runInSlices((yieldBetweenSteps) => runQueue(applyPlan, yieldBetweenSteps)),
+          );
         },
       }),
     );

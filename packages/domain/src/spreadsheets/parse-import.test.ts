@@ -147,7 +147,7 @@ describe('refused files', () => {
     for (const offset of [...Array(CLEAN_FILE.length).keys(), longFile.length]) {
       expect(await parseFile(`${longFile.slice(0, offset)}\0${longFile.slice(offset)}`)).toEqual({
         rows: [],
-        errors: [{ lineNumber: null, message: expect.stringContaining('character') }],
+        errors: [{ lineNumber: null, message: expect.stringContaining('null character') }],
       });
     }
   });

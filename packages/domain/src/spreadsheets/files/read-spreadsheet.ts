@@ -85,12 +85,11 @@ export async function readSpreadsheet(
   const { text, ...decoding } = await runWithProgress(decodeText(bytes, locale, encoding), () =>
     onProgress(0),
   );
-  if (BINARY_PATTERN.test(text)) {
-    throw new InputError(createMessage('spreadsheets.file.unknownFormat'));
-  }
   // A stray NUL byte makes a file pass for UTF-16, in which its text is no table.
-  if (decoding.isEncodingUncertain && !TABLE_PATTERN.test(text) && bytes.includes(0)) {
-    throw new InputError(createMessage('validation.unstorableCharacter'));
+  const hasStrayNull =
+    decoding.isEncodingUncertain && !TABLE_PATTERN.test(text) && bytes.includes(0);
+  if (hasStrayNull || BINARY_PATTERN.test(text)) {
+    throw new InputError(createMessage('spreadsheets.file.nullCharacter'));
   }
   const sheet = await runWithProgress(readCsv(text, vocabulary), onProgress);
   return { sheets: listNonEmptySheets([sheet]), decoding };

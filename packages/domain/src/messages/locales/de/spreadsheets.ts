@@ -170,6 +170,8 @@ export default {
   },
   file: {
     empty: 'Diese Datei ist leer.',
+    nullCharacter:
+      'Diese Datei enthält ein Nullzeichen, ist also beschädigt oder keine CSV-Datei. Speichere deine Tabelle erneut als .xlsx oder CSV und wähle diese Datei.',
     unknownFormat:
       'Das ist weder eine CSV-Datei noch eine Excel-Arbeitsmappe. Speichere deine Tabelle als .xlsx oder CSV und wähle diese Datei.',
     damaged:

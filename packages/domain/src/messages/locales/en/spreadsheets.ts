@@ -169,6 +169,8 @@ export default {
   },
   file: {
     empty: 'This file is empty.',
+    nullCharacter:
+      'This file holds a null character, so it’s damaged or isn’t a CSV file. Save your spreadsheet again as .xlsx or CSV and choose that file.',
     unknownFormat:
       'This isn’t a CSV file or an Excel workbook. Save your spreadsheet as .xlsx or CSV and choose that file.',
     damaged:

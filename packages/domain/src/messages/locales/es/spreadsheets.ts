@@ -177,6 +177,8 @@ export default {
   },
   file: {
     empty: 'Este archivo está vacío.',
+    nullCharacter:
+      'Este archivo contiene un carácter nulo, así que está dañado o no es un CSV. Guarda de nuevo tu hoja de cálculo como .xlsx o CSV y elige ese archivo.',
     unknownFormat:
       'Esto no es un archivo CSV ni un libro de Excel. Guarda tu hoja de cálculo como .xlsx o CSV y elige ese archivo.',
     damaged: 'Este libro está dañado o incompleto. Ábrelo, vuelve a guardarlo y elige ese archivo.',

@@ -186,6 +186,8 @@ export default {
   },
   file: {
     empty: 'Ce fichier est vide.',
+    nullCharacter:
+      'Ce fichier contient un caractère nul, il est donc endommagé ou n’est pas un CSV. Enregistrez à nouveau votre feuille de calcul en .xlsx ou en CSV et choisissez ce fichier.',
     unknownFormat:
       'Ce n’est ni un fichier CSV ni un classeur Excel. Enregistrez votre feuille de calcul en .xlsx ou en CSV et choisissez ce fichier.',
     damaged:

@@ -184,6 +184,8 @@ export default {
   },
   file: {
     empty: 'Questo file è vuoto.',
+    nullCharacter:
+      'Questo file contiene un carattere nullo, quindi è danneggiato o non è un CSV. Salva di nuovo il foglio di calcolo come .xlsx o CSV e scegli quel file.',
     unknownFormat:
       'Questo non è un file CSV né una cartella di lavoro Excel. Salva il foglio di calcolo come .xlsx o CSV e scegli quel file.',
     damaged:

@@ -153,6 +153,8 @@ export default {
   },
   file: {
     empty: 'このファイルは空です。',
+    nullCharacter:
+      'このファイルにはヌル文字が含まれています。破損しているか、CSVファイルではありません。.xlsxまたはCSVで保存し直して、そのファイルを選んでください。',
     unknownFormat:
       'CSVファイルでもExcelブックでもありません。.xlsxまたはCSVで保存して、そのファイルを選んでください。',
     damaged:

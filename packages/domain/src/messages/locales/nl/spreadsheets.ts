@@ -170,6 +170,8 @@ export default {
   },
   file: {
     empty: 'Dit bestand is leeg.',
+    nullCharacter:
+      'Dit bestand bevat een nulteken, dus het is beschadigd of geen CSV-bestand. Sla je spreadsheet opnieuw op als .xlsx of CSV en kies dat bestand.',
     unknownFormat:
       'Dit is geen CSV-bestand of Excel-werkmap. Sla je spreadsheet op als .xlsx of CSV en kies dat bestand.',
     damaged:

@@ -195,6 +195,8 @@ export default {
   },
   file: {
     empty: 'Ten plik jest pusty.',
+    nullCharacter:
+      'Ten plik zawiera znak zerowy, więc jest uszkodzony lub nie jest plikiem CSV. Zapisz arkusz ponownie jako .xlsx lub CSV i wybierz nowy plik.',
     unknownFormat:
       'To nie jest plik CSV ani skoroszyt Excela. Zapisz arkusz jako .xlsx lub CSV i wybierz nowy plik.',
     damaged:

@@ -180,6 +180,8 @@ export default {
   },
   file: {
     empty: 'Este arquivo está vazio.',
+    nullCharacter:
+      'Este arquivo contém um caractere nulo, então está danificado ou não é um CSV. Salve sua planilha de novo como .xlsx ou CSV e escolha esse arquivo.',
     unknownFormat:
       'Isto não é um arquivo CSV nem do Excel. Salve sua planilha como .xlsx ou CSV e escolha esse arquivo.',
     damaged:

@@ -85,6 +85,15 @@ describe('a plan that is paused between time slices', () => {
     expect(listIdentifiers()).toEqual([`${entry.id}@2027-01-08T08:00`]);
   });
 
+  it('pauses no more after a timer that is a minute late', async () => {
+    const { listIdentifiers } = await launchWithPausedPlan();
+    let elapsedMs = 60_000;
+    vi.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 100));
+    vi.advanceTimersToNextTimer();
+    await setImmediate();
+    expect(listIdentifiers()).toEqual([`${entry.id}@2027-01-08T08:00`]);
+  });
+
   it('is replaced by the plan of a later change', async () => {
     const { dispatchAndRunTimers, listIdentifiers } = await launchWithPausedPlan();
     await dispatchAndRunTimers(updateRow('pets', pet, { archivedOn: '2027-01-07' }));

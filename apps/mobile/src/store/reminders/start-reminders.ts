@@ -20,6 +20,8 @@ import { rescheduleRequested } from './reminder-thunks';
 /** Lets the screen that follows a save or a launch render first, and batches a burst of writes. */
 const DEBOUNCE_DELAY_MS = 100;
 const BACKGROUND_SYNC_TIMEOUT_MS = 10_000;
+/** A hidden browser tab runs a timer once a second, or once a minute. */
+const MAX_SLICED_DURATION_MS = 1000;
 
 const PLAN_INPUT_TABLES: readonly TableName[] = [
   'pets',
@@ -120,6 +122,7 @@ function runInSlices(
 ): AppThunk<Promise<void>> {
   return (dispatch) => {
     const yieldToEventLoop = createTimeSlicer();
+    const deadlineMs = performance.now() + MAX_SLICED_DURATION_MS;
     let isFinished = false;
     const interruption = dispatch(
       waitForAction(
@@ -127,9 +130,10 @@ function runInSlices(
           isFinished || activityChanged.match(action) || hasNewSnoozes(state, previousState),
       ),
     );
-    return task(() =>
-      Promise.race([interruption, yieldToEventLoop('shell.controls.loading', 0)]),
-    ).finally(() => (isFinished = true));
+    return task(async () => {
+      if (performance.now() >= deadlineMs) return;
+      await Promise.race([interruption, yieldToEventLoop('shell.controls.loading', 0)]);
+    }).finally(() => (isFinished = true));
   };
 }
 

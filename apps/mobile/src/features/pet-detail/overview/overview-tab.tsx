@@ -11,7 +11,6 @@ import { selectRecordsByPetId } from '../../../store/pets/pet-selectors';
 import { Button } from '../../../ui/button';
 import { Share } from '../../../ui/icons';
 import { VStack } from '../../../ui/layout';
-import { TALL_ROW_HEIGHT, useViewportRowCount } from '../../../ui/viewport-rows';
 import { PetTimers } from '../../observations/timer-card';
 import { AddRecordButton } from './add-record-button';
 import { FirstSteps } from './first-steps';
@@ -21,8 +20,6 @@ import { SectionLinks } from './section-links';
 import { TodayDoses, useTodayDoses } from './today-doses';
 import { Trends } from './trends';
 
-const HEADER_AND_CHIPS_HEIGHT = 140;
-
 function Overview({ records }: { records: PetRecords }): ReactNode {
   const { formatMessage } = useFormatter();
   const lookupIndex = useAppSelector(selectLookupIndex);
@@ -30,20 +27,18 @@ function Overview({ records }: { records: PetRecords }): ReactNode {
     () => listObservationHistories(records, lookupIndex),
     [records, lookupIndex],
   );
-  // The recent records read every table and are below the fold, so they follow the first paint.
+  // The sections below the doses and the chips read every table, so they follow the first paint.
   const deferredRecords = useDeferredValue<PetRecords | null>(records, null);
   const doses = useTodayDoses(records);
-  const dosesFillViewport =
-    doses.length >= useViewportRowCount(TALL_ROW_HEIGHT, HEADER_AND_CHIPS_HEIGHT);
   const { pet } = records;
   return (
     <DoseActionsProvider>
       <VStack gap="md">
         <PetTimers petId={pet.id} />
         <TodayDoses doses={doses} />
-        {(deferredRecords || !dosesFillViewport) && (
+        {pet.archivedOn === null && <QuickAddChips records={records} histories={histories} />}
+        {(deferredRecords || doses.length === 0) && (
           <>
-            {pet.archivedOn === null && <QuickAddChips records={records} histories={histories} />}
             <Trends records={records} histories={histories} />
             <SectionLinks records={records} histories={histories} />
             {pet.archivedOn === null && <FirstSteps records={records} />}

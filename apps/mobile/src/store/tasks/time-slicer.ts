@@ -23,10 +23,11 @@ export const ignoreProgress: TimeSlicer = () => Promise.resolve();
 export function createTimeSlicer(
   signal?: AbortSignal,
   onProgress?: (progress: Progress) => void,
+  sliceMs = TIME_SLICE_MS,
 ): TimeSlicer {
   let sliceStartMs = performance.now();
   return async (labelKey, fraction) => {
-    if (!signal?.aborted && performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+    if (!signal?.aborted && performance.now() - sliceStartMs >= sliceMs) {
       onProgress?.({ labelKey, fraction });
       await new Promise((resolve) => setTimeout(resolve));
       sliceStartMs = performance.now();

@@ -20,14 +20,26 @@ import { SectionLinks } from './section-links';
 import { TodayDoses, useTodayDoses } from './today-doses';
 import { Trends } from './trends';
 
-function Overview({ records }: { records: PetRecords }): ReactNode {
-  const { formatMessage } = useFormatter();
+function RecordSections({ records }: { records: PetRecords }): ReactNode {
   const lookupIndex = useAppSelector(selectLookupIndex);
   const histories = useMemo(
     () => listObservationHistories(records, lookupIndex),
     [records, lookupIndex],
   );
-  // The sections below the doses and the chips read every table, so they follow the first paint.
+  const isArchived = records.pet.archivedOn !== null;
+  return (
+    <>
+      {!isArchived && <QuickAddChips records={records} histories={histories} />}
+      <Trends records={records} histories={histories} />
+      <SectionLinks records={records} histories={histories} />
+      {!isArchived && <FirstSteps records={records} />}
+    </>
+  );
+}
+
+function Overview({ records }: { records: PetRecords }): ReactNode {
+  const { formatMessage } = useFormatter();
+  // The sections below the doses read every table, so they follow the first paint.
   const deferredRecords = useDeferredValue<PetRecords | null>(records, null);
   const doses = useTodayDoses(records);
   const { pet } = records;
@@ -36,14 +48,7 @@ function Overview({ records }: { records: PetRecords }): ReactNode {
       <VStack gap="md">
         <PetTimers petId={pet.id} />
         <TodayDoses doses={doses} />
-        {pet.archivedOn === null && <QuickAddChips records={records} histories={histories} />}
-        {(deferredRecords || doses.length === 0) && (
-          <>
-            <Trends records={records} histories={histories} />
-            <SectionLinks records={records} histories={histories} />
-            {pet.archivedOn === null && <FirstSteps records={records} />}
-          </>
-        )}
+        {(deferredRecords || doses.length === 0) && <RecordSections records={records} />}
         {deferredRecords && (
           <>
             <RecentRecords records={deferredRecords} />

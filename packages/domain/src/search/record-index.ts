@@ -34,6 +34,7 @@ function repeatsEarlierPhase(
   table: RecordTableName,
   row: Row<RecordTableName>,
 ): boolean {
+  if (!getTableDefinition(table).titleField) return false;
   const entry = findParentRecord(records, table, row);
   const phases = entry ? listPhases(records, entry) : [];
   const index = phases.findIndex(({ id }) => id === row.id);
@@ -49,8 +50,9 @@ function indexRows(
   context: SummaryContext,
 ): ChunkIndex {
   const indexedRecords = rows.flatMap((row) => {
+    if (repeatsEarlierPhase(records, table, row)) return [];
     const summary = summarizeRecord(records, table, row, context);
-    if (!summary || repeatsEarlierPhase(records, table, row)) return [];
+    if (!summary) return [];
     const { date, time, parentId, texts, title, typeKey } = summary;
     const foldedText = foldText(`${parentId ? title : typeKey}\n${texts.join('\n')}`);
     return { table, row, date, time, foldedText };

@@ -24,7 +24,9 @@ function* groupRows(rows: readonly TableRow[]): IncrementalTask<RowGroups> {
     const petId = 'petId' in row ? row.petId : null;
     const petGroups = groups.get(table) ?? new Map<string | null, TableRow[]>();
     groups.set(table, petGroups);
-    if (!petGroups.get(petId)?.push(tableRow)) petGroups.set(petId, [tableRow]);
+    const petRows = petGroups.get(petId);
+    if (petRows) petRows.push(tableRow);
+    else petGroups.set(petId, [tableRow]);
   });
   return groups;
 }

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
 import { MS_PER_DAY } from '@pet-records/domain/calendar/calendar-date';
-import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
-import { expect, it } from 'vitest';
+import { SCHEMA_VERSION, TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { expect, it, vi } from 'vitest';
 
 import { createChanges, createJpegBytes, editChange } from '../support/server/sample-changes';
-import { expectError, useTestServer } from './use-test-server';
+import { expectError, holdDatabaseLock, useTestServer } from './use-test-server';
 
 const server = await useTestServer();
 const getSession = (user) => user.request('GET', '/auth/session');
@@ -68,18 +68,23 @@ async function createSubscriberWithData() {
   return { user, changes, photoId, photoBytes };
 }
 
+async function countUserRows({ userId }) {
+  const { query } = server.storage;
+  const tables = await query(
+    `SELECT table_name FROM information_schema.columns WHERE column_name = 'user_id'`,
+  );
+  expect(tables.length).toBeGreaterThan(TABLE_NAMES.length);
+  const selects = tables.map((table) => `SELECT FROM ${table.table_name} WHERE user_id = $1`);
+  return (await query(selects.join(' UNION ALL '), [userId])).length;
+}
+
 it('deletes every row and file of an account, voids its tokens and cancels its renewal', async () => {
   const { user } = await createSubscriberWithData();
   const otherDevice = await server.signIn(user.email);
   expect((await user.request('DELETE', '/account')).status).toBe(204);
 
   const { query, mediaDirectory } = server.storage;
-  const tables = await query(
-    `SELECT table_name FROM information_schema.columns WHERE column_name = 'user_id'`,
-  );
-  expect(tables.length).toBeGreaterThan(TABLE_NAMES.length);
-  const selects = tables.map((table) => `SELECT FROM ${table.table_name} WHERE user_id = $1`);
-  expect(await query(selects.join(' UNION ALL '), [user.userId])).toEqual([]);
+  expect(await countUserRows(user)).toBe(0);
   expect(
     await query('SELECT will_renew FROM fake_payments.subscriptions WHERE customer_id = $1', [
       `fake_${user.userId}`,
@@ -91,6 +96,45 @@ it('deletes every row and file of an account, voids its tokens and cancels its r
     body: { error: { code: 'unauthorized', reason: 'account_deleted' } },
   });
   expect((await server.signIn(user.email)).userId).not.toBe(user.userId);
+});
+
+it.each([
+  [
+    ['push', 'deletion'],
+    [200, 204],
+  ],
+  [
+    ['deletion', 'push'],
+    [204, 401],
+  ],
+])('leaves no row if %j get the lock of their user in that order', async (names, statuses) => {
+  const user = await server.signInSubscriber();
+  const senders = {
+    push: () =>
+      user.request('POST', '/sync/push', {
+        json: { schemaVersion: SCHEMA_VERSION, changes: createChanges(1) },
+      }),
+    deletion: () => user.request('DELETE', '/account'),
+  };
+  const lock = await holdDatabaseLock(
+    server.storage,
+    `SELECT FROM users WHERE id = '${user.userId}' FOR NO KEY UPDATE`,
+  );
+  const listBlockedStatements = () =>
+    server.storage.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+  const responses = [];
+  for (const name of names) {
+    responses.push(senders[name]());
+    await vi.waitUntil(
+      async () => (await listBlockedStatements()).length === responses.length,
+      10_000,
+    );
+  }
+  await lock.end();
+  expect((await Promise.all(responses)).map(({ status }) => status)).toEqual(statuses);
+  expect(await countUserRows(user)).toBe(0);
 });
 
 it('isolates the rows, photos and subscriptions of two users who use the same ids', async () => {

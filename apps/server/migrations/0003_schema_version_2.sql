@@ -79,8 +79,7 @@ CREATE INDEX ON synced_row (user_id, sync_cursor);
 CREATE TABLE household_settings (
   LIKE synced_row INCLUDING ALL,
   time_zone text,
-  currency text,
-  FOREIGN KEY (user_id) REFERENCES users ON DELETE CASCADE
+  currency text
 );
 
 CREATE TABLE schedule_phases (
@@ -100,8 +99,7 @@ CREATE TABLE schedule_phases (
   weekdays json,
   min_interval_hours integer,
   dose_unit text,
-  dose_amounts json,
-  FOREIGN KEY (user_id) REFERENCES users ON DELETE CASCADE
+  dose_amounts json
 );
 
 CREATE TABLE observations (
@@ -112,8 +110,7 @@ CREATE TABLE observations (
   value numeric(15, 6),
   unit text,
   duration_sec integer,
-  notes text,
-  FOREIGN KEY (user_id) REFERENCES users ON DELETE CASCADE
+  notes text
 );
 
 CREATE TABLE attachments (
@@ -124,11 +121,40 @@ CREATE TABLE attachments (
   title text NOT NULL,
   date date NOT NULL,
   media_type text NOT NULL,
-  remote_key text,
-  FOREIGN KEY (user_id) REFERENCES users ON DELETE CASCADE
+  remote_key text
 );
 
 DROP TABLE synced_row;
+
+CREATE TEMPORARY TABLE synced_tables ON COMMIT DROP AS
+  SELECT unnest(ARRAY[
+    'household_settings', 'lookup_items', 'pets', 'events', 'appointments', 'health_entries',
+    'schedule_phases', 'health_logs', 'training_entries', 'weights', 'photos', 'observations',
+    'attachments'
+  ]);
+
+-- A synced table has a trigger on users and no foreign key, whose check of each row would take a
+-- quarter of a write's time. The statement that writes rows locks their user, and needs it to exist.
+CREATE FUNCTION delete_user_rows() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format('DELETE FROM %I.%I WHERE user_id = $1', TG_TABLE_SCHEMA, TG_ARGV[0]) USING OLD.id;
+  RETURN NULL;
+END
+$$;
+
+DO $migration$
+DECLARE
+  synced_table text;
+BEGIN
+  FOR synced_table IN TABLE synced_tables LOOP
+    EXECUTE format($statements$
+      ALTER TABLE %1$s DROP CONSTRAINT IF EXISTS %1$s_user_id_fkey;
+      CREATE TRIGGER delete_%1$s AFTER DELETE ON users
+        FOR EACH ROW EXECUTE FUNCTION delete_user_rows(%1$L);
+    $statements$, synced_table);
+  END LOOP;
+END
+$migration$;
 
 -- Existing tombstones get the blank values of `eraseIfDeleted`.
 
@@ -181,10 +207,7 @@ DO $migration$
 DECLARE
   synced_table text;
 BEGIN
-  FOR synced_table IN
-    SELECT table_name FROM information_schema.columns
-    WHERE table_schema = current_schema() AND column_name = 'field_updated_at'
-  LOOP
+  FOR synced_table IN TABLE synced_tables LOOP
     EXECUTE format($statement$
       WITH future AS (
         SELECT user_id, stored.id, field_updated_at AS timestamps,

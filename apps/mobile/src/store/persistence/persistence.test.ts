@@ -49,6 +49,16 @@ it('keeps 20,000 rows in bounded shards, and rewrites one of them for an edit', 
   expect(Math.max(...byteCounts)).toBeLessThanOrEqual(MAX_SHARD_BYTES);
 });
 
+it('limits a shard by its bytes, although its characters would fit', async () => {
+  const { rows, fields } = buildEvents(0, '猫'.repeat(10_000));
+  const { store, services } = await launchStore({ rows });
+  for (let index = 0; index < 2; index += 1) {
+    await store.dispatch(createRecords('events', [{ id: services.generateId(), fields }]));
+  }
+  const keys = [...services.storage.entries.keys()].filter((key) => key.startsWith('rows/events/'));
+  expect(keys).toHaveLength(2);
+});
+
 it.each([0, 2])('skips truncated shard %d and never overwrites it', async (shardIndex) => {
   const { rows, pet, fields } = buildEvents(9, 'x'.repeat(9000));
   const { services } = await launchStore({ rows });

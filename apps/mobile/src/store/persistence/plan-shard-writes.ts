@@ -23,13 +23,15 @@ interface SerializedRows {
 }
 
 const textEncoder = new TextEncoder();
+/** Only measures: its bytes are never read. */
+const shardBuffer = new Uint8Array(MAX_SHARD_BYTES);
 
 /** Serializes `rows` as one value, or as several if one would exceed the size limit. */
 function serializeWithinLimit(table: TableName, rows: StoredRow[]): SerializedRows[] {
   const value = serializeShard(table, rows);
-  const byteCount = textEncoder.encode(value).length;
-  if (byteCount <= MAX_SHARD_BYTES || rows.length === 1) return [{ rows, value }];
-  return serializeInParts(table, rows, byteCount / rows.length);
+  const fittingFraction = textEncoder.encodeInto(value, shardBuffer).read / value.length;
+  if (fittingFraction === 1 || rows.length === 1) return [{ rows, value }];
+  return serializeInParts(table, rows, MAX_SHARD_BYTES / fittingFraction / rows.length);
 }
 
 function serializeInParts(
@@ -70,7 +72,8 @@ export function planShardWrites(
   const lastShard = partition.at(-1) ?? { index: allocateIndex(), rows: [] };
   const editedShards = new Map<Shard, StoredRow[]>();
   // Of several versions of one row, the last is stored.
-  const rowsById = new Map(storedRows.map((storedRow) => [storedRow.row.id, storedRow]));
+  const rowsById = new Map<string, StoredRow>();
+  storedRows.forEach((storedRow) => rowsById.set(storedRow.row.id, storedRow));
   rowsById.forEach((storedRow, id) => {
     const location = findRowLocation(partition, id);
     const shard = (location && partition[location.shardOffset]) ?? lastShard;

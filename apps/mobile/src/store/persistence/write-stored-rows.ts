@@ -1,4 +1,5 @@
 import type { TableName } from '@pet-records/domain/tables/tables';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 
 import { selectAccount } from '../account/account-selectors';
 import type { AppThunk } from '../create-store';
@@ -27,15 +28,12 @@ interface PartitionBatch {
 }
 
 function groupByPartition(rowWrites: readonly StoredRowWrite[]): PartitionBatch[] {
-  const batches = new Map<string, PartitionBatch>();
-  for (const { table, storedRow } of rowWrites) {
-    const partitionKey = getPartitionKey(table, storedRow.row);
-    const batchKey = table + partitionKey;
-    const batch = batches.get(batchKey);
-    if (batch) batch.storedRows.push(storedRow);
-    else batches.set(batchKey, { table, partitionKey, storedRows: [storedRow], writtenShards: [] });
-  }
-  return [...batches.values()];
+  return [...groupByKey(rowWrites, ({ table }) => table)].flatMap(([table, tableWrites]) => {
+    const tableRows = tableWrites.map(({ storedRow }) => storedRow);
+    return [...groupByKey(tableRows, ({ row }) => getPartitionKey(table, row))].map(
+      ([partitionKey, storedRows]) => ({ table, partitionKey, storedRows, writtenShards: [] }),
+    );
+  });
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { PushChange } from '@pet-records/domain/api/sync';
 import type { FieldIssue } from '@pet-records/domain/schemas/issues';
 import { type Row, TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
+import { concatArrays } from '@pet-records/domain/utilities/concat-arrays';
 
 import type { RootState } from '../root-reducer';
 import { hasParentAmong, PARENT_TABLE_NAMES } from '../tables/child-rows';
@@ -26,7 +27,7 @@ export function selectPendingCount(
 }
 
 export function listPendingRows(state: RootState, table: TableName): StoredRow[] {
-  return selectPendingChunks(state, table).flat();
+  return concatArrays(selectPendingChunks(state, table));
 }
 
 export function createRejectedChange(

@@ -81,9 +81,22 @@ it('sets security headers, and requires HTTPS only where PUBLIC_URL has it', asy
     environment: { PUBLIC_URL: 'https://pets.example.com' },
   });
   onTestFinished(() => httpsServer.close());
-  expect(
-    (await httpsServer.request('GET', '/health')).headers.has('strict-transport-security'),
-  ).toBe(true);
+  for (const routePath of ['/health', '/sync/pull']) {
+    const response = await httpsServer.request('GET', routePath);
+    expect(response.headers.has('strict-transport-security')).toBe(true);
+  }
+});
+
+it('sends a sync response without the headers that only restrict pages', async () => {
+  const user = await server.signInSubscriber();
+  const headers = Object.fromEntries((await user.request('GET', '/sync/pull')).headers);
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-type': 'application/json; charset=utf-8',
+    'cross-origin-resource-policy': 'same-origin',
+    'x-content-type-options': 'nosniff',
+  });
+  expect(headers).not.toHaveProperty('content-security-policy');
 });
 
 it('allows cross-origin requests only from CORS_ORIGINS', async () => {

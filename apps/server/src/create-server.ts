@@ -64,7 +64,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     loadToken,
   };
 
-  server.decorateRequest('session', null);
   server.setErrorHandler(sendJsonError);
   registerJsonParser(server);
   await registerSecurityHeaders(server, configuration);

@@ -8,7 +8,22 @@ import helmet from 'helmet';
 
 import type { ServerConfiguration } from '../configuration';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Whether every response of the route is JSON. */
+    isJsonOnly?: boolean;
+  }
+}
+
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** The other headers restrict pages, and would be most of the bytes of a typical sync response. */
+const JSON_HEADER_NAMES = [
+  'cache-control',
+  'cross-origin-resource-policy',
+  'strict-transport-security',
+  'x-content-type-options',
+];
 
 /** They are the same for every response, so Helmet runs once and not for each request. */
 function createSecurityHeaders(isHttps: boolean): OutgoingHttpHeaders {
@@ -49,10 +64,14 @@ export async function registerSecurityHeaders(
     // Static files override this.
     'cache-control': 'no-store',
   };
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
+  const jsonHeaders = Object.fromEntries(
+    Object.entries(headers).filter(([name]) => JSON_HEADER_NAMES.includes(name)),
+  );
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.headers(request.routeOptions.config.isJsonOnly ? jsonHeaders : headers);
     done();
   });
+  if (CORS_ORIGINS.length === 0) return;
   await server.register(cors, {
     origin: CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

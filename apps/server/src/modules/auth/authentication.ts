@@ -1,12 +1,9 @@
-import { finished } from 'node:stream';
-
-import type { SubscriptionStatus } from '@pet-records/domain/api/billing';
 import type { FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 
 import { type BudgetLimits, createBudget } from '../../capacity/budget';
 import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import { toSubscriptionStatus } from '../billing/subscription-status';
+import { isSubscriptionActive, type SubscriptionRecord } from '../billing/subscription-status';
 import type { TokenRecord } from './token-loader';
 import { hashToken, type TokenScope } from './tokens';
 import { createAccountDeletedError } from './users';
@@ -16,7 +13,8 @@ export interface Session extends Pick<
   'userId' | 'email' | 'syncCursorMs' | 'checkpoint' | 'lastDeletion'
 > {
   tokenHash: string;
-  subscription: SubscriptionStatus;
+  subscription: SubscriptionRecord;
+  isSubscribed: boolean;
 }
 
 const REQUEST_LIMITS: BudgetLimits = {
@@ -37,8 +35,17 @@ export async function authenticateToken(
   }
   if (record.isAccountDeleted) throw createAccountDeletedError();
   const { userId, email, syncCursorMs, checkpoint, lastDeletion } = record;
-  const subscription = toSubscriptionStatus(record, clock.getNowMs());
-  return { userId, email, syncCursorMs, checkpoint, lastDeletion, tokenHash, subscription };
+  const isSubscribed = isSubscriptionActive(record, clock.getNowMs());
+  return {
+    userId,
+    email,
+    syncCursorMs,
+    checkpoint,
+    lastDeletion,
+    tokenHash,
+    subscription: record,
+    isSubscribed,
+  };
 }
 
 export async function requireSession(
@@ -50,8 +57,8 @@ export async function requireSession(
   return authenticateToken(context, token, 'session');
 }
 
-export function assertSubscribed({ subscription }: Session): void {
-  if (subscription.active) return;
+export function assertSubscribed({ isSubscribed }: Session): void {
+  if (isSubscribed) return;
   throw new ApiError('subscription_required', 'The account has no active subscription.');
 }
 
@@ -71,7 +78,8 @@ export function createSessionHandler(
     try {
       return await handleRequest(session, request, reply);
     } finally {
-      finished(reply.raw, release);
+      if (reply.raw.destroyed) release();
+      else reply.raw.on('close', release);
     }
   };
 }

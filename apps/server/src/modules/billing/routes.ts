@@ -10,6 +10,7 @@ import { createSessionHandler } from '../auth/authentication';
 import { issueToken } from '../auth/tokens';
 import { getPageUrl, SUBSCRIPTION_PAGE_PATH } from './page-paths';
 import { registerPageRoutes } from './page-routes';
+import { toSubscriptionStatus } from './subscription-status';
 import {
   refreshCustomer,
   refreshSubscription,
@@ -74,7 +75,9 @@ export async function registerBillingRoutes(
 
   server.get(
     '/billing/subscription',
-    createSessionHandler(context, ({ subscription }) => subscription),
+    createSessionHandler(context, ({ subscription }) =>
+      toSubscriptionStatus(subscription, clock.getNowMs()),
+    ),
   );
 
   server.post(

@@ -6,6 +6,7 @@ import type { MessageFormatter } from '@pet-records/domain/messages/message-form
 import { loadMessageFormatter } from '../../http/language';
 import type { Page } from '../../http/page';
 import type { Session } from '../auth/authentication';
+import { toSubscriptionStatus } from './subscription-status';
 
 export const SUBSCRIPTION_ACTIONS = ['cancel', 'resume', 'change-payment-method'] as const;
 
@@ -45,12 +46,13 @@ function renderButtons(
 }
 
 export async function renderSubscriptionPage(
-  { email, subscription }: Session,
+  { email, subscription: record }: Session,
   language: Language,
   nowMs: number,
 ): Promise<Page> {
   const formatMessage = await loadMessageFormatter(language);
   const title = formatMessage('server.subscriptionPage.title');
+  const subscription = toSubscriptionStatus(record, nowMs);
   const { productId, expiresAt, pendingPayment } = subscription;
   if (productId === null || expiresAt === null) {
     const message =

@@ -30,12 +30,16 @@ function getGracePeriodMs({ willRenew, pendingPayment }: SubscriptionRecord): nu
   return willRenew ? RENEWAL_GRACE_PERIOD_MS : 0;
 }
 
+export function isSubscriptionActive(record: SubscriptionRecord, nowMs: number): boolean {
+  return record.expiresAtMs !== null && nowMs < record.expiresAtMs + getGracePeriodMs(record);
+}
+
 export function toSubscriptionStatus(
   record: SubscriptionRecord,
   nowMs: number,
 ): SubscriptionStatus {
   const { plan, expiresAtMs, willRenew, pendingPayment } = record;
-  const active = expiresAtMs !== null && nowMs < expiresAtMs + getGracePeriodMs(record);
+  const active = isSubscriptionActive(record, nowMs);
   return {
     productId: plan,
     expiresAt: expiresAtMs === null ? null : toInstant(expiresAtMs),

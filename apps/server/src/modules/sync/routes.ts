@@ -1,6 +1,10 @@
 import zlib from 'node:zlib';
 
-import { MAX_PUSH_BYTES, NEXT_CURSOR_HEADER } from '@pet-records/domain/api/sync';
+import {
+  MAX_PUSH_BYTES,
+  NEXT_CURSOR_HEADER,
+  type PullResponse,
+} from '@pet-records/domain/api/sync';
 import type { FastifyPluginCallback, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { ServerContext } from '../../dependencies';
@@ -53,7 +57,7 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
     initialSession: Session,
     request: FastifyRequest,
     reply: FastifyReply,
-  ): Promise<Buffer> {
+  ): Promise<PullResponse | Buffer> {
     assertSubscribed(initialSession);
     const query = parseInput(pullQuerySchema, request.query);
     const { session, changes: knownChanges } = await waitForChanges(
@@ -63,6 +67,9 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
       reply,
     );
     const { userId, syncCursorMs } = session;
+    if (syncCursorMs <= query.since) {
+      return { changes: [], ...summarizePage(session, query.since, [], clock.getNowMs()) };
+    }
 
     function buildResponse(changes: readonly StoredChange[]): Buffer {
       const summary = summarizePage(session, query.since, changes, clock.getNowMs());
@@ -71,14 +78,13 @@ export const registerSyncRoutes: FastifyPluginCallback<ServerContext> = (server,
       return encodePage(omitLastDeletion(session, query.since, changes), summary);
     }
 
-    if (syncCursorMs <= query.since) return buildResponse([]);
     if (knownChanges) return buildResponse(knownChanges);
     return capacity.runPull(userId, reply, async (maxByteCount) =>
       buildResponse(await listChanges(database, userId, query.since, maxByteCount)),
     );
   }
 
-  const options = { compress: FAST_COMPRESSION };
+  const options = { compress: FAST_COMPRESSION, config: { isJsonOnly: true } };
   deferBodyReading(server);
   server.post('/sync/push', options, createSessionHandler(context, handlePush));
   server.get('/sync/pull', options, createSessionHandler(context, handlePull, PULL_REQUEST_LIMITS));

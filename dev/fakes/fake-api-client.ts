@@ -25,7 +25,7 @@ export function createFakeApiClient(getEpochMs: () => number): ApiClient {
       }),
     pushChanges: (changes) =>
       Promise.resolve({
-        results: changes.map(({ table, id }) => ({ table, id, status: 'applied' })),
+        results: changes.map(() => ({ status: 'applied' })),
       }),
     uploadMedia(rowId, bytes) {
       mediaFiles.set(rowId, bytes);

@@ -37,6 +37,15 @@ it('returns every field of every table as it was pushed', async () => {
   expect(await user.pullAllChanges()).toEqual(changes);
 });
 
+it('reduces only the applied results to their status in the minimal format', async () => {
+  const [staleChange, newChange] = [createChange('pets'), createChange('pets')];
+  await user.pushChanges([staleChange]);
+  expect(await user.pushChanges([staleChange, newChange], { resultFormat: 'minimal' })).toEqual([
+    { ...staleChange, status: 'stale' },
+    { status: 'applied' },
+  ]);
+});
+
 it('stores the extreme values that the schemas accept', async () => {
   const changes = [
     createChange('lookupItems', { updatedAt: '1970-01-01T00:00:00.000Z', fieldUpdatedAt: null }),

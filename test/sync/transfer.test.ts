@@ -50,6 +50,22 @@ it('splits a push that exceeds the byte limit', async () => {
   expect(events.map((event) => deviceB.getRow('events', event))).toEqual(events);
 });
 
+it('starts a new push for a table that does not fit into the previous one', async () => {
+  const device = await addDevice(await server.signInSubscriber(), { rows: buildEvents(1500).rows });
+  const pushedTables = [];
+  function recordTables(sendRequest, { body }) {
+    pushedTables.push([...new Set(JSON.parse(body).changes.map(({ table }) => table))]);
+    return sendRequest();
+  }
+  device.interceptRequests('POST /sync/push', recordTables, Infinity);
+  await device.sync();
+  expect(pushedTables).toEqual([
+    ['householdSettings', 'lookupItems', 'pets'],
+    ['events'],
+    ['events'],
+  ]);
+});
+
 function recordPulledIds(device) {
   const pulledIds = [];
   async function recordPage(sendRequest) {

@@ -39,6 +39,8 @@ export interface PushChange {
 export const pushRequestSchema = v.object({
   schemaVersion: schemaVersionSchema,
   checkpoint: checkpointSchema,
+  /** A `minimal` response omits the table and id of each `applied` result. */
+  resultFormat: v.optional(v.picklist(['full', 'minimal']), 'full'),
   changes: v.array(
     v.object({
       table: v.string(),
@@ -62,7 +64,7 @@ const fieldIssueSchema: v.GenericSchema<FieldIssue> = v.object({
 const resultKeyFields = { table: v.string(), id: v.string() };
 
 const pushResultSchema = v.variant('status', [
-  v.object({ ...resultKeyFields, status: v.literal('applied') }),
+  v.object({ status: v.literal('applied') }),
   // `row` is `null` once the response is full. A pull then delivers it.
   v.object({ ...resultKeyFields, status: v.literal('stale'), row: v.unknown() }),
   v.object({

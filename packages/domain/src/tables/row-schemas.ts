@@ -28,12 +28,15 @@ export const metadataFields = {
   deleted: createFlagSchema(false),
 };
 
-/** Unknown keys pass through, so that this version cannot erase the fields of a newer one. */
-function createRowSchema(table: TableName): v.GenericSchema<unknown, Row> {
+export function createRowSchema(
+  table: TableName,
+  unknownKeys: 'keep' | 'remove',
+): v.GenericSchema<unknown, Row> {
   const definition = getTableDefinition(table);
   const { fields, rule } = definition;
+  const entries = { ...metadataFields, ...fields };
   const schema = v.pipe(
-    v.looseObject({ ...metadataFields, ...fields }),
+    unknownKeys === 'keep' ? v.looseObject(entries) : v.object(entries),
     v.transform((output) => {
       output.createdAt ??= output.updatedAt;
       const row = output as Row;
@@ -48,8 +51,9 @@ function createRowSchema(table: TableName): v.GenericSchema<unknown, Row> {
   );
 }
 
+/** Unknown keys pass through, so that this version cannot erase the fields of a newer one. */
 export const rowSchemas = Object.fromEntries(
-  TABLE_NAMES.map((table) => [table, createRowSchema(table)]),
+  TABLE_NAMES.map((table) => [table, createRowSchema(table, 'keep')]),
 ) as { [Table in TableName]: v.GenericSchema<unknown, Row<Table>> };
 
 /** Throws a `ValiError` if `input` is not a valid row of `table`. */

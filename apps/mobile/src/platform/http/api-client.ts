@@ -38,6 +38,7 @@ export function createApiClient(sendRequest: SendRequest): Omit<ApiClient, 'setL
     const body = toJsonBody({
       schemaVersion: SCHEMA_VERSION,
       checkpoint: checkpoint ?? undefined,
+      resultFormat: 'minimal',
       changes,
     });
     if (body.content.length > MAX_PUSH_BODY_LENGTH && changes.length > 1) {

@@ -6,6 +6,7 @@ import {
 import { EPOCH } from '@pet-records/domain/schemas/fields';
 import type { ServerClock } from '@pet-records/domain/sync/clock-skew';
 import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { groupByKey } from '@pet-records/domain/utilities/group-by-key';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 
 import { selectAccount } from '../account/account-selectors';
@@ -92,6 +93,20 @@ function skipPushedRows(
   });
 }
 
+/** Tables share a batch only if they fit into it, since the server writes one table fastest. */
+function listBatches(changes: readonly PushChange[]): PushChange[][] {
+  const batches: PushChange[][] = [];
+  for (const tableChanges of groupByKey(changes, ({ table }) => table).values()) {
+    for (const batch of splitIntoBatches(tableChanges, MAX_PUSH_CHANGE_COUNT)) {
+      const lastBatch = batches.at(-1);
+      if (lastBatch && lastBatch.length + batch.length <= MAX_PUSH_CHANGE_COUNT)
+        lastBatch.push(...batch);
+      else batches.push(batch);
+    }
+  }
+  return batches;
+}
+
 /** Resolves to whether any change was stale. */
 function pushInBatches(
   changes: readonly PushChange[],
@@ -100,7 +115,7 @@ function pushInBatches(
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const totalCount = changes.length;
-    const batches = splitIntoBatches(changes, MAX_PUSH_CHANGE_COUNT);
+    const batches = listBatches(changes);
 
     const appliedRanges: CursorRange[] = [];
     let completedCount = 0;

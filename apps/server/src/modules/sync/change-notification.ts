@@ -1,7 +1,5 @@
 import type { PushChange } from '@pet-records/domain/api/sync';
 
-import { pickStoredFields } from './columns';
-
 /** The details of the notification for a push of one row, with which a waiting pull needs no query. */
 export interface ChangeNotification {
   supersededCheckpoint: string;
@@ -18,6 +16,6 @@ export function encodeNotifiedChange(changes: readonly PushChange[]): string | n
   const [change] = changes;
   if (!change || changes.length > 1) return null;
   const { table, id, row } = change;
-  const json = JSON.stringify({ table, id, row: pickStoredFields(table, row) });
+  const json = JSON.stringify({ table, id, row });
   return Buffer.byteLength(json) <= MAX_CHANGE_BYTES ? json : null;
 }

@@ -20,9 +20,8 @@ export function hasTimestampAfter(
   { createdAt, updatedAt, fieldUpdatedAt }: Row,
   limit: Instant,
 ): boolean {
-  return [createdAt, updatedAt, ...Object.values(fieldUpdatedAt ?? {})].some(
-    (timestamp) => timestamp > limit,
-  );
+  if (createdAt > limit || updatedAt > limit) return true;
+  return Object.values(fieldUpdatedAt ?? {}).some((timestamp) => timestamp > limit);
 }
 
 function hashValue(value: unknown): string {

@@ -1,11 +1,6 @@
 import type { FieldKind } from '@pet-records/domain/schemas/fields';
 import { metadataFields } from '@pet-records/domain/tables/row-schemas';
-import {
-  getFieldValue,
-  getTableDefinition,
-  type Row,
-  type TableName,
-} from '@pet-records/domain/tables/tables';
+import { getTableDefinition, type TableName } from '@pet-records/domain/tables/tables';
 import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
 
 /** The type as which a value is sent. A migration may give its column a narrower one. */
@@ -46,9 +41,3 @@ export const listColumns = memoizeByValue((table: TableName): readonly Column[] 
     }),
   ),
 );
-
-/** `row` without the keys that are not columns, which are unvalidated. */
-export function pickStoredFields(table: TableName, row: Row): Row {
-  const entries = listColumns(table).map(({ field }) => [field, getFieldValue(row, field)]);
-  return Object.fromEntries(entries) as Row;
-}

@@ -85,7 +85,7 @@ export async function mergeLastDeletion(
   if (change.baseUpdatedAt === storedRow.updatedAt) return changes;
 
   // A repeated tombstone is acknowledged whether or not it is later than the stored one.
-  if (row.deleted) state.results.set(change, { table, id, status: 'applied' });
+  if (row.deleted) state.results.set(change, { status: 'applied' });
   return changes.with(changes.indexOf(change), {
     ...change,
     row: row.deleted ? row : mergeRows(row, storedRow),

@@ -3,7 +3,7 @@ import { getFieldTimestamps } from '@pet-records/domain/sync/row-versions';
 import { parseRow } from '@pet-records/domain/tables/row-schemas';
 import { getFieldValue, type Row, type TableName } from '@pet-records/domain/tables/tables';
 
-import { listColumns, pickStoredFields } from './columns';
+import { listColumns } from './columns';
 import type { PushState } from './push-state';
 import { selectStoredRows } from './stored-rows';
 
@@ -74,7 +74,7 @@ export async function fillOmittedFields(
   return changes.map((change) => {
     const storedRow = storedRows.get(change.id);
     if (!storedRow) return change;
-    const row = copyFields(pickStoredFields(table, change.row), storedRow, change.omittedFields);
+    const row = copyFields(change.row, storedRow, change.omittedFields);
     return { ...change, row: parseRow(table, row) };
   });
 }

@@ -5,9 +5,10 @@ import { createMessage } from '@pet-records/domain/messages/message';
 import { instantSchema } from '@pet-records/domain/schemas/fields';
 import { type FieldIssue, getFirstIssue } from '@pet-records/domain/schemas/issues';
 import { isRevivedWithoutContent } from '@pet-records/domain/sync/blank-rows';
-import { rowSchemas } from '@pet-records/domain/tables/row-schemas';
-import { TABLE_NAMES } from '@pet-records/domain/tables/tables';
+import { createRowSchema } from '@pet-records/domain/tables/row-schemas';
+import { TABLE_NAMES, type TableName } from '@pet-records/domain/tables/tables';
 import { eraseIfDeleted } from '@pet-records/domain/tables/tombstones';
+import { memoizeByValue } from '@pet-records/domain/utilities/memoize';
 import { splitIntoBatches } from '@pet-records/domain/utilities/split-into-batches';
 import * as v from 'valibot';
 
@@ -23,6 +24,8 @@ const changeSchema = v.object({
   table: v.picklist(TABLE_NAMES),
   baseUpdatedAt: v.nullish(instantSchema),
 });
+
+const getRowSchema = memoizeByValue((table: TableName) => createRowSchema(table, 'remove'));
 
 export function rejectChange(
   { table, id }: UnvalidatedChange,
@@ -46,7 +49,7 @@ function parseChange(
   const changeResult = v.safeParse(changeSchema, change, { abortEarly: true });
   if (!changeResult.success) return rejectIssues(change, changeResult.issues);
   const { table, baseUpdatedAt } = changeResult.output;
-  const rowResult = v.safeParse(rowSchemas[table], change.row, { abortEarly: true });
+  const rowResult = v.safeParse(getRowSchema(table), change.row, { abortEarly: true });
   if (!rowResult.success) return rejectIssues(change, rowResult.issues);
   const row = eraseIfDeleted(table, rowResult.output);
   if (row.id !== change.id) {

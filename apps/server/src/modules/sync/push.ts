@@ -98,11 +98,13 @@ export async function pushChanges(context: ServerContext, push: Push): Promise<P
   await deleteTombstoneFiles(context, push.session.userId, deletedFileIds);
 
   return {
-    results: parsedChanges.map((change) =>
-      'row' in change
-        ? (results.get(change) ?? rejectChange(change, ROW_LIMIT_MESSAGE, ROW_LIMIT_ISSUE))
-        : change,
-    ),
+    results: parsedChanges.map((change) => {
+      if (!('row' in change)) return change;
+      const { table, id } = change;
+      const result =
+        results.get(change) ?? rejectChange(change, ROW_LIMIT_MESSAGE, ROW_LIMIT_ISSUE);
+      return push.resultFormat === 'full' ? { table, id, ...result } : result;
+    }),
     cursorRange: [toInstant(startCursorMs), toInstant(endCursorMs)],
     serverTime: toInstant(context.clock.getNowMs()),
     checkpoint,

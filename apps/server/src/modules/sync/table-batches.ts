@@ -39,8 +39,7 @@ export async function applyChanges(
   // `stale` gives a client the corrected timestamps. Version 1 would keep its own and push again.
   const appliedIds = new Set([...writtenIds, ...(state.schemaVersion < 2 ? clampedIds : [])]);
   for (const change of latestChanges) {
-    const { id } = change;
-    if (appliedIds.has(id)) state.results.set(change, { table, id, status: 'applied' });
+    if (appliedIds.has(change.id)) state.results.set(change, { status: 'applied' });
   }
 }
 

@@ -4,7 +4,6 @@ import type { TableName } from '@pet-records/domain/tables/tables';
 import * as v from 'valibot';
 
 import { clampRow } from './clamp-row';
-import { pickStoredFields } from './columns';
 import type { PushState } from './push-state';
 import { selectStoredRows } from './stored-rows';
 import { writeRows } from './write-rows';
@@ -39,7 +38,7 @@ export async function writeClampedRows(
     const storedRow = storedRows.get(change.id);
     if (storedRow === null) continue;
     const knownKeys = editKeysById.get(change.id) ?? [];
-    const result = clampRow(pickStoredFields(table, change.row), storedRow, knownKeys, state.nowMs);
+    const result = clampRow(change.row, storedRow, knownKeys, state.nowMs);
     if (!result) {
       replayedIds.push(change.id);
     } else if (v.is(rowSchemas[table], result.row)) {

@@ -27,5 +27,5 @@ export async function writeRows(
   state.startCursorMs ??= result.previousCursorMs;
   state.endCursorMs = result.cursorMs;
   state.checkpoint = result.checkpoint;
-  return result.writtenIds ?? [];
+  return (result.writtenIndexes ?? []).map((index) => (changes[index] as PushChange).id);
 }

@@ -12,7 +12,8 @@ export interface WriteResult {
   previousCursorMs: number;
   cursorMs: number;
   checkpoint: string;
-  writtenIds: string[] | null;
+  /** The indexes of the written changes. */
+  writtenIndexes: number[] | null;
 }
 
 /** The parameters from this one on are arrays, one for each column. The first holds the ids. */
@@ -85,18 +86,18 @@ function buildWriteSql(table: TableName): string {
         ($6::timestamptz[])[excluded.sync_cursor - (SELECT cursor_offset FROM account)]
           = stored.updated_at
       ) IS NOT FALSE
-      RETURNING id, sync_cursor, xmax = 0 AS is_inserted
+      RETURNING sync_cursor, xmax = 0 AS is_inserted
     ), summary AS (
-      SELECT json_agg(id) AS ids, max(sync_cursor) AS last_cursor,
-        count(*) FILTER (WHERE is_inserted) AS inserted_count
-      FROM written HAVING count(*) > 0
+      SELECT json_agg(written.sync_cursor - cursor_offset - 1) AS indexes,
+        max(written.sync_cursor) AS last_cursor, count(*) FILTER (WHERE is_inserted) AS inserted_count
+      FROM account, written HAVING count(*) > 0
     ), superseded AS (
       INSERT INTO superseded_checkpoints SELECT $1, checkpoint, $5 FROM account, summary
     ), updated AS (
       UPDATE users SET sync_cursor = last_cursor, row_count = row_count + inserted_count,
         checkpoint = lpad(last_cursor::text, 15, '0') || '-' || $4
       FROM summary WHERE id = $1
-      RETURNING sync_cursor, checkpoint, ids, pg_notify(
+      RETURNING sync_cursor, checkpoint, indexes, pg_notify(
         '${ACCOUNT_CHANNEL}',
         concat_ws(' ', id, (
           SELECT json_build_object(
@@ -106,7 +107,7 @@ function buildWriteSql(table: TableName): string {
         ))
       )
     )
-    SELECT account.sync_cursor::float8 AS "previousCursorMs", ids AS "writtenIds",
+    SELECT account.sync_cursor::float8 AS "previousCursorMs", indexes AS "writtenIndexes",
       coalesce(updated.sync_cursor, account.sync_cursor)::float8 AS "cursorMs",
       coalesce(updated.checkpoint, account.checkpoint) AS checkpoint
     FROM account LEFT JOIN updated ON true`;

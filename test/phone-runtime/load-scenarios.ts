@@ -9,7 +9,10 @@ const { resolve: resolveModule } = createRequire(import.meta.url);
 /** Hermes's `TextEncoder` is native. Node's would return arrays of another realm. */
 const PRELUDE = `
   var global = globalThis, self = globalThis, window = globalThis;
-  var TextEncoder = class { encode(text) { return new Uint8Array(encodeUtf8(text)); } };
+  var TextEncoder = class {
+    encode(text) { return new Uint8Array(nodeTextEncoder.encode(text)); }
+    encodeInto(text, bytes) { return nodeTextEncoder.encodeInto(text, bytes); }
+  };
 `;
 
 /** esbuild reads a package's `browser` file map, and not the `react-native` one that Metro prefers. */
@@ -41,8 +44,8 @@ export async function loadScenarios() {
     atob,
     clearTimeout,
     console,
-    encodeUtf8: (text) => new TextEncoder().encode(text),
     fetch,
+    nodeTextEncoder: new TextEncoder(),
     performance,
     queueMicrotask,
     setTimeout,

@@ -3,6 +3,7 @@ import { deriveId } from '@pet-records/domain/tables/derive-id';
 import { act, screen } from 'expo-router/testing-library';
 
 import { selectRecordsByPetId } from '../../apps/mobile/src/store/pets/pet-selectors';
+import { enqueueWrite } from '../../apps/mobile/src/store/persistence/write-queue';
 import { updateRow } from '../../apps/mobile/src/store/tables/row-thunks';
 import { buildEntry, buildLog, buildPet } from '../support/row-builders';
 import { advanceTimers, enterText, pressControl, renderApp } from './support/render-app';
@@ -57,6 +58,36 @@ it('marks a dose in its row, asks before the next one, and corrects and unmarks 
   await pressControl(/^Change: Insulin/);
   await pressControl('Unmark');
   expect(getLogs()).toEqual([]);
+});
+
+describe('a tap directly after the rows have moved', () => {
+  const healthEntries = [entry, buildEntry({ details: 'Drops', start: '2026-09-01T08:30' })];
+
+  async function expectThrottledRing(getLogs) {
+    await pressControl(/^Done: Drops, Miso, Today/);
+    expect(getLogs()).toMatchObject([{ healthEntryId: entry.id }]);
+    await advanceTimers(300);
+    await pressControl(/^Done: Drops, Miso, Today/);
+    expect(getLogs()).toHaveLength(2);
+  }
+
+  it('marks nothing if a slow write moved them', async () => {
+    const { store, getLogs } = await renderDoses('/upcoming', { healthEntries });
+    let resumeWrites;
+    store.dispatch(enqueueWrite(() => new Promise((resolve) => (resumeWrites = resolve))));
+    await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 AM');
+    await advanceTimers(1000);
+    resumeWrites();
+    await advanceTimers();
+    await expectThrottledRing(getLogs);
+  });
+
+  it('marks nothing if a log from elsewhere moved them', async () => {
+    const { store, getLogs } = await renderDoses('/upcoming', { healthEntries });
+    const rows = [{ table: 'healthLogs', row: buildGivenLog('2027-01-07T08:00') }];
+    await act(() => store.dispatch(enqueueWrite(({ writeRows }) => writeRows(rows))));
+    await expectThrottledRing(getLogs);
+  });
 });
 
 it('offers one tap for a dose that is due soon, and says if its date is a guess', async () => {

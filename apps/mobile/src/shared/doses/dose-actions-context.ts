@@ -11,11 +11,9 @@ export type DoseTarget = DoseReference & { log?: HealthLog };
 
 interface DoseActions {
   openSheet: (target: DoseTarget) => void;
-  startThrottle: () => void;
 }
 
 export const DoseActionsContext = createContext<DoseActions | null>(null);
-/** Marking moves rows, so the second tap of a double tap would otherwise mark another dose. */
 export const IsThrottledContext = createContext(false);
 
 export function useDoseActions(): DoseActions {

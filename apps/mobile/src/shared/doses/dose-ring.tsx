@@ -8,7 +8,7 @@ import { Check, Minus } from '../../ui/icons';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { getDoseReference, IsThrottledContext, useDoseActions } from './dose-actions-context';
+import { getDoseReference, IsThrottledContext } from './dose-actions-context';
 import { useMarkDoses } from './use-mark-doses';
 
 const RING_SIZE = 32;
@@ -30,18 +30,11 @@ export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
   const styles = useStyles();
   const { formatMessage } = useFormatter();
   const markDoses = useMarkDoses();
-  const { startThrottle } = useDoseActions();
-
-  function handlePress(): void {
-    startThrottle();
-    markDoses(doses.map(getDoseReference), 'done');
-  }
-
   return (
     <ThrottledView>
       <Touchable
         aria-label={formatMessage('doses.markDone', { dose: description })}
-        onPress={handlePress}
+        onPress={() => markDoses(doses.map(getDoseReference), 'done')}
       >
         <Box
           style={[styles.ring, doses.some(({ state }) => state === 'overdue') && styles.overdue]}

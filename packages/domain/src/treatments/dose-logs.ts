@@ -50,14 +50,17 @@ export function listLogChunks(records: PetRecords): readonly (readonly HealthLog
   return records.listChunks?.('healthLogs') ?? [records.healthLogs];
 }
 
+const groupChunks = memoizeWeakly((chunks: readonly (readonly HealthLog[])[]) => {
+  const groups = chunks
+    .flatMap(groupChunk)
+    .sort((first, second) => compareChronologically(first.latest, second.latest));
+  return groupByKey(groups, (group) => group.entryId);
+});
+
 /** The groups of each entry by ascending `latest`, so that a query of recent logs reads few. */
 export const indexLogGroups = memoizeWeakly(
-  (records: PetRecords): ReadonlyMap<string, readonly LogGroup[]> => {
-    const groups = listLogChunks(records)
-      .flatMap(groupChunk)
-      .sort((first, second) => compareChronologically(first.latest, second.latest));
-    return groupByKey(groups, (group) => group.entryId);
-  },
+  (records: PetRecords): ReadonlyMap<string, readonly LogGroup[]> =>
+    groupChunks(listLogChunks(records)),
 );
 
 /** Does the work of a first `indexLogGroups` call in steps. */

@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import {
   addMinutes,
   countDaysBetween,
@@ -22,16 +24,27 @@ export interface Treatment {
 
 const SYMPTOM_TYPE_ID = getDefaultItemId('healthType', 'Symptom');
 
-const getTreatmentLookup = memoizeWeakly((records: PetRecords) =>
-  memoizeWeakly((entry: HealthEntry): Treatment => ({
+const latestTreatments = new WeakMap<HealthEntry, Treatment>();
+
+function resolveTreatment(records: PetRecords, entry: HealthEntry): Treatment {
+  const treatment = {
     pet: records.pet,
     entry,
     phases: listPhases(records, entry),
     logGroups: indexLogGroups(records).get(entry.id) ?? [],
-  })),
+  };
+  const latestTreatment = latestTreatments.get(entry);
+  // The comparison is quick, because stored rows and unchanged log groups keep their identity.
+  if (latestTreatment && isDeepEqual(latestTreatment, treatment)) return latestTreatment;
+  latestTreatments.set(entry, treatment);
+  return treatment;
+}
+
+const getTreatmentLookup = memoizeWeakly((records: PetRecords) =>
+  memoizeWeakly((entry: HealthEntry) => resolveTreatment(records, entry)),
 );
 
-/** Keeps its identity for as long as `records` does. */
+/** Keeps its identity until the pet, the entry, or one of its phases or logs changes. */
 export function getTreatment(records: PetRecords, entry: HealthEntry): Treatment {
   return getTreatmentLookup(records)(entry);
 }

@@ -90,13 +90,14 @@ function listTreatmentItems(
   };
 }
 
-/** Per pet and minute, so that a write recomputes and renders the items of one pet. */
+/** Per treatment and minute, so that a marked dose recomputes and renders the items of one. */
 const getPetItemLookup = memoizeWeakly((time: LocalTime) => {
   const range = getUpcomingRange(time.today);
+  const getTreatmentItems = memoizeWeakly((treatment: Treatment) =>
+    listTreatmentItems(treatment, range, time),
+  );
   return memoizeWeakly((records: PetRecords) => ({
-    treatmentItems: listActiveTreatments(records, time).map((treatment) =>
-      listTreatmentItems(treatment, range, time),
-    ),
+    treatmentItems: listActiveTreatments(records, time).map(getTreatmentItems),
     appointments: records.appointments
       .filter(({ start }) => isInRange(getDatePart(start), range))
       .map((appointment) => ({ start: appointment.start, pet: records.pet, appointment })),

@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal/es6';
+import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
@@ -62,7 +62,7 @@ function RowSegment({
 }
 
 /**
- * A write rebuilds all doses of its pet, so the props are compared by value. That is quick, because
- * stored rows and the doses of other pets keep their identity.
+ * A write rebuilds all list items, so the props are compared by value. That is quick, because stored
+ * rows and the doses of unchanged treatments keep their identity.
  */
 export const UpcomingRow = memo(RowSegment, isDeepEqual);

@@ -1,5 +1,6 @@
 import {
   addMinutes,
+  compareChronologically,
   type LocalDateTime,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
@@ -11,11 +12,24 @@ import { getDefaultItemId } from '../lookups/default-items';
 import type { LookupIndex } from '../lookups/labels';
 import { getLogDateTime } from '../tables/definitions/health-logs';
 import type { HealthLog, Observation, PetRecords } from '../tables/tables';
-import { compareByTimeGiven, getLogDueTime, listLogsBetween } from '../treatments/dose-logs';
+import {
+  compareByTimeGiven,
+  getLogDueTime,
+  indexLogGroups,
+  listLogsBetween,
+} from '../treatments/dose-logs';
 import { listDosesBetween } from '../treatments/doses';
 import { findPhaseAt } from '../treatments/phases';
 import { getTreatmentName } from '../treatments/prescription-text';
 import { getTreatment, isSymptom, type Treatment } from '../treatments/treatment';
+
+const GLUCOSE_TYPE_ID = getDefaultItemId('observationType', 'Glucose');
+
+interface TimedDose {
+  treatment: Treatment;
+  log: HealthLog;
+  givenAt: LocalDateTime;
+}
 
 interface PrecedingDose {
   treatment: Treatment;
@@ -23,39 +37,49 @@ interface PrecedingDose {
   elapsedMinutes: number;
 }
 
-/** `null` unless the record shows for certain when the last dose of the preceding 24 hours was given. */
+/** The dose given last in [`from`, `until`), unless its time is not recorded. */
 function findLastDose(
   treatment: Treatment,
-  start: LocalDateTime,
-  time: LocalTime,
-): PrecedingDose | null {
-  const from = addMinutes(start, -MINUTES_PER_DAY);
-  const log = listLogsBetween(treatment.logGroups, from, addMinutes(start, 1), getLogDateTime)
+  from: LocalDateTime,
+  until: LocalDateTime,
+): TimedDose | null {
+  const log = listLogsBetween(treatment.logGroups, from, until, getLogDateTime)
     .filter(({ status }) => status === 'done')
     .sort(compareByTimeGiven)
     .at(-1);
   const givenAt = log?.completedLocalDateTime;
-  if (!givenAt) return null;
-  const laterDoses = listDosesBetween(treatment, givenAt, start, time);
-  if (laterDoses.some(({ state }) => state === 'unmarked')) return null;
-  // An observation has no instant, so both local times are read in one zone.
-  const elapsedMs = toEpochMs(start, time.timeZone) - toEpochMs(givenAt, time.timeZone);
-  return { treatment, log, elapsedMinutes: elapsedMs / MS_PER_MINUTE };
+  return givenAt ? { treatment, log, givenAt } : null;
 }
 
-/** The dose given last before `observation`. For glucose, insulin outranks other medicines. */
+/**
+ * The dose given last in the 24 hours before `observation`, of the treatments whose record shows that
+ * for certain. For glucose, insulin outranks other medicines.
+ */
 export function findPrecedingDose(
   records: PetRecords,
   { start, typeId }: Observation,
   time: LocalTime,
 ): PrecedingDose | null {
-  const doses = records.healthEntries
-    .filter((entry) => !isSymptom(entry))
-    .flatMap((entry) => findLastDose(getTreatment(records, entry), start, time) ?? [])
-    .sort((first, second) => first.elapsedMinutes - second.elapsedMinutes);
-  const isGlucose = typeId === getDefaultItemId('observationType', 'Glucose');
+  const from = addMinutes(start, -MINUTES_PER_DAY);
+  const until = addMinutes(start, 1);
+  const isGlucose = typeId === GLUCOSE_TYPE_ID;
   // Insulin is recognized by being dosed in units, since its name is free text.
-  return doses.find(({ log }) => isGlucose && log.doseUnit === 'unit') ?? doses[0] ?? null;
+  const getRank = ({ log }: TimedDose): number => Number(isGlucose && log.doseUnit === 'unit');
+  const isCertain = ({ treatment, givenAt }: TimedDose): boolean =>
+    listDosesBetween(treatment, givenAt, start, time).every(({ state }) => state !== 'unmarked');
+  const logGroupsByEntryId = indexLogGroups(records);
+  const dose = records.healthEntries
+    .filter((entry) => logGroupsByEntryId.has(entry.id) && !isSymptom(entry))
+    .flatMap((entry) => findLastDose(getTreatment(records, entry), from, until) ?? [])
+    .sort(
+      (first, second) =>
+        getRank(second) - getRank(first) || compareChronologically(second.givenAt, first.givenAt),
+    )
+    .find(isCertain);
+  if (!dose) return null;
+  // An observation has no instant, so both local times are read in one zone.
+  const elapsedMs = toEpochMs(start, time.timeZone) - toEpochMs(dose.givenAt, time.timeZone);
+  return { treatment: dose.treatment, log: dose.log, elapsedMinutes: elapsedMs / MS_PER_MINUTE };
 }
 
 /** "9 h after Insulin". */

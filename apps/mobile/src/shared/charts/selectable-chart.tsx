@@ -2,7 +2,10 @@ import { describeAnnotations } from '@pet-records/domain/charts/annotations';
 import type { CountSeries, TimeSeries } from '@pet-records/domain/charts/chart-model';
 import { layoutCountChart } from '@pet-records/domain/charts/count-chart';
 import { findNearestPointIndex, layoutLineChart } from '@pet-records/domain/charts/line-chart';
-import { type ReactNode, useMemo, useState } from 'react';
+import type { Formatter } from '@pet-records/domain/formatting/formatter';
+import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../store/hooks';
@@ -36,6 +39,17 @@ export function usePointSelection(items: readonly unknown[]): PointSelection {
   };
 }
 
+/** The last layout of `series` is kept for as long as `series` is. */
+const getLayoutFunction = memoizeWeakly((series: TimeSeries | CountSeries) =>
+  lruMemoize((width: number, fontSize: number, formatter: Formatter) => {
+    const height = series.annotations.length > 0 ? ANNOTATED_CHART_HEIGHT : CHART_HEIGHT;
+    const size = { width, height, fontSize };
+    return 'buckets' in series
+      ? layoutCountChart(series, size, formatter)
+      : layoutLineChart(series, size, formatter);
+  }),
+);
+
 interface SelectableChartProps {
   series: TimeSeries | CountSeries;
   selection: PointSelection;
@@ -50,13 +64,7 @@ export function SelectableChart({ series, selection, tooltip }: SelectableChartP
   const columnWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
   // Estimated until `onLayout`, so that the first frame has a chart.
   const [width, setWidth] = useState(columnWidth - HORIZONTAL_INSETS);
-  const geometry = useMemo(() => {
-    const height = series.annotations.length > 0 ? ANNOTATED_CHART_HEIGHT : CHART_HEIGHT;
-    const size = { width, height, fontSize };
-    return 'buckets' in series
-      ? layoutCountChart(series, size, formatter)
-      : layoutLineChart(series, size, formatter);
-  }, [series, width, fontSize, formatter]);
+  const geometry = getLayoutFunction(series)(width, fontSize, formatter);
 
   const point = geometry.points[selection.pointIndex];
   return (

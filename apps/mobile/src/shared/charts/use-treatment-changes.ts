@@ -1,7 +1,7 @@
 import type { Annotation } from '@pet-records/domain/charts/chart-model';
 import { listTreatmentChanges } from '@pet-records/domain/observations/treatment-changes';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import isDeepEqual from 'fast-deep-equal';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectNow } from '../../store/household/household-time';
@@ -11,17 +11,10 @@ import { selectSummaryContext } from '../../store/records/summary-context';
 const selectTreatmentChanges = createSelector(
   [selectRecordsByPetId, selectNow, selectSummaryContext],
   (records, now, context) => (records ? listTreatmentChanges(records, now, context) : []),
-  { memoize: lruMemoize },
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isDeepEqual } },
 );
-
-function hasEqualItems(first: Annotation[], second: Annotation[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every((item, index) => shallowEqual(item, second[index]))
-  );
-}
 
 /** Keeps its identity while its content is equal, so that no chart is laid out again each minute. */
 export function useTreatmentChanges(petId: string): readonly Annotation[] {
-  return useAppSelector((state) => selectTreatmentChanges(state, petId), hasEqualItems);
+  return useAppSelector((state) => selectTreatmentChanges(state, petId), isDeepEqual);
 }

@@ -1,5 +1,12 @@
 import { createHouseholdBuilder } from '../../dev/sample-data/household-builder';
-import { getVisibleText, openApp } from './support/app-driver';
+import {
+  chooseOption,
+  fillFields,
+  getField,
+  getVisibleText,
+  openApp,
+  pressControl,
+} from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { seedStorage } from './support/seed-storage';
 
@@ -16,6 +23,40 @@ test('storage: a newer format is refused', async ({ page }) => {
   await seedStorage(page, [['formatVersion', '999']]);
   await openApp(page);
   await expect(page.getByText('Update the app')).toBeVisible();
+});
+
+test('storage: a save past the quota fails, keeps the input, and succeeds with more space', async ({
+  page,
+  baseURL,
+}) => {
+  const session = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
+  await setQuota(1_000_000);
+  await openApp(page, { path: '/pets/new' });
+  await fillFields(page, { Name: 'Miso' });
+  await chooseOption(page, 'Species', 'Cat');
+  await page.evaluate(async () => {
+    const request = indexedDB.open('filler');
+    request.onupgradeneeded = () =>
+      request.result.createObjectStore('values', { autoIncrement: true });
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    for (let byteCount = 65_536; byteCount >= 1;) {
+      const transaction = request.result.transaction('values', 'readwrite');
+      transaction.objectStore('values').add(crypto.getRandomValues(new Uint8Array(byteCount)));
+      await new Promise((resolve) => (transaction.oncomplete = transaction.onabort = resolve));
+      if (transaction.error) byteCount /= 4;
+    }
+  });
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('Couldn’t save');
+  await expect(getField(page, 'Name')).toHaveValue('Miso');
+
+  await setQuota(undefined);
+  await pressControl(page, 'Save');
+  await expect(getField(page, 'Name')).toBeHidden();
+  await page.reload();
+  await expect(getVisibleText(page, 'Miso')).toBeVisible();
 });
 
 test('storage: Pet List opens before the shards are read, and a pet only after', async ({

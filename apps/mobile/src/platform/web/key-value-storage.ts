@@ -1,4 +1,4 @@
-import { createStore, delMany, entries, getMany, set } from 'idb-keyval';
+import { createStore, entries, getMany, promisifyRequest } from 'idb-keyval';
 
 import type { KeyValueStorage } from '../../services/key-value-storage';
 
@@ -24,6 +24,16 @@ function acquireLock(onBlocked: () => void): Promise<void> {
 export function createKeyValueStorage(): KeyValueStorage {
   const objectStore = createStore(DATABASE_NAME, 'entries');
   let lockRequest: Promise<void> | undefined;
+
+  /** An implicit commit starts only after the main thread has received each request's result. */
+  function commitRequests(sendRequests: (store: IDBObjectStore) => unknown): Promise<void> {
+    return objectStore('readwrite', (store) => {
+      sendRequests(store);
+      store.transaction.commit();
+      return promisifyRequest(store.transaction);
+    });
+  }
+
   return {
     async openStorage(onBlocked) {
       await (lockRequest ??= acquireLock(onBlocked));
@@ -35,7 +45,7 @@ export function createKeyValueStorage(): KeyValueStorage {
       const values = await getMany<string | undefined>(keys, objectStore);
       return new Map(keys.map((key, index) => [key, values[index] ?? null]));
     },
-    writeEntry: (key, value) => set(key, value, objectStore),
-    removeEntries: (keys) => delMany(keys, objectStore),
+    writeEntry: (key, value) => commitRequests((store) => store.put(value, key)),
+    removeEntries: (keys) => commitRequests((store) => keys.map((key) => store.delete(key))),
   };
 }

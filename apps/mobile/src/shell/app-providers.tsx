@@ -5,21 +5,27 @@ import { Provider as StoreProvider } from 'react-redux';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/services-context';
 import type { AppStore } from '../store/create-store';
-import { useFormatter } from '../store/hooks';
+import { FormatterContext, useAppSelector } from '../store/hooks';
+import { selectFormatter } from '../store/settings/settings';
+import { BreakpointProvider } from '../ui/breakpoints';
 import { KeyboardProvider } from '../ui/keyboard';
 import { ThemeProvider } from '../ui/theme';
 import { UiTextsContext } from '../ui/ui-texts';
 import { createUiTexts } from './create-ui-texts';
 
 function LanguageProvider({ children }: PropsWithChildren): ReactNode {
-  const formatter = useFormatter();
+  const formatter = useAppSelector(selectFormatter);
   const uiTexts = useMemo(() => createUiTexts(formatter), [formatter]);
   const { language } = formatter.options.catalog;
   useEffect(() => {
     // Selects a screen reader's voice, and the glyphs of Japanese.
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
-  return <UiTextsContext value={uiTexts}>{children}</UiTextsContext>;
+  return (
+    <FormatterContext value={formatter}>
+      <UiTextsContext value={uiTexts}>{children}</UiTextsContext>
+    </FormatterContext>
+  );
 }
 
 /** Above the router, so that the recovery screen still reaches the store after a render error. */
@@ -33,7 +39,9 @@ export function AppProviders({
       <StoreProvider store={store}>
         <ThemeProvider>
           <LanguageProvider>
-            <KeyboardProvider>{children}</KeyboardProvider>
+            <BreakpointProvider>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </BreakpointProvider>
           </LanguageProvider>
         </ThemeProvider>
       </StoreProvider>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 
 import { useColors } from '../theme';
@@ -21,26 +21,13 @@ interface ChartProps {
   onPress?: (location: Point) => void;
 }
 
-/** In a browser, SVG text would otherwise inherit the document's serif font. */
-const FONT_FAMILY = Platform.select({
-  web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-});
-
 /** A line or bars over time, with axes and annotations. */
 export function Chart({ description, geometry, selectedPoint, onPress }: ChartProps): ReactNode {
   const { width, height, fontSize, linePath, barPath, gridPath, annotationPath } = geometry;
   const colors = useColors();
   const renderLabels = (labels: Labels, color: string): ReactNode =>
     labels.map(({ x, y, text, anchor }, index) => (
-      <SvgText
-        key={index}
-        x={x}
-        y={y}
-        textAnchor={anchor}
-        fontFamily={FONT_FAMILY}
-        fontSize={fontSize}
-        fill={color}
-      >
+      <SvgText key={index} x={x} y={y} textAnchor={anchor} fontSize={fontSize} fill={color}>
         {text}
       </SvgText>
     ));

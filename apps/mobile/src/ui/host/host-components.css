@@ -1,5 +1,9 @@
 /* React Native's defaults. `:where` has no specificity, so a component's `style` overrides them. */
 
+body {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
 :where(.box, .button) {
   display: flex;
   flex-direction: column;
@@ -19,6 +23,7 @@
   margin: 0;
   padding: 0;
   background-color: transparent;
+  font: inherit;
   cursor: pointer;
   touch-action: manipulation;
 }
@@ -35,7 +40,6 @@
 :where(.text) {
   box-sizing: border-box;
   margin: 0;
-  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   white-space: pre-wrap;
   unicode-bidi: plaintext;
 }

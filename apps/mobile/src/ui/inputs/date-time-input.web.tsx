@@ -71,7 +71,7 @@ export function DateTimeInput({
             border: 0,
             outline: 0,
             background: 'none',
-            font: '1rem system-ui, sans-serif',
+            font: 'inherit',
             color: colors.text,
             colorScheme,
             opacity: isInputVisible ? 1 : 0,

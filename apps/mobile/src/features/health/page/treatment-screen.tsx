@@ -6,7 +6,7 @@ import {
 } from '@pet-records/domain/treatments/treatment-status';
 import { isVaccination } from '@pet-records/domain/vaccinations/vaccination-types';
 import { useFocusEffect } from 'expo-router';
-import { memo, type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
 import { RecordDocuments } from '../../../shared/media/record-documents';
@@ -42,6 +42,8 @@ export const TreatmentPage = memo(function TreatmentPage({
   const isVaccine = isVaccination(entry, useAppSelector(selectLookupIndex));
   const hasSupply =
     entry.supplyAmount !== null || (!isVaccine && (status === 'current' || status === 'planned'));
+  // The sections below the doses follow the first paint.
+  const isDeferredRender = useDeferredValue(true, false);
   return (
     <Screen>
       <BackHeader title={useTreatmentName(treatment)} onBack={goBack}>
@@ -69,13 +71,15 @@ export const TreatmentPage = memo(function TreatmentPage({
             )}
           </VStack>
         </DoseActionsProvider>
-        <VStack gap="lg">
-          <VStack>
-            <PlanSection treatment={treatment} />
-            {hasSupply && <SupplySection treatment={treatment} />}
+        {isDeferredRender && (
+          <VStack gap="lg">
+            <VStack>
+              <PlanSection treatment={treatment} />
+              {hasSupply && <SupplySection treatment={treatment} />}
+            </VStack>
+            <RecordDocuments table="healthEntries" record={entry} />
           </VStack>
-          <RecordDocuments table="healthEntries" record={entry} />
-        </VStack>
+        )}
       </ScrollContent>
     </Screen>
   );

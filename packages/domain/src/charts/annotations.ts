@@ -81,17 +81,27 @@ export function layoutAnnotations(
 }
 
 /** A sentence that names `annotations`, newest first. Empty if there are none. */
-export function describeAnnotations(
+function describeAnnotations(
   annotations: readonly Annotation[],
+  messageName: 'changes' | 'otherChanges',
   { formatMessage, formatDate, formatList }: Formatter,
 ): string {
   if (annotations.length === 0) return '';
   const items = annotations.map(({ time, label }) =>
     formatMessage('observations.chart.change', { label, date: formatDate(getDatePart(time)) }),
   );
-  return formatMessage('observations.chart.changes', {
+  return formatMessage(`observations.chart.${messageName}`, {
     changes: formatList(items.reverse(), MAX_LISTED_COUNT),
   });
+}
+
+/** Names the annotations that have no label, and does not read as a list of all if some have one. */
+export function formatChartCaption(
+  { unlabeledAnnotations, annotationLabels }: ChartGeometry,
+  formatter: Formatter,
+): string {
+  const messageName = annotationLabels.length > 0 ? 'otherChanges' : 'changes';
+  return describeAnnotations(unlabeledAnnotations, messageName, formatter);
 }
 
 /** A chart's text alternative: the sentences of `summary`, followed by its annotations. */
@@ -100,5 +110,5 @@ export function describeChart(
   annotations: readonly Annotation[],
   formatter: Formatter,
 ): string {
-  return `${summary} ${describeAnnotations(annotations, formatter)}`.trim();
+  return `${summary} ${describeAnnotations(annotations, 'changes', formatter)}`.trim();
 }

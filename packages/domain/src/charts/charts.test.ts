@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { createTestFormatter } from '../../../../test/support/test-formatter';
 import { addDays } from '../calendar/calendar-date';
 import { createWeightSeries } from '../weights/weight-series';
+import { formatChartCaption } from './annotations';
 import { layoutBars } from './bar-chart';
 import { layoutCountChart } from './count-chart';
 import { drawSparkline, findNearestPointIndex, layoutLineChart } from './line-chart';
@@ -205,6 +206,19 @@ it('draws a line for every annotation, and hands back those whose label has no r
   );
   const lowestLabelY = Math.max(...chart.annotationLabels.map(({ y }) => y));
   expect(lowestLabelY).toBeLessThan(Math.min(...chart.valueLabels.map(({ y }) => y)) - 12);
+});
+
+it('says in its caption whether other treatment changes have a label', () => {
+  const longChange = { time: '2027-01-10', label: 'Prednisone '.repeat(10).trim() };
+  const shortChange = { time: '2027-01-20', label: 'Insulin 3 units' };
+  const formatCaption = (...annotations) =>
+    formatChartCaption(
+      layoutSamples([{ time: '2027-01-05', value: 1 }], { range: JANUARY, annotations }),
+      formatter,
+    );
+  const expectedList = `${longChange.label} (Jan 10, 2027).`;
+  expect(formatCaption(longChange)).toBe(`Treatment changes: ${expectedList}`);
+  expect(formatCaption(longChange, shortChange)).toBe(`Other treatment changes: ${expectedList}`);
 });
 
 it('draws counts from 0 on an axis of whole numbers, with no bar for an empty bucket', () => {

@@ -1,4 +1,4 @@
-import { describeAnnotations } from '@pet-records/domain/charts/annotations';
+import { formatChartCaption } from '@pet-records/domain/charts/annotations';
 import type { CountSeries, TimeSeries } from '@pet-records/domain/charts/chart-model';
 import { layoutCountChart } from '@pet-records/domain/charts/count-chart';
 import { findNearestPointIndex, layoutLineChart } from '@pet-records/domain/charts/line-chart';
@@ -81,7 +81,7 @@ export function SelectableChart({ series, selection, tooltip }: SelectableChartP
       />
       {geometry.unlabeledAnnotations.length > 0 && (
         <Text variant="caption" color="warning">
-          {describeAnnotations(geometry.unlabeledAnnotations, formatter)}
+          {formatChartCaption(geometry, formatter)}
         </Text>
       )}
     </View>

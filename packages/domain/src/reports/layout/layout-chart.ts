@@ -1,4 +1,4 @@
-import { describeAnnotations } from '../../charts/annotations';
+import { formatChartCaption } from '../../charts/annotations';
 import type { ChartGeometry, ChartSize } from '../../charts/chart-model';
 import { layoutCountChart } from '../../charts/count-chart';
 import { layoutLineChart } from '../../charts/line-chart';
@@ -27,5 +27,5 @@ export function layoutReportChart(
   if (geometry.unlabeledAnnotations.length > 0) {
     geometry = layoutChart(size.height * CROWDED_HEIGHT_RATIO);
   }
-  return { geometry, caption: describeAnnotations(geometry.unlabeledAnnotations, formatter) };
+  return { geometry, caption: formatChartCaption(geometry, formatter) };
 }

@@ -55,6 +55,7 @@ export default {
     bucket: '{{start}} bis {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Behandlungsänderungen: {{changes}}.',
+    otherChanges: 'Weitere Behandlungsänderungen: {{changes}}.',
     singleReading: 'Diagramm „{{type}}“: 1 Messwert, am {{lastDate}} mit {{last}}.',
     readings_one:
       'Diagramm „{{type}}“: {{count}} Messwert, von {{first}} am {{firstDate}} bis {{last}} am {{lastDate}}, Minimum {{lowest}}, Maximum {{highest}}.',

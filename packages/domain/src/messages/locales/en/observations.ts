@@ -64,6 +64,7 @@ export default {
     bucket: '{{start}} to {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Treatment changes: {{changes}}.',
+    otherChanges: 'Other treatment changes: {{changes}}.',
     singleReading: '{{type}} chart: 1 reading, {{last}} on {{lastDate}}.',
     readings_one:
       '{{type}} chart: {{count}} reading, from {{first}} on {{firstDate}} to {{last}} on {{lastDate}}. Lowest {{lowest}}, highest {{highest}}.',

@@ -55,6 +55,7 @@ export default {
     bucket: 'Del {{start}} al {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Cambios de tratamiento: {{changes}}.',
+    otherChanges: 'Otros cambios de tratamiento: {{changes}}.',
     singleReading: 'Gráfico de {{type}}: 1 medición, {{last}} ({{lastDate}}).',
     readings_one:
       'Gráfico de {{type}}: {{count}} medición, de {{first}} ({{firstDate}}) a {{last}} ({{lastDate}}). Mínimo: {{lowest}}; máximo: {{highest}}.',

@@ -58,6 +58,7 @@ export default {
     bucket: 'Du {{start}} au {{end}}\u00A0: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Changements de traitement\u00A0: {{changes}}.',
+    otherChanges: 'Autres changements de traitement\u00A0: {{changes}}.',
     singleReading: 'Graphique {{type}}\u00A0: 1 mesure, {{last}} ({{lastDate}}).',
     readings_one:
       'Graphique {{type}}\u00A0: {{count}} mesure, de {{first}} ({{firstDate}}) à {{last}} ({{lastDate}}). Minimum {{lowest}}, maximum {{highest}}.',

@@ -54,6 +54,7 @@ export default {
     bucket: 'Dal {{start}} al {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Modifiche della terapia: {{changes}}.',
+    otherChanges: 'Altre modifiche della terapia: {{changes}}.',
     singleReading: 'Grafico {{type}}: 1 misurazione, {{last}} ({{lastDate}}).',
     readings_one:
       'Grafico {{type}}: {{count}} misurazione, da {{first}} ({{firstDate}}) a {{last}} ({{lastDate}}). Minimo {{lowest}}, massimo {{highest}}.',

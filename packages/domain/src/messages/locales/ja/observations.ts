@@ -54,6 +54,7 @@ export default {
     bucket: '{{start}}から{{end}}まで：{{total}}回',
     change: '{{label}}（{{date}}）',
     changes: '治療の変更：{{changes}}。',
+    otherChanges: 'その他の治療の変更：{{changes}}。',
     singleReading: '{{type}}のグラフ：測定値1件。{{lastDate}}に{{last}}。',
     readings_other:
       '{{type}}のグラフ：測定値{{count}}件。{{firstDate}}の{{first}}から{{lastDate}}の{{last}}まで。最低{{lowest}}、最高{{highest}}。',

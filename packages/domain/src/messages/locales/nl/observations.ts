@@ -55,6 +55,7 @@ export default {
     bucket: '{{start}} tot en met {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Behandelwijzigingen: {{changes}}.',
+    otherChanges: 'Overige behandelwijzigingen: {{changes}}.',
     singleReading: 'Grafiek ‘{{type}}’: 1 meting, {{last}} op {{lastDate}}.',
     readings_one:
       'Grafiek ‘{{type}}’: {{count}} meting, van {{first}} op {{firstDate}} tot {{last}} op {{lastDate}}. Laagste {{lowest}}, hoogste {{highest}}.',

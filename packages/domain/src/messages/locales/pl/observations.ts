@@ -55,6 +55,7 @@ export default {
     bucket: 'Od {{start}} do {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Zmiany leczenia: {{changes}}.',
+    otherChanges: 'Pozostałe zmiany leczenia: {{changes}}.',
     singleReading: '{{type}}, wykres: 1 pomiar, {{last}} w dniu {{lastDate}}.',
     readings_one:
       '{{type}}, wykres: {{count}} pomiar, od {{first}} w dniu {{firstDate}} do {{last}} w dniu {{lastDate}}. Minimum {{lowest}}, maksimum {{highest}}.',

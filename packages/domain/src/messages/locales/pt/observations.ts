@@ -54,6 +54,7 @@ export default {
     bucket: 'De {{start}} a {{end}}: {{total}}',
     change: '{{label}} ({{date}})',
     changes: 'Alterações de tratamento: {{changes}}.',
+    otherChanges: 'Outras alterações de tratamento: {{changes}}.',
     singleReading: 'Gráfico de {{type}}: 1 medição, {{last}} ({{lastDate}}).',
     readings_one:
       'Gráfico de {{type}}: {{count}} medição, de {{first}} ({{firstDate}}) a {{last}} ({{lastDate}}). Mínimo: {{lowest}}; máximo: {{highest}}.',

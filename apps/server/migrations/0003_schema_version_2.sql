@@ -1,6 +1,6 @@
 -- Up Migration
 
--- Devices migrate their copies independently, so only the last statement changes a timestamp, and it
+-- Devices migrate their copies independently, so only the last block changes a timestamp, and it
 -- delivers those rows again.
 
 -- Names the account's current state. It starts with sync_cursor, so that checkpoints sort as text.
@@ -126,7 +126,7 @@ CREATE TABLE attachments (
 
 DROP TABLE synced_row;
 
-CREATE TEMPORARY TABLE synced_tables ON COMMIT DROP AS
+CREATE TABLE synced_tables AS
   SELECT unnest(ARRAY[
     'household_settings', 'lookup_items', 'pets', 'events', 'appointments', 'health_entries',
     'schedule_phases', 'health_logs', 'training_entries', 'weights', 'photos', 'observations',
@@ -242,3 +242,5 @@ BEGIN
   END LOOP;
 END
 $migration$;
+
+DROP TABLE synced_tables;

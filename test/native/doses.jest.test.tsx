@@ -23,9 +23,9 @@ function buildGivenLog(occurrenceStart, completedLocalDateTime = occurrenceStart
   return buildLog(entry, occurrenceStart, { completedLocalDateTime, amount: 2, doseUnit: 'unit' });
 }
 
-async function renderDoses(url, { healthEntries = [entry], healthLogs = [] } = {}) {
-  const rows = Object.entries({ pets: [pet], healthEntries, healthLogs }).flatMap(
-    ([table, tableRows]) => tableRows.map((row) => ({ table, row })),
+async function renderDoses(url, { pets = [pet], healthEntries = [entry], healthLogs = [] } = {}) {
+  const rows = Object.entries({ pets, healthEntries, healthLogs }).flatMap(([table, tableRows]) =>
+    tableRows.map((row) => ({ table, row })),
   );
   const { store, services } = await renderApp({ url, rows });
   const getLogs = () => selectRecordsByPetId(store.getState(), pet.id).healthLogs;
@@ -34,6 +34,16 @@ async function renderDoses(url, { healthEntries = [entry], healthLogs = [] } = {
 
 function renderLog(log) {
   return renderDoses(`/pets/${pet.id}/doses/${log.id}`, { healthLogs: [log] });
+}
+
+function blockWrites(store, durationMs) {
+  store.dispatch(enqueueWrite(() => new Promise((resolve) => setTimeout(resolve, durationMs))));
+}
+
+function writeLog(store, row) {
+  return act(() =>
+    store.dispatch(enqueueWrite(({ writeRows }) => writeRows([{ table: 'healthLogs', row }]))),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -73,21 +83,51 @@ describe('a tap directly after the rows have moved', () => {
 
   it('marks nothing if a slow write moved them', async () => {
     const { store, getLogs } = await renderDoses('/upcoming', { healthEntries });
-    let resumeWrites;
-    store.dispatch(enqueueWrite(() => new Promise((resolve) => (resumeWrites = resolve))));
+    blockWrites(store, 1000);
     await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 AM');
     await advanceTimers(1000);
-    resumeWrites();
-    await advanceTimers();
     await expectThrottledRing(getLogs);
   });
 
+  it.each([TREATMENT_URL, `/pets/${pet.id}/health/${entry.id}`])(
+    'does not reach the next dose at %s',
+    async (url) => {
+      await renderDoses(url);
+      await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 AM');
+      await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 PM');
+      expect(screen.queryByText(/before it is due/)).toBeNull();
+      await advanceTimers(300);
+      await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 PM');
+      expect(screen.getByText(/before it is due/)).toBeVisible();
+    },
+  );
+
   it('marks nothing if a log from elsewhere moved them', async () => {
     const { store, getLogs } = await renderDoses('/upcoming', { healthEntries });
-    const rows = [{ table: 'healthLogs', row: buildGivenLog('2027-01-07T08:00') }];
-    await act(() => store.dispatch(enqueueWrite(({ writeRows }) => writeRows(rows))));
+    await writeLog(store, buildGivenLog('2027-01-07T08:00'));
     await expectThrottledRing(getLogs);
   });
+});
+
+it('accepts a tap directly after a log that moves no row', async () => {
+  const { store, getLogs } = await renderDoses('/upcoming');
+  await writeLog(store, buildGivenLog('2026-10-01T08:00'));
+  await pressControl('Done: Insulin · 2 units, Miso, Today, 8:00 AM');
+  expect(getLogs()).toHaveLength(2);
+});
+
+it('asks before it marks a dose again whose group is still being written', async () => {
+  const pets = [pet, buildPet({ id: deriveId(pet.id, 'Rex'), name: 'Rex' })];
+  const healthEntries = pets.map(({ id }) =>
+    buildEntry({ petId: id, details: 'Wormer', start: '2027-01-07T07:00' }),
+  );
+  const { store, getLogs } = await renderDoses('/upcoming', { pets, healthEntries });
+  blockWrites(store, 1000);
+  await pressControl(/^Done: Wormer · 2 pets/);
+  await pressControl(/^Done: Wormer, Miso/);
+  await advanceTimers(1000);
+  await pressControl('Cancel');
+  expect(getLogs()).toHaveLength(1);
 });
 
 it('offers one tap for a dose that is due soon, and says if its date is a guess', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 
+import { RingThrottleProvider } from '../../shared/doses/ring-throttle';
 import { ReminderBanner } from '../../shared/reminders/reminder-banner';
 import { SyncNotice } from '../../shared/sync/sync-notice';
 import { useFormatter } from '../../store/hooks';
@@ -73,7 +74,7 @@ export const UpcomingList = memo(function UpcomingList({
   }
 
   return (
-    <>
+    <RingThrottleProvider rowKeys={items.map(({ key }) => key)}>
       <VirtualList
         data={items}
         renderItem={renderItem}
@@ -83,6 +84,6 @@ export const UpcomingList = memo(function UpcomingList({
       {isReviewOpen && (
         <ReviewSheet doses={upcoming.unmarkedDoses} onClose={() => setIsReviewOpen(false)} />
       )}
-    </>
+    </RingThrottleProvider>
   );
 });

@@ -1,6 +1,7 @@
 import type { HealthLog } from '@pet-records/domain/tables/tables';
 import type { Dose } from '@pet-records/domain/treatments/doses';
 import type { Treatment } from '@pet-records/domain/treatments/treatment';
+import type { LimitFunction } from 'p-limit';
 import { createContext, use } from 'react';
 
 import type { DoseReference } from '../../store/treatments/mark-doses';
@@ -11,10 +12,11 @@ export type DoseTarget = DoseReference & { log?: HealthLog };
 
 interface DoseActions {
   openSheet: (target: DoseTarget) => void;
+  /** Two rings can mark one dose, so each tap is checked only after the earlier ones are stored. */
+  markQueue: LimitFunction;
 }
 
 export const DoseActionsContext = createContext<DoseActions | null>(null);
-export const IsThrottledContext = createContext(false);
 
 export function useDoseActions(): DoseActions {
   const actions = use(DoseActionsContext);

@@ -1,5 +1,5 @@
 import type { Dose } from '@pet-records/domain/treatments/doses';
-import { type PropsWithChildren, type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../store/hooks';
 import { Box } from '../../ui/host/host-components';
@@ -8,7 +8,8 @@ import { Check, Minus } from '../../ui/icons';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { getDoseReference, IsThrottledContext } from './dose-actions-context';
+import { getDoseReference } from './dose-actions-context';
+import { ThrottledView } from './ring-throttle';
 import { useMarkDoses } from './use-mark-doses';
 
 const RING_SIZE = 32;
@@ -18,12 +19,6 @@ interface DoseRingProps {
   doses: readonly Dose[];
   /** Names the doses in the control's label. */
   description: string;
-}
-
-/** Apart from `DoseRing`, so that the throttle renders one view per row. */
-function ThrottledView({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  return <Box style={use(IsThrottledContext) && styles.throttled}>{children}</Box>;
 }
 
 export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
@@ -68,5 +63,4 @@ const useStyles = createStylesHook((colors) => ({
   overdue: { borderColor: colors.error },
   given: { backgroundColor: colors.primary },
   skipped: { borderColor: colors.warningContainer, backgroundColor: colors.warningContainer },
-  throttled: { pointerEvents: 'none' },
 }));

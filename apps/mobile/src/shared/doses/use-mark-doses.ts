@@ -22,29 +22,34 @@ export function useMarkDoses(): (
   const store = useAppStore();
   const { formatMessage } = useFormatter();
   const { runAction } = useAction({ ignoresRunningState: true });
-  const { openSheet } = useDoseActions();
+  const { openSheet, markQueue } = useDoseActions();
   const { recordDoses } = useDoseCommands();
   const requestConfirmation = useConfirm();
 
-  return (references, status) =>
-    runAction(async ({ dispatch }) => {
-      dispatch(refreshStaleMinute());
-      const state = store.getState();
-      const marks = references.map((reference) => {
-        const { dose } = requireDose(state, reference);
-        const needsTime =
-          status === 'done' && dose !== null && isOvertaken(dose, selectLocalTime(state));
-        return { ...reference, status, givenAt: needsTime ? null : undefined };
-      });
-      if (marks.some(({ givenAt }) => givenAt === null)) {
-        if (references.length === 1 && references[0]) return openSheet(references[0]);
-        const isConfirmed = await requestConfirmation({
-          title: formatMessage('doses.overtaken.title'),
-          message: formatMessage('doses.overtaken.message'),
-          confirmLabel: formatMessage('doses.warning.confirm'),
-        });
-        if (!isConfirmed) return;
-      }
-      await recordDoses(marks);
+  async function checkAndRecordDoses(
+    references: readonly DoseReference[],
+    status: HealthLog['status'],
+  ): Promise<void> {
+    store.dispatch(refreshStaleMinute());
+    const state = store.getState();
+    const marks = references.map((reference) => {
+      const { dose } = requireDose(state, reference);
+      const needsTime =
+        status === 'done' && dose !== null && isOvertaken(dose, selectLocalTime(state));
+      return { ...reference, status, givenAt: needsTime ? null : undefined };
     });
+    if (marks.some(({ givenAt }) => givenAt === null)) {
+      if (references.length === 1 && references[0]) return openSheet(references[0]);
+      const isConfirmed = await requestConfirmation({
+        title: formatMessage('doses.overtaken.title'),
+        message: formatMessage('doses.overtaken.message'),
+        confirmLabel: formatMessage('doses.warning.confirm'),
+      });
+      if (!isConfirmed) return;
+    }
+    await recordDoses(marks);
+  }
+
+  return (references, status) =>
+    runAction(() => markQueue(checkAndRecordDoses, references, status));
 }

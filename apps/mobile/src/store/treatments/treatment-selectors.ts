@@ -1,12 +1,10 @@
 import { createMessage, UserFacingError } from '@pet-records/domain/messages/message';
 import { getTreatment, type Treatment } from '@pet-records/domain/treatments/treatment';
-import { memoizeWeakly } from '@pet-records/domain/utilities/memoize';
 
 import type { Writer } from '../persistence/write-queue';
 import { selectRecordsByPetId } from '../pets/pet-selectors';
 import type { RootState } from '../root-reducer';
-import type { Partition } from '../tables/partition';
-import { listLiveChunks, selectRow } from '../tables/row-selectors';
+import { selectRow } from '../tables/row-selectors';
 
 export interface TreatmentReference {
   petId: string;
@@ -25,16 +23,6 @@ export function selectTreatment(
   const records = selectRecordsByPetId(state, petId);
   const entry = selectRow(state, 'healthEntries', { id: healthEntryId, petId });
   return records && entry && getTreatment(records, entry);
-}
-
-const countLiveRows = memoizeWeakly((partitions: Record<string, Partition>) =>
-  Object.values(partitions)
-    .flatMap(listLiveChunks)
-    .reduce((count, chunk) => count + chunk.length, 0),
-);
-
-export function selectDoseLogCount(state: RootState): number {
-  return countLiveRows(state.tables.healthLogs);
 }
 
 /** The treatment as it is stored during a write. Throws a `UserFacingError` if it is deleted. */

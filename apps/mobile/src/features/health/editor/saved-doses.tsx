@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 
 import { DoseActionsProvider } from '../../../shared/doses/dose-actions';
 import { DoseRow } from '../../../shared/doses/dose-row';
+import { RingThrottleProvider } from '../../../shared/doses/ring-throttle';
 import { openTreatment } from '../../../shared/treatments/open-treatment';
 import { useAppSelector, useFormatter } from '../../../store/hooks';
 import { selectLocalTime } from '../../../store/household/household-time';
@@ -33,18 +34,20 @@ export function SavedDoses({ treatment }: { treatment: Treatment }): ReactNode {
   if (!hasPage && doses.length === 0) return null;
   return (
     <DoseActionsProvider>
-      <CardRows>
-        {doses.map((dose) => (
-          <DoseRow key={getDoseKey(dose)} dose={dose} />
-        ))}
-        {hasPage && (
-          <ListRow
-            title={formatMessage('treatments.page.open')}
-            hasChevron
-            onPress={() => openTreatment(treatment)}
-          />
-        )}
-      </CardRows>
+      <RingThrottleProvider rowKeys={doses.map(getDoseKey)}>
+        <CardRows>
+          {doses.map((dose) => (
+            <DoseRow key={getDoseKey(dose)} dose={dose} />
+          ))}
+          {hasPage && (
+            <ListRow
+              title={formatMessage('treatments.page.open')}
+              hasChevron
+              onPress={() => openTreatment(treatment)}
+            />
+          )}
+        </CardRows>
+      </RingThrottleProvider>
     </DoseActionsProvider>
   );
 }

@@ -15,6 +15,7 @@ import { StyleSheet } from 'react-native';
 import { useGiveDose } from '../../../shared/doses/dose-actions-context';
 import { ControlledRow, DOSE_AVATAR_SIZE, DoseRow } from '../../../shared/doses/dose-row';
 import { LastGivenText } from '../../../shared/doses/last-given-text';
+import { RingThrottleProvider } from '../../../shared/doses/ring-throttle';
 import { PetAvatar } from '../../../shared/pets/pet-avatar';
 import { LastDoseSheet } from '../../../shared/treatments/last-dose-sheet';
 import { useAppSelector, useFormatter } from '../../../store/hooks';
@@ -72,7 +73,7 @@ export function NextDoseCard({ treatment }: { treatment: Treatment }): ReactNode
   const instructions = prescription.details?.trim().split('\n').slice(1).join('\n').trim();
 
   return (
-    <>
+    <RingThrottleProvider rowKeys={doses.map(getDoseKey)}>
       <CardRows>
         {doses.map((dose) => (
           <DoseRow key={getDoseKey(dose)} dose={dose} showsPet />
@@ -117,7 +118,7 @@ export function NextDoseCard({ treatment }: { treatment: Treatment }): ReactNode
       {isAddingDate && (
         <LastDoseSheet treatment={treatment} onClose={() => setIsAddingDate(false)} />
       )}
-    </>
+    </RingThrottleProvider>
   );
 }
 

@@ -119,6 +119,16 @@ it('allows cross-origin requests only from CORS_ORIGINS', async () => {
   );
 });
 
+it('allows no cross-origin request by default', async () => {
+  const defaultServer = await startTestServer({ storage: server.storage });
+  onTestFinished(() => defaultServer.close());
+  const { status, headers } = await defaultServer.request('GET', '/health', {
+    headers: { origin: APP_ORIGIN },
+  });
+  expect(status).toBe(200);
+  expect(headers.has('access-control-allow-origin')).toBe(false);
+});
+
 it('refuses a body of another type or an oversized one', async () => {
   const postBody = (options) => server.request('POST', '/auth/request-code', options);
   expectError(await postBody({ body: 'email=a@example.com' }), 415, 'unsupported_media_type');

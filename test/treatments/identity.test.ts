@@ -17,7 +17,7 @@ it('keeps the identity of a treatment when another one of its pet is added and m
   expect(device.treatment).toBe(treatment);
 });
 
-it('replaces a treatment after each change of its logs, its phases or its pet', async () => {
+it('replaces a treatment after each change of its entry, logs, phases or pet', async () => {
   const device = await launchTreatment();
   const { dispatch } = device.store;
   const listLogs = () => device.treatment.logGroups.flatMap(({ logs }) => logs);
@@ -29,6 +29,8 @@ it('replaces a treatment after each change of its logs, its phases or its pet', 
   expect(device.treatment.phases).toHaveLength(2);
   await dispatch(updateRow('pets', device.treatment.pet, { name: 'Mia' }));
   expect(device.treatment.pet.name).toBe('Mia');
+  await dispatch(updateRow('healthEntries', device.treatment.entry, { cost: 5 }));
+  expect(device.treatment.entry.cost).toBe(5);
   await dispatch(removeDoseLogs([log]));
   expect(listLogs()).toEqual([]);
 });

@@ -64,6 +64,7 @@ const fieldIssueSchema: v.GenericSchema<FieldIssue> = v.object({
 const resultKeyFields = { table: v.string(), id: v.string() };
 
 const pushResultSchema = v.variant('status', [
+  // It also has `resultKeyFields` in the `full` format, which the app does not request.
   v.object({ status: v.literal('applied') }),
   // `row` is `null` once the response is full. A pull then delivers it.
   v.object({ ...resultKeyFields, status: v.literal('stale'), row: v.unknown() }),

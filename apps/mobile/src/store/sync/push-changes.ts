@@ -93,7 +93,7 @@ function skipPushedRows(
   });
 }
 
-/** Tables share a batch only if they fit into it, since the server writes one table fastest. */
+/** A table's batch joins the previous one only if it fits whole. A push to one table is one statement. */
 function listBatches(changes: readonly PushChange[]): PushChange[][] {
   const batches: PushChange[][] = [];
   for (const tableChanges of groupByKey(changes, ({ table }) => table).values()) {

@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { type BudgetLimits, createBudget } from '../../capacity/budget';
 import type { ServerContext } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import { runAfterResponse } from '../../http/response-close';
 import { isSubscriptionActive, type SubscriptionRecord } from '../billing/subscription-status';
 import type { TokenRecord } from './token-loader';
 import { hashToken, type TokenScope } from './tokens';
@@ -78,8 +79,7 @@ export function createSessionHandler(
     try {
       return await handleRequest(session, request, reply);
     } finally {
-      if (reply.raw.destroyed) release();
-      else reply.raw.on('close', release);
+      runAfterResponse(reply, release);
     }
   };
 }

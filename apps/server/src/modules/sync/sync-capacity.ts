@@ -1,10 +1,9 @@
-import { finished } from 'node:stream';
-
 import type { FastifyReply } from 'fastify';
 
 import { type BudgetLimits, createBudget } from '../../capacity/budget';
 import { createAccountQueue, createTaskQueue } from '../../capacity/task-queue';
 import { readBody, type UnreadBody } from '../../http/request-body';
+import { runAfterResponse } from '../../http/response-close';
 
 const KB = 1024;
 const MB = 1024 * KB;
@@ -71,7 +70,7 @@ export function createSyncCapacity(): SyncCapacity {
       const response = await buildResponse(Math.max(reservedByteCount, MIN_RESPONSE_BYTES)).finally(
         release,
       );
-      finished(reply.raw, responseBudget.reserve(userId, limitToAvailable(response.length)));
+      runAfterResponse(reply, responseBudget.reserve(userId, limitToAvailable(response.length)));
       return response;
     });
   }

@@ -29,7 +29,7 @@ export function DoseRing({ doses, description }: DoseRingProps): ReactNode {
     <ThrottledView>
       <Touchable
         aria-label={formatMessage('doses.markDone', { dose: description })}
-        onPress={() => markDoses(doses.map(getDoseReference), 'done')}
+        onPress={() => markDoses(doses.map(getDoseReference))}
       >
         <Box
           style={[styles.ring, doses.some(({ state }) => state === 'overdue') && styles.overdue]}

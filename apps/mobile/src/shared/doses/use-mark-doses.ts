@@ -1,4 +1,3 @@
-import type { HealthLog } from '@pet-records/domain/tables/tables';
 import { isOvertaken } from '@pet-records/domain/treatments/dose-warnings';
 
 import { refreshStaleMinute } from '../../store/environment/track-environment';
@@ -12,13 +11,10 @@ import { requireDose } from './resolve-dose';
 import { useDoseCommands } from './use-dose-commands';
 
 /**
- * Returns a function that marks doses in one tap, at the current time. For a dose that a later one
+ * Returns a function that marks doses as given, at the current time. For a dose that a later one
  * has overtaken, it asks instead. Requires a `DoseActionsProvider` ancestor.
  */
-export function useMarkDoses(): (
-  references: readonly DoseReference[],
-  status: HealthLog['status'],
-) => void {
+export function useMarkDoses(): (references: readonly DoseReference[]) => void {
   const store = useAppStore();
   const { formatMessage } = useFormatter();
   const { runAction } = useAction({ ignoresRunningState: true });
@@ -26,17 +22,13 @@ export function useMarkDoses(): (
   const { recordDoses } = useDoseCommands();
   const requestConfirmation = useConfirm();
 
-  async function checkAndRecordDoses(
-    references: readonly DoseReference[],
-    status: HealthLog['status'],
-  ): Promise<void> {
+  async function checkAndRecordDoses(references: readonly DoseReference[]): Promise<void> {
     store.dispatch(refreshStaleMinute());
     const state = store.getState();
     const marks = references.map((reference) => {
       const { dose } = requireDose(state, reference);
-      const needsTime =
-        status === 'done' && dose !== null && isOvertaken(dose, selectLocalTime(state));
-      return { ...reference, status, givenAt: needsTime ? null : undefined };
+      const needsTime = dose !== null && isOvertaken(dose, selectLocalTime(state));
+      return { ...reference, status: 'done' as const, givenAt: needsTime ? null : undefined };
     });
     if (marks.some(({ givenAt }) => givenAt === null)) {
       if (references.length === 1 && references[0]) return openSheet(references[0]);
@@ -50,6 +42,5 @@ export function useMarkDoses(): (
     await recordDoses(marks);
   }
 
-  return (references, status) =>
-    runAction(() => markQueue(checkAndRecordDoses, references, status));
+  return (references) => runAction(() => markQueue(checkAndRecordDoses, references));
 }

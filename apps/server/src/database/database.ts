@@ -28,7 +28,7 @@ const LONG_TRANSACTION_POOL_SIZE = 5;
 export const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 60_000;
 /** A new connection must start a process and plan each statement again, so idle ones are kept. */
-const IDLE_TIMEOUT_MS = 180_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 180_000;
 
 /** SQLSTATE classes: connection, rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
@@ -53,7 +53,7 @@ function createPool(connectionString: string, max: number): pg.Pool {
     max,
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     // Releases the locks of an instance whose host disappeared during a transaction.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,

@@ -26,7 +26,7 @@ export function createKeyValueStorage(): KeyValueStorage {
   let lockRequest: Promise<void> | undefined;
 
   /** An implicit commit starts only after the main thread has received each request's result. */
-  function commitRequests(sendRequests: (store: IDBObjectStore) => unknown): Promise<void> {
+  function commitRequests(sendRequests: (store: IDBObjectStore) => void): Promise<void> {
     return objectStore('readwrite', (store) => {
       sendRequests(store);
       store.transaction.commit();
@@ -46,6 +46,6 @@ export function createKeyValueStorage(): KeyValueStorage {
       return new Map(keys.map((key, index) => [key, values[index] ?? null]));
     },
     writeEntry: (key, value) => commitRequests((store) => store.put(value, key)),
-    removeEntries: (keys) => commitRequests((store) => keys.map((key) => store.delete(key))),
+    removeEntries: (keys) => commitRequests((store) => keys.forEach((key) => store.delete(key))),
   };
 }

@@ -40,7 +40,7 @@ export function usePointSelection(items: readonly unknown[]): PointSelection {
 }
 
 /** The last layout of `series` is kept for as long as `series` is. */
-const getLayoutFunction = memoizeWeakly((series: TimeSeries | CountSeries) =>
+const getGeometryLookup = memoizeWeakly((series: TimeSeries | CountSeries) =>
   lruMemoize((width: number, fontSize: number, formatter: Formatter) => {
     const height = series.annotations.length > 0 ? ANNOTATED_CHART_HEIGHT : CHART_HEIGHT;
     const size = { width, height, fontSize };
@@ -64,7 +64,7 @@ export function SelectableChart({ series, selection, tooltip }: SelectableChartP
   const columnWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
   // Estimated until `onLayout`, so that the first frame has a chart.
   const [width, setWidth] = useState(columnWidth - HORIZONTAL_INSETS);
-  const geometry = getLayoutFunction(series)(width, fontSize, formatter);
+  const geometry = getGeometryLookup(series)(width, fontSize, formatter);
 
   const point = geometry.points[selection.pointIndex];
   return (

@@ -8,6 +8,7 @@ import { selectNow } from '../../store/household/household-time';
 import { selectRecordsByPetId } from '../../store/pets/pet-selectors';
 import { selectSummaryContext } from '../../store/records/summary-context';
 
+/** An equal result keeps its identity between mounts, but only for the pet that was selected last. */
 const selectTreatmentChanges = createSelector(
   [selectRecordsByPetId, selectNow, selectSummaryContext],
   (records, now, context) => (records ? listTreatmentChanges(records, now, context) : []),

@@ -37,7 +37,7 @@ async function writeNewRows(
   if (rows[0]?.table === 'pets') {
     return writeNewPets(writer, rows as readonly (NewRow & { fields: NewRowFields<'pets'> })[]);
   }
-  const building = mapIncrementally(rows, ({ table, id, fields }, index) =>
+  const task = mapIncrementally(rows, ({ table, id, fields }, index) =>
     buildUpsert(
       { ...writer, nowMs: firstTimeMs + index },
       table,
@@ -45,7 +45,7 @@ async function writeNewRows(
       fields as NewRowFields<typeof table>,
     ),
   );
-  await writer.writeRows(await runWithProgress(building, reportProgress));
+  await writer.writeRows(await runWithProgress(task, reportProgress));
 }
 
 function writeUpdates(writer: Writer, updates: readonly RowUpdate[]): Promise<void> {

@@ -1,8 +1,9 @@
-/* React Native's defaults. `:where` has no specificity, so a component's `style` overrides them. */
-
+/* Text, chart labels and date inputs inherit it. */
 body {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
+
+/* React Native's defaults. `:where` has no specificity, so a component's `style` overrides them. */
 
 :where(.box, .button) {
   display: flex;
